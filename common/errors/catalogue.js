@@ -1,0 +1,22 @@
+import attendance from './attendance.js';
+import delivery from './delivery.js';
+import documents from './documents.js';
+import events from './events.js';
+import general from './general.js';
+import members from './members.js';
+import polls from './polls.js';
+import roster from './roster.js';
+import signIn from './signIn.js';
+
+/** Every refusal by its code: the HTTP status, and its words in each language. */
+export const catalogue = {
+  ...attendance,
+  ...delivery,
+  ...documents,
+  ...events,
+  ...general,
+  ...members,
+  ...polls,
+  ...roster,
+  ...signIn,
+};

@@ -1,0 +1,60 @@
+export default {
+  invalid: {
+    status: 400,
+    en: 'Check what you entered',
+    ja: '入力内容をご確認ください',
+  },
+  unreadable: {
+    status: 400,
+    en: 'The request could not be read',
+    ja: '送信された内容を読み取れませんでした',
+  },
+  noFile: { status: 400, en: 'Choose a file', ja: 'ファイルを選んでください' },
+  emptyFile: { status: 400, en: 'The file is empty', ja: 'ファイルが空です' },
+  brokenUpload: {
+    status: 400,
+    en: 'The upload did not arrive whole. Try again',
+    ja: 'アップロードが途中で止まりました。もう一度お試しください',
+  },
+  signedOut: {
+    status: 401,
+    en: 'Please sign in again',
+    ja: 'もう一度ログインしてください',
+  },
+  secretariatOnly: {
+    status: 403,
+    en: 'Only the secretariat can do this',
+    ja: 'この操作は事務局のみ行えます',
+  },
+  demo: {
+    status: 403,
+    en: 'Not available in demo',
+    ja: 'デモではご利用いただけません',
+  },
+  notFound: { status: 404, en: 'Not found', ja: '見つかりません' },
+  requestTooLarge: {
+    status: 413,
+    en: 'A request can be at most 1 MB',
+    ja: '一度に送信できるのは1 MBまでです',
+  },
+  fileTooLarge: {
+    status: 413,
+    en: 'A file can be at most %{megabytes} MB',
+    ja: 'ファイルは%{megabytes} MBまでです',
+  },
+  tooManyRequests: {
+    status: 429,
+    en: 'Too many tries. Wait a few minutes, then try again',
+    ja: '操作が続いたため制限しています。しばらくしてからお試しください',
+  },
+  serverFault: {
+    status: 500,
+    en: 'Could not save, try again',
+    ja: '保存できませんでした。もう一度お試しください',
+  },
+  unavailable: {
+    status: 503,
+    en: 'Could not save, try again',
+    ja: '保存できませんでした。もう一度お試しください',
+  },
+};

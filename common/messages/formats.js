@@ -1,0 +1,22 @@
+export default {
+  en: {
+    day: 'EEE d MMM',
+    fullDay: 'EEE d MMM yyyy',
+    date: 'd MMM yyyy',
+    month: 'MMMM yyyy',
+    shortMonth: 'MMM',
+    weekday: 'EEE',
+    dayTime: '%{day}, %{time}',
+    span: '%{start}–%{end}',
+  },
+  ja: {
+    day: 'M月d日(E)',
+    fullDay: 'yyyy年M月d日(E)',
+    date: 'yyyy年M月d日',
+    month: 'yyyy年M月',
+    shortMonth: 'M月',
+    weekday: 'E',
+    dayTime: '%{day} %{time}',
+    span: '%{start}〜%{end}',
+  },
+};

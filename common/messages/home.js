@@ -1,0 +1,36 @@
+export default {
+  en: {
+    greeting: {
+      morning: 'Good morning, %{name}',
+      afternoon: 'Good afternoon, %{name}',
+      evening: 'Good evening, %{name}',
+    },
+    account: 'Your account',
+    nextMeeting: 'Next meeting',
+    noMeeting: 'No meeting is planned yet',
+    noMeetingHint: 'You will be told when the secretariat adds one.',
+    waiting: 'Waiting for your answer',
+    poll: 'Poll',
+    closes: 'Closes %{time}',
+    makeups: 'Make-ups',
+    polls: 'Polls',
+    documents: 'Documents',
+  },
+  ja: {
+    greeting: {
+      morning: '%{name}さん、おはようございます',
+      afternoon: '%{name}さん、こんにちは',
+      evening: '%{name}さん、こんばんは',
+    },
+    account: 'アカウント',
+    nextMeeting: '次回の例会',
+    noMeeting: '例会の予定はまだありません',
+    noMeetingHint: '事務局が登録するとお知らせします。',
+    waiting: 'ご回答をお待ちしています',
+    poll: '日程',
+    closes: '締切 %{time}',
+    makeups: 'メーク\nアップ',
+    polls: '日程調整',
+    documents: '週報・資料',
+  },
+};

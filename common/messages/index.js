@@ -1,0 +1,65 @@
+import { catalogue } from '../errors/catalogue.js';
+import admin from './admin.js';
+import attendance from './attendance.js';
+import calendar from './calendar.js';
+import club from './club.js';
+import committees from './committees.js';
+import delivery from './delivery.js';
+import documents from './documents.js';
+import events from './events.js';
+import fields from './fields.js';
+import formats from './formats.js';
+import general from './general.js';
+import home from './home.js';
+import leaves from './leaves.js';
+import makeups from './makeups.js';
+import members from './members.js';
+import myPage from './myPage.js';
+import notices from './notices.js';
+import notifications from './notifications.js';
+import polls from './polls.js';
+import roster from './roster.js';
+import series from './series.js';
+import signIn from './signIn.js';
+import spreadsheets from './spreadsheets.js';
+import tally from './tally.js';
+
+// Each topic keeps its English and Japanese side by side.
+const topics = {
+  admin,
+  attendance,
+  calendar,
+  club,
+  committees,
+  delivery,
+  documents,
+  events,
+  fields,
+  formats,
+  general,
+  home,
+  leaves,
+  makeups,
+  members,
+  myPage,
+  notices,
+  notifications,
+  polls,
+  roster,
+  series,
+  signIn,
+  spreadsheets,
+  tally,
+};
+
+const pick = (entries, language) =>
+  Object.fromEntries(
+    Object.entries(entries).map(([name, entry]) => [name, entry[language]]),
+  );
+
+const inLanguage = language => ({
+  ...pick(topics, language),
+  errors: pick(catalogue, language),
+});
+
+export const messages = { en: inLanguage('en'), ja: inLanguage('ja') };

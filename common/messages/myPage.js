@@ -1,0 +1,12 @@
+export default {
+  en: {
+    title: 'My page',
+    signOut: 'Sign out',
+    signOutQuestion: 'Sign out of %{club}?',
+  },
+  ja: {
+    title: 'マイページ',
+    signOut: 'ログアウト',
+    signOutQuestion: '%{club}からログアウトしますか？',
+  },
+};

@@ -1,0 +1,21 @@
+/** Tsudoi's colours, for the app, the hosted pages and mail alike. */
+export const palette = {
+  ink: '#141B2D',
+  slate: '#2A3350',
+  amber: '#F5B83D',
+  page: '#EEF0F4',
+  white: '#FFFFFF',
+  muted: '#4B5563',
+  mist: '#D5DAE4',
+  line: '#DDE1E8',
+  edge: '#7B8494',
+  attend: '#15803D',
+  attendSoft: '#DCFCE7',
+  attendDeep: '#14532D',
+  absent: '#B91C1C',
+  absentSoft: '#FEE2E2',
+  absentDeep: '#7F1D1D',
+  waiting: '#D97706',
+  waitingSoft: '#FEF0C7',
+  waitingDeep: '#713F12',
+};

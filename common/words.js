@@ -1,0 +1,51 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { ja } from 'date-fns/locale/ja';
+import { I18n } from 'i18n-js';
+import { messages } from './messages/index.js';
+import { clockOf, dateOf, toDay } from './time.js';
+
+const i18n = new I18n(messages);
+
+// One pass, so that a "%{…}" in a member's own text is never filled in.
+i18n.interpolate = (_, message, values) =>
+  message.replace(/%\{(\w+)\}/g, (__, name) => values[name]);
+
+function createWords(language, locale) {
+  const t = (key, values) => i18n.t(key, { ...values, locale: language });
+  const pattern = name => {
+    const text = t(`formats.${name}`);
+    return time => format(toDay(time), text, { locale });
+  };
+  const day = pattern('day');
+  const dayTime = time =>
+    t('formats.dayTime', { day: day(time), time: clockOf(time) });
+
+  return {
+    language,
+    t,
+    format: {
+      day,
+      dayTime,
+      date: pattern('date'),
+      fullDay: pattern('fullDay'),
+      month: pattern('month'),
+      shortMonth: pattern('shortMonth'),
+      weekday: pattern('weekday'),
+      time: clockOf,
+      span: (start, end) =>
+        t('formats.span', {
+          start: dayTime(start),
+          end: dateOf(start) === dateOf(end) ? clockOf(end) : dayTime(end),
+        }),
+      rate: rate => (rate === null ? '—' : `${rate.toFixed(1)}%`),
+    },
+  };
+}
+
+const words = { en: createWords('en', enUS), ja: createWords('ja', ja) };
+
+export const languages = Object.keys(words);
+
+/** Messages and date formats in one language. */
+export const wordsFor = language => words[language];
