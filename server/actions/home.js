@@ -1,0 +1,27 @@
+import { dateOf, fiscalYearOf } from '../../common/time.js';
+import { findHome } from '../queries/home.js';
+import { clubTime } from '../rules/clubTime.js';
+import { ownRates } from '../rules/rates.js';
+
+const ofKind = (kind, items) => items.map(item => ({ kind, ...item }));
+
+/** Home also carries the account and the club's clock, so a launch is one request. */
+export async function readHome(db, member, instant) {
+  const { club } = db;
+  const now = clubTime(club, instant);
+  const year = fiscalYearOf(dateOf(now), club.fiscalYearStartMonth);
+  const { events, polls, months, ...home } = await findHome(
+    db,
+    member,
+    year,
+    instant,
+  );
+  return {
+    ...home,
+    ...ownRates(months),
+    unanswered: [...ofKind('event', events), ...ofKind('poll', polls)],
+    member,
+    club,
+    now,
+  };
+}

@@ -1,0 +1,27 @@
+import { Refusal } from '../../common/Refusal.js';
+import { countHit } from '../queries/unscoped/rateCounts.js';
+import { hashOf } from '../rules/secrets.js';
+
+// Those by IP leave room for 200 members behind one hotel's Wi-Fi.
+const allowances = {
+  lookupsByIp: { most: 1000, minutes: 15, refusal: 'tooManyRequests' },
+  codesByIp: { most: 600, minutes: 15, refusal: 'tooManyRequests' },
+  guessesByIp: { most: 1000, minutes: 15, refusal: 'tooManyRequests' },
+  unknownTokensByIp: { most: 100, minutes: 15, refusal: 'tooManyRequests' },
+  codesByContact: { most: 5, minutes: 60, refusal: 'tooManyCodes' },
+};
+
+/** Spends one of `who`'s allowance. Counts are in PostgreSQL, for all servers. */
+export async function spend(database, allowance, who, now) {
+  const { most, minutes, refusal } = allowances[allowance];
+  const keyHash = hashOf(`${allowance} ${who}`);
+  if ((await countHit(database, { keyHash, minutes, now })) > most) {
+    throw new Refusal(refusal);
+  }
+}
+
+/** Only misses are counted, so a valid token is never refused. */
+export async function refuseUnknownToken({ database, ip, now }) {
+  await spend(database, 'unknownTokensByIp', ip, now);
+  throw new Refusal('notFound');
+}

@@ -1,0 +1,72 @@
+import { existsSync } from 'node:fs';
+import { number, object, string } from 'yup';
+
+const address = (...protocols) =>
+  string()
+    .required(({ path }) => `${path} is not set`)
+    .test({
+      message: ({ path }) =>
+        `${path} must be an address starting with ${protocols.join('// or ')}//`,
+      test: value => !value || protocols.includes(URL.parse(value)?.protocol),
+    });
+
+const count = max => {
+  const message = ({ path }) =>
+    `${path} must be a whole number from 0 to ${max}`;
+  return number()
+    .typeError(message)
+    .integer(message)
+    .min(0, message)
+    .max(max, message);
+};
+
+const schema = object({
+  DATABASE_URL: address('postgres:', 'postgresql:'),
+  PUBLIC_URL: address('https:', 'http:').test({
+    message:
+      'PUBLIC_URL must have no path: Tsudoi needs a host name of its own',
+    test: value => (URL.parse(value)?.pathname ?? '/') === '/',
+  }),
+  SMTP_URL: address('smtp:', 'smtps:'),
+  MAIL_FROM: string().required('MAIL_FROM is not set'),
+  PORT: count(65535).default(3000),
+  HOST: string().default('127.0.0.1'),
+  TRUST_PROXY: count(10).default(0),
+  LOG_LEVEL: string()
+    .oneOf(['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'])
+    .default('info'),
+});
+
+function read(wanted) {
+  if (existsSync('.env')) process.loadEnvFile();
+  const given = Object.keys(wanted.fields).map(name => [
+    name,
+    process.env[name] || undefined,
+  ]);
+  try {
+    return wanted.validateSync(Object.fromEntries(given), {
+      abortEarly: false,
+    });
+  } catch (cause) {
+    const advice =
+      'Settings come from the environment or .env; see .env.example.';
+    throw new Error([...cause.errors, advice].join('\n'), { cause });
+  }
+}
+
+export const readDatabaseUrl = () =>
+  read(schema.pick(['DATABASE_URL'])).DATABASE_URL;
+
+export function readSettings() {
+  const settings = read(schema);
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    publicUrl: new URL(settings.PUBLIC_URL).origin,
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    port: settings.PORT,
+    host: settings.HOST,
+    trustProxy: settings.TRUST_PROXY,
+    logLevel: settings.LOG_LEVEL,
+  };
+}

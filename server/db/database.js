@@ -1,0 +1,114 @@
+import pg from 'pg';
+import { Refusal } from '../../common/Refusal.js';
+import { createPool } from './pool.js';
+import { prepare } from './statements.js';
+
+const zones = new WeakMap();
+
+// Connection trouble, a shutdown, exhausted resources or a deadlock.
+const PASSING_FAULT = /^(080|53|57|40P01)/;
+
+const unavailable = cause =>
+  Object.assign(new Refusal('unavailable'), { cause });
+
+async function send(client, statement) {
+  try {
+    return await client.query(statement);
+  } catch (error) {
+    const isOurMistake =
+      error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code);
+    throw isOurMistake ? error : unavailable(error);
+  }
+}
+
+/**
+ * Runs SQL with `$named` parameters. A club's handle binds `$club` and works in
+ * the club's time zone: times come out with its offset, and `::date` is its date.
+ */
+class Handle {
+  #pool;
+
+  #client;
+
+  constructor(pool, club, client) {
+    this.#pool = pool;
+    this.#client = client;
+    this.club = club;
+  }
+
+  /** This club's handle, within the same transaction if there is one. */
+  forClub(club) {
+    return new Handle(this.#pool, club, this.#client);
+  }
+
+  async many(sql, values) {
+    return (await this.#query(sql, values)).rows;
+  }
+
+  async maybe(sql, values) {
+    return (await this.#query(sql, values)).rows[0] ?? null;
+  }
+
+  /** The row, or "Not found". */
+  async one(sql, values) {
+    const [row] = (await this.#query(sql, values)).rows;
+    if (!row) throw new Refusal('notFound');
+    return row;
+  }
+
+  /** How many rows it touched. */
+  async run(sql, values) {
+    return (await this.#query(sql, values)).rowCount;
+  }
+
+  /** All of `work` or none of it. Inside a transaction, it joins that one. */
+  transaction(work) {
+    if (this.#client) return work(this);
+    return this.#withClient(async client => {
+      await send(client, 'begin');
+      try {
+        const result = await work(new Handle(this.#pool, this.club, client));
+        await send(client, 'commit');
+        return result;
+      } catch (error) {
+        // A rollback also undoes any change of zone.
+        zones.delete(client);
+        await send(client, 'rollback');
+        throw error;
+      }
+    });
+  }
+
+  close() {
+    return this.#pool.end();
+  }
+
+  #query(sql, given) {
+    const { name, text, parameters } = prepare(sql, { scoped: !!this.club });
+    const values = parameters.map(key =>
+      key === 'club' ? this.club.id : given[key],
+    );
+    return this.#withClient(client => send(client, { name, text, values }));
+  }
+
+  async #withClient(work) {
+    const client =
+      this.#client ??
+      (await this.#pool.connect().catch(error => {
+        throw unavailable(error);
+      }));
+    try {
+      const zone = this.club?.timezone;
+      if (zone && zones.get(client) !== zone) {
+        await send(client, `set time zone ${pg.escapeLiteral(zone)}`);
+        zones.set(client, zone);
+      }
+      return await work(client);
+    } finally {
+      if (!this.#client) client.release();
+    }
+  }
+}
+
+/** The unscoped handle, for `queries/unscoped` and for making clubs' handles. */
+export const openDatabase = (url, log) => new Handle(createPool(url, log));

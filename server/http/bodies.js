@@ -1,0 +1,46 @@
+import { promisify } from 'node:util';
+import express from 'express';
+import multer from 'multer';
+import { limits } from '../../common/limits.js';
+import { Refusal } from '../../common/Refusal.js';
+
+const reader = (middleware, refusalFor) => {
+  const read = promisify(middleware);
+  return (req, res) =>
+    read(req, res).catch(error => {
+      throw refusalFor(error);
+    });
+};
+
+const textRefusal = ({ status }) =>
+  new Refusal(status === 413 ? 'requestTooLarge' : 'unreadable');
+
+const readJson = reader(express.json({ limit: limits.jsonBytes }), textRefusal);
+const readForm = reader(
+  express.urlencoded({ limit: limits.jsonBytes }),
+  textRefusal,
+);
+
+function uploadReader({ bytes }) {
+  const read = reader(
+    multer({
+      limits: { fileSize: bytes, files: 1, fields: 20 },
+      defParamCharset: 'utf8',
+    }).single('file'),
+    ({ code }) =>
+      code === 'LIMIT_FILE_SIZE'
+        ? new Refusal('fileTooLarge', { megabytes: bytes / 2 ** 20 })
+        : new Refusal('brokenUpload'),
+  );
+  return async (req, res) => {
+    await read(req, res);
+    if (!req.file) throw new Refusal('noFile');
+    if (req.file.size === 0) throw new Refusal('emptyFile');
+  };
+}
+
+/** How a route's body is read, if it has one. Only admitted callers get this far. */
+export function bodyReader({ upload, page, body }) {
+  if (upload) return uploadReader(upload);
+  return body && (page ? readForm : readJson);
+}

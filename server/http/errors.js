@@ -1,0 +1,28 @@
+import { Refusal } from '../../common/Refusal.js';
+import { wordsFor } from '../../common/words.js';
+import { page } from '../routes/responders.js';
+
+function refusalFor(error) {
+  if (error instanceof Refusal) return error;
+  // Express's own, for an address that cannot be decoded or served.
+  return new Refusal(error.status < 500 ? 'notFound' : 'serverFault');
+}
+
+// Express knows an error handler by its four parameters.
+// eslint-disable-next-line no-unused-vars
+export const answerError = log => (error, req, res, next) => {
+  const refusal = refusalFor(error);
+  const { code, status } = refusal;
+  const { route } = res.locals;
+  // The route's pattern, never the path: paths hold tokens.
+  if (status >= 500)
+    log.error(
+      { err: error.cause ?? error, route: route?.route },
+      'request failed',
+    );
+
+  if (res.headersSent) res.destroy();
+  else if (route?.page)
+    page('refusal', 'en', { code, japanese: wordsFor('ja').t }, status)(res);
+  else res.status(status).json(refusal);
+};

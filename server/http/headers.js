@@ -1,0 +1,27 @@
+import helmet from 'helmet';
+
+/** An address as a Content-Security-Policy source: its origin, or an app's scheme. */
+function sourceOf(address) {
+  const { origin, protocol } = new URL(address);
+  return origin === 'null' ? protocol : origin;
+}
+
+export function securityHeaders({ publicUrl, redirects }) {
+  const secure = publicUrl.startsWith('https:');
+  return helmet({
+    strictTransportSecurity: secure,
+    contentSecurityPolicy: {
+      directives: {
+        // Browsers hold the redirect after a sign-in form to this list too.
+        formAction: ["'self'", ...new Set(redirects.map(sourceOf))],
+        upgradeInsecureRequests: secure ? [] : null,
+      },
+    },
+  });
+}
+
+/** Members' data must not rest in a proxy's or a shared computer's cache. */
+export function noStore(req, res, next) {
+  res.setHeader('Cache-Control', 'no-store');
+  next();
+}

@@ -1,0 +1,102 @@
+import { Refusal } from '../../common/Refusal.js';
+import { accept } from '../../common/schemas/check.js';
+import { isId } from '../../common/schemas/fields.js';
+import { oncePerKey } from '../actions/idempotency.js';
+import { authenticate } from '../actions/sessions.js';
+import { readClubTime } from '../rules/clubTime.js';
+import { bodyReader } from './bodies.js';
+
+/**
+ * @typedef {object} Route
+ * @property {string} route The method and path, such as `GET /events/:id`.
+ * @property {'public' | 'member' | 'secretariat'} access
+ * @property {object} [query] The Yup schema of the query string.
+ * @property {object} [body] The Yup schema of the body.
+ * @property {{bytes: number}} [upload] Takes a multipart `file` of at most this size.
+ * @property {boolean} [page] Speaks HTML: it takes forms, and refuses with a page.
+ * @property {boolean} [transaction] Signed-in writes get one, unless this is false.
+ * @property {number} [status]
+ * @property {(call: object) => unknown} handle Gets `params`, `query`, `body`,
+ *   `file`, `now` and `publicUrl`. Signed in, it also gets `member`, `sessionId`
+ *   and the club's `db`; in public, the server's parts and the caller's `ip`.
+ *   Returns data for JSON, nothing for 204, or a function that writes to `res`.
+ */
+
+const ACCESS = ['public', 'member', 'secretariat'];
+
+async function admit({ access }, writes, req, { database }, now) {
+  const [, token] = /^Bearer (.+)$/i.exec(req.headers.authorization) ?? [];
+  const { id, club, member } = await authenticate(database, token, now);
+  if (writes && club.isDemo) throw new Refusal('demo');
+  if (access === 'secretariat' && member.role !== access) {
+    throw new Refusal('secretariatOnly');
+  }
+  return { db: database.forClub(club), member, sessionId: id };
+}
+
+function readParam([name, value]) {
+  if (name === 'token' && /^[\w-]+$/.test(value)) return [name, value];
+  if (!isId(value)) throw new Refusal('notFound');
+  return [name, value.toLowerCase()];
+}
+
+function readInput({ query, body }, req, club) {
+  const context = club && { toClubTime: text => readClubTime(club, text) };
+  return {
+    params: Object.fromEntries(Object.entries(req.params).map(readParam)),
+    query: query && accept(query, req.query, context),
+    body: body && accept(body, req.body ?? {}, context),
+    file: req.file,
+  };
+}
+
+const inTransaction = ({ handle }, req, call) =>
+  call.db.transaction(db => {
+    const inside = { ...call, db };
+    const key = req.method === 'POST' && req.headers['idempotency-key'];
+    return key
+      ? oncePerKey(inside, `${req.path} ${key}`, () => handle(inside))
+      : handle(inside);
+  });
+
+function respond({ status = 200 }, res, result) {
+  if (typeof result === 'function') return result(res);
+  return result === undefined
+    ? res.status(204).end()
+    : res.status(status).json(result);
+}
+
+/**
+ * The one way in: access, input, transaction and response.
+ * @param {Route} route
+ */
+export function mountRoute(app, route, parts) {
+  if (!ACCESS.includes(route.access))
+    throw new Error(`${route.route} declares no access`);
+
+  const [method, path] = route.route.split(' ');
+  const isPublic = route.access === 'public';
+  const writes = method !== 'GET';
+  const { transaction = writes && !isPublic } = route;
+  const readBody = bodyReader(route);
+
+  app[method.toLowerCase()](path, async (req, res) => {
+    res.locals.route = route;
+    const caller = isPublic
+      ? { ...parts, ip: req.ip }
+      : await admit(route, writes, req, parts, parts.clock.now());
+    if (readBody) await readBody(req, res);
+
+    const call = {
+      ...caller,
+      ...readInput(route, req, caller.db?.club),
+      publicUrl: parts.publicUrl,
+      // Read once the body is in, so that a slow sender cannot outlast a deadline.
+      now: parts.clock.now(),
+    };
+    const result = await (transaction
+      ? inTransaction(route, req, call)
+      : route.handle(call));
+    await respond(route, res, result);
+  });
+}

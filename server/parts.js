@@ -1,0 +1,53 @@
+import { fileURLToPath } from 'node:url';
+import { APP_REDIRECT, browserRedirect } from '../common/addresses.js';
+import { createMailer } from './channels/mail.js';
+import { openDatabase } from './db/database.js';
+import { createLog } from './log.js';
+
+/**
+ * What the routes and jobs work with, made from the settings and from whatever
+ * an entry point hands in: `sms` and `push` senders, more `origins` and sign-in
+ * `redirects`, a `clock`, a `log`, or another `appDir` for the browser build.
+ */
+export function createParts(settings, handedIn = {}) {
+  const {
+    databaseUrl,
+    publicUrl,
+    trustProxy = 0,
+    logLevel = 'info',
+  } = settings;
+  const {
+    sms,
+    push,
+    origins = [],
+    redirects = [],
+    clock = { now: () => new Date() },
+    log = createLog(logLevel),
+    appDir = fileURLToPath(new URL('../dist', import.meta.url)),
+  } = handedIn;
+
+  return {
+    database: openDatabase(databaseUrl, log),
+    channels: {
+      mail: createMailer(settings),
+      // Its own connections, so that a code never queues behind a mailing.
+      codeMail: createMailer(settings),
+      sms,
+      push,
+    },
+    redirects: [APP_REDIRECT, browserRedirect(publicUrl), ...redirects],
+    publicUrl,
+    trustProxy,
+    origins,
+    clock,
+    log,
+    appDir,
+  };
+}
+
+export const closeParts = ({ database, channels }) =>
+  Promise.all([
+    channels.mail.close(),
+    channels.codeMail.close(),
+    database.close(),
+  ]);

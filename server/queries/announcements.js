@@ -1,0 +1,2 @@
+export const LATEST_ANNOUNCEMENTS = `'[]'::json`;
+export const UNREAD_COUNT = '0';

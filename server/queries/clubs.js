@@ -1,0 +1,14 @@
+export const CLUB_FIELDS = `
+  c.id, c.code, c.name, c.timezone, c.language, c.is_demo as "isDemo",
+  c.fiscal_year_start_month as "fiscalYearStartMonth",
+  c.makeup_window_days as "makeupWindowDays",
+  c.exempt_count_when_present as "exemptCountWhenPresent"`;
+
+/**
+ * Makes changes that must see the whole club take turns, until the transaction
+ * ends. Returns the club as it then stands.
+ */
+export const lockClub = db =>
+  db.one(
+    `select ${CLUB_FIELDS} from clubs c where c.id = $club for no key update`,
+  );

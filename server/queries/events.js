@@ -1,0 +1,94 @@
+import { EVENT_DOCUMENTS } from './documents.js';
+import { isFor, isVisible, jsonRow, jsonRows, viewer } from './fragments.js';
+import { ACCEPTS_REPLIES, RESPONSE_FIELDS } from './responses.js';
+import { TALLY } from './tally.js';
+
+const SUMMARY_FIELDS = `
+  e.id, e.type, e.title, e.place, e.status, e.starts_at as "startsAt",
+  e.ends_at as "endsAt", e.deadline_at as "deadlineAt",
+  e.committee_id as "committeeId", e.series_id as "seriesId",
+  e.counts_for_attendance as "countsForAttendance"`;
+
+const DETAIL_FIELDS = `
+  e.agenda, e.reminder_offsets_hours as "reminderOffsetsHours",
+  coalesce(e.invited_at, e.invite_at) as "inviteAt", e.invited_at as "invitedAt",
+  e.created_by as "createdBy"`;
+
+const IS_FOR_VIEWER = isFor('e.committee_id', '$viewerId');
+
+const VIEWERS_RESPONSE =
+  'from responses r where r.event_id = e.id and r.member_id = $viewerId';
+
+const VIEWER_FIELDS = `
+  ${ACCEPTS_REPLIES} as open, ${IS_FOR_VIEWER} as "inAudience",
+  (select p.id from polls p where p.event_id = e.id) as "pollId",
+  ${jsonRow(`select ${RESPONSE_FIELDS} ${VIEWERS_RESPONSE}`)} as "myResponse"`;
+
+const SELECT_UPCOMING = `
+  select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS} from events e
+  where e.club_id = $club and e.status = 'scheduled' and e.ends_at > $now`;
+
+export const NEXT_MEETING = jsonRow(
+  `${SELECT_UPCOMING} and e.type = 'regular_meeting' order by e.ends_at limit 1`,
+);
+
+export const UNANSWERED_EVENTS = jsonRows(`
+  ${SELECT_UPCOMING} and e.invited_at is not null and ${ACCEPTS_REPLIES}
+    and ${IS_FOR_VIEWER} and not exists (select ${VIEWERS_RESPONSE})
+  order by e.deadline_at`);
+
+export const listEvents = (db, member, { from, to }, now) =>
+  db.many(
+    `select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS} from events e
+     where e.club_id = $club and ${isVisible('e.committee_id')}
+       and e.starts_at >= $from::date and e.starts_at < $to::date + 1
+     order by e.starts_at, e.id`,
+    { ...viewer(member), from, to, now },
+  );
+
+/** An event as this member may see it. Only the secretariat gets the tally. */
+export const findEvent = (db, member, id, now) =>
+  db.one(
+    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS},
+       (select k.name from committees k where k.id = e.committee_id) as "committeeName",
+       ${EVENT_DOCUMENTS} as documents
+       ${member.role === 'secretariat' ? `, ${TALLY} as tally` : ''}
+     from events e
+     where e.club_id = $club and e.id = $id and ${isVisible('e.committee_id')}`,
+    { ...viewer(member), id, now },
+  );
+
+/** An event as stored, held against other changes until the transaction ends. */
+export const lockEvent = (db, id) =>
+  db.one(
+    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS} from events e
+     where e.club_id = $club and e.id = $id for no key update`,
+    { id },
+  );
+
+/** Writes whole events, new or changed, in one statement. */
+export const upsertEvents = (db, events, now) =>
+  db.run(
+    `insert into events as old (id, club_id, series_id, type, committee_id, title, place,
+       agenda, starts_at, ends_at, deadline_at, invite_at, invited_at,
+       counts_for_attendance, reminder_offsets_hours, status, created_by, updated_at)
+     select id, $club, "seriesId", type, case when type = 'committee' then "committeeId" end,
+       title, place, agenda, "startsAt", "endsAt", "deadlineAt",
+       case when "invitedAt" is null and status = 'scheduled' then "inviteAt" end, "invitedAt",
+       "countsForAttendance", "reminderOffsetsHours", status, "createdBy", $now
+     from json_to_recordset($events) as given (id uuid, "seriesId" uuid, type text,
+       "committeeId" uuid, title text, place text, agenda text, "startsAt" timestamptz,
+       "endsAt" timestamptz, "deadlineAt" timestamptz, "inviteAt" timestamptz,
+       "invitedAt" timestamptz, "countsForAttendance" boolean,
+       "reminderOffsetsHours" int[], status text, "createdBy" uuid)
+     on conflict (id) do update set
+       type = excluded.type, committee_id = excluded.committee_id, title = excluded.title,
+       place = excluded.place, agenda = excluded.agenda, starts_at = excluded.starts_at,
+       ends_at = excluded.ends_at, deadline_at = excluded.deadline_at,
+       invite_at = excluded.invite_at, status = excluded.status,
+       counts_for_attendance = excluded.counts_for_attendance,
+       reminder_offsets_hours = excluded.reminder_offsets_hours,
+       revision = old.revision + 1, updated_at = $now
+     where old.club_id = $club`,
+    { events: JSON.stringify(events), now },
+  );

@@ -1,0 +1,14 @@
+import { LATEST_ANNOUNCEMENTS, UNREAD_COUNT } from './announcements.js';
+import { NEXT_MEETING, UNANSWERED_EVENTS } from './events.js';
+import { viewer } from './fragments.js';
+import { UNANSWERED_POLLS } from './polls.js';
+import { OWN_MONTHS } from './rates.js';
+
+/** Everything on Home, in one statement. `year` is the fiscal year's period. */
+export const findHome = (db, member, year, now) =>
+  db.one(
+    `select ${NEXT_MEETING} as "nextMeeting", ${UNANSWERED_EVENTS} as events,
+       ${UNANSWERED_POLLS} as polls, ${LATEST_ANNOUNCEMENTS} as announcements,
+       ${UNREAD_COUNT} as "unreadCount", ${OWN_MONTHS} as months`,
+    { ...viewer(member), ...year, now },
+  );

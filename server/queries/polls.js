@@ -1,0 +1,1 @@
+export const UNANSWERED_POLLS = `'[]'::json`;

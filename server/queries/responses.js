@@ -1,0 +1,46 @@
+import { isFor, jsonRow } from './fragments.js';
+
+export const RESPONSE_FIELDS = `
+  r.event_id as "eventId", r.answer, r.comment, r.guests, r.via, r.answered_at as "answeredAt"`;
+
+/** Whether `events e` takes replies at `$now`. */
+export const ACCEPTS_REPLIES = `(e.status = 'scheduled' and e.deadline_at >= $now)`;
+
+/**
+ * Saves a reply if the event takes it and no newer one stands. Returns the
+ * event's `status` and `open`, and the `response` if it was written.
+ * A comment or guests left undefined stay as they were.
+ */
+export const upsertResponse = (db, reply, now) =>
+  db.one(
+    `with target as (
+       select e.status, ${ACCEPTS_REPLIES} as open
+       from events e join members m on m.club_id = e.club_id
+       where e.club_id = $club and e.id = $eventId and m.id = $memberId and m.active
+         and ${isFor('e.committee_id', 'm.id')}
+     ), saved as (
+       insert into responses as r
+         (club_id, event_id, member_id, answer, comment, guests, via, answered_at)
+       select $club, $eventId, $memberId, $answer, $comment, coalesce($guests, 0), $via, $answeredAt
+       from target where open
+       on conflict (event_id, member_id) do update set
+         answer = $answer, via = $via, answered_at = $answeredAt,
+         guests = coalesce($guests, r.guests),
+         comment = case when $keepsComment then r.comment else $comment end
+       where r.answered_at <= $answeredAt
+       returning ${RESPONSE_FIELDS}
+     ), token as (
+       update reply_tokens set used_at = $now
+       where $via = 'notification' and exists (select from saved)
+         and event_id = $eventId and member_id = $memberId and used_at is null
+     )
+     select status, open, ${jsonRow('select * from saved')} as response from target`,
+    { ...reply, keepsComment: reply.comment === undefined, now },
+  );
+
+export const findResponse = (db, { eventId, memberId }) =>
+  db.maybe(
+    `select ${RESPONSE_FIELDS} from responses r
+     where r.club_id = $club and r.event_id = $eventId and r.member_id = $memberId`,
+    { eventId, memberId },
+  );

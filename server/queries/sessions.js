@@ -1,0 +1,66 @@
+export const insertSession = (db, session, now) =>
+  db.run(
+    `insert into sessions
+       (club_id, member_id, token_hash, by_phone, by_shared_contact, last_used_at)
+     values ($club, $memberId, $tokenHash, $byPhone, $shared, $now)`,
+    { byPhone: false, shared: false, ...session, now },
+  );
+
+export const touchSession = (db, id, now) =>
+  db.run(
+    'update sessions set last_used_at = $now where club_id = $club and id = $id',
+    { id, now },
+  );
+
+export const deleteSession = (db, id) =>
+  db.run('delete from sessions where club_id = $club and id = $id', { id });
+
+export const deleteSharedSessions = (db, memberId) =>
+  db.run(
+    `delete from sessions
+     where club_id = $club and member_id = $memberId and by_shared_contact`,
+    { memberId },
+  );
+
+/** Those of these members who are signed in, or signing in, by phone number. */
+export async function listPhoneUsers(db, memberIds) {
+  const rows = await db.many(
+    `select member_id as id from sessions
+     where club_id = $club and by_phone and member_id = any($memberIds)
+     union
+     select id from sign_in_attempts, unnest(member_ids) id
+     where club_id = $club and contact not like '%@%' and id = any($memberIds)`,
+    { memberIds },
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Ends members' tokens, devices, codes, reply links and feeds for good. */
+export const endAccess = (db, memberIds) =>
+  db.run(
+    `with tokens as (
+       delete from sessions where club_id = $club and member_id = any($memberIds)
+     ), codes as (
+       update sign_in_attempts
+       set member_ids = array(select unnest(member_ids) except select unnest($memberIds::uuid[]))
+       where club_id = $club and member_ids && $memberIds
+     ), links as (
+       delete from reply_tokens where club_id = $club and member_id = any($memberIds)
+     )
+     update members set calendar_feed_hash = null
+     where club_id = $club and id = any($memberIds)`,
+    { memberIds },
+  );
+
+/** A phone that someone else signed in on before now belongs to this session. */
+export const saveDevice = (db, device, now) =>
+  db.run(
+    `with handed_over as (
+       delete from devices
+       where club_id = $club and push_token = $pushToken and session_id <> $sessionId)
+     insert into devices (session_id, club_id, member_id, push_token, platform, updated_at)
+     values ($sessionId, $club, $memberId, $pushToken, $platform, $now)
+     on conflict (session_id) do update
+       set push_token = $pushToken, platform = $platform, updated_at = $now`,
+    { ...device, now },
+  );

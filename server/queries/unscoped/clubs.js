@@ -1,0 +1,31 @@
+import { CLUB_FIELDS } from '../clubs.js';
+
+export const findClubByCode = (database, code) =>
+  database.maybe(`select ${CLUB_FIELDS} from clubs c where c.code = $code`, {
+    code,
+  });
+
+export const isKnownTimezone = async (database, timezone) =>
+  (await database.run('select from pg_timezone_names where name = $timezone', {
+    timezone,
+  })) > 0;
+
+/** The new club, or null when its code is taken. */
+export const insertClub = (database, club, now) =>
+  database.maybe(
+    `insert into clubs as c
+       (code, name, timezone, language, fiscal_year_start_month, created_at)
+     values ($code, $name, $timezone, $language, $fiscalYearStartMonth, $now)
+     on conflict (code) do nothing
+     returning ${CLUB_FIELDS}`,
+    { ...club, now },
+  );
+
+export const deleteOutdatedDemo = (database, now) =>
+  database.run(
+    `delete from clubs
+     where is_demo
+       and (created_at at time zone timezone)::date
+         <> ($now::timestamptz at time zone timezone)::date`,
+    { now },
+  );

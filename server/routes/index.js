@@ -1,0 +1,46 @@
+import announcements from './announcements.js';
+import attendance from './attendance.js';
+import calendarFeed from './calendarFeed.js';
+import club from './club.js';
+import committees from './committees.js';
+import documents from './documents.js';
+import events from './events.js';
+import health from './health.js';
+import hostedSignIn from './hostedSignIn.js';
+import leaves from './leaves.js';
+import makeups from './makeups.js';
+import me from './me.js';
+import members from './members.js';
+import messages from './messages.js';
+import polls from './polls.js';
+import replies from './replies.js';
+import replyPage from './replyPage.js';
+import reports from './reports.js';
+import sessions from './sessions.js';
+import spreadsheets from './spreadsheets.js';
+
+/** The route table. `http/route.js` says what an entry may hold. */
+export const routes = [
+  // Express tries them in order, so the busiest come first.
+  replies,
+  me,
+  events,
+  // Before `members`, whose `/members/:id` would take `/members/export`.
+  spreadsheets,
+  announcements,
+  attendance,
+  calendarFeed,
+  club,
+  committees,
+  documents,
+  health,
+  hostedSignIn,
+  leaves,
+  makeups,
+  members,
+  messages,
+  polls,
+  replyPage,
+  reports,
+  sessions,
+].flat();

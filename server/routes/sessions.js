@@ -1,0 +1,29 @@
+import { clubCodeSchema, sessionSchema } from '../../common/schemas/signIn.js';
+import { lookUpClub } from '../actions/clubs.js';
+import { openSession } from '../actions/sessions.js';
+import { deleteSession } from '../queries/sessions.js';
+
+export default [
+  {
+    route: 'GET /clubs/lookup',
+    access: 'public',
+    query: clubCodeSchema,
+    async handle(call) {
+      const { code, name, isDemo } = await lookUpClub(call, call.query.code);
+      return { code, name, isDemo };
+    },
+  },
+  {
+    route: 'POST /auth/session',
+    access: 'public',
+    body: sessionSchema,
+    handle: ({ database, body, now }) => openSession(database, body, now),
+  },
+  {
+    route: 'POST /auth/signout',
+    access: 'member',
+    async handle({ db, sessionId }) {
+      await deleteSession(db, sessionId);
+    },
+  },
+];

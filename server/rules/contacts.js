@@ -1,0 +1,36 @@
+import { foldTyped, phoneDigits } from '../../common/folding.js';
+
+export const isEmail = contact => contact.includes('@');
+
+/** An e-mail address or a phone number, in the one form that is compared. */
+export function foldContact(typed) {
+  const contact = foldTyped(typed);
+  return isEmail(contact) ? contact : phoneDigits(contact);
+}
+
+/** Whom a contact may sign in as. A shared one never opens the secretariat. */
+export function accountsOf(contact, members) {
+  const holders = members.filter(
+    ({ email, phone }) =>
+      email === contact || (phone && phoneDigits(phone) === contact),
+  );
+  const shared = holders.length > 1;
+  return holders
+    .filter(({ active, role }) => active && !(shared && role === 'secretariat'))
+    .map(member => ({ ...member, shared }));
+}
+
+/**
+ * The first secretariat account that lacks an e-mail address of its own, among
+ * a club's members as they would be after a change.
+ */
+export function exposedSecretariat(members) {
+  const holders = new Map();
+  members.forEach(({ email }) =>
+    holders.set(email, (holders.get(email) ?? 0) + 1),
+  );
+  return members.find(
+    ({ active, role, email }) =>
+      active && role === 'secretariat' && (!email || holders.get(email) > 1),
+  );
+}

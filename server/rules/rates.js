@@ -1,0 +1,1 @@
+export const ownRates = months => ({ rate: null, months });

@@ -1,0 +1,13 @@
+import { fileURLToPath } from 'node:url';
+import { Eta } from 'eta';
+import { palette } from '../../common/palette.js';
+import { wordsFor } from '../../common/words.js';
+
+const eta = new Eta({
+  views: fileURLToPath(new URL('templates', import.meta.url)),
+  cache: true,
+});
+
+/** HTML from a template, which gets `t` and `format` in that language. */
+export const render = (template, language, facts) =>
+  eta.render(template, { ...wordsFor(language), palette, ...facts });
