@@ -1,0 +1,76 @@
+import { existsSync } from 'node:fs';
+import { APP_PATH, APP_SCHEME } from './common/addresses.js';
+import { palette } from './common/palette.js';
+import { FONT_FAMILY } from './constants/theme.js';
+
+const fonts = [
+  { path: './assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf', weight: 400 },
+  { path: './assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf', weight: 700 },
+];
+
+// Firebase's plugins fail without the operator's two files, so they wait for them.
+const firebaseFiles = {
+  android: './google-services.json',
+  ios: './GoogleService-Info.plist',
+};
+const crashReports = Object.values(firebaseFiles).every(existsSync);
+const firebasePlugins = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+];
+
+export default {
+  name: 'Tsudoi',
+  slug: 'tsudoi',
+  version: '1.0.0',
+  scheme: APP_SCHEME,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'light',
+  ios: {
+    bundleIdentifier: APP_SCHEME,
+    supportsTablet: true,
+    ...(crashReports && { googleServicesFile: firebaseFiles.ios }),
+  },
+  android: {
+    package: APP_SCHEME,
+    // The saved roster stays on the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      backgroundColor: palette.ink,
+    },
+    ...(crashReports && { googleServicesFile: firebaseFiles.android }),
+  },
+  web: { favicon: './assets/icon.png', themeColor: palette.ink },
+  experiments: { baseUrl: APP_PATH },
+  extra: { apiUrl: process.env.PUBLIC_URL, crashReports },
+  plugins: [
+    [
+      'expo-font',
+      {
+        android: {
+          fonts: [{ fontFamily: FONT_FAMILY, fontDefinitions: fonts }],
+        },
+        ios: { fonts: fonts.map(({ path }) => path) },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 220,
+        backgroundColor: palette.ink,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification.png', color: palette.ink },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    'expo-background-task',
+    'expo-secure-store',
+    'expo-web-browser',
+    ...(crashReports ? firebasePlugins : []),
+  ],
+};

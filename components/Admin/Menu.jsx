@@ -1,0 +1,80 @@
+import { useWords } from '../../hooks/words.js';
+import { Panel, Tiles } from '../global/index.js';
+
+function Menu({ pendingMakeups }) {
+  const { t } = useWords();
+  return (
+    <>
+      <Panel icon="calendar-outline" title={t('admin.meetings')}>
+        <Tiles
+          tiles={[
+            {
+              icon: 'add-outline',
+              label: t('admin.newEvent'),
+              screen: 'NewEvent',
+            },
+            {
+              icon: 'repeat-outline',
+              label: t('admin.newSeries'),
+              screen: 'NewSeries',
+            },
+            {
+              icon: 'options-outline',
+              label: t('admin.newPoll'),
+              screen: 'NewPoll',
+            },
+            {
+              icon: 'swap-horizontal-outline',
+              label: t('admin.makeups'),
+              screen: 'MakeupApprovals',
+              count: pendingMakeups,
+            },
+            {
+              icon: 'bar-chart-outline',
+              label: t('admin.report'),
+              screen: 'Report',
+            },
+          ]}
+        />
+      </Panel>
+      <Panel icon="people-outline" title={t('admin.club')}>
+        <Tiles
+          tiles={[
+            {
+              icon: 'megaphone-outline',
+              label: t('admin.announce'),
+              screen: 'NewNotice',
+            },
+            {
+              icon: 'cloud-upload-outline',
+              label: t('admin.upload'),
+              screen: 'DocumentUpload',
+            },
+            {
+              icon: 'person-add-outline',
+              label: t('admin.members'),
+              screen: 'ManageMembers',
+            },
+            {
+              icon: 'git-network-outline',
+              label: t('admin.committees'),
+              screen: 'Committees',
+            },
+            {
+              icon: 'download-outline',
+              label: t('admin.import'),
+              screen: 'RosterImport',
+            },
+            {
+              icon: 'settings-outline',
+              label: t('admin.settings'),
+              screen: 'ClubSettings',
+            },
+          ]}
+        />
+      </Panel>
+    </>
+  );
+}
+
+export default Menu;

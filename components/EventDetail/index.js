@@ -1,0 +1,4 @@
+export { default as Agenda } from './Agenda.jsx';
+export { default as EventReply } from './EventReply.jsx';
+export { default as Manage } from './Manage.jsx';
+export { default as ReplyNote } from './ReplyNote.jsx';

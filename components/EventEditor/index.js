@@ -1,0 +1,3 @@
+export { default as EventBasics } from './EventBasics.jsx';
+export { default as EventTimes } from './EventTimes.jsx';
+export { default as ReminderChoice } from './ReminderChoice.jsx';

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+import { clockOf } from '../../common/time.js';
+import { useClub, useMe } from '../../hooks/account.js';
+import { useClubTime } from '../../hooks/clubTime.js';
+import { useWords } from '../../hooks/words.js';
+import { Avatar, Text } from '../global/index.js';
+
+function partOfDay(now) {
+  const time = clockOf(now);
+  if (time < '04:00' || time >= '18:00') return 'evening';
+  return time < '12:00' ? 'morning' : 'afternoon';
+}
+
+function Greeting() {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const club = useClub();
+  const { name } = useMe();
+  const part = useClubTime(partOfDay);
+
+  return (
+    <View className="flex-row items-center gap-3 px-1">
+      <View className="flex-1">
+        <Text color="muted">{club.name}</Text>
+        <Text role="heading" size="lead" bold>
+          {t(`home.greeting.${part}`, { name })}
+        </Text>
+      </View>
+      <Pressable
+        role="button"
+        aria-label={t('home.account')}
+        onPress={() => navigation.navigate('MyPage')}
+        className="rounded-full active:opacity-60"
+      >
+        <Avatar name={name} />
+      </Pressable>
+    </View>
+  );
+}
+
+export default Greeting;

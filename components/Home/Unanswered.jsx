@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWords } from '../../hooks/words.js';
+import { DateStamp, Panel, Row, Stamp } from '../global/index.js';
+
+function Unanswered({ items }) {
+  const { t, format } = useWords();
+  const navigation = useNavigation();
+  if (items.length === 0) return null;
+
+  return (
+    <Panel icon="hourglass-outline" title={t('home.waiting')}>
+      {items.map(({ kind, id, title, startsAt, deadlineAt, closesAt }) =>
+        kind === 'poll' ? (
+          <Row
+            key={id}
+            leading={<Stamp caption={t('home.poll')} icon="options-outline" />}
+            title={title}
+            subtitle={t('home.closes', { time: format.dayTime(closesAt) })}
+            onPress={() => navigation.navigate('PollDetail', { id })}
+          />
+        ) : (
+          <Row
+            key={id}
+            leading={<DateStamp date={startsAt} />}
+            title={title}
+            subtitle={t('events.replyBy', { time: format.dayTime(deadlineAt) })}
+            onPress={() => navigation.navigate('EventDetail', { id })}
+          />
+        ),
+      )}
+    </Panel>
+  );
+}
+
+export default Unanswered;

@@ -1,0 +1,4 @@
+export { default as Greeting } from './Greeting.jsx';
+export { default as NextMeeting } from './NextMeeting.jsx';
+export { default as Shortcuts } from './Shortcuts.jsx';
+export { default as Unanswered } from './Unanswered.jsx';

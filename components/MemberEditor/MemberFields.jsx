@@ -1,0 +1,53 @@
+import { roles } from '../../common/schemas/members.js';
+import { useWords } from '../../hooks/words.js';
+import {
+  ChoiceField,
+  DateField,
+  Panel,
+  TextField,
+  ToggleField,
+} from '../global/index.js';
+
+function MemberFields() {
+  const { t } = useWords();
+  return (
+    <>
+      <Panel padded icon="person-outline" title={t('members.profile')}>
+        <TextField name="name" label={t('members.name')} />
+        <TextField
+          name="kana"
+          label={t('members.kana')}
+          hint={t('members.kanaHint')}
+        />
+        <TextField name="position" label={t('members.position')} />
+        <TextField
+          name="email"
+          label={t('members.email')}
+          hint={t('members.emailHint')}
+          inputMode="email"
+          autoCapitalize="none"
+        />
+        <TextField name="phone" label={t('members.phone')} inputMode="tel" />
+      </Panel>
+      <Panel padded icon="ribbon-outline" title={t('members.membership')}>
+        <DateField name="joinedOn" label={t('members.joinedOn')} />
+        <ChoiceField
+          name="role"
+          label={t('members.roleLabel')}
+          hint={t('members.roleHint')}
+          options={roles.map(value => ({
+            value,
+            label: t(`members.role.${value}`),
+          }))}
+        />
+        <ToggleField
+          name="exemptFromAttendance"
+          label={t('members.exempt')}
+          hint={t('members.exemptHint')}
+        />
+      </Panel>
+    </>
+  );
+}
+
+export default MemberFields;

@@ -1,0 +1,2 @@
+export { default as Activation } from './Activation.jsx';
+export { default as MemberFields } from './MemberFields.jsx';

@@ -1,0 +1,22 @@
+import { Pressable } from 'react-native';
+
+/** Something to tick: a `radio`, `checkbox` or `switch`. */
+function Checkable({ role = 'checkbox', checked, onPress, ...props }) {
+  // In a browser, Pressable takes Space only on buttons.
+  const pressOnSpace = event => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      aria-checked={checked}
+      onPress={onPress}
+      onKeyDown={pressOnSpace}
+      {...props}
+    />
+  );
+}
+
+export default Checkable;

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import Checkable from './Checkable.jsx';
+import Icon from './Icon.jsx';
+import Text from './Text.jsx';
+
+const toggled = (values, value) =>
+  values.includes(value)
+    ? values.filter(other => other !== value)
+    : [...values, value];
+
+/** Chips for `options` of `{value, label}`. With `multiple`, `value` is a list. */
+function Choices({ label, options, value, onChange, multiple }) {
+  return (
+    <View
+      role={multiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      className="flex-row flex-wrap gap-2"
+    >
+      {options.map(option => {
+        const chosen = multiple
+          ? value.includes(option.value)
+          : value === option.value;
+        return (
+          <Checkable
+            key={String(option.value)}
+            role={multiple ? 'checkbox' : 'radio'}
+            checked={chosen}
+            onPress={() =>
+              onChange(multiple ? toggled(value, option.value) : option.value)
+            }
+            className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-3 py-1.5 active:opacity-70 ${chosen ? 'border-ink bg-ink' : 'border-edge bg-white'}`}
+          >
+            {chosen && <Icon name="checkmark" color="white" size={18} />}
+            <Text
+              bold={chosen}
+              color={chosen ? 'white' : 'ink'}
+              className="shrink"
+            >
+              {option.label}
+            </Text>
+          </Checkable>
+        );
+      })}
+    </View>
+  );
+}
+
+export default Choices;

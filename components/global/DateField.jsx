@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { isDate } from '../../common/schemas/fields.js';
+import { useFormField } from '../../hooks/forms.js';
+import { useWords } from '../../hooks/words.js';
+import { platform } from '../../platform/current.js';
+import Field from './Field.jsx';
+
+const partsOf = { date: ['date'], time: ['time'], dateTime: ['date', 'time'] };
+
+/** A club `date`, `time` or `dateTime`, such as `2027-01-12T12:30`. */
+function DateField({ name, label, hint, mode = 'date', onChange }) {
+  const { t, format, language } = useWords();
+  const { value, setValue, error } = useFormField(name);
+  const { DateInput } = platform;
+  const parts = partsOf[mode];
+  const texts = parts.map((_, i) => value?.split('T')[i] ?? '');
+
+  const change = (changed, text) => {
+    const next = texts.map((old, i) => (i === changed ? text : old));
+    (onChange ?? setValue)(next.some(Boolean) ? next.join('T') : '');
+  };
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View className="flex-row flex-wrap gap-2">
+        {parts.map((part, i) => (
+          <DateInput
+            key={part}
+            mode={part}
+            language={language}
+            label={parts.length > 1 ? t(`general.${part}Of`, { label }) : label}
+            value={texts[i]}
+            shown={
+              isDate(texts[i])
+                ? format.fullDay(texts[i])
+                : texts[i] || t('general.choose')
+            }
+            onChange={text => change(i, text)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+export default DateField;

@@ -1,0 +1,74 @@
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
+import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
+import { isGone } from '../../utils/failures.js';
+import Frame from './Frame.jsx';
+import Loaded from './Loaded.jsx';
+import Unloaded from './Unloaded.jsx';
+
+const STAY_PUT = { disabled: true };
+
+/**
+ * A screen that is one long list of rows on a white card. `items` default to the
+ * query's data, and a paged query reads on as the end comes near.
+ */
+function ListScreen({
+  query,
+  items = query.data,
+  renderItem,
+  keyOf = item => item.id,
+  header,
+  empty,
+  footer,
+  wide,
+  extraData,
+}) {
+  const pull = usePullToRefresh(query);
+  const column = `w-full self-center px-3 ${wide ? 'max-w-table' : 'max-w-column'}`;
+  const rows = isGone(query) ? [] : items;
+
+  const renderRow = ({ item, index }) => (
+    <View className={column}>
+      <View
+        className={`overflow-hidden ${index === 0 ? 'rounded-t-card' : ''} ${index === rows.length - 1 ? 'rounded-b-card' : ''}`}
+      >
+        {renderItem(item)}
+      </View>
+    </View>
+  );
+
+  return (
+    <Frame query={query} footer={footer}>
+      <FlashList
+        data={rows}
+        extraData={extraData}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <View className={`gap-3 ${header ? 'py-3' : 'pt-3'} ${column}`}>
+            {header}
+          </View>
+        }
+        ListEmptyComponent={
+          <View className={column}>
+            <Loaded query={query}>{() => empty}</Loaded>
+          </View>
+        }
+        ListFooterComponent={
+          <View className="pb-3">
+            {query.isFetchingNextPage && <Unloaded query={query} />}
+          </View>
+        }
+        onEndReached={() =>
+          query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })
+        }
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        {...pull}
+      />
+    </Frame>
+  );
+}
+
+export default ListScreen;

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import Icon from './Icon.jsx';
+import Text from './Text.jsx';
+
+function Problem({ text }) {
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      className="flex-row items-center gap-1.5"
+    >
+      <Icon name="alert-circle" color="absent" size={20} />
+      <Text bold color="absent" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export default Problem;

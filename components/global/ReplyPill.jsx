@@ -1,0 +1,22 @@
+import { useWords } from '../../hooks/words.js';
+import Pill from './Pill.jsx';
+
+const looks = {
+  attend: { tone: 'good', icon: 'checkmark' },
+  absent: { tone: 'bad', icon: 'close' },
+  none: { tone: 'waiting' },
+  cancelled: { tone: 'neutral', icon: 'ban' },
+};
+
+/** Where the member stands with an event. */
+function ReplyPill({ event }) {
+  const { t } = useWords();
+  const state =
+    event.status === 'cancelled'
+      ? 'cancelled'
+      : (event.myResponse?.answer ?? 'none');
+  if (state === 'none' && !event.inAudience) return null;
+  return <Pill label={t(`events.state.${state}`)} {...looks[state]} />;
+}
+
+export default ReplyPill;

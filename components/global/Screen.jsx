@@ -1,0 +1,29 @@
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
+import Frame from './Frame.jsx';
+import Loaded from './Loaded.jsx';
+
+/**
+ * A scrolling, centred column. With a `query`, `children` is a function of its
+ * data, and the loading, failed and offline states come with it.
+ */
+function Screen({ query, wide, footer, children }) {
+  const pull = usePullToRefresh(query);
+  return (
+    <Frame query={query} footer={footer}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={query && <RefreshControl {...pull} />}
+      >
+        <View
+          className={`w-full gap-3 self-center p-3 ${wide ? 'max-w-table' : 'max-w-column'}`}
+        >
+          {query ? <Loaded query={query}>{children}</Loaded> : children}
+        </View>
+      </ScrollView>
+    </Frame>
+  );
+}
+
+export default Screen;

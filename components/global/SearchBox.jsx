@@ -1,0 +1,36 @@
+import debounce from 'lodash.debounce';
+import { useEffect, useMemo } from 'react';
+import { TextInput, View } from 'react-native';
+import { palette } from '../../common/palette.js';
+import { useWords } from '../../hooks/words.js';
+import Icon from './Icon.jsx';
+
+const PAUSE_MS = 200;
+
+function SearchBox({ onSearch }) {
+  const { t } = useWords();
+  const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);
+  useEffect(() => search.cancel, [search]);
+
+  return (
+    <View className="justify-center">
+      <TextInput
+        role="searchbox"
+        aria-label={t('general.searchNames')}
+        placeholder={t('general.searchNames')}
+        placeholderTextColor={palette.muted}
+        onChangeText={search}
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="always"
+        inputMode="search"
+        className="min-h-14 rounded-control border border-edge bg-white pl-12 pr-4 font-sans text-body text-ink"
+      />
+      <View pointerEvents="none" className="absolute left-4">
+        <Icon name="search" color="muted" />
+      </View>
+    </View>
+  );
+}
+
+export default SearchBox;

@@ -1,0 +1,39 @@
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useWords } from '../../hooks/words.js';
+import Button from './Button.jsx';
+import Text from './Text.jsx';
+
+/** A card over the screen, with a way back. `Alert` does nothing in a browser. */
+function Sheet({ title, onClose, children }) {
+  const { t } = useWords();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ink/60">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow justify-center px-4 py-14"
+        >
+          <View className="w-full max-w-dialog gap-3 self-center rounded-card bg-white p-4">
+            <Text role="heading" aria-level={2} size="lead" bold>
+              {title}
+            </Text>
+            {children}
+            <Button
+              look="outline"
+              label={t('general.goBack')}
+              onPress={onClose}
+            />
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+export default Sheet;

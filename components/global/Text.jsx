@@ -1,0 +1,40 @@
+import { Text as NativeText } from 'react-native';
+
+const sizes = {
+  tab: 'text-tab',
+  caption: 'text-caption',
+  body: 'text-body',
+  lead: 'text-lead',
+  title: 'text-title',
+  figure: 'text-figure',
+};
+
+const colors = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  white: 'text-white',
+  mist: 'text-mist',
+  amber: 'text-amber',
+  attend: 'text-attend',
+  attendDeep: 'text-attendDeep',
+  absent: 'text-absent',
+  absentDeep: 'text-absentDeep',
+  waitingDeep: 'text-waitingDeep',
+};
+
+function Text({
+  size = 'body',
+  color = 'ink',
+  bold,
+  className = '',
+  ...props
+}) {
+  return (
+    <NativeText
+      className={`max-w-full font-sans ${sizes[size]} ${colors[color]} ${bold ? 'font-bold' : ''} ${className}`}
+      {...props}
+    />
+  );
+}
+
+export default Text;

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import CountBadge from './CountBadge.jsx';
+import Icon from './Icon.jsx';
+import Text from './Text.jsx';
+
+/** Icon tiles, each `{icon, label, screen, params?, count?}`. */
+function Tiles({ tiles }) {
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View className="flex-row flex-wrap p-1.5">
+      {tiles.map(({ icon, label, screen, params, count }) => (
+        <Pressable
+          key={label}
+          role="button"
+          onPress={() => navigation.navigate(screen, params)}
+          className={`basis-tile items-center gap-1.5 px-0.5 py-2.5 active:opacity-60 ${fontScale > 1.15 ? 'min-w-[50%]' : 'min-w-[25%]'}`}
+        >
+          <View className="h-14 w-14 items-center justify-center rounded-control bg-page">
+            <Icon name={icon} size={26} />
+            <CountBadge count={count} />
+          </View>
+          <Text size="caption" className="text-center">
+            {label}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+export default Tiles;

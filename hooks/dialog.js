@@ -1,0 +1,16 @@
+import { createContext, useContext } from 'react';
+
+export const DialogContext = createContext(null);
+
+/**
+ * `ask({title, message?, choices: [{value, label, look?}]})` resolves to the
+ * chosen value, or to undefined if the member backs out.
+ */
+export const useAsk = () => useContext(DialogContext);
+
+/** `confirm({title, message?, action, look?})` resolves to true on `action`. */
+export function useConfirm() {
+  const ask = useAsk();
+  return ({ action, look = 'absent', ...question }) =>
+    ask({ ...question, choices: [{ value: true, label: action, look }] });
+}

@@ -1,0 +1,5 @@
+import { getHome } from '../services/me.js';
+import { useRead } from './read.js';
+
+export const useHome = select =>
+  useRead({ queryKey: ['home'], queryFn: getHome, select });

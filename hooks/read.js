@@ -1,0 +1,45 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import {
+  hashKey,
+  onlineManager,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
+
+/** Screens stay mounted behind others. They read only in front, and on coming back. */
+function useWhileInFront({ enabled = true, ...options }) {
+  const navigation = useNavigation();
+  const client = useQueryClient();
+  const key = hashKey(options.queryKey);
+  useFocusEffect(
+    useCallback(() => {
+      client.refetchQueries(
+        { queryKey: JSON.parse(key), exact: true, stale: true, type: 'active' },
+        { cancelRefetch: false },
+      );
+    }, [client, key]),
+  );
+  return { ...options, enabled: () => enabled && navigation.isFocused() };
+}
+
+/** `useQuery` for a screen. */
+export const useRead = options => useQuery(useWhileInFront(options));
+
+export const itemsOf = ({ items }) => items;
+
+const allItems = ({ pages }) => pages.flatMap(itemsOf);
+
+/** A list that grows. `getPage(after)` reads one page; `data` is all items so far. */
+export const usePages = ({ getPage, ...options }) =>
+  useInfiniteQuery({
+    ...useWhileInFront(options),
+    queryFn: ({ pageParam }) => getPage(pageParam),
+    initialPageParam: null,
+    getNextPageParam: page => page.next,
+    select: allItems,
+  });
+
+export const useOnline = () =>
+  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());

@@ -1,0 +1,6 @@
+import { useSelector } from 'react-redux';
+import { wordsFor } from '../common/words.js';
+import { selectLanguage } from '../redux/preferencesSlice.js';
+
+/** `{t, format, language}` for whoever is reading. */
+export const useWords = () => wordsFor(useSelector(selectLanguage));

@@ -1,0 +1,45 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useSelector } from 'react-redux';
+import { palette } from '../common/palette.js';
+import { useWords } from '../hooks/words.js';
+import { platform } from '../platform/current.js';
+import { selectCurrentCode, selectMember } from '../redux/clubsSlice.js';
+import { queryClientFor } from '../services/queryClients.js';
+import { linking } from './linking.js';
+import SignedInStack from './SignedInStack.jsx';
+import SignedOutStack from './SignedOutStack.jsx';
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: palette.page },
+};
+
+const documentTitle = {
+  formatter: options => [options?.title, 'Tsudoi'].filter(Boolean).join(' · '),
+};
+
+const selectOpenCode = state =>
+  selectMember(state) ? selectCurrentCode(state) : null;
+
+function Navigator() {
+  const clubCode = useSelector(selectOpenCode);
+  const { language } = useWords();
+  useEffect(() => platform.declareLanguage?.(language), [language]);
+
+  // Keyed by club, so that no screen of one outlives a switch to another.
+  return (
+    <QueryClientProvider key={clubCode} client={queryClientFor(clubCode)}>
+      <NavigationContainer
+        theme={theme}
+        documentTitle={documentTitle}
+        linking={clubCode ? linking : undefined}
+      >
+        {clubCode ? <SignedInStack /> : <SignedOutStack />}
+      </NavigationContainer>
+    </QueryClientProvider>
+  );
+}
+
+export default Navigator;

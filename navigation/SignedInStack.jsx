@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDeviceRegistration, useIsSecretariat } from '../hooks/account.js';
+import { useWords } from '../hooks/words.js';
+import { renderHeader } from './Header.jsx';
+import { stackRoutes } from './routes/index.js';
+import Tabs from './Tabs.jsx';
+
+const Stack = createNativeStackNavigator();
+
+function SignedInStack() {
+  const { t } = useWords();
+  const isSecretariat = useIsSecretariat();
+  useDeviceRegistration();
+
+  return (
+    <Stack.Navigator screenOptions={{ header: renderHeader }}>
+      <Stack.Screen
+        name="Tabs"
+        component={Tabs}
+        options={{ headerShown: false }}
+      />
+      {stackRoutes
+        .filter(route => isSecretariat || !route.secretariat)
+        .map(({ name, screen, title }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screen}
+            options={{ title: t(title) }}
+          />
+        ))}
+    </Stack.Navigator>
+  );
+}
+
+export default SignedInStack;

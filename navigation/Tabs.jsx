@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsSecretariat } from '../hooks/account.js';
+import { useWords } from '../hooks/words.js';
+import { renderHeader } from './Header.jsx';
+import tabRoutes from './routes/tabs.js';
+import { renderTabBar } from './TabBar.jsx';
+
+const Tab = createBottomTabNavigator();
+
+function Tabs() {
+  const { t } = useWords();
+  const isSecretariat = useIsSecretariat();
+
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      backBehavior="fullHistory"
+      screenOptions={{ header: renderHeader }}
+    >
+      {tabRoutes
+        .filter(route => isSecretariat || !route.secretariat)
+        .map(({ name, screen, title, icon }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={screen}
+            options={{ title: t(title), icon, headerShown: name !== 'Home' }}
+          />
+        ))}
+    </Tab.Navigator>
+  );
+}
+
+export default Tabs;

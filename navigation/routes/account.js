@@ -1,0 +1,5 @@
+import MyPage from '../../screens/MyPage.jsx';
+
+export default [
+  { name: 'MyPage', path: 'me', screen: MyPage, title: 'myPage.title' },
+];

@@ -1,0 +1,25 @@
+import EventDetail from '../../screens/EventDetail.jsx';
+import EventEditor from '../../screens/EventEditor.jsx';
+
+export default [
+  {
+    name: 'EventDetail',
+    path: 'events/:id',
+    screen: EventDetail,
+    title: 'events.detail',
+  },
+  {
+    name: 'NewEvent',
+    path: 'events/new',
+    screen: EventEditor,
+    title: 'events.new',
+    secretariat: true,
+  },
+  {
+    name: 'EditEvent',
+    path: 'events/:id/edit',
+    screen: EventEditor,
+    title: 'events.edit',
+    secretariat: true,
+  },
+];

@@ -1,0 +1,15 @@
+/** Takes a `YYYY-MM-DD` date or an `HH:mm` time in the browser's own field. */
+function DateInput({ mode, value, label, onChange }) {
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      value={value}
+      max={mode === 'date' ? '2199-12-31' : undefined}
+      onChange={event => onChange(event.target.value)}
+      className="min-h-14 max-w-full grow rounded-control border border-edge bg-white px-3 font-sans text-body text-ink"
+    />
+  );
+}
+
+export default DateInput;

@@ -1,0 +1,23 @@
+import { APP_PATH, browserRedirect } from '../../common/addresses.js';
+
+const WANTED = 'wantedPath';
+
+export const redirectUri = browserRedirect(window.location.origin);
+
+/** Leaves the page, which comes back through `watchReturns`. */
+export async function open(url) {
+  // So that a link from mail survives signing in.
+  sessionStorage.setItem(WANTED, window.location.pathname);
+  window.location.assign(url);
+}
+
+export async function watchReturns(handle) {
+  const { href } = window.location;
+  if (!href.startsWith(redirectUri)) return;
+  window.history.replaceState(
+    null,
+    '',
+    sessionStorage.getItem(WANTED) ?? APP_PATH,
+  );
+  await handle(href);
+}

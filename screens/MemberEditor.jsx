@@ -1,0 +1,42 @@
+import { memberSchema } from '../common/schemas/members.js';
+import {
+  EditorScreen,
+  Form,
+  SubmitButton,
+} from '../components/global/index.js';
+import { Activation, MemberFields } from '../components/MemberEditor/index.js';
+import { useToday } from '../hooks/clubTime.js';
+import { useMember, useSaveMember } from '../hooks/members.js';
+
+const schema = memberSchema.omit(['active']);
+
+function MemberEditor({ route, navigation }) {
+  const id = route.params?.id;
+  const today = useToday();
+  const save = useSaveMember(id);
+  const blank = {
+    name: '',
+    role: 'member',
+    exemptFromAttendance: false,
+    joinedOn: today,
+  };
+
+  return (
+    <EditorScreen id={id} query={useMember(id)}>
+      {member => (
+        <Form
+          schema={schema}
+          initialValues={member ?? blank}
+          mutation={save}
+          onSaved={() => navigation.goBack()}
+        >
+          <MemberFields />
+          <SubmitButton />
+          {member && <Activation member={member} />}
+        </Form>
+      )}
+    </EditorScreen>
+  );
+}
+
+export default MemberEditor;

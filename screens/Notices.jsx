@@ -1,0 +1,7 @@
+import { Screen } from '../components/global/index.js';
+
+function Notices() {
+  return <Screen />;
+}
+
+export default Notices;

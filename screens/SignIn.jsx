@@ -1,0 +1,41 @@
+import {
+  Brand,
+  Button,
+  Panel,
+  Screen,
+  Text,
+} from '../components/global/index.js';
+import { useLeaveClub, useSignIn } from '../hooks/account.js';
+import { useWords } from '../hooks/words.js';
+
+function SignIn({ route: { params: club } }) {
+  const { t } = useWords();
+  const signIn = useSignIn();
+  const leaveClub = useLeaveClub();
+
+  return (
+    <Screen>
+      <Brand
+        title={club.name}
+        subtitle={t('signIn.clubCodeIs', { code: club.code })}
+      />
+      <Panel padded>
+        <Text>{t('signIn.how')}</Text>
+        <Button
+          icon="log-in-outline"
+          label={t('signIn.title')}
+          busy={signIn.isPending}
+          onPress={() => signIn.mutate(club.code)}
+        />
+        <Text color="muted">{t('signIn.noAccount')}</Text>
+      </Panel>
+      <Button
+        look="outline"
+        label={t('signIn.otherClub')}
+        onPress={leaveClub}
+      />
+    </Screen>
+  );
+}
+
+export default SignIn;

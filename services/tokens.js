@@ -1,0 +1,8 @@
+import { platform } from '../platform/current.js';
+
+const keyOf = clubCode => `token.${clubCode}`;
+
+export const readToken = clubCode => platform.secrets.read(keyOf(clubCode));
+export const saveToken = (clubCode, token) =>
+  platform.secrets.write(keyOf(clubCode), token);
+export const removeToken = clubCode => platform.secrets.remove(keyOf(clubCode));

@@ -1,0 +1,54 @@
+import { DEFAULT_REMINDERS } from '../common/schemas/events.js';
+import { isDateTime } from '../common/schemas/fields.js';
+import {
+  shiftDate,
+  shiftWallClock,
+  wallClockMinutes,
+  wallClockOf,
+} from '../common/time.js';
+
+export const blankBasics = {
+  type: 'regular_meeting',
+  committeeId: null,
+  title: '',
+  place: '',
+  agenda: '',
+  countsForAttendance: true,
+  reminderOffsetsHours: DEFAULT_REMINDERS,
+};
+
+export const blankEvent = (today, date = shiftDate(today, 7)) => ({
+  ...blankBasics,
+  startsAt: `${date}T12:30`,
+  endsAt: `${date}T13:30`,
+  deadlineAt: `${shiftDate(date, -1)}T12:00`,
+  inviteAt: '',
+});
+
+export const eventToForm = event => ({
+  ...Object.fromEntries(
+    Object.entries(blankBasics).map(([name, blank]) => [
+      name,
+      event[name] ?? blank,
+    ]),
+  ),
+  startsAt: wallClockOf(event.startsAt),
+  endsAt: wallClockOf(event.endsAt),
+  deadlineAt: wallClockOf(event.deadlineAt),
+  // Blank invites on saving, as a poll's event should.
+  inviteAt:
+    event.inviteAt && !event.invitedAt && !event.pollId
+      ? wallClockOf(event.inviteAt)
+      : '',
+});
+
+/** The other times, moved along with a start that went `from` one time `to` another. */
+export const followStart = (values, from, to) =>
+  Object.fromEntries(
+    ['endsAt', 'deadlineAt', 'inviteAt']
+      .filter(name => isDateTime(values[name]))
+      .map(name => [
+        name,
+        shiftWallClock(values[name], wallClockMinutes(from, to)),
+      ]),
+  );

@@ -1,0 +1,21 @@
+import { catalogue } from '../common/errors/catalogue.js';
+
+/** What to tell a member about a failed call, in their language. */
+export function describeFailure(
+  t,
+  { code, status, values, fields },
+  fallback = 'errors.serverFault',
+) {
+  if (code === 'offline') return t('general.offlineBlocked');
+  if (fields) {
+    const [problem] = Object.values(fields);
+    return t(problem.code, problem);
+  }
+  return t(
+    status < 500 && catalogue[code] ? `errors.${code}` : fallback,
+    values,
+  );
+}
+
+/** Whether the server now denies what a read once returned. */
+export const isGone = query => [403, 404].includes(query.error?.status);
