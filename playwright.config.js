@@ -1,0 +1,28 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './test/support/chromium.js';
+
+export default defineConfig({
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: Math.min(availableParallelism(), 4),
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'dot',
+  projects: [
+    { name: 'rules', testDir: 'test/rules' },
+    { name: 'api', testDir: 'test/api' },
+    {
+      name: 'browser',
+      testDir: 'test/browser',
+      use: {
+        launchOptions,
+        actionTimeout: 20_000,
+        viewport: { width: 390, height: 844 },
+        // Far from the test clubs' Tokyo, so that any use of the phone's zone shows.
+        timezoneId: 'America/Los_Angeles',
+        screenshot: 'only-on-failure',
+      },
+    },
+  ],
+});

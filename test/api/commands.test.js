@@ -1,0 +1,38 @@
+import { expect, test } from '@playwright/test';
+import { signInByMail } from '../support/hostedLogin.js';
+import {
+  createClubByCommand,
+  runBin,
+  withRelease,
+} from '../support/release.js';
+
+test('the server names each missing setting', async () => {
+  const { code, stderr } = await runBin('serve', [], {
+    PUBLIC_URL: 'club',
+  }).catch(error => error);
+  expect(code).toBe(1);
+  for (const name of ['DATABASE_URL', 'PUBLIC_URL', 'SMTP_URL', 'MAIL_FROM'])
+    expect(stderr).toContain(name);
+});
+
+test('club:create makes a club that holds only its secretariat', () =>
+  withRelease(async release => {
+    const create = options => createClubByCommand(release.databaseUrl, options);
+    await create();
+    const secretary = await signInByMail(
+      release,
+      'sakura',
+      'secretary@example.org',
+    );
+    expect((await secretary.get('/members')).items).toMatchObject([
+      { role: 'secretariat' },
+    ]);
+
+    await expect(create()).rejects.toThrow('That club code is taken');
+    await expect(create({ code: 'DEMO' })).rejects.toThrow(
+      'That club code is taken',
+    );
+    await expect(
+      create({ code: 'mars', timezone: 'Mars/Base' }),
+    ).rejects.toThrow('time zone’s name');
+  }));

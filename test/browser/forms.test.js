@@ -1,0 +1,75 @@
+import { button, field, text } from '../support/browser.js';
+import { expect, test } from '../support/fixtures.js';
+
+test('a form shows errors by the field, and keeps its input when saving fails', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary, 'members/new');
+  await field(page, 'E-mail').fill(club.secretary.email);
+  await button(page, 'Save').click();
+  await expect(text(page, 'This is required')).toBeVisible();
+
+  await field(page, 'Name').fill('架空 太郎');
+  await button(page, 'Save').click();
+  await expect(field(page, 'E-mail')).toHaveAttribute('aria-invalid', 'true');
+
+  await field(page, 'E-mail').fill('taro@example.org');
+  await page.route('**/members', route => route.fulfill({ status: 502 }), {
+    times: 1,
+  });
+  await button(page, 'Save').click();
+  await expect(text(page, 'Could not save, try again')).toBeVisible();
+  await expect(field(page, 'Name')).toHaveValue('架空 太郎');
+
+  await button(page, 'Save').click();
+  await expect(field(page, 'Name')).toBeHidden();
+  expect((await club.secretary.get('/members')).items).toHaveLength(2);
+});
+
+test('leaving a changed form asks first', async ({ club, open }) => {
+  const page = await open(club.secretary, 'events/new');
+  await field(page, 'Title').fill('Half typed');
+  await button(page, 'Back').click();
+  await button(page, 'Go back').click();
+  await expect(field(page, 'Title')).toHaveValue('Half typed');
+
+  await button(page, 'Back').click();
+  await button(page, 'Leave').click();
+  await expect(field(page, 'Title')).toBeHidden();
+});
+
+test('a comment and guests go with the answer, and can be changed', async ({
+  club,
+  open,
+}) => {
+  const { id } = await club.addMeeting();
+  const page = await open(await club.addMember('Aiko'), `events/${id}`);
+  const attending = async () =>
+    (await club.secretary.get(`/events/${id}`)).tally.attending;
+
+  await field(page, 'Comment (optional)').fill('With my son');
+  await button(page, 'Attend').click();
+  await expect
+    .poll(attending)
+    .toMatchObject([{ comment: 'With my son', guests: 0 }]);
+
+  await button(page, 'Guests: one more').click();
+  await button(page, 'Save').click();
+  await expect
+    .poll(attending)
+    .toMatchObject([{ comment: 'With my son', guests: 1 }]);
+});
+
+test('moving an event’s start moves its end and deadline along', async ({
+  club,
+  open,
+}) => {
+  const { id } = await club.addMeeting();
+  const page = await open(club.secretary, `events/${id}`);
+  await button(page, 'Edit event').click();
+  await field(page, 'Starts: date').fill('2027-04-20');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Tue 20 Apr, 12:30–13:30')).toBeVisible();
+  await expect(text(page, 'Reply by Mon 19 Apr, 12:00')).toBeVisible();
+});

@@ -1,0 +1,62 @@
+import { expect, test } from '@playwright/test';
+import { foldName } from '../../common/folding.js';
+import { messages } from '../../common/messages/index.js';
+import { fiscalYearOf } from '../../common/time.js';
+import { wordsFor } from '../../common/words.js';
+
+const keysOf = (tree, prefix = '') =>
+  Object.entries(tree)
+    .flatMap(([key, value]) =>
+      typeof value === 'object'
+        ? keysOf(value, `${prefix}${key}.`)
+        : prefix + key,
+    )
+    .sort();
+
+test('English and Japanese have the same keys', () => {
+  expect(keysOf(messages.ja)).toEqual(keysOf(messages.en));
+});
+
+test('times read as the club’s wall clock', () => {
+  const time = '2027-01-12T07:30:00+09:00';
+  expect(wordsFor('en').format.dayTime(time)).toBe('Tue 12 Jan, 07:30');
+  expect(wordsFor('ja').format.dayTime(time)).toBe('1月12日(火) 07:30');
+});
+
+test('a member’s text is never treated as a placeholder', () => {
+  const words = wordsFor('en').t('signIn.smsText', {
+    code: '%{club} $&',
+    club: 'A',
+    minutes: 1,
+  });
+  expect(words).toContain('%{club} $& is your');
+});
+
+test('a fiscal year holds both of its ends', () => {
+  expect(fiscalYearOf('2027-06-30', 7)).toEqual({
+    from: '2026-07-01',
+    to: '2027-06-30',
+  });
+  expect(fiscalYearOf('2027-07-01', 7)).toEqual({
+    from: '2027-07-01',
+    to: '2028-06-30',
+  });
+  expect(fiscalYearOf('2028-02-29', 3)).toEqual({
+    from: '2027-03-01',
+    to: '2028-02-29',
+  });
+});
+
+for (const [typed, name] of [
+  ["O'Dal", 'O’Dallow'],
+  ['O’Dal', "O'Dallow"],
+  ['rene', 'René'],
+  ['かくう', 'カクウ タロウ'],
+  ['カクウ', 'かくう たろう'],
+  ['ｶｸｳ', 'かくう たろう'],
+  ['架空太郎', '架空 太郎'],
+]) {
+  test(`searching ${typed} finds ${name}`, () => {
+    expect(foldName(name)).toContain(foldName(typed));
+  });
+}

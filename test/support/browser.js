@@ -1,0 +1,30 @@
+import { readClock } from '../../utils/clubClock.js';
+
+/** A browser's storage as signing in leaves it. */
+export async function signedInStorage(caller) {
+  const { club, member, now } = await caller.get('/home');
+  const clubs = {
+    currentCode: club.code,
+    accounts: { [club.code]: { club, member, clock: readClock(now) } },
+  };
+  const localStorage = [
+    { name: `token.${club.code}`, value: caller.token },
+    {
+      name: 'persist:tsudoi',
+      value: JSON.stringify({ clubs: JSON.stringify(clubs) }),
+    },
+  ];
+  return { cookies: [], origins: [{ origin: caller.url, localStorage }] };
+}
+
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Text on the screen in front; those behind it stay in the page, hidden. */
+export const text = (page, words) =>
+  page.getByText(words).filter({ visible: true });
+
+export const field = (page, label) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();

@@ -1,0 +1,10 @@
+import which from 'which';
+
+const onPath = name => which.sync(name, { nothrow: true });
+
+/** The system's Chromium: `CHROMIUM_PATH`, or the first one on PATH. */
+export const launchOptions = {
+  executablePath:
+    process.env.CHROMIUM_PATH ??
+    ['chromium', 'chromium-browser', 'google-chrome'].map(onPath).find(Boolean),
+};

@@ -1,0 +1,13 @@
+import { randomBytes } from 'node:crypto';
+import { dropDatabase, ensureDatabase, urlOf } from '../../dev/database.js';
+
+/** Gives `work` the address of an empty database, and drops it afterwards. */
+export async function withDatabase(work) {
+  const url = urlOf(`tsudoi_test_${randomBytes(6).toString('hex')}`);
+  await ensureDatabase(url);
+  try {
+    return await work(url);
+  } finally {
+    await dropDatabase(url);
+  }
+}

@@ -1,0 +1,55 @@
+import { test as base } from '@playwright/test';
+import { migrate } from '../../server/db/migrate.js';
+import { signedInStorage } from './browser.js';
+import { withDatabase } from './database.js';
+import { startTestServer } from './server.js';
+
+export { expect } from '@playwright/test';
+
+export const test = base.extend({
+  /** More parts for the server, through `test.use`. */
+  handedIn: [{}, { option: true }],
+
+  databaseUrl: [
+    // Playwright reads a fixture's needs from this pattern, even when it has none.
+    // eslint-disable-next-line no-empty-pattern
+    ({}, provide) =>
+      withDatabase(async url => {
+        await migrate(url);
+        await provide(url);
+      }),
+    { scope: 'worker' },
+  ],
+
+  async server({ databaseUrl, handedIn }, provide, testInfo) {
+    const server = await startTestServer(databaseUrl, handedIn);
+    await server.database.run(
+      'with counts as (delete from rate_counts) delete from clubs',
+    );
+    await provide(server);
+    await server.stop();
+    if (testInfo.status !== 'passed')
+      process.stderr.write(server.logged.join(''));
+  },
+
+  club: async ({ server }, provide) => provide(await server.addClub()),
+
+  /** `open(caller, path)` is a new browser, signed in as them, at a screen's path. */
+  async open({ browser }, provide) {
+    const contexts = [];
+    const crashes = [];
+    await provide(async (caller, path = '', options = {}) => {
+      const context = await browser.newContext({
+        ...options,
+        storageState: await signedInStorage(caller),
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', error => crashes.push(error));
+      await page.goto(`${caller.url}/app/${path}`);
+      return page;
+    });
+    await Promise.all(contexts.map(context => context.close()));
+    base.expect(crashes).toEqual([]);
+  },
+});

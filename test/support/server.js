@@ -1,0 +1,71 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { openMailbox } from '../../dev/standIns/mailbox.js';
+import { createMemorySender } from '../../dev/standIns/memorySender.js';
+import { refreshDemo } from '../../server/demo/index.js';
+import { createApp } from '../../server/http/app.js';
+import { jobs } from '../../server/jobs/index.js';
+import { createLog } from '../../server/log.js';
+import { closeParts, createParts } from '../../server/parts.js';
+import { callerFor } from './caller.js';
+import { createClock } from './clock.js';
+import { addClub } from './clubs.js';
+
+/** The real app in this process, with a clock to move and jobs that run when asked. */
+export async function startTestServer(databaseUrl, handedIn) {
+  const listener = createServer({ keepAliveTimeout: 60_000 });
+  await once(listener.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${listener.address().port}`;
+
+  const mailbox = await openMailbox();
+  const standIns = {
+    clock: createClock(),
+    sms: createMemorySender(),
+    push: createMemorySender(),
+  };
+  const logged = [];
+  const parts = createParts(
+    {
+      databaseUrl,
+      publicUrl: url,
+      smtpUrl: mailbox.url,
+      mailFrom: 'tsudoi@example.org',
+    },
+    {
+      ...standIns,
+      log: createLog('info', { write: line => logged.push(line) }),
+      ...handedIn,
+    },
+  );
+  listener.on('request', createApp(parts));
+
+  const server = {
+    ...standIns,
+    url,
+    mailbox,
+    logged,
+    parts,
+    database: parts.database,
+    nobody: callerFor(url),
+    addClub: facts => addClub(server, facts),
+    async demoVisitor() {
+      await refreshDemo(parts);
+      const { token, member } = await server.nobody.post('/auth/session', {
+        clubCode: 'demo',
+      });
+      return { ...member, ...callerFor(url, token) };
+    },
+    /** One turn of each job, except the demo's, which most tests have no use for. */
+    async runJobs() {
+      for (const { run } of jobs.filter(({ name }) => name !== 'demo')) {
+        await run(parts, new AbortController().signal);
+      }
+    },
+    async stop() {
+      listener.close().closeAllConnections();
+      await closeParts(parts);
+      await mailbox.close();
+    },
+  };
+  return server;
+}
