@@ -27,6 +27,6 @@ export const theme = {
     borderRadius: { control: '14px', card: '20px' },
     maxWidth: { dialog: '440px', column: '680px', table: '1100px' },
     // In rem, so that things side by side stack when the text is large.
-    flexBasis: { tile: rem(76), half: rem(120), label: rem(136) },
+    flexBasis: { tile: rem(70), half: rem(120), label: rem(136) },
   },
 };
