@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import {
   cancelEvent,
   createEvent,
+  createSeries,
   editEvent,
   getEvent,
   getEvents,
@@ -43,9 +44,12 @@ export const useSaveEvent = id =>
     meta: { done: 'general.saved' },
   });
 
+export const useCreateSeries = () =>
+  useMutation({ mutationFn: createSeries, meta: { done: 'series.created' } });
+
 export const useCancelEvent = id =>
   useMutation({
-    mutationFn: () => cancelEvent(id),
+    mutationFn: scope => cancelEvent(id, scope),
     meta: { done: 'events.cancelDone' },
   });
 

@@ -1,9 +1,10 @@
-import { Menu } from '../components/Admin/index.js';
+import { FirstSteps, Menu } from '../components/Admin/index.js';
 import { Screen } from '../components/global/index.js';
 
 function Admin() {
   return (
     <Screen>
+      <FirstSteps />
       <Menu />
     </Screen>
   );

@@ -1,10 +1,11 @@
-import { eventSchema } from '../common/schemas/events.js';
+import { eventSchema, scopes, scopeSchema } from '../common/schemas/events.js';
 import {
   EventBasics,
   EventTimes,
   ReminderChoice,
 } from '../components/EventEditor/index.js';
 import {
+  ChoiceField,
   EditorScreen,
   Form,
   Panel,
@@ -14,6 +15,8 @@ import { useToday } from '../hooks/clubTime.js';
 import { useEvent, useSaveEvent } from '../hooks/events.js';
 import { useWords } from '../hooks/words.js';
 import { blankEvent, eventToForm } from '../utils/eventForm.js';
+
+const schema = eventSchema.shape(scopeSchema.fields);
 
 function EventEditor({ route, navigation }) {
   const { id, date } = route.params ?? {};
@@ -25,7 +28,7 @@ function EventEditor({ route, navigation }) {
     <EditorScreen id={id} query={useEvent(id)}>
       {event => (
         <Form
-          schema={eventSchema}
+          schema={schema}
           initialValues={event ? eventToForm(event) : blankEvent(today, date)}
           mutation={save}
           onSaved={saved => navigation.popTo('EventDetail', { id: saved.id })}
@@ -35,6 +38,19 @@ function EventEditor({ route, navigation }) {
             <EventTimes invited={Boolean(event?.invitedAt)} />
             <ReminderChoice />
           </Panel>
+          {event?.seriesId && (
+            <Panel padded>
+              <ChoiceField
+                name="scope"
+                label={t('series.appliesTo')}
+                hint={t('series.appliesToHint')}
+                options={scopes.map(value => ({
+                  value,
+                  label: t(`series.scope.${value}`),
+                }))}
+              />
+            </Panel>
+          )}
           <SubmitButton />
         </Form>
       )}

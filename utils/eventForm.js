@@ -1,13 +1,15 @@
 import { DEFAULT_REMINDERS } from '../common/schemas/events.js';
 import { isDateTime } from '../common/schemas/fields.js';
+import { DEFAULT_INVITE_DAYS } from '../common/schemas/series.js';
 import {
+  fiscalYearOf,
   shiftDate,
   shiftWallClock,
   wallClockMinutes,
   wallClockOf,
 } from '../common/time.js';
 
-export const blankBasics = {
+const blankBasics = {
   type: 'regular_meeting',
   committeeId: null,
   title: '',
@@ -25,7 +27,22 @@ export const blankEvent = (today, date = shiftDate(today, 7)) => ({
   inviteAt: '',
 });
 
+export const blankSeries = (today, { fiscalYearStartMonth }) => ({
+  ...blankBasics,
+  weekday: 2,
+  everyWeeks: 1,
+  weeksOfMonth: null,
+  startTime: '12:30',
+  endTime: '13:30',
+  from: today,
+  until: fiscalYearOf(today, fiscalYearStartMonth).to,
+  inviteDaysBefore: DEFAULT_INVITE_DAYS,
+  deadlineHoursBefore: 24,
+  skipDates: [],
+});
+
 export const eventToForm = event => ({
+  scope: 'one',
   ...Object.fromEntries(
     Object.entries(blankBasics).map(([name, blank]) => [
       name,

@@ -1,5 +1,17 @@
 export default {
   en: {
+    firstSteps: 'First steps',
+    done: 'Done',
+    step: {
+      members: 'Add your members',
+      meetings: 'Plan the year’s meetings',
+      code: 'Tell members the club code',
+    },
+    stepHint: {
+      members: 'Import the roster that you already keep',
+      meetings: 'One series makes them all',
+      code: 'They sign in with “%{code}” and their e-mail address',
+    },
     meetings: 'Meetings',
     newEvent: 'New event',
     newSeries: 'New series',
@@ -15,6 +27,18 @@ export default {
     settings: 'Settings',
   },
   ja: {
+    firstSteps: 'はじめに',
+    done: '済み',
+    step: {
+      members: '会員を登録する',
+      meetings: '年間の例会を登録する',
+      code: 'クラブコードを会員に伝える',
+    },
+    stepHint: {
+      members: 'お手元の名簿をそのまま取り込めます',
+      meetings: '1年分をまとめて作成できます',
+      code: '「%{code}」とメールアドレスでログインできます',
+    },
     meetings: '例会・行事',
     newEvent: '行事を作成',
     newSeries: '一括作成',

@@ -38,6 +38,7 @@ export default {
     committeeHint: 'Only its members and the secretariat see this event.',
     noCommittees: 'There are no committees yet. Add one under Admin.',
     chooseCommittee: 'Choose a committee',
+    notACommitteeEvent: 'Only a committee event has a committee',
     starts: 'Starts',
     ends: 'Ends',
     deadline: 'Reply deadline',
@@ -53,6 +54,7 @@ export default {
     deadlineTooLate: 'The deadline cannot be after the start',
     invitesTooLate: 'The invitation must go before the deadline',
     takeAttendance: 'Take attendance',
+    seeAttendance: 'See or correct attendance',
     cancel: 'Cancel event',
     cancelQuestion: 'Cancel this event?',
     cancelMessage: 'Everyone who was invited is told. This cannot be undone.',
@@ -94,6 +96,8 @@ export default {
     noCommittees:
       '委員会がまだありません。事務局メニューから追加してください。',
     chooseCommittee: '委員会を選んでください',
+    notACommitteeEvent:
+      '委員会を指定できるのは、種類が「委員会」のときだけです',
     starts: '開始',
     ends: '終了',
     deadline: '回答期限',
@@ -109,6 +113,7 @@ export default {
     deadlineTooLate: '回答期限は開始以前にしてください',
     invitesTooLate: '案内は回答期限より前に送ってください',
     takeAttendance: '出席をとる',
+    seeAttendance: '出席簿を確認・訂正',
     cancel: '中止にする',
     cancelQuestion: 'この行事を中止しますか？',
     cancelMessage: '案内済みの会員に中止をお知らせします。元には戻せません。',

@@ -16,16 +16,15 @@ import {
 } from './fields.js';
 
 export const eventTypes = ['regular_meeting', 'event', 'committee'];
+export const scopes = ['one', 'following'];
 export const DEFAULT_REMINDERS = [48, 24];
 
-export const reminderOffsets = () =>
-  list(wholeNumber(1, limits.reminderHours), { max: limits.reminders });
-
-export const committeeOfType = () =>
+// Dropping a committee in silence would show its event to the whole club.
+const committeeOfType = () =>
   id().when('type', ([type], field) =>
     type === 'committee'
       ? field.required({ code: 'events.chooseCommittee' })
-      : field,
+      : field.oneOf([null], { code: 'events.notACommitteeEvent' }),
   );
 
 const against = (other, code, holds) =>
@@ -48,11 +47,16 @@ const fields = {
   agenda: longText(),
   committeeId: id(),
   countsForAttendance: flag(),
-  reminderOffsetsHours: reminderOffsets(),
+  reminderOffsetsHours: list(wholeNumber(1, limits.reminderHours), {
+    max: limits.reminders,
+  }),
 };
 
+/** Which meetings of a series an edit or a cancellation is for. */
+export const scopeSchema = record({ scope: choice(scopes) });
+
 /** Each field by itself. The event they make is then held to `eventSchema`. */
-export const eventChangesSchema = record(fields).partial();
+export const eventChangesSchema = scopeSchema.shape(fields).partial();
 
 export const eventSchema = record({
   ...fields,

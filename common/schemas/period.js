@@ -3,27 +3,26 @@ import { limits } from '../limits.js';
 import { toDay } from '../time.js';
 import { date, isDate, record, REQUIRED, rule } from './fields.js';
 
-const bothDates =
-  test =>
-  (to, { parent: { from } }) =>
-    !isDate(from) || !isDate(to) || test(from, to);
+const againstFrom = (message, holds) =>
+  rule(
+    message,
+    (to, { parent: { from } }) =>
+      !isDate(from) || !isDate(to) || holds(from, to),
+  );
+
+/** The last day of a period whose first is the field `from`. */
+export const lastDay = () =>
+  date()
+    .required(REQUIRED)
+    .test(againstFrom({ code: 'fields.backwards' }, (from, to) => from <= to))
+    .test(
+      againstFrom(
+        { code: 'fields.periodTooLong', max: limits.periodYears },
+        (from, to) => toDay(to) < addYears(toDay(from), limits.periodYears),
+      ),
+    );
 
 export const periodSchema = record({
   from: date().required(REQUIRED),
-  to: date()
-    .required(REQUIRED)
-    .test(
-      rule(
-        { code: 'fields.backwards' },
-        bothDates((from, to) => from <= to),
-      ),
-    )
-    .test(
-      rule(
-        { code: 'fields.periodTooLong', max: limits.periodYears },
-        bothDates(
-          (from, to) => toDay(to) < addYears(toDay(from), limits.periodYears),
-        ),
-      ),
-    ),
+  to: lastDay(),
 });

@@ -1,1 +1,2 @@
+export { default as FirstSteps } from './FirstSteps.jsx';
 export { default as Menu } from './Menu.jsx';

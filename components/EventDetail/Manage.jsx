@@ -1,35 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCancelEvent } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
-import { Button, ConfirmButton } from '../global/index.js';
+import { Button } from '../global/index.js';
+import CancelEvent from './CancelEvent.jsx';
 
 /** What the secretariat can do to an event. */
 function Manage({ event }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const cancel = useCancelEvent(event.id);
-  if (event.status === 'cancelled') return null;
+  const { id, status } = event;
+  if (status === 'cancelled') return null;
 
   return (
     <>
       <Button
-        label={t('events.takeAttendance')}
-        onPress={() => navigation.navigate('Sheet', { id: event.id })}
+        label={t(
+          status === 'held' ? 'events.seeAttendance' : 'events.takeAttendance',
+        )}
+        onPress={() => navigation.navigate('Sheet', { id })}
       />
       <Button
         look="outline"
         label={t('events.edit')}
-        onPress={() => navigation.navigate('EditEvent', { id: event.id })}
+        onPress={() => navigation.navigate('EditEvent', { id })}
       />
-      {event.status === 'scheduled' && (
-        <ConfirmButton
-          label={t('events.cancel')}
-          question={t('events.cancelQuestion')}
-          message={t('events.cancelMessage')}
-          busy={cancel.isPending}
-          onConfirm={cancel.mutate}
-        />
-      )}
+      {status === 'scheduled' && <CancelEvent event={event} />}
     </>
   );
 }

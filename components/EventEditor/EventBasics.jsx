@@ -28,6 +28,7 @@ function EventBasics() {
           setValues({
             ...values,
             type,
+            committeeId: null,
             countsForAttendance: type === 'regular_meeting',
           })
         }

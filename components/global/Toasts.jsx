@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 
+const BELOW_HEADER = 60;
 const READING_TIME_MS = 5000;
 
 // The live region is always there, since screen readers announce only its changes.
@@ -40,7 +41,7 @@ function Toasts() {
   return (
     <Toast
       config={looks}
-      topOffset={top + 4}
+      topOffset={top + BELOW_HEADER}
       visibilityTime={READING_TIME_MS}
     />
   );

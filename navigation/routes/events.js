@@ -1,7 +1,15 @@
 import EventDetail from '../../screens/EventDetail.jsx';
 import EventEditor from '../../screens/EventEditor.jsx';
+import SeriesEditor from '../../screens/SeriesEditor.jsx';
 
 export default [
+  {
+    name: 'NewSeries',
+    path: 'series/new',
+    screen: SeriesEditor,
+    title: 'series.new',
+    secretariat: true,
+  },
   {
     name: 'EventDetail',
     path: 'events/:id',

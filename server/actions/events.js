@@ -1,40 +1,91 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
 import { eventSchema } from '../../common/schemas/events.js';
 import { findCommittee } from '../queries/committees.js';
-import { lockEvent, upsertEvents } from '../queries/events.js';
-import { newEvent } from '../rules/events.js';
+import { lockEvent, lockFollowing, upsertEvents } from '../queries/events.js';
+import { changesForLater, editedEvent, newEvent } from '../rules/events.js';
+import { seriesTimes } from '../rules/series.js';
 import {
   announceCancelled,
   announceEdited,
   announceNew,
 } from './eventNotices.js';
 
+/** Checks and writes events. One with no time for its invitation invites now. */
+async function saveEvents(db, drafts, now) {
+  drafts.forEach(draft => accept(eventSchema, draft));
+  const [{ committeeId }] = drafts;
+  if (committeeId) await findCommittee(db, committeeId);
+
+  const events = drafts.map(draft => ({
+    ...draft,
+    inviteAt: draft.inviteAt ?? now,
+  }));
+  await upsertEvents(db, events, now);
+  return events;
+}
+
+async function createEvents(db, member, list, now) {
+  const events = await saveEvents(
+    db,
+    list.map(facts => newEvent({ ...facts, createdBy: member.id })),
+    now,
+  );
+  await announceNew(db, events, now);
+  return events;
+}
+
 export async function createEvent(db, member, facts, now) {
-  if (facts.committeeId) await findCommittee(db, facts.committeeId);
-  const event = newEvent({
-    ...facts,
-    inviteAt: facts.inviteAt ?? now,
-    createdBy: member.id,
-  });
-  await upsertEvents(db, [event], now);
-  await announceNew(db, [event], now);
+  const [event] = await createEvents(db, member, [facts], now);
   return event;
 }
 
-export async function editEvent(db, id, changes, now) {
-  const before = await lockEvent(db, id);
-  const after = { ...before, ...changes, inviteAt: changes.inviteAt ?? now };
-  accept(eventSchema, { ...after, inviteAt: changes.inviteAt });
-  if (changes.committeeId) await findCommittee(db, changes.committeeId);
-  await upsertEvents(db, [after], now);
-  await announceEdited(db, [{ before, after }], now);
+export async function createSeries(db, member, series, now) {
+  const seriesId = randomUUID();
+  const { skipDates, ...facts } = series;
+  const meetings = seriesTimes(db.club, series).map(times => ({
+    ...facts,
+    ...times,
+    seriesId,
+  }));
+  await createEvents(db, member, meetings, now);
+  return seriesId;
 }
 
-export async function cancelEvent(db, id, now) {
-  const event = await lockEvent(db, id);
-  if (event.status === 'held') throw new Refusal('eventHeld');
-  if (event.status === 'cancelled') return;
-  await upsertEvents(db, [{ ...event, status: 'cancelled' }], now);
-  await announceCancelled(db, [event], now);
+const lockRest = async (db, first, scope) =>
+  scope === 'following' ? lockFollowing(db, first) : [];
+
+export async function editEvent(db, id, { scope, ...changes }, now) {
+  const { club } = db;
+  const first = await lockEvent(db, id);
+  if (first.status === 'cancelled') throw new Refusal('eventCancelled');
+  const rest = await lockRest(db, first, scope);
+
+  const saved = await saveEvents(
+    db,
+    [
+      editedEvent(club, first, changes),
+      ...rest.map(later =>
+        editedEvent(club, later, changesForLater(club, first, changes, later)),
+      ),
+    ],
+    now,
+  );
+  await announceEdited(
+    db,
+    [first, ...rest].map((before, i) => ({ before, after: saved[i] })),
+    now,
+  );
+}
+
+export async function cancelEvent(db, id, { scope }, now) {
+  const first = await lockEvent(db, id);
+  if (first.status === 'held') throw new Refusal('eventHeld');
+
+  const cancelled = [first, ...(await lockRest(db, first, scope))]
+    .filter(({ status }) => status === 'scheduled')
+    .map(event => ({ ...event, status: 'cancelled' }));
+  await upsertEvents(db, cancelled, now);
+  await announceCancelled(db, cancelled, now);
 }

@@ -7,6 +7,7 @@ const SUMMARY_FIELDS = `
   e.id, e.type, e.title, e.place, e.status, e.starts_at as "startsAt",
   e.ends_at as "endsAt", e.deadline_at as "deadlineAt",
   e.committee_id as "committeeId", e.series_id as "seriesId",
+  (select p.id from polls p where p.event_id = e.id) as "pollId",
   e.counts_for_attendance as "countsForAttendance"`;
 
 const DETAIL_FIELDS = `
@@ -21,7 +22,6 @@ const VIEWERS_RESPONSE =
 
 const VIEWER_FIELDS = `
   ${ACCEPTS_REPLIES} as open, ${IS_FOR_VIEWER} as "inAudience",
-  (select p.id from polls p where p.event_id = e.id) as "pollId",
   ${jsonRow(`select ${RESPONSE_FIELDS} ${VIEWERS_RESPONSE}`)} as "myResponse"`;
 
 const SELECT_UPCOMING = `
@@ -46,6 +46,14 @@ export const listEvents = (db, member, { from, to }, now) =>
     { ...viewer(member), from, to, now },
   );
 
+export const listSeries = (db, member, seriesId, now) =>
+  db.many(
+    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS} from events e
+     where e.club_id = $club and e.series_id = $seriesId
+     order by e.starts_at`,
+    { ...viewer(member), seriesId, now },
+  );
+
 /** An event as this member may see it. Only the secretariat gets the tally. */
 export const findEvent = (db, member, id, now) =>
   db.one(
@@ -66,13 +74,23 @@ export const lockEvent = (db, id) =>
     { id },
   );
 
+/** The meetings still to be held that follow an event in its series. */
+export const lockFollowing = (db, { seriesId, startsAt }) =>
+  db.many(
+    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS} from events e
+     where e.club_id = $club and e.series_id = $seriesId
+       and e.starts_at > $startsAt and e.status = 'scheduled'
+     order by e.starts_at for no key update`,
+    { seriesId, startsAt },
+  );
+
 /** Writes whole events, new or changed, in one statement. */
 export const upsertEvents = (db, events, now) =>
   db.run(
     `insert into events as old (id, club_id, series_id, type, committee_id, title, place,
        agenda, starts_at, ends_at, deadline_at, invite_at, invited_at,
        counts_for_attendance, reminder_offsets_hours, status, created_by, updated_at)
-     select id, $club, "seriesId", type, case when type = 'committee' then "committeeId" end,
+     select id, $club, "seriesId", type, "committeeId",
        title, place, agenda, "startsAt", "endsAt", "deadlineAt",
        case when "invitedAt" is null and status = 'scheduled' then "inviteAt" end, "invitedAt",
        "countsForAttendance", "reminderOffsetsHours", status, "createdBy", $now

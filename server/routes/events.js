@@ -1,10 +1,17 @@
 import {
   eventChangesSchema,
   eventSchema,
+  scopeSchema,
 } from '../../common/schemas/events.js';
 import { periodSchema } from '../../common/schemas/period.js';
-import { cancelEvent, createEvent, editEvent } from '../actions/events.js';
-import { findEvent, listEvents } from '../queries/events.js';
+import { seriesSchema } from '../../common/schemas/series.js';
+import {
+  cancelEvent,
+  createEvent,
+  createSeries,
+  editEvent,
+} from '../actions/events.js';
+import { findEvent, listEvents, listSeries } from '../queries/events.js';
 import { whole } from '../queries/fragments.js';
 
 export default [
@@ -43,9 +50,20 @@ export default [
   {
     route: 'POST /events/:id/cancel',
     access: 'secretariat',
-    async handle({ db, member, params, now }) {
-      await cancelEvent(db, params.id, now);
+    body: scopeSchema,
+    async handle({ db, member, params, body, now }) {
+      await cancelEvent(db, params.id, body, now);
       return findEvent(db, member, params.id, now);
+    },
+  },
+  {
+    route: 'POST /event-series',
+    access: 'secretariat',
+    body: seriesSchema,
+    status: 201,
+    async handle({ db, member, body, now }) {
+      const id = await createSeries(db, member, body, now);
+      return { id, events: await listSeries(db, member, id, now) };
     },
   },
 ];

@@ -1,0 +1,34 @@
+import { scopes } from '../../common/schemas/events.js';
+import { useAsk } from '../../hooks/dialog.js';
+import { useCancelEvent } from '../../hooks/events.js';
+import { useWords } from '../../hooks/words.js';
+import { Button } from '../global/index.js';
+
+function CancelEvent({ event }) {
+  const { t } = useWords();
+  const ask = useAsk();
+  const cancel = useCancelEvent(event.id);
+  const choices = event.seriesId
+    ? scopes.map(value => ({ value, label: t(`series.cancel.${value}`) }))
+    : [{ value: 'one', label: t('events.cancel') }];
+
+  async function askAndCancel() {
+    const scope = await ask({
+      title: t('events.cancelQuestion'),
+      message: t('events.cancelMessage'),
+      choices: choices.map(choice => ({ ...choice, look: 'absent' })),
+    });
+    if (scope) cancel.mutate(scope);
+  }
+
+  return (
+    <Button
+      look="warning"
+      label={t('events.cancel')}
+      busy={cancel.isPending}
+      onPress={() => askAndCancel()}
+    />
+  );
+}
+
+export default CancelEvent;

@@ -1,0 +1,36 @@
+import { seriesSchema } from '../common/schemas/series.js';
+import { EventBasics } from '../components/EventEditor/index.js';
+import { Form, Screen } from '../components/global/index.js';
+import {
+  SeriesDates,
+  SeriesNotices,
+  SeriesPattern,
+} from '../components/SeriesEditor/index.js';
+import { useClub } from '../hooks/account.js';
+import { useToday } from '../hooks/clubTime.js';
+import { useCreateSeries } from '../hooks/events.js';
+import { blankSeries } from '../utils/eventForm.js';
+
+function SeriesEditor({ navigation }) {
+  const today = useToday();
+  const club = useClub();
+  const create = useCreateSeries();
+
+  return (
+    <Screen>
+      <Form
+        schema={seriesSchema}
+        initialValues={blankSeries(today, club)}
+        mutation={create}
+        onSaved={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
+      >
+        <EventBasics />
+        <SeriesPattern />
+        <SeriesNotices />
+        <SeriesDates />
+      </Form>
+    </Screen>
+  );
+}
+
+export default SeriesEditor;
