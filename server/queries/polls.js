@@ -1,1 +1,97 @@
-export const UNANSWERED_POLLS = `'[]'::json`;
+import { isFor, isVisible, jsonRows, PAGE_SIZE, viewer } from './fragments.js';
+import {
+  COUNTS,
+  hasAnswered,
+  MARKS,
+  NOT_ANSWERED,
+  TURNOUT,
+  VIEWERS_ANSWERS,
+} from './pollAnswers.js';
+
+/** Whether `polls p` takes answers at `$now`. */
+export const ACCEPTS_ANSWERS =
+  '(p.fixed_candidate_id is null and p.closes_at > $now)';
+
+const IS_FOR_VIEWER = isFor('p.committee_id', '$viewerId');
+
+const POLL_FIELDS = `
+  p.id, p.title, p.description, p.closes_at as "closesAt", p.committee_id as "committeeId",
+  p.fixed_candidate_id as "fixedCandidateId", p.event_id as "eventId",
+  case when ${ACCEPTS_ANSWERS} then 'open'
+    when p.fixed_candidate_id is null then 'closed' else 'fixed' end as status,
+  ${IS_FOR_VIEWER} as "inAudience"`;
+
+const resultFields = ({ named }) => `
+  (select k.name from committees k where k.id = p.committee_id) as "committeeName",
+  ${VIEWERS_ANSWERS} as "myAnswers",
+  ${jsonRows(`
+    select d.id, d.starts_at as "startsAt", ${COUNTS} as counts
+      ${named ? `, ${MARKS} as marks` : ''}
+    from poll_candidates d where d.poll_id = p.id order by d.starts_at`)} as candidates
+  ${named ? `, ${NOT_ANSWERED} as "notAnswered"` : ''}`;
+
+const FROM_VISIBLE = `from polls p where p.club_id = $club and ${isVisible('p.committee_id')}`;
+
+export const UNANSWERED_POLLS = jsonRows(`
+  select p.id, p.title, p.closes_at as "closesAt" from polls p
+  where p.club_id = $club and ${ACCEPTS_ANSWERS} and ${IS_FOR_VIEWER}
+    and not ${hasAnswered('$viewerId')}
+  order by p.closes_at`);
+
+const PLACE_IN_LIST = `${ACCEPTS_ANSWERS}, p.created_at, p.id`;
+
+/** Open polls, then the others, the newest of each first. */
+export const listPolls = (db, member, after, now) =>
+  db.many(
+    `select ${POLL_FIELDS}, ${resultFields({ named: false })} ${FROM_VISIBLE}
+       and ($after::uuid is null or (${PLACE_IN_LIST}) <
+         (select ${PLACE_IN_LIST} ${FROM_VISIBLE} and p.id = $after))
+     order by (${PLACE_IN_LIST}) desc limit ${PAGE_SIZE + 1}`,
+    { ...viewer(member), after, now },
+  );
+
+/** A poll as this member may see it. Only the secretariat gets names. */
+export function findPoll(db, member, id, now) {
+  const asking = viewer(member);
+  return db.one(
+    `select ${POLL_FIELDS}, ${resultFields({ named: asking.secretariat })},
+       ${TURNOUT} as turnout
+     ${FROM_VISIBLE} and p.id = $id`,
+    { ...asking, id, now },
+  );
+}
+
+/** A poll with its candidates, held against other changes until the transaction ends. */
+export const lockPoll = (db, member, id, now) =>
+  db.one(
+    `select ${POLL_FIELDS}, ${jsonRows(`
+       select d.id, d.starts_at as "startsAt"
+       from poll_candidates d where d.poll_id = p.id`)} as candidates
+     ${FROM_VISIBLE} and p.id = $id for no key update`,
+    { ...viewer(member), id, now },
+  );
+
+export const insertPoll = (db, { candidates, ...poll }, now) =>
+  db.one(
+    `with poll as (
+       insert into polls (club_id, committee_id, title, description, closes_at, created_at)
+       values ($club, $committeeId, $title, $description, $closesAt, $now)
+       returning id
+     ), dates as (
+       insert into poll_candidates (club_id, poll_id, starts_at)
+       select $club, poll.id, unnest($starts::timestamptz[]) from poll
+     )
+     select id from poll`,
+    { ...poll, starts: candidates.map(({ startsAt }) => startsAt), now },
+  );
+
+export const updatePoll = (db, poll) =>
+  db.run(
+    `update polls set title = $title, description = $description, closes_at = $closesAt,
+       fixed_candidate_id = $fixedCandidateId, event_id = $eventId
+     where club_id = $club and id = $id`,
+    poll,
+  );
+
+export const deletePoll = (db, id) =>
+  db.run('delete from polls where club_id = $club and id = $id', { id });

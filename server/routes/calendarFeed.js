@@ -1,1 +1,36 @@
-export default [];
+import { issueFeedToken, readFeed } from '../actions/calendarFeeds.js';
+import { findFeedState, saveFeedHash } from '../queries/calendarFeeds.js';
+
+export default [
+  {
+    route: 'GET /me/calendar-feed',
+    access: 'member',
+    handle: ({ db, member }) => findFeedState(db, member.id),
+  },
+  {
+    route: 'POST /me/calendar-feed',
+    access: 'member',
+    status: 201,
+    // A transaction would keep the secret address, as an Idempotency-Key's result.
+    transaction: false,
+    async handle({ db, member, publicUrl }) {
+      const token = await issueFeedToken(db, member.id);
+      return { url: `${publicUrl}/feeds/${token}.ics` };
+    },
+  },
+  {
+    route: 'DELETE /me/calendar-feed',
+    access: 'member',
+    async handle({ db, member }) {
+      await saveFeedHash(db, member.id, null);
+    },
+  },
+  {
+    route: 'GET /feeds/:token.ics',
+    access: 'public',
+    async handle(call) {
+      const calendar = await readFeed(call, call.params.token);
+      return res => res.type('text/calendar').send(calendar);
+    },
+  },
+];

@@ -1,1 +1,76 @@
-export default [];
+import { id, record } from '../../common/schemas/fields.js';
+import {
+  answersSchema,
+  fixSchema,
+  pollDetailsSchema,
+  pollSchema,
+} from '../../common/schemas/polls.js';
+import {
+  answerPoll,
+  createPoll,
+  editPoll,
+  fixPoll,
+  withdrawPoll,
+} from '../actions/polls.js';
+import { paged } from '../queries/fragments.js';
+import { findPoll, listPolls } from '../queries/polls.js';
+
+/** Does something to the path's poll, and answers with the poll as it then stands. */
+const changing =
+  action =>
+  async ({ db, member, params, body, now }) => {
+    await action(db, member, params.id, body, now);
+    return findPoll(db, member, params.id, now);
+  };
+
+export default [
+  {
+    route: 'GET /polls',
+    access: 'member',
+    query: record({ after: id() }),
+    async handle({ db, member, query: { after }, now }) {
+      if (after) await findPoll(db, member, after, now);
+      return paged(await listPolls(db, member, after, now));
+    },
+  },
+  {
+    route: 'GET /polls/:id',
+    access: 'member',
+    handle: ({ db, member, params, now }) =>
+      findPoll(db, member, params.id, now),
+  },
+  {
+    route: 'POST /polls',
+    access: 'secretariat',
+    body: pollSchema,
+    status: 201,
+    async handle({ db, member, body, now }) {
+      const poll = await createPoll(db, body, now);
+      return findPoll(db, member, poll.id, now);
+    },
+  },
+  {
+    route: 'PATCH /polls/:id',
+    access: 'secretariat',
+    body: pollDetailsSchema.partial(),
+    handle: changing(editPoll),
+  },
+  {
+    route: 'DELETE /polls/:id',
+    access: 'secretariat',
+    handle: ({ db, member, params, now }) =>
+      withdrawPoll(db, member, params.id, now),
+  },
+  {
+    route: 'PUT /polls/:id/answers',
+    access: 'member',
+    body: answersSchema,
+    handle: changing(answerPoll),
+  },
+  {
+    route: 'POST /polls/:id/fix',
+    access: 'secretariat',
+    body: fixSchema,
+    handle: changing(fixPoll),
+  },
+];

@@ -1,0 +1,24 @@
+import { limits } from '../limits.js';
+import {
+  choice,
+  id,
+  list,
+  record,
+  REQUIRED,
+  text,
+  wholeNumber,
+} from './fields.js';
+
+export const committeeRoles = ['chair', 'vice', 'member'];
+
+export const committeeSchema = record({
+  name: text().required(REQUIRED),
+  sortOrder: wholeNumber(0, 9999),
+  members: list(
+    record({
+      memberId: id().required(REQUIRED),
+      role: choice(committeeRoles).default('member'),
+    }),
+    { max: limits.rosterRows, uniqueBy: ({ memberId }) => memberId },
+  ),
+});

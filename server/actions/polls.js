@@ -1,0 +1,68 @@
+import { Refusal } from '../../common/Refusal.js';
+import { holdCommittee } from '../queries/committees.js';
+import { tellMembers } from '../queries/messages.js';
+import { replaceAnswers } from '../queries/pollAnswers.js';
+import {
+  deletePoll,
+  insertPoll,
+  lockPoll,
+  updatePoll,
+} from '../queries/polls.js';
+import { eventOfPoll, pastFields } from '../rules/polls.js';
+import { createEvent } from './events.js';
+
+function candidateOf(poll, candidateId) {
+  const candidate = poll.candidates.find(({ id }) => id === candidateId);
+  if (!candidate) throw new Refusal('notFound');
+  return candidate;
+}
+
+async function lockUnfixedPoll(db, member, id, now) {
+  const poll = await lockPoll(db, member, id, now);
+  if (poll.status === 'fixed') throw new Refusal('pollFixed');
+  return poll;
+}
+
+export async function createPoll(db, facts, now) {
+  const { committeeId } = facts;
+  if (committeeId) await holdCommittee(db, committeeId);
+  const past = pastFields(facts, now);
+  if (past.length > 0) {
+    throw Refusal.ofFields(
+      Object.fromEntries(past.map(field => [field, { code: 'polls.isPast' }])),
+    );
+  }
+  const poll = await insertPoll(db, facts, now);
+  await tellMembers(db, { kind: 'poll', pollId: poll.id, committeeId }, now);
+  return poll;
+}
+
+export async function editPoll(db, member, id, changes, now) {
+  const poll = await lockUnfixedPoll(db, member, id, now);
+  await updatePoll(db, { ...poll, ...changes });
+}
+
+export async function withdrawPoll(db, member, id, now) {
+  await lockUnfixedPoll(db, member, id, now);
+  await deletePoll(db, id);
+}
+
+export async function answerPoll(db, member, id, { answers }, now) {
+  const poll = await lockPoll(db, member, id, now);
+  if (!poll.inAudience) throw new Refusal('notFound');
+  answers.forEach(({ candidateId }) => candidateOf(poll, candidateId));
+  if (poll.status !== 'open') throw new Refusal('pollClosed');
+  await replaceAnswers(db, { pollId: id, memberId: member.id, answers });
+}
+
+export async function fixPoll(db, member, id, { candidateId }, now) {
+  const poll = await lockUnfixedPoll(db, member, id, now);
+  const { startsAt } = candidateOf(poll, candidateId);
+  const facts = eventOfPoll(db.club, poll, startsAt, now);
+  const event = await createEvent(db, member, facts, now);
+  await updatePoll(db, {
+    ...poll,
+    fixedCandidateId: candidateId,
+    eventId: event.id,
+  });
+}

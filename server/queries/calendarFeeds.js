@@ -1,0 +1,28 @@
+import { isVisible, viewer } from './fragments.js';
+
+export const findFeedState = (db, memberId) =>
+  db.one(
+    `select calendar_feed_hash is not null as active from members
+     where club_id = $club and id = $memberId`,
+    { memberId },
+  );
+
+/** A null `tokenHash` turns the feed off. */
+export const saveFeedHash = (db, memberId, tokenHash) =>
+  db.run(
+    `update members set calendar_feed_hash = $tokenHash
+     where club_id = $club and id = $memberId and active`,
+    { memberId, tokenHash },
+  );
+
+/** The past year's events and every future one that the member may see. */
+export const listFeedEvents = (db, member, now) =>
+  db.many(
+    `select e.id, e.title, e.place, e.status, e.revision,
+       e.starts_at as "startsAt", e.ends_at as "endsAt", e.updated_at as "updatedAt"
+     from events e
+     where e.club_id = $club and ${isVisible('e.committee_id')}
+       and e.starts_at >= $now::timestamptz - interval '1 year'
+     order by e.starts_at, e.id`,
+    { ...viewer(member), now },
+  );

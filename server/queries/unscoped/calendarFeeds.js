@@ -1,0 +1,12 @@
+import { CLUB_FIELDS } from '../clubs.js';
+import { jsonRow } from '../fragments.js';
+
+/** Whose feed this is: `{club, member}`, or null. */
+export const findFeedOwner = (database, tokenHash) =>
+  database.maybe(
+    `select ${jsonRow(`select ${CLUB_FIELDS}`)} as club,
+       ${jsonRow('select m.id, m.role')} as member
+     from members m join clubs c on c.id = m.club_id
+     where m.calendar_feed_hash = $tokenHash and m.active`,
+    { tokenHash },
+  );

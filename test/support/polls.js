@@ -1,0 +1,21 @@
+/** A poll with three dates, which closes a week after the test clock's start. */
+export const aPoll = (facts = {}) => ({
+  title: 'Spring dinner',
+  closesAt: '2027-04-12T17:00',
+  candidates: ['2027-04-20T18:30', '2027-04-21T18:30', '2027-04-27T18:30'].map(
+    startsAt => ({ startsAt }),
+  ),
+  ...facts,
+});
+
+/** The body that gives a poll's dates these marks, in order. Null leaves one blank. */
+export const marking = ({ candidates }, ...marks) => ({
+  answers: marks
+    .map((mark, i) => ({ candidateId: candidates[i].id, mark }))
+    .filter(({ mark }) => mark),
+});
+
+export const fixDate = (secretary, poll, index) =>
+  secretary.post(`/polls/${poll.id}/fix`, {
+    candidateId: poll.candidates[index].id,
+  });
