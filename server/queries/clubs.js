@@ -12,3 +12,13 @@ export const lockClub = db =>
   db.one(
     `select ${CLUB_FIELDS} from clubs c where c.id = $club for no key update`,
   );
+
+export const saveClubSettings = (db, settings) =>
+  db.one(
+    `update clubs c set name = $name, language = $language,
+       fiscal_year_start_month = $fiscalYearStartMonth,
+       makeup_window_days = $makeupWindowDays,
+       exempt_count_when_present = $exemptCountWhenPresent
+     where c.id = $club returning ${CLUB_FIELDS}`,
+    settings,
+  );

@@ -1,1 +1,87 @@
-export const OWN_MONTHS = `'[]'::json`;
+import { jsonRow, jsonRows } from './fragments.js';
+
+const IS_COUNTED = `
+  e.club_id = $club and e.status = 'held' and e.counts_for_attendance`;
+
+const IN_PERIOD = 'e.starts_at >= $from::date and e.starts_at < $to::date + 1';
+
+const ITS_MAKEUP = `
+  from makeups k where k.credited_event_id = e.id and k.member_id = r.member_id`;
+
+/**
+ * The period's counted meetings as `e`, with the records that meet `condition`
+ * as `r`. `offset 0` makes PostgreSQL look records up meeting by meeting, so the
+ * cost follows the period and not the length of the club's history.
+ */
+const fromRecords = condition => `
+  from events e cross join lateral (
+    select r.member_id, r.result, r.exempt,
+      case when r.result = 'absent' then (select true ${ITS_MAKEUP}) end as made_up
+    from attendance_records r where r.event_id = e.id and ${condition} offset 0
+  ) r
+  where ${IS_COUNTED} and ${IN_PERIOD}`;
+
+const COUNTS = `
+  count(*) filter (where result = 'present') as present,
+  count(*) filter (where result = 'absent') as absent,
+  count(*) filter (where result = 'excused') as excused,
+  count(made_up) as "madeUp"`;
+
+const monthsOf = memberId =>
+  jsonRows(`
+    select to_char(e.starts_at, 'YYYY-MM') collate "C" as month, ${COUNTS}
+    ${fromRecords(`r.member_id = ${memberId}`)}
+    group by 1 order by 1`);
+
+export const OWN_MONTHS = monthsOf('$viewerId');
+
+/** One member's counts by month, and the meetings behind them, newest first. */
+export const findHistory = (db, memberId, period) =>
+  db.one(
+    `select m.name, ${monthsOf('$memberId')} as months,
+       ${jsonRows(`
+         select e.id, e.title, e.starts_at as "startsAt", r.result,
+           ${jsonRow(`select k.visited_club as "visitedClub", k.date ${ITS_MAKEUP}`)} as makeup
+         ${fromRecords('r.member_id = $memberId')}
+         order by e.starts_at desc, e.id`)} as meetings,
+       exists (
+         select from events e join attendance_records r on r.event_id = e.id
+         where ${IS_COUNTED} and e.starts_at < $from::date and r.member_id = $memberId
+       ) as "hasEarlier"
+     from members m where m.club_id = $club and m.id = $memberId`,
+    { ...period, memberId },
+  );
+
+const MARKS = `(
+  select coalesce(json_object_agg(member_id, marks), '{}') from (
+    select r.member_id,
+      json_object_agg(e.id, case when made_up then 'madeUp' else result end) as marks
+    ${fromRecords('true')} group by r.member_id
+  ) marked)`;
+
+/**
+ * A period's counts by member and by meeting, from one pass over its records.
+ * `withMarks` adds what each member was at each meeting, by their two ids.
+ */
+export const findReportCounts = (db, period, { withMarks } = {}) =>
+  db.one(
+    `with counts as (
+       select r.member_id, e.id as event_id, bool_or(r.exempt) as exempt, ${COUNTS}
+       ${fromRecords('true')}
+       group by grouping sets ((r.member_id), (e.id, r.exempt))
+     )
+     select ${jsonRows(`
+       select m.id as "memberId", m.name, m.kana, m.active,
+         coalesce(c.exempt, m.exempt_from_attendance) as exempt,
+         coalesce(c.present, 0) as present, coalesce(c.absent, 0) as absent,
+         coalesce(c.excused, 0) as excused, coalesce(c."madeUp", 0) as "madeUp"
+       from members m left join counts c on c.member_id = m.id
+       where m.club_id = $club and (m.active or c.member_id is not null)
+       order by m.sort_key, m.id`)} as members,
+     ${jsonRows(`
+       select e.id, e.title, e.starts_at as "startsAt", json_agg(c) as groups
+       from counts c join events e on e.club_id = $club and e.id = c.event_id
+       group by e.id order by e.starts_at, e.id`)} as meetings
+     ${withMarks ? `, ${MARKS} as marks` : ''}`,
+    period,
+  );

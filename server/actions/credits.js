@@ -1,0 +1,44 @@
+import { lockClub } from '../queries/clubs.js';
+import {
+  findHopedLedger,
+  listLedgers,
+  saveCredits,
+} from '../queries/credits.js';
+import { creditMakeups, windowOf } from '../rules/credits.js';
+
+function changedCredits(ledger, club) {
+  const credits = creditMakeups(ledger, club);
+  return ledger.makeups
+    .map(makeup => ({ ...makeup, eventId: credits.get(makeup)?.id ?? null }))
+    .filter(({ eventId, creditedEventId }) => eventId !== creditedEventId);
+}
+
+/**
+ * Works out afresh which meetings these members' make-ups cover. Call it after
+ * the change, in the same transaction. The lock makes callers take turns, so the
+ * last of them sees what all the others did.
+ */
+export async function recreditMembers(db, memberIds) {
+  const club = await lockClub(db);
+  const ledgers = await listLedgers(db, memberIds);
+  await saveCredits(
+    db,
+    ledgers.flatMap(ledger => changedCredits(ledger, club)),
+  );
+}
+
+export const recreditClub = db => recreditMembers(db, null);
+
+/** The absence that one more make-up, on this date, would cover. */
+export async function previewCredit(db, memberId, date) {
+  const { makeups, absences } = await findHopedLedger(db, memberId);
+  const hoped = { date };
+  const credits = creditMakeups(
+    { makeups: [...makeups, hoped], absences },
+    db.club,
+  );
+  return {
+    covers: credits.get(hoped) ?? null,
+    window: windowOf(date, db.club),
+  };
+}

@@ -1,0 +1,86 @@
+import { Refusal } from '../../common/Refusal.js';
+import { accept } from '../../common/schemas/check.js';
+import { makeupSchemaOn } from '../../common/schemas/makeups.js';
+import { lockClub } from '../queries/clubs.js';
+import { listUnclosedDates } from '../queries/credits.js';
+import { paged } from '../queries/fragments.js';
+import {
+  deleteMakeup,
+  findMakeup,
+  insertMakeup,
+  listMakeups,
+  saveDecision,
+} from '../queries/makeups.js';
+import { tellMembers } from '../queries/messages.js';
+import { clubToday } from '../rules/clubTime.js';
+import { creditState, windowOf } from '../rules/credits.js';
+import { recreditMembers } from './credits.js';
+
+const ALREADY = {
+  pending: 'makeupPending',
+  approved: 'makeupApproved',
+  rejected: 'makeupRejected',
+};
+
+async function withCreditStates(db, makeups, now) {
+  const today = clubToday(db.club, now);
+  const unclosed = await listUnclosedDates(db, now);
+  return makeups.map(makeup => {
+    const window = windowOf(makeup.date, db.club);
+    const credit = creditState(makeup, window, { today, unclosed });
+    return { ...makeup, window, credit };
+  });
+}
+
+async function readMakeup(db, id, now) {
+  const [makeup] = await withCreditStates(db, [await findMakeup(db, id)], now);
+  return makeup;
+}
+
+export async function readMakeups(db, filter, now) {
+  if (filter.after) await findMakeup(db, filter.after, filter.ownerId);
+  return paged(await withCreditStates(db, await listMakeups(db, filter), now));
+}
+
+/** Locks the club and not the row, which crediting writes to under that lock. */
+async function lockMakeup(db, id, ownerId) {
+  await lockClub(db);
+  return findMakeup(db, id, ownerId);
+}
+
+/** `decision` is `{status, reason?}`. */
+export async function decideMakeup(db, reviewer, id, decision, now) {
+  const { status, memberId } = await lockMakeup(db, id);
+  if (status !== 'pending') throw new Refusal(ALREADY[status]);
+  await saveDecision(db, id, {
+    ...decision,
+    reviewedBy: reviewer.id,
+    reviewedAt: now,
+  });
+  await recreditMembers(db, [memberId]);
+  await tellMembers(db, { kind: 'makeup', makeupId: id, memberId }, now);
+  return readMakeup(db, id, now);
+}
+
+export async function reopenMakeup(db, id, now) {
+  const { status, memberId } = await lockMakeup(db, id);
+  if (status === 'pending') throw new Refusal(ALREADY[status]);
+  await saveDecision(db, id, { status: 'pending' });
+  await recreditMembers(db, [memberId]);
+  return readMakeup(db, id, now);
+}
+
+export async function addMakeup(db, member, facts, now) {
+  accept(makeupSchemaOn(clubToday(db.club, now)), facts);
+  const memberId = facts.memberId ?? member.id;
+  const { id } = await insertMakeup(db, { ...facts, memberId }, now);
+  return facts.approve
+    ? decideMakeup(db, member, id, { status: 'approved' }, now)
+    : readMakeup(db, id, now);
+}
+
+export async function withdrawMakeup(db, member, id) {
+  const { status } = await lockMakeup(db, id, member.id);
+  if (status !== 'pending') throw new Refusal(ALREADY[status]);
+  await deleteMakeup(db, id);
+}

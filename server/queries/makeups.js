@@ -1,0 +1,48 @@
+import { jsonRow, PAGE_SIZE } from './fragments.js';
+
+/** With `$ownerId`, only that member's. */
+const SELECT_MAKEUPS = `
+  select k.id, k.member_id as "memberId", k.visited_club as "visitedClub", k.date,
+    k.meeting_type as "meetingType", k.note, k.status, k.reviewed_by as "reviewedBy",
+    k.reviewed_at as "reviewedAt", k.reject_reason as "rejectReason",
+    k.credited_event_id as "creditedEventId",
+    (select m.name from members m where m.id = k.member_id) as "memberName",
+    ${jsonRow(`
+      select e.title, e.starts_at as "startsAt" from events e
+      where e.id = k.credited_event_id`)} as "creditedEvent"
+  from makeups k
+  where k.club_id = $club and ($ownerId::uuid is null or k.member_id = $ownerId)`;
+
+export const findMakeup = (db, id, ownerId) =>
+  db.one(`${SELECT_MAKEUPS} and k.id = $id`, { id, ownerId });
+
+/** The latest visit first, for `paged`. */
+export const listMakeups = (db, { ownerId, status, after }) =>
+  db.many(
+    `${SELECT_MAKEUPS} and ($status::text is null or k.status = $status)
+       and ($after::uuid is null or (k.date, k.created_at, k.id) <
+         (select date, created_at, id from makeups where id = $after))
+     order by k.date desc, k.created_at desc, k.id desc limit ${PAGE_SIZE + 1}`,
+    { ownerId, status, after },
+  );
+
+export const insertMakeup = (db, makeup, now) =>
+  db.one(
+    `insert into makeups
+       (club_id, member_id, visited_club, date, meeting_type, note, created_at)
+     select $club, m.id, $visitedClub, $date, $meetingType, $note, $now
+     from members m where m.club_id = $club and m.id = $memberId
+     returning id`,
+    { ...makeup, now },
+  );
+
+export const saveDecision = (db, id, decision) =>
+  db.run(
+    `update makeups set status = $status, reject_reason = $reason,
+       reviewed_by = $reviewedBy, reviewed_at = $reviewedAt, credited_event_id = null
+     where club_id = $club and id = $id`,
+    { ...decision, id },
+  );
+
+export const deleteMakeup = (db, id) =>
+  db.run('delete from makeups where club_id = $club and id = $id', { id });

@@ -1,0 +1,50 @@
+import { fiscalYearOf, shiftDate } from '../../common/time.js';
+
+/** The days whose meetings a make-up on this date can cover, both ends included. */
+export const windowOf = (date, { makeupWindowDays, fiscalYearStartMonth }) =>
+  makeupWindowDays === null
+    ? fiscalYearOf(date, fiscalYearStartMonth)
+    : {
+        from: shiftDate(date, -makeupWindowDays),
+        to: shiftDate(date, makeupWindowDays),
+      };
+
+const within =
+  ({ from, to }) =>
+  ({ date }) =>
+    from <= date && date <= to;
+
+const byDate = (a, b) => Date.parse(a.date) - Date.parse(b.date);
+const distance = (a, b) => Math.abs(byDate(a, b));
+
+/**
+ * Which of one member's absences each of their make-ups covers, as a Map from
+ * make-up to absence. Both have a `date`. Give `makeups` in order of creation and
+ * `absences` in order of time: sorting is stable, so those orders settle ties.
+ */
+export function creditMakeups({ makeups, absences }, club) {
+  const credits = new Map();
+  const open = [...absences];
+  for (const makeup of makeups.toSorted(byDate)) {
+    const [nearest] = open
+      .filter(within(windowOf(makeup.date, club)))
+      .sort((a, b) => distance(a, makeup) - distance(b, makeup));
+    if (nearest) {
+      credits.set(makeup, nearest);
+      open.splice(open.indexOf(nearest), 1);
+    }
+  }
+  return credits;
+}
+
+/**
+ * What became of an approved make-up. It has not expired while a meeting in its
+ * window is `unclosed`, since closing that may still credit it.
+ */
+export function creditState(makeup, window, { today, unclosed }) {
+  if (makeup.status !== 'approved') return null;
+  if (makeup.creditedEventId) return 'credited';
+  return today <= window.to || unclosed.some(within(window))
+    ? 'waiting'
+    : 'expired';
+}
