@@ -1,1 +1,65 @@
-export default { en: {}, ja: {} };
+export default {
+  en: {
+    yours: 'Your attendance',
+    yoursThisYear: 'Your attendance this year',
+    earlierYear: 'Previous year',
+    laterYear: 'Next year',
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    exempt: 'Exempt',
+    result: {
+      present: 'Present',
+      absent: 'Absent',
+      excused: 'Excused',
+      madeUp: 'Made up',
+    },
+    counts: {
+      present: '%{present} present',
+      absent: '%{absent} absent',
+      absentMadeUp: '%{absent} absent (%{madeUp} made up)',
+      excused: '%{excused} excused',
+    },
+    madeUpAt: 'At %{club}, %{day}',
+    noMeetings: 'No meetings in this period',
+    noMeetingsHint: 'A meeting counts once the secretariat has closed it.',
+    todo: {
+      title: 'To do',
+      close: 'Close “%{title}”',
+      review: { one: 'Review 1 make-up', other: 'Review %{count} make-ups' },
+      oldest: 'Oldest from %{day}',
+    },
+  },
+  ja: {
+    yours: 'あなたの出席状況',
+    yoursThisYear: '今年度の出席率',
+    earlierYear: '前の年度',
+    laterYear: '次の年度',
+    firstDay: '開始日',
+    lastDay: '終了日',
+    exempt: '出席免除',
+    result: {
+      present: '出席',
+      absent: '欠席',
+      excused: '公欠',
+      madeUp: 'メークアップ',
+    },
+    counts: {
+      present: '出席 %{present}',
+      absent: '欠席 %{absent}',
+      absentMadeUp: '欠席 %{absent}（うちメークアップ %{madeUp}）',
+      excused: '公欠 %{excused}',
+    },
+    madeUpAt: '%{day} %{club}',
+    noMeetings: 'この期間の例会はありません',
+    noMeetingsHint: '事務局が出欠を確定した例会から集計されます。',
+    todo: {
+      title: '未処理',
+      close: '「%{title}」の出欠を確定',
+      review: {
+        one: 'メークアップの承認待ち 1件',
+        other: 'メークアップの承認待ち %{count}件',
+      },
+      oldest: '最も古いもの: %{day}',
+    },
+  },
+};

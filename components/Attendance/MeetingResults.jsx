@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWords } from '../../hooks/words.js';
+import { Row, Text } from '../global/index.js';
+import FirstFew from './FirstFew.jsx';
+import NoMeetings from './NoMeetings.jsx';
+import ResultPill from './ResultPill.jsx';
+
+/** What one member was at each meeting. */
+function MeetingResults({ meetings, few }) {
+  const { t, format } = useWords();
+  const navigation = useNavigation();
+  if (meetings.length === 0) return <NoMeetings />;
+
+  return (
+    <FirstFew items={meetings} few={few}>
+      {({ id, title, startsAt, result, makeup }) => (
+        <Row
+          key={id}
+          title={format.fullDay(startsAt)}
+          subtitle={title}
+          badge={<ResultPill result={makeup ? 'madeUp' : result} />}
+          onPress={() => navigation.navigate('EventDetail', { id })}
+        >
+          {makeup && (
+            <Text>
+              {t('attendance.madeUpAt', {
+                club: makeup.visitedClub,
+                day: format.day(makeup.date),
+              })}
+            </Text>
+          )}
+        </Row>
+      )}
+    </FirstFew>
+  );
+}
+
+export default MeetingResults;

@@ -1,0 +1,15 @@
+import { useWords } from '../../hooks/words.js';
+import { Empty } from '../global/index.js';
+
+function NoMeetings() {
+  const { t } = useWords();
+  return (
+    <Empty
+      icon="bar-chart-outline"
+      title={t('attendance.noMeetings')}
+      hint={t('attendance.noMeetingsHint')}
+    />
+  );
+}
+
+export default NoMeetings;

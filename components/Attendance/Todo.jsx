@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWords } from '../../hooks/words.js';
+import { DateStamp, Panel, Row, Stamp } from '../global/index.js';
+import FirstFew from './FirstFew.jsx';
+
+/** Make-ups still to review and meetings still to close, if there are any. */
+function Todo({ todo: { pendingMakeups, oldestMakeupOn, meetingsToClose } }) {
+  const { t, format } = useWords();
+  const navigation = useNavigation();
+  if (pendingMakeups + meetingsToClose.length === 0) return null;
+
+  return (
+    <Panel icon="flag-outline" title={t('attendance.todo.title')}>
+      {pendingMakeups > 0 && (
+        <Row
+          leading={<Stamp icon="swap-horizontal-outline" />}
+          title={t('attendance.todo.review', { count: pendingMakeups })}
+          subtitle={t('attendance.todo.oldest', {
+            day: format.day(oldestMakeupOn),
+          })}
+          onPress={() => navigation.navigate('MakeupApprovals')}
+        />
+      )}
+      <FirstFew items={meetingsToClose} few={3}>
+        {({ id, title, startsAt }) => (
+          <Row
+            key={id}
+            leading={<DateStamp date={startsAt} />}
+            title={t('attendance.todo.close', { title })}
+            subtitle={format.dayTime(startsAt)}
+            onPress={() => navigation.navigate('Sheet', { id })}
+          />
+        )}
+      </FirstFew>
+    </Panel>
+  );
+}
+
+export default Todo;

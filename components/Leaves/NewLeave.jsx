@@ -1,0 +1,27 @@
+import { periodSchema } from '../../common/schemas/period.js';
+import { useToday } from '../../hooks/clubTime.js';
+import { useAddLeave } from '../../hooks/leaves.js';
+import { useWords } from '../../hooks/words.js';
+import { DateField, Form, Sheet, SubmitButton } from '../global/index.js';
+
+function NewLeave({ memberId, onClose }) {
+  const { t } = useWords();
+  const today = useToday();
+  const add = useAddLeave(memberId);
+  return (
+    <Sheet title={t('leaves.add')} onClose={onClose}>
+      <Form
+        schema={periodSchema}
+        initialValues={{ from: today, to: '' }}
+        mutation={add}
+        onSaved={onClose}
+      >
+        <DateField name="from" label={t('attendance.firstDay')} />
+        <DateField name="to" label={t('attendance.lastDay')} />
+        <SubmitButton />
+      </Form>
+    </Sheet>
+  );
+}
+
+export default NewLeave;

@@ -1,0 +1,14 @@
+import { http } from './http.js';
+
+export const getSheet = eventId => http.get(`/events/${eventId}/attendance`);
+export const saveSheet = (eventId, records) =>
+  http.put(`/events/${eventId}/attendance`, { records });
+export const getOwnHistory = period =>
+  http.get('/me/attendance', { params: period });
+export const getMemberHistory = (id, period) =>
+  http.get(`/members/${id}/attendance`, { params: period });
+export const getTodo = () => http.get('/todo');
+
+export const reportPath = ({ from, to }) =>
+  `/reports/attendance?${new URLSearchParams({ from, to })}`;
+export const getReport = period => http.get(reportPath(period));
