@@ -1,0 +1,71 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { platform } from '../platform/current.js';
+import { selectCurrentCode } from '../redux/clubsSlice.js';
+import { store } from '../redux/store.js';
+import { ApiError } from './ApiError.js';
+import { forgetClub } from './forgetClub.js';
+import { create } from './http.js';
+import { checkOnline } from './network.js';
+import { readToken } from './tokens.js';
+
+// Enough for 20 MB over a poor mobile connection.
+const TRANSFER_TIMEOUT_MS = 600_000;
+
+/** A file with its `name` and `size`, or null if none was chosen. */
+export async function pickFile(types) {
+  const { assets } = await getDocumentAsync({ type: types, base64: false });
+  return assets?.[0] ?? null;
+}
+
+/** Posts a picked file with text `fields`. `onProgress` hears from 0 to 1. */
+export function upload(path, file, fields, { onProgress } = {}) {
+  const form = new FormData();
+  Object.entries(fields)
+    .filter(([, value]) => value !== undefined && value !== null)
+    .forEach(([name, value]) => form.append(name, value));
+  form.append('file', platform.files.formPart(file));
+  return create(path, form, {
+    identity: [file.uri, fields],
+    adapter: 'xhr',
+    timeout: TRANSFER_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  });
+}
+
+const placeOf = ({ fileKey, fileName }) => ({
+  clubCode: selectCurrentCode(store.getState()),
+  fileKey,
+  fileName,
+});
+
+async function download(path, place) {
+  if (!(await checkOnline())) throw new ApiError({ code: 'offline' });
+  try {
+    await platform.files.download(place, {
+      url: `${platform.apiUrl}${path}`,
+      headers: { Authorization: `Bearer ${await readToken(place.clubCode)}` },
+      timeout: TRANSFER_TIMEOUT_MS,
+    });
+  } catch (error) {
+    const { status } = error;
+    if (status === 401) await forgetClub(place.clubCode);
+    const code = { 401: 'signedOut', 404: 'notFound' }[status];
+    throw new ApiError({ code, status }, error);
+  }
+}
+
+export const isKept = file => platform.files.isKept(placeOf(file));
+
+/** Opens a file that never changes: it is downloaded once, and kept until sign-out. */
+export async function openKept(path, file) {
+  const place = placeOf(file);
+  if (!(await platform.files.isKept(place))) await download(path, place);
+  await platform.files.open(place, file.mimeType);
+}
+
+/** Saves or shares a file that the server makes anew each time, such as an export. */
+export async function downloadFresh(path, fileName) {
+  const place = placeOf({ fileKey: 'fresh', fileName });
+  await download(path, place);
+  await platform.files.open(place);
+}
