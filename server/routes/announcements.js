@@ -1,1 +1,71 @@
-export default [];
+import {
+  announcementPageSchema,
+  announcementSchema,
+  correctionSchema,
+} from '../../common/schemas/announcements.js';
+import {
+  correctAnnouncement,
+  sendAnnouncement,
+} from '../actions/announcements.js';
+import {
+  deleteAnnouncement,
+  findAnnouncement,
+  insertRead,
+  listAnnouncements,
+  listYetToRead,
+} from '../queries/announcements.js';
+import { paged, whole } from '../queries/fragments.js';
+
+export default [
+  {
+    route: 'GET /announcements',
+    access: 'member',
+    query: announcementPageSchema,
+    handle: async ({ db, member, query }) =>
+      paged(await listAnnouncements(db, member, query)),
+  },
+  {
+    route: 'GET /announcements/:id',
+    access: 'member',
+    handle: ({ db, member, params }) => findAnnouncement(db, member, params.id),
+  },
+  {
+    route: 'POST /announcements/:id/read',
+    access: 'member',
+    transaction: false,
+    async handle({ db, member, params, now }) {
+      await insertRead(db, member, params.id, now);
+    },
+  },
+  {
+    route: 'GET /announcements/:id/unread',
+    access: 'secretariat',
+    handle: async ({ db, params }) => whole(await listYetToRead(db, params.id)),
+  },
+  {
+    route: 'POST /announcements',
+    access: 'secretariat',
+    body: announcementSchema,
+    status: 201,
+    async handle({ db, member, body, now }) {
+      const id = await sendAnnouncement(db, member, body, now);
+      return findAnnouncement(db, member, id);
+    },
+  },
+  {
+    route: 'PATCH /announcements/:id',
+    access: 'secretariat',
+    body: correctionSchema,
+    async handle({ db, member, params, body, now }) {
+      await correctAnnouncement(db, params.id, body, now);
+      return findAnnouncement(db, member, params.id);
+    },
+  },
+  {
+    route: 'DELETE /announcements/:id',
+    access: 'secretariat',
+    async handle({ db, params }) {
+      await deleteAnnouncement(db, params.id);
+    },
+  },
+];

@@ -1,1 +1,68 @@
-export default [];
+import { pipeline } from 'node:stream/promises';
+import { limits } from '../../common/limits.js';
+import {
+  documentPageSchema,
+  documentSchema,
+} from '../../common/schemas/documents.js';
+import { addDocument, readCategories, slicesOf } from '../actions/documents.js';
+import {
+  deleteDocument,
+  findDocument,
+  listDocuments,
+} from '../queries/documents.js';
+import { paged, whole } from '../queries/fragments.js';
+
+/** Answers with a file that a browser saves and never runs. */
+const attachment = (document, slices) => async res => {
+  res.attachment(document.fileName);
+  res.setHeader('Content-Type', document.mimeType);
+  res.setHeader('Content-Length', document.sizeBytes);
+  res.setHeader('Content-Security-Policy', "default-src 'none'; sandbox");
+  await pipeline(slices, res).catch(error => {
+    // A member who gives up halfway is no fault of the server's.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  });
+};
+
+export default [
+  {
+    route: 'GET /document-categories',
+    access: 'member',
+    handle: async ({ db, member }) => whole(await readCategories(db, member)),
+  },
+  {
+    route: 'GET /documents',
+    access: 'member',
+    query: documentPageSchema,
+    handle: async ({ db, member, query }) =>
+      paged(await listDocuments(db, member, query)),
+  },
+  {
+    route: 'GET /documents/:id',
+    access: 'member',
+    handle: ({ db, member, params }) => findDocument(db, member, params.id),
+  },
+  {
+    route: 'GET /documents/:id/file',
+    access: 'member',
+    async handle({ db, member, params }) {
+      const document = await findDocument(db, member, params.id);
+      return attachment(document, slicesOf(db, document));
+    },
+  },
+  {
+    route: 'POST /documents',
+    access: 'secretariat',
+    upload: { bytes: limits.uploadBytes },
+    body: documentSchema,
+    status: 201,
+    handle: ({ db, body, file, now }) => addDocument(db, body, file, now),
+  },
+  {
+    route: 'DELETE /documents/:id',
+    access: 'secretariat',
+    async handle({ db, params }) {
+      await deleteDocument(db, params.id);
+    },
+  },
+];
