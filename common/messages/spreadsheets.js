@@ -1,1 +1,8 @@
-export default { en: {}, ja: {} };
+export default {
+  en: {
+    formats: { xlsx: 'Excel', csv: 'CSV' },
+  },
+  ja: {
+    formats: { xlsx: 'Excel', csv: 'CSV' },
+  },
+};

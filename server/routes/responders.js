@@ -1,3 +1,5 @@
+import { writeCsv } from '../formats/csv.js';
+import { writeXlsx } from '../formats/xlsx.js';
 import { render } from '../views/render.js';
 
 // A handler returns data for JSON, or one of these to answer another way.
@@ -11,3 +13,16 @@ export const page =
       .send(render(template, language, facts));
 
 export const redirect = url => res => res.redirect(303, url);
+
+const writers = { csv: writeCsv, xlsx: writeXlsx };
+
+/**
+ * A download of `sheets`, each `{name, title?, rows}`. Rows hold text, numbers
+ * or null, and the first is the heading. `title` heads each printed page.
+ */
+export const spreadsheet =
+  ({ name, format, sheets }) =>
+  async res => {
+    const bytes = await writers[format](sheets);
+    res.attachment(`${name}.${format}`).send(bytes);
+  };

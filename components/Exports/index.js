@@ -1,0 +1,1 @@
+export { default as ExportButtons } from './ExportButtons.jsx';
