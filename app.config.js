@@ -13,10 +13,14 @@ const firebaseFiles = {
   android: './google-services.json',
   ios: './GoogleService-Info.plist',
 };
-const crashReports = Object.values(firebaseFiles).every(existsSync);
-const firebasePlugins = [
+export const hasFirebase = Object.values(firebaseFiles).every(existsSync);
+export const firebasePackages = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
+];
+const firebasePlugins = [
+  ...firebasePackages,
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
 ];
 
 export default {
@@ -29,7 +33,7 @@ export default {
   ios: {
     bundleIdentifier: APP_SCHEME,
     supportsTablet: true,
-    ...(crashReports && { googleServicesFile: firebaseFiles.ios }),
+    ...(hasFirebase && { googleServicesFile: firebaseFiles.ios }),
   },
   android: {
     package: APP_SCHEME,
@@ -39,11 +43,11 @@ export default {
       foregroundImage: './assets/mark.png',
       backgroundColor: palette.ink,
     },
-    ...(crashReports && { googleServicesFile: firebaseFiles.android }),
+    ...(hasFirebase && { googleServicesFile: firebaseFiles.android }),
   },
   web: { favicon: './assets/icon.png', themeColor: palette.ink },
   experiments: { baseUrl: APP_PATH },
-  extra: { apiUrl: process.env.PUBLIC_URL, crashReports },
+  extra: { apiUrl: process.env.PUBLIC_URL, hasFirebase },
   plugins: [
     [
       'expo-font',
@@ -67,10 +71,9 @@ export default {
       { icon: './assets/notification.png', color: palette.ink },
     ],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
-    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     'expo-background-task',
     'expo-secure-store',
     'expo-web-browser',
-    ...(crashReports ? firebasePlugins : []),
+    ...(hasFirebase ? firebasePlugins : []),
   ],
 };
