@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { CrashBoundary } from './components/Crash/index.js';
 import { DialogProvider, Toasts } from './components/global/index.js';
 import Navigator from './navigation/Navigator.jsx';
 import { installPlatform } from './platform/current.js';
@@ -20,15 +21,18 @@ function createApp(platform) {
     return (
       <Root>
         <Provider store={store}>
-          <PersistGate persistor={persistor} onBeforeLift={() => ready}>
-            <SafeAreaProvider>
-              <DialogProvider>
-                <Navigator />
-              </DialogProvider>
-              <Toasts />
-              <StatusBar />
-            </SafeAreaProvider>
-          </PersistGate>
+          <SafeAreaProvider>
+            <PersistGate persistor={persistor} onBeforeLift={() => ready}>
+              <CrashBoundary>
+                <DialogProvider>
+                  <Navigator />
+                </DialogProvider>
+              </CrashBoundary>
+            </PersistGate>
+            {/* Outside the gate: a sign-in can fail before it lifts. */}
+            <Toasts />
+            <StatusBar />
+          </SafeAreaProvider>
         </Provider>
       </Root>
     );

@@ -1,13 +1,18 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
-import { platform } from '../platform/current.js';
-import { clubLeft, selectClub, selectMember } from '../redux/clubsSlice.js';
+import {
+  selectClub,
+  selectMember,
+  selectMemberships,
+} from '../redux/clubsSlice.js';
 import { languageChosen } from '../redux/preferencesSlice.js';
-import { registerDevice, savePreferences } from '../services/me.js';
-import { enterClub, signOut, startSignIn } from '../services/signIn.js';
+import { savePreferences } from '../services/me.js';
+import { enterClub, startSignIn } from '../services/signIn.js';
+import { signOut } from '../services/signOut.js';
 
 export const useClub = () => useSelector(selectClub);
 export const useMe = () => useSelector(selectMember);
+export const useMemberships = () => useSelector(selectMemberships);
 export const useIsSecretariat = () =>
   useSelector(state => selectMember(state)?.role === 'secretariat');
 
@@ -23,19 +28,33 @@ export const useSignIn = () =>
     meta: { failed: 'errors.signInFailed', changesNothing: true },
   });
 
-export const useSignOut = () => useMutation({ mutationFn: signOut });
-
-export function useLeaveClub() {
-  const dispatch = useDispatch();
-  return () => dispatch(clubLeft());
+export function useSignOut() {
+  const club = useClub();
+  const { mutate } = useMutation({ mutationFn: signOut });
+  return () => mutate(club);
 }
 
-export function useSavePreferences() {
+const PREFERENCES = 'preferences';
+
+function useSavePreferences() {
   const club = useClub();
   return useMutation({
     mutationFn: preferences => savePreferences(club.code, preferences),
+    mutationKey: [PREFERENCES],
+    // Quick taps reach the server in their order.
+    scope: { id: PREFERENCES },
     meta: { done: 'general.saved' },
   });
+}
+
+/** `[preferences, save]`. A change shows at once, and goes back if it is refused. */
+export function usePreferences() {
+  const { mutate: save } = useSavePreferences();
+  const changes = useMutationState({
+    filters: { mutationKey: [PREFERENCES], status: 'pending' },
+    select: ({ state }) => state.variables,
+  });
+  return [Object.assign({}, useMe(), ...changes), save];
 }
 
 /** A member's language is kept on the server, since their mail follows it too. */
@@ -48,15 +67,4 @@ export function useChooseLanguage() {
     dispatch(languageChosen(language));
     if (me && !club.isDemo) save({ language });
   };
-}
-
-export function useDeviceRegistration() {
-  const { isDemo } = useClub();
-  const { id } = useMe();
-  useQuery({
-    queryKey: ['device'],
-    queryFn: () => registerDevice(id),
-    enabled: Boolean(platform.pushGateway) && !isDemo,
-    staleTime: 'static',
-  });
 }

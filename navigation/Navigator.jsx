@@ -22,15 +22,17 @@ const documentTitle = {
 
 const selectOpenCode = state =>
   selectMember(state) ? selectCurrentCode(state) : null;
+const selectMemberId = state => selectMember(state)?.id;
 
 function Navigator() {
   const clubCode = useSelector(selectOpenCode);
+  const memberId = useSelector(selectMemberId);
   const { language } = useWords();
-  useEffect(() => platform.declareLanguage?.(language), [language]);
+  useEffect(() => platform.page?.declareLanguage(language), [language]);
 
-  // Keyed by club, so that no screen of one outlives a switch to another.
+  // Keyed by account, so that no screen of one outlives a switch to another.
   return (
-    <QueryClientProvider key={clubCode} client={queryClientFor(clubCode)}>
+    <QueryClientProvider key={memberId} client={queryClientFor(clubCode)}>
       <NavigationContainer
         theme={theme}
         documentTitle={documentTitle}

@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useDeviceRegistration, useIsSecretariat } from '../hooks/account.js';
+import { useIsSecretariat } from '../hooks/account.js';
+import {
+  useDeviceRegistration,
+  useOpenedMessage,
+} from '../hooks/notifications.js';
 import { useWords } from '../hooks/words.js';
 import { renderHeader } from './Header.jsx';
 import { stackRoutes } from './routes/index.js';
@@ -11,6 +15,7 @@ function SignedInStack() {
   const { t } = useWords();
   const isSecretariat = useIsSecretariat();
   useDeviceRegistration();
+  useOpenedMessage();
 
   return (
     <Stack.Navigator screenOptions={{ header: renderHeader }}>

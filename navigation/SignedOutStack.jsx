@@ -9,8 +9,13 @@ function SignedOutStack() {
   const club = useClub();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {club ? (
-        <Stack.Screen name="SignIn" component={SignIn} initialParams={club} />
+      {club && !club.isDemo ? (
+        <Stack.Screen
+          name="SignIn"
+          component={SignIn}
+          navigationKey={club.code}
+          initialParams={club}
+        />
       ) : (
         <Stack.Screen name="ClubCode" component={ClubCode} />
       )}

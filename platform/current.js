@@ -1,7 +1,11 @@
 /**
  * The device, as the entry point handed it in: the phone's or the browser's set,
- * and a `pushGateway` if there is one.
+ * and a `pushGateway` if there is one. Only a browser has a `page`; only a phone
+ * has `watchWakeUps` and, if built with Firebase, `crashReports`.
  */
 export const platform = {};
 
-export const installPlatform = parts => Object.assign(platform, parts);
+export function installPlatform(parts) {
+  if (!parts.apiUrl) throw new Error('The app was built without PUBLIC_URL');
+  Object.assign(platform, parts);
+}

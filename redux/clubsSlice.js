@@ -1,8 +1,12 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+
+// More than the server lists for catching up.
+const MESSAGES_REMEMBERED = 200;
 
 /**
- * The clubs on this device, by code. An account has a `club`, and while signed
- * in also a `member` and the club's `clock`. Its token is in secure storage.
+ * The clubs on this device, by code. An account has a `club`, and while signed in
+ * also a `member`, the club's `clock`, `signedInAt` and its `seenMessageIds`. Its
+ * token is in secure storage.
  */
 export const clubsSlice = createSlice({
   name: 'clubs',
@@ -17,18 +21,24 @@ export const clubsSlice = createSlice({
     },
     signedIn(state, { payload: account }) {
       state.currentCode = account.club.code;
-      state.accounts[account.club.code] = account;
+      state.accounts[account.club.code] = { ...account, seenMessageIds: [] };
     },
     accountUpdated(state, { payload: { code, ...news } }) {
       // An answer may arrive just after signing out.
       if (state.accounts[code]?.member)
         Object.assign(state.accounts[code], news);
     },
-    /** Every slice drops what it holds of this club. */
+    accountsAdopted(state, { payload: accounts }) {
+      state.accounts = accounts;
+    },
+    messageSeen(state, { payload: { clubCode, id } }) {
+      const ids = state.accounts[clubCode].seenMessageIds;
+      ids.unshift(id);
+      ids.splice(MESSAGES_REMEMBERED);
+    },
     signedOut(state, { payload: code }) {
       const { name, isDemo } = state.accounts[code].club;
       state.accounts[code] = { club: { code, name, isDemo } };
-      if (isDemo && state.currentCode === code) state.currentCode = null;
     },
   },
   selectors: {
@@ -40,8 +50,15 @@ export const clubsSlice = createSlice({
   },
 });
 
-export const { accountUpdated, clubChosen, clubLeft, signedIn, signedOut } =
-  clubsSlice.actions;
+export const {
+  accountsAdopted,
+  accountUpdated,
+  clubChosen,
+  clubLeft,
+  messageSeen,
+  signedIn,
+  signedOut,
+} = clubsSlice.actions;
 export const {
   selectAccounts,
   selectClock,
@@ -49,3 +66,8 @@ export const {
   selectCurrentCode,
   selectMember,
 } = clubsSlice.selectors;
+
+/** The accounts that are signed in. A visit to the demo is none. */
+export const selectMemberships = createSelector(selectAccounts, accounts =>
+  Object.values(accounts).filter(({ club, member }) => member && !club.isDemo),
+);

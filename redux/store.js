@@ -1,22 +1,53 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import {
+  FLUSH,
+  getStoredState,
+  KEY_PREFIX,
   PERSIST,
   persistReducer,
   persistStore,
   REHYDRATE,
 } from 'redux-persist';
 import { clubsSlice } from './clubsSlice.js';
+import { openedMessageSlice } from './openedMessageSlice.js';
 import { preferencesSlice } from './preferencesSlice.js';
+import { savedReadsSlice } from './savedReadsSlice.js';
+import { ticksSlice } from './ticksSlice.js';
+
+// After a time-out, redux-persist would overwrite what it had not yet read.
+const stored = { version: 1, storage: AsyncStorage, timeout: 0 };
+
+const settings = {
+  ...stored,
+  key: 'tsudoi',
+  whitelist: [clubsSlice.name, preferencesSlice.name],
+};
+
+// A row of their own, written between taps: they are large, and may be lost.
+const savedReads = persistReducer(
+  { ...stored, key: 'tsudoi.reads', throttle: 1000 },
+  savedReadsSlice.reducer,
+);
+
+// Apart too, or a second browser tab would write its older copy over them.
+const ticks = persistReducer(
+  { ...stored, key: 'tsudoi.ticks' },
+  ticksSlice.reducer,
+);
 
 export const store = configureStore({
   reducer: persistReducer(
-    // After a time-out, redux-persist would overwrite what it had not yet read.
-    { key: 'tsudoi', version: 1, storage: AsyncStorage, timeout: 0 },
-    combineSlices(clubsSlice, preferencesSlice),
+    settings,
+    combineSlices(clubsSlice, openedMessageSlice, preferencesSlice, {
+      savedReads,
+      ticks,
+    }),
   ),
   middleware: defaults =>
-    defaults({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+    defaults({
+      serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+    }),
 });
 
 let markRestored;
@@ -27,3 +58,6 @@ export const restored = new Promise(resolve => {
 });
 
 export const persistor = persistStore(store, null, markRestored);
+
+export const SETTINGS_KEY = KEY_PREFIX + settings.key;
+export const readStoredSettings = () => getStoredState(settings);

@@ -9,6 +9,7 @@ import {
   SubmitButton,
   TextField,
 } from '../components/global/index.js';
+import { YourClubs } from '../components/MyPage/index.js';
 import { useEnterClub } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
 
@@ -37,6 +38,7 @@ function ClubCode() {
           <SubmitButton label={t('signIn.continue')} />
         </Panel>
       </Form>
+      <YourClubs />
       <View className="items-center">
         <LanguageChoice />
       </View>

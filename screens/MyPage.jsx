@@ -1,30 +1,35 @@
+import { OwnAttendance } from '../components/Attendance/index.js';
 import {
-  ConfirmButton,
   Hero,
+  HeroLine,
   LanguageChoice,
   Panel,
   Screen,
 } from '../components/global/index.js';
-import { useClub, useMe, useSignOut } from '../hooks/account.js';
+import { Account, DemoBanner } from '../components/MyPage/index.js';
+import { NotificationSettings } from '../components/Notifications/index.js';
+import { useClub, useMe } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
 
 function MyPage() {
   const { t } = useWords();
   const club = useClub();
   const me = useMe();
-  const signOut = useSignOut();
 
   return (
     <Screen>
-      <Hero eyebrow={club.name} title={me.name} />
+      <DemoBanner />
+      <Hero eyebrow={club.name} title={me.name}>
+        <HeroLine icon="key-outline">
+          {t('signIn.clubCodeIs', { code: club.code })}
+        </HeroLine>
+      </Hero>
+      <OwnAttendance />
+      <NotificationSettings />
       <Panel padded icon="language-outline" title={t('general.language')}>
         <LanguageChoice />
       </Panel>
-      <ConfirmButton
-        label={t('myPage.signOut')}
-        question={t('myPage.signOutQuestion', { club: club.name })}
-        onConfirm={() => signOut.mutate(club)}
-      />
+      <Account />
     </Screen>
   );
 }

@@ -5,13 +5,14 @@ import {
   Screen,
   Text,
 } from '../components/global/index.js';
-import { useLeaveClub, useSignIn } from '../hooks/account.js';
+import { YourClubs } from '../components/MyPage/index.js';
+import { useSignIn } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
+import { chooseAnotherClub } from '../services/clubSwitch.js';
 
 function SignIn({ route: { params: club } }) {
   const { t } = useWords();
   const signIn = useSignIn();
-  const leaveClub = useLeaveClub();
 
   return (
     <Screen>
@@ -32,8 +33,9 @@ function SignIn({ route: { params: club } }) {
       <Button
         look="outline"
         label={t('signIn.otherClub')}
-        onPress={leaveClub}
+        onPress={chooseAnotherClub}
       />
+      <YourClubs />
     </Screen>
   );
 }

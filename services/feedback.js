@@ -8,17 +8,17 @@ import { describeFailure } from '../utils/failures.js';
 
 export const currentWords = () => wordsFor(selectLanguage(store.getState()));
 
-function show(type, text) {
+export function showToast(type, text) {
   Toast.show({ type, text1: text });
   AccessibilityInfo.announceForAccessibility(text);
   notificationAsync(type);
 }
 
 export const showSuccess = (key, values) =>
-  show(NotificationFeedbackType.Success, currentWords().t(key, values));
+  showToast(NotificationFeedbackType.Success, currentWords().t(key, values));
 
 export const showFailure = (error, fallback) =>
-  show(
+  showToast(
     NotificationFeedbackType.Error,
     describeFailure(currentWords().t, error, fallback),
   );

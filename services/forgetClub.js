@@ -1,11 +1,17 @@
+import { platform } from '../platform/current.js';
 import { signedOut } from '../redux/clubsSlice.js';
-import { store } from '../redux/store.js';
-import { dropQueryClient } from './queryClients.js';
+import { persistor, store } from '../redux/store.js';
+import { dropReads } from './queryClients.js';
 import { removeToken } from './tokens.js';
 
-/** Leaves nothing of a club on this device but its code and name. */
+/** Leaves nothing of a club on this device but its code, its name and any unsent reply. */
 export async function forgetClub(clubCode) {
   store.dispatch(signedOut(clubCode));
-  dropQueryClient(clubCode);
-  await removeToken(clubCode);
+  dropReads(clubCode);
+  await Promise.all([
+    removeToken(clubCode),
+    persistor.flush(),
+    platform.notifications.dismissWhere(shown => shown.clubCode === clubCode),
+    platform.files.forgetFiles(clubCode),
+  ]);
 }

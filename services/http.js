@@ -19,12 +19,17 @@ export const http = axios.create({ timeout: TIMEOUT_MS });
 
 export const anonymously = { clubCode: null };
 
+const bearerOf = async clubCode => `Bearer ${await readToken(clubCode)}`;
+
+// A slow 401 may be about a token that a new sign-in has since replaced.
+const usedCurrentToken = async ({ clubCode, headers }) =>
+  clubCode && headers.getAuthorization() === (await bearerOf(clubCode));
+
 http.interceptors.request.use(async config => {
   const { clubCode = selectCurrentCode(store.getState()) } = config;
   if (config.method !== 'get' && !(await checkOnline()))
     throw new ApiError({ code: 'offline' });
-  if (clubCode)
-    config.headers.setAuthorization(`Bearer ${await readToken(clubCode)}`);
+  if (clubCode) config.headers.setAuthorization(await bearerOf(clubCode));
   return { ...config, clubCode, baseURL: platform.apiUrl };
 });
 
@@ -33,7 +38,7 @@ http.interceptors.response.use(
   async error => {
     if (!axios.isAxiosError(error)) throw error;
     const { status, data } = error.response ?? {};
-    if (status === 401 && error.config.clubCode)
+    if (status === 401 && (await usedCurrentToken(error.config)))
       await forgetClub(error.config.clubCode);
     throw new ApiError({ ...data, status }, error);
   },

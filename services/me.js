@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { platform } from '../platform/current.js';
-import { accountUpdated } from '../redux/clubsSlice.js';
+import { accountUpdated, selectMemberships } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { http } from './http.js';
@@ -18,7 +18,15 @@ export async function savePreferences(clubCode, preferences) {
   store.dispatch(accountUpdated({ code: clubCode, member }));
 }
 
-export async function registerDevice(memberId) {
-  const pushToken = await platform.pushGateway.register(memberId);
-  return http.put('/devices', { pushToken, platform: Platform.OS });
+async function registerWith({ club, member }) {
+  const pushToken = await platform.pushGateway.register(member.id);
+  await http.put(
+    '/devices',
+    { pushToken, platform: Platform.OS },
+    { clubCode: club.code },
+  );
 }
+
+/** With every club, since a vendor may change the token while another is open. */
+export const registerDevice = () =>
+  Promise.all(selectMemberships(store.getState()).map(registerWith));

@@ -1,11 +1,15 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { clubReadsDropped } from '../redux/savedReadsSlice.js';
+import { store } from '../redux/store.js';
 import { showFailure, showSuccess } from './feedback.js';
+import { keepReads } from './savedReads.js';
 
-const clients = new Map();
+const caches = new Map();
 
 /**
  * After any write, whatever is on screen is read again, so no screen lists what
- * it outdates. A mutation's `meta.done` and `meta.failed` are its toasts' keys.
+ * it outdates. A mutation's `meta.done` and `meta.failed` are its toasts' keys;
+ * with `meta.quiet` it fails without one.
  */
 function createQueryClient() {
   const client = new QueryClient({
@@ -23,7 +27,7 @@ function createQueryClient() {
         if (meta?.done) showSuccess(meta.done);
       },
       onError(error, variables, context, { meta }) {
-        showFailure(error, meta?.failed);
+        if (!meta?.quiet) showFailure(error, meta?.failed);
       },
       onSettled(data, error, variables, context, { meta }) {
         // A conflict, too, means that the screen is behind the times.
@@ -37,8 +41,21 @@ function createQueryClient() {
 
 /** Each club has a cache of its own, so that two clubs' data cannot mix. */
 export function queryClientFor(clubCode) {
-  if (!clients.has(clubCode)) clients.set(clubCode, createQueryClient());
-  return clients.get(clubCode);
+  if (!caches.has(clubCode)) {
+    const client = createQueryClient();
+    caches.set(clubCode, { client, stopSaving: keepReads(client, clubCode) });
+  }
+  return caches.get(clubCode).client;
 }
 
-export const dropQueryClient = clubCode => clients.get(clubCode)?.clear();
+export const refreshReads = clubCode =>
+  caches.get(clubCode)?.client.invalidateQueries();
+
+/** Forgets what was read of a club, in memory and on the device. */
+export function dropReads(clubCode) {
+  const cache = caches.get(clubCode);
+  cache?.stopSaving();
+  cache?.client.clear();
+  caches.delete(clubCode);
+  store.dispatch(clubReadsDropped(clubCode));
+}

@@ -5,11 +5,10 @@ import {
   randomUUID,
 } from 'expo-crypto';
 import { platform } from '../platform/current.js';
-import { clubChosen, signedIn } from '../redux/clubsSlice.js';
+import { clubChosen, selectAccounts, signedIn } from '../redux/clubsSlice.js';
 import { restored, store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { showFailure } from './feedback.js';
-import { forgetClub } from './forgetClub.js';
 import { anonymously, http } from './http.js';
 import { saveToken } from './tokens.js';
 
@@ -22,7 +21,9 @@ async function openSession(proof) {
     anonymously,
   );
   await saveToken(club.code, token);
-  store.dispatch(signedIn({ club, member, clock: readClock(now) }));
+  store.dispatch(
+    signedIn({ club, member, clock: readClock(now), signedInAt: now }),
+  );
 }
 
 export async function enterClub({ code }) {
@@ -32,6 +33,19 @@ export async function enterClub({ code }) {
   });
   if (club.isDemo) await openSession({ clubCode: club.code });
   else store.dispatch(clubChosen(club));
+}
+
+/** A link from mail opens its own club, and spares a new device the club code. */
+export async function enterLinkedClub() {
+  const code = platform.page?.linkedClubCode;
+  if (!code) return;
+  await restored;
+  const known = selectAccounts(store.getState())[code]?.club;
+  if (known) store.dispatch(clubChosen(known));
+  else
+    await enterClub({ code }).catch(error =>
+      showFailure(error, 'general.unreachable'),
+    );
 }
 
 async function challengeFor(verifier) {
@@ -89,8 +103,3 @@ export const watchSignIns = () =>
   platform.hostedLogin.watchReturns(url =>
     finishSignIn(url).catch(error => showFailure(error, 'errors.signInFailed')),
   );
-
-export async function signOut({ code, isDemo }) {
-  if (!isDemo) await http.post('/auth/signout');
-  await forgetClub(code);
-}

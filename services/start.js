@@ -1,10 +1,42 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { platform } from '../platform/current.js';
+import { persistor, SETTINGS_KEY } from '../redux/store.js';
+import { tagCrashReports } from './crashes.js';
+import { catchUp, openMessage, showMessage } from './messages.js';
 import { watchNetwork } from './network.js';
-import { takeReplyAction } from './replyActions.js';
-import { watchSignIns } from './signIn.js';
+import { adoptAccounts } from './otherTabs.js';
+import { retryReplyActions, takeReplyAction } from './replyActions.js';
+import { enterLinkedClub, watchSignIns } from './signIn.js';
+import { reportSignOuts } from './signOut.js';
+
+/** Sends what was waiting first, so that nothing it answers comes back as news. */
+async function exchangeNews() {
+  await Promise.allSettled([retryReplyActions(), reportSignOuts()]);
+  await catchUp();
+}
 
 /** Starts what runs beside the screens. Settles when they may be shown. */
 export function startServices() {
-  platform.pushGateway?.onAction(takeReplyAction);
-  return Promise.allSettled([watchNetwork(), watchSignIns()]);
+  const { page, pushGateway, watchWakeUps } = platform;
+  tagCrashReports();
+  exchangeNews();
+
+  pushGateway?.onReceive(showMessage);
+  pushGateway?.onAction(takeReplyAction);
+  watchWakeUps?.({
+    onAction: takeReplyAction,
+    onOpen: openMessage,
+    onTurn: exchangeNews,
+  });
+  page?.watchOtherTabs(SETTINGS_KEY, adoptAccounts);
+  onlineManager.subscribe(online => online && exchangeNews());
+  focusManager.subscribe(inFront =>
+    inFront ? exchangeNews() : persistor.flush(),
+  );
+
+  return Promise.allSettled([
+    watchNetwork(),
+    watchSignIns(),
+    enterLinkedClub(),
+  ]);
 }

@@ -1,1 +1,49 @@
-export default { en: {}, ja: {} };
+export default {
+  en: {
+    title: 'Notifications',
+    channel: 'Meetings and notices',
+    denied:
+      'Notifications are off, so replies must be made here in the app. Turn them on to reply straight from a notification.',
+    openSettings: 'Open settings',
+    replyKept:
+      'Not sent yet. Your reply is kept: open the app when you are connected, and it will be sent',
+    reminders: 'Reminders to reply',
+    remindersHint: 'Before a deadline, if you have not replied',
+    notices: 'New notices',
+    noticesHint: 'You can always read them under Notices',
+    alwaysSent: 'Invitations, changes and cancellations cannot be turned off.',
+    byMail: 'By e-mail',
+    mail: { auto: 'When needed', always: 'Always', never: 'Never' },
+    mailHint: {
+      auto: 'You get e-mail unless the club can push to your phone.',
+      always: 'You get e-mail as well as notifications.',
+      never:
+        'Only sign-in codes are mailed. Open the app often, or you may miss a change.',
+    },
+    notInBrowser: 'Notifications appear in the phone app, not in a browser.',
+  },
+  ja: {
+    title: '通知の設定',
+    channel: '例会のご案内とお知らせ',
+    denied:
+      '通知がオフのため、出欠はこのアプリを開いてご回答ください。通知をオンにすると、通知からそのまま回答できます。',
+    openSettings: '設定を開く',
+    replyKept:
+      'まだ送信できていません。回答は端末に保存しました。通信できる場所でアプリを開くと送信されます',
+    reminders: '出欠回答のリマインド',
+    remindersHint: '未回答のとき、期限の前にお知らせします',
+    notices: '新着のお知らせ',
+    noticesHint: 'オフにしても「お知らせ」でご覧になれます',
+    alwaysSent: '開催のご案内、変更、中止の連絡はオフにできません。',
+    byMail: 'メールでの受け取り',
+    mail: { auto: '必要なとき', always: '常に', never: '受け取らない' },
+    mailHint: {
+      auto: 'プッシュ通知を送れないときに、メールでお届けします。',
+      always: '通知に加えて、メールでもお届けします。',
+      never:
+        'メールは確認コードのみお送りします。変更を見逃さないよう、こまめにアプリをご確認ください。',
+    },
+    notInBrowser:
+      '通知はスマートフォンのアプリに届きます。ブラウザには表示されません。',
+  },
+};

@@ -1,6 +1,8 @@
 import DateInput from './DateInput.jsx';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
+import * as notifications from './notifications.js';
+import * as page from './page.js';
 import Root from './Root.jsx';
 import * as secrets from './secrets.js';
 
@@ -10,8 +12,7 @@ export default {
   DateInput,
   files,
   hostedLogin,
+  notifications,
+  page,
   secrets,
-  declareLanguage(language) {
-    document.documentElement.lang = language;
-  },
 };

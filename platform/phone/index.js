@@ -1,15 +1,27 @@
 import Constants from 'expo-constants';
+import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import DateInput from './DateInput.jsx';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
+import * as notifications from './notifications.js';
 import * as secrets from './secrets.js';
+import { watchWakeUps } from './wakeUps.js';
+
+const { apiUrl, hasFirebase } = Constants.expoConfig.extra;
+
+// In Android's dark mode the status bar would be white on our white header.
+Appearance.setColorScheme('light');
 
 export default {
-  apiUrl: Constants.expoConfig.extra.apiUrl,
+  apiUrl,
   Root: GestureHandlerRootView,
   DateInput,
   files,
   hostedLogin,
+  notifications,
   secrets,
+  watchWakeUps,
+  // eslint-disable-next-line global-require -- It throws on loading in a build without Firebase.
+  crashReports: hasFirebase ? require('./crashReports.js') : undefined,
 };

@@ -1,12 +1,13 @@
+import { clubsSlice, signedIn } from '../../redux/clubsSlice.js';
 import { readClock } from '../../utils/clubClock.js';
 
 /** A browser's storage as signing in leaves it. */
 export async function signedInStorage(caller) {
   const { club, member, now } = await caller.get('/home');
-  const clubs = {
-    currentCode: club.code,
-    accounts: { [club.code]: { club, member, clock: readClock(now) } },
-  };
+  const clubs = clubsSlice.reducer(
+    undefined,
+    signedIn({ club, member, clock: readClock(now), signedInAt: now }),
+  );
   const localStorage = [
     { name: `token.${club.code}`, value: caller.token },
     {

@@ -1,0 +1,1 @@
+export { default as CrashBoundary } from './CrashBoundary.jsx';

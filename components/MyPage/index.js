@@ -1,0 +1,3 @@
+export { default as Account } from './Account.jsx';
+export { default as DemoBanner } from './DemoBanner.jsx';
+export { default as YourClubs } from './YourClubs.jsx';

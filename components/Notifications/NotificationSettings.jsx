@@ -1,0 +1,50 @@
+import { mailPreferences } from '../../common/schemas/me.js';
+import { usePreferences } from '../../hooks/account.js';
+import { useNotificationPermission } from '../../hooks/notifications.js';
+import { useWords } from '../../hooks/words.js';
+import { Choices, Field, Panel, Text, Toggle } from '../global/index.js';
+import NotificationsBanner from './NotificationsBanner.jsx';
+
+function NotificationSettings() {
+  const { t } = useWords();
+  const [preferences, save] = usePreferences();
+  const permission = useNotificationPermission();
+
+  return (
+    <Panel padded icon="notifications-outline" title={t('notifications.title')}>
+      <NotificationsBanner />
+      <Toggle
+        label={t('notifications.reminders')}
+        hint={t('notifications.remindersHint')}
+        value={!preferences.muteReminders}
+        onChange={wanted => save({ muteReminders: !wanted })}
+      />
+      <Toggle
+        label={t('notifications.notices')}
+        hint={t('notifications.noticesHint')}
+        value={!preferences.muteAnnouncements}
+        onChange={wanted => save({ muteAnnouncements: !wanted })}
+      />
+      <Text color="muted">{t('notifications.alwaysSent')}</Text>
+      <Field
+        label={t('notifications.byMail')}
+        hint={t(`notifications.mailHint.${preferences.mailPreference}`)}
+      >
+        <Choices
+          label={t('notifications.byMail')}
+          options={mailPreferences.map(value => ({
+            value,
+            label: t(`notifications.mail.${value}`),
+          }))}
+          value={preferences.mailPreference}
+          onChange={mailPreference => save({ mailPreference })}
+        />
+      </Field>
+      {permission === 'unavailable' && (
+        <Text color="muted">{t('notifications.notInBrowser')}</Text>
+      )}
+    </Panel>
+  );
+}
+
+export default NotificationSettings;

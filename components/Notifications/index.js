@@ -1,0 +1,2 @@
+export { default as NotificationsBanner } from './NotificationsBanner.jsx';
+export { default as NotificationSettings } from './NotificationSettings.jsx';

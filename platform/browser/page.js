@@ -1,0 +1,21 @@
+import { APP_PATH } from '../../common/addresses.js';
+
+/** The club that a link from mail names. */
+export const linkedClubCode = new URLSearchParams(window.location.search).get(
+  'club',
+);
+
+export function declareLanguage(language) {
+  document.documentElement.lang = language;
+}
+
+/** So that whatever opens next starts from Home. */
+export const resetAddress = () =>
+  window.history.replaceState(null, '', `${APP_PATH}/`);
+
+/** Calls back when another tab may have changed what is stored under `key`. */
+export function watchOtherTabs(key, onChange) {
+  window.addEventListener('storage', event => event.key === key && onChange());
+  // A page that Back brings out of the browser's cache has heard nothing meanwhile.
+  window.addEventListener('pageshow', event => event.persisted && onChange());
+}

@@ -1,0 +1,53 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as Notifications from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
+import { answers } from '../../common/schemas/responses.js';
+import { messageIn } from './notifications.js';
+
+const BUTTON_TASK = 'notificationButton';
+const CATCH_UP_TASK = 'catchUp';
+const CATCH_UP_MINUTES = 15;
+
+function watchTaps({ onAction, onOpen }) {
+  // Android reports one press to the task and to the listener.
+  const taken = new Map();
+
+  function take({ actionIdentifier: answer, notification }) {
+    // Or the next start of JavaScript in this process would take it again.
+    Notifications.clearLastNotificationResponse();
+    const message = messageIn(notification);
+    const tap = `${notification.request.identifier} ${notification.date} ${answer}`;
+    if (message && !taken.has(tap)) {
+      const isReply = answers.includes(answer);
+      taken.set(tap, isReply ? onAction({ message, answer }) : onOpen(message));
+    }
+    return taken.get(tap);
+  }
+
+  Notifications.addNotificationResponseReceivedListener(take);
+  // The tap that started the app came before any listener.
+  const first = Notifications.getLastNotificationResponse();
+  if (first) take(first);
+
+  if (Platform.OS === 'android') {
+    // The task also hears of a vendor's pushes, which have no action.
+    defineTask(BUTTON_TASK, ({ data }) => data.actionIdentifier && take(data));
+    Notifications.registerTaskAsync(BUTTON_TASK);
+  }
+}
+
+/**
+ * Listens for what the OS may start the app for, with no screen: a notification's
+ * button (`onAction`), its body (`onOpen`), or a turn in the background (`onTurn`).
+ */
+export function watchWakeUps({ onTurn, ...onTaps }) {
+  watchTaps(onTaps);
+  defineTask(CATCH_UP_TASK, async () => {
+    await onTurn();
+    return BackgroundTask.BackgroundTaskResult.Success;
+  });
+  BackgroundTask.registerTaskAsync(CATCH_UP_TASK, {
+    minimumInterval: CATCH_UP_MINUTES,
+  });
+}

@@ -1,0 +1,42 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+// Stored, a character takes up to four bytes, and Android cannot read back a row over 2 MB.
+const MAX_CHARACTERS = 450_000;
+
+function thoseThatFit(reads) {
+  let room = MAX_CHARACTERS;
+  return reads.filter(({ key, json }) => {
+    const size = key.length + json.length;
+    if (size > room) return false;
+    room -= size;
+    return true;
+  });
+}
+
+const without = (reads, { clubCode, key }) =>
+  reads.filter(read => read.clubCode !== clubCode || read.key !== key);
+
+/** What can be read offline: `{clubCode, key, json}` for each query, newest first. */
+export const savedReadsSlice = createSlice({
+  name: 'savedReads',
+  initialState: { reads: [] },
+  reducers: {
+    readSaved(state, { payload: read }) {
+      state.reads = thoseThatFit([read, ...without(state.reads, read)]);
+    },
+    readDropped(state, { payload: read }) {
+      state.reads = without(state.reads, read);
+    },
+    clubReadsDropped(state, { payload: clubCode }) {
+      state.reads = state.reads.filter(read => read.clubCode !== clubCode);
+    },
+  },
+  selectors: {
+    selectSavedReads: (state, clubCode) =>
+      state.reads.filter(read => read.clubCode === clubCode),
+  },
+});
+
+export const { clubReadsDropped, readDropped, readSaved } =
+  savedReadsSlice.actions;
+export const { selectSavedReads } = savedReadsSlice.selectors;

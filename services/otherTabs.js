@@ -1,0 +1,33 @@
+import {
+  accountsAdopted,
+  selectAccounts,
+  signedOut,
+} from '../redux/clubsSlice.js';
+import {
+  persistor,
+  readStoredSettings,
+  restored,
+  store,
+} from '../redux/store.js';
+import { dropReads } from './queryClients.js';
+
+/** Follows another tab's sign-ins and sign-outs. Each tab keeps to its own club. */
+export async function adoptAccounts() {
+  await restored;
+  const theirs = selectAccounts(await readStoredSettings());
+  const ended = Object.values(selectAccounts(store.getState()))
+    .filter(
+      ({ club, member }) =>
+        member && member.id !== theirs[club.code]?.member?.id,
+    )
+    .map(({ club }) => club.code);
+
+  // Not written back, or two tabs would answer each other for ever.
+  persistor.pause();
+  ended.forEach(code => {
+    store.dispatch(signedOut(code));
+    dropReads(code);
+  });
+  store.dispatch(accountsAdopted(theirs));
+  persistor.persist();
+}

@@ -1,0 +1,31 @@
+import {
+  readDropped,
+  readSaved,
+  selectSavedReads,
+} from '../redux/savedReadsSlice.js';
+import { store } from '../redux/store.js';
+import { isGone } from '../utils/failures.js';
+
+/**
+ * Fills a club's query cache from the device, then saves every read but those
+ * with a `gcTime` of 0. Returns the function that stops the saving.
+ */
+export function keepReads(client, clubCode) {
+  selectSavedReads(store.getState(), clubCode).forEach(({ key, json }) =>
+    // As old as can be: shown at once, and read again.
+    client.setQueryData(JSON.parse(key), JSON.parse(json), { updatedAt: 0 }),
+  );
+
+  return client.getQueryCache().subscribe(({ action, query }) => {
+    if (query.gcTime === 0) return;
+    const read = { clubCode, key: query.queryHash };
+
+    if (action?.type === 'success') {
+      const json = JSON.stringify(query.state.data);
+      store.dispatch(readSaved({ ...read, json }));
+    } else if (action && isGone(action)) {
+      query.setState({ data: undefined });
+      store.dispatch(readDropped(read));
+    }
+  });
+}

@@ -1,0 +1,40 @@
+import { platform } from '../platform/current.js';
+import { forgetClub } from './forgetClub.js';
+import { anonymously, http } from './http.js';
+import { readToken } from './tokens.js';
+
+const TO_END = 'signOut.tokens';
+
+const tokensToEnd = async () =>
+  JSON.parse(await platform.secrets.read(TO_END)) ?? [];
+const keepToEnd = tokens =>
+  platform.secrets.write(TO_END, JSON.stringify(tokens));
+
+/** Resolves to the token once the server no longer honours it. */
+const endToken = token =>
+  http
+    .post('/auth/signout', undefined, {
+      ...anonymously,
+      headers: { Authorization: `Bearer ${token}` },
+    })
+    .then(
+      () => token,
+      ({ status }) => status === 401 && token,
+    );
+
+/** Tells the server of each sign-out that it has not heard of. */
+export async function reportSignOuts() {
+  const ended = await Promise.all((await tokensToEnd()).map(endToken));
+  if (!ended.some(Boolean)) return;
+  const tokens = await tokensToEnd();
+  await keepToEnd(tokens.filter(token => !ended.includes(token)));
+}
+
+/** The device forgets at once, whether or not the server can be told yet. */
+export async function signOut({ code, isDemo }) {
+  if (!isDemo)
+    await keepToEnd([...(await tokensToEnd()), await readToken(code)]);
+  platform.page?.resetAddress();
+  await forgetClub(code);
+  await reportSignOuts();
+}
