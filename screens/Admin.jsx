@@ -1,11 +1,15 @@
 import { FirstSteps, Menu } from '../components/Admin/index.js';
-import { Screen } from '../components/global/index.js';
+import { Todo } from '../components/Attendance/index.js';
+import { Loaded, Screen } from '../components/global/index.js';
+import { useTodo } from '../hooks/attendance.js';
 
 function Admin() {
+  const todo = useTodo();
   return (
-    <Screen>
+    <Screen query={todo}>
       <FirstSteps />
-      <Menu />
+      <Loaded query={todo}>{data => <Todo todo={data} />}</Loaded>
+      <Menu pendingMakeups={todo.data?.pendingMakeups} />
     </Screen>
   );
 }

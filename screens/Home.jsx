@@ -1,3 +1,4 @@
+import { RateCard } from '../components/Attendance/index.js';
 import { Screen } from '../components/global/index.js';
 import {
   Greeting,
@@ -5,6 +6,8 @@ import {
   Shortcuts,
   Unanswered,
 } from '../components/Home/index.js';
+import { DemoBanner } from '../components/MyPage/index.js';
+import { NotificationsBanner } from '../components/Notifications/index.js';
 import { useHome } from '../hooks/home.js';
 
 function Home() {
@@ -13,13 +16,16 @@ function Home() {
       {home => (
         <>
           <Greeting />
+          <NotificationsBanner />
           <NextMeeting event={home.nextMeeting} />
           <Unanswered
             items={home.unanswered.filter(
               ({ id }) => id !== home.nextMeeting?.id,
             )}
           />
+          <RateCard rate={home.rate} months={home.months} />
           <Shortcuts />
+          <DemoBanner />
         </>
       )}
     </Screen>

@@ -4,8 +4,8 @@ import Frame from './Frame.jsx';
 import Loaded from './Loaded.jsx';
 
 /**
- * A scrolling, centred column. With a `query`, `children` is a function of its
- * data, and the loading, failed and offline states come with it.
+ * A scrolling, centred column. Pulling it reads `query` again. If `children` is
+ * a function of that data, the loading, failed and offline states come with it.
  */
 function Screen({ query, wide, footer, children }) {
   const pull = usePullToRefresh(query);
@@ -19,7 +19,11 @@ function Screen({ query, wide, footer, children }) {
         <View
           className={`w-full gap-3 self-center p-3 ${wide ? 'max-w-table' : 'max-w-column'}`}
         >
-          {query ? <Loaded query={query}>{children}</Loaded> : children}
+          {typeof children === 'function' ? (
+            <Loaded query={query}>{children}</Loaded>
+          ) : (
+            children
+          )}
         </View>
       </ScrollView>
     </Frame>

@@ -7,8 +7,9 @@ import Icon from './Icon.jsx';
 
 const PAUSE_MS = 200;
 
-function SearchBox({ onSearch }) {
+function SearchBox({ onSearch, label }) {
   const { t } = useWords();
+  const prompt = label ?? t('general.searchNames');
   const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);
   useEffect(() => search.cancel, [search]);
 
@@ -16,8 +17,8 @@ function SearchBox({ onSearch }) {
     <View className="justify-center">
       <TextInput
         role="searchbox"
-        aria-label={t('general.searchNames')}
-        placeholder={t('general.searchNames')}
+        aria-label={prompt}
+        placeholder={prompt}
         placeholderTextColor={palette.muted}
         onChangeText={search}
         autoCapitalize="none"

@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
 import { eventSchema } from '../../common/schemas/events.js';
-import { findCommittee } from '../queries/committees.js';
+import { holdCommittee } from '../queries/committees.js';
 import { lockEvent, lockFollowing, upsertEvents } from '../queries/events.js';
 import { changesForLater, editedEvent, newEvent } from '../rules/events.js';
 import { seriesTimes } from '../rules/series.js';
+import { recreditClub } from './credits.js';
 import {
   announceCancelled,
   announceEdited,
@@ -16,7 +17,7 @@ import {
 async function saveEvents(db, drafts, now) {
   drafts.forEach(draft => accept(eventSchema, draft));
   const [{ committeeId }] = drafts;
-  if (committeeId) await findCommittee(db, committeeId);
+  if (committeeId) await holdCommittee(db, committeeId);
 
   const events = drafts.map(draft => ({
     ...draft,
@@ -72,6 +73,7 @@ export async function editEvent(db, id, { scope, ...changes }, now) {
     ],
     now,
   );
+  if (first.status === 'held') await recreditClub(db);
   await announceEdited(
     db,
     [first, ...rest].map((before, i) => ({ before, after: saved[i] })),

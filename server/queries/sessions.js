@@ -64,3 +64,9 @@ export const saveDevice = (db, device, now) =>
        set push_token = $pushToken, platform = $platform, updated_at = $now`,
     { ...device, now },
   );
+
+export const deleteDevice = (db, sessionId) =>
+  db.run(
+    'delete from devices where club_id = $club and session_id = $sessionId',
+    { sessionId },
+  );

@@ -1,7 +1,7 @@
 import { deviceSchema, preferencesSchema } from '../../common/schemas/me.js';
 import { readHome } from '../actions/home.js';
 import { savePreferences } from '../queries/me.js';
-import { saveDevice } from '../queries/sessions.js';
+import { deleteDevice, saveDevice } from '../queries/sessions.js';
 
 export default [
   {
@@ -22,6 +22,13 @@ export default [
     async handle({ db, member, sessionId, body, now }) {
       await saveDevice(db, { ...body, sessionId, memberId: member.id }, now);
       return body;
+    },
+  },
+  {
+    route: 'DELETE /devices',
+    access: 'member',
+    async handle({ db, sessionId }) {
+      await deleteDevice(db, sessionId);
     },
   },
 ];

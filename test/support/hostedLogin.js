@@ -4,7 +4,7 @@ import { APP_REDIRECT } from '../../common/addresses.js';
 import { button, field } from './browser.js';
 import { callerFor } from './caller.js';
 
-const CODE = /\b\d{8}\b/;
+const CODE = /^\d{8}\b/m;
 
 /** Does `ask`, then waits for the code that it adds to a list of mail or SMS. */
 export async function codeAfter(sent, ask) {
