@@ -1,7 +1,41 @@
-import { Screen } from '../components/global/index.js';
+import { isDate } from '../common/schemas/fields.js';
+import { DayList, MonthGrid } from '../components/Calendar/index.js';
+import { Button, Screen } from '../components/global/index.js';
+import { useIsSecretariat } from '../hooks/account.js';
+import { useMonthEvents } from '../hooks/calendar.js';
+import { useToday } from '../hooks/clubTime.js';
+import { useWords } from '../hooks/words.js';
+import { monthOf } from '../utils/calendar.js';
 
-function Calendar() {
-  return <Screen />;
+function Calendar({ route, navigation }) {
+  const { t } = useWords();
+  const isSecretariat = useIsSecretariat();
+  const today = useToday();
+  const date = isDate(route.params?.date) ? route.params.date : today;
+  const events = useMonthEvents(monthOf(date));
+  const select = day => navigation.setParams({ date: day });
+
+  return (
+    <Screen>
+      <MonthGrid selected={date} events={events.data ?? []} onSelect={select} />
+      <DayList date={date} query={events} onSelect={select} />
+      {isSecretariat && (
+        <Button
+          icon="add"
+          label={t('calendar.newEvent')}
+          onPress={() => navigation.navigate('NewEvent', { date })}
+        />
+      )}
+      {date !== today && (
+        <Button
+          look="outline"
+          icon="today-outline"
+          label={t('calendar.backToToday')}
+          onPress={() => select(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }
 
 export default Calendar;

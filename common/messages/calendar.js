@@ -1,1 +1,61 @@
-export default { en: {}, ja: {} };
+export default {
+  en: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    today: 'Today',
+    backToToday: 'Go to today',
+    marker: { meeting: 'Meeting', event: 'Event', poll: 'Fixed poll' },
+    nothing: 'Nothing is planned on this day',
+    next: 'Next: %{day}',
+    newEvent: 'New event on this day',
+    feed: {
+      title: 'Calendar feed',
+      about:
+        'See the club’s meetings in your own calendar app. Only titles, times and places are shared.',
+      turnOn: 'Turn on the feed',
+      howTo:
+        'Add this address to your calendar app. It is shown only now. Keep it to yourself: anyone who has it can see the club’s dates.',
+      subscribe: 'Add to my calendar',
+      noApp: 'No calendar app opened. Copy the address and add it there',
+      copy: 'Copy the address',
+      copied: 'The address is copied',
+      isOn: 'Your feed is on. Its address was shown only once, so get a new one to set up another calendar.',
+      renew: 'Get a new address',
+      renewQuestion: 'Get a new address?',
+      turnOff: 'Turn off the feed',
+      turnOffQuestion: 'Turn off the feed?',
+      oldAddressEnds: 'Calendars that use your present address stop updating.',
+      ended: 'The feed is off',
+    },
+  },
+  ja: {
+    previousMonth: '前の月',
+    nextMonth: '次の月',
+    today: '今日',
+    backToToday: '今日に戻る',
+    marker: { meeting: '例会', event: '行事', poll: '調整で決定' },
+    nothing: 'この日の予定はありません',
+    next: '次の予定 %{day}',
+    newEvent: 'この日に行事を作成',
+    feed: {
+      title: 'カレンダー連携',
+      about:
+        'お使いのカレンダーアプリにクラブの予定を表示できます。連携されるのは名称・日時・会場だけです。',
+      turnOn: '連携を始める',
+      howTo:
+        'このURLをカレンダーアプリに登録してください。表示は今回限りです。URLがあれば誰でも予定を見られるため、ほかの方には教えないでください。',
+      subscribe: 'カレンダーに登録',
+      noApp:
+        'カレンダーアプリを開けませんでした。URLをコピーして登録してください',
+      copy: 'URLをコピー',
+      copied: 'URLをコピーしました',
+      isOn: '連携中です。URLは再表示できないため、別のカレンダーに登録するときは再発行してください。',
+      renew: 'URLを再発行',
+      renewQuestion: 'URLを再発行しますか？',
+      turnOff: '連携をやめる',
+      turnOffQuestion: '連携をやめますか？',
+      oldAddressEnds: '現在のURLを登録したカレンダーは更新されなくなります。',
+      ended: '連携をやめました',
+    },
+  },
+};

@@ -1,0 +1,46 @@
+import { Pressable, View } from 'react-native';
+import { toDay } from '../../common/time.js';
+import { useWords } from '../../hooks/words.js';
+import { Text } from '../global/index.js';
+import Marker from './Marker.jsx';
+
+// Two digits must fit a seventh of the smallest phone.
+const MOST_GROWTH = 1.7;
+
+function DayCell({ date, markers, isToday, selected, onPress }) {
+  const { t, format } = useWords();
+  const spoken = [
+    format.day(date),
+    isToday && t('calendar.today'),
+    ...markers.flatMap(({ kind, cancelled }) => [
+      t(`calendar.marker.${kind}`),
+      cancelled && t('events.state.cancelled'),
+    ]),
+  ];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-pressed={selected}
+      accessibilityState={{ selected }}
+      onPress={onPress}
+      className={`min-h-14 items-center gap-0.5 rounded-control border-2 py-1 active:opacity-60 ${selected ? 'bg-ink' : ''} ${isToday ? 'border-amber' : 'border-transparent'}`}
+    >
+      <Text
+        bold
+        color={selected ? 'white' : 'ink'}
+        maxFontSizeMultiplier={MOST_GROWTH}
+      >
+        {toDay(date).getDate()}
+      </Text>
+      <View className="h-3 flex-row items-center gap-1">
+        {markers.map(({ kind, cancelled }) => (
+          <Marker key={kind} kind={kind} hollow={cancelled} onDark={selected} />
+        ))}
+      </View>
+    </Pressable>
+  );
+}
+
+export default DayCell;

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { shiftDate } from '../../common/time.js';
+import { useWords } from '../../hooks/words.js';
+import { monthOf } from '../../utils/calendar.js';
+import { IconButton, Text } from '../global/index.js';
+
+function MonthTitle({ month, onTurn }) {
+  const { t, format } = useWords();
+  return (
+    <View className="flex-row items-center bg-ink px-1">
+      <IconButton
+        icon="chevron-back"
+        color="white"
+        label={t('calendar.previousMonth')}
+        onPress={() => onTurn(monthOf(shiftDate(month.from, -1)))}
+      />
+      <Text
+        role="heading"
+        aria-level={2}
+        aria-live="polite"
+        size="lead"
+        bold
+        color="white"
+        className="flex-1 py-2 text-center"
+      >
+        {format.month(month.from)}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        color="white"
+        label={t('calendar.nextMonth')}
+        onPress={() => onTurn(monthOf(shiftDate(month.to, 1)))}
+      />
+    </View>
+  );
+}
+
+export default MonthTitle;

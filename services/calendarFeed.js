@@ -1,0 +1,5 @@
+import { http } from './http.js';
+
+export const getFeed = () => http.get('/me/calendar-feed');
+export const issueFeed = () => http.post('/me/calendar-feed');
+export const endFeed = () => http.delete('/me/calendar-feed');
