@@ -1,9 +1,49 @@
-import { getCommittees } from '../services/committees.js';
+import { useMutation } from '@tanstack/react-query';
+import {
+  createCommittee,
+  deleteCommittee,
+  editCommittee,
+  getCommittee,
+  getCommittees,
+} from '../services/committees.js';
+import { useListed } from './listed.js';
 import { itemsOf, useRead } from './read.js';
+import { useWords } from './words.js';
 
 export const useCommittees = () =>
   useRead({
     queryKey: ['committees'],
     queryFn: getCommittees,
     select: itemsOf,
+  });
+
+/** Options for `Choices`: the whole club, as null, then each committee. */
+export function useCommitteeOptions() {
+  const { t } = useWords();
+  const { data: committees = [] } = useCommittees();
+  return [
+    { value: null, label: t('committees.wholeClub') },
+    ...committees.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+}
+
+export const useCommittee = id =>
+  useRead({
+    ...useListed(['committees'], id),
+    queryKey: ['committee', id],
+    queryFn: () => getCommittee(id),
+    enabled: Boolean(id),
+  });
+
+export const useSaveCommittee = id =>
+  useMutation({
+    mutationFn: committee =>
+      id ? editCommittee(id, committee) : createCommittee(committee),
+    meta: { done: 'general.saved' },
+  });
+
+export const useDeleteCommittee = () =>
+  useMutation({
+    mutationFn: deleteCommittee,
+    meta: { done: 'general.deleted' },
   });

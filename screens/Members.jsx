@@ -1,44 +1,31 @@
+import { useState } from 'react';
+import { ListScreen, SearchBox } from '../components/global/index.js';
 import {
-  Avatar,
-  Empty,
-  ListScreen,
-  Row,
-  SearchBox,
-} from '../components/global/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
-import { useMembers } from '../hooks/members.js';
-import { useNameSearch } from '../hooks/search.js';
-import { useWords } from '../hooks/words.js';
+  CommitteeFilter,
+  MemberRow,
+  NobodyFound,
+  RosterSummary,
+} from '../components/Members/index.js';
+import { useRoster } from '../hooks/members.js';
 
-function Members({ navigation }) {
-  const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
-  const members = useMembers();
-  const [found, search] = useNameSearch(members.data);
+function Members() {
+  const [committeeId, setCommitteeId] = useState(null);
+  const { query, found, search } = useRoster({ committeeId });
 
   return (
     <ListScreen
-      query={members}
+      query={query}
       items={found}
-      header={<SearchBox onSearch={search} />}
-      empty={
-        <Empty
-          icon="search-outline"
-          title={t('general.nobodyFound')}
-          hint={t('general.nobodyFoundHint')}
-        />
+      header={
+        <>
+          <SearchBox onSearch={search} />
+          <CommitteeFilter value={committeeId} onChange={setCommitteeId} />
+          {found && <RosterSummary count={found.length} />}
+        </>
       }
+      empty={<NobodyFound />}
       renderItem={({ id, name, position }) => (
-        <Row
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={position}
-          onPress={
-            isSecretariat
-              ? () => navigation.navigate('EditMember', { id })
-              : undefined
-          }
-        />
+        <MemberRow id={id} name={name} subtitle={position} />
       )}
     />
   );

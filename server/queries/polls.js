@@ -23,7 +23,7 @@ const POLL_FIELDS = `
 
 const resultFields = ({ named }) => `
   (select k.name from committees k where k.id = p.committee_id) as "committeeName",
-  ${VIEWERS_ANSWERS} as "myAnswers",
+  ${VIEWERS_ANSWERS} as "myAnswers", ${TURNOUT} as turnout,
   ${jsonRows(`
     select d.id, d.starts_at as "startsAt", ${COUNTS} as counts
       ${named ? `, ${MARKS} as marks` : ''}
@@ -54,8 +54,7 @@ export const listPolls = (db, member, after, now) =>
 export function findPoll(db, member, id, now) {
   const asking = viewer(member);
   return db.one(
-    `select ${POLL_FIELDS}, ${resultFields({ named: asking.secretariat })},
-       ${TURNOUT} as turnout
+    `select ${POLL_FIELDS}, ${resultFields({ named: asking.secretariat })}
      ${FROM_VISIBLE} and p.id = $id`,
     { ...asking, id, now },
   );

@@ -1,0 +1,2 @@
+export { default as CommitteeFields } from './CommitteeFields.jsx';
+export { default as SeatChoice } from './SeatChoice.jsx';

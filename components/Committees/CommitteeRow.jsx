@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { committeeRoles } from '../../common/schemas/committees.js';
+import { useWords } from '../../hooks/words.js';
+import { Row } from '../global/index.js';
+import { NameList } from '../Members/index.js';
+
+function CommitteeRow({ committee: { id, name, members } }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <Row
+      title={name}
+      subtitle={members.length === 0 && t('committees.nobody')}
+      onPress={() => navigation.navigate('CommitteeDetail', { id })}
+    >
+      {committeeRoles.map(role => (
+        <NameList
+          key={role}
+          label={t(`committees.holders.${role}`)}
+          members={members.filter(member => member.role === role)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export default CommitteeRow;

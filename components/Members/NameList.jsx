@@ -1,0 +1,16 @@
+import { useWords } from '../../hooks/words.js';
+import { Text } from '../global/index.js';
+
+/** Names run together as one paragraph, which stays light however many there are. */
+function NameList({ label, members }) {
+  const { t } = useWords();
+  if (members.length === 0) return null;
+  return (
+    <Text>
+      {label && <Text color="muted">{t('members.namesOf', { label })}</Text>}
+      {members.map(({ name }) => name).join(t('members.nameSeparator'))}
+    </Text>
+  );
+}
+
+export default NameList;

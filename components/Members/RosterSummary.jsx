@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+import { useWords } from '../../hooks/words.js';
+import { Icon, Text } from '../global/index.js';
+
+/** How many members are listed, and the way to the committees. */
+function RosterSummary({ count }) {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  return (
+    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+      <Text aria-live="polite" color="muted">
+        {t('members.count', { count })}
+      </Text>
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('Committees')}
+        className="min-h-12 flex-row items-center gap-1 active:opacity-60"
+      >
+        <Text bold>{t('committees.title')}</Text>
+        <Icon name="chevron-forward" size={20} />
+      </Pressable>
+    </View>
+  );
+}
+
+export default RosterSummary;

@@ -1,0 +1,60 @@
+import { answersSchema } from '../../common/schemas/polls.js';
+import { useAnswerPoll, usePollStatus } from '../../hooks/polls.js';
+import { useWords } from '../../hooks/words.js';
+import { markOn, withMark } from '../../utils/polls.js';
+import { Banner, Button, Form, Problem } from '../global/index.js';
+import Candidate from './Candidate.jsx';
+
+/** A poll's dates, with the member's marks on them. */
+function Ballot({ poll }) {
+  const { t } = useWords();
+  const answer = useAnswerPoll(poll.id);
+  const status = usePollStatus(poll);
+  const canAnswer = status === 'open' && poll.inAudience;
+
+  return (
+    <Form
+      schema={answersSchema}
+      initialValues={{ answers: poll.myAnswers }}
+      mutation={answer}
+      guarded={canAnswer}
+    >
+      {({ values, errors, setFieldValue, isSubmitting, submitForm }) => (
+        <>
+          {status === 'open' && !canAnswer && (
+            <Banner text={t('polls.notAsked')} />
+          )}
+          {poll.candidates.map(candidate => (
+            <Candidate
+              key={candidate.id}
+              poll={poll}
+              status={status}
+              candidate={candidate}
+              mark={markOn(
+                canAnswer ? values.answers : poll.myAnswers,
+                candidate,
+              )}
+              disabled={!canAnswer || isSubmitting}
+              onMark={mark =>
+                setFieldValue(
+                  'answers',
+                  withMark(poll, values.answers, candidate, mark),
+                )
+              }
+            />
+          ))}
+          {errors.answers && <Problem text={t(errors.answers.code)} />}
+          {canAnswer && (
+            <Button
+              label={t('polls.saveAnswers')}
+              busy={isSubmitting}
+              onPress={submitForm}
+            />
+          )}
+        </>
+      )}
+    </Form>
+  );
+}
+
+export default Ballot;

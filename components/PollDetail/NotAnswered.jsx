@@ -1,0 +1,19 @@
+import { useWords } from '../../hooks/words.js';
+import { Panel } from '../global/index.js';
+import { NameList } from '../Members/index.js';
+
+function NotAnswered({ members = [] }) {
+  const { t } = useWords();
+  if (members.length === 0) return null;
+  return (
+    <Panel
+      padded
+      icon="hourglass-outline"
+      title={t('polls.notAnswered', { count: members.length })}
+    >
+      <NameList members={members} />
+    </Panel>
+  );
+}
+
+export default NotAnswered;

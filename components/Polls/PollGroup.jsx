@@ -1,0 +1,15 @@
+import { Panel } from '../global/index.js';
+import PollRow from './PollRow.jsx';
+
+function PollGroup({ icon, title, polls }) {
+  if (polls.length === 0) return null;
+  return (
+    <Panel icon={icon} title={title}>
+      {polls.map(poll => (
+        <PollRow key={poll.id} poll={poll} />
+      ))}
+    </Panel>
+  );
+}
+
+export default PollGroup;

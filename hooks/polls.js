@@ -1,0 +1,55 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  answerPoll,
+  createPoll,
+  deletePoll,
+  editPoll,
+  fixPoll,
+  getPoll,
+  getPolls,
+} from '../services/polls.js';
+import { useHasPassed } from './clubTime.js';
+import { useListed } from './listed.js';
+import { usePages, useRead } from './read.js';
+
+export const usePolls = () =>
+  usePages({ queryKey: ['polls'], getPage: getPolls });
+
+export const usePoll = id =>
+  useRead({
+    ...useListed(['polls'], id),
+    queryKey: ['poll', id],
+    queryFn: () => getPoll(id),
+    enabled: Boolean(id),
+  });
+
+/** A poll closes on time even while it is on screen, or read offline. */
+export function usePollStatus({ status, closesAt }) {
+  const late = useHasPassed(closesAt);
+  return status === 'open' && late ? 'closed' : status;
+}
+
+/** A write that answers with the poll, which is then shown at once. */
+function usePollChange(mutationFn, done) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: poll => client.setQueryData(['poll', poll.id], poll),
+    meta: { done },
+  });
+}
+
+export const useSavePoll = id =>
+  usePollChange(
+    poll => (id ? editPoll(id, poll) : createPoll(poll)),
+    id ? 'general.saved' : 'polls.sent',
+  );
+
+export const useAnswerPoll = id =>
+  usePollChange(answers => answerPoll(id, answers), 'polls.answersSaved');
+
+export const useFixPoll = id =>
+  usePollChange(candidateId => fixPoll(id, candidateId), 'polls.fixed');
+
+export const useDeletePoll = () =>
+  useMutation({ mutationFn: deletePoll, meta: { done: 'general.deleted' } });

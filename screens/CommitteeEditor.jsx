@@ -1,0 +1,30 @@
+import { committeeSchema } from '../common/schemas/committees.js';
+import { CommitteeFields } from '../components/CommitteeEditor/index.js';
+import { Form, Screen, Unloaded } from '../components/global/index.js';
+import { useCommittee, useSaveCommittee } from '../hooks/committees.js';
+
+const BLANK = { name: '', members: [] };
+
+function CommitteeEditor({ route, navigation }) {
+  const id = route.params?.id;
+  const query = useCommittee(id);
+  const save = useSaveCommittee(id);
+  const committee = id ? query.data : BLANK;
+
+  return committee ? (
+    <Form
+      schema={committeeSchema}
+      initialValues={committee}
+      mutation={save}
+      onSaved={() => navigation.goBack()}
+    >
+      <CommitteeFields committee={committee} />
+    </Form>
+  ) : (
+    <Screen>
+      <Unloaded query={query} />
+    </Screen>
+  );
+}
+
+export default CommitteeEditor;

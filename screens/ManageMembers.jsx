@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { ExportButtons } from '../components/Exports/index.js';
+import {
+  Button,
+  Choices,
+  IconButton,
+  ListScreen,
+  SearchBox,
+} from '../components/global/index.js';
+import { MemberRow, NobodyFound } from '../components/Members/index.js';
+import { useRoster } from '../hooks/members.js';
+import { useWords } from '../hooks/words.js';
+
+function ManageMembers({ navigation }) {
+  const { t } = useWords();
+  const [active, setActive] = useState(true);
+  const { query, found, search } = useRoster({ active });
+
+  return (
+    <ListScreen
+      query={query}
+      items={found}
+      header={
+        <>
+          <ExportButtons
+            path="/members/export"
+            name={t('members.fileName')}
+            label={t('members.export')}
+          />
+          <SearchBox onSearch={search} />
+          <Choices
+            label={t('members.membership')}
+            options={[
+              { value: true, label: t('members.active') },
+              { value: false, label: t('members.deactivated') },
+            ]}
+            value={active}
+            onChange={setActive}
+          />
+        </>
+      }
+      empty={<NobodyFound />}
+      renderItem={({ id, name, email }) => (
+        <MemberRow
+          id={id}
+          name={name}
+          subtitle={email ?? t('members.noEmail')}
+          action={
+            <IconButton
+              icon="create-outline"
+              label={t('members.editName', { name })}
+              onPress={() => navigation.navigate('EditMember', { id })}
+            />
+          }
+        />
+      )}
+      footer={
+        <Button
+          icon="person-add-outline"
+          label={t('members.new')}
+          onPress={() => navigation.navigate('NewMember')}
+        />
+      }
+    />
+  );
+}
+
+export default ManageMembers;

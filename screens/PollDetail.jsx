@@ -1,0 +1,27 @@
+import { Screen } from '../components/global/index.js';
+import {
+  Ballot,
+  ManagePoll,
+  NotAnswered,
+  PollCard,
+} from '../components/PollDetail/index.js';
+import { useIsSecretariat } from '../hooks/account.js';
+import { usePoll } from '../hooks/polls.js';
+
+function PollDetail({ route }) {
+  const isSecretariat = useIsSecretariat();
+  return (
+    <Screen query={usePoll(route.params.id)}>
+      {poll => (
+        <>
+          <PollCard poll={poll} />
+          <Ballot key={poll.id} poll={poll} />
+          <NotAnswered members={poll.notAnswered} />
+          {isSecretariat && <ManagePoll poll={poll} />}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export default PollDetail;

@@ -1,0 +1,43 @@
+import { pollDetailsSchema, pollSchema } from '../common/schemas/polls.js';
+import {
+  Banner,
+  EditorScreen,
+  Form,
+  SubmitButton,
+} from '../components/global/index.js';
+import { CandidateFields, PollFields } from '../components/PollEditor/index.js';
+import { useToday } from '../hooks/clubTime.js';
+import { usePoll, useSavePoll } from '../hooks/polls.js';
+import { useWords } from '../hooks/words.js';
+import { blankPoll, pollToForm } from '../utils/pollForm.js';
+
+function PollEditor({ route, navigation }) {
+  const id = route.params?.id;
+  const { t } = useWords();
+  const today = useToday();
+  const save = useSavePoll(id);
+
+  return (
+    <EditorScreen id={id} query={usePoll(id)}>
+      {poll => (
+        <Form
+          schema={poll ? pollDetailsSchema : pollSchema}
+          initialValues={poll ? pollToForm(poll) : blankPoll(today)}
+          mutation={save}
+          onSaved={saved => navigation.popTo('PollDetail', { id: saved.id })}
+        >
+          <PollFields sent={Boolean(poll)} />
+          {!poll && (
+            <>
+              <CandidateFields />
+              <Banner text={t('polls.sendHint')} />
+            </>
+          )}
+          <SubmitButton label={t(poll ? 'general.save' : 'polls.send')} />
+        </Form>
+      )}
+    </EditorScreen>
+  );
+}
+
+export default PollEditor;

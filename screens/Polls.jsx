@@ -1,0 +1,59 @@
+import { Button, Empty, Screen } from '../components/global/index.js';
+import { PollGroup } from '../components/Polls/index.js';
+import { useIsSecretariat } from '../hooks/account.js';
+import { usePolls } from '../hooks/polls.js';
+import { useWords } from '../hooks/words.js';
+
+function Polls({ navigation }) {
+  const { t } = useWords();
+  const isSecretariat = useIsSecretariat();
+  const query = usePolls();
+
+  return (
+    <Screen
+      query={query}
+      footer={
+        isSecretariat && (
+          <Button
+            icon="add"
+            label={t('polls.new')}
+            onPress={() => navigation.navigate('NewPoll')}
+          />
+        )
+      }
+    >
+      {polls => (
+        <>
+          {polls.length === 0 && (
+            <Empty
+              icon="options-outline"
+              title={t('polls.none')}
+              hint={t('polls.noneHint')}
+            />
+          )}
+          <PollGroup
+            icon="options-outline"
+            title={t('polls.group.open')}
+            polls={polls.filter(({ status }) => status === 'open')}
+          />
+          <PollGroup
+            icon="lock-closed-outline"
+            title={t('polls.group.closed')}
+            polls={polls.filter(({ status }) => status !== 'open')}
+          />
+          {query.hasNextPage && (
+            <Button
+              look="plain"
+              icon="chevron-down"
+              label={t('general.showMore')}
+              busy={query.isFetchingNextPage}
+              onPress={() => query.fetchNextPage()}
+            />
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export default Polls;

@@ -1,0 +1,36 @@
+export const markSigns = { yes: '○', maybe: '△', no: '×' };
+
+const byPopularity = ({ counts: a }, { counts: b }) =>
+  b.yes - a.yes || b.maybe - a.maybe;
+
+/** The dates with the most ○, then the most △. One that nobody can make is never best. */
+export function bestCandidates(candidates) {
+  const ranked = candidates
+    .filter(({ counts }) => counts.yes + counts.maybe > 0)
+    .sort(byPopularity);
+  return ranked.filter(other => byPopularity(ranked[0], other) === 0);
+}
+
+export const markOn = (answers, candidate) =>
+  answers.find(({ candidateId }) => candidateId === candidate.id)?.mark;
+
+/** The answers with one date marked anew, in the server's order. */
+export const withMark = ({ candidates }, answers, marked, mark) =>
+  candidates
+    .map(candidate => ({
+      candidateId: candidate.id,
+      mark: candidate === marked ? mark : markOn(answers, candidate),
+    }))
+    .filter(answer => answer.mark);
+
+/** The time that matters for a poll of this status, in words. */
+export function describeTiming({ t, format }, poll, status) {
+  if (status === 'closed')
+    return t('polls.closedOn', { date: format.date(poll.closesAt) });
+  if (status === 'open')
+    return t('polls.openUntil', { time: format.dayTime(poll.closesAt) });
+  const { startsAt } = poll.candidates.find(
+    ({ id }) => id === poll.fixedCandidateId,
+  );
+  return t('polls.fixedFor', { time: format.dayTime(startsAt) });
+}
