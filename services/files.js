@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Refusal } from '../common/Refusal.js';
 import { platform } from '../platform/current.js';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
@@ -39,7 +40,7 @@ const placeOf = ({ fileKey, fileName }) => ({
 });
 
 async function download(path, place) {
-  if (!(await checkOnline())) throw new ApiError({ code: 'offline' });
+  if (!(await checkOnline())) throw new Refusal('fileNotKept');
   try {
     await platform.files.download(place, {
       url: `${platform.apiUrl}${path}`,

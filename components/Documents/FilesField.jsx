@@ -1,0 +1,59 @@
+import { useFormikContext } from 'formik';
+import { View } from 'react-native';
+import { usePickDocument } from '../../hooks/documents.js';
+import { useFormField } from '../../hooks/forms.js';
+import { useWords } from '../../hooks/words.js';
+import { formatSize } from '../../utils/files.js';
+import { Button, Field, IconButton, Text } from '../global/index.js';
+
+/**
+ * A form's `files`, `max` at most. They stay on the device until the form is sent.
+ * `suggest(file, values)` gives other values that a newly picked file fills in.
+ */
+function FilesField({ label, hint, addLabel, max, suggest }) {
+  const { t } = useWords();
+  const { isSubmitting, setValues } = useFormikContext();
+  const { value: files, setValue, error } = useFormField('files');
+  const pick = usePickDocument(file =>
+    setValues(values => ({
+      ...values,
+      ...suggest?.(file, values),
+      files: [...values.files, file],
+    })),
+  );
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      {files.map(file => (
+        <View
+          key={file.id ?? file.uri}
+          className="flex-row items-center gap-2 rounded-control bg-page py-2 pl-4 pr-1"
+        >
+          <View className="flex-1">
+            <Text bold>{file.name}</Text>
+            {file.size > 0 && (
+              <Text color="muted">{formatSize(file.size)}</Text>
+            )}
+          </View>
+          <IconButton
+            icon="close"
+            label={t('documents.remove', { name: file.name })}
+            disabled={isSubmitting}
+            onPress={() => setValue(files.filter(other => other !== file))}
+          />
+        </View>
+      ))}
+      {files.length < max && (
+        <Button
+          look="outline"
+          icon="attach"
+          label={addLabel}
+          disabled={isSubmitting}
+          onPress={() => pick.mutate()}
+        />
+      )}
+    </Field>
+  );
+}
+
+export default FilesField;

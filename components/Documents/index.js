@@ -1,0 +1,12 @@
+export { default as CategoryField } from './CategoryField.jsx';
+export { default as CategoryPanel } from './CategoryPanel.jsx';
+export { default as DocumentFields } from './DocumentFields.jsx';
+export { default as DocumentHero } from './DocumentHero.jsx';
+export { default as DocumentPanel } from './DocumentPanel.jsx';
+export { default as DocumentRow } from './DocumentRow.jsx';
+export { default as EventDocuments } from './EventDocuments.jsx';
+export { default as FilesField } from './FilesField.jsx';
+export { default as FileStamp } from './FileStamp.jsx';
+export { default as KeptPill } from './KeptPill.jsx';
+export { default as NoDocuments } from './NoDocuments.jsx';
+export { default as UploadProgress } from './UploadProgress.jsx';

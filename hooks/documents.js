@@ -1,0 +1,78 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import {
+  deleteDocument,
+  getDocument,
+  getDocumentCategories,
+  getDocuments,
+  openDocument,
+  pickDocument,
+  uploadDocument,
+} from '../services/documents.js';
+import { isKept } from '../services/files.js';
+import { itemsOf, usePages, useRead } from './read.js';
+
+export const useDocumentCategories = () =>
+  useRead({
+    queryKey: ['documentCategories'],
+    queryFn: getDocumentCategories,
+    select: itemsOf,
+  });
+
+export const useDocuments = category =>
+  usePages({
+    queryKey: ['documents', category],
+    getPage: after => getDocuments({ category, after }),
+  });
+
+export const useDocument = id =>
+  useRead({ queryKey: ['document', id], queryFn: () => getDocument(id) });
+
+/** `open` shows a document in the system's viewer. A `kept` one opens offline too. */
+export function useDocumentFile(document) {
+  const { data: kept, refetch } = useQuery({
+    queryKey: ['kept', document.id],
+    queryFn: () => isKept(document),
+    networkMode: 'always',
+    gcTime: 0,
+  });
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: openDocument,
+    onSettled: () => refetch(),
+    meta: { failed: 'documents.openFailed', changesNothing: true },
+  });
+  // A long list hands a row that is still opening to another document.
+  const opening = isPending && variables.id === document.id;
+  return { kept, opening, open: () => opening || mutate(document) };
+}
+
+export const usePickDocument = onPicked =>
+  useMutation({
+    mutationFn: pickDocument,
+    onSuccess: file => file && onPicked(file),
+    meta: { failed: 'documents.openFailed', changesNothing: true },
+  });
+
+/** A mutation for `send(values, onProgress)`, with the `progress` of its upload. */
+export function useUploading(send, done) {
+  const [progress, setProgress] = useState(null);
+  const mutation = useMutation({
+    mutationFn: values => send(values, setProgress),
+    onSettled: () => setProgress(null),
+    meta: { done },
+  });
+  return { ...mutation, progress };
+}
+
+export const useUploadDocument = () =>
+  useUploading(
+    ({ files: [file], ...fields }, onProgress) =>
+      uploadDocument(file, fields, onProgress),
+    'documents.uploaded',
+  );
+
+export const useDeleteDocument = () =>
+  useMutation({
+    mutationFn: deleteDocument,
+    meta: { done: 'general.deleted' },
+  });

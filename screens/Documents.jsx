@@ -1,0 +1,38 @@
+import { CategoryPanel, NoDocuments } from '../components/Documents/index.js';
+import { Button, Screen } from '../components/global/index.js';
+import { useIsSecretariat } from '../hooks/account.js';
+import { useDocumentCategories } from '../hooks/documents.js';
+import { useWords } from '../hooks/words.js';
+
+function Documents({ navigation }) {
+  const { t } = useWords();
+  const isSecretariat = useIsSecretariat();
+  return (
+    <Screen query={useDocumentCategories()}>
+      {categories => (
+        <>
+          {isSecretariat && (
+            <Button
+              icon="cloud-upload-outline"
+              label={t('documents.add')}
+              onPress={() => navigation.navigate('DocumentUpload')}
+            />
+          )}
+          {categories.every(({ latest }) => latest.length === 0) && (
+            <NoDocuments />
+          )}
+          {categories.map(({ category, latest, more }) => (
+            <CategoryPanel
+              key={category}
+              category={category}
+              latest={latest}
+              more={more}
+            />
+          ))}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export default Documents;

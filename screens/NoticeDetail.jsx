@@ -1,0 +1,25 @@
+import { DocumentPanel } from '../components/Documents/index.js';
+import { Screen } from '../components/global/index.js';
+import { ManageNotice, NoticeText } from '../components/Notices/index.js';
+import { useOpenedNotice } from '../hooks/notices.js';
+import { useWords } from '../hooks/words.js';
+
+function NoticeDetail({ route }) {
+  const { t } = useWords();
+  return (
+    <Screen query={useOpenedNotice(route.params.id)}>
+      {notice => (
+        <>
+          <NoticeText notice={notice} />
+          <DocumentPanel
+            title={t('notices.attachments')}
+            documents={notice.attachments}
+          />
+          {notice.readership && <ManageNotice notice={notice} />}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export default NoticeDetail;

@@ -1,0 +1,36 @@
+import {
+  Avatar,
+  Banner,
+  Empty,
+  ListScreen,
+  Row,
+} from '../components/global/index.js';
+import { useYetToRead } from '../hooks/notices.js';
+import { useWords } from '../hooks/words.js';
+
+function NoticeUnread({ route, navigation }) {
+  const { t } = useWords();
+  const members = useYetToRead(route.params.id);
+  return (
+    <ListScreen
+      query={members}
+      keyOf={member => member.memberId}
+      header={
+        members.data?.length > 0 && <Banner text={t('notices.yetToReadHint')} />
+      }
+      empty={
+        <Empty icon="checkmark-done-outline" title={t('notices.allRead')} />
+      }
+      renderItem={({ memberId, name, kana }) => (
+        <Row
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={kana}
+          onPress={() => navigation.navigate('MemberDetail', { id: memberId })}
+        />
+      )}
+    />
+  );
+}
+
+export default NoticeUnread;

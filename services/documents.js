@@ -1,0 +1,33 @@
+import { limits } from '../common/limits.js';
+import { Refusal } from '../common/Refusal.js';
+import { openKept, pickFile, upload } from './files.js';
+import { http } from './http.js';
+
+export const getDocumentCategories = () => http.get('/document-categories');
+export const getDocuments = params => http.get('/documents', { params });
+export const getDocument = id => http.get(`/documents/${id}`);
+export const deleteDocument = id => http.delete(`/documents/${id}`);
+
+export const openDocument = document =>
+  openKept(`/documents/${document.id}/file`, document);
+
+/** Refuses at once what the server would refuse only after a long upload. */
+export async function pickDocument() {
+  const file = await pickFile();
+  if (file?.size === 0) throw new Refusal('emptyFile');
+  if (file?.size > limits.uploadBytes) {
+    throw new Refusal('fileTooLarge', {
+      megabytes: limits.uploadBytes / 2 ** 20,
+    });
+  }
+  return file;
+}
+
+/** `onProgress` hears the file's `name` and the `fraction` of it that has gone. */
+export function uploadDocument(file, fields, onProgress) {
+  const report = fraction => onProgress({ name: file.name, fraction });
+  report(0);
+  // A phone sends the part's own name percent-encoded.
+  const named = { ...fields, fileName: file.name };
+  return upload('/documents', file, named, { onProgress: report });
+}
