@@ -1,1 +1,131 @@
-export default { en: {}, ja: {} };
+export default {
+  en: {
+    title: '%{club}: %{headline}',
+    headline: {
+      invitation: '%{title}',
+      reminder: 'Reminder – %{title}',
+      change: 'Changed – %{title}',
+      cancellation: 'Cancelled – %{title}',
+      corrected: 'Corrected – %{title}',
+      poll: 'Date poll – %{title}',
+      approved: 'Make-up approved',
+      rejected: 'Make-up rejected',
+    },
+    lead: {
+      invitation:
+        'You are invited. Please let us know whether you will attend.',
+      reminder:
+        'We have not had your reply yet. Please let us know whether you will attend.',
+      change:
+        'The time, place or reply deadline has changed. These are the new details.',
+      cancellation: 'This event has been cancelled.',
+      files: {
+        one: 'This notice has an attachment. Open it in Tsudoi.',
+        other: 'This notice has %{count} attachments. Open them in Tsudoi.',
+      },
+      poll: 'Please tell us which dates suit you.',
+      approved: 'Your make-up at %{title} on %{date} was approved.',
+      rejected: 'Your make-up at %{title} on %{date} was rejected.',
+    },
+    laterToo: {
+      change: {
+        one: '1 later meeting has changed too.',
+        other: '%{count} later meetings have changed too.',
+      },
+      cancellation: {
+        one: '1 later meeting is cancelled too.',
+        other: '%{count} later meetings are cancelled too.',
+      },
+    },
+    facts: {
+      when: 'When',
+      place: 'Place',
+      deadline: 'Reply by',
+      answer: 'Your answer',
+      dates: 'Dates',
+      reason: 'Reason',
+    },
+    yourAnswer: 'Your answer: %{answer}',
+    greeting: 'Dear %{name},',
+    reply: 'Reply: attend or absent',
+    changeReply: 'Change your answer',
+    openApp: 'Open in Tsudoi',
+    footer:
+      'Sent by %{club} through Tsudoi. You can choose which mail you get on My page.',
+    replyFooter:
+      'Sent by %{club} through Tsudoi. The reply link answers in your name with no sign-in, so please do not forward this mail.',
+    page: {
+      for: 'For %{name}',
+      question: 'Will you attend?',
+      choose: 'Choose Attend or Absent, then press Send',
+      keepsComment: 'Leave this blank to keep your earlier comment.',
+      send: 'Send',
+      thanks: 'Thank you. You can close this page.',
+      late: 'If your plans have changed, please tell the secretariat.',
+    },
+  },
+  ja: {
+    title: '【%{club}】%{headline}',
+    headline: {
+      invitation: '%{title}のご案内',
+      reminder: '出欠ご回答のお願い：%{title}',
+      change: '変更のお知らせ：%{title}',
+      cancellation: '中止のお知らせ：%{title}',
+      corrected: '訂正：%{title}',
+      poll: '日程調整：%{title}',
+      approved: 'メークアップ承認のお知らせ',
+      rejected: 'メークアップ却下のお知らせ',
+    },
+    lead: {
+      invitation: '下記のとおり開催いたします。出欠をお知らせください。',
+      reminder:
+        '出欠のご回答をまだいただいておりません。期限までにお知らせください。',
+      change:
+        '日時・会場・回答期限のいずれかに変更がありました。変更後の内容は下記のとおりです。',
+      cancellation: '下記の予定は中止となりました。',
+      files: {
+        one: '添付ファイルが1件あります。Tsudoiでご覧ください。',
+        other: '添付ファイルが%{count}件あります。Tsudoiでご覧ください。',
+      },
+      poll: '候補日のご都合をお知らせください。',
+      approved: '%{date}の%{title}でのメークアップが承認されました。',
+      rejected: '%{date}の%{title}でのメークアップは承認されませんでした。',
+    },
+    laterToo: {
+      change: {
+        one: '以降の1回分も変更になりました。',
+        other: '以降の%{count}回分も変更になりました。',
+      },
+      cancellation: {
+        one: '以降の1回分も中止となりました。',
+        other: '以降の%{count}回分も中止となりました。',
+      },
+    },
+    facts: {
+      when: '日時',
+      place: '会場',
+      deadline: '回答期限',
+      answer: '現在のご回答',
+      dates: '候補日',
+      reason: '理由',
+    },
+    yourAnswer: '現在のご回答：%{answer}',
+    greeting: '%{name} 様',
+    reply: '出欠を回答する',
+    changeReply: '回答を変更する',
+    openApp: 'Tsudoiで開く',
+    footer:
+      'このメールは%{club}がTsudoiからお送りしています。受け取るメールはマイページで設定できます。',
+    replyFooter:
+      'このメールは%{club}がTsudoiからお送りしています。回答用のリンクはご本人専用（ログイン不要）ですので、転送はお控えください。',
+    page: {
+      for: '%{name} 様',
+      question: '出欠をお選びください',
+      choose: '「出席」か「欠席」を選んでから、「送信する」を押してください',
+      keepsComment: '空欄のままにすると、前回のコメントが残ります。',
+      send: '送信する',
+      thanks: 'ご回答ありがとうございました。この画面は閉じていただけます。',
+      late: 'ご予定が変わった場合は、事務局までご連絡ください。',
+    },
+  },
+};

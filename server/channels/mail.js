@@ -1,6 +1,16 @@
 import nodemailer from 'nodemailer';
 
+export const MAIL_CONNECTIONS = 5;
+export const MAIL_TIMEOUT_MS = 30_000;
+
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+/**
+ * Whether this recipient or this mail was turned down for good. A refused login
+ * or sender is for the operator to put right, after which the mail can still go.
+ */
+export const isRefusedForGood = ({ responseCode, command }) =>
+  responseCode >= 500 && ['RCPT TO', 'DATA'].includes(command);
 
 /** Mail over one pool of SMTP connections. */
 export function createMailer({ smtpUrl, mailFrom }) {
@@ -8,19 +18,21 @@ export function createMailer({ smtpUrl, mailFrom }) {
     {
       url: smtpUrl,
       pool: true,
+      maxConnections: MAIL_CONNECTIONS,
       requireTLS: !LOOPBACK.test(new URL(smtpUrl).hostname),
       connectionTimeout: 5000,
-      greetingTimeout: 5000,
-      socketTimeout: 15_000,
+      greetingTimeout: 10_000,
     },
-    { from: mailFrom },
+    // The header keeps out-of-office answers away.
+    { from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } },
   );
   const inHand = new Set();
 
   return {
-    /** @param {{to: string, subject: string, text: string, html?: string}} mail */
+    /** @param {{to: string, subject: string, text: string, html: string}} mail */
     async send(mail) {
-      const sending = transport.sendMail(mail);
+      const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);
+      const sending = transport.sendMail({ ...mail, signal });
       inHand.add(sending);
       await sending.finally(() => inHand.delete(sending));
     },

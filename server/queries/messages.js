@@ -1,25 +1,73 @@
-import { isFor, jsonRow } from './fragments.js';
-import { MEMBER_LANGUAGE } from './members.js';
+import { IN_AUDIENCE, NEEDS_REMINDING } from './audience.js';
+import { isFor } from './fragments.js';
+import { ACCEPTS_REPLIES } from './responses.js';
 
-/** Writes reply tokens and invitations for those of these events that are due. */
+// However many members there are, each fan-out here is one statement.
+
+/**
+ * Ends a `with` whose `recipients` are rows of event_id, member_id and
+ * later_events. Each gets a message of `$kind`, and a reply token if they lack one.
+ */
+const TELL_RECIPIENTS = `
+  tokens as (
+    insert into reply_tokens (club_id, event_id, member_id)
+    select $club, event_id, member_id from recipients where $kind <> 'cancellation'
+    on conflict (event_id, member_id) do nothing
+  )
+  insert into messages (club_id, member_id, kind, event_id, later_events, created_at, due_at)
+  select $club, member_id, $kind, event_id, later_events, $now, $now from recipients`;
+
+/** Sends the invitation of each of these events whose time for it has come. */
 export const inviteDue = (db, eventIds, now) =>
   db.run(
     `with due as (
-       update events set invite_at = null,
-         invited_at = case when deadline_at > $now then $now::timestamptz end
-       where club_id = $club and id = any($eventIds) and invite_at <= $now
-       returning id, committee_id, invited_at
-     ), audience as (
-       select e.id as event_id, m.id as member_id
-       from due e join members m on m.club_id = $club and m.active
-       where e.invited_at is not null and ${isFor('e.committee_id', 'm.id')}
-     ), tokens as (
-       insert into reply_tokens (club_id, event_id, member_id)
-       select $club, event_id, member_id from audience
-     )
-     insert into messages (club_id, member_id, kind, event_id, created_at, due_at)
-     select $club, member_id, 'invitation', event_id, $now, $now from audience`,
-    { eventIds, now },
+       update events e set invite_at = null,
+         invited_at = case when ${ACCEPTS_REPLIES} then $now::timestamptz end
+       where e.club_id = $club and e.id = any($eventIds) and e.invite_at <= $now
+       returning e.id, e.committee_id, e.invited_at
+     ), recipients as (
+       select e.id as event_id, m.id as member_id, 0 as later_events
+       from due e join members m on ${IN_AUDIENCE}
+       where e.invited_at is not null
+     ), ${TELL_RECIPIENTS}`,
+    { kind: 'invitation', eventIds, now },
+  );
+
+/** Returns how many members it reminded. */
+export const remindUnanswered = (db, eventIds, now) =>
+  db.run(
+    `with recipients as (
+       select e.id as event_id, m.id as member_id, 0 as later_events
+       from events e join members m on ${NEEDS_REMINDING}
+       where e.club_id = $club and e.id = any($eventIds)
+     ), ${TELL_RECIPIENTS}`,
+    { kind: 'reminder', eventIds, now },
+  );
+
+// Someone who joined the audience late counts once they are reminded, or reply.
+const WAS_INVITED = `(
+  e.invited_at is not null and (
+    exists (select from messages g where g.event_id = e.id and g.member_id = m.id)
+    or exists (select from responses r where r.event_id = e.id and r.member_id = m.id)))`;
+
+/**
+ * Tells of a change to these events, or their cancellation: one notice a member,
+ * about the first still to come that they were invited to.
+ */
+export const tellInvited = (db, kind, eventIds, now) =>
+  db.run(
+    `with coming as (
+       select id, committee_id, invited_at,
+         row_number() over (order by starts_at desc) - 1 as later_events
+       from events
+       where club_id = $club and id = any($eventIds) and ends_at > $now
+         and status = case when $kind = 'change' then 'scheduled' else 'cancelled' end
+     ), recipients as (
+       select distinct on (m.id) e.id as event_id, m.id as member_id, e.later_events
+       from coming e join members m on ${IN_AUDIENCE} and ${WAS_INVITED}
+       order by m.id, e.later_events desc
+     ), ${TELL_RECIPIENTS}`,
+    { kind, eventIds, now },
   );
 
 /**
@@ -35,26 +83,4 @@ export const tellMembers = (db, message, now) =>
      where m.club_id = $club and m.active and ${isFor('$committeeId::uuid', 'm.id')}
        and ($memberId::uuid is null or m.id = $memberId)`,
     { ...message, now },
-  );
-
-export const listOutgoing = (db, ids) =>
-  db.many(
-    `select g.id, g.kind, g.created_at as "createdAt", g.event_id as "eventId",
-       t.token as "replyToken", ${MEMBER_LANGUAGE} as language,
-       ${jsonRow(`select e.title, e.starts_at as "startsAt"`)} as event,
-       array(select push_token from devices d
-             where d.club_id = $club and d.member_id = m.id) as "pushTokens"
-     from messages g
-     join clubs c on c.id = g.club_id
-     join members m on m.id = g.member_id
-     join events e on e.id = g.event_id
-     left join reply_tokens t on t.event_id = g.event_id and t.member_id = g.member_id
-     where g.club_id = $club and g.id = any($ids)`,
-    { ids },
-  );
-
-export const finishMessage = (db, id) =>
-  db.run(
-    'update messages set due_at = null where club_id = $club and id = $id',
-    { id },
   );

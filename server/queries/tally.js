@@ -1,21 +1,41 @@
-import { isFor } from './fragments.js';
+import { IN_AUDIENCE, WHY_SPARED } from './audience.js';
 
-const listOf = condition =>
-  `coalesce(array_to_json(array_agg(entry) filter (where ${condition})), '[]')`;
+// A member who is signed in has the app's catch-up, whatever becomes of their mail.
+const WHY_UNREACHED = `case
+  when m.email is not null and m.mail_preference <> 'never' then failure.reason
+  when exists (select from sessions s where s.club_id = $club and s.member_id = m.id) then null
+  when m.email is null then 'noAddress'
+  else 'mailOff' end`;
 
-/** The audience of `events e` by answer. "No reply" is derived, never stored. */
+/** These columns of the seats that meet a condition, as a JSON list. */
+const listOf = (columns, condition) => `coalesce(array_to_json(
+  array_agg((select entry from (select "memberId", name, ${columns}) entry))
+    filter (where ${condition})), '[]')`;
+
+const REPLY = 'via, comment, guests, "answeredAt"';
+
+/**
+ * The audience of `events e` by answer, in one pass over it. "No reply" is
+ * derived, never stored.
+ */
 export const TALLY = `(
   select json_build_object(
-    'attending', ${listOf(`answer = 'attend'`)},
-    'absent', ${listOf(`answer = 'absent'`)},
-    'noReply', ${listOf('answer is null')},
+    'attending', ${listOf(REPLY, `answer = 'attend'`)},
+    'absent', ${listOf(REPLY, `answer = 'absent'`)},
+    'noReply', ${listOf('via, comment, phone, spared', 'answer is null')},
+    'unreached', ${listOf('phone, reason', 'reason is not null')},
     'guests', coalesce(sum(guests), 0),
-    'headCount', count(*) filter (where answer = 'attend') + coalesce(sum(guests), 0))
+    'headCount', count(*) filter (where answer = 'attend') + coalesce(sum(guests), 0),
+    'nextReminderAt', (
+      select min(run_at) from reminder_jobs where event_id = e.id and state = 'queued'))
   from (
-    select m.id as "memberId", m.name, r.answer, r.via, r.comment, r.guests,
-      r.answered_at as "answeredAt"
+    select m.id as "memberId", m.name, m.phone, r.answer, r.via, r.comment, r.guests,
+      r.answered_at as "answeredAt", ${WHY_UNREACHED} as reason,
+      case when r.answer is null then ${WHY_SPARED} end as spared
     from members m
     left join responses r on r.event_id = e.id and r.member_id = m.id
-    where m.club_id = $club and m.active and ${isFor('e.committee_id', 'm.id')}
+    left join mail_failures failure
+      on failure.club_id = $club and failure.member_id = m.id and failure.email = m.email
+    where ${IN_AUDIENCE}
     order by m.sort_key, m.id
-  ) entry)`;
+  ) seats)`;

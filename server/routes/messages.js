@@ -1,1 +1,22 @@
-export default [];
+import { remindNow } from '../actions/eventNotices.js';
+import { whole } from '../queries/fragments.js';
+import { listMessages } from '../queries/inbox.js';
+import { asNotification } from '../views/messages.js';
+
+export default [
+  {
+    route: 'GET /messages',
+    access: 'member',
+    async handle({ db, member, now }) {
+      const messages = await listMessages(db, member.id, now);
+      return whole(messages.map(message => asNotification(message, db.club)));
+    },
+  },
+  {
+    route: 'POST /events/:id/remind',
+    access: 'secretariat',
+    handle: async ({ db, params, now }) => ({
+      reminded: await remindNow(db, params.id, now),
+    }),
+  },
+];

@@ -1,11 +1,14 @@
 import { wordsFor } from '../../common/words.js';
+import { render } from './render.js';
 
 export function codeMail({ club, member, code, minutes }) {
   const { t } = wordsFor(member.language);
+  const text = t('signIn.mailText', { club: club.name, code, minutes });
   return {
     to: member.email,
     subject: t('signIn.mailSubject', { club: club.name }),
-    text: t('signIn.mailText', { club: club.name, code, minutes }),
+    text,
+    html: render('codeMail', member.language, { club, code, text }),
   };
 }
 

@@ -1,0 +1,32 @@
+import { IN_AUDIENCE } from './audience.js';
+import { jsonRow } from './fragments.js';
+import { EVENT_FACTS } from './inbox.js';
+import { MEMBER_LANGUAGE } from './members.js';
+import { RESPONSE_FIELDS } from './responses.js';
+
+/** The member's token for the event, which is made if they have none. */
+export async function ensureReplyToken(db, { eventId, memberId }) {
+  const { token } = await db.one(
+    `insert into reply_tokens as kept (club_id, event_id, member_id)
+     values ($club, $eventId, $memberId)
+     on conflict (event_id, member_id) do update set token = kept.token
+     returning token`,
+    { eventId, memberId },
+  );
+  return token;
+}
+
+/** What the reply page shows, while the member is in the event's audience. */
+export const findInvitation = (db, { eventId, memberId }, now) =>
+  db.one(
+    `select m.name, ${MEMBER_LANGUAGE} as language,
+       ${jsonRow(`select e.status, ${EVENT_FACTS}`)} as event,
+       ${jsonRow(`
+         select ${RESPONSE_FIELDS} from responses r
+         where r.event_id = e.id and r.member_id = m.id`)} as response
+     from events e
+     join clubs c on c.id = e.club_id
+     join members m on ${IN_AUDIENCE}
+     where e.club_id = $club and e.id = $eventId and m.id = $memberId`,
+    { eventId, memberId, now },
+  );

@@ -1,0 +1,22 @@
+import { SESSION_LIFE } from './sessions.js';
+
+const ago = interval => `$now::timestamptz - ${interval}`;
+
+// Until then, an old link still says what became of its event.
+const LONG_AGO = ago(`interval '90 days'`);
+
+const EXPIRED = [
+  // An event's messages say who was invited, so they stay until it is over.
+  `messages g where created_at < ${LONG_AGO}
+     and not exists (select from events e where e.id = g.event_id and e.ends_at > $now)`,
+  `reply_tokens t using events e where e.id = t.event_id and e.ends_at < ${LONG_AGO}`,
+  `sessions where last_used_at <= ${ago(SESSION_LIFE)}`,
+  `idempotency_keys where created_at < ${ago(`interval '7 days'`)}`,
+  'sign_in_attempts where expires_at < $now',
+  'rate_counts where resets_at <= $now',
+];
+
+export async function deleteExpired(database, now) {
+  for (const rows of EXPIRED)
+    await database.run(`delete from ${rows}`, { now });
+}

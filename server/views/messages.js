@@ -1,0 +1,90 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { APP_PATH } from '../../common/addresses.js';
+import { wordsFor } from '../../common/words.js';
+import { render } from './render.js';
+import { wordingOf } from './wording.js';
+
+// Push services take about 4 KB, and a phone shows less than this.
+const BODY_CHARACTERS = 400;
+
+const LINKS = ['eventId', 'pollId', 'announcementId', 'makeupId', 'replyToken'];
+
+function shorten(text) {
+  const characters = [...splitGraphemes(text)];
+  return characters.length > BODY_CHARACTERS
+    ? `${characters.slice(0, BODY_CHARACTERS).join('')}…`
+    : text;
+}
+
+/** A message as the app gets it, by push or by catch-up. */
+export function asNotification(message, club) {
+  const { id, kind, createdAt, current } = message;
+  const words = wordsFor(message.language);
+  const { headline, summary } = wordingOf(message, words);
+  const links = LINKS.filter(key => message[key]);
+  return {
+    id,
+    kind,
+    title: words.t('delivery.title', { club: club.name, headline }),
+    body: shorten(summary.join('\n')),
+    createdAt,
+    clubCode: club.code,
+    current,
+    ...Object.fromEntries(links.map(key => [key, message[key]])),
+  };
+}
+
+const plainText = ({ greeting, headline, lead, facts, text, links, footer }) =>
+  [
+    greeting,
+    lead.join('\n'),
+    [
+      headline,
+      ...facts.map(
+        ([label, value]) =>
+          `${label}:${value.includes('\n') ? '\n' : ' '}${value}`,
+      ),
+    ].join('\n'),
+    links.reply && `${links.reply.label}\n${links.reply.url}`,
+    text,
+    `${links.app.label}\n${links.app.url}`,
+    `-- \n${footer}`,
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+
+export function asMail(message, club, publicUrl) {
+  const { id, language, member, replyToken, subject } = message;
+  const words = wordsFor(language);
+  const { t } = words;
+  const wording = wordingOf(message, words);
+  const letter = {
+    ...wording,
+    greeting: t('delivery.greeting', member),
+    links: {
+      reply: replyToken && {
+        label: t(subject.answer ? 'delivery.changeReply' : 'delivery.reply'),
+        url: `${publicUrl}/r/${replyToken}`,
+      },
+      app: {
+        label: t('delivery.openApp'),
+        url: `${publicUrl}${APP_PATH}/${wording.path}`,
+      },
+    },
+    footer: t(replyToken ? 'delivery.replyFooter' : 'delivery.footer', {
+      club: club.name,
+    }),
+  };
+
+  return {
+    // The same on each try, so that a mailbox can drop a mail that came twice.
+    messageId: `<${id}@${new URL(publicUrl).hostname}>`,
+    to: member.email,
+    subject: t('delivery.title', {
+      club: club.name,
+      headline: letter.headline,
+    }),
+    text: plainText(letter),
+    html: render('messageMail', language, { ...letter, club }),
+  };
+}
