@@ -1,41 +1,57 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useTakesReplies } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
-import { Button, Empty, Panel, Text } from '../global/index.js';
+import { Panel, Text } from '../global/index.js';
+import NameList from './NameList.jsx';
+import PhonedReply from './PhonedReply.jsx';
+import Reminding from './Reminding.jsx';
 import TallyCounts from './TallyCounts.jsx';
 import TallyRow from './TallyRow.jsx';
+import Unreached from './Unreached.jsx';
 
-const ROWS_AT_ONCE = 30;
+const answerOf = { attending: 'attend', absent: 'absent' };
 
-function Tally({ event: { tally } }) {
+function Tally({ event }) {
   const { t } = useWords();
-  const [chosen, setChosen] = useState(null);
-  const [shown, setShown] = useState(ROWS_AT_ONCE);
-  const group =
-    chosen ??
-    ['attending', 'absent'].find(name => tally[name].length > 0) ??
-    'noReply';
-  const entries = tally[group];
+  const { tally } = event;
+  const open = useTakesReplies(event);
+  // Chosen once, so that a reply coming in never swaps the list under a finger.
+  const [group, setGroup] = useState(
+    Object.keys(answerOf).find(name => tally[name].length > 0) ?? 'noReply',
+  );
+  const [phoned, setPhoned] = useState(null);
+  const enterReplyFor = entry => () =>
+    setPhoned({ ...entry, answer: answerOf[group] });
 
   return (
-    <Panel icon="people-outline" title={t('tally.title')}>
-      <View className="gap-2.5 p-3">
-        <TallyCounts tally={tally} group={group} onChoose={setChosen} />
-        <Text color="muted">{t('tally.headCount', tally)}</Text>
-      </View>
-      {entries.slice(0, shown).map(entry => (
-        <TallyRow key={entry.memberId} entry={entry} />
-      ))}
-      {entries.length === 0 && <Empty title={t('tally.nobody')} />}
-      {entries.length > shown && (
-        <Button
-          look="plain"
-          icon="chevron-down"
-          label={t('general.showMore')}
-          onPress={() => setShown(shown * 2)}
+    <>
+      <Panel icon="people-outline" title={t('tally.title')}>
+        <View className="gap-2.5 p-3">
+          <TallyCounts tally={tally} group={group} onChoose={setGroup} />
+          <Text bold>{t('tally.headCount', tally)}</Text>
+          {open && <Reminding event={event} />}
+          {open && <Text color="muted">{t('tally.phonedHint')}</Text>}
+        </View>
+        <NameList key={group} entries={tally[group]}>
+          {entry => (
+            <TallyRow
+              key={entry.memberId}
+              entry={entry}
+              onPress={open ? enterReplyFor(entry) : undefined}
+            />
+          )}
+        </NameList>
+      </Panel>
+      <Unreached event={event} />
+      {phoned && (
+        <PhonedReply
+          eventId={event.id}
+          entry={phoned}
+          onClose={() => setPhoned(null)}
         />
       )}
-    </Panel>
+    </>
   );
 }
 

@@ -1,20 +1,25 @@
 import { useWords } from '../../hooks/words.js';
 import { Avatar, Pill, Row, Text } from '../global/index.js';
+import CallButton from './CallButton.jsx';
 
-function TallyRow({ entry: { name, via, comment, guests, answeredAt } }) {
+function TallyRow({ entry, onPress }) {
   const { t, format } = useWords();
+  const { name, via, comment, guests, answeredAt, phone, spared } = entry;
   return (
     <Row
       leading={<Avatar name={name} />}
       title={name}
       subtitle={
-        via && `${t(`tally.via.${via}`)} · ${format.dayTime(answeredAt)}`
+        via ? `${t(`tally.via.${via}`)} · ${format.dayTime(answeredAt)}` : phone
       }
       badge={
         guests > 0 && <Pill label={t('tally.guests', { count: guests })} />
       }
+      action={phone && <CallButton name={name} phone={phone} />}
+      onPress={onPress}
     >
       {comment && <Text>{t('tally.quote', { comment })}</Text>}
+      {spared && <Text color="muted">{t(`tally.spared.${spared}`)}</Text>}
     </Row>
   );
 }
