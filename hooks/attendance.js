@@ -1,10 +1,23 @@
+import { monthOf } from '../common/periods.js';
+import { fiscalYearOf } from '../common/time.js';
 import {
   getMemberHistory,
   getOwnHistory,
   getReport,
   getTodo,
 } from '../services/attendance.js';
+import { useClub } from './account.js';
+import { useToday } from './clubTime.js';
 import { useRead } from './read.js';
+
+export function useUsualPeriods() {
+  const today = useToday();
+  return {
+    thisMonth: monthOf(today),
+    lastMonth: monthOf(today, -1),
+    thisYear: fiscalYearOf(today, useClub().fiscalYearStartMonth),
+  };
+}
 
 export const useOwnHistory = period =>
   useRead({

@@ -12,11 +12,13 @@ export const ticksSlice = createSlice({
   name: 'ticks',
   initialState: {},
   reducers: {
-    ticked(state, { payload: { code, eventId, memberId, tick } }) {
+    ticked(state, { payload: { code, eventId, ticks } }) {
       state[code] ??= {};
       state[code][eventId] ??= {};
       const sheet = state[code][eventId];
-      sheet[memberId] = { ...sheet[memberId], ...tick };
+      Object.entries(ticks).forEach(([memberId, tick]) => {
+        sheet[memberId] = { ...sheet[memberId], ...tick };
+      });
     },
     /** Forgets these `ticks`, but none that changed while they were being saved. */
     ticksDropped(state, { payload: { code, eventId, ticks } }) {

@@ -1,5 +1,10 @@
+import report from './report.js';
+import sheet from './sheet.js';
+
 export default {
   en: {
+    sheet: sheet.en,
+    report: report.en,
     yours: 'Your attendance',
     yoursThisYear: 'Your attendance this year',
     earlierYear: 'Previous year',
@@ -30,6 +35,8 @@ export default {
     },
   },
   ja: {
+    sheet: sheet.ja,
+    report: report.ja,
     yours: 'あなたの出席状況',
     yoursThisYear: '今年度の出席率',
     earlierYear: '前の年度',

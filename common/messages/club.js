@@ -1,1 +1,51 @@
-export default { en: {}, ja: {} };
+export default {
+  en: {
+    title: 'Club settings',
+    about: 'The club',
+    name: 'Club name',
+    code: 'Club code',
+    codeHint: 'Members enter this when they first open the app.',
+    timezone: 'Time zone',
+    language: 'Club language',
+    languageHint:
+      'For the sign-in page, and for members who have not chosen their own.',
+    languages: { en: 'English', ja: 'Japanese' },
+    yearStarts: 'The fiscal year starts in',
+    rules: 'Attendance rules',
+    window: 'A make-up covers a meeting',
+    withinDays: 'Within a number of days',
+    withinYear: 'In the same fiscal year',
+    days: 'Days before or after',
+    exemptCount: 'Count exempt members when present',
+    exemptCountHint:
+      'Rotary’s rule: each adds one to both sides of the club rate. Otherwise they are left out of it.',
+    ratesMove: 'Past rates will change',
+    ratesMoveMessage:
+      'Every past meeting is counted again by the new rule, so rates may differ from those you have printed. Changing the rule back restores them.',
+    changeRule: 'Change the rule',
+  },
+  ja: {
+    title: 'クラブの設定',
+    about: 'クラブ',
+    name: 'クラブ名',
+    code: 'クラブコード',
+    codeHint: '会員がアプリを初めて開くときに入力します。',
+    timezone: 'タイムゾーン',
+    language: 'クラブの言語',
+    languageHint: 'ログイン画面と、表示言語を選んでいない会員に使われます。',
+    languages: { en: '英語', ja: '日本語' },
+    yearStarts: '年度の開始月',
+    rules: '出席規定',
+    window: 'メークアップの有効期間',
+    withinDays: '例会の前後の日数で指定',
+    withinYear: '同じ年度内',
+    days: '前後の日数',
+    exemptCount: '出席免除の会員も、出席した回は数える',
+    exemptCountHint:
+      'ロータリーの方式です。クラブの出席率の分母と分子に1ずつ加えます。選ばない場合は計算に含めません。',
+    ratesMove: '過去の出席率も変わります',
+    ratesMoveMessage:
+      'これまでの例会をすべて新しい規定で計算し直すため、週報などに掲載済みの数字と異なる場合があります。規定を戻せば元の数字に戻ります。',
+    changeRule: '規定を変更',
+  },
+};

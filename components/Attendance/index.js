@@ -4,6 +4,7 @@ export { default as MeetingResults } from './MeetingResults.jsx';
 export { default as MonthChart } from './MonthChart.jsx';
 export { default as NoMeetings } from './NoMeetings.jsx';
 export { default as OwnAttendance } from './OwnAttendance.jsx';
+export { default as PeriodFields } from './PeriodFields.jsx';
 export { default as RateBar } from './RateBar.jsx';
 export { default as RateCard } from './RateCard.jsx';
 export { default as ResultPill } from './ResultPill.jsx';

@@ -1,8 +1,8 @@
+import { describePeriod, isWithin } from '../../common/periods.js';
 import { useToday } from '../../hooks/clubTime.js';
 import { useConfirm } from '../../hooks/dialog.js';
 import { useRemoveLeave } from '../../hooks/leaves.js';
 import { useWords } from '../../hooks/words.js';
-import { describePeriod } from '../../utils/periods.js';
 import { IconButton, Pill, Row } from '../global/index.js';
 
 function LeaveRow({ leave }) {
@@ -12,7 +12,7 @@ function LeaveRow({ leave }) {
   const confirm = useConfirm();
   const remove = useRemoveLeave();
   const period = describePeriod(words, leave);
-  const isCurrent = leave.from <= today && today <= leave.to;
+  const isCurrent = isWithin(leave, today);
 
   const askToRemove = async () => {
     const agreed = await confirm({

@@ -2,7 +2,8 @@ import { periodSchema } from '../../common/schemas/period.js';
 import { useToday } from '../../hooks/clubTime.js';
 import { useAddLeave } from '../../hooks/leaves.js';
 import { useWords } from '../../hooks/words.js';
-import { DateField, Form, Sheet, SubmitButton } from '../global/index.js';
+import { PeriodFields } from '../Attendance/index.js';
+import { Form, Sheet, SubmitButton } from '../global/index.js';
 
 function NewLeave({ memberId, onClose }) {
   const { t } = useWords();
@@ -16,8 +17,7 @@ function NewLeave({ memberId, onClose }) {
         mutation={add}
         onSaved={onClose}
       >
-        <DateField name="from" label={t('attendance.firstDay')} />
-        <DateField name="to" label={t('attendance.lastDay')} />
+        <PeriodFields />
         <SubmitButton />
       </Form>
     </Sheet>

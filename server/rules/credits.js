@@ -1,3 +1,4 @@
+import { isWithin } from '../../common/periods.js';
 import { fiscalYearOf, shiftDate } from '../../common/time.js';
 
 /** The days whose meetings a make-up on this date can cover, both ends included. */
@@ -10,9 +11,9 @@ export const windowOf = (date, { makeupWindowDays, fiscalYearStartMonth }) =>
       };
 
 const within =
-  ({ from, to }) =>
+  window =>
   ({ date }) =>
-    from <= date && date <= to;
+    isWithin(window, date);
 
 const byDate = (a, b) => Date.parse(a.date) - Date.parse(b.date);
 const distance = (a, b) => Math.abs(byDate(a, b));

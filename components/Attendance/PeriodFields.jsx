@@ -1,0 +1,14 @@
+import { useWords } from '../../hooks/words.js';
+import { DateField } from '../global/index.js';
+
+function PeriodFields() {
+  const { t } = useWords();
+  return (
+    <>
+      <DateField name="from" label={t('attendance.firstDay')} />
+      <DateField name="to" label={t('attendance.lastDay')} />
+    </>
+  );
+}
+
+export default PeriodFields;

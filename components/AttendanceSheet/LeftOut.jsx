@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useNameSearch } from '../../hooks/search.js';
+import { useTickActions } from '../../hooks/sheet.js';
+import { useWords } from '../../hooks/words.js';
+import { FirstFew } from '../Attendance/index.js';
+import { Banner, Button, SearchBox, Sheet } from '../global/index.js';
+
+/** Those who joined after the meeting, any of whom can be put on its sheet. */
+function LeftOut({ eventId, people }) {
+  const { t } = useWords();
+  const { add } = useTickActions(eventId);
+  const [choosing, setChoosing] = useState(false);
+  const [found, search] = useNameSearch(people);
+  const count = people.length;
+
+  const close = () => {
+    setChoosing(false);
+    search('');
+  };
+  const choose = chosen => {
+    add(chosen);
+    close();
+  };
+
+  return (
+    <Banner text={t('attendance.sheet.leftOut', { count })}>
+      <Button
+        look="outline"
+        icon="person-add-outline"
+        label={t('attendance.sheet.add')}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <Sheet title={t('attendance.sheet.add')} onClose={close}>
+          {count > 1 && (
+            <>
+              <Button
+                label={t('attendance.sheet.addAll', { count })}
+                onPress={() => choose(people)}
+              />
+              <SearchBox onSearch={search} />
+            </>
+          )}
+          <FirstFew items={found}>
+            {person => (
+              <Button
+                key={person.memberId}
+                look="outline"
+                icon="add"
+                label={person.name}
+                onPress={() => choose([person])}
+              />
+            )}
+          </FirstFew>
+        </Sheet>
+      )}
+    </Banner>
+  );
+}
+
+export default LeftOut;

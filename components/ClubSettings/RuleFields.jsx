@@ -1,0 +1,50 @@
+import { useFormikContext } from 'formik';
+import { useWords } from '../../hooks/words.js';
+import {
+  Choices,
+  Field,
+  Panel,
+  TextField,
+  ToggleField,
+} from '../global/index.js';
+
+function RuleFields() {
+  const { t } = useWords();
+  const { values, initialValues, setFieldValue } = useFormikContext();
+  const byDays = values.makeupWindowDays !== null;
+  const setByDays = wanted =>
+    setFieldValue(
+      'makeupWindowDays',
+      wanted ? (initialValues.makeupWindowDays ?? '') : null,
+    );
+
+  return (
+    <Panel padded icon="calculator-outline" title={t('club.rules')}>
+      <Field label={t('club.window')}>
+        <Choices
+          label={t('club.window')}
+          options={[
+            { value: true, label: t('club.withinDays') },
+            { value: false, label: t('club.withinYear') },
+          ]}
+          value={byDays}
+          onChange={setByDays}
+        />
+      </Field>
+      {byDays && (
+        <TextField
+          name="makeupWindowDays"
+          label={t('club.days')}
+          inputMode="numeric"
+        />
+      )}
+      <ToggleField
+        name="exemptCountWhenPresent"
+        label={t('club.exemptCount')}
+        hint={t('club.exemptCountHint')}
+      />
+    </Panel>
+  );
+}
+
+export default RuleFields;

@@ -1,0 +1,3 @@
+export { default as ClubFields } from './ClubFields.jsx';
+export { default as RuleFields } from './RuleFields.jsx';
+export { default as SaveSettings } from './SaveSettings.jsx';

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { useWords } from '../../hooks/words.js';
+import { Pill, Text } from '../global/index.js';
+import Outcome from './Outcome.jsx';
+
+const looks = {
+  pending: { tone: 'waiting', icon: 'time-outline' },
+  approved: { tone: 'good', icon: 'checkmark' },
+  rejected: { tone: 'bad', icon: 'close' },
+};
+
+/** A make-up and what became of it. `named` leads with the member; children are its buttons. */
+function MakeupRow({ makeup, named, children }) {
+  const { t, format } = useWords();
+  const { memberName, visitedClub, date, meetingType, note, status } = makeup;
+  const { tone, icon } = looks[status];
+
+  return (
+    <View className="gap-2 border-b border-line bg-white p-4">
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text size="lead" bold className="shrink grow basis-label">
+          {named ? memberName : visitedClub}
+        </Text>
+        <Pill tone={tone} icon={icon} label={t(`makeups.status.${status}`)} />
+      </View>
+      <View>
+        {named && <Text>{visitedClub}</Text>}
+        <Text color="muted">
+          {[format.fullDay(date), meetingType].filter(Boolean).join(' · ')}
+        </Text>
+        {note && <Text color="muted">{note}</Text>}
+      </View>
+      <Outcome makeup={makeup} />
+      {children}
+    </View>
+  );
+}
+
+export default MakeupRow;

@@ -1,0 +1,29 @@
+import { useFormikContext } from 'formik';
+import { isDate } from '../../common/schemas/fields.js';
+import { useWords } from '../../hooks/words.js';
+import { DateField, Panel, TextField } from '../global/index.js';
+import CreditPreview from './CreditPreview.jsx';
+
+function VisitFields() {
+  const { t } = useWords();
+  const { values, errors } = useFormikContext();
+  const { date, memberId } = values;
+
+  return (
+    <Panel padded>
+      <TextField name="visitedClub" label={t('makeups.visitedClub')} />
+      <DateField name="date" label={t('makeups.date')} />
+      {isDate(date) && !errors.date && memberId !== null && (
+        <CreditPreview date={date} memberId={memberId} />
+      )}
+      <TextField
+        name="meetingType"
+        label={t('makeups.meetingType')}
+        hint={t('makeups.meetingTypeHint')}
+      />
+      <TextField multiline name="note" label={t('makeups.note')} />
+    </Panel>
+  );
+}
+
+export default VisitFields;

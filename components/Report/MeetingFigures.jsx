@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWords } from '../../hooks/words.js';
+import FiguresRow from './FiguresRow.jsx';
+
+function MeetingFigures({ meeting }) {
+  const { format } = useWords();
+  const navigation = useNavigation();
+  const { id, startsAt, counted, attended, credited } = meeting;
+  const rateOnTheDay = format.rate(meeting.rateOnTheDay);
+  return (
+    <FiguresRow
+      title={format.fullDay(startsAt)}
+      subtitle={`${format.time(startsAt)} · ${meeting.title}`}
+      figures={{ counted, attended, credited, rateOnTheDay }}
+      rateColumn="rateAfter"
+      rate={meeting.rate}
+      onPress={() => navigation.navigate('Sheet', { id })}
+    />
+  );
+}
+
+export default MeetingFigures;

@@ -1,0 +1,30 @@
+import { clubSettingsSchema } from '../common/schemas/club.js';
+import {
+  ClubFields,
+  RuleFields,
+  SaveSettings,
+} from '../components/ClubSettings/index.js';
+import { Form, Screen } from '../components/global/index.js';
+import { useClubSettings, useSaveClubSettings } from '../hooks/club.js';
+
+function ClubSettings({ navigation }) {
+  const save = useSaveClubSettings();
+  return (
+    <Screen query={useClubSettings()}>
+      {club => (
+        <Form
+          schema={clubSettingsSchema}
+          initialValues={club}
+          mutation={save}
+          onSaved={() => navigation.goBack()}
+        >
+          <ClubFields club={club} />
+          <RuleFields />
+          <SaveSettings />
+        </Form>
+      )}
+    </Screen>
+  );
+}
+
+export default ClubSettings;
