@@ -1,4 +1,4 @@
-import { makeupSchemaOn } from '../common/schemas/makeups.js';
+import { applicationSchemaOn } from '../common/schemas/makeups.js';
 import { Form, Screen, SubmitButton } from '../components/global/index.js';
 import { VisitFields } from '../components/Makeups/index.js';
 import { useToday } from '../hooks/clubTime.js';
@@ -14,7 +14,7 @@ function NewMakeup({ navigation }) {
   return (
     <Screen>
       <Form
-        schema={makeupSchemaOn(today)}
+        schema={applicationSchemaOn(today)}
         initialValues={blankVisit(t, today)}
         mutation={apply}
         onSaved={() => navigation.popTo('Makeups')}

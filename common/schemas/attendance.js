@@ -1,6 +1,7 @@
 import { limits } from '../limits.js';
 import { choice, flag, id, list, record, REQUIRED } from './fields.js';
 import { periodSchema } from './period.js';
+import { spreadsheetFormats } from './spreadsheets.js';
 
 export const results = ['present', 'absent', 'excused'];
 
@@ -16,5 +17,5 @@ export const sheetSchema = record({
 });
 
 export const reportSchema = periodSchema.shape({
-  format: choice(['xlsx', 'csv']),
+  format: choice(spreadsheetFormats),
 });

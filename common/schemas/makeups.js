@@ -24,23 +24,26 @@ export const makeupSchema = record({
   approve: flag(),
 });
 
-/** The same, with the dates that can be entered on the club's `today`. */
-export const makeupSchemaOn = today =>
+const dateUpTo = today =>
+  makeupSchema.fields.date.test(
+    rule({ code: 'makeups.inFuture' }, day => day <= today),
+  );
+
+/** A member's own application, on the club's `today`. */
+export const applicationSchemaOn = today =>
   makeupSchema.shape({
-    date: makeupSchema.fields.date
-      .test(rule({ code: 'makeups.inFuture' }, day => day <= today))
-      .test(
-        rule(
-          { code: 'makeups.tooOld', days: limits.makeupDaysBack },
-          (day, { parent }) =>
-            Boolean(parent.memberId) ||
-            day >= shiftDate(today, -limits.makeupDaysBack),
-        ),
+    date: dateUpTo(today).test(
+      rule(
+        { code: 'makeups.tooOld', days: limits.makeupDaysBack },
+        day => day >= shiftDate(today, -limits.makeupDaysBack),
       ),
+    ),
   });
 
+/** The secretariat's entry for a member, which may be of any age. */
 export const entrySchemaOn = today =>
-  makeupSchemaOn(today).shape({
+  makeupSchema.shape({
+    date: dateUpTo(today),
     memberId: id().required({ code: 'makeups.chooseMember' }),
   });
 

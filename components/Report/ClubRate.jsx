@@ -3,6 +3,8 @@ import { describePeriod, isWithin } from '../../common/periods.js';
 import { dateOf } from '../../common/time.js';
 import { useTodo } from '../../hooks/attendance.js';
 import { useWords } from '../../hooks/words.js';
+import { reportPath } from '../../services/attendance.js';
+import { ExportButtons } from '../Exports/index.js';
 import { Banner, Button, Hero, HeroLine } from '../global/index.js';
 
 /** The club's rate, with a warning while a meeting of its period is not in it. */
@@ -42,6 +44,14 @@ function ClubRate({ report }) {
           />
         </Banner>
       )}
+      <ExportButtons
+        path={reportPath(report)}
+        name={t('attendance.report.fileName', {
+          from: report.from,
+          to: report.to,
+        })}
+        label={t('attendance.report.export')}
+      />
     </>
   );
 }

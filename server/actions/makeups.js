@@ -1,6 +1,9 @@
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
-import { makeupSchemaOn } from '../../common/schemas/makeups.js';
+import {
+  applicationSchemaOn,
+  entrySchemaOn,
+} from '../../common/schemas/makeups.js';
 import { lockClub } from '../queries/clubs.js';
 import { listUnclosedDates } from '../queries/credits.js';
 import { paged } from '../queries/fragments.js';
@@ -71,7 +74,8 @@ export async function reopenMakeup(db, id, now) {
 }
 
 export async function addMakeup(db, member, facts, now) {
-  accept(makeupSchemaOn(clubToday(db.club, now)), facts);
+  const schemaOn = facts.memberId ? entrySchemaOn : applicationSchemaOn;
+  accept(schemaOn(clubToday(db.club, now)), facts);
   const memberId = facts.memberId ?? member.id;
   const { id } = await insertMakeup(db, { ...facts, memberId }, now);
   return facts.approve

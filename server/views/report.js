@@ -1,0 +1,78 @@
+import { describePeriod } from '../../common/periods.js';
+import { dateOf } from '../../common/time.js';
+import { wordsFor } from '../../common/words.js';
+
+const COUNTS = ['present', 'absent', 'madeUp', 'excused'];
+const MEMBER_COLUMNS = ['name', 'kana', ...COUNTS, 'rate', 'exempt', 'perfect'];
+const MEETING_COLUMNS = [
+  'date',
+  'title',
+  ...COUNTS,
+  'counted',
+  'attended',
+  'credited',
+  'rateOnTheDay',
+  'rateAfter',
+];
+
+function headingOf(say, column) {
+  const heading = say(`columns.${column}`);
+  return column.startsWith('rate') ? say('inPercent', { heading }) : heading;
+}
+
+const tableOf = (say, columns, lines) => [
+  columns.map(column => headingOf(say, column)),
+  ...lines.map(line => columns.map(column => line[column] ?? null)),
+];
+
+function memberRows(say, { members, clubRate }) {
+  const yes = say('yes');
+  return tableOf(say, MEMBER_COLUMNS, [
+    ...members.map(member => ({
+      ...member,
+      exempt: member.exempt ? yes : null,
+      perfect: member.perfect ? yes : null,
+    })),
+    { name: say('clubRate'), rate: clubRate },
+  ]);
+}
+
+const meetingRows = (say, { meetings, clubRate, clubRateOnTheDay }) =>
+  tableOf(say, MEETING_COLUMNS, [
+    ...meetings.map(meeting => ({
+      ...meeting,
+      date: dateOf(meeting.startsAt),
+      rateAfter: meeting.rate,
+    })),
+    { date: say('total'), rateOnTheDay: clubRateOnTheDay, rateAfter: clubRate },
+  ]);
+
+/** A cell is blank where the member was not on that meeting's sheet. */
+const gridRows = (say, { members, meetings, marks }, resultNames) => [
+  [
+    headingOf(say, 'name'),
+    ...meetings.map(({ startsAt }) => dateOf(startsAt)),
+    headingOf(say, 'rate'),
+  ],
+  ...members.map(({ memberId, name, rate }) => [
+    name,
+    ...meetings.map(({ id }) => resultNames[marks[memberId]?.[id]] ?? null),
+    rate,
+  ]),
+];
+
+/** The attendance report as a file's `name` and `sheets`. */
+export function reportWorkbook(report, club, language) {
+  const words = wordsFor(language);
+  const say = (key, values) => words.t(`attendance.report.${key}`, values);
+  const title = `${describePeriod(words, report)} ${club.name}`;
+  const sheet = (key, rows) => ({ name: say(key), title, rows });
+  return {
+    name: say('fileName', { from: report.from, to: report.to }),
+    sheets: [
+      sheet('views.members', memberRows(say, report)),
+      sheet('views.meetings', meetingRows(say, report)),
+      sheet('byMeeting', gridRows(say, report, words.t('attendance.result'))),
+    ],
+  };
+}
