@@ -1,3 +1,4 @@
+import { EventDocuments } from '../components/Documents/index.js';
 import { Agenda, EventReply, Manage } from '../components/EventDetail/index.js';
 import { Screen } from '../components/global/index.js';
 import { Tally } from '../components/Tally/index.js';
@@ -11,6 +12,7 @@ function EventDetail({ route }) {
           <EventReply key={event.id} event={event} />
           {event.tally && <Tally event={event} />}
           <Agenda text={event.agenda} />
+          <EventDocuments event={event} />
           {event.tally && <Manage event={event} />}
         </>
       )}

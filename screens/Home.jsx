@@ -7,6 +7,7 @@ import {
   Unanswered,
 } from '../components/Home/index.js';
 import { DemoBanner } from '../components/MyPage/index.js';
+import { LatestNotices } from '../components/Notices/index.js';
 import { NotificationsBanner } from '../components/Notifications/index.js';
 import { useHome } from '../hooks/home.js';
 
@@ -25,6 +26,7 @@ function Home() {
           />
           <RateCard rate={home.rate} months={home.months} />
           <Shortcuts />
+          <LatestNotices notices={home.announcements} />
           <DemoBanner />
         </>
       )}

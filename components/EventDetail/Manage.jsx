@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { dateOf } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
+import { ExportButtons } from '../Exports/index.js';
 import { Button } from '../global/index.js';
 import CancelEvent from './CancelEvent.jsx';
 
@@ -17,6 +19,11 @@ function Manage({ event }) {
           status === 'held' ? 'events.seeAttendance' : 'events.takeAttendance',
         )}
         onPress={() => navigation.navigate('Sheet', { id })}
+      />
+      <ExportButtons
+        path={`/events/${id}/export`}
+        name={t('spreadsheets.repliesFile', { date: dateOf(event.startsAt) })}
+        label={t('spreadsheets.downloadReplies')}
       />
       <Button
         look="outline"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FormikProvider, useFormik } from 'formik';
 import { useState } from 'react';
 import { check } from '../../common/schemas/check.js';
@@ -15,6 +16,7 @@ function Form({
   guarded = true,
   children,
 }) {
+  const navigation = useNavigation();
   const [start, setStart] = useState(initialValues);
   const formik = useFormik({
     initialValues: start,
@@ -24,7 +26,8 @@ function Form({
       mutation.mutateAsync(check(schema, values).value).then(
         saved => {
           resetForm({ values });
-          onSaved?.(saved);
+          // After a long upload, the member may be on another screen.
+          if (navigation.isFocused()) onSaved?.(saved);
         },
         ({ fields }) => setStatus({ values, fields }),
       ),
