@@ -1,8 +1,36 @@
 export default {
   en: {
     formats: { xlsx: 'Excel', csv: 'CSV' },
+    roster: 'Roster',
+    standing: 'Status',
+    deactivated: 'Deactivated',
+    replies: 'Replies',
+    repliesFile: 'Replies %{date}',
+    downloadReplies: 'Reply list for the door',
+    replyHeadings: {
+      name: 'Name',
+      answer: 'Reply',
+      guests: 'Guests',
+      comment: 'Comment',
+      arrived: 'Arrived',
+    },
+    headCount: 'Head count',
   },
   ja: {
     formats: { xlsx: 'Excel', csv: 'CSV' },
+    roster: '会員名簿',
+    standing: '区分',
+    deactivated: '退会',
+    replies: '出欠一覧',
+    repliesFile: '出欠一覧 %{date}',
+    downloadReplies: '受付用の出欠一覧',
+    replyHeadings: {
+      name: '氏名',
+      answer: '出欠',
+      guests: 'ゲスト',
+      comment: 'コメント',
+      arrived: '受付',
+    },
+    headCount: '参加人数',
   },
 };

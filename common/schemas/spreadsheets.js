@@ -1,7 +1,55 @@
-import { choice, record } from './fields.js';
+import { choice, flag, longText, record, rule, text } from './fields.js';
 
 export const spreadsheetFormats = ['xlsx', 'csv'];
 
 export const exportSchema = record({
   format: choice(spreadsheetFormats).default('xlsx'),
+});
+
+/** What a column of a roster file can become. */
+export const rosterFields = [
+  'name',
+  'familyName',
+  'givenName',
+  'middleName',
+  'suffix',
+  'kana',
+  'familyKana',
+  'givenKana',
+  'position',
+  'committees',
+  'email',
+  'phone',
+  'joinedOn',
+  'ignored',
+];
+
+export const encodings = [
+  'UTF-8',
+  'Shift_JIS',
+  'EUC-JP',
+  'UTF-16LE',
+  'windows-1252',
+];
+
+export const dateOrders = ['mdy', 'dmy', 'ymd'];
+
+const WRITTEN_FLAGS = new Map([
+  ['true', true],
+  ['false', false],
+]);
+
+/** The text fields of a multipart request. `columns` is like "ignored,name,email". */
+export const importSchema = record({
+  commit: flag()
+    .transform(value => WRITTEN_FLAGS.get(value) ?? value)
+    .default(false),
+  columns: longText().test(
+    rule({ code: 'fields.choice', choices: rosterFields.join(', ') }, value =>
+      value.split(',').every(field => rosterFields.includes(field)),
+    ),
+  ),
+  encoding: text(40),
+  dateOrder: choice(dateOrders),
+  sheet: text(),
 });

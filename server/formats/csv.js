@@ -1,4 +1,7 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { Refusal } from '../../common/Refusal.js';
 
 // What a spreadsheet would run as a formula, or rob of its leading zero, is
 // written behind an apostrophe. So is text that only looks guarded already.
@@ -17,4 +20,37 @@ export function writeCsv([first, ...others]) {
     { escapeFormulae: NEEDS_GUARD },
   );
   return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
+}
+
+/** Undoes our guard, and the ="0123" that other systems write to the same end. */
+const unguard = cell =>
+  cell.startsWith("'") && NEEDS_GUARD.test(cell)
+    ? cell.slice(1)
+    : cell.replace(/^="(.*)"$/, '$1');
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+
+/** The one that splits the most lines. Titles and blank lines mislead Papa's own guess. */
+function delimiterOf(text) {
+  const counts = DELIMITERS.map(
+    delimiter =>
+      Papa.parse(text.slice(0, 50_000), { delimiter }).data.filter(
+        row => row.length > 1,
+      ).length,
+  );
+  return DELIMITERS[counts.indexOf(Math.max(...counts))];
+}
+
+export function readCsv(bytes, chosenEncoding) {
+  const encoding = chosenEncoding ?? chardet.detect(bytes);
+  if (!iconv.encodingExists(encoding))
+    throw new Refusal('rosterEncoding', { encoding });
+
+  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const {
+    data,
+    errors: [error],
+  } = Papa.parse(text, { delimiter: delimiterOf(text), transform: unguard });
+  if (error) throw new Refusal('rosterQuote', { line: error.row + 1 });
+  return { encoding, sheets: [{ rows: data }] };
 }

@@ -1,1 +1,57 @@
-export default [];
+import { limits } from '../../common/limits.js';
+import {
+  exportSchema,
+  importSchema,
+} from '../../common/schemas/spreadsheets.js';
+import { dateOf } from '../../common/time.js';
+import { wordsFor } from '../../common/words.js';
+import { importRoster } from '../actions/rosterImport.js';
+import { findEvent } from '../queries/events.js';
+import { listMembers } from '../queries/members.js';
+import { replySheet } from '../views/replySheet.js';
+import { rosterSheet } from '../views/rosterSheet.js';
+import { spreadsheet } from './responders.js';
+
+const wordsOf = (member, club) => wordsFor(member.language ?? club.language);
+
+export default [
+  {
+    route: 'POST /members/import',
+    access: 'secretariat',
+    upload: { bytes: limits.rosterBytes },
+    body: importSchema,
+    // It opens its own, so that no connection waits while the file is read.
+    transaction: false,
+    handle: ({ db, member, file, body, now }) =>
+      importRoster(db, member, file.buffer, body, now),
+  },
+  {
+    route: 'GET /members/export',
+    access: 'secretariat',
+    query: exportSchema,
+    async handle({ db, member, query: { format } }) {
+      const sheet = rosterSheet(
+        wordsOf(member, db.club),
+        db.club,
+        await listMembers(db, member),
+      );
+      return spreadsheet({ name: sheet.name, format, sheets: [sheet] });
+    },
+  },
+  {
+    route: 'GET /events/:id/export',
+    access: 'secretariat',
+    query: exportSchema,
+    async handle({ db, member, params, query: { format }, now }) {
+      const words = wordsOf(member, db.club);
+      const event = await findEvent(db, member, params.id, now);
+      return spreadsheet({
+        name: words.t('spreadsheets.repliesFile', {
+          date: dateOf(event.startsAt),
+        }),
+        format,
+        sheets: [replySheet(words, event)],
+      });
+    },
+  },
+];

@@ -1,0 +1,47 @@
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const PLACEHOLDER =
+  /^([-‐–—―ー−?.*/×]+|#?n\/a|na|none|null|nil|unknown|tb[acd]|なし|無し?|不明|未定|未登録|0+([-/]0+){2})$/i;
+
+export const isJapanese = text =>
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/u.test(text);
+
+/** One spelling of width, accents and spaces. Kanji are left alone: 塚 has two forms. */
+export const tidy = cell =>
+  cell
+    .replace(INVISIBLE, '')
+    .replace(/[\uff01-\uff9f]+/g, run => run.normalize('NFKC'))
+    .replace(/\P{sc=Han}+/gu, run => run.normalize('NFC'))
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+
+export const oneLine = text => text.replace(/\s+/g, ' ');
+
+/** Enough of a cell to know it by, in a preview or a problem. */
+export const excerpt = text => oneLine(text.slice(0, 80)).toWellFormed();
+
+/** What people write for "nothing here". */
+export const isPlaceholder = cell => PLACEHOLDER.test(cell);
+
+export const isDitto = cell => ['〃', '同上'].includes(cell);
+
+/** What is left of text that was read in the wrong encoding. */
+export const isGarbled = text => /\ufffd|(?!\n)\p{Cc}/u.test(text);
+
+/** The first of a list of addresses, without any "Name <…>" or "mailto:" around it. */
+export function firstAddress(cell) {
+  const first = cell
+    .split(/:::|mailto:|[\n,;、<>()]/i)
+    .find(part => part.includes('@'));
+  return first?.replace(/(@\S+\.\S+) .*/, '$1') ?? cell;
+}
+
+export const firstNumber = cell =>
+  cell.split(/:::|\n/)[0].replace(/(?<=\d)[‐‑–—―ー−](?=\d)/g, '-');
+
+/** Family name first in Japanese, and last otherwise. */
+export function joinName({ family, given, middle, suffix }) {
+  const parts = isJapanese(`${family}${given}`)
+    ? [family, middle, given]
+    : [given, middle, family, suffix];
+  return parts.filter(Boolean).join(' ');
+}

@@ -1,0 +1,85 @@
+import { isPlaceholder } from './cells.js';
+import { areOffices, fieldOf, meritOf, mostly } from './headings.js';
+import { isSomeoneElse, meaningsOf } from './vocabulary.js';
+
+// A member may have these in any of several columns.
+const REPEATING = ['email', 'phone', 'committees'];
+
+export const isName = ({ field }) =>
+  ['name', 'familyName', 'givenName'].includes(field);
+
+/** The columns of one field, the best first. */
+export const columnsFor = (columns, field) =>
+  columns
+    .filter(column => column.field === field)
+    .sort((a, b) => meritOf(b) - meritOf(a));
+
+/** "フリガナ" and "役職" straight after "会社名" are the company's. */
+function isNeighbours({ field, index, meanings, values }, columns) {
+  if (!columns[index - 1]?.meanings.some(isSomeoneElse)) return false;
+  if (field === 'position') {
+    return (
+      columns[index - 1].meanings.includes('company') &&
+      !meanings.includes('club') &&
+      !areOffices(values)
+    );
+  }
+  const leadsName = columns[index + 1] && isName(columns[index + 1]);
+  const hasRival = columnsFor(columns, field).length > 1;
+  return field === 'kana' && meanings.length === 1 && (hasRival || !leadsName);
+}
+
+/** A heading that comes twice is someone else's the second time. */
+function isOutranked(column, columns) {
+  const rivals = columnsFor(columns, column.field).filter(
+    ({ heading }) =>
+      !REPEATING.includes(column.field) || heading === column.heading,
+  );
+  return rivals[0] !== column;
+}
+
+/** Beside "Surname" or "姓" alone, "Name" or "名前" is the given name. */
+function narrowed(column, columns, body) {
+  const halves = {
+    name: ['familyName', 'givenName'],
+    kana: ['familyKana', 'givenKana'],
+  }[column.field];
+  if (!halves) return column;
+  const [family, given] = halves.map(half => columnsFor(columns, half)[0]);
+  const isWhole = ({ cells }) =>
+    (cells[column.index] ?? '').includes(cells[family.index]);
+  return family &&
+    !given &&
+    family.values.length > 0 &&
+    !mostly(
+      body.filter(({ cells }) => cells[family.index]),
+      isWhole,
+    )
+    ? { ...column, field: halves[1] }
+    : column;
+}
+
+const ignoring = test => (column, _, columns) =>
+  column.field !== 'ignored' && test(column, columns)
+    ? { ...column, field: 'ignored' }
+    : column;
+
+/** A table's columns, each with the `field` that was `chosen`, or else recognised. */
+export function readColumns({ width, headings, body }, chosen) {
+  const columns = Array.from({ length: width }, (_, index) => {
+    const heading = headings[index] ?? '';
+    const meanings = meaningsOf(heading);
+    const values = body
+      .map(({ cells }) => cells[index])
+      .filter(cell => cell && !isPlaceholder(cell));
+    const field = chosen
+      ? (chosen[index] ?? 'ignored')
+      : fieldOf(meanings, values);
+    return { index, heading, meanings, values, field };
+  });
+  if (chosen) return columns;
+  return columns
+    .map(ignoring(isNeighbours))
+    .map(ignoring(isOutranked))
+    .map((column, _, all) => narrowed(column, all, body));
+}

@@ -1,0 +1,97 @@
+const OFFICE =
+  /^(副|直前|次期)?(会長|幹事|会計|理事|監事|監査|書記|顧問|会員)|委員|^saa$|president|secretary|treasurer|chair|sergeant|member/i;
+const ADDRESS = /@/;
+const DIGITS = /^\D*(\d\D*){7,}$/;
+const PERSON = /^(?!(yes|no|true|false|active)$)[^\d@]{2,}$/i;
+
+const NAMING = 'name mei contact';
+const REACHING = 'contact preferred mobile home work office spare';
+const DATING = 'date club rotary';
+
+/**
+ * A heading is the field of the first rule that it fits. It must have each meaning
+ * in `needs`, and none but those in `may` besides: that, and no list of bad words,
+ * is what keeps out "Spouse e-mail", "Home fax" and "E-mail type". Where the words
+ * leave doubt, most of the column's cells must look like `holds`.
+ */
+const RULES = [
+  { field: 'kana', needs: 'kana family given|mei', may: NAMING },
+  { field: 'familyKana', needs: 'kana family', may: NAMING },
+  { field: 'familyKana', needs: 'familyKana', may: 'kana family name' },
+  { field: 'givenKana', needs: 'kana given|mei', may: NAMING },
+  { field: 'givenKana', needs: 'givenKana', may: 'kana mei name' },
+  { field: 'kana', needs: 'kana', may: 'name full' },
+  { field: 'name', needs: 'family given|mei', may: `${NAMING} full middle` },
+  { field: 'familyName', needs: 'family', may: 'name' },
+  { field: 'familyName', needs: 'family name contact' },
+  { field: 'name', needs: 'full', may: NAMING, holds: PERSON },
+  { field: 'givenName', needs: 'given|mei', may: 'name' },
+  { field: 'givenName', needs: 'given name contact' },
+  { field: 'middleName', needs: 'middle', may: `${NAMING} initial` },
+  { field: 'suffix', needs: 'suffix', may: NAMING },
+  { field: 'name', needs: 'name', may: 'full contact' },
+  { field: 'email', needs: 'email', may: `address ${REACHING}` },
+  { field: 'phone', needs: 'phone|mobile', may: `number ${REACHING}` },
+  {
+    field: 'email',
+    needs: 'email|address|contact',
+    may: `phone ${REACHING}`,
+    holds: ADDRESS,
+  },
+  {
+    field: 'phone',
+    needs: 'contact',
+    may: `number ${REACHING}`,
+    holds: DIGITS,
+  },
+  { field: 'committees', needs: 'committee', may: 'name mei club' },
+  {
+    field: 'position',
+    needs: 'position',
+    may: 'name mei club title office rotary',
+  },
+  { field: 'position', needs: 'club title|office' },
+  { field: 'position', needs: 'title|office', holds: OFFICE },
+  { field: 'joinedOn', needs: 'join', may: DATING },
+  { field: 'joinedOn', needs: 'start date', may: DATING },
+  { field: 'name', needs: 'member', holds: PERSON },
+].map(({ needs, may = '', ...rule }) => ({
+  ...rule,
+  needs: needs.split(' ').map(either => either.split('|')),
+  allows: new Set(`${needs} ${may} member aside`.split(/[ |]/)),
+}));
+
+export const mostly = (values, test) =>
+  values.filter(test).length * 2 > values.length;
+
+export const areOffices = values => mostly(values, value => OFFICE.test(value));
+
+/** The field that a heading's `meanings` name, given the column's filled cells. */
+export const fieldOf = (meanings, values = []) =>
+  RULES.find(
+    ({ needs, allows, holds }) =>
+      needs.every(either => either.some(one => meanings.includes(one))) &&
+      meanings.every(meaning => allows.has(meaning)) &&
+      (!holds || mostly(values, value => holds.test(value))),
+  )?.field ?? 'ignored';
+
+const PREFERENCE = {
+  preferred: 2,
+  club: 2,
+  name: 1,
+  contact: -1,
+  aside: -1,
+  rotary: -1,
+  work: -2,
+  office: -2,
+  title: -2,
+  start: -3,
+  spare: -3,
+};
+
+/** Of two columns for one field, the one with the higher merit is read first. */
+export const meritOf = ({ field, meanings }) =>
+  meanings.reduce(
+    (merit, meaning) => merit + (PREFERENCE[meaning] ?? 0),
+    field === 'phone' && meanings.includes('mobile') ? 1 : 0,
+  );

@@ -1,0 +1,131 @@
+import Papa from 'papaparse';
+import { readSheet } from 'read-excel-file/node';
+import { expect, test } from '../support/fixtures.js';
+import { importRoster, sampleRoster } from '../support/rosters.js';
+
+const download = async (caller, path) => (await caller.tries.get(path)).bytes;
+
+const factsOf = ({ items }) =>
+  items.map(({ id, committees, ...facts }) => ({
+    ...facts,
+    committees: committees.map(({ name }) => name).sort(),
+  }));
+
+async function addAwkwardMembers(club) {
+  for (const [name, phone] of [
+    ['=1+1', '+81 90-0000-0001'],
+    ['-10', '09000000002'],
+    ["'@home", null],
+    ['<b>"A" & B</b>', null],
+  ])
+    await club.secretary.post('/members', { name, phone });
+}
+
+test('in xlsx, what looks like a formula or a number stays text', async ({
+  club,
+}) => {
+  await addAwkwardMembers(club);
+  const rows = await readSheet(
+    await download(club.secretary, '/members/export?format=xlsx'),
+  );
+  expect(rows.flat()).toEqual(
+    expect.arrayContaining([
+      '=1+1',
+      '+81 90-0000-0001',
+      '-10',
+      '09000000002',
+      '<b>"A" & B</b>',
+    ]),
+  );
+});
+
+test('in CSV, no cell runs as a formula, and Excel is told the encoding', async ({
+  club,
+}) => {
+  await addAwkwardMembers(club);
+  const { body, headers } = await club.secretary.tries.get(
+    '/members/export?format=csv',
+  );
+  expect(headers['content-disposition']).toMatch(
+    /^attachment; filename="?Roster\.csv/,
+  );
+  expect(body[0]).toBe('\ufeff');
+  const cells = Papa.parse(body).data.flat();
+  expect(cells).toContain("'=1+1");
+  expect(cells.filter(cell => /^[=+\-@]/.test(cell))).toEqual([]);
+});
+
+for (const format of ['xlsx', 'csv']) {
+  for (const language of ['en', 'ja']) {
+    test(`the roster as ${format} in ${language} imports as it was`, async ({
+      server,
+    }) => {
+      const club = await server.addClub({ language });
+      await addAwkwardMembers(club);
+      await importRoster(club.secretary, sampleRoster(language));
+      const before = await club.secretary.get('/members');
+      const file = await download(
+        club.secretary,
+        `/members/export?format=${format}`,
+      );
+
+      expect(await importRoster(club.secretary, file)).toMatchObject({
+        created: 0,
+        updated: 0,
+        unchanged: 9,
+      });
+      expect(await club.secretary.get('/members')).toEqual(before);
+
+      const other = await server.addClub({
+        code: 'other',
+        language,
+        adminEmail: club.secretary.email,
+      });
+      await importRoster(other.secretary, file);
+      expect(factsOf(await other.secretary.get('/members'))).toEqual(
+        factsOf(before),
+      );
+    });
+  }
+}
+
+test('the reply list has who is coming first, with guests and the head count', async ({
+  club,
+}) => {
+  const [aiko, ben] = [
+    await club.addMember('Aiko'),
+    await club.addMember('Ben'),
+  ];
+  const { id } = await club.addMeeting({ title: '&'.repeat(200) });
+  await aiko.put(`/events/${id}/response`, { answer: 'absent' });
+  await ben.put(`/events/${id}/response`, {
+    answer: 'attend',
+    guests: 2,
+    comment: '=No fish',
+  });
+
+  expect(
+    await readSheet(await download(club.secretary, `/events/${id}/export`)),
+  ).toEqual([
+    ['Name', 'Reply', 'Guests', 'Comment', 'Arrived'],
+    ['Ben', 'Attending', 2, '=No fish', null],
+    ['Aiko', 'Absent', null, null, null],
+    ['Setsuko Jimu', 'No reply', null, null, null],
+    [null, null, null, null, null],
+    ['Attending', 1, null, null, null],
+    ['Guests', 2, null, null, null],
+    ['Head count', 3, null, null, null],
+  ]);
+});
+
+test('exports are for the club’s own secretariat', async ({ server, club }) => {
+  const aiko = await club.addMember('Aiko');
+  const replies = `/events/${(await club.addMeeting()).id}/export`;
+  const other = await server.addClub({ code: 'other' });
+  expect((await aiko.tries.get('/members/export')).status).toBe(403);
+  expect((await aiko.tries.get(replies)).status).toBe(403);
+  expect((await other.secretary.tries.get(replies)).status).toBe(404);
+  expect(await other.secretary.get('/members/export?format=csv')).not.toContain(
+    'Aiko',
+  );
+});
