@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { rosterFields } from '../../common/schemas/spreadsheets.js';
+import { useWords } from '../../hooks/words.js';
+import { Choices, Panel, Pill, Row, Sheet } from '../global/index.js';
+
+/** Which column became what. Address books export dozens of empty ones, which are left out. */
+function Columns({ columns, onAdjust }) {
+  const { t } = useWords();
+  const [open, setOpen] = useState(null);
+  const labelOf = field => t(`roster.fields.${field}`);
+  const question = open && t('roster.columnQuestion', { heading: open.title });
+  const shown = columns
+    .map((column, index) => ({
+      ...column,
+      index,
+      title: column.heading || t('roster.column', { number: index + 1 }),
+      isUsed: column.field !== 'ignored',
+    }))
+    .filter(({ example, isUsed }) => example || isUsed);
+  if (shown.length === 0) return null;
+
+  const assign = chosen => {
+    const fields = columns.map(({ field }, index) =>
+      index === open.index ? chosen : field,
+    );
+    onAdjust({ columns: fields.join() });
+    setOpen(null);
+  };
+
+  return (
+    <Panel icon="grid-outline" title={t('roster.columns')}>
+      {shown.map(column => (
+        <Row
+          key={column.index}
+          title={column.title}
+          subtitle={column.example}
+          badge={
+            <Pill
+              label={labelOf(column.field)}
+              tone={column.isUsed ? 'good' : 'neutral'}
+            />
+          }
+          onPress={() => setOpen(column)}
+        />
+      ))}
+      {open && (
+        <Sheet title={question} onClose={() => setOpen(null)}>
+          <Choices
+            label={question}
+            options={rosterFields.map(value => ({
+              value,
+              label: labelOf(value),
+            }))}
+            value={open.field}
+            onChange={assign}
+          />
+        </Sheet>
+      )}
+    </Panel>
+  );
+}
+
+export default Columns;

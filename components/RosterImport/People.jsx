@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useWords } from '../../hooks/words.js';
+import { CountChoices, Empty, Panel } from '../global/index.js';
+import Gradual from './Gradual.jsx';
+import Person from './Person.jsx';
+
+const OUTCOMES = ['created', 'updated', 'unchanged'];
+
+function People({ preview }) {
+  const { t } = useWords();
+  const [chosen, setChosen] = useState(null);
+  if (preview.rows.length === 0) return null;
+  const shown = chosen ?? OUTCOMES.find(outcome => preview[outcome] > 0);
+
+  return (
+    <Panel icon="people-outline" title={t('roster.people')}>
+      <View className="p-3">
+        <CountChoices
+          label={t('roster.people')}
+          options={OUTCOMES.map(outcome => ({
+            value: outcome,
+            figure: preview[outcome],
+            label: t(`roster.outcomes.${outcome}`),
+          }))}
+          value={shown}
+          onChange={setChosen}
+        />
+      </View>
+      <Gradual
+        key={shown}
+        items={preview.rows.filter(({ outcome }) => outcome === shown)}
+        renderItem={row => <Person key={row.line} row={row} />}
+      />
+      {preview[shown] === 0 && <Empty title={t('tally.nobody')} />}
+    </Panel>
+  );
+}
+
+export default People;

@@ -1,0 +1,39 @@
+import { useWords } from '../../hooks/words.js';
+import { Row, Text } from '../global/index.js';
+
+/** Someone in the file, with only what the import would write. */
+function Person({ row: { name, lines, changes, committees, notes } }) {
+  const { t, format } = useWords();
+  const listed = items => items.join(t('roster.separator'));
+
+  function describe({ field, before, after }) {
+    const show = field === 'joinedOn' ? format.date : String;
+    return t(before ? 'roster.change' : 'roster.fact', {
+      field: t(`roster.fields.${field}`),
+      before: before && show(before),
+      value: show(after),
+    });
+  }
+
+  return (
+    <Row title={name} subtitle={t('roster.line', { line: listed(lines) })}>
+      {changes.map(change => (
+        <Text key={change.field}>{describe(change)}</Text>
+      ))}
+      {committees.length > 0 && (
+        <Text>{t('roster.joins', { names: listed(committees) })}</Text>
+      )}
+      {notes.map(note => (
+        <Text
+          key={note}
+          color="waitingDeep"
+          className="mt-1.5 rounded-control bg-waitingSoft px-3 py-1.5"
+        >
+          {t(`roster.notes.${note}`)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+export default Person;

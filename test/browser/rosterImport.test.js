@@ -1,0 +1,80 @@
+import { readFile } from 'node:fs/promises';
+import { AxeBuilder } from '@axe-core/playwright';
+import { button, text } from '../support/browser.js';
+import { expect, test } from '../support/fixtures.js';
+
+async function choose(page, label, content) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, label).click(),
+  ]);
+  await chooser.setFiles({
+    name: 'roster.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
+}
+
+const radio = (page, name) => page.getByRole('radio', { name, exact: true });
+
+test('the secretariat settles a date and a column in the preview, then imports', async ({
+  club,
+  open,
+}) => {
+  await club.addMember('Aiko', { position: 'Treasurer' });
+  const page = await open(club.secretary, 'members/import');
+  await choose(
+    page,
+    'Choose a file',
+    'Name,Position,Joined,Handy\nAiko,President,,\nPia Quenby,,03/04/2021,202-555-0104',
+  );
+  await expect(text(page, '1 problem to fix first')).toBeVisible();
+  await expect(button(page, 'Import')).toBeDisabled();
+
+  await radio(page, '3 Apr 2021').click();
+  await expect(text(page, 'Ready to import')).toBeVisible();
+  await page.getByRole('button', { name: /^Handy/ }).click();
+  await radio(page, 'Phone').click();
+  await expect(text(page, 'Phone: 202-555-0104')).toBeVisible();
+  await radio(page, '1 Changed').click();
+  await expect(text(page, 'Position: Treasurer → President')).toBeVisible();
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+  expect(violations).toEqual([]);
+  expect((await club.secretary.get('/members')).items).toHaveLength(2);
+
+  await button(page, 'Import').click();
+  await button(page.getByRole('dialog'), 'Import').click();
+  await expect(text(page, 'Roster imported')).toBeVisible();
+  await button(page, 'See the members').click();
+  await expect(text(page, 'Pia Quenby')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'CSV').click(),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    'Pia Quenby,,,,202-555-0104,,2021-04-03',
+  );
+});
+
+test('a file that cannot be read says why, and another can be chosen', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary, 'members/import');
+  await choose(page, 'Choose a file', '%PDF-1.7');
+  await expect(text(page, 'A PDF cannot be imported').first()).toBeVisible();
+
+  await choose(page, 'Choose a file', 'Name,Email\nPia,pia.example.org');
+  await expect(
+    text(page, 'E-mail “pia.example.org”: Enter an e-mail address'),
+  ).toBeVisible();
+  await choose(
+    page,
+    'Choose the file again',
+    'Name,Email\nPia,pia@example.org',
+  );
+  await expect(button(page, 'Import')).toBeEnabled();
+});
