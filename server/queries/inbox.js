@@ -1,6 +1,7 @@
 import { WHY_SPARED } from './audience.js';
 import { isFor, jsonRow } from './fragments.js';
 import { MEMBER_LANGUAGE } from './members.js';
+import { ACCEPTS_ANSWERS } from './polls.js';
 import { ACCEPTS_REPLIES } from './responses.js';
 
 const RECENT = 100;
@@ -52,7 +53,7 @@ const STANDS = `(
     when 'change' then e.status = 'scheduled' and e.ends_at > $now
     when 'cancellation' then e.ends_at > $now
     when 'announcement' then not m.mute_announcements
-    when 'poll' then p.closes_at > $now and p.fixed_candidate_id is null
+    when 'poll' then ${ACCEPTS_ANSWERS}
     else true end
   and not ${followedBy('newer.kind = g.kind and newer.later_events >= g.later_events')})`;
 

@@ -68,7 +68,7 @@ export function asMail(message, club, publicUrl) {
       },
       app: {
         label: t('delivery.openApp'),
-        url: `${publicUrl}${APP_PATH}/${wording.path}`,
+        url: `${publicUrl}${APP_PATH}/${wording.path}?club=${club.code}`,
       },
     },
     footer: t(replyToken ? 'delivery.replyFooter' : 'delivery.footer', {

@@ -1,0 +1,247 @@
+import { openMailbox } from '../../dev/standIns/mailbox.js';
+import { expect, test } from '../support/fixtures.js';
+import { openHostedLogin } from '../support/hostedLogin.js';
+import {
+  addMembers,
+  nextMail,
+  nextReaders,
+  readersOf,
+  replyLinkIn,
+  smtpRefusal,
+} from '../support/mail.js';
+
+const addPhone = member =>
+  member.put('/devices', { pushToken: member.name, platform: 'android' });
+
+const unreachedAt = async (club, { id }) =>
+  (await club.secretary.get(`/events/${id}`)).tally.unreached;
+
+function refuse({ mailbox }, code, whom = () => true) {
+  const tried = [];
+  Object.assign(mailbox, {
+    screen(address) {
+      tried.push(address);
+      if (whom(address, tried)) throw smtpRefusal(code);
+    },
+  });
+  return tried;
+}
+
+test('mail goes to members with no device, unless they chose always or never', async ({
+  server,
+  club,
+}) => {
+  const [auto, always, never] = await addMembers(club, [
+    'Auto',
+    'Always',
+    'Never',
+  ]);
+  await Promise.all([auto, always].map(addPhone));
+  await always.patch('/me', { mailPreference: 'always' });
+  await never.patch('/me', { mailPreference: 'never' });
+  await club.addMeeting();
+
+  expect(await nextReaders(server)).toEqual(['always', 'secretary']);
+  expect(server.push.sent.map(({ pushToken }) => pushToken).sort()).toEqual([
+    'Always',
+    'Auto',
+  ]);
+});
+
+for (const [sender, push] of Object.entries({
+  'no push sender': undefined,
+  'a push sender that fails': { send: () => Promise.reject(new Error('Gone')) },
+  'a push sender that hangs': { send: () => new Promise(() => {}) },
+})) {
+  test.describe(`with ${sender}`, () => {
+    test.use({ handedIn: { push } });
+
+    test('a device does not stop a member’s mail', async ({ server, club }) => {
+      await addPhone(club.secretary);
+      await club.addMeeting();
+      expect(await nextReaders(server)).toEqual(['secretary']);
+    });
+  });
+}
+
+test('when SMTP stops after 3 of 5 and returns, only the other 2 are sent', async ({
+  server,
+  club,
+}) => {
+  const { mailbox } = server;
+  await addMembers(club, ['A', 'B', 'C', 'D']);
+  refuse(server, 421, (_, tried) => tried.length > 3);
+  await club.addMeeting();
+  const before = await nextReaders(server);
+
+  mailbox.screen = null;
+  server.clock.advance({ seconds: 10 });
+  const after = await nextReaders(server);
+  expect(after).toHaveLength(2);
+  expect([...before, ...after].sort()).toEqual([
+    'a',
+    'b',
+    'c',
+    'd',
+    'secretary',
+  ]);
+});
+
+test('with SMTP down an event is made and pushed, and mailed when it is back', async ({
+  server,
+  club,
+}) => {
+  await addPhone(club.secretary);
+  await club.secretary.patch('/me', { mailPreference: 'always' });
+  await server.mailbox.close();
+  await club.addMeeting();
+  await server.runJobs();
+  expect(server.push.sent).toHaveLength(1);
+
+  const reopened = await openMailbox(Number(new URL(server.mailbox.url).port));
+  server.clock.advance({ seconds: 10 });
+  await server.runJobs().finally(reopened.close);
+  expect(readersOf(reopened.received)).toEqual(['secretary']);
+  expect(server.push.sent).toHaveLength(1);
+});
+
+test('a temporary failure is retried with growing gaps, for a day', async ({
+  server,
+  club,
+}) => {
+  const tried = refuse(server, 451);
+  const event = await club.addMeeting();
+  async function triesAfter(duration) {
+    server.clock.advance(duration);
+    await server.runJobs();
+    return tried.splice(0).length;
+  }
+
+  expect(await triesAfter({})).toBe(1);
+  expect(await triesAfter({ seconds: 6 })).toBe(1);
+  expect(await triesAfter({ seconds: 6 })).toBe(0);
+  expect(await triesAfter({ hours: 23 })).toBe(1);
+  expect(await unreachedAt(club, event)).toEqual([]);
+  expect(await triesAfter({ hours: 1 })).toBe(1);
+  expect(await triesAfter({ hours: 1 })).toBe(0);
+  expect(await unreachedAt(club, event)).toMatchObject([
+    { reason: 'undelivered' },
+  ]);
+});
+
+test('a permanent refusal stops nobody else, and shows until mail gets through', async ({
+  server,
+  club,
+}) => {
+  const { mailbox } = server;
+  const aiko = await club.addMember('Aiko', { phone: '090-0000-0001' });
+  refuse(server, 550, address => address === aiko.email);
+  const event = await club.addMeeting();
+  expect(await nextReaders(server)).toEqual(['secretary']);
+
+  mailbox.screen = null;
+  server.clock.advance({ hours: 1 });
+  expect(await nextReaders(server)).toEqual([]);
+  expect(await unreachedAt(club, event)).toEqual([
+    { memberId: aiko.id, name: 'Aiko', phone: aiko.phone, reason: 'refused' },
+  ]);
+  expect(server.logged.join()).not.toMatch(/aiko/i);
+
+  await club.secretary.post(`/events/${event.id}/remind`);
+  await server.runJobs();
+  expect(await unreachedAt(club, event)).toEqual([]);
+});
+
+test('members with neither mail nor the app cannot be reached', async ({
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  await aiko.patch('/me', { mailPreference: 'never' });
+  await club.secretary.post('/members', { name: 'Ben' });
+  const event = await club.addMeeting();
+  expect(await unreachedAt(club, event)).toMatchObject([
+    { name: 'Ben', reason: 'noAddress' },
+  ]);
+
+  await aiko.post('/auth/signout');
+  expect((await unreachedAt(club, event))[0]).toMatchObject({
+    name: 'Aiko',
+    reason: 'mailOff',
+  });
+});
+
+test('who is due a message, and at which address, is settled when it is sent', async ({
+  server,
+  club,
+}) => {
+  const [gone, moved] = await addMembers(club, ['Gone', 'Moved']);
+  const path = `/events/${(await club.addMeeting()).id}`;
+  const oldLink = replyLinkIn((await nextMail(server))[1]);
+  await club.secretary.post(`${path}/remind`);
+
+  await club.secretary.put(`${path}/response`, { answer: 'attend' });
+  await club.secretary.patch(`/members/${gone.id}`, { active: false });
+  await club.secretary.patch(`/members/${moved.id}`, {
+    email: 'new@example.org',
+  });
+
+  const mail = await nextMail(server);
+  expect(readersOf(mail)).toEqual(['new']);
+  expect(await server.nobody.get(replyLinkIn(mail[0]))).toContain('For Moved');
+  expect((await server.nobody.tries.get(oldLink)).status).toBe(404);
+});
+
+test('clubs take turns, however long a mailing came first', async ({
+  server,
+  club,
+}) => {
+  await addMembers(club, [...'ABCDEFGHIJ']);
+  await club.addMeeting();
+  const small = await server.addClub({ code: 'small' });
+  await small.addMeeting();
+  await server.runJobs();
+  const firstTwo = server.mailbox.received.slice(0, 2).map(({ to }) => to);
+  expect(firstTwo).toContain(small.secretary.email);
+});
+
+test('clean-up removes what has expired, and nothing sooner', async ({
+  server,
+  club,
+}) => {
+  const tables = [
+    'messages',
+    'reply_tokens',
+    'sessions',
+    'idempotency_keys',
+    'sign_in_attempts',
+    'rate_counts',
+  ];
+  async function rowsAfter(duration) {
+    server.clock.advance(duration);
+    await server.runJobs();
+    const counts = tables.map(
+      table => `(select count(*) from ${table}) as ${table}`,
+    );
+    return server.database.one(`select ${counts}`);
+  }
+  await club.addMeeting();
+  await club.addMeeting({
+    startsAt: '2027-12-13T12:30',
+    endsAt: '2027-12-13T13:30',
+    deadlineAt: '2027-12-12T12:00',
+  });
+  await club.secretary.post(
+    '/announcements',
+    { title: 'Dues', body: 'By May' },
+    { 'Idempotency-Key': 'once' },
+  );
+  const visit = await openHostedLogin(server.url, club.code);
+  await visit.submit({ contact: club.secretary.email });
+
+  expect(Object.values(await rowsAfter({ minutes: 9 }))).not.toContain(0);
+  expect(await rowsAfter({ days: 100 })).toEqual({
+    ...Object.fromEntries(tables.map(table => [table, 0])),
+    messages: 1,
+    reply_tokens: 1,
+  });
+});
