@@ -1,15 +1,12 @@
 import { useState } from 'react';
-import {
-  CountChoices,
-  ListScreen,
-  SearchBox,
-} from '../components/global/index.js';
+import { ListScreen } from '../components/global/index.js';
 import {
   ClubRate,
   MeetingFigures,
   MemberFigures,
   NothingListed,
   PeriodChoice,
+  ViewChoice,
 } from '../components/Report/index.js';
 import { useReport, useUsualPeriods } from '../hooks/attendance.js';
 import { useNameSearch } from '../hooks/search.js';
@@ -39,20 +36,13 @@ function Report({ route, navigation }) {
         <>
           <PeriodChoice period={period} onChange={navigation.setParams} />
           {query.data && <ClubRate report={query.data} />}
-          <CountChoices
-            label={t('attendance.report.view')}
-            options={Object.entries(lists).map(([value, items]) => ({
-              value,
-              figure: query.data ? items.length : '—',
-              label: t(`attendance.report.views.${value}`),
-            }))}
-            value={view}
-            onChange={next => {
-              setView(next);
-              if (next === 'meetings') search('');
-            }}
+          <ViewChoice
+            lists={lists}
+            loaded={Boolean(query.data)}
+            view={view}
+            onChange={setView}
+            onSearch={search}
           />
-          {view !== 'meetings' && <SearchBox onSearch={search} />}
         </>
       }
       empty={<NothingListed view={view} />}

@@ -16,7 +16,7 @@ export default {
     visitedClub: 'Visited club',
     date: 'Date',
     meetingType: 'Meeting type',
-    meetingTypeHint: 'Or a district conference, a service project and so on.',
+    meetingTypeHint: 'Such as a conference or a service project.',
     note: 'Note (optional)',
     wouldCover: 'Once approved, this covers the absence on %{day}.',
     nothingToCover:

@@ -1,18 +1,26 @@
+import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import { Text } from '../global/index.js';
 
 /** The counts behind a member's rate, in a line. */
-function Counts({ counts, color = 'muted' }) {
+function Counts({
+  counts: { present, absent, madeUp, excused },
+  color = 'muted',
+}) {
   const { t } = useWords();
   const parts = [
     'present',
-    counts.madeUp > 0 ? 'absentMadeUp' : 'absent',
-    ...(counts.excused > 0 ? ['excused'] : []),
+    madeUp > 0 ? 'absentMadeUp' : 'absent',
+    ...(excused > 0 ? ['excused'] : []),
   ];
   return (
-    <Text color={color}>
-      {parts.map(part => t(`attendance.counts.${part}`, counts)).join(' · ')}
-    </Text>
+    <View className="flex-row flex-wrap gap-x-4">
+      {parts.map(part => (
+        <Text key={part} color={color}>
+          {t(`attendance.counts.${part}`, { present, absent, madeUp, excused })}
+        </Text>
+      ))}
+    </View>
   );
 }
 

@@ -5,13 +5,13 @@ import FiguresRow from './FiguresRow.jsx';
 function MeetingFigures({ meeting }) {
   const { format } = useWords();
   const navigation = useNavigation();
-  const { id, startsAt, counted, attended, credited } = meeting;
+  const { id, startsAt, counted, attended } = meeting;
   const rateOnTheDay = format.rate(meeting.rateOnTheDay);
   return (
     <FiguresRow
       title={format.fullDay(startsAt)}
       subtitle={`${format.time(startsAt)} · ${meeting.title}`}
-      figures={{ counted, attended, credited, rateOnTheDay }}
+      figures={{ attended: `${attended} / ${counted}`, rateOnTheDay }}
       rateColumn="rateAfter"
       rate={meeting.rate}
       onPress={() => navigation.navigate('Sheet', { id })}

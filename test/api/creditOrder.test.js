@@ -90,7 +90,7 @@ async function stage(club, { meetings, visits }) {
 }
 
 const ways = {
-  'in any order': async function (chains, picks) {
+  'in any order': async (chains, picks) => {
     for (const pick of picks) {
       const unfinished = chains.filter(chain => chain.length > 0);
       if (unfinished.length === 0) return;
