@@ -15,8 +15,11 @@ function useWhileInFront({ enabled = true, ...options }) {
   const key = hashKey(options.queryKey);
   useFocusEffect(
     useCallback(() => {
+      const { staleTime } = client.getDefaultOptions().queries;
+      // Not the `stale` filter, to which a read that was disabled is always fresh.
+      const predicate = query => query.isStaleByTime(staleTime);
       client.refetchQueries(
-        { queryKey: JSON.parse(key), exact: true, stale: true, type: 'active' },
+        { queryKey: JSON.parse(key), exact: true, type: 'active', predicate },
         { cancelRefetch: false },
       );
     }, [client, key]),
