@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { limits } from '../../common/limits.js';
+import { addCommittee } from '../support/committees.js';
 import {
   addDocument,
   addNotice,
@@ -165,10 +166,7 @@ test('a committee event’s document reaches nobody else by any road', async ({
   const [inside, outside] = await Promise.all(
     ['Aiko', 'Kenji'].map(name => club.addMember(name)),
   );
-  const { id: committeeId } = await club.secretary.post('/committees', {
-    name: 'Youth',
-    members: [{ memberId: inside.id, role: 'chair' }],
-  });
+  const { id: committeeId } = await addCommittee(club, 'Youth', [inside]);
   const event = await club.addMeeting({ type: 'committee', committeeId });
   const { id } = await addDocument(club, { eventId: event.id });
   const notice = await addNotice(club, { attachmentIds: [id] });

@@ -1,0 +1,160 @@
+import AxeBuilder from '@axe-core/playwright';
+import { button, field, openTab, text } from '../support/browser.js';
+import { pickWith, savedBy } from '../support/browserFiles.js';
+import { addDocument, addNotice, PDF_BYTES } from '../support/documents.js';
+import { expect, test } from '../support/fixtures.js';
+
+const noticesTab = page => page.getByRole('tab', { name: 'Notices' });
+
+async function compose(page) {
+  await field(page, 'Title').fill('Spring <b>dinner</b>');
+  await field(page, 'Message').fill('The map is attached.');
+  await pickWith(page, 'Attach a file', '会場の地図.pdf');
+}
+
+async function send(page) {
+  await button(page, 'Send now').click();
+  await button(page, 'Send to everyone').click();
+}
+
+test('a notice with a file goes from the composer to a member, who reads it', async ({
+  server,
+  club,
+  open,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  await club.addMember('Kenji');
+  const desk = await open(club.secretary, 'notices');
+  await expect(text(desk, 'No notices yet')).toBeVisible();
+  await button(desk, 'New notice').click();
+  await compose(desk);
+  await send(desk);
+  await expect(text(desk, 'Read by 1 of 3')).toBeVisible();
+  await server.runJobs();
+  expect(server.mailbox.received[0].subject).toContain('Spring <b>dinner</b>');
+
+  const page = await open(aiko);
+  await expect(text(page, 'Spring <b>dinner</b>')).toBeVisible();
+  await expect(noticesTab(page)).toContainText('1');
+  await openTab(page, 'Notices');
+  await page.getByRole('button', { name: 'Unread' }).click();
+  expect(await savedBy(text(page, '会場の地図'))).toEqual({
+    name: '会場の地図.pdf',
+    bytes: PDF_BYTES,
+  });
+  await button(page, 'Back').click();
+  await expect(page.getByRole('button', { name: 'Unread' })).toBeHidden();
+  await expect(noticesTab(page)).not.toContainText('1');
+
+  await text(desk, 'See who has not').click();
+  await expect(text(desk, 'Kenji')).toBeVisible();
+  await expect(text(desk, 'Aiko')).toBeHidden();
+});
+
+test('a failed send shows members no file, and trying again makes one notice', async ({
+  server,
+  club,
+  open,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const page = await open(club.secretary, 'notices/new');
+  async function sendAndFail(fail) {
+    await page.route('**/announcements', fail, { times: 1 });
+    await Promise.all([page.waitForEvent('requestfailed'), send(page)]);
+    await expect(text(page, 'Could not save, try again')).toBeVisible();
+  }
+  await compose(page);
+
+  await sendAndFail(route => route.abort());
+  expect((await aiko.get('/documents')).items).toEqual([]);
+
+  // This time it arrives, and only the answer is lost.
+  await sendAndFail(route => route.fetch().then(() => route.abort()));
+  await send(page);
+  await expect(text(page, 'Sent to every member')).toBeVisible();
+  expect((await aiko.get('/announcements')).items).toHaveLength(1);
+  expect(await server.database.many('select id from documents')).toHaveLength(
+    1,
+  );
+});
+
+test('the secretariat corrects a notice, swaps its file, and withdraws it', async ({
+  club,
+  open,
+}) => {
+  const wrong = await addDocument(club, { purpose: 'notice' });
+  const { id } = await addNotice(club, { attachmentIds: [wrong.id] });
+  const page = await open(club.secretary, `notices/${id}`);
+  await button(page, 'Correct notice').click();
+  await field(page, 'Message').fill('Please pay by 20 April.');
+  await button(page, 'Remove bulletin.pdf').click();
+  await pickWith(page, 'Attach a file', 'Amounts.pdf');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Corrected Mon 5 Apr, 09:00')).toBeVisible();
+  await expect(text(page, 'Please pay by 20 April.')).toBeVisible();
+  expect((await club.secretary.get('/documents')).items).toMatchObject([
+    { title: 'Amounts' },
+  ]);
+
+  await button(page, 'Withdraw notice').click();
+  await button(page.getByRole('dialog'), 'Withdraw notice').click();
+  await openTab(page, 'Notices');
+  await expect(text(page, 'No notices yet')).toBeVisible();
+});
+
+test('offline, a notice is not sent and keeps its words and files', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary, 'notices/new');
+  await compose(page);
+  await page.context().setOffline(true);
+  await send(page);
+  await expect(
+    text(page, 'You are offline, so nothing was sent'),
+  ).toBeVisible();
+  await expect(field(page, 'Message')).toHaveValue('The map is attached.');
+  await expect(button(page, 'Remove 会場の地図.pdf')).toBeEnabled();
+});
+
+test('reading in the demo writes nothing and shows no error', async ({
+  server,
+  open,
+}) => {
+  const page = await open(await server.demoVisitor(), 'notices');
+  const methods = new Set();
+  page.on('request', request => methods.add(request.method()));
+
+  await page.getByRole('button', { name: 'Unread' }).first().click();
+  const { bytes } = await savedBy(text(page, /^Weekly bulletin/));
+  expect(bytes.toString()).toMatch(/^%PDF-.+Smile box.+%%EOF\n$/s);
+  expect([...methods]).toEqual(['GET']);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('axe finds nothing on the screens for notices and documents', async ({
+  club,
+  open,
+}) => {
+  await club.addMember('Aiko');
+  const file = await addDocument(club);
+  const { id } = await addNotice(club, { attachmentIds: [file.id] });
+  for (const [path, words] of [
+    ['notices', 'Unread'],
+    [`notices/${id}`, 'Read by'],
+    [`notices/${id}/edit`, 'bulletin.pdf'],
+    [`notices/${id}/unread`, 'Aiko'],
+    ['documents', 'April bulletin'],
+    ['documents/category/newsletter', 'April bulletin'],
+    [`documents/${file.id}`, 'April bulletin'],
+    ['documents/new', 'Choose a file'],
+  ]) {
+    const page = await open(club.secretary, path);
+    await expect(text(page, words)).toBeVisible();
+    const { violations } = await new AxeBuilder({ page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+      .analyze();
+    expect(violations, path).toEqual([]);
+    await page.close();
+  }
+});
