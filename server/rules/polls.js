@@ -33,6 +33,7 @@ export function eventOfPoll(club, { title, committeeId }, startsAt, now) {
     deadlineAt: isAfter(dayBefore, inviteAt)
       ? clubTime(club, dayBefore)
       : startsAt,
-    inviteAt,
+    // With no time to wait, it invites at once.
+    inviteAt: isAfter(startsAt, inviteAt) ? clubTime(club, inviteAt) : null,
   };
 }
