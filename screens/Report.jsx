@@ -10,10 +10,8 @@ import {
 } from '../components/Report/index.js';
 import { useReport, useUsualPeriods } from '../hooks/attendance.js';
 import { useNameSearch } from '../hooks/search.js';
-import { useWords } from '../hooks/words.js';
 
 function Report({ route, navigation }) {
-  const { t } = useWords();
   const { thisYear } = useUsualPeriods();
   const { from, to } = { ...thisYear, ...route.params };
   const period = { from, to };

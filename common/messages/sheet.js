@@ -6,7 +6,7 @@ export default {
       early:
         'Tap members as they arrive. You can close the meeting once it has started.',
       scheduled:
-        'Tap a member to change them. Ticks stay on this device until you close the meeting.',
+        'Tap a member to tick or untick. Ticks stay on this device until you close the meeting.',
       held: 'To correct it, tap a member and save.',
       cancelled: 'A cancelled event has no attendance to record.',
     },
@@ -32,6 +32,7 @@ export default {
     closeMessage:
       '%{totals}\nThe meeting is recorded as held. You can still correct the sheet later.',
     correct: 'Save corrections',
+    unsaved: 'Your corrections are not saved yet',
     saved: 'Attendance saved',
     discard: 'Discard ticks',
     discardQuestion: 'Discard the ticks that are not saved?',
@@ -64,6 +65,7 @@ export default {
     closeMessage:
       '%{totals}\n開催済みとして記録します。確定した後でも訂正できます。',
     correct: '訂正を保存',
+    unsaved: '訂正はまだ保存されていません',
     saved: '出欠を保存しました',
     discard: '入力を取り消す',
     discardQuestion: '保存していない入力を取り消しますか？',

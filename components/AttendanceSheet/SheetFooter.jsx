@@ -48,6 +48,11 @@ function SheetFooter({ event, rows }) {
       <Text bold aria-live="polite" className="text-center">
         {totals}
       </Text>
+      {held && changed && (
+        <Text color="waitingDeep" className="text-center">
+          {t('attendance.sheet.unsaved')}
+        </Text>
+      )}
       <View className="flex-row items-center gap-2">
         <Button
           label={t(`attendance.sheet.${held ? 'correct' : 'close'}`)}

@@ -146,3 +146,26 @@ test('a phone in Los Angeles shows Tokyo’s 1 July in the new year', async ({
   await text(desk, 'Thu 1 Jul 2027').click();
   await expect(text(desk, 'Thu 1 Jul, 07:30')).toBeVisible();
 });
+
+test('leave excuses a member on the sheet until it is deleted', async ({
+  club,
+  open,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const meeting = await club.addMeeting();
+  const page = await open(club.secretary, `members/${aiko.id}`);
+  await button(page, 'Add leave').click();
+  await field(page, 'Last day').fill('2027-04-30');
+  await answer(page, 'Save');
+  await expect(text(page, '5 Apr 2027–30 Apr 2027')).toBeVisible();
+
+  const door = await open(club.secretary, sheetOf(meeting).slice(1));
+  await expect(row(door, /Aiko.*On leave.*Excused/)).toBeVisible();
+  await expect(button(door, 'Close meeting')).toBeDisabled();
+
+  await page.getByRole('button', { name: 'Delete the leave' }).click();
+  await answer(page, 'Delete');
+  await expect(text(page, 'Deleted')).toBeVisible();
+  await door.reload();
+  await expect(row(door, /Aiko.*Absent/)).toBeVisible();
+});
