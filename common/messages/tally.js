@@ -14,7 +14,7 @@ export default {
       secretariat: 'Entered by the secretariat',
     },
     find: 'Find a name',
-    phonedHint: 'Had a reply by phone? Tap the name to enter it.',
+    phonedHint: 'Tap a name to enter a phoned reply.',
     replyFor: 'Reply for %{name}',
     answer: 'Answer',
     invitesAt: 'The invitation goes on %{time}',

@@ -12,7 +12,7 @@ function Unreached({ event: { endsAt, tally } }) {
 
   return (
     <Panel icon="alert-circle-outline" title={t('tally.unreached')}>
-      <Text color="muted" className="p-3">
+      <Text color="muted" className="px-4 pt-3">
         {t('tally.unreachedHint')}
       </Text>
       <NameList entries={tally.unreached}>

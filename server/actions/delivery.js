@@ -1,7 +1,6 @@
 import { isRefusedForGood } from '../channels/mail.js';
 import { pushInTime } from '../channels/push.js';
 import { finishMessage, postponeMessage } from '../queries/deliveries.js';
-import { findOutgoing } from '../queries/inbox.js';
 import { ensureReplyToken } from '../queries/replyLinks.js';
 import { nextTry } from '../rules/retries.js';
 import { asMail, asNotification } from '../views/messages.js';
@@ -49,25 +48,23 @@ async function withReplyToken(db, outgoing) {
   };
 }
 
-/** Sends a leased message, if its member is still due it, and records how it went. */
-export async function deliver(parts, { id, club, firstTriedAt }, now) {
-  const db = parts.database.forClub(club);
-  const found = await findOutgoing(db, id, now);
-  if (!found) return finishMessage(db, { id });
-
-  const outgoing = await withReplyToken(db, found);
-  const push = await byPush(parts, club, outgoing);
+/** Sends a leased message by the roads that lead to its member, and records how it went. */
+export async function deliver(parts, db, message) {
+  const { id } = message;
+  const outgoing = await withReplyToken(db, message);
+  const push = await byPush(parts, db.club, outgoing);
   const pushed = push === 'sent';
-  const mail = await byMail(parts, club, outgoing, pushed);
+  const mail = await byMail(parts, db.club, outgoing, pushed);
 
-  const unfinished =
-    mail === 'failed' || (push === 'failed' && mail !== 'sent');
-  const dueAt = unfinished && nextTry(firstTriedAt, now);
-  if (dueAt) return postponeMessage(db, { id, dueAt, pushed });
-
+  if (mail === 'failed' || (push === 'failed' && mail === 'closed')) {
+    const now = parts.clock.now();
+    const failingSince = message.failingSince ?? now;
+    const dueAt = nextTry(failingSince, now);
+    if (dueAt) return postponeMessage(db, { id, dueAt, failingSince, pushed });
+  }
   return finishMessage(db, {
     id,
-    email: mail === 'closed' ? null : outgoing.member.email,
+    email: mail === 'closed' ? null : message.member.email,
     failure: { refused: 'refused', failed: 'undelivered' }[mail],
   });
 }

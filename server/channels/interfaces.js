@@ -8,5 +8,6 @@
  * @typedef {object} PushSender
  * @property {(push: {pushToken: string, message: object}) => Promise<void>} send
  *   Delivers `message`, unchanged, to the `onReceive` handler of the app's
- *   PushGateway on that device. It rejects if it could not.
+ *   PushGateway on that device. It rejects if it could not; then, or after five
+ *   seconds with no answer, the member is mailed as if they had no device.
  */

@@ -1,4 +1,5 @@
 import nodemailer from 'nodemailer';
+import { inTime } from './inTime.js';
 
 export const MAIL_CONNECTIONS = 5;
 export const MAIL_TIMEOUT_MS = 30_000;
@@ -19,6 +20,8 @@ export function createMailer({ smtpUrl, mailFrom }) {
       url: smtpUrl,
       pool: true,
       maxConnections: MAIL_CONNECTIONS,
+      // Reconnecting is slow. A server that allows fewer says so, and is retried.
+      maxMessages: 1000,
       requireTLS: !LOOPBACK.test(new URL(smtpUrl).hostname),
       connectionTimeout: 5000,
       greetingTimeout: 10_000,
@@ -31,8 +34,9 @@ export function createMailer({ smtpUrl, mailFrom }) {
   return {
     /** @param {{to: string, subject: string, text: string, html: string}} mail */
     async send(mail) {
-      const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);
-      const sending = transport.sendMail({ ...mail, signal });
+      const sending = inTime(MAIL_TIMEOUT_MS, signal =>
+        transport.sendMail({ ...mail, signal }),
+      );
       inHand.add(sending);
       await sending.finally(() => inHand.delete(sending));
     },

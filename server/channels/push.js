@@ -1,12 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { inTime } from './inTime.js';
 
 export const PUSH_TIMEOUT_MS = 5000;
 
-async function giveUp() {
-  await sleep(PUSH_TIMEOUT_MS, null, { ref: false });
-  throw new Error('The push sender did not answer');
-}
-
 /** The sender is the operator's own, so it is not trusted to answer. */
-export const pushInTime = async (sender, push) =>
-  Promise.race([sender.send(push), giveUp()]);
+export const pushInTime = (sender, push) =>
+  inTime(PUSH_TIMEOUT_MS, async () => sender.send(push));

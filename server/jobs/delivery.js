@@ -1,28 +1,41 @@
-import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { deliver } from '../actions/delivery.js';
-import { MAIL_TIMEOUT_MS } from '../channels/mail.js';
-import { PUSH_TIMEOUT_MS } from '../channels/push.js';
-import { leaseMessage } from '../queries/unscoped/outbox.js';
+import { dueMessages } from '../actions/outbox.js';
+import { MAIL_CONNECTIONS } from '../channels/mail.js';
 
-// Longer than any send may take, so only a dead worker's lease runs out.
-const LEASE_MS = PUSH_TIMEOUT_MS + MAIL_TIMEOUT_MS + 5000;
+export const POLL_MS = 250;
 
 /**
- * One worker on the outbox. It holds a single message at a time: killed, it
- * loses none and repeats at most that one; slowed, it holds up no other.
+ * Empties the outbox. A message is in hand from its send until its outcome is
+ * recorded, so a killed server loses none and repeats only those few.
  */
 export async function deliverMessages(parts, signal) {
-  let lastClubId = null;
-  while (!signal.aborted) {
-    const now = parts.clock.now();
-    const until = addMilliseconds(now, LEASE_MS);
-    const lease = await leaseMessage(
-      parts.database,
-      { lastClubId, until },
-      now,
-    );
-    if (!lease) return;
-    await deliver(parts, lease, now);
-    lastClubId = lease.club.id;
+  const inHand = new Set();
+  function start({ db, message }) {
+    const sending = deliver(parts, db, message)
+      // Its lease runs out, and it is tried again.
+      .catch(error =>
+        parts.log.error(
+          { err: error.cause ?? error, messageId: message.id },
+          'delivery failed',
+        ),
+      )
+      .finally(() => inHand.delete(sending));
+    inHand.add(sending);
+  }
+
+  try {
+    while (!signal.aborted) {
+      for await (const due of dueMessages(parts)) {
+        start(due);
+        if (inHand.size === MAIL_CONNECTIONS) await Promise.race(inHand);
+        if (signal.aborted) return;
+      }
+      if (inHand.size === 0) return;
+      // A slow recipient must not keep whatever falls due meanwhile waiting.
+      await Promise.race([Promise.all(inHand), sleep(POLL_MS)]);
+    }
+  } finally {
+    await Promise.all(inHand);
   }
 }

@@ -1,9 +1,23 @@
-/** Gives up the lease, for a worker to try again at `dueAt`. */
-export const postponeMessage = (db, { id, dueAt, pushed }) =>
+/** Takes messages out of the outbox unsent. */
+export const dropMessages = (db, ids) =>
   db.run(
-    `update messages set due_at = $dueAt, pushed = $pushed
+    'update messages set due_at = null where club_id = $club and id = any($ids)',
+    { ids },
+  );
+
+/** Puts messages back at the head of the queue, if they are still leased `until` then. */
+export const releaseMessages = (db, ids, until) =>
+  db.run(
+    `update messages set due_at = created_at
+     where club_id = $club and id = any($ids) and due_at = $until`,
+    { ids, until },
+  );
+
+export const postponeMessage = (db, { id, dueAt, failingSince, pushed }) =>
+  db.run(
+    `update messages set due_at = $dueAt, failing_since = $failingSince, pushed = $pushed
      where club_id = $club and id = $id and due_at is not null`,
-    { id, dueAt, pushed },
+    { id, dueAt, failingSince, pushed },
   );
 
 /**

@@ -83,14 +83,16 @@ export const listMessages = (db, memberId, now) =>
     { memberId, now },
   );
 
-/** A message and its recipient, or null if they are no longer due it. */
-export const findOutgoing = (db, id, now) =>
-  db.maybe(
-    `select ${FIELDS}, ${subject(text => text)} as subject, ${IS_NEWS} as current, g.pushed,
+/** Those of these messages that their members are still due, with where to send them. */
+export const listOutgoing = (db, ids, now) =>
+  db.many(
+    `select ${FIELDS}, ${subject(text => text)} as subject, ${IS_NEWS} as current,
+       g.pushed, g.failing_since as "failingSince",
        ${jsonRow(`
          select m.id, m.name, m.email, m.mail_preference as "mailPreference",
            array(select push_token from devices
                  where club_id = $club and member_id = m.id) as "pushTokens"`)} as member
-     from ${MESSAGES} and g.id = $id and ${STANDS}`,
-    { id, now },
+     from ${MESSAGES} and g.id = any($ids) and ${STANDS}
+     order by g.created_at, m.sort_key`,
+    { ids, now },
   );

@@ -6,16 +6,19 @@ import { ACCEPTS_REPLIES } from './responses.js';
 
 /**
  * Ends a `with` whose `recipients` are rows of event_id, member_id and
- * later_events. Each gets a message of `$kind`, and a reply token if they lack one.
+ * later_events. Each gets a message of `$kind`, and a reply token.
  */
-const TELL_RECIPIENTS = `
+const tellRecipients = (onConflict = '') => `
   tokens as (
     insert into reply_tokens (club_id, event_id, member_id)
     select $club, event_id, member_id from recipients where $kind <> 'cancellation'
-    on conflict (event_id, member_id) do nothing
+    ${onConflict}
   )
   insert into messages (club_id, member_id, kind, event_id, later_events, created_at, due_at)
   select $club, member_id, $kind, event_id, later_events, $now, $now from recipients`;
+
+// After the invitation, only a latecomer or someone with a new address lacks one.
+const KEEPING_TOKENS = 'on conflict (event_id, member_id) do nothing';
 
 /** Sends the invitation of each of these events whose time for it has come. */
 export const inviteDue = (db, eventIds, now) =>
@@ -29,7 +32,7 @@ export const inviteDue = (db, eventIds, now) =>
        select e.id as event_id, m.id as member_id, 0 as later_events
        from due e join members m on ${IN_AUDIENCE}
        where e.invited_at is not null
-     ), ${TELL_RECIPIENTS}`,
+     ), ${tellRecipients()}`,
     { kind: 'invitation', eventIds, now },
   );
 
@@ -40,7 +43,7 @@ export const remindUnanswered = (db, eventIds, now) =>
        select e.id as event_id, m.id as member_id, 0 as later_events
        from events e join members m on ${NEEDS_REMINDING}
        where e.club_id = $club and e.id = any($eventIds)
-     ), ${TELL_RECIPIENTS}`,
+     ), ${tellRecipients(KEEPING_TOKENS)}`,
     { kind: 'reminder', eventIds, now },
   );
 
@@ -66,7 +69,7 @@ export const tellInvited = (db, kind, eventIds, now) =>
        select distinct on (m.id) e.id as event_id, m.id as member_id, e.later_events
        from coming e join members m on ${IN_AUDIENCE} and ${WAS_INVITED}
        order by m.id, e.later_events desc
-     ), ${TELL_RECIPIENTS}`,
+     ), ${tellRecipients(KEEPING_TOKENS)}`,
     { kind, eventIds, now },
   );
 

@@ -1,3 +1,4 @@
+import { addCommittee, seatsFor } from '../support/committees.js';
 import { expect, test } from '../support/fixtures.js';
 import {
   addMembers,
@@ -6,6 +7,7 @@ import {
   readersOf,
   replyLinkIn,
 } from '../support/mail.js';
+import { aPoll, marking } from '../support/polls.js';
 
 const inboxOf = async member => (await member.get('/messages')).items;
 
@@ -13,15 +15,6 @@ const currentKinds = async member =>
   (await inboxOf(member))
     .filter(({ current }) => current)
     .map(({ kind }) => kind);
-
-const aPoll = {
-  title: 'Summer dinner',
-  closesAt: '2027-04-20T12:00',
-  candidates: [
-    { startsAt: '2027-07-08T18:00' },
-    { startsAt: '2027-07-09T18:00' },
-  ],
-};
 
 test('an invitation is the same by push and catch-up, and mail says it in full', async ({
   server,
@@ -164,14 +157,11 @@ test('a committee’s event reaches only those who sit on it', async ({
   club,
 }) => {
   const [aiko, ben] = await addMembers(club, ['Aiko', 'Ben']);
-  const seats = members =>
-    members.map(({ id }) => ({ memberId: id, role: 'member' }));
-  const { id } = await club.secretary.post('/committees', {
-    name: 'Youth',
-    members: seats([aiko, ben]),
-  });
+  const { id } = await addCommittee(club, 'Youth', [aiko, ben]);
   await club.addMeeting({ type: 'committee', committeeId: id });
-  await club.secretary.patch(`/committees/${id}`, { members: seats([aiko]) });
+  await club.secretary.patch(`/committees/${id}`, {
+    members: seatsFor([aiko]),
+  });
   expect(await nextReaders(server)).toEqual(['aiko']);
   expect(await inboxOf(ben)).toEqual([]);
 });
@@ -236,15 +226,13 @@ test('an announcement’s mail carries its whole body, unless it is muted', asyn
 
 test('a poll’s mail lists its dates in the club’s time', async ({ server }) => {
   const { secretary } = await server.addClub({ timezone: 'America/New_York' });
-  const { id, candidates } = await secretary.post('/polls', aPoll);
+  const poll = await secretary.post('/polls', aPoll());
   const [{ text }] = await nextMail(server);
-  expect(text).toContain('Thu 8 Jul, 18:00\nFri 9 Jul, 18:00');
-  expect(text).toContain(`${server.url}/app/polls/${id}`);
+  expect(text).toContain('Tue 20 Apr, 18:30\nWed 21 Apr, 18:30');
+  expect(text).toContain(`${server.url}/app/polls/${poll.id}`);
 
   expect(await currentKinds(secretary)).toEqual(['poll']);
-  await secretary.put(`/polls/${id}/answers`, {
-    answers: [{ candidateId: candidates[0].id, mark: 'yes' }],
-  });
+  await secretary.put(`/polls/${poll.id}/answers`, marking(poll, 'yes'));
   expect(await currentKinds(secretary)).toEqual([]);
 });
 

@@ -14,7 +14,7 @@ create table messages (
   created_at timestamptz not null,
   -- When a worker should next take it; null once it is finished.
   due_at timestamptz,
-  first_tried_at timestamptz,
+  failing_since timestamptz,
   -- So that another try at its mail does not push it again.
   pushed boolean not null default false,
   foreign key (club_id, member_id) references members (club_id, id) on delete cascade,

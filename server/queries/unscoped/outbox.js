@@ -11,19 +11,26 @@ export const listClubsDue = (database, now) =>
     { now },
   );
 
-const firstDue = condition => `(
-  select id from messages where due_at <= $now and ${condition}
-  order by club_id, due_at limit 1 for no key update skip locked)`;
+const firstClubDue = condition =>
+  `(select club_id from messages where due_at <= $now and ${condition} order by club_id limit 1)`;
 
 /**
- * Takes one due message, which no other worker gets before `until`. Clubs take
- * turns: it is from the next one after `lastClubId`, or else from the first.
+ * Takes up to `most` due messages of one club, which no other server gets before
+ * `until`. Clubs take turns: it is the next after `lastClubId`, or else the first.
+ * Returns `{club, ids}`, or null.
  */
-export const leaseMessage = (database, { lastClubId, until }, now) =>
+export const leaseMessages = (database, { lastClubId, most, until }, now) =>
   database.maybe(
-    `update messages g set due_at = $until, first_tried_at = coalesce(first_tried_at, $now)
-     where id = coalesce(${firstDue('club_id > $lastClubId')}, ${firstDue('true')})
-     returning id, first_tried_at as "firstTriedAt",
-       ${jsonRow(`select ${CLUB_FIELDS} from clubs c where c.id = g.club_id`)} as club`,
-    { lastClubId, until, now },
+    `with leased as (
+       update messages set due_at = $until
+       where id = any(array(
+         select id from messages
+         where due_at <= $now
+           and club_id = coalesce(${firstClubDue('club_id > $lastClubId')}, ${firstClubDue('true')})
+         order by due_at limit $most for no key update skip locked))
+       returning id, club_id)
+     select ${jsonRow(`select ${CLUB_FIELDS}`)} as club, array_agg(leased.id) as ids
+     from leased join clubs c on c.id = leased.club_id
+     group by c.id`,
+    { lastClubId, most, until, now },
   );

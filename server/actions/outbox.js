@@ -1,0 +1,51 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { MAIL_TIMEOUT_MS } from '../channels/mail.js';
+import { PUSH_TIMEOUT_MS } from '../channels/push.js';
+import { dropMessages, releaseMessages } from '../queries/deliveries.js';
+import { listOutgoing } from '../queries/inbox.js';
+import { leaseMessages } from '../queries/unscoped/outbox.js';
+
+// A club's turn ends at either of these. What it has not started by then goes
+// back, so nothing is sent on an old check of who is due it, or on a lapsed lease.
+const TURN_MESSAGES = 25;
+const TURN_MS = 200;
+
+// A lease outlasts any send begun under it, so only a dead server's runs out.
+const LONGEST_SEND_MS = PUSH_TIMEOUT_MS + MAIL_TIMEOUT_MS;
+const LEASE_MS = LONGEST_SEND_MS + 5000;
+
+async function* turnOf({ database, clock }, { club, ids, until }) {
+  const db = database.forClub(club);
+  const waiting = await listOutgoing(db, ids, clock.now());
+  const waitingIds = () => waiting.map(({ id }) => id);
+  const outdated = ids.filter(id => !waitingIds().includes(id));
+  if (outdated.length > 0) await dropMessages(db, outdated);
+
+  const endsAt = Math.min(
+    clock.now().getTime() + TURN_MS,
+    until - LONGEST_SEND_MS,
+  );
+  try {
+    while (waiting.length > 0 && clock.now() < endsAt)
+      yield { db, message: waiting.shift() };
+  } finally {
+    if (waiting.length > 0) await releaseMessages(db, waitingIds(), until);
+  }
+}
+
+/** Yields due messages, each leased and just checked, until there are none. */
+export async function* dueMessages(parts) {
+  let lastClubId = null;
+  for (;;) {
+    const now = parts.clock.now();
+    const until = addMilliseconds(now, LEASE_MS);
+    const lease = await leaseMessages(
+      parts.database,
+      { lastClubId, most: TURN_MESSAGES, until },
+      now,
+    );
+    if (!lease) return;
+    yield* turnOf(parts, { ...lease, until });
+    lastClubId = lease.club.id;
+  }
+}

@@ -1,0 +1,44 @@
+import { expect, test } from '../support/fixtures.js';
+import { openHostedLogin } from '../support/hostedLogin.js';
+
+test('clean-up removes what has expired, and nothing sooner', async ({
+  server,
+  club,
+}) => {
+  const tables = [
+    'messages',
+    'reply_tokens',
+    'sessions',
+    'idempotency_keys',
+    'sign_in_attempts',
+    'rate_counts',
+  ];
+  async function rowsAfter(duration) {
+    server.clock.advance(duration);
+    await server.runJobs();
+    const counts = tables.map(
+      table => `(select count(*) from ${table}) as ${table}`,
+    );
+    return server.database.one(`select ${counts}`);
+  }
+  await club.addMeeting();
+  await club.addMeeting({
+    startsAt: '2027-12-13T12:30',
+    endsAt: '2027-12-13T13:30',
+    deadlineAt: '2027-12-12T12:00',
+  });
+  await club.secretary.post(
+    '/announcements',
+    { title: 'Dues', body: 'By May' },
+    { 'Idempotency-Key': 'once' },
+  );
+  const visit = await openHostedLogin(server.url, club.code);
+  await visit.submit({ contact: club.secretary.email });
+
+  expect(Object.values(await rowsAfter({ minutes: 9 }))).not.toContain(0);
+  expect(await rowsAfter({ days: 100 })).toEqual({
+    ...Object.fromEntries(tables.map(table => [table, 0])),
+    messages: 1,
+    reply_tokens: 1,
+  });
+});
