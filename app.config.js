@@ -39,6 +39,12 @@ export default {
     package: APP_SCHEME,
     // The saved roster stays on the phone.
     allowBackup: false,
+    // Expo's template asks for these, and nothing here uses them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       backgroundColor: palette.ink,
@@ -72,7 +78,7 @@ export default {
     ],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     'expo-background-task',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     ...(hasFirebase ? firebasePlugins : []),
   ],

@@ -7,7 +7,7 @@ import {
   messageReached,
   selectOpenedMessage,
 } from '../redux/openedMessageSlice.js';
-import { registerDevice } from '../services/me.js';
+import { reportDevice } from '../services/devices.js';
 import { askToNotify } from '../services/notifications.js';
 import { useClub } from './account.js';
 
@@ -23,14 +23,12 @@ export const useNotificationPermission = () =>
     gcTime: 0,
   }).data;
 
-/** Not while notifications are denied: having a push device stops a member's e-mail. */
 export function useDeviceRegistration() {
   const permission = useNotificationPermission();
   useQuery({
-    queryKey: ['device'],
-    queryFn: registerDevice,
-    enabled:
-      Boolean(platform.pushGateway && permission) && permission !== 'denied',
+    queryKey: ['device', permission],
+    queryFn: () => reportDevice(permission),
+    enabled: Boolean(platform.pushGateway && permission),
     staleTime: 'static',
     gcTime: 0,
   });

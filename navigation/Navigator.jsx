@@ -5,7 +5,11 @@ import { useSelector } from 'react-redux';
 import { palette } from '../common/palette.js';
 import { useWords } from '../hooks/words.js';
 import { platform } from '../platform/current.js';
-import { selectCurrentCode, selectMember } from '../redux/clubsSlice.js';
+import {
+  readerOf,
+  selectCurrentCode,
+  selectMember,
+} from '../redux/clubsSlice.js';
 import { queryClientFor } from '../services/queryClients.js';
 import { linking } from './linking.js';
 import SignedInStack from './SignedInStack.jsx';
@@ -22,17 +26,17 @@ const documentTitle = {
 
 const selectOpenCode = state =>
   selectMember(state) ? selectCurrentCode(state) : null;
-const selectMemberId = state => selectMember(state)?.id;
+const selectReader = state => readerOf(selectMember(state));
 
 function Navigator() {
   const clubCode = useSelector(selectOpenCode);
-  const memberId = useSelector(selectMemberId);
+  const reader = useSelector(selectReader);
   const { language } = useWords();
   useEffect(() => platform.page?.declareLanguage(language), [language]);
 
-  // Keyed by account, so that no screen of one outlives a switch to another.
+  // Keyed, so that no screen of one account outlives a switch to another.
   return (
-    <QueryClientProvider key={memberId} client={queryClientFor(clubCode)}>
+    <QueryClientProvider key={reader} client={queryClientFor(clubCode)}>
       <NavigationContainer
         theme={theme}
         documentTitle={documentTitle}

@@ -71,3 +71,6 @@ export const {
 export const selectMemberships = createSelector(selectAccounts, accounts =>
   Object.values(accounts).filter(({ club, member }) => member && !club.isDemo),
 );
+
+/** Who is reading. What was read is theirs only while this stays the same. */
+export const readerOf = member => member && `${member.id} ${member.role}`;

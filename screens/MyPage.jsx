@@ -1,4 +1,5 @@
 import { OwnAttendance } from '../components/Attendance/index.js';
+import { CalendarFeed } from '../components/Calendar/index.js';
 import {
   Hero,
   HeroLine,
@@ -26,6 +27,7 @@ function MyPage() {
       </Hero>
       <OwnAttendance />
       <NotificationSettings />
+      <CalendarFeed />
       <Panel padded icon="language-outline" title={t('general.language')}>
         <LanguageChoice />
       </Panel>

@@ -6,7 +6,7 @@ import { store } from '../redux/store.js';
 import { ApiError } from './ApiError.js';
 import { forgetClub } from './forgetClub.js';
 import { checkOnline } from './network.js';
-import { readToken } from './tokens.js';
+import { bearerOf } from './tokens.js';
 
 const TIMEOUT_MS = 15_000;
 
@@ -18,8 +18,6 @@ const TIMEOUT_MS = 15_000;
 export const http = axios.create({ timeout: TIMEOUT_MS });
 
 export const anonymously = { clubCode: null };
-
-const bearerOf = async clubCode => `Bearer ${await readToken(clubCode)}`;
 
 // A slow 401 may be about a token that a new sign-in has since replaced.
 const usedCurrentToken = async ({ clubCode, headers }) =>

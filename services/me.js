@@ -1,12 +1,17 @@
-import { Platform } from 'react-native';
-import { platform } from '../platform/current.js';
-import { accountUpdated, selectMemberships } from '../redux/clubsSlice.js';
+import {
+  accountUpdated,
+  readerOf,
+  selectAccounts,
+} from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { http } from './http.js';
+import { dropReads } from './queryClients.js';
 
 export async function getHome() {
   const { member, club, now, ...home } = await http.get('/home');
+  const before = selectAccounts(store.getState())[club.code].member;
+  if (readerOf(before) !== readerOf(member)) dropReads(club.code);
   store.dispatch(
     accountUpdated({ code: club.code, club, member, clock: readClock(now) }),
   );
@@ -17,16 +22,3 @@ export async function savePreferences(clubCode, preferences) {
   const member = await http.patch('/me', preferences, { clubCode });
   store.dispatch(accountUpdated({ code: clubCode, member }));
 }
-
-async function registerWith({ club, member }) {
-  const pushToken = await platform.pushGateway.register(member.id);
-  await http.put(
-    '/devices',
-    { pushToken, platform: Platform.OS },
-    { clubCode: club.code },
-  );
-}
-
-/** With every club, since a vendor may change the token while another is open. */
-export const registerDevice = () =>
-  Promise.all(selectMemberships(store.getState()).map(registerWith));

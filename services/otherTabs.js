@@ -1,5 +1,6 @@
 import {
   accountsAdopted,
+  readerOf,
   selectAccounts,
   signedOut,
 } from '../redux/clubsSlice.js';
@@ -18,16 +19,17 @@ export async function adoptAccounts() {
   const ended = Object.values(selectAccounts(store.getState()))
     .filter(
       ({ club, member }) =>
-        member && member.id !== theirs[club.code]?.member?.id,
+        member && readerOf(member) !== readerOf(theirs[club.code]?.member),
     )
     .map(({ club }) => club.code);
 
   // Not written back, or two tabs would answer each other for ever.
   persistor.pause();
-  ended.forEach(code => {
-    store.dispatch(signedOut(code));
-    dropReads(code);
-  });
+  ended.forEach(code => store.dispatch(signedOut(code)));
   store.dispatch(accountsAdopted(theirs));
   persistor.persist();
+
+  // This tab may just have saved its own copy of them.
+  ended.forEach(dropReads);
+  await persistor.flush();
 }

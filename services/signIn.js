@@ -10,9 +10,12 @@ import { restored, store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { showFailure } from './feedback.js';
 import { anonymously, http } from './http.js';
+import { secretList } from './secretList.js';
 import { saveToken } from './tokens.js';
 
-const HAND_OFF = 'signIn.handOff';
+// Several, since a member may press Sign in again and then finish the earlier page.
+const handOffs = secretList('signIn.handOffs');
+const HAND_OFFS_KEPT = 5;
 
 async function openSession(proof) {
   const { token, member, club, now } = await http.post(
@@ -69,9 +72,12 @@ async function finishSignIn(url) {
 
   await restored;
   const { searchParams } = new URL(url);
-  const handOff = JSON.parse(await platform.secrets.read(HAND_OFF));
-  if (!handOff || handOff.state !== searchParams.get('state')) return;
-  await platform.secrets.remove(HAND_OFF);
+  const waiting = await handOffs.read();
+  const handOff = waiting.find(
+    ({ state }) => state === searchParams.get('state'),
+  );
+  if (!handOff) return;
+  await handOffs.write(waiting.filter(other => other !== handOff));
   await openSession({
     code: searchParams.get('code'),
     codeVerifier: handOff.verifier,
@@ -79,12 +85,13 @@ async function finishSignIn(url) {
 }
 
 export async function startSignIn(clubCode) {
-  const { hostedLogin, secrets, apiUrl } = platform;
+  const { hostedLogin, apiUrl } = platform;
   const handOff = {
     state: randomUUID(),
     verifier: randomUUID() + randomUUID(),
   };
-  await secrets.write(HAND_OFF, JSON.stringify(handOff));
+  const earlier = await handOffs.read();
+  await handOffs.write([handOff, ...earlier].slice(0, HAND_OFFS_KEPT));
 
   const params = {
     club: clubCode,

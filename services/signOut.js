@@ -1,14 +1,10 @@
 import { platform } from '../platform/current.js';
 import { forgetClub } from './forgetClub.js';
 import { anonymously, http } from './http.js';
+import { secretList } from './secretList.js';
 import { readToken } from './tokens.js';
 
-const TO_END = 'signOut.tokens';
-
-const tokensToEnd = async () =>
-  JSON.parse(await platform.secrets.read(TO_END)) ?? [];
-const keepToEnd = tokens =>
-  platform.secrets.write(TO_END, JSON.stringify(tokens));
+const tokensToEnd = secretList('signOut.tokens');
 
 /** Resolves to the token once the server no longer honours it. */
 const endToken = token =>
@@ -24,16 +20,19 @@ const endToken = token =>
 
 /** Tells the server of each sign-out that it has not heard of. */
 export async function reportSignOuts() {
-  const ended = await Promise.all((await tokensToEnd()).map(endToken));
+  const ended = await Promise.all((await tokensToEnd.read()).map(endToken));
   if (!ended.some(Boolean)) return;
-  const tokens = await tokensToEnd();
-  await keepToEnd(tokens.filter(token => !ended.includes(token)));
+  const tokens = await tokensToEnd.read();
+  await tokensToEnd.write(tokens.filter(token => !ended.includes(token)));
 }
 
 /** The device forgets at once, whether or not the server can be told yet. */
 export async function signOut({ code, isDemo }) {
   if (!isDemo)
-    await keepToEnd([...(await tokensToEnd()), await readToken(code)]);
+    await tokensToEnd.write([
+      ...(await tokensToEnd.read()),
+      await readToken(code),
+    ]);
   platform.page?.resetAddress();
   await forgetClub(code);
   await reportSignOuts();

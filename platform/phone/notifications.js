@@ -60,8 +60,7 @@ export async function present(message, { t }) {
       title,
       body,
       sound: true,
-      // As text, which both systems hand back unchanged, nulls and all.
-      data: { message: JSON.stringify(message) },
+      data: { message },
       ...(replyToken && { categoryIdentifier: REPLY_CATEGORY }),
     },
     trigger: { channelId: CHANNEL },
@@ -71,8 +70,7 @@ export async function present(message, { t }) {
 /** The message in a notification, unless something else in the app showed it. */
 export function messageIn({ request: { content } }) {
   // Android's task gets the data unparsed.
-  const data = content.data ?? JSON.parse(content.dataString ?? '{}');
-  return data.message && JSON.parse(data.message);
+  return (content.data ?? JSON.parse(content.dataString ?? '{}')).message;
 }
 
 export async function dismissWhere(matches) {
