@@ -49,12 +49,14 @@ async function showOutcome({ id, title, clubCode, eventId }, outcome) {
   );
 }
 
-async function settle(reply, outcome) {
-  // Another try may have settled it meanwhile, or a later tap replaced it.
+async function conclude(reply, outcome) {
+  // Another try may have concluded it meanwhile, or a later tap replaced it.
   const row = rowOf(reply);
   if ((await AsyncStorage.getItem(row)) !== JSON.stringify(reply)) return;
-  await AsyncStorage.removeItem(row);
-  refreshReads(reply.message.clubCode);
+  if (outcome) {
+    await AsyncStorage.removeItem(row);
+    refreshReads(reply.message.clubCode);
+  }
   await showOutcome(reply.message, outcome);
 }
 
@@ -63,14 +65,17 @@ export async function takeReplyAction({ message, answer }) {
   const reply = { message, answer, tappedAt: Date.now() };
   // First of all, since iOS promises the app no time to finish.
   await AsyncStorage.setItem(rowOf(reply), JSON.stringify(reply));
-  // Android leaves a notification in place when its button is pressed.
-  await platform.notifications.dismissWhere(
-    shown => shown.replyToken === message.replyToken,
-  );
-  const outcome = await post(reply);
-  await (outcome ? settle(reply, outcome) : showOutcome(message));
+  const [outcome] = await Promise.all([
+    post(reply),
+    // Android leaves a notification in place when its button is pressed.
+    platform.notifications.dismissWhere(
+      shown => shown.replyToken === message.replyToken,
+    ),
+  ]);
+  await conclude(reply, outcome);
 }
 
+/** Says nothing of those that fail again: the member has been told that they wait. */
 export async function retryReplyActions() {
   const rows = (await AsyncStorage.getAllKeys()).filter(key =>
     key.startsWith(UNSENT),
@@ -79,7 +84,7 @@ export async function retryReplyActions() {
     rows.map(async row => {
       const reply = JSON.parse(await AsyncStorage.getItem(row));
       const outcome = reply && (await post(reply));
-      if (outcome) await settle(reply, outcome);
+      if (outcome) await conclude(reply, outcome);
     }),
   );
 }

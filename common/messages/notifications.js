@@ -15,7 +15,7 @@ export default {
     byMail: 'By e-mail',
     mail: { auto: 'When needed', always: 'Always', never: 'Never' },
     mailHint: {
-      auto: 'You get e-mail unless the club can push to your phone.',
+      auto: 'You get e-mail unless the club can notify your phone at once.',
       always: 'You get e-mail as well as notifications.',
       never:
         'Only sign-in codes are mailed. Open the app often, or you may miss a change.',
@@ -33,7 +33,7 @@ export default {
     reminders: '出欠回答のリマインド',
     remindersHint: '未回答のとき、期限の前にお知らせします',
     notices: '新着のお知らせ',
-    noticesHint: 'オフにしても「お知らせ」でご覧になれます',
+    noticesHint: 'オフでも「お知らせ」で読めます',
     alwaysSent: '開催のご案内、変更、中止の連絡はオフにできません。',
     byMail: 'メールでの受け取り',
     mail: { auto: '必要なとき', always: '常に', never: '受け取らない' },

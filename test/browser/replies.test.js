@@ -52,6 +52,10 @@ test('3. Event creation and push', async ({ server, club, open }) => {
   expect(new Set(server.push.sent.map(({ pushToken }) => pushToken)).size).toBe(
     2,
   );
+
+  const [{ message }] = server.push.sent;
+  await page.evaluate(push => window.localPushGateway.firePush(push), message);
+  await expect(page.getByRole('alert')).toContainText(message.title);
 });
 
 test('4. Reply from notification', async ({ server, club, open }) => {
