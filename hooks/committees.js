@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import {
   createCommittee,
   deleteCommittee,
@@ -25,6 +26,14 @@ export function useCommitteeOptions() {
     { value: null, label: t('committees.wholeClub') },
     ...committees.map(({ id, name }) => ({ value: id, label: name })),
   ];
+}
+
+/** Which committee to show. If that one is deleted, it is the whole club again. */
+export function useCommitteeFilter() {
+  const options = useCommitteeOptions();
+  const [chosen, choose] = useState(null);
+  const exists = options.some(({ value }) => value === chosen);
+  return { options, committeeId: exists ? chosen : null, choose };
 }
 
 export const useCommittee = id =>

@@ -16,7 +16,7 @@ function Calendar({ route, navigation }) {
   const select = day => navigation.setParams({ date: day });
 
   return (
-    <Screen>
+    <Screen query={events}>
       <MonthGrid selected={date} events={events.data ?? []} onSelect={select} />
       <DayList date={date} query={events} onSelect={select} />
       {isSecretariat && (

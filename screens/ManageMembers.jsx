@@ -3,6 +3,7 @@ import { ExportButtons } from '../components/Exports/index.js';
 import {
   Button,
   Choices,
+  Empty,
   IconButton,
   ListScreen,
   SearchBox,
@@ -39,12 +40,18 @@ function ManageMembers({ navigation }) {
           />
         </>
       }
-      empty={<NobodyFound />}
-      renderItem={({ id, name, email }) => (
+      empty={
+        active ? (
+          <NobodyFound />
+        ) : (
+          <Empty title={t('members.noneDeactivated')} />
+        )
+      }
+      renderItem={({ id, name, position, email }) => (
         <MemberRow
           id={id}
           name={name}
-          subtitle={email ?? t('members.noEmail')}
+          subtitle={email ? position : t('members.noEmail')}
           action={
             <IconButton
               icon="create-outline"

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { ListScreen, SearchBox } from '../components/global/index.js';
 import {
   CommitteeFilter,
@@ -6,11 +5,14 @@ import {
   NobodyFound,
   RosterSummary,
 } from '../components/Members/index.js';
+import { useCommitteeFilter } from '../hooks/committees.js';
 import { useRoster } from '../hooks/members.js';
 
 function Members() {
-  const [committeeId, setCommitteeId] = useState(null);
-  const { query, found, search } = useRoster({ committeeId });
+  const filter = useCommitteeFilter();
+  const { query, found, search } = useRoster({
+    committeeId: filter.committeeId,
+  });
 
   return (
     <ListScreen
@@ -19,7 +21,7 @@ function Members() {
       header={
         <>
           <SearchBox onSearch={search} />
-          <CommitteeFilter value={committeeId} onChange={setCommitteeId} />
+          <CommitteeFilter filter={filter} />
           {found && <RosterSummary count={found.length} />}
         </>
       }

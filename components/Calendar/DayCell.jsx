@@ -4,9 +4,6 @@ import { useWords } from '../../hooks/words.js';
 import { Text } from '../global/index.js';
 import Marker from './Marker.jsx';
 
-// Two digits must fit a seventh of the smallest phone.
-const MOST_GROWTH = 1.7;
-
 function DayCell({ date, markers, isToday, selected, onPress }) {
   const { t, format } = useWords();
   const spoken = [
@@ -27,10 +24,12 @@ function DayCell({ date, markers, isToday, selected, onPress }) {
       onPress={onPress}
       className={`min-h-14 items-center gap-0.5 rounded-control border-2 py-1 active:opacity-60 ${selected ? 'bg-ink' : ''} ${isToday ? 'border-amber' : 'border-transparent'}`}
     >
+      {/* Large text stops where two digits fill a seventh of the screen. */}
       <Text
         bold
         color={selected ? 'white' : 'ink'}
-        maxFontSizeMultiplier={MOST_GROWTH}
+        maxFontSizeMultiplier={1.5}
+        className="web:text-[length:min(1.0625rem,8vw)]"
       >
         {toDay(date).getDate()}
       </Text>

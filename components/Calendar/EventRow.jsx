@@ -2,16 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { dateOf } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
 import { markerOf } from '../../utils/calendar.js';
-import { ReplyPill, Row } from '../global/index.js';
+import { ReplyPill, Row, Text } from '../global/index.js';
 import Marker from './Marker.jsx';
 
 function EventRow({ event }) {
-  const { format } = useWords();
+  const { t, format } = useWords();
   const navigation = useNavigation();
   const { id, title, place, status, startsAt, endsAt } = event;
   const when =
     dateOf(startsAt) === dateOf(endsAt)
-      ? format.time(startsAt)
+      ? t('formats.span', {
+          start: format.time(startsAt),
+          end: format.time(endsAt),
+        })
       : format.span(startsAt, endsAt);
 
   return (
@@ -20,10 +23,12 @@ function EventRow({ event }) {
         <Marker kind={markerOf(event)} hollow={status === 'cancelled'} />
       }
       title={title}
-      subtitle={[when, place].filter(Boolean).join(' · ')}
+      subtitle={when}
       badge={<ReplyPill event={event} />}
       onPress={() => navigation.navigate('EventDetail', { id })}
-    />
+    >
+      {place && <Text color="muted">{place}</Text>}
+    </Row>
   );
 }
 

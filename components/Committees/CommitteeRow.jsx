@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { committeeRoles } from '../../common/schemas/committees.js';
 import { useWords } from '../../hooks/words.js';
-import { Row } from '../global/index.js';
+import { Row, Text } from '../global/index.js';
 import { NameList } from '../Members/index.js';
 
 function CommitteeRow({ committee: { id, name, members } }) {
@@ -9,7 +9,11 @@ function CommitteeRow({ committee: { id, name, members } }) {
   const navigation = useNavigation();
   return (
     <Row
-      title={name}
+      title={
+        <Text size="lead" bold>
+          {name}
+        </Text>
+      }
       subtitle={members.length === 0 && t('committees.nobody')}
       onPress={() => navigation.navigate('CommitteeDetail', { id })}
     >

@@ -1,11 +1,10 @@
 import { ScrollView } from 'react-native';
-import { useCommitteeOptions } from '../../hooks/committees.js';
 import { useWords } from '../../hooks/words.js';
 import { Choices } from '../global/index.js';
 
-function CommitteeFilter({ value, onChange }) {
+function CommitteeFilter({ filter: { options, committeeId, choose } }) {
   const { t } = useWords();
-  const options = useCommitteeOptions();
+  if (options.length === 1) return null;
   return (
     <ScrollView
       horizontal
@@ -16,8 +15,8 @@ function CommitteeFilter({ value, onChange }) {
       <Choices
         label={t('members.filter')}
         options={options}
-        value={value}
-        onChange={onChange}
+        value={committeeId}
+        onChange={choose}
       />
     </ScrollView>
   );

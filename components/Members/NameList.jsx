@@ -1,6 +1,8 @@
 import { useWords } from '../../hooks/words.js';
 import { Text } from '../global/index.js';
 
+const unbroken = ({ name }) => name.replace(/\s/g, '\u00a0');
+
 /** Names run together as one paragraph, which stays light however many there are. */
 function NameList({ label, members }) {
   const { t } = useWords();
@@ -8,7 +10,7 @@ function NameList({ label, members }) {
   return (
     <Text>
       {label && <Text color="muted">{t('members.namesOf', { label })}</Text>}
-      {members.map(({ name }) => name).join(t('members.nameSeparator'))}
+      {members.map(unbroken).join(t('members.nameSeparator'))}
     </Text>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
 import { describeTiming } from '../../utils/polls.js';
@@ -14,10 +15,12 @@ function PollRow({ poll }) {
     <Row
       title={poll.title}
       subtitle={describeTiming(words, poll, status)}
-      badge={<PollPill poll={poll} status={status} />}
       onPress={() => navigation.navigate('PollDetail', { id: poll.id })}
     >
-      {poll.committeeName && <Text color="muted">{poll.committeeName}</Text>}
+      <View className="mt-1 flex-row flex-wrap items-center gap-2">
+        <PollPill poll={poll} status={status} />
+        {poll.committeeName && <Text color="muted">{poll.committeeName}</Text>}
+      </View>
     </Row>
   );
 }
