@@ -25,6 +25,7 @@ export function createMailer({ smtpUrl, mailFrom }) {
       requireTLS: !LOOPBACK.test(new URL(smtpUrl).hostname),
       connectionTimeout: 5000,
       greetingTimeout: 10_000,
+      idleTimeout: 30_000,
     },
     // The header keeps out-of-office answers away.
     { from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } },

@@ -127,3 +127,18 @@ test('the secretariat reminds, sees whom to call, and enters a phoned reply', as
   await button(page, 'Call Shiro').click();
   await dialled;
 });
+
+test('a long tally is searched by name', async ({ club, open }) => {
+  await addMembers(
+    club,
+    Array.from({ length: 35 }, (_, i) => `Member ${i}`),
+  );
+  const { id } = await club.addMeeting();
+  const page = await open(club.secretary, `events/${id}`);
+  await expect(text(page, 'Member 0')).toBeVisible();
+  await expect(text(page, 'Setsuko Jimu')).toBeHidden();
+
+  await field(page, 'Find a name').fill('setsu');
+  await expect(text(page, 'Setsuko Jimu')).toBeVisible();
+  await expect(text(page, 'Member 0')).toBeHidden();
+});
