@@ -4,6 +4,7 @@ import attendance from './attendance.js';
 import calendar from './calendar.js';
 import club from './club.js';
 import committees from './committees.js';
+import crash from './crash.js';
 import delivery from './delivery.js';
 import documents from './documents.js';
 import events from './events.js';
@@ -31,6 +32,7 @@ const topics = {
   calendar,
   club,
   committees,
+  crash,
   delivery,
   documents,
   events,

@@ -1,7 +1,6 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo } from 'react';
 import { TextInput, View } from 'react-native';
-import { palette } from '../../common/palette.js';
 import { useWords } from '../../hooks/words.js';
 import Icon from './Icon.jsx';
 
@@ -19,13 +18,12 @@ function SearchBox({ onSearch, label }) {
         role="searchbox"
         aria-label={prompt}
         placeholder={prompt}
-        placeholderTextColor={palette.muted}
         onChangeText={search}
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="always"
         inputMode="search"
-        className="min-h-14 rounded-control border border-edge bg-white pl-12 pr-4 font-sans text-body text-ink"
+        className="min-h-14 rounded-control border border-edge bg-white pl-12 pr-4 font-sans text-body text-ink placeholder:text-muted"
       />
       <View pointerEvents="none" className="absolute left-4">
         <Icon name="search" color="muted" />
