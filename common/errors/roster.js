@@ -46,7 +46,7 @@ export default {
   },
   rosterTooHeavy: {
     status: 413,
-    en: 'This file has too many cells to read. Copy the roster, of at most %{max} rows, into a new file',
-    ja: 'セルが多すぎて読み取れません。名簿（%{max}行まで）だけを新しいファイルにコピーしてください',
+    en: 'This file has too many cells or too much text to read. Copy the roster, of at most %{max} rows, into a new file',
+    ja: 'セルや文字が多すぎて読み取れません。名簿（%{max}行まで）だけを新しいファイルにコピーしてください',
   },
 };

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useWords } from '../../hooks/words.js';
 import { Button } from '../global/index.js';
 
-const FIRST = 10;
+const FIRST = 5;
 
 /** The start of a list that may be thousands long, and a way to see more. */
 function Gradual({ items, renderItem }) {
@@ -16,7 +16,7 @@ function Gradual({ items, renderItem }) {
           look="plain"
           icon="chevron-down"
           label={t('general.showMore')}
-          onPress={() => setShown(shown * 3)}
+          onPress={() => setShown(shown * 4)}
         />
       )}
     </>

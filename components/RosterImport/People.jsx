@@ -12,6 +12,10 @@ function People({ preview }) {
   const [chosen, setChosen] = useState(null);
   if (preview.rows.length === 0) return null;
   const shown = chosen ?? OUTCOMES.find(outcome => preview[outcome] > 0);
+  // Those with something to check come first.
+  const rows = preview.rows
+    .filter(({ outcome }) => outcome === shown)
+    .sort((a, b) => b.notes.length - a.notes.length || a.line - b.line);
 
   return (
     <Panel icon="people-outline" title={t('roster.people')}>
@@ -29,7 +33,7 @@ function People({ preview }) {
       </View>
       <Gradual
         key={shown}
-        items={preview.rows.filter(({ outcome }) => outcome === shown)}
+        items={rows}
         renderItem={row => <Person key={row.line} row={row} />}
       />
       {preview[shown] === 0 && <Empty title={t('tally.nobody')} />}

@@ -46,7 +46,11 @@ export function readCsv(bytes, chosenEncoding) {
   if (!iconv.encodingExists(encoding))
     throw new Refusal('rosterEncoding', { encoding });
 
-  const text = iconv.decode(bytes, encoding).replace(/\r\n?/g, '\n');
+  const text = iconv
+    .decode(bytes, encoding)
+    .replace(/\r\n?/g, '\n')
+    // Papa sees a quote only at the very start of a cell.
+    .replace(/([,;]) +"(?!"[^,;\n])/g, '$1"');
   const {
     data,
     errors: [error],

@@ -1,5 +1,5 @@
+import { writeXlsxApart } from '../formats/apart.js';
 import { writeCsv } from '../formats/csv.js';
-import { writeXlsx } from '../formats/xlsx.js';
 import { render } from '../views/render.js';
 
 // A handler returns data for JSON, or one of these to answer another way.
@@ -14,7 +14,7 @@ export const page =
 
 export const redirect = url => res => res.redirect(303, url);
 
-const writers = { csv: writeCsv, xlsx: writeXlsx };
+const writers = { csv: writeCsv, xlsx: writeXlsxApart };
 
 /**
  * A download of `sheets`, each `{name, title?, rows}`. Rows hold text, numbers

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { limits } from '../../common/limits.js';
-import { writeXlsx } from '../../server/formats/xlsx.js';
+import { writeXlsx } from '../../server/formats/writeXlsx.js';
 import { expect, test } from '../support/fixtures.js';
 import { importRoster, previewRoster, rosterForm } from '../support/rosters.js';
 
@@ -76,6 +76,18 @@ for (const [what, make, status, cause] of [
     () => unzippingTo(limits.rosterUnzippedBytes + 1),
     413,
     '50 MB',
+  ],
+  [
+    'one long name, thousands of times',
+    () =>
+      writeXlsx([
+        {
+          name: 'Roster',
+          rows: [['Name'], ...Array(2000).fill(['a'.repeat(3000)])],
+        },
+      ]),
+    413,
+    'too much text',
   ],
   ['billions of empty cells', withFarCell, 413, 'too many'],
 ]) {

@@ -20,7 +20,7 @@ const PHRASINGS = {
     'セイ|姓フリガナ|フリガナ(姓)|Family Name Yomi|Phonetic Last Name',
   givenKana: 'メイ|名（カナ）|よみ（名）|Given Name Yomi',
   email:
-    'E-mail|EMAIL ADDRESS|Ｅ－ｍａｉｌ|Primary Email|E-mail 1 - Value|Email (for the bulletin)|Eメール|電子メール アドレス|携帯メール|PCメールアドレス',
+    'E-mail|EMAIL ADDRESS|Ｅ－ｍａｉｌ|Personal Email|E-mail 1 - Value|Email (for the bulletin)|Eメール|電子メール アドレス|携帯メール|PCメールアドレス',
   phone:
     'Tel.|Phone #|Mobile|Cell Phone|Telephone No.|Phone (home)|Work phone|ＴＥＬ|携帯電話番号|自宅TEL|連絡先電話番号',
   position: 'Position|Club Role|Office held in club|役職|役職名|クラブ役職',
@@ -110,6 +110,16 @@ test('a vague heading is settled by what is under it', () => {
   expect(recognised('Name,Member,Address', 'Pia Quenby,Yes,1 Quay St')).toEqual(
     { Name: 'name' },
   );
+  expect(
+    recognised(
+      'Name,Preferred Phone,Primary Email',
+      'Pia,Home,pia@example.org',
+    ),
+  ).toEqual({ Name: 'name', 'Primary Email': 'email' });
+  expect(recognised('氏名,,備考', '山﨑,一郎,')).toEqual({
+    氏名: 'familyName',
+    '': 'givenName',
+  });
   expect(recognised('Surname,Name', 'Quenby,Pia')).toEqual({
     Surname: 'familyName',
     Name: 'givenName',

@@ -1,20 +1,14 @@
 import { expect, test } from '@playwright/test';
 import iconv from 'iconv-lite';
-import { readWorkbook } from '../../server/formats/workbook.js';
-import { readRoster } from '../../server/rules/roster/reading.js';
+import { readRosterFile } from '../../server/formats/rosterFile.js';
 import { sampleRoster } from '../support/rosters.js';
 
-async function read(content, options) {
-  const { sheets } = await readWorkbook(
-    Buffer.from(content),
-    options?.encoding,
-  );
-  return readRoster(sheets, {
+const read = (content, options) =>
+  readRosterFile(Buffer.from(content), {
     committeeNames: [],
     today: '2027-04-05',
     ...options,
   });
-}
 
 const factsOf = ({ people }) => people.map(({ line, key, ...facts }) => facts);
 
@@ -41,6 +35,8 @@ for (const [way, save] of Object.entries({
     fullWidth(text).replaceAll(' ', '\u3000'),
   'with its headings again, a total and a remark': text =>
     `${text}${text.split('\n')[0]}\n5,,,,,,,\n合計,4名\n※敬称略\n`,
+  'with quotes after spaces': text =>
+    text.replace(/.+/g, line => `"${line.replaceAll(',', '", "')}"`),
   'with dashes for blanks': text => text.replace(/,(?=[,\n])/g, ',－'),
 })) {
   test(`a roster saved ${way} reads like the clean one`, async () => {

@@ -25,7 +25,7 @@ export const isPlaceholder = cell => PLACEHOLDER.test(cell);
 export const isDitto = cell => ['〃', '同上'].includes(cell);
 
 /** What is left of text that was read in the wrong encoding. */
-export const isGarbled = text => /\ufffd|(?!\n)\p{Cc}/u.test(text);
+export const isGarbled = text => /[\ufffdƒˆ˜‰‹‚]|(?!\n)\p{Cc}/u.test(text);
 
 /** The first of a list of addresses, without any "Name <…>" or "mailto:" around it. */
 export function firstAddress(cell) {

@@ -1,4 +1,4 @@
-import { isPlaceholder } from './cells.js';
+import { isJapanese, isPlaceholder } from './cells.js';
 import { areOffices, fieldOf, meritOf, mostly } from './headings.js';
 import { isSomeoneElse, meaningsOf } from './vocabulary.js';
 
@@ -59,6 +59,22 @@ function narrowed(column, columns, body) {
     : column;
 }
 
+/** "氏名" merged over two columns of single words heads both halves of the name. */
+function halved(column, _, columns) {
+  const [first] = columnsFor(columns, 'name');
+  const pair = first ? columns.slice(first.index, first.index + 2) : [];
+  const isMerged =
+    pair.includes(column) &&
+    pair[1]?.heading === '' &&
+    pair[1].values.length * 2 > first.values.length &&
+    pair.every(({ values }) =>
+      mostly(values, value => /^\p{L}+$/u.test(value)),
+    );
+  if (!isMerged) return column;
+  const isFamily = (column === first) === isJapanese(first.values[0]);
+  return { ...column, field: isFamily ? 'familyName' : 'givenName' };
+}
+
 const ignoring = test => (column, _, columns) =>
   column.field !== 'ignored' && test(column, columns)
     ? { ...column, field: 'ignored' }
@@ -81,5 +97,6 @@ export function readColumns({ width, headings, body }, chosen) {
   return columns
     .map(ignoring(isNeighbours))
     .map(ignoring(isOutranked))
+    .map(halved)
     .map((column, _, all) => narrowed(column, all, body));
 }

@@ -3,7 +3,7 @@ import { foldTyped } from '../../../common/folding.js';
 // These read text without its case and spaces.
 const COUNT = String.raw`\d+(名|人|件|members?|people|persons|rows|records)`;
 const SUM =
-  '(grand|sub)?totals?(members|count)?|(会員)?[合総小]?計|(会員|人|総)数|以上';
+  '(grand|sub)?totals?(members|count)?|count|numberofmembers|(会員)?[合総小]?計|(会員|人|総)数|以上';
 const TOTAL = new RegExp(
   String.raw`^((${SUM})[:(]?(${COUNT}.*|\d+)?\)?|${COUNT})$`,
 );
@@ -12,6 +12,7 @@ const TOTAL = new RegExp(
 const REMARKS = [
   /^[※*#■□●○◆◇【<[(]|^注\d*\)|[:。]/,
   /^(generated|printed|exported|(last)?updated|asof|page).*\d/,
+  new RegExp(COUNT),
   /^(endof|preparedby)/,
   /(現在|作成|更新|名簿|委員会|(名誉|正|準|賛助|特別)会員|members|officers|committee)\)?$/,
 ];

@@ -5,7 +5,7 @@ const DIGITS = /^\D*(\d\D*){7,}$/;
 const PERSON = /^(?!(yes|no|true|false|active)$)[^\d@]{2,}$/i;
 
 const NAMING = 'name mei contact';
-const REACHING = 'contact preferred mobile home work office spare';
+const REACHING = 'contact mobile home work office spare';
 const DATING = 'date club rotary';
 
 /**
@@ -32,16 +32,17 @@ const RULES = [
   { field: 'name', needs: 'name', may: 'full contact' },
   { field: 'email', needs: 'email', may: `address ${REACHING}` },
   { field: 'phone', needs: 'phone|mobile', may: `number ${REACHING}` },
+  // "Preferred phone" may hold the number, or only the word "Home".
   {
     field: 'email',
     needs: 'email|address|contact',
-    may: `phone ${REACHING}`,
+    may: `preferred phone ${REACHING}`,
     holds: ADDRESS,
   },
   {
     field: 'phone',
-    needs: 'contact',
-    may: `number ${REACHING}`,
+    needs: 'phone|mobile|contact',
+    may: `preferred number ${REACHING}`,
     holds: DIGITS,
   },
   { field: 'committees', needs: 'committee', may: 'name mei club' },

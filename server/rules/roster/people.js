@@ -8,7 +8,7 @@ import { columnsFor } from './columns.js';
 import { committeeReader } from './committees.js';
 import { dateReader } from './dates.js';
 import { furnitureOf } from './furniture.js';
-import { COMMITTEES_ON_A_ROW, limitRows } from './limits.js';
+import { COMMITTEES_ON_A_ROW, limitRows, limitText } from './limits.js';
 import { textReader } from './texts.js';
 
 // A file has no say in who is active, exempt or the secretariat.
@@ -79,6 +79,7 @@ export function readPeople(table, columns, { committeeNames, ...options }) {
   };
   const { rows, skipped } = sortRows(table, columns);
   limitRows(rows.length);
+  limitText(rows.flatMap(({ texts }) => Object.values(texts)));
 
   const found = { people: [], problems: [], skipped };
   for (const { line, cells, texts } of rows) {

@@ -27,7 +27,7 @@ const WORDS = {
   spare:
     'other alternate alternative alt secondary second additional その他 予備 サブ',
   position: 'position role officer post 役職 役員 役割 役名',
-  title: 'title designation 肩書 肩書き',
+  title: 'title designation memberrole 肩書 肩書き',
   committee: 'committee groupparticipation 委員会 部会',
   join: 'join joined joining since admission admitted induction inducted 入会 加入 入団 入部',
   start:
@@ -38,8 +38,9 @@ const WORDS = {
   member:
     'member rotarian lion person participant attendee volunteer 会員 メンバー 参加者 本人',
   filler: `s of the in to and your what is value personal own current held membership
-    assignment assignments details info information required optional
-    お ご 御 の 用 現 個人 所属 参加 情報 必須 任意 敬称略 漢字 全角 半角 西暦 和暦 本年度 今年度`,
+    assignment assignments details info information required optional please enter
+    お ご 御 の 用 現 個人 所属 参加 情報 必須 任意 敬称略 漢字 全角 半角 西暦 和暦 本年度 今年度
+    を 入力 記入 して ください`,
   company:
     'company employer organization organisation firm department 会社 勤務先 事業所 企業 法人 職場 部署',
   other: `spouse partner wife husband emergency nextofkin guardian parent child

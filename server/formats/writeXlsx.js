@@ -1,10 +1,5 @@
-import { unzipSync, zipSync } from 'fflate';
-import readExcelFile from 'read-excel-file/universal';
-import writeExcelFile from 'write-excel-file/node';
-import { limits } from '../../common/limits.js';
+import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { palette } from '../../common/palette.js';
-import { Refusal } from '../../common/Refusal.js';
-import { dateOf } from '../../common/time.js';
 
 // In characters.
 const NARROWEST = 6;
@@ -58,40 +53,5 @@ function layOut({ name, title = name, rows }) {
   };
 }
 
-export const writeXlsx = sheets =>
-  writeExcelFile(sheets.map(layOut)).toBuffer();
-
-/**
- * The same archive, stored flat. The reader would unzip without limit, while
- * fflate stops each part at the size that it declares.
- */
-function unzipWithinLimit(bytes) {
-  let total = 0;
-  const parts = unzipSync(bytes, {
-    filter({ size, originalSize }) {
-      total += Math.max(size, originalSize);
-      if (total <= limits.rosterUnzippedBytes) return true;
-      throw new Refusal('rosterUnzipsTooLarge', {
-        megabytes: limits.rosterUnzippedBytes / 2 ** 20,
-      });
-    },
-  });
-  return zipSync(parts, { level: 0 });
-}
-
-const textOf = cell =>
-  cell instanceof Date ? dateOf(cell.toJSON() ?? '#####') : String(cell ?? '');
-
-export async function readXlsx(bytes) {
-  try {
-    const [first, ...others] = await readExcelFile(unzipWithinLimit(bytes));
-    return {
-      sheets: [first, ...others].map(({ sheet, data }) => ({
-        name: sheet,
-        rows: data.map(row => row.map(textOf)),
-      })),
-    };
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('rosterUnreadable');
-  }
-}
+export const writeXlsx = async sheets =>
+  Buffer.from(await writeExcelFile(sheets.map(layOut)).toArrayBuffer());

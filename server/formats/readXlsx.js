@@ -1,0 +1,40 @@
+import { unzipSync, zipSync } from 'fflate';
+import readExcelFile from 'read-excel-file/universal';
+import { limits } from '../../common/limits.js';
+import { Refusal } from '../../common/Refusal.js';
+import { dateOf } from '../../common/time.js';
+
+/**
+ * The same archive, stored flat. The reader would unzip without limit, while
+ * fflate stops each part at the size that it declares.
+ */
+function unzipWithinLimit(bytes) {
+  let total = 0;
+  const parts = unzipSync(bytes, {
+    filter({ size, originalSize }) {
+      total += Math.max(size, originalSize);
+      if (total <= limits.rosterUnzippedBytes) return true;
+      throw new Refusal('rosterUnzipsTooLarge', {
+        megabytes: limits.rosterUnzippedBytes / 2 ** 20,
+      });
+    },
+  });
+  return zipSync(parts, { level: 0 });
+}
+
+const textOf = cell =>
+  cell instanceof Date ? dateOf(cell.toJSON() ?? '#####') : String(cell ?? '');
+
+export async function readXlsx(bytes) {
+  try {
+    const [first, ...others] = await readExcelFile(unzipWithinLimit(bytes));
+    return {
+      sheets: [first, ...others].map(({ sheet, data }) => ({
+        name: sheet,
+        rows: data.map(row => row.map(textOf)),
+      })),
+    };
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('rosterUnreadable');
+  }
+}
