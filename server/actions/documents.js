@@ -10,7 +10,8 @@ import {
 } from '../queries/documents.js';
 import { lockEvent } from '../queries/events.js';
 
-const SLICE_BYTES = 256 * 1024;
+// Larger slices raise the server's peak memory: pg reads each as hex text first.
+const SLICE_BYTES = 64 * 1024;
 const LATEST_SHOWN = 4;
 
 async function checkRoomOnEvent(db, eventId) {

@@ -7,8 +7,10 @@ const FIELDS = `
 
 const NEWEST_FIRST = 'order by d.uploaded_at desc, d.id desc';
 
-export const IS_PUBLISHED = `(not d.for_notice or exists (
-  select from announcement_attachments carried where carried.document_id = d.id))`;
+// A look-up by key for each row: "exists" is planned as a scan of every club's attachments.
+export const IS_PUBLISHED = `(not d.for_notice or (
+  select count(*) > 0 from announcement_attachments carried
+  where carried.document_id = d.id))`;
 
 // Every road to a document starts here, so that none can skip these checks.
 const selectVisible = (join = '') => `
