@@ -6,6 +6,7 @@ import {
   onDay,
   rateOf,
   YEAR_REPORT,
+  turnTheYear,
 } from '../support/attendance.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -78,15 +79,7 @@ test('a Tokyo meeting at 07:30 on 1 July counts in the new year', async ({
   server,
   club,
 }) => {
-  const aiko = await club.addMember('Aiko');
-  server.clock.set('2027-07-01T08:45:00+09:00');
-  await hold(club, '2027-06-30');
-  await hold(
-    club,
-    '2027-07-01',
-    { present: [aiko] },
-    { startsAt: '2027-07-01T07:30' },
-  );
+  const aiko = await turnTheYear(server, club);
 
   expect(await rateOf(aiko)).toBe(100);
   expect(await aiko.get('/me/attendance')).toMatchObject({

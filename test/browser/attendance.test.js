@@ -1,4 +1,10 @@
-import { hold, onDay, rateOf, sheetOf } from '../support/attendance.js';
+import {
+  hold,
+  onDay,
+  rateOf,
+  sheetOf,
+  turnTheYear,
+} from '../support/attendance.js';
 import { button, field, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -122,15 +128,7 @@ test('a phone in Los Angeles shows Tokyo’s 1 July in the new year', async ({
   club,
   open,
 }) => {
-  const aiko = await club.addMember('Aiko');
-  server.clock.set('2027-07-01T08:45:00+09:00');
-  await hold(club, '2027-06-30');
-  await hold(
-    club,
-    '2027-07-01',
-    { present: [aiko] },
-    { startsAt: '2027-07-01T07:30' },
-  );
+  const aiko = await turnTheYear(server, club);
 
   const phone = await open(aiko);
   await text(phone, '100.0%').click();

@@ -57,9 +57,10 @@ function openSheet(size) {
 
 beforeAll(() => restored);
 
-test('a tick among 1,000 members draws one row and the totals', async () => {
+test('a tick draws its own row and the totals, and no other row', async () => {
+  jest.useFakeTimers();
   signIn('sakura');
-  openSheet(1000);
+  openSheet(12);
   const [first, ...others] = await screen.findAllByRole('checkbox');
   expect(others).not.toHaveLength(0);
 

@@ -39,3 +39,17 @@ export const rateOf = async member => (await member.get('/home')).rate;
 
 /** The test clock's fiscal year. */
 export const YEAR_REPORT = '/reports/attendance?from=2026-07-01&to=2027-06-30';
+
+/** A member who missed 30 June and came at 07:30 on 1 July, while UTC is still in June. */
+export async function turnTheYear({ clock }, club) {
+  const aiko = await club.addMember('Aiko');
+  clock.set('2027-07-01T08:45:00+09:00');
+  await hold(club, '2027-06-30');
+  await hold(
+    club,
+    '2027-07-01',
+    { present: [aiko] },
+    { startsAt: '2027-07-01T07:30' },
+  );
+  return aiko;
+}
