@@ -1,16 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import debounce from 'lodash.debounce';
 import { Refusal } from '../common/Refusal.js';
 import { platform } from '../platform/current.js';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
 import { ApiError } from './ApiError.js';
 import { forgetClub } from './forgetClub.js';
-import { create } from './http.js';
+import { create, http } from './http.js';
 import { checkOnline } from './network.js';
-import { readToken } from './tokens.js';
+import { bearerOf } from './tokens.js';
 
 // Enough for 20 MB over a poor mobile connection.
-const TRANSFER_TIMEOUT_MS = 600_000;
+const UPLOAD_TIMEOUT_MS = 600_000;
 
 /** A file with its `name` and `size`, or null if none was chosen. */
 export async function pickFile(types) {
@@ -28,7 +29,7 @@ export function upload(path, file, fields, { onProgress } = {}) {
   return create(path, form, {
     identity: [file.uri, fields],
     adapter: 'xhr',
-    timeout: TRANSFER_TIMEOUT_MS,
+    timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
   });
 }
@@ -41,17 +42,24 @@ const placeOf = ({ fileKey, fileName }) => ({
 
 async function download(path, place) {
   if (!(await checkOnline())) throw new Refusal('fileNotKept');
+  // A large file may take minutes, so what times out is a pause in it.
+  const stalled = new AbortController();
+  const keepWaiting = debounce(() => stalled.abort(), http.defaults.timeout);
+  keepWaiting();
   try {
     await platform.files.download(place, {
       url: `${platform.apiUrl}${path}`,
-      headers: { Authorization: `Bearer ${await readToken(place.clubCode)}` },
-      timeout: TRANSFER_TIMEOUT_MS,
+      headers: { Authorization: await bearerOf(place.clubCode) },
+      signal: stalled.signal,
+      onProgress: keepWaiting,
     });
   } catch (error) {
     const { status } = error;
     if (status === 401) await forgetClub(place.clubCode);
     const code = { 401: 'signedOut', 404: 'notFound' }[status];
     throw new ApiError({ code, status }, error);
+  } finally {
+    keepWaiting.cancel();
   }
 }
 

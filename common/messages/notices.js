@@ -14,7 +14,7 @@ export default {
     body: 'Message',
     attach: 'Attach a file',
     attachHint: 'Up to %{max} files of %{size} each.',
-    fileUnder: 'Also keep in Documents, under',
+    fileUnder: 'Also list in Documents, under',
     send: 'Send now',
     sendQuestion: 'Send to every member?',
     sendMessage: 'Everyone is notified at once.',
@@ -33,7 +33,7 @@ export default {
     seeUnread: 'See who has not',
     yetToRead: 'Not read yet',
     yetToReadHint:
-      'These members have not opened it in the app. Some may have read it by e-mail.',
+      'These members have not opened it in the app. Some may have read the mail.',
     allRead: 'Everyone has read it',
   },
   ja: {

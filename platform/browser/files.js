@@ -16,14 +16,20 @@ export const formPart = picked => picked.file;
 export const isKept = async place => Boolean(await find(place));
 
 /** Keeps all of a file or none of it. A refusal rejects with its `status`. */
-export async function download(place, { url, headers, timeout }) {
+export async function download(place, { url, headers, signal, onProgress }) {
   // Opened first, so that a sign-out meanwhile takes this file with it.
   const cache = await caches.open(cacheNameOf(place.clubCode));
-  const signal = AbortSignal.timeout(timeout);
   const response = await fetch(url, { headers, signal });
   const { ok, status } = response;
   if (!ok) throw Object.assign(new Error('Download refused'), { status });
-  await cache.put(entryOf(place), response);
+  const watched = new TransformStream({
+    transform(chunk, stream) {
+      onProgress();
+      stream.enqueue(chunk);
+    },
+  });
+  const body = response.body.pipeThrough(watched);
+  await cache.put(entryOf(place), new Response(body));
 }
 
 /** Hands a kept file to the browser's downloads. */

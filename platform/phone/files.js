@@ -33,12 +33,12 @@ export const formPart = ({ uri, name, mimeType }) => ({
 export const isKept = async place => fileAt(place).exists;
 
 /** Keeps all of a file or none of it. A refusal rejects with its `status`. */
-export async function download(place, { url, headers }) {
+export async function download(place, { url, ...options }) {
   const file = fileAt(place);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   const partial = new File(file.parentDirectory, `${randomUUID()}.part`);
   try {
-    await File.downloadFileAsync(url, partial, { headers });
+    await File.downloadFileAsync(url, partial, options);
     await partial.move(file, { overwrite: true });
   } catch (error) {
     if (partial.exists) partial.delete();

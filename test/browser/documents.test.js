@@ -164,3 +164,22 @@ test('a deactivated member who opens a document is signed out', async ({
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(() => keptClubs(page)).not.toContain('files.sakura');
 });
+
+test('a download that stalls for 15 seconds fails, and can be tried again', async ({
+  club,
+  open,
+}) => {
+  await addDocument(club);
+  const page = await open(club.secretary, 'documents');
+  await page.clock.install();
+  await page.reload();
+  await page.route('**/file', () => page.clock.fastForward(16_000), {
+    times: 1,
+  });
+
+  await text(page, 'April bulletin').click();
+  await expect(text(page, 'Could not open the document')).toBeVisible();
+  expect((await savedBy(text(page, 'April bulletin'))).bytes).toEqual(
+    PDF_BYTES,
+  );
+});
