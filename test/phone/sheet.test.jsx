@@ -58,7 +58,6 @@ function openSheet(size) {
 beforeAll(() => restored);
 
 test('a tick draws its own row and the totals, and no other row', async () => {
-  jest.useFakeTimers();
   signIn('sakura');
   openSheet(12);
   const [first, ...others] = await screen.findAllByRole('checkbox');
@@ -68,7 +67,7 @@ test('a tick draws its own row and the totals, and no other row', async () => {
   fireEvent.press(first);
 
   expect(RowOptions.mock.calls.map(([{ name }]) => name)).toEqual(['Member 0']);
-  expect(screen.getByText('1 present · 999 absent · 0 excused')).toBeTruthy();
+  expect(screen.getByText('1 present · 11 absent · 0 excused')).toBeTruthy();
 });
 
 test('a tick made while the sheet is being saved is kept', () => {
