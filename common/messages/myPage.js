@@ -10,10 +10,6 @@ export default {
       'Its notifications stop, and what is saved on this device is removed. The club keeps your replies and records.',
     demo: 'This is a sample club. Nothing you do here is saved.',
     leaveDemo: 'Leave the demo',
-    crashed: 'Something went wrong',
-    crashedHint:
-      'This screen could not be shown. What you had already sent is safe.',
-    backHome: 'Back to Home',
   },
   ja: {
     title: 'マイページ',
@@ -26,9 +22,5 @@ export default {
       'この端末への通知が止まり、端末に保存した内容は消去されます。出欠の回答や出席記録はクラブに残ります。',
     demo: '見本のクラブです。操作した内容は保存されません。',
     leaveDemo: 'デモを終了',
-    crashed: '問題が起きました',
-    crashedHint:
-      'この画面を表示できませんでした。送信済みの内容に影響はありません。',
-    backHome: 'ホームに戻る',
   },
 };

@@ -5,10 +5,10 @@ function Crashed({ onBack }) {
   const { t } = useWords();
   return (
     <Screen>
-      <Brand title={t('myPage.crashed')} subtitle={t('myPage.crashedHint')} />
+      <Brand title={t('crash.title')} subtitle={t('crash.hint')} />
       <Button
         icon="home-outline"
-        label={t('myPage.backHome')}
+        label={t('crash.backHome')}
         onPress={onBack}
       />
     </Screen>
