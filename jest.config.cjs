@@ -4,9 +4,11 @@ const ES_MODULES =
   'immer|react-redux|@reduxjs|@shopify|nativewind|i18n-js|make-plural|';
 
 const project = os => ({
+  displayName: os,
   preset: `jest-expo/${os}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.{js,jsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.js'],
+  transform: { '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: transformIgnorePatterns.map(pattern =>
     pattern.replace('(?!(', `$&${ES_MODULES}`),
   ),
@@ -14,5 +16,8 @@ const project = os => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
-  testTimeout: 120_000,
+  // With a cold cache, the first test waits for all of React Native to be compiled.
+  testTimeout: 300_000,
+  // Each launch of the app loads React Native again.
+  workerIdleMemoryLimit: '512MB',
 };

@@ -1,9 +1,13 @@
-// Doubles for native modules, each behaving as its library's source does.
+import 'react-native-gesture-handler/jestSetup.js';
+import { libraries } from './libraries.js';
+import { resetPhone } from './phone.js';
+import XMLHttpRequest from './XMLHttpRequest.js';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual(
-    '@react-native-async-storage/async-storage/jest/async-storage-mock.js',
-  ),
+Object.entries(libraries).forEach(([name, double]) =>
+  jest.doMock(name, double),
 );
+globalThis.XMLHttpRequest = XMLHttpRequest;
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+beforeEach(() => {
+  resetPhone();
+});

@@ -1,0 +1,152 @@
+import { createLocalGateway } from '../../dev/standIns/pushGateway.js';
+import {
+  eventually,
+  kill,
+  launch,
+  leaveAndReturn,
+  press,
+  runBackgroundTask,
+  screen,
+  see,
+  signIn,
+  tap,
+  tray,
+  trayShows,
+  wake,
+} from './support/app.js';
+import { isAndroid, phone } from './support/phone.js';
+import { addClub, server } from './support/server.js';
+
+let club;
+
+const titled = text => ({ title: expect.stringContaining(text) });
+const requested = route =>
+  eventually(() =>
+    expect(phone.requests).toContainEqual(
+      expect.objectContaining({ route, answered: true }),
+    ),
+  );
+
+async function announce(title, { secretary } = club) {
+  await server('advanceClock', { minutes: 1 });
+  return secretary.post('/announcements', { title, body: `About ${title}` });
+}
+
+beforeEach(async () => {
+  club = await addClub();
+});
+
+test('a message that comes by push and by catch-up is shown once', async () => {
+  const pushGateway = createLocalGateway();
+  launch({ pushGateway });
+  await signIn(club);
+  await requested('PUT /devices');
+  await club.addMeeting();
+  const [{ message }] = await server('runJobs');
+
+  await Promise.all([message, message].map(pushGateway.firePush));
+  expect(phone.shown).toMatchObject([{ buttons: [{}, {}] }]);
+  wake();
+  await runBackgroundTask();
+  expect(phone.shown).toHaveLength(1);
+});
+
+test('catch-up shows nothing from before signing in, nothing answered, and five at most', async () => {
+  await announce('Old news');
+  await server('advanceClock', { hours: 1 });
+  launch();
+  await signIn(club);
+  const { id } = await club.addMeeting();
+  await club.aiko.put(`/events/${id}/response`, { answer: 'attend' });
+
+  wake();
+  await runBackgroundTask();
+  expect(tray()).toEqual([]);
+
+  for (const n of [1, 2, 3, 4, 5, 6, 7]) await announce(`News ${n}`);
+  await runBackgroundTask();
+  await runBackgroundTask();
+  expect(phone.shown).toMatchObject(
+    [3, 4, 5, 6, 7].map(n => titled(`News ${n}`)),
+  );
+  expect(phone.backgroundTask.minimumInterval).toBe(15);
+});
+
+test('an invitation answered elsewhere leaves the tray', async () => {
+  launch();
+  await signIn(club);
+  const { id } = await club.addMeeting();
+  leaveAndReturn();
+  await trayShows(titled('April lunch'));
+
+  await club.aiko.put(`/events/${id}/response`, { answer: 'attend' });
+  leaveAndReturn();
+  await trayShows();
+});
+
+test.each([
+  ['running', () => {}],
+  ['not running', kill],
+])(
+  'both clubs are heard, and a tap opens the right one with the app %s',
+  async (_, leave) => {
+    const other = await addClub('momiji', 'Momiji Club');
+    launch();
+    await signIn(club);
+    await press('My page');
+    await press('Add another club');
+    await signIn(other);
+    await club.addMeeting({ agenda: 'A talk on tides' });
+    leaveAndReturn();
+    await trayShows(titled('Sakura Club'));
+    const { id } = await announce('Dues', other);
+    leaveAndReturn();
+    const [invitation, notice] = await trayShows({}, titled('Momiji Club'));
+
+    leave();
+    await tap(invitation);
+    await see('A talk on tides');
+    await press('Back');
+    await see('Sakura Club');
+
+    await tap(notice);
+    await requested(`POST /announcements/${id}/read`);
+    await see('About Dues');
+  },
+);
+
+test('with notifications denied, Home says so and links to the settings', async () => {
+  const banner = /replies must be made here in the app/;
+  phone.permissionAnswer = 'denied';
+  launch();
+  await signIn(club);
+  await see(banner);
+
+  await press('Open settings');
+  expect(phone.settingsOpened).toEqual([
+    isAndroid
+      ? {
+          action: 'android.settings.APP_NOTIFICATION_SETTINGS',
+          extra: { 'android.provider.extra.APP_PACKAGE': 'org.tsudoi.app' },
+        }
+      : 'app',
+  ]);
+
+  phone.permission = 'granted';
+  leaveAndReturn();
+  await eventually(() =>
+    expect(screen().queryAllByText(banner).length).toBe(0),
+  );
+});
+
+test('turning notifications off stops the pushes, so that e-mail takes over', async () => {
+  launch({ pushGateway: createLocalGateway() });
+  await signIn(club);
+  await requested('PUT /devices');
+
+  phone.permission = 'denied';
+  leaveAndReturn();
+  await requested('DELETE /devices');
+  await club.addMeeting();
+  expect(await server('runJobs')).toEqual([]);
+});

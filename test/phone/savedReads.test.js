@@ -1,0 +1,74 @@
+import {
+  eventually,
+  kill,
+  launch,
+  moveTo,
+  press,
+  see,
+  signIn,
+  wake,
+} from './support/app.js';
+import { phone } from './support/phone.js';
+import { addClub } from './support/server.js';
+
+const READS = 'persist:tsudoi.reads';
+
+async function readHomeAndQuit() {
+  const club = await addClub();
+  await club.addMeeting();
+  launch();
+  await signIn(club);
+  moveTo('background');
+  kill();
+  return club;
+}
+
+test('Home is there after a restart in airplane mode', async () => {
+  await readHomeAndQuit();
+  phone.network = 'down';
+  launch();
+  await see(/April lunch/);
+  await see('Offline — showing saved data');
+  await press('Attend');
+  await see(/You are offline, so nothing was sent/);
+});
+
+test('the newest reads are kept, in a row that Android can read back', async () => {
+  wake();
+  const { persistor, restored } = jest.requireActual('../../redux/store.js');
+  const { queryClientFor } = jest.requireActual(
+    '../../services/queryClients.js',
+  );
+  await restored;
+  const client = queryClientFor('sakura');
+
+  for (let id = 1; id <= 100; id += 1)
+    client.setQueryData(['notice', id], {
+      body: `<${id}>${'例"'.repeat(10_000)}`,
+    });
+  client.setQueryData(['report'], 'x'.repeat(3_000_000));
+  await persistor.flush();
+
+  const row = phone.storage.get(READS);
+  expect(Buffer.byteLength(row)).toBeLessThan(2_000_000);
+  expect([row.includes('<100>'), row.includes('<1>')]).toEqual([true, false]);
+});
+
+test('a crash is reported with the club’s id alone, and there is a way back', async () => {
+  phone.hasFirebase = true;
+  const club = await readHomeAndQuit();
+  // As if an older version had saved Home in another shape.
+  phone.storage.set(
+    READS,
+    phone.storage.get(READS).replace('unanswered', 'waiting'),
+  );
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  launch();
+  await see('Something went wrong');
+  await eventually(() => expect(phone.crashes).toHaveLength(1));
+  expect(phone.crashTags).toEqual({ clubId: club.id });
+
+  await press('Back to Home');
+  await see(/April lunch/);
+});

@@ -1,0 +1,43 @@
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { phone } from './phone.js';
+
+/** As much of React Native's XMLHttpRequest as axios uses, over real HTTP. */
+export default class XMLHttpRequest {
+  onloadend = null;
+
+  headers = {};
+
+  open(method, url) {
+    Object.assign(this, { method, url });
+  }
+
+  setRequestHeader(name, value) {
+    this.headers[name] = value;
+  }
+
+  send(body) {
+    const { method, url, headers, timeout } = this;
+    const { network, process } = phone;
+    const logged = { route: `${method} ${new URL(url).pathname}`, headers };
+    phone.requests.push(logged);
+    const fire = (event, facts) => {
+      logged.answered = event === 'onloadend';
+      if (phone.process === process) Object.assign(this, facts)[event]();
+    };
+
+    if (network === 'down') setTimeout(() => fire('onerror'));
+    if (network === 'silent' && timeout)
+      setTimeout(() => fire('ontimeout'), timeout);
+    if (network !== 'up') return;
+
+    request(url, { method, headers, agent: false }, async response =>
+      fire('onloadend', {
+        status: response.statusCode,
+        responseText: await text(response),
+      }),
+    )
+      .on('error', () => fire('onerror'))
+      .end(body);
+  }
+}
