@@ -10,8 +10,9 @@ import {
 } from '../queries/documents.js';
 import { lockEvent } from '../queries/events.js';
 
-// Larger slices raise the server's peak memory: pg reads each as hex text first.
-const SLICE_BYTES = 64 * 1024;
+// pg reads a slice as hex text of twice its size. From 128 KB, V8 treats that as a
+// large object, and many downloads at once take far more memory.
+const SLICE_BYTES = 60 * 1024;
 const LATEST_SHOWN = 4;
 
 async function checkRoomOnEvent(db, eventId) {
