@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Avatar, Row } from '../global/index.js';
 
 function MemberRow({ id, name, subtitle, action }) {
@@ -14,4 +15,5 @@ function MemberRow({ id, name, subtitle, action }) {
   );
 }
 
-export default MemberRow;
+// A search draws again only the rows that it changes.
+export default memo(MemberRow);

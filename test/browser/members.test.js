@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { button, field, text } from '../support/browser.js';
 import { addCommittee } from '../support/committees.js';
 import { expect, test } from '../support/fixtures.js';
@@ -109,4 +110,20 @@ test('the secretariat makes a committee, changes it and deletes it', async ({
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog'), 'Delete').click();
   await expect(text(page, 'No committees yet')).toBeVisible();
+});
+
+test('Admin adds a member and exports the roster', async ({ club, open }) => {
+  const page = await open(club.secretary, 'admin');
+  await button(page, 'Members').click();
+  await button(page, 'New member').click();
+  await field(page, 'Name').fill('架空 太郎');
+  await button(page, 'Save').click();
+  await expect(button(page, '架空 太郎 No e-mail address')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'CSV').click(),
+  ]);
+  expect(download.suggestedFilename()).toBe('Roster.csv');
+  expect(await readFile(await download.path(), 'utf8')).toContain('架空 太郎');
 });
