@@ -2,23 +2,24 @@ import { useWords } from '../../hooks/words.js';
 import { Row, Text } from '../global/index.js';
 
 /** Someone in the file, with only what the import would write. */
-function Person({ row: { name, lines, changes, committees, notes } }) {
+function Person({ row }) {
+  const { name, lines, replaces, committees, notes } = row;
   const { t, format } = useWords();
   const listed = items => items.join(t('roster.separator'));
 
-  function describe({ field, before, after }) {
+  function describe(field, before) {
     const show = field === 'joinedOn' ? format.date : String;
     return t(before ? 'roster.change' : 'roster.fact', {
       field: t(`roster.fields.${field}`),
       before: before && show(before),
-      value: show(after),
+      value: show(row[field]),
     });
   }
 
   return (
     <Row title={name} subtitle={t('roster.line', { line: listed(lines) })}>
-      {changes.map(change => (
-        <Text key={change.field}>{describe(change)}</Text>
+      {Object.entries(replaces).map(([field, before]) => (
+        <Text key={field}>{describe(field, before)}</Text>
       ))}
       {committees.length > 0 && (
         <Text>{t('roster.joins', { names: listed(committees) })}</Text>

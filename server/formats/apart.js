@@ -9,10 +9,7 @@ import { tooHeavy } from '../rules/roster/limits.js';
 
 async function run(call, { heapMegabytes, seconds, exhausted }) {
   const child = fork(new URL('./apartProcess.js', import.meta.url), {
-    execArgv: [
-      `--max-old-space-size=${heapMegabytes}`,
-      '--max-semi-space-size=2',
-    ],
+    execArgv: [`--max-old-space-size=${heapMegabytes}`, '--optimize-for-size'],
     timeout: seconds * 1000,
     serialization: 'advanced',
     stdio: 'ignore',

@@ -3,7 +3,8 @@ import { wordsFor } from '../../common/words.js';
 
 const { t } = wordsFor('en');
 
-function rowOf({ lines, outcome, after, changes, seats, notes }) {
+/** A person as they would be. `replaces` has the old value of each field that is written. */
+function rowOf({ lines, outcome, after, replaces, seats, notes }) {
   const { name, kana, position, email, phone, joinedOn } = after;
   return {
     line: lines[0],
@@ -16,7 +17,7 @@ function rowOf({ lines, outcome, after, changes, seats, notes }) {
     phone,
     joinedOn,
     committees: seats,
-    changes,
+    replaces,
     notes,
   };
 }

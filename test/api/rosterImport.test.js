@@ -82,7 +82,8 @@ test('an address matches in any case, and a blank cell erases nothing', async ({
   expect(rows).toMatchObject([
     {
       outcome: 'updated',
-      changes: [{ field: 'position', before: null, after: 'Treasurer' }],
+      position: 'Treasurer',
+      replaces: { position: null },
     },
   ]);
   expect(await membersOf(club)).toMatchObject([

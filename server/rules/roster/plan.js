@@ -75,11 +75,9 @@ function entryOf(match, today) {
     after: member
       ? { ...member, ...changes }
       : newMember({ name: rows[0].name, ...changes }, today),
-    changes: Object.entries(changes).map(([field, after]) => ({
-      field,
-      before: member?.[field] ?? null,
-      after,
-    })),
+    replaces: Object.fromEntries(
+      Object.keys(changes).map(field => [field, member?.[field] ?? null]),
+    ),
     seats: [...seats],
     notes: notesOf(match, changes),
   };
