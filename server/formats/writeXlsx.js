@@ -1,3 +1,4 @@
+import { printedPageHeaderFooter } from 'write-excel-file/features';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { palette } from '../../common/palette.js';
 
@@ -53,5 +54,9 @@ function layOut({ name, title = name, rows }) {
   };
 }
 
-export const writeXlsx = async sheets =>
-  Buffer.from(await writeExcelFile(sheets.map(layOut)).toArrayBuffer());
+export async function writeXlsx(sheets) {
+  const workbook = writeExcelFile(sheets.map(layOut), {
+    features: [printedPageHeaderFooter],
+  });
+  return Buffer.from(await workbook.toArrayBuffer());
+}

@@ -1,3 +1,4 @@
+import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
 import { expect, test } from '../support/fixtures.js';
@@ -116,6 +117,18 @@ test('the reply list has who is coming first, with guests and the head count', a
     ['Guests', 2, null, null, null],
     ['Head count', 3, null, null, null],
   ]);
+});
+
+test('each printed page of the reply list names the event', async ({
+  club,
+}) => {
+  const { id } = await club.addMeeting({ title: 'Q&A' });
+  const parts = unzipSync(
+    await download(club.secretary, `/events/${id}/export`),
+  );
+  expect(strFromU8(parts['xl/worksheets/sheet1.xml'])).toContain(
+    '<oddHeader>&amp;LTue 13 Apr 2027 Q&amp;&amp;A',
+  );
 });
 
 test('exports are for the club’s own secretariat', async ({ server, club }) => {
