@@ -1,7 +1,7 @@
 import { describeProblem } from '../../common/rosterProblems.js';
 import { useWords } from '../../hooks/words.js';
+import { FirstFew } from '../Attendance/index.js';
 import { Panel, Row, Text } from '../global/index.js';
-import Gradual from './Gradual.jsx';
 
 const kinds = {
   problems: {
@@ -23,9 +23,8 @@ function Lines({ kind, lines }) {
   const { icon, color, describe } = kinds[kind];
   return (
     <Panel icon={icon} title={t(`roster.lines.${kind}`)}>
-      <Gradual
-        items={lines}
-        renderItem={item => (
+      <FirstFew items={lines}>
+        {item => (
           <Row
             key={[item.line, item.field, item.code].join()}
             title={t('roster.line', { line: item.line })}
@@ -33,7 +32,7 @@ function Lines({ kind, lines }) {
             <Text color={color}>{describe(t, item)}</Text>
           </Row>
         )}
-      />
+      </FirstFew>
     </Panel>
   );
 }

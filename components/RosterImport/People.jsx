@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
+import { FirstFew } from '../Attendance/index.js';
 import { CountChoices, Empty, Panel } from '../global/index.js';
-import Gradual from './Gradual.jsx';
 import Person from './Person.jsx';
 
 const OUTCOMES = ['created', 'updated', 'unchanged'];
@@ -31,11 +31,9 @@ function People({ preview }) {
           onChange={setChosen}
         />
       </View>
-      <Gradual
-        key={shown}
-        items={rows}
-        renderItem={row => <Person key={row.line} row={row} />}
-      />
+      <FirstFew key={shown} items={rows}>
+        {row => <Person key={row.line} row={row} />}
+      </FirstFew>
       {preview[shown] === 0 && <Empty title={t('tally.nobody')} />}
     </Panel>
   );

@@ -1,6 +1,5 @@
 export { default as Columns } from './Columns.jsx';
 export { default as DateQuestion } from './DateQuestion.jsx';
-export { default as Gradual } from './Gradual.jsx';
 export { default as ImportButton } from './ImportButton.jsx';
 export { default as ImportDone } from './ImportDone.jsx';
 export { default as ImportStart } from './ImportStart.jsx';
