@@ -74,11 +74,14 @@ export async function countEventDocuments(db, eventId) {
 }
 
 export async function readSlice(db, id, offset, length) {
-  const { slice } = await db.one(
+  const row = await db.one(
     `select substring(bytes from $offset::int + 1 for $length::int) as slice
      from documents where club_id = $club and id = $id`,
     { id, offset, length },
   );
+  const { slice } = row;
+  // A spent row can linger until a full collection, and would keep its bytes.
+  row.slice = null;
   return slice;
 }
 
