@@ -1,0 +1,79 @@
+import { installPlatform } from '../../platform/current.js';
+import * as files from '../../platform/phone/files.js';
+import { pickDocument, uploadDocument } from '../../services/documents.js';
+
+jest.mock('expo-document-picker', () => ({
+  getDocumentAsync: async () => ({
+    canceled: false,
+    assets: [
+      {
+        uri: 'file:///cache/1.jtd',
+        name: '議事録.jtd',
+        size: 10,
+        mimeType: null,
+      },
+    ],
+  }),
+}));
+
+// Jest has Node's FormData. A phone's must be there before axios loads.
+jest.mock('axios', () => {
+  global.FormData = jest.requireActual(
+    'react-native/Libraries/Network/FormData',
+  ).default;
+  return jest.requireActual('axios');
+});
+
+/** Stands in for the network: takes half the body, then answers. Gives what it saw. */
+function takeOneRequest() {
+  const seen = {};
+  jest.spyOn(global, 'XMLHttpRequest').mockImplementation(() => {
+    const listeners = {};
+    return Object.assign(seen, {
+      headers: {},
+      onloadend: null,
+      upload: {
+        addEventListener: (event, listener) =>
+          Object.assign(listeners, { [event]: listener }),
+      },
+      open: jest.fn(),
+      setRequestHeader: (name, value) =>
+        Object.assign(seen.headers, { [name]: value }),
+      send(form) {
+        listeners.progress({ lengthComputable: true, loaded: 5, total: 10 });
+        Object.assign(seen, {
+          parts: form.getParts(),
+          status: 201,
+        }).onloadend();
+      },
+    });
+  });
+  return seen;
+}
+
+test('a picked file goes up as React Native needs it, with its name as text', async () => {
+  installPlatform({ files, apiUrl: 'https://club.example.org' });
+  const request = takeOneRequest();
+  const onProgress = jest.fn();
+  await uploadDocument(
+    await pickDocument(),
+    { title: '議事録', eventId: undefined },
+    onProgress,
+  );
+
+  expect(request.parts).toMatchObject([
+    { fieldName: 'title', string: '議事録' },
+    { fieldName: 'fileName', string: '議事録.jtd' },
+    {
+      fieldName: 'file',
+      uri: 'file:///cache/1.jtd',
+      headers: { 'content-type': 'application/octet-stream' },
+    },
+  ]);
+  expect(request.headers).not.toHaveProperty('Content-Type');
+  expect(request.timeout).toBeGreaterThan(15_000);
+  expect(onProgress).toHaveBeenCalledWith({
+    name: '議事録.jtd',
+    fraction: 0.5,
+  });
+});
