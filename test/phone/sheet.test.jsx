@@ -9,6 +9,7 @@ import { restored, store } from '../../redux/store.js';
 import { selectTicks, ticked, ticksDropped } from '../../redux/ticksSlice.js';
 import AttendanceSheet from '../../screens/AttendanceSheet.jsx';
 import { readClock } from '../../utils/clubClock.js';
+import { endProcess } from './support/phone.js';
 
 // Every row draws one of these, so its calls say which rows were drawn.
 jest.mock('../../components/AttendanceSheet/RowOptions.jsx', () => jest.fn());
@@ -56,6 +57,13 @@ function openSheet(size) {
 }
 
 beforeAll(() => restored);
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+afterEach(() => {
+  jest.useRealTimers();
+});
+afterAll(() => endProcess());
 
 test('a tick draws its own row and the totals, and no other row', async () => {
   signIn('sakura');
