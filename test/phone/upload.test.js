@@ -1,6 +1,5 @@
 import { installPlatform } from '../../platform/current.js';
 import * as files from '../../platform/phone/files.js';
-import { persistor } from '../../redux/store.js';
 import { pickDocument, uploadDocument } from '../../services/documents.js';
 
 jest.mock('expo-document-picker', () => ({
@@ -24,8 +23,6 @@ jest.mock('axios', () => {
   ).default;
   return jest.requireActual('axios');
 });
-
-afterAll(() => persistor.flush());
 
 /** Stands in for the network: takes half the body, then answers. Gives what it saw. */
 function takeOneRequest() {
