@@ -1,11 +1,15 @@
 import { useWords } from '../../hooks/words.js';
-import { Brand, Button, Screen } from '../global/index.js';
+import { Button, Empty, Screen } from '../global/index.js';
 
 function Crashed({ onBack }) {
   const { t } = useWords();
   return (
     <Screen>
-      <Brand title={t('crash.title')} subtitle={t('crash.hint')} />
+      <Empty
+        icon="alert-circle-outline"
+        title={t('crash.title')}
+        hint={t('crash.hint')}
+      />
       <Button
         icon="home-outline"
         label={t('crash.backHome')}

@@ -1,3 +1,4 @@
+import { catalogue } from '../../common/errors/catalogue.js';
 import { button, field, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInOnScreen } from '../support/hostedLogin.js';
@@ -55,4 +56,21 @@ test('a 401 returns to Sign-in with the club code kept', async ({
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
     aiko.token,
   );
+});
+
+test('a return with a stale code says that signing in failed', async ({
+  server,
+  club,
+  page,
+}) => {
+  await page.goto(`${server.url}/app/?club=${club.code}`);
+  await button(page, 'Sign in').click();
+  await page.waitForURL(/auth\/login/);
+  const state = new URL(page.url()).searchParams.get('state');
+
+  await page.goto(`${server.url}/app/signed-in?code=stale&state=${state}`);
+  await expect(page.getByRole('alert')).toContainText(
+    catalogue.signInFailed.en,
+  );
+  await expect(button(page, 'Sign in')).toBeEnabled();
 });
