@@ -4,6 +4,9 @@ import { createMailer } from './channels/mail.js';
 import { openDatabase } from './db/database.js';
 import { createLog } from './log.js';
 
+// Short of the 15 seconds after which the app stops listening for an answer.
+const DATABASE_PATIENCE_MS = 12_000;
+
 /**
  * What the routes and jobs work with, made from the settings and from whatever
  * an entry point hands in: `sms` and `push` senders, more `origins` and sign-in
@@ -27,7 +30,10 @@ export function createParts(settings, handedIn = {}) {
   } = handedIn;
 
   return {
-    database: openDatabase(databaseUrl, log),
+    database: openDatabase(databaseUrl, {
+      log,
+      patienceMs: DATABASE_PATIENCE_MS,
+    }),
     channels: {
       mail: createMailer(settings),
       // Its own connections, so that a code never queues behind a mailing.

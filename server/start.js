@@ -1,10 +1,10 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { migrate } from './db/migrate.js';
 import { refreshDemo } from './demo/index.js';
+import { reasonFor } from './failures.js';
 import { createApp } from './http/app.js';
 import { jobs } from './jobs/index.js';
 import { runJobs } from './jobs/runner.js';
+import { listen } from './listen.js';
 import { closeParts, createParts } from './parts.js';
 
 /**
@@ -16,21 +16,28 @@ export async function startServer(
   { around = app => app, ...handedIn } = {},
 ) {
   const parts = createParts(settings, handedIn);
-  await migrate(settings.databaseUrl, parts.log);
-  await refreshDemo(parts);
+  const { log, channels } = parts;
+  await migrate(settings.databaseUrl, log);
+  // Real clubs do not need the demo. Its job tries again, and reports a failure.
+  await refreshDemo(parts).catch(() => {});
 
-  const listener = createServer(around(createApp(parts), parts));
-  await once(listener.listen(settings.port, settings.host), 'listening');
+  const stopListening = await listen(around(createApp(parts), parts), settings);
   const stopJobs = runJobs(jobs, parts);
-  parts.log.info({ port: settings.port }, 'Tsudoi is listening');
+  log.info({ port: settings.port }, 'Tsudoi is listening');
+  // Mail waits in the outbox, so this is no reason to keep members out.
+  channels.mail
+    .verify()
+    .catch(error =>
+      log.error(
+        { reason: reasonFor(error) },
+        'mail cannot be sent: check SMTP_URL',
+      ),
+    );
 
   async function stop() {
-    // Connections that are busy now would otherwise be kept alive afterwards.
-    listener.prependListener('request', (req, res) =>
-      res.setHeader('Connection', 'close'),
-    );
-    await Promise.all([once(listener.close(), 'close'), stopJobs()]);
+    await Promise.all([stopListening(), stopJobs()]);
     await closeParts(parts);
+    log.info('Tsudoi has stopped');
   }
   return { parts, stop };
 }

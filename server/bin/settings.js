@@ -20,6 +20,8 @@ const count = max => {
     .max(max, message);
 };
 
+const SENDER = /^([^\s<>@]+@[^\s<>@]+|[^<>]*<[^\s<>@]+@[^\s<>@]+>)$/;
+
 const schema = object({
   DATABASE_URL: address('postgres:', 'postgresql:'),
   PUBLIC_URL: address('https:', 'http:').test({
@@ -27,8 +29,16 @@ const schema = object({
       'PUBLIC_URL must have no path: Tsudoi needs a host name of its own',
     test: value => (URL.parse(value)?.pathname ?? '/') === '/',
   }),
-  SMTP_URL: address('smtp:', 'smtps:'),
-  MAIL_FROM: string().required('MAIL_FROM is not set'),
+  SMTP_URL: address('smtp:', 'smtps:').test({
+    message: 'SMTP_URL must name a host',
+    test: value => URL.parse(value)?.hostname !== '',
+  }),
+  MAIL_FROM: string()
+    .required('MAIL_FROM is not set')
+    .matches(
+      SENDER,
+      'MAIL_FROM must be like club@example.org or Our Club <club@example.org>',
+    ),
   PORT: count(65535).default(3000),
   HOST: string().default('127.0.0.1'),
   TRUST_PROXY: count(10).default(0),

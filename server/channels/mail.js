@@ -42,6 +42,9 @@ export function createMailer({ smtpUrl, mailFrom }) {
       await sending.finally(() => inHand.delete(sending));
     },
 
+    /** Connects and logs in, and sends nothing. */
+    verify: () => transport.verify(),
+
     async close() {
       await Promise.allSettled(inHand);
       transport.close();

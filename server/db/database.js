@@ -5,19 +5,26 @@ import { prepare } from './statements.js';
 
 const zones = new WeakMap();
 
-// Connection trouble, a shutdown, exhausted resources or a deadlock.
-const PASSING_FAULT = /^(080|53|57|40P01)/;
+// After a fault nothing is known of a connection, so it is closed and not used again.
+const faults = new WeakMap();
+
+// Connection trouble, exhausted resources, a shutdown or time-out, a disk fault, a
+// deadlock, an abandoned transaction, or a primary that has become a standby.
+const PASSING_FAULT = /^(080|53|57|58|40P01|25P03|25006)/;
 
 const unavailable = cause =>
   Object.assign(new Refusal('unavailable'), { cause });
 
 async function send(client, statement) {
+  if (faults.has(client)) throw faults.get(client);
   try {
     return await client.query(statement);
   } catch (error) {
     const isOurMistake =
       error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code);
-    throw isOurMistake ? error : unavailable(error);
+    if (isOurMistake) throw error;
+    faults.set(client, unavailable(error));
+    throw faults.get(client);
   }
 }
 
@@ -105,10 +112,11 @@ class Handle {
       }
       return await work(client);
     } finally {
-      if (!this.#client) client.release();
+      if (!this.#client) client.release(faults.has(client));
     }
   }
 }
 
 /** The unscoped handle, for `queries/unscoped` and for making clubs' handles. */
-export const openDatabase = (url, log) => new Handle(createPool(url, log));
+export const openDatabase = (url, options) =>
+  new Handle(createPool(url, options));

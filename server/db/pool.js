@@ -1,6 +1,11 @@
 import pg from 'pg';
 
-export const CONNECT_TIMEOUT_MS = 5000;
+/** Finds out a host that is not there, or no longer is. */
+export const LIVE_CONNECTION = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
@@ -13,13 +18,17 @@ types.setTypeParser(TIMESTAMPTZ, text =>
   text.replace(' ', 'T').replace(/[+-]\d\d$/, '$&:00'),
 );
 
-export function createPool(connectionString, log) {
+/** With `patienceMs`, neither end waits for ever on the other. */
+export function createPool(connectionString, { log, patienceMs = 0 } = {}) {
   const pool = new pg.Pool({
     connectionString,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...LIVE_CONNECTION,
     // Long enough to keep a connection's prepared statements between visits.
     idleTimeoutMillis: 600_000,
-    keepAlive: true,
+    query_timeout: patienceMs,
+    // PostgreSQL may never hear that we gave up, and would keep our locks.
+    statement_timeout: patienceMs,
+    idle_in_transaction_session_timeout: 2 * patienceMs,
     options: '-c jit=off -c datestyle=iso',
     types,
   });

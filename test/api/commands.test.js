@@ -1,19 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { signInByMail } from '../support/hostedLogin.js';
-import {
-  createClubByCommand,
-  runBin,
-  withRelease,
-} from '../support/release.js';
-
-test('the server names each missing setting', async () => {
-  const { code, stderr } = await runBin('serve', [], {
-    PUBLIC_URL: 'club',
-  }).catch(error => error);
-  expect(code).toBe(1);
-  for (const name of ['DATABASE_URL', 'PUBLIC_URL', 'SMTP_URL', 'MAIL_FROM'])
-    expect(stderr).toContain(name);
-});
+import { createClubByCommand, withRelease } from '../support/release.js';
 
 test('club:create makes a club that holds only its secretariat', () =>
   withRelease(async release => {

@@ -1,46 +1,93 @@
 import { EventEmitter, once } from 'node:events';
 import { expect, test } from '@playwright/test';
 import { add } from 'date-fns/add';
-import { addLiveClub, comingTimes } from '../support/liveClub.js';
+import { callerFor } from '../support/caller.js';
+import { signInByMail } from '../support/hostedLogin.js';
+import {
+  addLiveClub,
+  comingTimes,
+  fillClub,
+  unsentCount,
+} from '../support/liveClub.js';
 import { addMembers, readersOf } from '../support/mail.js';
-import { startRelease, withRelease } from '../support/release.js';
+import { withRelease, withServer } from '../support/release.js';
 
 const MEMBERS = 40;
+const REPLYING = 8;
 
-/** Stops the server in the middle of a mailing, and lets another finish it. */
-const mailThrough = signal =>
+function createGate() {
+  const gate = new EventEmitter();
+  return { opened: once(gate, 'open'), open: () => gate.emit('open') };
+}
+
+/** Replies 1, 2, 3… until the server is gone, and notes the last that got a 200. */
+async function keepReplying(member, event, accepted) {
+  for (let turn = 1; ; turn += 1) {
+    const answered = await member.tries
+      .put(`/events/${event.id}/response`, {
+        answer: 'attend',
+        comment: `${turn}`,
+      })
+      .catch(() => null);
+    if (!answered) return;
+    expect(answered.status).toBe(200);
+    accepted.set(member.id, turn);
+  }
+}
+
+/**
+ * Stops the server amid a mailing and its replies, and lets another finish.
+ * `unheard` is, for each member, how far the saved reply is past their last 200.
+ */
+const stopAmidWork = signal =>
   withRelease(async release => {
-    const { mailbox, database } = release;
+    const { mailbox } = release;
     const club = await addLiveClub(release);
-    await addMembers(
-      club,
-      Array.from({ length: MEMBERS - 1 }, (_, i) => `M${i}`),
-    );
+    const members = await fillClub(club, MEMBERS);
+    const gate = createGate();
+    mailbox.screen = () => mailbox.received.length >= 10 && gate.opened;
+    const event = await club.addMeeting(comingTimes());
+    const accepted = new Map();
+    const replying = members
+      .slice(0, REPLYING)
+      .map(member => keepReplying(member, event, accepted));
+    await expect
+      .poll(() => accepted.size === REPLYING && mailbox.received.length >= 10)
+      .toBe(true);
+
     const stopped = new Promise(resolve => {
-      mailbox.screen = () => {
-        if (mailbox.received.length >= 10) resolve(release.stop(signal));
+      mailbox.screen = () => resolve(release.stop(signal));
+    });
+    gate.open();
+    await Promise.all([stopped, ...replying]);
+    mailbox.screen = null;
+    expect(await unsentCount(release)).toBeGreaterThan(0);
+
+    return withServer(release, async next => {
+      await expect.poll(() => unsentCount(next), { timeout: 90_000 }).toBe(0);
+      const { tally } = await callerFor(next.url, club.secretary.token).get(
+        `/events/${event.id}`,
+      );
+      return {
+        readers: readersOf(mailbox.received),
+        unheard: tally.attending.map(
+          ({ memberId, comment }) => Number(comment) - accepted.get(memberId),
+        ),
       };
     });
-    await club.addMeeting(comingTimes());
-    await stopped;
-    mailbox.screen = null;
-    const waiting = () =>
-      database.run('select from messages where due_at is not null');
-    expect(await waiting()).toBeGreaterThan(0);
-
-    const next = await startRelease(release);
-    await expect.poll(waiting, { timeout: 90_000 }).toBe(0).finally(next.stop);
-    return readersOf(mailbox.received);
   });
 
-test('SIGTERM finishes the mail in hand, so none is lost or doubled', async () => {
-  const readers = await mailThrough('SIGTERM');
+test('SIGTERM finishes the replies and mail in hand, so none is lost or doubled', async () => {
+  const { readers, unheard } = await stopAmidWork('SIGTERM');
+  expect(unheard).toEqual(Array(REPLYING).fill(0));
   expect(new Set(readers).size).toBe(MEMBERS);
   expect(readers).toHaveLength(MEMBERS);
 });
 
-test('kill -9 loses no mail and doubles at most 5', async () => {
-  const readers = await mailThrough('SIGKILL');
+test('kill -9 loses no accepted reply and no mail, and doubles at most 5', async () => {
+  const { readers, unheard } = await stopAmidWork('SIGKILL');
+  expect(unheard).toHaveLength(REPLYING);
+  unheard.forEach(count => expect([0, 1]).toContain(count));
   expect(new Set(readers).size).toBe(MEMBERS);
   expect(readers.length).toBeLessThanOrEqual(MEMBERS + 5);
 });
@@ -50,9 +97,8 @@ test('a recipient who stalls holds up neither that mailing nor a timed reminder'
     const { mailbox } = release;
     const club = await addLiveClub(release);
     await addMembers(club, ['Aiko', 'Slow']);
-    const gate = new EventEmitter();
-    const opened = once(gate, 'open');
-    mailbox.screen = address => address.startsWith('slow') && opened;
+    const gate = createGate();
+    mailbox.screen = address => address.startsWith('slow') && gate.opened;
     const readers = () => readersOf(mailbox.received).join();
 
     await club.addMeeting({
@@ -60,6 +106,26 @@ test('a recipient who stalls holds up neither that mailing nor a timed reminder'
       reminderOffsetsHours: [1],
     });
     await expect.poll(readers).toBe('aiko,aiko,secretary,secretary');
-    gate.emit('open');
+    gate.open();
     await expect.poll(readers).toBe('aiko,aiko,secretary,secretary,slow,slow');
+  }));
+
+test('a mailing that fills every connection does not hold up a sign-in code', () =>
+  withRelease(async release => {
+    const { mailbox } = release;
+    const club = await addLiveClub(release);
+    await fillClub(club, 12);
+    const gate = createGate();
+    let begun = 0;
+    mailbox.screen = () => {
+      begun += 1;
+      return begun <= 5 && gate.opened;
+    };
+    await club.addMeeting(comingTimes());
+    await expect.poll(() => begun).toBe(5);
+
+    const member = await signInByMail(release, club.code, 'm0@example.org');
+    expect(member.name).toBe('M0');
+    expect(await unsentCount(release)).toBe(12);
+    gate.open();
   }));

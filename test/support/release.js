@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
@@ -8,14 +9,33 @@ import { openMailbox } from '../../dev/standIns/mailbox.js';
 import { openDatabase } from '../../server/db/database.js';
 import { withDatabase } from './database.js';
 
-const bin = name =>
-  fileURLToPath(new URL(`../../server/bin/${name}.js`, import.meta.url));
+export const inCheckout = path =>
+  fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+const { scripts } = JSON.parse(readFileSync(inCheckout('package.json')));
+
+/** What a script of package.json gives to Node: its flags, then its file. */
+function nodeArguments(script) {
+  const words = /\bnode (.+)/.exec(scripts[script])[1].split(' ');
+  return words.with(-1, inCheckout(words.at(-1)));
+}
 
 // Away from the checkout, so that a developer's own .env is not read.
 const away = env => ({ cwd: tmpdir(), env: { TZ: 'UTC', ...env } });
 
-export const runBin = (name, args, env) =>
-  promisify(execFile)(process.execPath, [bin(name), ...args], away(env));
+/** `npm run <script> -- --option value …`, without the wait for npm. */
+export const runScript = (script, env, options = {}) =>
+  promisify(execFile)(
+    process.execPath,
+    [
+      ...nodeArguments(script),
+      ...Object.entries(options).flatMap(([name, value]) => [
+        `--${name}`,
+        value,
+      ]),
+    ],
+    away(env),
+  );
 
 export async function freePort() {
   const probe = createServer();
@@ -25,9 +45,8 @@ export async function freePort() {
   return port;
 }
 
-/** A server in a process of its own, once it says that it is listening. */
-export async function startProcess(script, env) {
-  const child = spawn(process.execPath, [script], away(env));
+async function listening(command, args, env) {
+  const child = spawn(command, args, away(env));
   const exited = once(child, 'exit');
   let output = '';
   await new Promise((resolve, reject) => {
@@ -52,18 +71,41 @@ export async function startProcess(script, env) {
   };
 }
 
-/** What `npm start` runs: no stand-in, and the real clock. */
-export async function startRelease({ databaseUrl, mailbox }, env) {
+/** A server in a process of its own, once it says that it is listening. */
+export const startProcess = (file, env) =>
+  listening(process.execPath, [file], env);
+
+export async function settingsFor({ databaseUrl, mailbox }) {
   const PORT = await freePort();
-  return startProcess(bin('serve'), {
+  return {
     PORT,
     DATABASE_URL: databaseUrl,
     PUBLIC_URL: `http://127.0.0.1:${PORT}`,
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'tsudoi@example.org',
+  };
+}
+
+/** What `npm start` runs: no stand-in, and the real clock. */
+export const startRelease = async (site, env) =>
+  listening(process.execPath, nodeArguments('start'), {
+    ...(await settingsFor(site)),
     ...env,
   });
-}
+
+/** The same under npm, which is then the process that `stop` signals. */
+export const startByNpm = async site =>
+  listening(
+    'npm',
+    ['start', '--prefix', inCheckout(''), '--no-update-notifier'],
+    {
+      ...(await settingsFor(site)),
+      PATH: process.env.PATH,
+      // npm runs it in the checkout, where a .env may say otherwise.
+      HOST: '127.0.0.1',
+      LOG_LEVEL: 'info',
+    },
+  );
 
 /** `npm run club:create` for the club `sakura`, whose secretary is secretary@example.org. */
 export function createClubByCommand(databaseUrl, overrides) {
@@ -77,24 +119,31 @@ export function createClubByCommand(databaseUrl, overrides) {
     'admin-email': 'secretary@example.org',
     ...overrides,
   };
-  const args = Object.entries(options).flatMap(([name, value]) => [
-    `--${name}`,
-    value,
-  ]);
-  return runBin('createClub', args, { DATABASE_URL: databaseUrl });
+  return runScript('club:create', { DATABASE_URL: databaseUrl }, options);
 }
 
-/** Gives `work` a release server on an empty database, with a mailbox. */
-export const withRelease = work =>
+/** Gives `work` what a server needs: an empty database and a mailbox. */
+export const withSite = work =>
   withDatabase(async databaseUrl => {
     const mailbox = await openMailbox();
-    const release = await startRelease({ databaseUrl, mailbox });
     const database = openDatabase(databaseUrl);
     try {
-      return await work({ ...release, databaseUrl, database, mailbox });
+      return await work({ databaseUrl, database, mailbox });
     } finally {
-      await release.stop();
       await database.close();
       await mailbox.close();
     }
   });
+
+/** Gives `work` a site with a server running on it. */
+export async function withServer(site, work, start = startRelease) {
+  const release = await start(site);
+  try {
+    return await work({ ...site, ...release });
+  } finally {
+    await release.stop();
+  }
+}
+
+export const withRelease = (work, start) =>
+  withSite(site => withServer(site, work, start));
