@@ -1,5 +1,3 @@
-import { parseArgs } from 'node:util';
-import { accept } from '../../common/schemas/check.js';
 import {
   choice,
   email,
@@ -11,9 +9,7 @@ import {
 import { clubCode } from '../../common/schemas/signIn.js';
 import { languages } from '../../common/words.js';
 import { provisionClub } from '../actions/clubs.js';
-import { openDatabase } from '../db/database.js';
-import { migrate } from '../db/migrate.js';
-import { readDatabaseUrl } from './settings.js';
+import { runCommand } from './command.js';
 
 const USAGE = `npm run club:create -- --code C --name N --timezone Asia/Tokyo \\
   --fiscal-start 7 --language en|ja --admin-name A --admin-email E`;
@@ -28,34 +24,17 @@ const schema = record({
   'admin-email': email().required(REQUIRED),
 });
 
-function readArguments() {
-  const options = Object.keys(schema.fields).map(name => [
-    name,
-    { type: 'string' },
-  ]);
-  const { values } = parseArgs({ options: Object.fromEntries(options) });
+await runCommand(USAGE, schema, async (database, options) => {
   const {
     'fiscal-start': fiscalYearStartMonth,
     'admin-name': adminName,
     'admin-email': adminEmail,
     ...rest
-  } = accept(schema, values);
-  return { ...rest, fiscalYearStartMonth, adminName, adminEmail };
-}
-
-try {
-  const facts = readArguments();
-  const databaseUrl = readDatabaseUrl();
-  await migrate(databaseUrl);
-  const database = openDatabase(databaseUrl);
-  const { club } = await provisionClub(database, facts, new Date());
-  await database.close();
-  process.stdout.write(
-    `Created ${club.name}. Sign in with the club code ${club.code} and ${facts.adminEmail}.\n`,
+  } = options;
+  const { club } = await provisionClub(
+    database,
+    { ...rest, fiscalYearStartMonth, adminName, adminEmail },
+    new Date(),
   );
-} catch (error) {
-  process.stderr.write(
-    `No club was created.\n${error.message || error.code}\n\n${USAGE}\n`,
-  );
-  process.exit(1);
-}
+  return `Created ${club.name}. Sign in with the club code ${club.code} and ${adminEmail}.`;
+});
