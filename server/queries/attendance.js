@@ -1,4 +1,5 @@
-import { isFor, jsonRows } from './fragments.js';
+import { IN_AUDIENCE } from './audience.js';
+import { jsonRows } from './fragments.js';
 import { isOnLeave } from './leaves.js';
 
 // Once a meeting is held its records are the sheet, whatever becomes of the roster.
@@ -11,7 +12,7 @@ const PEOPLE = jsonRows(`
       else 'absent' end) as result,
     case
       when r.result is not null then 'listed'
-      when not (m.active and ${isFor('e.committee_id', 'm.id')}) then 'outside'
+      when not ${IN_AUDIENCE} then 'outside'
       when e.status <> 'held' and m.joined_on <= e.starts_at::date then 'listed'
       else 'later' end as standing
   from members m

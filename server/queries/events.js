@@ -1,5 +1,12 @@
 import { EVENT_DOCUMENTS } from './documents.js';
-import { isFor, isVisible, jsonRow, jsonRows, viewer } from './fragments.js';
+import {
+  IN_PERIOD,
+  isFor,
+  isVisible,
+  jsonRow,
+  jsonRows,
+  viewer,
+} from './fragments.js';
 import { ACCEPTS_REPLIES, RESPONSE_FIELDS } from './responses.js';
 import { TALLY } from './tally.js';
 
@@ -40,8 +47,7 @@ export const UNANSWERED_EVENTS = jsonRows(`
 export const listEvents = (db, member, { from, to }, now) =>
   db.many(
     `select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS} from events e
-     where e.club_id = $club and ${isVisible('e.committee_id')}
-       and e.starts_at >= $from::date and e.starts_at < $to::date + 1
+     where e.club_id = $club and ${isVisible('e.committee_id')} and ${IN_PERIOD}
      order by e.starts_at, e.id`,
     { ...viewer(member), from, to, now },
   );

@@ -19,6 +19,10 @@ export const isFor = (committeeId, memberId) => `(
 export const isVisible = committeeId =>
   `($secretariat or ${isFor(committeeId, '$viewerId')})`;
 
+/** Whether `events e` starts on one of the club's days `$from` to `$to`. */
+export const IN_PERIOD =
+  'e.starts_at >= $from::date and e.starts_at < $to::date + 1';
+
 /** The parameters that say who is asking. */
 export const viewer = member => ({
   viewerId: member.id,

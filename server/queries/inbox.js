@@ -1,5 +1,5 @@
-import { WHY_SPARED } from './audience.js';
-import { isFor, jsonRow } from './fragments.js';
+import { inAudienceOf, WHY_SPARED } from './audience.js';
+import { jsonRow } from './fragments.js';
 import { MEMBER_LANGUAGE } from './members.js';
 import { ACCEPTS_ANSWERS } from './polls.js';
 import { ACCEPTS_REPLIES } from './responses.js';
@@ -20,8 +20,7 @@ const MESSAGES = `
   left join polls p on p.id = g.poll_id
   left join makeups k on k.id = g.makeup_id
   left join responses r on r.event_id = g.event_id and r.member_id = g.member_id
-  where g.club_id = $club and m.active
-    and ${isFor('coalesce(e.committee_id, p.committee_id)', 'm.id')}
+  where g.club_id = $club and ${inAudienceOf('coalesce(e.committee_id, p.committee_id)')}
     and (k.id is null or k.status <> 'pending' and k.reviewed_at <= g.created_at)`;
 
 /** What the message is about. `cut` says how much of its long text to take. */

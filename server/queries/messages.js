@@ -1,5 +1,9 @@
-import { IN_AUDIENCE, NEEDS_REMINDING } from './audience.js';
-import { isFor } from './fragments.js';
+import {
+  HAS_REPLIED,
+  IN_AUDIENCE,
+  inAudienceOf,
+  NEEDS_REMINDING,
+} from './audience.js';
 import { ACCEPTS_REPLIES } from './responses.js';
 
 // However many members there are, each fan-out here is one statement.
@@ -47,11 +51,10 @@ export const remindUnanswered = (db, eventIds, now) =>
     { kind: 'reminder', eventIds, now },
   );
 
-// Someone who joined the audience late counts once they are reminded, or reply.
+// A reply counts with no invitation: it may come from the calendar, well ahead of one.
 const WAS_INVITED = `(
-  e.invited_at is not null and (
-    exists (select from messages g where g.event_id = e.id and g.member_id = m.id)
-    or exists (select from responses r where r.event_id = e.id and r.member_id = m.id)))`;
+  exists (select from messages g where g.event_id = e.id and g.member_id = m.id)
+  or ${HAS_REPLIED})`;
 
 /**
  * Tells of a change to these events, or their cancellation: one notice a member,
@@ -60,7 +63,7 @@ const WAS_INVITED = `(
 export const tellInvited = (db, kind, eventIds, now) =>
   db.run(
     `with coming as (
-       select id, committee_id, invited_at,
+       select id, committee_id,
          row_number() over (order by starts_at desc) - 1 as later_events
        from events
        where club_id = $club and id = any($eventIds) and ends_at > $now
@@ -83,7 +86,7 @@ export const tellMembers = (db, message, now) =>
        (club_id, member_id, kind, announcement_id, poll_id, makeup_id, created_at, due_at)
      select $club, m.id, $kind, $announcementId, $pollId, $makeupId, $now, $now
      from members m
-     where m.club_id = $club and m.active and ${isFor('$committeeId::uuid', 'm.id')}
+     where ${inAudienceOf('$committeeId::uuid')}
        and ($memberId::uuid is null or m.id = $memberId)`,
     { ...message, now },
   );

@@ -1,9 +1,7 @@
-import { jsonRow, jsonRows } from './fragments.js';
+import { IN_PERIOD, jsonRow, jsonRows } from './fragments.js';
 
 const IS_COUNTED = `
   e.club_id = $club and e.status = 'held' and e.counts_for_attendance`;
-
-const IN_PERIOD = 'e.starts_at >= $from::date and e.starts_at < $to::date + 1';
 
 const ITS_MAKEUP = `
   from makeups k where k.credited_event_id = e.id and k.member_id = r.member_id`;

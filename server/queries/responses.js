@@ -1,4 +1,5 @@
-import { isFor, jsonRow } from './fragments.js';
+import { IN_AUDIENCE } from './audience.js';
+import { jsonRow } from './fragments.js';
 
 export const RESPONSE_FIELDS = `
   r.event_id as "eventId", r.answer, r.comment, r.guests, r.via, r.answered_at as "answeredAt"`;
@@ -15,9 +16,8 @@ export const upsertResponse = (db, reply, now) =>
   db.one(
     `with target as (
        select e.status, ${ACCEPTS_REPLIES} as open
-       from events e join members m on m.club_id = e.club_id
-       where e.club_id = $club and e.id = $eventId and m.id = $memberId and m.active
-         and ${isFor('e.committee_id', 'm.id')}
+       from events e join members m on ${IN_AUDIENCE}
+       where e.club_id = $club and e.id = $eventId and m.id = $memberId
      ), saved as (
        insert into responses as r
          (club_id, event_id, member_id, answer, comment, guests, via, answered_at)

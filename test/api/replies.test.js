@@ -1,4 +1,5 @@
 import { expect, test as base } from '../support/fixtures.js';
+import { nextMail, replyLinkIn } from '../support/mail.js';
 
 const test = base.extend({
   async invited({ server, club }, provide) {
@@ -115,4 +116,23 @@ test('guests add to the head count only while their member attends', async ({
   expect(await tally()).toMatchObject({ guests: 2, headCount: 3 });
   await invited.tap('absent');
   expect(await tally()).toMatchObject({ guests: 0, headCount: 0 });
+});
+
+test('someone who replied before the invitation hears of a change and a cancellation', async ({
+  server,
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const { id } = await club.addMeeting({ inviteAt: '2027-04-10T09:00' });
+  await aiko.put(`/events/${id}/response`, { answer: 'attend' });
+
+  await club.secretary.patch(`/events/${id}`, { place: 'Town Hall' });
+  const mail = await nextMail(server);
+  expect(mail).toMatchObject([{ to: aiko.email }]);
+  expect(await server.nobody.get(replyLinkIn(mail[0]))).toContain('Town Hall');
+
+  await club.secretary.post(`/events/${id}/cancel`);
+  expect(await nextMail(server)).toMatchObject([
+    { to: aiko.email, subject: expect.stringMatching(/cancelled/i) },
+  ]);
 });
