@@ -9,7 +9,8 @@ import { addMember } from './members.js';
 import { spend } from './rateLimits.js';
 
 export async function lookUpClub({ database, ip, now }, code) {
-  await spend(database, 'lookupsByIp', ip, now);
+  // Nothing is stored for the demo's visitor, not even a count.
+  if (code !== DEMO_CODE) await spend(database, 'lookupsByIp', ip, now);
   const club = await findClubByCode(database, code);
   if (!club) throw new Refusal('clubNotFound');
   return club;

@@ -3,8 +3,8 @@ import { Refusal } from '../../common/Refusal.js';
 import { lockClub } from '../queries/clubs.js';
 import { listStoredMembers, upsertMembers } from '../queries/members.js';
 import {
-  deleteSharedSessions,
   endAccess,
+  endSharedAccess,
   listPhoneUsers,
 } from '../queries/sessions.js';
 import { clubToday } from '../rules/clubTime.js';
@@ -12,7 +12,7 @@ import { exposedSecretariat } from '../rules/contacts.js';
 import { newMember } from '../rules/members.js';
 
 /** The roster, held against other changes until the transaction ends. */
-export async function lockRoster(db) {
+async function lockRoster(db) {
   await lockClub(db);
   return listStoredMembers(db);
 }
@@ -26,22 +26,23 @@ function guardSecretariat(roster) {
   }
 }
 
+const hasNewPhone = ({ before, after }) =>
+  phoneDigits(before.phone ?? '') !== phoneDigits(after.phone ?? '');
+
+/** That is their e-mail address, or their phone number if they had no other. */
+const lostMainAddress = ({ before, after }) =>
+  before.email
+    ? before.email !== after.email
+    : before.phone && hasNewPhone({ before, after });
+
 /** Ends the access of members who were deactivated or lost their sign-in address. */
 export async function endOutdatedAccess(db, changes) {
   const idsWhere = test => changes.filter(test).map(({ after }) => after.id);
-  const phoneUsers = await listPhoneUsers(
-    db,
-    idsWhere(
-      ({ before, after }) =>
-        phoneDigits(before.phone ?? '') !== phoneDigits(after.phone ?? ''),
-    ),
-  );
+
   await endAccess(db, [
     ...idsWhere(({ after }) => !after.active),
-    ...idsWhere(
-      ({ before, after }) => before.email && before.email !== after.email,
-    ),
-    ...phoneUsers,
+    ...idsWhere(lostMainAddress),
+    ...(await listPhoneUsers(db, idsWhere(hasNewPhone))),
   ]);
 }
 
@@ -62,5 +63,6 @@ export async function changeMember(db, id, changes) {
   await upsertMembers(db, [after]);
   await endOutdatedAccess(db, [{ before, after }]);
   // Whoever else holds that address must not become the secretariat with them.
-  if (after.role === 'secretariat') await deleteSharedSessions(db, id);
+  if (before.role === 'member' && after.role === 'secretariat')
+    await endSharedAccess(db, id);
 }

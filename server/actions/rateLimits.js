@@ -5,8 +5,10 @@ import { hashOf } from '../rules/secrets.js';
 // Those by IP leave room for 200 members behind one hotel's Wi-Fi.
 const allowances = {
   lookupsByIp: { most: 1000, minutes: 15, refusal: 'tooManyRequests' },
+  signInPagesByIp: { most: 3000, minutes: 15, refusal: 'tooManyRequests' },
   codesByIp: { most: 600, minutes: 15, refusal: 'tooManyRequests' },
   guessesByIp: { most: 1000, minutes: 15, refusal: 'tooManyRequests' },
+  failedGrantsByIp: { most: 100, minutes: 15, refusal: 'tooManyRequests' },
   unknownTokensByIp: { most: 100, minutes: 15, refusal: 'tooManyRequests' },
   codesByContact: { most: 5, minutes: 60, refusal: 'tooManyCodes' },
 };

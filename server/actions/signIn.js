@@ -24,10 +24,11 @@ const codeHash = (attempt, code) => hashOf(`${attempt} ${code}`);
 export async function openHandOff({ database, redirects, ip, now }, handOff) {
   if (!redirects.includes(handOff.redirect_uri))
     throw new Refusal('unlistedRedirect');
+  // Hits count too, or a spent limit would still tell real codes from others.
+  await spend(database, 'signInPagesByIp', ip, now);
   const club = await findClubByCode(database, handOff.club);
-  if (club && !club.isDemo) return club;
-  await spend(database, 'lookupsByIp', ip, now);
-  throw new Refusal('clubNotFound');
+  if (!club || club.isDemo) throw new Refusal('clubNotFound');
+  return club;
 }
 
 /** Sends a code, and returns the attempt's key whether or not anyone is known. */

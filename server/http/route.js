@@ -4,6 +4,8 @@ import { isId } from '../../common/schemas/fields.js';
 import { oncePerKey } from '../actions/idempotency.js';
 import { authenticate } from '../actions/sessions.js';
 import { readClubTime } from '../rules/clubTime.js';
+import { requireSecretariat } from '../rules/members.js';
+import { networkOf } from '../rules/network.js';
 import { bodyReader } from './bodies.js';
 
 /**
@@ -28,9 +30,7 @@ async function admit({ access }, writes, req, { database }, now) {
   const [, token] = /^Bearer (.+)$/i.exec(req.headers.authorization) ?? [];
   const { id, club, member } = await authenticate(database, token, now);
   if (writes && club.isDemo) throw new Refusal('demo');
-  if (access === 'secretariat' && member.role !== access) {
-    throw new Refusal('secretariatOnly');
-  }
+  if (access === 'secretariat') requireSecretariat(member);
   return { db: database.forClub(club), member, sessionId: id };
 }
 
@@ -83,7 +83,7 @@ export function mountRoute(app, route, parts) {
   app[method.toLowerCase()](path, async (req, res) => {
     res.locals.route = route;
     const caller = isPublic
-      ? { ...parts, ip: req.ip }
+      ? { ...parts, ip: networkOf(req.ip) }
       : await admit(route, writes, req, parts, parts.clock.now());
     if (readBody) await readBody(req, res);
 

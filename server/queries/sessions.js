@@ -15,13 +15,6 @@ export const touchSession = (db, id, now) =>
 export const deleteSession = (db, id) =>
   db.run('delete from sessions where club_id = $club and id = $id', { id });
 
-export const deleteSharedSessions = (db, memberId) =>
-  db.run(
-    `delete from sessions
-     where club_id = $club and member_id = $memberId and by_shared_contact`,
-    { memberId },
-  );
-
 /** Those of these members who are signed in, or signing in, by phone number. */
 export async function listPhoneUsers(db, memberIds) {
   const rows = await db.many(
@@ -35,21 +28,35 @@ export async function listPhoneUsers(db, memberIds) {
   return rows.map(({ id }) => id);
 }
 
+const END_CODES = `
+  update sign_in_attempts
+  set member_ids = array(select unnest(member_ids) except select unnest($memberIds::uuid[]))
+  where club_id = $club and member_ids && $memberIds`;
+
 /** Ends members' tokens, devices, codes, reply links and feeds for good. */
 export const endAccess = (db, memberIds) =>
   db.run(
     `with tokens as (
        delete from sessions where club_id = $club and member_id = any($memberIds)
-     ), codes as (
-       update sign_in_attempts
-       set member_ids = array(select unnest(member_ids) except select unnest($memberIds::uuid[]))
-       where club_id = $club and member_ids && $memberIds
-     ), links as (
+     ), codes as (${END_CODES}), links as (
        delete from reply_tokens where club_id = $club and member_id = any($memberIds)
      )
      update members set calendar_feed_hash = null
      where club_id = $club and id = any($memberIds)`,
     { memberIds },
+  );
+
+/** Ends a member's codes, and any sign-in through a shared address with its feed. */
+export const endSharedAccess = (db, memberId) =>
+  db.run(
+    `with tokens as (
+       delete from sessions
+       where club_id = $club and member_id = any($memberIds) and by_shared_contact
+       returning member_id
+     ), codes as (${END_CODES})
+     update members set calendar_feed_hash = null
+     where club_id = $club and id in (select member_id from tokens)`,
+    { memberIds: [memberId] },
   );
 
 /** A phone that someone else signed in on before now belongs to this session. */

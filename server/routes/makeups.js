@@ -1,4 +1,3 @@
-import { Refusal } from '../../common/Refusal.js';
 import {
   makeupListSchema,
   makeupSchema,
@@ -13,10 +12,7 @@ import {
   reopenMakeup,
   withdrawMakeup,
 } from '../actions/makeups.js';
-
-function requireSecretariat({ role }) {
-  if (role !== 'secretariat') throw new Refusal('secretariatOnly');
-}
+import { requireSecretariat } from '../rules/members.js';
 
 export default [
   {

@@ -17,7 +17,7 @@ export default [
     route: 'POST /auth/session',
     access: 'public',
     body: sessionSchema,
-    handle: ({ database, body, now }) => openSession(database, body, now),
+    handle: call => openSession(call, call.body),
   },
   {
     route: 'POST /auth/signout',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '../../common/Refusal.js';
 
 /** A whole member from the few facts that were given. */
 export const newMember = (facts, today) => ({
@@ -9,3 +10,7 @@ export const newMember = (facts, today) => ({
   joinedOn: today,
   ...facts,
 });
+
+export function requireSecretariat({ role }) {
+  if (role !== 'secretariat') throw new Refusal('secretariatOnly');
+}

@@ -1,17 +1,6 @@
 import { expect, test } from '../support/fixtures.js';
-import {
-  codeAfter,
-  openHostedLogin,
-  signInByMail,
-} from '../support/hostedLogin.js';
-
-async function askForCode(server, contact, sent = server.mailbox.received) {
-  const visit = await openHostedLogin(server.url, 'sakura');
-  return {
-    visit,
-    code: await codeAfter(sent, () => visit.submit({ contact })),
-  };
-}
+import { openHostedLogin, signInByMail } from '../support/hostedLogin.js';
+import { askForCode } from '../support/signInSteps.js';
 
 test('a club code is found whatever its case or width', async ({
   server,
