@@ -10,5 +10,3 @@ export const announcementSchema = record({
 export const correctionSchema = announcementSchema
   .shape({ notifyAgain: flag() })
   .partial();
-
-export const announcementPageSchema = record({ after: id() });

@@ -1,4 +1,5 @@
 import { choice, id, record, REQUIRED, text } from './fields.js';
+import { pageSchema } from './page.js';
 
 const LONGEST_FILE_NAME = 255;
 
@@ -18,7 +19,6 @@ export const fileFactsSchema = record({
   mimeType: text().required(REQUIRED),
 });
 
-export const documentPageSchema = record({
+export const documentPageSchema = pageSchema.shape({
   category: choice(categories),
-  after: id(),
 });

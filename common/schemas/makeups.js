@@ -11,6 +11,7 @@ import {
   rule,
   text,
 } from './fields.js';
+import { pageSchema } from './page.js';
 
 export const makeupStatuses = ['pending', 'approved', 'rejected'];
 
@@ -47,10 +48,9 @@ export const entrySchemaOn = today =>
     memberId: id().required({ code: 'makeups.chooseMember' }),
   });
 
-export const makeupListSchema = record({
+export const makeupListSchema = pageSchema.shape({
   scope: choice(['own', 'club']),
   status: choice(makeupStatuses),
-  after: id(),
 });
 
 export const previewSchema = makeupSchema.pick(['date', 'memberId']);

@@ -15,7 +15,11 @@ const reader = (middleware, refusalFor) => {
 const textRefusal = ({ status }) =>
   new Refusal(status === 413 ? 'requestTooLarge' : 'unreadable');
 
-const readJson = reader(express.json({ limit: limits.jsonBytes }), textRefusal);
+// Whatever its Content-Type: a body left unread would pass for a change of nothing.
+const readJson = reader(
+  express.json({ limit: limits.jsonBytes, type: () => true }),
+  textRefusal,
+);
 const readForm = reader(
   express.urlencoded({ limit: limits.jsonBytes }),
   textRefusal,

@@ -1,8 +1,8 @@
 import {
-  announcementPageSchema,
   announcementSchema,
   correctionSchema,
 } from '../../common/schemas/announcements.js';
+import { pageSchema } from '../../common/schemas/page.js';
 import {
   correctAnnouncement,
   sendAnnouncement,
@@ -20,7 +20,7 @@ export default [
   {
     route: 'GET /announcements',
     access: 'member',
-    query: announcementPageSchema,
+    query: pageSchema,
     handle: async ({ db, member, query }) =>
       paged(await listAnnouncements(db, member, query)),
   },

@@ -1,4 +1,4 @@
-import { id, record } from '../../common/schemas/fields.js';
+import { pageSchema } from '../../common/schemas/page.js';
 import {
   answersSchema,
   fixSchema,
@@ -27,7 +27,7 @@ export default [
   {
     route: 'GET /polls',
     access: 'member',
-    query: record({ after: id() }),
+    query: pageSchema,
     async handle({ db, member, query: { after }, now }) {
       if (after) await findPoll(db, member, after, now);
       return paged(await listPolls(db, member, after, now));

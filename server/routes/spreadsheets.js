@@ -12,8 +12,6 @@ import { replySheet } from '../views/replySheet.js';
 import { rosterSheet } from '../views/rosterSheet.js';
 import { spreadsheet } from './responders.js';
 
-const wordsOf = (member, club) => wordsFor(member.language ?? club.language);
-
 export default [
   {
     route: 'POST /members/import',
@@ -31,7 +29,7 @@ export default [
     query: exportSchema,
     async handle({ db, member, query: { format } }) {
       const sheet = rosterSheet(
-        wordsOf(member, db.club),
+        wordsFor(member.language),
         db.club,
         await listMembers(db, member),
       );
@@ -43,7 +41,7 @@ export default [
     access: 'secretariat',
     query: exportSchema,
     async handle({ db, member, params, query: { format }, now }) {
-      const words = wordsOf(member, db.club);
+      const words = wordsFor(member.language);
       const event = await findEvent(db, member, params.id, now);
       return spreadsheet({
         name: words.t('spreadsheets.repliesFile', {
