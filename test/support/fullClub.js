@@ -1,0 +1,161 @@
+import { createHash } from 'node:crypto';
+import { APP_REDIRECT } from '../../common/addresses.js';
+import { aVisit, hold } from './attendance.js';
+import { addCommittee } from './committees.js';
+import { addDocument, addNotice } from './documents.js';
+import { turnOnFeed } from './feed.js';
+import { codeAfter } from './hostedLogin.js';
+import { inboxOf } from './inbox.js';
+import { aPoll, marking } from './polls.js';
+
+/** In each text of a full club that its member Aiko must never be sent. */
+export const NOT_FOR_AIKO = 'Confidential';
+
+const HOME_PHONE = '03-5550-0199';
+
+/** Three sign-ins under way, one ready for each step after the address. */
+async function startSignIns({ nobody, sms }, club, sharer) {
+  const codeVerifier = `${club.code}-verifier-`.repeat(4);
+  const handOff = {
+    club: club.code,
+    redirect_uri: APP_REDIRECT,
+    code_challenge: createHash('sha256')
+      .update(codeVerifier)
+      .digest('base64url'),
+    state: 'a-state',
+  };
+  const submit = (path, fields) =>
+    nobody.tries.post(path, new URLSearchParams({ ...handOff, ...fields }));
+
+  async function ask() {
+    let page;
+    const code = await codeAfter(sms.sent, async () => {
+      page = await submit('/auth/login', { contact: HOME_PHONE });
+    });
+    return { code, attempt: /"attempt" value="(.+?)"/.exec(page.body)[1] };
+  }
+  async function verify() {
+    const asked = await ask();
+    await submit('/auth/code', asked);
+    return { attempt: asked.attempt, memberId: sharer.id };
+  }
+  const { headers } = await submit('/auth/member', await verify());
+  const code = new URL(headers.location).searchParams.get('code');
+  return {
+    handOff,
+    asked: await ask(),
+    verified: await verify(),
+    granted: { code, codeVerifier },
+  };
+}
+
+/** What a committee that Aiko is not on has, and what is Ben's alone. */
+async function addHiddenThings(club, ben, meeting) {
+  const title = NOT_FOR_AIKO;
+  const { id: committeeId } = await addCommittee(club, 'Nominations', [ben]);
+  const event = await club.addMeeting({
+    title,
+    type: 'committee',
+    committeeId,
+  });
+  const document = await addDocument(club, { title, eventId: event.id });
+  const poll = await club.secretary.post(
+    '/polls',
+    aPoll({ title, committeeId }),
+  );
+  const makeup = await ben.post(
+    '/makeups',
+    aVisit('2027-04-01', { note: title }),
+  );
+  await ben.put(`/events/${meeting.id}/response`, {
+    answer: 'absent',
+    comment: title,
+  });
+  return {
+    event,
+    document,
+    poll,
+    candidate: poll.candidates[0],
+    makeup,
+    spareMakeup: makeup,
+  };
+}
+
+const idsOf = things =>
+  Object.fromEntries(
+    Object.entries(things).map(([name, { id }]) => [name, id]),
+  );
+
+/**
+ * A club with something for every route to act on, under `ids` and `keys`.
+ * Routes that use a thing up have a spare, so they can be called in any order.
+ */
+export async function addFullClub(server, code = 'sakura') {
+  const club = await server.addClub({ code, name: `${code} club` });
+  const { post } = club.secretary;
+  const aiko = await club.addMember('Aiko', { phone: '090-5550-0101' });
+  const ben = await club.addMember('Ben');
+  const umi = await club.addMember('Umi', { phone: HOME_PHONE });
+  await club.addMember('Sora', { phone: HOME_PHONE, position: code });
+
+  const title = `${code} matters`;
+  const event = await club.addMeeting({ title });
+  const hidden = await addHiddenThings(club, ben, event);
+  const poll = await post('/polls', aPoll({ title }));
+  const pollToFix = await post('/polls', aPoll());
+  await ben.put(`/polls/${poll.id}/answers`, marking(poll, 'no'));
+  const apply = () => aiko.post('/makeups', aVisit('2027-04-01'));
+
+  const ids = idsOf({
+    member: ben,
+    spareMember: await post('/members', { name: 'Chie' }),
+    leave: await post(`/members/${ben.id}/leaves`, {
+      from: '2027-06-01',
+      to: '2027-06-30',
+    }),
+    committee: await addCommittee(club, title, [aiko, ben]),
+    spareCommittee: await addCommittee(club, 'Spare'),
+    event,
+    eventToEdit: await club.addMeeting(),
+    spareEvent: await club.addMeeting(),
+    heldEvent: await hold(club, '2027-03-30', { present: [aiko] }),
+    makeup: await apply(),
+    makeupToReject: await apply(),
+    approvedMakeup: await post(`/makeups/${(await apply()).id}/approve`),
+    spareMakeup: await apply(),
+    poll,
+    candidate: poll.candidates[0],
+    pollToFix,
+    candidateToFix: pollToFix.candidates[0],
+    sparePoll: await post('/polls', aPoll()),
+    notice: await addNotice(club, {
+      title,
+      attachmentIds: [hidden.document.id],
+    }),
+    spareNotice: await addNotice(club),
+    document: await addDocument(club, { title }),
+    spareDocument: await addDocument(club),
+  });
+  const invitation = (await inboxOf(umi)).find(
+    ({ eventId }) => eventId === event.id,
+  );
+  const keys = {
+    ...(await startSignIns(server, club, umi)),
+    replyToken: invitation.replyToken,
+    feedToken: /([\w-]+)\.ics$/.exec(await turnOnFeed(umi))[1],
+  };
+
+  return {
+    ...club,
+    aiko,
+    ben,
+    ids,
+    keys,
+    hiddenIds: idsOf(hidden),
+    /** The least caller with this access, in a session that they may end. */
+    callerWith: async access =>
+      access === 'public'
+        ? server.nobody
+        : club.signIn(access === 'member' ? aiko : club.secretary),
+  };
+}

@@ -1,0 +1,57 @@
+import { bare, on, REPLY, VISIT, YEAR } from './parts.js';
+
+export default {
+  'POST /auth/signout': bare,
+  'GET /home': bare,
+  'GET /club': bare,
+  'GET /messages': bare,
+  'PATCH /me': () => ({
+    json: {
+      language: 'ja',
+      mailPreference: 'always',
+      muteReminders: false,
+      muteAnnouncements: false,
+    },
+  }),
+  'GET /me/attendance': () => ({ query: YEAR }),
+  'GET /me/calendar-feed': bare,
+  'POST /me/calendar-feed': bare,
+  'DELETE /me/calendar-feed': bare,
+  'PUT /devices': () => ({
+    json: { pushToken: 'a-push-token', platform: 'ios' },
+  }),
+  'DELETE /devices': bare,
+
+  'GET /members': bare,
+  'GET /members/:id': on('member'),
+  'GET /committees': bare,
+  'GET /committees/:id': on('committee'),
+
+  'GET /events': () => ({ query: YEAR }),
+  'GET /events/:id': on('event'),
+  'PUT /events/:id/response': ({ event }) => ({ params: [event], json: REPLY }),
+
+  'GET /makeups': ({ makeup }) => ({
+    query: { status: 'pending', after: makeup },
+  }),
+  'GET /makeups/preview': () => ({ query: { date: VISIT.date } }),
+  'POST /makeups': () => ({ json: VISIT }),
+  'DELETE /makeups/:id': on('spareMakeup'),
+
+  'GET /polls': ({ poll }) => ({ query: { after: poll } }),
+  'GET /polls/:id': on('poll'),
+  'PUT /polls/:id/answers': ({ poll, candidate }) => ({
+    params: [poll],
+    json: { answers: [{ candidateId: candidate, mark: 'yes' }] },
+  }),
+
+  'GET /announcements': ({ notice }) => ({ query: { after: notice } }),
+  'GET /announcements/:id': on('notice'),
+  'POST /announcements/:id/read': on('notice'),
+  'GET /document-categories': bare,
+  'GET /documents': ({ document }) => ({
+    query: { category: 'newsletter', after: document },
+  }),
+  'GET /documents/:id': on('document'),
+  'GET /documents/:id/file': on('document'),
+};

@@ -1,0 +1,177 @@
+import { aMeeting } from '../clubs.js';
+import { aNotice } from '../documents.js';
+import { aPoll } from '../polls.js';
+import { bare, on, REPLY, VISIT, YEAR } from './parts.js';
+
+const MEMBER = {
+  name: 'Daichi',
+  kana: 'だいち',
+  position: 'Treasurer',
+  phone: '090-5550-0102',
+  email: 'daichi@example.org',
+  role: 'member',
+  active: true,
+  exemptFromAttendance: false,
+  joinedOn: '2020-07-01',
+};
+const POLL_DETAILS = {
+  title: 'Outing',
+  description: 'By coach',
+  closesAt: '2027-04-12T17:00',
+};
+
+const committeeOf = ({ member }) => ({
+  name: 'Youth',
+  sortOrder: 1,
+  members: [{ memberId: member, role: 'chair' }],
+});
+
+const gatheringOf = ({ committee }) => ({
+  type: 'committee',
+  committeeId: committee,
+  title: 'Planning',
+  place: 'Town Hall',
+  agenda: 'The budget',
+  countsForAttendance: false,
+  reminderOffsetsHours: [24],
+});
+
+const eventOf = ids =>
+  aMeeting({ ...gatheringOf(ids), inviteAt: '2027-04-05T08:00' });
+
+export default {
+  'GET /todo': bare,
+  'PATCH /club': () => ({
+    json: {
+      name: 'New name',
+      language: 'en',
+      fiscalYearStartMonth: 7,
+      makeupWindowDays: 30,
+      exemptCountWhenPresent: true,
+    },
+  }),
+
+  'POST /members': () => ({ json: MEMBER }),
+  'PATCH /members/:id': ({ spareMember }) => ({
+    params: [spareMember],
+    json: MEMBER,
+  }),
+  'GET /members/:id/attendance': ({ member }) => ({
+    params: [member],
+    query: YEAR,
+  }),
+  'GET /members/:id/leaves': on('member'),
+  'POST /members/:id/leaves': ({ member }) => ({
+    params: [member],
+    json: YEAR,
+  }),
+  'DELETE /members/:id/leaves/:leaveId': on('member', 'leave'),
+  'GET /members/export': () => ({ query: { format: 'csv' } }),
+  'POST /members/import': () => ({
+    multipart: {
+      commit: true,
+      columns: 'name,email',
+      encoding: 'UTF-8',
+      dateOrder: 'dmy',
+      sheet: '',
+    },
+    file: {
+      name: 'roster.csv',
+      type: 'text/csv',
+      content: 'Name,E-mail\nEmi,emi@example.org',
+    },
+  }),
+  'POST /committees': ids => ({ json: committeeOf(ids) }),
+  'PATCH /committees/:id': ids => ({
+    params: [ids.committee],
+    json: committeeOf(ids),
+  }),
+  'DELETE /committees/:id': on('spareCommittee'),
+
+  'POST /events': ids => ({ json: eventOf(ids) }),
+  'PATCH /events/:id': ids => ({
+    params: [ids.eventToEdit],
+    json: { ...eventOf(ids), scope: 'following' },
+  }),
+  'POST /events/:id/cancel': ({ spareEvent }) => ({
+    params: [spareEvent],
+    json: { scope: 'one' },
+  }),
+  'POST /event-series': ids => ({
+    json: {
+      ...gatheringOf(ids),
+      from: '2027-05-01',
+      until: '2027-05-31',
+      weekday: 2,
+      everyWeeks: null,
+      weeksOfMonth: [1, 3],
+      startTime: '12:30',
+      endTime: '13:30',
+      deadlineHoursBefore: 24,
+      inviteDaysBefore: 7,
+      skipDates: ['2027-05-04'],
+    },
+  }),
+  'POST /events/:id/remind': on('event'),
+  'GET /events/:id/export': ({ event }) => ({
+    params: [event],
+    query: { format: 'csv' },
+  }),
+  'PUT /events/:id/responses/:memberId': ({ event, member }) => ({
+    params: [event, member],
+    json: REPLY,
+  }),
+  'GET /events/:id/attendance': on('heldEvent'),
+  'PUT /events/:id/attendance': ({ heldEvent, member }) => ({
+    params: [heldEvent],
+    json: { records: [{ memberId: member, result: 'absent', exempt: false }] },
+  }),
+  'GET /reports/attendance': () => ({ query: { ...YEAR, format: 'csv' } }),
+
+  // Members' routes, with the fields that are the secretariat's.
+  'GET /makeups': ({ makeup }) => ({ query: { scope: 'club', after: makeup } }),
+  'GET /makeups/preview': ({ member }) => ({
+    query: { date: VISIT.date, memberId: member },
+  }),
+  'POST /makeups': ({ member }) => ({
+    json: { ...VISIT, memberId: member, approve: true },
+  }),
+
+  'POST /makeups/:id/approve': on('makeup'),
+  'POST /makeups/:id/reject': ({ makeupToReject }) => ({
+    params: [makeupToReject],
+    json: { reason: 'No card' },
+  }),
+  'POST /makeups/:id/reopen': on('approvedMakeup'),
+
+  'POST /polls': ({ committee }) => ({
+    json: aPoll({ ...POLL_DETAILS, committeeId: committee }),
+  }),
+  'PATCH /polls/:id': ({ poll }) => ({ params: [poll], json: POLL_DETAILS }),
+  'DELETE /polls/:id': on('sparePoll'),
+  'POST /polls/:id/fix': ({ pollToFix, candidateToFix }) => ({
+    params: [pollToFix],
+    json: { candidateId: candidateToFix },
+  }),
+
+  'POST /announcements': ({ document }) => ({
+    json: aNotice({ attachmentIds: [document] }),
+  }),
+  'PATCH /announcements/:id': ({ notice, document }) => ({
+    params: [notice],
+    json: aNotice({ attachmentIds: [document], notifyAgain: false }),
+  }),
+  'DELETE /announcements/:id': on('spareNotice'),
+  'GET /announcements/:id/unread': on('notice'),
+  'POST /documents': ({ event }) => ({
+    multipart: {
+      title: 'Menu',
+      category: 'material',
+      fileName: 'menu.pdf',
+      eventId: event,
+      purpose: 'notice',
+    },
+    file: { name: 'menu.pdf', type: 'application/pdf', content: '%PDF-1.4' },
+  }),
+  'DELETE /documents/:id': on('spareDocument'),
+};
