@@ -1,5 +1,9 @@
+import { resolve } from 'node:path';
 import compression from 'compression';
 import express from 'express';
+
+const NO_BUILD =
+  'The app has not been built. Run "npm run build" on the server, then reload this page.';
 
 /** The app's browser build. Every address that is not a file opens the app. */
 export function desk(appDir) {
@@ -20,6 +24,11 @@ export function desk(appDir) {
       root: appDir,
       headers: { 'Cache-Control': 'no-cache' },
     }),
+  );
+  router.use((error, req, res, next) =>
+    error.code === 'ENOENT' && error.path === resolve(appDir, 'index.html')
+      ? res.status(404).type('text').send(NO_BUILD)
+      : next(error),
   );
   return router;
 }
