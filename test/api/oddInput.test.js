@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { foldTyped } from '../../common/folding.js';
 import { expect, test } from '../support/fixtures.js';
 import { addFullClub } from '../support/fullClub.js';
 import {
@@ -101,4 +102,18 @@ test('a change that is not JSON is refused, not answered as if it were saved', a
     status: 400,
     body: { code: 'unreadable' },
   });
+});
+
+test('a megabyte of accents is cut short before it is normalised, and refused', async ({
+  server,
+}) => {
+  const accented = count =>
+    `a${'\u0301'.repeat(count)}${'\u0316'.repeat(count)}`;
+  // First, since the request would otherwise run for minutes.
+  expect(foldTyped(accented(100))).toHaveLength(30);
+
+  const clubCode = accented(250_000);
+  expect(
+    (await server.nobody.tries.post('/auth/session', { clubCode })).body.fields,
+  ).toHaveProperty('clubCode');
 });
