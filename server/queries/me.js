@@ -2,7 +2,7 @@ import { MEMBER_LANGUAGE } from './members.js';
 
 /** What members know of their own account. Needs `members m` and `clubs c`. */
 export const OWN_FIELDS = `
-  m.id, m.name, m.role, ${MEMBER_LANGUAGE} as language,
+  m.id, m.auth_subject as "authSubject", m.name, m.role, ${MEMBER_LANGUAGE} as language,
   m.mail_preference as "mailPreference", m.mute_reminders as "muteReminders",
   m.mute_announcements as "muteAnnouncements"`;
 

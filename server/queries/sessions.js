@@ -1,8 +1,9 @@
 export const insertSession = (db, session, now) =>
   db.run(
     `insert into sessions
-       (club_id, member_id, token_hash, by_phone, by_shared_contact, last_used_at)
-     values ($club, $memberId, $tokenHash, $byPhone, $shared, $now)`,
+       (club_id, member_id, subject, token_hash, by_phone, by_shared_contact, last_used_at)
+     select $club, id, auth_subject, $tokenHash, $byPhone, $shared, $now
+     from members where club_id = $club and id = $memberId`,
     { byPhone: false, shared: false, ...session, now },
   );
 

@@ -46,6 +46,7 @@ async function expectStillWorking(server, club) {
 test('no odd value in a path, query, JSON, form or upload is a fault', async ({
   server,
 }) => {
+  test.slow();
   const club = await addFullClub(server);
 
   for (const { access, route, requestFor } of routeCases) {

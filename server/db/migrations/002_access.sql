@@ -17,6 +17,7 @@ create table sessions (
   club_id uuid not null,
   member_id uuid not null,
   token_hash bytea not null unique,
+  subject uuid not null,
   by_phone boolean not null,
   by_shared_contact boolean not null,
   last_used_at timestamptz not null,

@@ -12,7 +12,7 @@ export const findSession = (database, tokenHash, now) =>
        ${jsonRow(`select ${CLUB_FIELDS}`)} as club,
        ${jsonRow(`select ${OWN_FIELDS}`)} as member
      from sessions s
-     join members m on m.id = s.member_id and m.active
+     join members m on m.auth_subject = s.subject and m.active
      join clubs c on c.id = s.club_id
      where s.token_hash = $tokenHash
        and s.last_used_at > $now::timestamptz - ${SESSION_LIFE}`,
