@@ -2,7 +2,8 @@ import { foldName, foldTyped } from '../../common/folding.js';
 import { Refusal } from '../../common/Refusal.js';
 import { email, record, REQUIRED, text } from '../../common/schemas/fields.js';
 import { clubCode } from '../../common/schemas/signIn.js';
-import { changeMember, lockRoster } from '../actions/members.js';
+import { changeMember } from '../actions/members.js';
+import { listStoredMembers } from '../queries/members.js';
 import { findClubByCode } from '../queries/unscoped/clubs.js';
 import { runCommand } from './command.js';
 
@@ -39,7 +40,7 @@ await runCommand(USAGE, schema, async (database, options) => {
   const club = await findClubByCode(database, options.code);
   if (!club || club.isDemo) throw new Refusal('clubNotFound');
   const db = database.forClub(club);
-  const members = (await lockRoster(db)).filter(({ active }) => active);
+  const members = (await listStoredMembers(db)).filter(({ active }) => active);
 
   if (!options.member) {
     if (options.email)
