@@ -17,7 +17,7 @@ export default {
   makeupRejected: {
     status: 409,
     en: 'This make-up has already been rejected',
-    ja: 'このメークアップはすでに却下されています',
+    ja: 'このメークアップはすでに不承認になっています',
   },
   makeupPending: {
     status: 409,

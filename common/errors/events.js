@@ -7,7 +7,7 @@ export default {
   eventCancelled: {
     status: 409,
     en: 'This event was cancelled',
-    ja: 'この行事は中止になりました',
+    ja: 'この予定は中止になりました',
   },
   eventHeld: {
     status: 409,

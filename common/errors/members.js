@@ -7,6 +7,6 @@ export default {
   committeeInUse: {
     status: 409,
     en: 'This committee has events or polls, so it cannot be deleted',
-    ja: 'この委員会には行事または日程調整があるため、削除できません',
+    ja: 'この委員会には予定または日程調整があるため、削除できません',
   },
 };
