@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { APP_REDIRECT, browserRedirect } from '../common/addresses.js';
+import { createSessionFinder } from './actions/sessions.js';
 import { createMailer } from './channels/mail.js';
 import { openDatabase } from './db/database.js';
 import { createLog } from './log.js';
@@ -29,11 +30,14 @@ export function createParts(settings, handedIn = {}) {
     appDir = fileURLToPath(new URL('../dist', import.meta.url)),
   } = handedIn;
 
+  const database = openDatabase(databaseUrl, {
+    log,
+    patienceMs: DATABASE_PATIENCE_MS,
+  });
+
   return {
-    database: openDatabase(databaseUrl, {
-      log,
-      patienceMs: DATABASE_PATIENCE_MS,
-    }),
+    database,
+    sessions: createSessionFinder(database, clock),
     channels: {
       mail: createMailer(settings),
       // Its own connections, so that a code never queues behind a mailing.

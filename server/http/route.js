@@ -26,12 +26,12 @@ import { bodyReader } from './bodies.js';
 
 const ACCESS = ['public', 'member', 'secretariat'];
 
-async function admit({ access }, writes, req, { database }, now) {
+async function admit({ access }, writes, req, parts, now) {
   const [, token] = /^Bearer (.+)$/i.exec(req.headers.authorization) ?? [];
-  const { id, club, member } = await authenticate(database, token, now);
+  const { id, club, member } = await authenticate(parts, token, now);
   if (writes && club.isDemo) throw new Refusal('demo');
   if (access === 'secretariat') requireSecretariat(member);
-  return { db: database.forClub(club), member, sessionId: id };
+  return { db: parts.database.forClub(club), member, sessionId: id };
 }
 
 function readParam([name, value]) {

@@ -4,11 +4,11 @@ import { viewer } from './fragments.js';
 import { UNANSWERED_POLLS } from './polls.js';
 import { OWN_MONTHS } from './rates.js';
 
+const HOME = `
+  select ${NEXT_MEETING} as "nextMeeting", ${UNANSWERED_EVENTS} as events,
+    ${UNANSWERED_POLLS} as polls, ${LATEST_ANNOUNCEMENTS} as announcements,
+    ${UNREAD_COUNT} as "unreadCount", ${OWN_MONTHS} as months`;
+
 /** Everything on Home, in one statement. `year` is the fiscal year's period. */
 export const findHome = (db, member, year, now) =>
-  db.one(
-    `select ${NEXT_MEETING} as "nextMeeting", ${UNANSWERED_EVENTS} as events,
-       ${UNANSWERED_POLLS} as polls, ${LATEST_ANNOUNCEMENTS} as announcements,
-       ${UNREAD_COUNT} as "unreadCount", ${OWN_MONTHS} as months`,
-    { ...viewer(member), ...year, now },
-  );
+  db.one(HOME, { ...viewer(member), ...year, now });

@@ -4,19 +4,19 @@ import { OWN_FIELDS } from '../me.js';
 
 export const SESSION_LIFE = `interval '2160 hours'`;
 
-/** Who holds a token: `{id, stale, club, member}`, or null. */
-export const findSession = (database, tokenHash, now) =>
-  database.maybe(
-    `select s.id,
+/** Who holds each of these tokens: `{id, stale, club, member}` with its `index`, if anyone. */
+export const listSessions = (database, tokenHashes, now) =>
+  database.many(
+    `select given.place - 1 as index, s.id,
        not c.is_demo and s.last_used_at < $now::timestamptz - interval '10 minutes' as stale,
        ${jsonRow(`select ${CLUB_FIELDS}`)} as club,
        ${jsonRow(`select ${OWN_FIELDS}`)} as member
-     from sessions s
+     from unnest($tokenHashes::bytea[]) with ordinality as given (token_hash, place)
+     join sessions s using (token_hash)
      join members m on m.auth_subject = s.subject and m.active
      join clubs c on c.id = s.club_id
-     where s.token_hash = $tokenHash
-       and s.last_used_at > $now::timestamptz - ${SESSION_LIFE}`,
-    { tokenHash, now },
+     where s.last_used_at > $now::timestamptz - ${SESSION_LIFE}`,
+    { tokenHashes, now },
   );
 
 /** Spends the one-time code that the hosted page gave the app. */
