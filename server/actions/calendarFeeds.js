@@ -5,9 +5,9 @@ import { hashOf, newSecret } from '../rules/secrets.js';
 import { refuseUnknownToken } from './rateLimits.js';
 
 /** A new token, which ends the member's old one. Only its hash is kept. */
-export async function issueFeedToken(db, memberId) {
+export async function issueFeedToken(db, sessionId) {
   const token = newSecret();
-  await saveFeedHash(db, memberId, hashOf(token));
+  await saveFeedHash(db, sessionId, hashOf(token));
   return token;
 }
 

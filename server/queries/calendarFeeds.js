@@ -8,11 +8,13 @@ export const findFeedState = (db, memberId) =>
   );
 
 /** A null `tokenHash` turns the feed off. */
-export const saveFeedHash = (db, memberId, tokenHash) =>
+export const saveFeedHash = (db, sessionId, tokenHash) =>
   db.run(
-    `update members set calendar_feed_hash = $tokenHash
-     where club_id = $club and id = $memberId and active`,
-    { memberId, tokenHash },
+    `update members m
+     set calendar_feed_hash = $tokenHash, feed_by_shared_contact = s.by_shared_contact
+     from sessions s
+     where s.club_id = $club and s.id = $sessionId and m.id = s.member_id and m.active`,
+    { sessionId, tokenHash },
   );
 
 /** The past year's events and every future one that the member may see. */

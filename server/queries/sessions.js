@@ -47,16 +47,15 @@ export const endAccess = (db, memberIds) =>
     { memberIds },
   );
 
-/** Ends a member's codes, and any sign-in through a shared address with its feed. */
+/** Ends a member's codes, and any sign-in or feed made through a shared address. */
 export const endSharedAccess = (db, memberId) =>
   db.run(
     `with tokens as (
        delete from sessions
        where club_id = $club and member_id = any($memberIds) and by_shared_contact
-       returning member_id
      ), codes as (${END_CODES})
      update members set calendar_feed_hash = null
-     where club_id = $club and id in (select member_id from tokens)`,
+     where club_id = $club and id = any($memberIds) and feed_by_shared_contact`,
     { memberIds: [memberId] },
   );
 

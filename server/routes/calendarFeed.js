@@ -13,16 +13,16 @@ export default [
     status: 201,
     // A transaction would keep the secret address, as an Idempotency-Key's result.
     transaction: false,
-    async handle({ db, member, publicUrl }) {
-      const token = await issueFeedToken(db, member.id);
+    async handle({ db, sessionId, publicUrl }) {
+      const token = await issueFeedToken(db, sessionId);
       return { url: `${publicUrl}/feeds/${token}.ics` };
     },
   },
   {
     route: 'DELETE /me/calendar-feed',
     access: 'member',
-    async handle({ db, member }) {
-      await saveFeedHash(db, member.id, null);
+    async handle({ db, sessionId }) {
+      await saveFeedHash(db, sessionId, null);
     },
   },
   {

@@ -1,3 +1,5 @@
+import { issueToken } from '../../server/actions/sessions.js';
+import { callerFor } from '../support/caller.js';
 import { turnOnFeed } from '../support/feed.js';
 import { expect, test } from '../support/fixtures.js';
 import { inboxOf } from '../support/inbox.js';
@@ -81,4 +83,26 @@ test('whoever shared an address does not follow a member into the secretariat', 
   ).toBe(401);
   expect((await server.nobody.tries.get(feed)).status).toBe(404);
   expect((await kept.visit.submit({ code: kept.code })).status).toBe(400);
+});
+
+test('promotion ends a feed made through a shared address after its sign-out, and no other', async ({
+  server,
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const umi = await club.addMember('Umi');
+  const token = await issueToken(
+    server.database.forClub(club),
+    { memberId: umi.id, shared: true },
+    server.clock.now(),
+  );
+  const sharer = callerFor(server.url, token);
+  const [own, shared] = [await turnOnFeed(aiko), await turnOnFeed(sharer)];
+  await sharer.post('/auth/signout');
+
+  for (const { id } of [aiko, umi])
+    await club.secretary.patch(`/members/${id}`, { role: 'secretariat' });
+
+  expect((await server.nobody.tries.get(own)).status).toBe(200);
+  expect((await server.nobody.tries.get(shared)).status).toBe(404);
 });

@@ -33,6 +33,8 @@ create table members (
   mute_reminders boolean not null default false,
   mute_announcements boolean not null default false,
   calendar_feed_hash bytea unique,
+  -- Whether whoever made the feed had signed in through a shared address.
+  feed_by_shared_contact boolean not null default false,
   unique (club_id, id)
 );
 
