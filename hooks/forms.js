@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { getIn, useFormikContext } from 'formik';
+import { useEffect } from 'react';
+import { platform } from '../platform/current.js';
 import { useConfirm } from './dialog.js';
 import { useWords } from './words.js';
 
@@ -20,12 +22,19 @@ export function useFormField(name) {
   };
 }
 
-/** Asks before the screen is left while there is something to lose. */
-export function useLeaveGuard(hasChanges) {
+/**
+ * Asks before the screen or the browser's tab is left while there is something
+ * to lose. A save that is under way outlives the screen, but not the tab.
+ */
+export function useLeaveGuard(hasChanges, saving = false) {
   const { t } = useWords();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  usePreventRemove(hasChanges, async ({ data }) => {
+  useEffect(
+    () => (hasChanges ? platform.page?.askBeforeClosing() : undefined),
+    [hasChanges],
+  );
+  usePreventRemove(hasChanges && !saving, async ({ data }) => {
     const leave = await confirm({
       title: t('general.leaveTitle'),
       message: t('general.leaveMessage'),

@@ -5,6 +5,7 @@ import {
   useOpenedMessage,
 } from '../hooks/notifications.js';
 import { useWords } from '../hooks/words.js';
+import * as screens from '../screens/index.js';
 import { renderHeader } from './Header.jsx';
 import { stackRoutes } from './routes/index.js';
 import Tabs from './Tabs.jsx';
@@ -26,11 +27,11 @@ function SignedInStack() {
       />
       {stackRoutes
         .filter(route => isSecretariat || !route.secretariat)
-        .map(({ name, screen, title }) => (
+        .map(({ name, screen = name, title }) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={screen}
+            component={screens[screen]}
             options={{ title: t(title) }}
           />
         ))}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsSecretariat } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
+import * as screens from '../screens/index.js';
 import { renderHeader } from './Header.jsx';
 import tabRoutes from './routes/tabs.js';
 import { renderTabBar } from './TabBar.jsx';
@@ -19,11 +20,11 @@ function Tabs() {
     >
       {tabRoutes
         .filter(route => isSecretariat || !route.secretariat)
-        .map(({ name, screen, title, icon }) => (
+        .map(({ name, title, icon }) => (
           <Tab.Screen
             key={name}
             name={name}
-            component={screen}
+            component={screens[name]}
             options={{ title: t(title), icon, headerShown: name !== 'Home' }}
           />
         ))}

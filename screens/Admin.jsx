@@ -1,5 +1,4 @@
-import { FirstSteps, Menu } from '../components/Admin/index.js';
-import { Todo } from '../components/Attendance/index.js';
+import { FirstSteps, Menu, Todo } from '../components/Admin/index.js';
 import { Loaded, Screen } from '../components/global/index.js';
 import { useTodo } from '../hooks/attendance.js';
 

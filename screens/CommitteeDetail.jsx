@@ -1,6 +1,5 @@
 import { CommitteeCard } from '../components/Committees/index.js';
-import { Empty, ListScreen } from '../components/global/index.js';
-import { MemberRow } from '../components/Members/index.js';
+import { Empty, ListScreen, MemberRow } from '../components/global/index.js';
 import { useCommittee } from '../hooks/committees.js';
 import { useWords } from '../hooks/words.js';
 import { isGone } from '../utils/failures.js';

@@ -15,6 +15,7 @@ import { useToday } from '../hooks/clubTime.js';
 import { useEvent, useSaveEvent } from '../hooks/events.js';
 import { useWords } from '../hooks/words.js';
 import { blankEvent, eventToForm } from '../utils/eventForm.js';
+import { optionsOf } from '../utils/options.js';
 
 const schema = eventSchema.shape(scopeSchema.fields);
 
@@ -44,10 +45,7 @@ function EventEditor({ route, navigation }) {
                 name="scope"
                 label={t('series.appliesTo')}
                 hint={t('series.appliesToHint')}
-                options={scopes.map(value => ({
-                  value,
-                  label: t(`series.scope.${value}`),
-                }))}
+                options={optionsOf(t, 'series.scope', scopes)}
               />
             </Panel>
           )}

@@ -14,6 +14,7 @@ import {
 } from '../components/Makeups/index.js';
 import { useMakeups } from '../hooks/makeups.js';
 import { useWords } from '../hooks/words.js';
+import { optionsOf } from '../utils/options.js';
 
 function MakeupApprovals({ route, navigation }) {
   const { status = 'pending' } = route.params ?? {};
@@ -27,10 +28,7 @@ function MakeupApprovals({ route, navigation }) {
         header={
           <Choices
             label={t('makeups.show')}
-            options={makeupStatuses.map(value => ({
-              value,
-              label: t(`makeups.status.${value}`),
-            }))}
+            options={optionsOf(t, 'makeups.status', makeupStatuses)}
             value={status}
             onChange={value => navigation.setParams({ status: value })}
           />

@@ -1,14 +1,15 @@
 import { useState } from 'react';
-import { ExportButtons } from '../components/Exports/index.js';
 import {
   Button,
   Choices,
   Empty,
+  ExportButtons,
   IconButton,
   ListScreen,
+  MemberRow,
+  NobodyFound,
   SearchBox,
 } from '../components/global/index.js';
-import { MemberRow, NobodyFound } from '../components/Members/index.js';
 import { useRoster } from '../hooks/members.js';
 import { useWords } from '../hooks/words.js';
 

@@ -1,10 +1,10 @@
-import { ListScreen, SearchBox } from '../components/global/index.js';
 import {
-  CommitteeFilter,
+  ListScreen,
   MemberRow,
   NobodyFound,
-  RosterSummary,
-} from '../components/Members/index.js';
+  SearchBox,
+} from '../components/global/index.js';
+import { CommitteeFilter, RosterSummary } from '../components/Members/index.js';
 import { useCommitteeFilter } from '../hooks/committees.js';
 import { useRoster } from '../hooks/members.js';
 

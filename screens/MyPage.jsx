@@ -1,5 +1,4 @@
 import { OwnAttendance } from '../components/Attendance/index.js';
-import { CalendarFeed } from '../components/Calendar/index.js';
 import {
   Hero,
   HeroLine,
@@ -7,7 +6,11 @@ import {
   Panel,
   Screen,
 } from '../components/global/index.js';
-import { Account, DemoBanner } from '../components/MyPage/index.js';
+import {
+  Account,
+  CalendarFeed,
+  DemoBanner,
+} from '../components/MyPage/index.js';
 import { NotificationSettings } from '../components/Notifications/index.js';
 import { useClub, useMe } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';

@@ -1,14 +1,13 @@
 import {
-  Avatar,
   Banner,
   Empty,
   ListScreen,
-  Row,
+  MemberRow,
 } from '../components/global/index.js';
 import { useYetToRead } from '../hooks/notices.js';
 import { useWords } from '../hooks/words.js';
 
-function NoticeUnread({ route, navigation }) {
+function NoticeUnread({ route }) {
   const { t } = useWords();
   const members = useYetToRead(route.params.id);
   return (
@@ -22,12 +21,7 @@ function NoticeUnread({ route, navigation }) {
         <Empty icon="checkmark-done-outline" title={t('notices.allRead')} />
       }
       renderItem={({ memberId, name, kana }) => (
-        <Row
-          leading={<Avatar name={name} />}
-          title={name}
-          subtitle={kana}
-          onPress={() => navigation.navigate('MemberDetail', { id: memberId })}
-        />
+        <MemberRow id={memberId} name={name} subtitle={kana} />
       )}
     />
   );

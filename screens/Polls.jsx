@@ -1,4 +1,4 @@
-import { Button, Empty, Screen } from '../components/global/index.js';
+import { Button, Empty, Screen, ShowMore } from '../components/global/index.js';
 import { PollGroup } from '../components/Polls/index.js';
 import { useIsSecretariat } from '../hooks/account.js';
 import { usePolls } from '../hooks/polls.js';
@@ -42,10 +42,7 @@ function Polls({ navigation }) {
             polls={polls.filter(({ status }) => status !== 'open')}
           />
           {query.hasNextPage && (
-            <Button
-              look="plain"
-              icon="chevron-down"
-              label={t('general.showMore')}
+            <ShowMore
               busy={query.isFetchingNextPage}
               onPress={() => query.fetchNextPage()}
             />

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
-import { Row, Text } from '../global/index.js';
-import FirstFew from './FirstFew.jsx';
-import NoMeetings from './NoMeetings.jsx';
-import ResultPill from './ResultPill.jsx';
+import {
+  FirstFew,
+  NoMeetings,
+  ResultPill,
+  Row,
+  Text,
+} from '../global/index.js';
 
 /** What one member was at each meeting. */
 function MeetingResults({ meetings, few }) {

@@ -1,12 +1,4 @@
 export { default as Counts } from './Counts.jsx';
-export { default as FirstFew } from './FirstFew.jsx';
 export { default as MeetingResults } from './MeetingResults.jsx';
-export { default as MonthChart } from './MonthChart.jsx';
-export { default as NoMeetings } from './NoMeetings.jsx';
 export { default as OwnAttendance } from './OwnAttendance.jsx';
-export { default as PeriodFields } from './PeriodFields.jsx';
-export { default as RateBar } from './RateBar.jsx';
 export { default as RateCard } from './RateCard.jsx';
-export { default as ResultPill } from './ResultPill.jsx';
-export { default as Todo } from './Todo.jsx';
-export { default as YearStepper } from './YearStepper.jsx';

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useNameSearch } from '../../hooks/search.js';
 import { useTickActions } from '../../hooks/sheet.js';
 import { useWords } from '../../hooks/words.js';
-import { FirstFew } from '../Attendance/index.js';
-import { Banner, Button, SearchBox, Sheet } from '../global/index.js';
+import { Banner, Button, FirstFew, SearchBox, Sheet } from '../global/index.js';
 
 /** Those who joined after the meeting, any of whom can be put on its sheet. */
 function LeftOut({ eventId, people }) {

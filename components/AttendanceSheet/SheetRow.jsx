@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { useTickActions, useTicks } from '../../hooks/sheet.js';
 import { useWords } from '../../hooks/words.js';
-import { ResultPill } from '../Attendance/index.js';
-import { Checkable, Icon, Text } from '../global/index.js';
+import { Checkable, Icon, ResultPill, Text } from '../global/index.js';
 import RowOptions from './RowOptions.jsx';
 
 /** Listens to its own tick alone, so a tap draws this row and no other. */

@@ -1,11 +1,2 @@
-export { default as CalendarFeed } from './CalendarFeed.jsx';
-export { default as DayCell } from './DayCell.jsx';
 export { default as DayList } from './DayList.jsx';
-export { default as EventRow } from './EventRow.jsx';
-export { default as FeedAddress } from './FeedAddress.jsx';
-export { default as FreeDay } from './FreeDay.jsx';
-export { default as Legend } from './Legend.jsx';
-export { default as Marker } from './Marker.jsx';
 export { default as MonthGrid } from './MonthGrid.jsx';
-export { default as MonthTitle } from './MonthTitle.jsx';
-export { default as Weekdays } from './Weekdays.jsx';

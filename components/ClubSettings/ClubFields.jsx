@@ -1,5 +1,6 @@
 import { languages } from '../../common/words.js';
 import { useWords } from '../../hooks/words.js';
+import { optionsOf } from '../../utils/options.js';
 import { ChoiceField, Field, Panel, Text, TextField } from '../global/index.js';
 
 const MONTHS = Array.from({ length: 12 }, (_, i) => i + 1);
@@ -21,10 +22,7 @@ function ClubFields({ club }) {
         name="language"
         label={t('club.language')}
         hint={t('club.languageHint')}
-        options={languages.map(value => ({
-          value,
-          label: t(`club.languages.${value}`),
-        }))}
+        options={optionsOf(t, 'club.languages', languages)}
       />
       <ChoiceField
         name="fiscalYearStartMonth"

@@ -1,8 +1,7 @@
 import { useFormikContext } from 'formik';
 import { useWords } from '../../hooks/words.js';
 import {
-  Choices,
-  Field,
+  LabelledChoices,
   Panel,
   TextField,
   ToggleField,
@@ -20,17 +19,15 @@ function RuleFields() {
 
   return (
     <Panel padded icon="calculator-outline" title={t('club.rules')}>
-      <Field label={t('club.window')}>
-        <Choices
-          label={t('club.window')}
-          options={[
-            { value: true, label: t('club.withinDays') },
-            { value: false, label: t('club.withinYear') },
-          ]}
-          value={byDays}
-          onChange={setByDays}
-        />
-      </Field>
+      <LabelledChoices
+        label={t('club.window')}
+        options={[
+          { value: true, label: t('club.withinDays') },
+          { value: false, label: t('club.withinYear') },
+        ]}
+        value={byDays}
+        onChange={setByDays}
+      />
       {byDays && (
         <TextField
           name="makeupWindowDays"

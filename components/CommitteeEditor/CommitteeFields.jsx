@@ -3,13 +3,13 @@ import { useRoster } from '../../hooks/members.js';
 import { useWords } from '../../hooks/words.js';
 import {
   ListScreen,
+  NobodyFound,
   Panel,
   SearchBox,
   SubmitButton,
   Text,
   TextField,
 } from '../global/index.js';
-import { NobodyFound } from '../Members/index.js';
 import SeatChoice from './SeatChoice.jsx';
 
 /** Goes by the saved seats, so that a row stays where it is when it is ticked. */

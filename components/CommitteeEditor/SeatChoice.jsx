@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { committeeRoles } from '../../common/schemas/committees.js';
 import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
+import { optionsOf } from '../../utils/options.js';
 import { Choices, Toggle } from '../global/index.js';
 
 /** Whether a member sits on the committee, and as what. */
@@ -26,10 +27,7 @@ function SeatChoice({ member: { id, name, position } }) {
       {seat && (
         <Choices
           label={t('committees.roleOf', { name })}
-          options={committeeRoles.map(value => ({
-            value,
-            label: t(`committees.role.${value}`),
-          }))}
+          options={optionsOf(t, 'committees.role', committeeRoles)}
           value={seat.role}
           onChange={setRole}
         />

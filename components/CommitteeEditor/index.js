@@ -1,2 +1,1 @@
 export { default as CommitteeFields } from './CommitteeFields.jsx';
-export { default as SeatChoice } from './SeatChoice.jsx';

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { committeeRoles } from '../../common/schemas/committees.js';
 import { useWords } from '../../hooks/words.js';
-import { Row, Text } from '../global/index.js';
-import { NameList } from '../Members/index.js';
+import { NameList, Row, Text } from '../global/index.js';
 
 function CommitteeRow({ committee: { id, name, members } }) {
   const { t } = useWords();

@@ -1,5 +1,6 @@
 import { categories } from '../../common/schemas/documents.js';
 import { useWords } from '../../hooks/words.js';
+import { optionsOf } from '../../utils/options.js';
 import { ChoiceField } from '../global/index.js';
 
 function CategoryField({ label, hint }) {
@@ -9,10 +10,7 @@ function CategoryField({ label, hint }) {
       name="category"
       label={label}
       hint={hint}
-      options={categories.map(value => ({
-        value,
-        label: t(`documents.categories.${value}`),
-      }))}
+      options={optionsOf(t, 'documents.categories', categories)}
     />
   );
 }

@@ -6,7 +6,5 @@ export { default as DocumentPanel } from './DocumentPanel.jsx';
 export { default as DocumentRow } from './DocumentRow.jsx';
 export { default as EventDocuments } from './EventDocuments.jsx';
 export { default as FilesField } from './FilesField.jsx';
-export { default as FileStamp } from './FileStamp.jsx';
-export { default as KeptPill } from './KeptPill.jsx';
 export { default as NoDocuments } from './NoDocuments.jsx';
 export { default as UploadProgress } from './UploadProgress.jsx';

@@ -2,6 +2,7 @@ import { scopes } from '../../common/schemas/events.js';
 import { useAsk } from '../../hooks/dialog.js';
 import { useCancelEvent } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
+import { optionsOf } from '../../utils/options.js';
 import { Button } from '../global/index.js';
 
 function CancelEvent({ event }) {
@@ -9,7 +10,7 @@ function CancelEvent({ event }) {
   const ask = useAsk();
   const cancel = useCancelEvent(event.id);
   const choices = event.seriesId
-    ? scopes.map(value => ({ value, label: t(`series.cancel.${value}`) }))
+    ? optionsOf(t, 'series.cancel', scopes)
     : [{ value: 'one', label: t('events.cancel') }];
 
   async function askAndCancel() {

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { dateOf } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
-import { ExportButtons } from '../Exports/index.js';
-import { Button } from '../global/index.js';
+import { Button, ExportButtons } from '../global/index.js';
 import CancelEvent from './CancelEvent.jsx';
 
 /** What the secretariat can do to an event. */

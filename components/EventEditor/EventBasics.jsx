@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import { eventTypes } from '../../common/schemas/events.js';
 import { useCommittees } from '../../hooks/committees.js';
 import { useWords } from '../../hooks/words.js';
+import { optionsOf } from '../../utils/options.js';
 import {
   ChoiceField,
   Loaded,
@@ -20,10 +21,7 @@ function EventBasics() {
       <ChoiceField
         name="type"
         label={t('events.typeLabel')}
-        options={eventTypes.map(value => ({
-          value,
-          label: t(`events.type.${value}`),
-        }))}
+        options={optionsOf(t, 'events.type', eventTypes)}
         onChange={type =>
           setValues({
             ...values,

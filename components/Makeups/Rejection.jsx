@@ -1,31 +1,28 @@
 import { rejectionSchema } from '../../common/schemas/makeups.js';
 import { useRejectMakeup } from '../../hooks/makeups.js';
 import { useWords } from '../../hooks/words.js';
-import { Form, Sheet, SubmitButton, TextField } from '../global/index.js';
+import { SheetForm, TextField } from '../global/index.js';
 
 function Rejection({ makeup, onClose }) {
   const { t } = useWords();
   const reject = useRejectMakeup(makeup.id);
   return (
-    <Sheet
+    <SheetForm
       title={t('makeups.rejectQuestion', { name: makeup.memberName })}
+
+      schema={rejectionSchema}
+      initialValues={{ reason: '' }}
+      mutation={reject}
+      submit={{ look: 'absent', label: t('makeups.reject') }}
       onClose={onClose}
     >
-      <Form
-        schema={rejectionSchema}
-        initialValues={{ reason: '' }}
-        mutation={reject}
-        onSaved={onClose}
-      >
-        <TextField
-          submits
-          name="reason"
-          label={t('makeups.reason')}
-          hint={t('makeups.reasonHint')}
-        />
-        <SubmitButton look="absent" label={t('makeups.reject')} />
-      </Form>
-    </Sheet>
+      <TextField
+        submits
+        name="reason"
+        label={t('makeups.reason')}
+        hint={t('makeups.reasonHint')}
+      />
+    </SheetForm>
   );
 }
 

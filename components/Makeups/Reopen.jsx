@@ -8,6 +8,7 @@ function Reopen({ makeup }) {
   return (
     <ConfirmButton
       look="outline"
+      actionLook="solid"
       icon="arrow-undo-outline"
       label={t('makeups.reopen')}
       question={t('makeups.reopenQuestion', { name: makeup.memberName })}

@@ -1,8 +1,6 @@
-export { default as CreditPreview } from './CreditPreview.jsx';
 export { default as Decide } from './Decide.jsx';
 export { default as MakeupRow } from './MakeupRow.jsx';
 export { default as MemberField } from './MemberField.jsx';
-export { default as Outcome } from './Outcome.jsx';
 export { default as Rejection } from './Rejection.jsx';
 export { default as Reopen } from './Reopen.jsx';
 export { default as VisitFields } from './VisitFields.jsx';

@@ -1,5 +1,6 @@
 import { roles } from '../../common/schemas/members.js';
 import { useWords } from '../../hooks/words.js';
+import { optionsOf } from '../../utils/options.js';
 import {
   ChoiceField,
   DateField,
@@ -35,10 +36,7 @@ function MemberFields() {
           name="role"
           label={t('members.roleLabel')}
           hint={t('members.roleHint')}
-          options={roles.map(value => ({
-            value,
-            label: t(`members.role.${value}`),
-          }))}
+          options={optionsOf(t, 'members.role', roles)}
         />
         <ToggleField
           name="exemptFromAttendance"

@@ -1,3 +1,4 @@
 export { default as Account } from './Account.jsx';
+export { default as CalendarFeed } from './CalendarFeed.jsx';
 export { default as DemoBanner } from './DemoBanner.jsx';
 export { default as YourClubs } from './YourClubs.jsx';

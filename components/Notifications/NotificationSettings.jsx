@@ -2,7 +2,8 @@ import { mailPreferences } from '../../common/schemas/me.js';
 import { usePreferences } from '../../hooks/account.js';
 import { useNotificationPermission } from '../../hooks/notifications.js';
 import { useWords } from '../../hooks/words.js';
-import { Choices, Field, Panel, Text, Toggle } from '../global/index.js';
+import { optionsOf } from '../../utils/options.js';
+import { LabelledChoices, Panel, Text, Toggle } from '../global/index.js';
 import NotificationsBanner from './NotificationsBanner.jsx';
 
 function NotificationSettings() {
@@ -26,20 +27,14 @@ function NotificationSettings() {
         onChange={wanted => save({ muteAnnouncements: !wanted })}
       />
       <Text color="muted">{t('notifications.alwaysSent')}</Text>
-      <Field
+      <LabelledChoices
         label={t('notifications.byMail')}
         hint={t(`notifications.mailHint.${preferences.mailPreference}`)}
-      >
-        <Choices
-          label={t('notifications.byMail')}
-          options={mailPreferences.map(value => ({
-            value,
-            label: t(`notifications.mail.${value}`),
-          }))}
-          value={preferences.mailPreference}
-          onChange={mailPreference => save({ mailPreference })}
-        />
-      </Field>
+
+        options={optionsOf(t, 'notifications.mail', mailPreferences)}
+        value={preferences.mailPreference}
+        onChange={mailPreference => save({ mailPreference })}
+      />
       {permission === 'unavailable' && (
         <Text color="muted">{t('notifications.notInBrowser')}</Text>
       )}

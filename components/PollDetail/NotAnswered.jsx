@@ -1,6 +1,5 @@
 import { useWords } from '../../hooks/words.js';
-import { Panel } from '../global/index.js';
-import { NameList } from '../Members/index.js';
+import { NameList, Panel } from '../global/index.js';
 
 function NotAnswered({ members = [] }) {
   const { t } = useWords();

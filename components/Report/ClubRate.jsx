@@ -4,8 +4,13 @@ import { dateOf } from '../../common/time.js';
 import { useTodo } from '../../hooks/attendance.js';
 import { useWords } from '../../hooks/words.js';
 import { reportPath } from '../../services/attendance.js';
-import { ExportButtons } from '../Exports/index.js';
-import { Banner, Button, Hero, HeroLine } from '../global/index.js';
+import {
+  Banner,
+  Button,
+  ExportButtons,
+  Hero,
+  HeroLine,
+} from '../global/index.js';
 
 /** The club's rate, with a warning while a meeting of its period is not in it. */
 function ClubRate({ report }) {

@@ -1,6 +1,5 @@
 import { useWords } from '../../hooks/words.js';
-import { NoMeetings } from '../Attendance/index.js';
-import { Empty } from '../global/index.js';
+import { Empty, NobodyFound, NoMeetings } from '../global/index.js';
 
 function NothingListed({ view }) {
   const { t } = useWords();
@@ -12,11 +11,7 @@ function NothingListed({ view }) {
       hint={t('attendance.report.nobodyPerfectHint')}
     />
   ) : (
-    <Empty
-      icon="search-outline"
-      title={t('general.nobodyFound')}
-      hint={t('general.nobodyFoundHint')}
-    />
+    <NobodyFound />
   );
 }
 

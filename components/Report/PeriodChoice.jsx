@@ -3,8 +3,14 @@ import { shallowEqual } from 'react-redux';
 import { periodSchema } from '../../common/schemas/period.js';
 import { useUsualPeriods } from '../../hooks/attendance.js';
 import { useWords } from '../../hooks/words.js';
-import { PeriodFields } from '../Attendance/index.js';
-import { Choices, Form, Panel, SubmitButton } from '../global/index.js';
+import { optionsOf } from '../../utils/options.js';
+import {
+  Choices,
+  Form,
+  Panel,
+  PeriodFields,
+  SubmitButton,
+} from '../global/index.js';
 
 function PeriodChoice({ period, onChange }) {
   const { t } = useWords();
@@ -24,10 +30,7 @@ function PeriodChoice({ period, onChange }) {
     <>
       <Choices
         label={t('attendance.report.period')}
-        options={[...names, 'other'].map(value => ({
-          value,
-          label: t(`attendance.report.periods.${value}`),
-        }))}
+        options={optionsOf(t, 'attendance.report.periods', [...names, 'other'])}
         value={chosen}
         onChange={choose}
       />

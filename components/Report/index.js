@@ -1,6 +1,4 @@
 export { default as ClubRate } from './ClubRate.jsx';
-export { default as Figure } from './Figure.jsx';
-export { default as FiguresRow } from './FiguresRow.jsx';
 export { default as MeetingFigures } from './MeetingFigures.jsx';
 export { default as MemberFigures } from './MemberFigures.jsx';
 export { default as NothingListed } from './NothingListed.jsx';

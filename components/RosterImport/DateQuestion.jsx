@@ -1,5 +1,5 @@
 import { useWords } from '../../hooks/words.js';
-import { Choices, Field, Panel } from '../global/index.js';
+import { LabelledChoices, Panel } from '../global/index.js';
 
 /** Asks about one of the file's own dates, which is easier than asking about orders. */
 function DateQuestion({ question, answer, onAdjust }) {
@@ -8,17 +8,16 @@ function DateQuestion({ question, answer, onAdjust }) {
   const label = t('roster.dateQuestion', { value: question.value });
   return (
     <Panel padded>
-      <Field label={label} hint={t('roster.dateHint')}>
-        <Choices
-          label={label}
-          options={question.choices.map(({ order, date }) => ({
-            value: order,
-            label: format.date(date),
-          }))}
-          value={answer}
-          onChange={dateOrder => onAdjust({ dateOrder })}
-        />
-      </Field>
+      <LabelledChoices
+        label={label}
+        hint={t('roster.dateHint')}
+        options={question.choices.map(({ order, date }) => ({
+          value: order,
+          label: format.date(date),
+        }))}
+        value={answer}
+        onChange={dateOrder => onAdjust({ dateOrder })}
+      />
     </Panel>
   );
 }

@@ -1,7 +1,6 @@
 import { describeProblem } from '../../common/rosterProblems.js';
 import { useWords } from '../../hooks/words.js';
-import { FirstFew } from '../Attendance/index.js';
-import { Panel, Row, Text } from '../global/index.js';
+import { FirstFew, Panel, Row, Text } from '../global/index.js';
 
 const kinds = {
   problems: {

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
-import { FirstFew } from '../Attendance/index.js';
-import { CountChoices, Empty, Panel } from '../global/index.js';
+import { CountChoices, Empty, FirstFew, Panel } from '../global/index.js';
 import Person from './Person.jsx';
 
 const OUTCOMES = ['created', 'updated', 'unchanged'];

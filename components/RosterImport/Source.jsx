@@ -1,6 +1,6 @@
 import { encodings } from '../../common/schemas/spreadsheets.js';
 import { useWords } from '../../hooks/words.js';
-import { Choices, Field, Panel } from '../global/index.js';
+import { LabelledChoices, Panel } from '../global/index.js';
 
 /** A CSV file's encoding, or a workbook's sheet. */
 function Source({ preview, onAdjust }) {
@@ -13,15 +13,14 @@ function Source({ preview, onAdjust }) {
   const label = t(`roster.${setting}`);
   return (
     <Panel padded>
-      <Field label={label} hint={t(`roster.${setting}Hint`)}>
-        <Choices
-          label={label}
-          options={values.map(value => ({ value, label: value }))}
-          value={preview[setting]}
-          // Either gives other headings, to be recognised afresh.
-          onChange={value => onAdjust({ [setting]: value, columns: undefined })}
-        />
-      </Field>
+      <LabelledChoices
+        label={label}
+        hint={t(`roster.${setting}Hint`)}
+        options={values.map(value => ({ value, label: value }))}
+        value={preview[setting]}
+        // Either gives other headings, to be recognised afresh.
+        onChange={value => onAdjust({ [setting]: value, columns: undefined })}
+      />
     </Panel>
   );
 }

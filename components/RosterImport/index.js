@@ -5,6 +5,5 @@ export { default as ImportDone } from './ImportDone.jsx';
 export { default as ImportStart } from './ImportStart.jsx';
 export { default as Lines } from './Lines.jsx';
 export { default as People } from './People.jsx';
-export { default as Person } from './Person.jsx';
 export { default as Source } from './Source.jsx';
 export { default as Verdict } from './Verdict.jsx';

@@ -2,11 +2,11 @@ import { useFormikContext } from 'formik';
 import { weeksOfAMonth } from '../../common/schemas/series.js';
 import { shiftDate } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
+import { optionsOf } from '../../utils/options.js';
 import {
   ChoiceField,
-  Choices,
   DateField,
-  Field,
+  LabelledChoices,
   Panel,
   StepperField,
 } from '../global/index.js';
@@ -33,26 +33,18 @@ function SeriesPattern() {
           label: format.weekday(shiftDate(A_SUNDAY, value)),
         }))}
       />
-      <Field label={t('series.repeats')}>
-        <Choices
-          label={t('series.repeats')}
-          options={Object.keys(patterns).map(value => ({
-            value,
-            label: t(`series.pattern.${value}`),
-          }))}
-          value={values.weeksOfMonth ? 'weeksOfMonth' : 'everyWeeks'}
-          onChange={pattern => setValues({ ...values, ...patterns[pattern] })}
-        />
-      </Field>
+      <LabelledChoices
+        label={t('series.repeats')}
+        options={optionsOf(t, 'series.pattern', Object.keys(patterns))}
+        value={values.weeksOfMonth ? 'weeksOfMonth' : 'everyWeeks'}
+        onChange={pattern => setValues({ ...values, ...patterns[pattern] })}
+      />
       {values.weeksOfMonth ? (
         <ChoiceField
           multiple
           name="weeksOfMonth"
           label={t('series.whichWeeks')}
-          options={weeksOfAMonth.map(value => ({
-            value,
-            label: t(`series.week.${value}`),
-          }))}
+          options={optionsOf(t, 'series.week', weeksOfAMonth)}
         />
       ) : (
         <StepperField

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTakesReplies } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
 import { Panel, Text } from '../global/index.js';
-import NameList from './NameList.jsx';
+import SearchableRows from './SearchableRows.jsx';
 import PhonedReply from './PhonedReply.jsx';
 import Reminding from './Reminding.jsx';
 import TallyCounts from './TallyCounts.jsx';
@@ -33,7 +33,7 @@ function Tally({ event }) {
           {open && <Reminding event={event} />}
           {open && <Text color="muted">{t('tally.phonedHint')}</Text>}
         </View>
-        <NameList key={group} entries={tally[group]}>
+        <SearchableRows key={group} entries={tally[group]}>
           {entry => (
             <TallyRow
               key={entry.memberId}
@@ -41,7 +41,7 @@ function Tally({ event }) {
               onPress={open ? enterReplyFor(entry) : undefined}
             />
           )}
-        </NameList>
+        </SearchableRows>
       </Panel>
       <Unreached event={event} />
       {phoned && (

@@ -2,7 +2,7 @@ import { useHasPassed } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
 import { Panel, Row, Text } from '../global/index.js';
 import CallButton from './CallButton.jsx';
-import NameList from './NameList.jsx';
+import SearchableRows from './SearchableRows.jsx';
 
 /** Who must be phoned. One who has replied stays, since a change would miss them too. */
 function Unreached({ event: { endsAt, tally } }) {
@@ -15,7 +15,7 @@ function Unreached({ event: { endsAt, tally } }) {
       <Text color="muted" className="px-4 pt-3">
         {t('tally.unreachedHint')}
       </Text>
-      <NameList entries={tally.unreached}>
+      <SearchableRows entries={tally.unreached}>
         {({ memberId, name, phone, reason }) => (
           <Row
             key={memberId}
@@ -26,7 +26,7 @@ function Unreached({ event: { endsAt, tally } }) {
             <Text color="absentDeep">{t(`tally.reason.${reason}`)}</Text>
           </Row>
         )}
-      </NameList>
+      </SearchableRows>
     </Panel>
   );
 }

@@ -1,13 +1,15 @@
 import { useFormField } from '../../hooks/forms.js';
-import Choices from './Choices.jsx';
-import Field from './Field.jsx';
+import LabelledChoices from './LabelledChoices.jsx';
 
-function ChoiceField({ name, label, hint, ...props }) {
+function ChoiceField({ name, ...props }) {
   const { value, setValue, error } = useFormField(name);
   return (
-    <Field label={label} hint={hint} error={error}>
-      <Choices label={label} value={value} onChange={setValue} {...props} />
-    </Field>
+    <LabelledChoices
+      value={value}
+      error={error}
+      onChange={setValue}
+      {...props}
+    />
   );
 }
 

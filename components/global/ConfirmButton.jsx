@@ -1,11 +1,20 @@
 import { useConfirm } from '../../hooks/dialog.js';
 import Button from './Button.jsx';
 
-/** A button for what cannot be undone: it asks first. */
-function ConfirmButton({ label, question, message, onConfirm, ...props }) {
+/** A button that asks first. `action` and `actionLook` are for the one that agrees. */
+function ConfirmButton({
+  label,
+  question,
+  message,
+  action = label,
+  actionLook,
+  onConfirm,
+  ...props
+}) {
   const confirm = useConfirm();
   const press = async () => {
-    if (await confirm({ title: question, message, action: label })) onConfirm();
+    const asked = { title: question, message, action, look: actionLook };
+    if (await confirm(asked)) onConfirm();
   };
   return <Button look="warning" label={label} onPress={press} {...props} />;
 }

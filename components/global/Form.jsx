@@ -40,7 +40,7 @@ function Form({
   ) {
     setStart(initialValues);
   }
-  useLeaveGuard(guarded && formik.dirty && !formik.isSubmitting);
+  useLeaveGuard(guarded && formik.dirty, formik.isSubmitting);
 
   return (
     <FormikProvider value={formik}>

@@ -1,5 +1,1 @@
-import MyPage from '../../screens/MyPage.jsx';
-
-export default [
-  { name: 'MyPage', path: 'me', screen: MyPage, title: 'myPage.title' },
-];
+export default [{ name: 'MyPage', path: 'me', title: 'myPage.title' }];

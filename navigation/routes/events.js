@@ -1,32 +1,23 @@
-import EventDetail from '../../screens/EventDetail.jsx';
-import EventEditor from '../../screens/EventEditor.jsx';
-import SeriesEditor from '../../screens/SeriesEditor.jsx';
-
 export default [
   {
     name: 'NewSeries',
     path: 'series/new',
-    screen: SeriesEditor,
+    screen: 'SeriesEditor',
     title: 'series.new',
     secretariat: true,
   },
-  {
-    name: 'EventDetail',
-    path: 'events/:id',
-    screen: EventDetail,
-    title: 'events.detail',
-  },
+  { name: 'EventDetail', path: 'events/:id', title: 'events.detail' },
   {
     name: 'NewEvent',
     path: 'events/new',
-    screen: EventEditor,
+    screen: 'EventEditor',
     title: 'events.new',
     secretariat: true,
   },
   {
     name: 'EditEvent',
     path: 'events/:id/edit',
-    screen: EventEditor,
+    screen: 'EventEditor',
     title: 'events.edit',
     secretariat: true,
   },

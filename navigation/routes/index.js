@@ -4,11 +4,11 @@ import events from './events.js';
 import members from './members.js';
 import notices from './notices.js';
 import polls from './polls.js';
-import roster from './roster.js';
 
 /**
- * Every screen above the tabs: its `name`, `path`, `screen`, the message key of
- * its `title`, and whether it is only for the `secretariat`.
+ * Every screen above the tabs: its `name`, its `path`, the message key of its
+ * `title`, whether it is only for the `secretariat`, and its `screen` if that has
+ * another name. Plain data, so that tests can walk it.
  */
 export const stackRoutes = [
   account,
@@ -17,5 +17,4 @@ export const stackRoutes = [
   members,
   notices,
   polls,
-  roster,
 ].flat();

@@ -19,3 +19,10 @@ export function watchOtherTabs(key, onChange) {
   // A page that Back brings out of the browser's cache has heard nothing meanwhile.
   window.addEventListener('pageshow', event => event.persisted && onChange());
 }
+
+/** Has the browser ask before the tab is closed or reloaded. Returns what stops that. */
+export function askBeforeClosing() {
+  const ask = event => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

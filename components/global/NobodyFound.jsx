@@ -1,5 +1,5 @@
 import { useWords } from '../../hooks/words.js';
-import { Empty } from '../global/index.js';
+import Empty from './Empty.jsx';
 
 function NobodyFound() {
   const { t } = useWords();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
-import { DateStamp, Panel, Row, Stamp } from '../global/index.js';
-import FirstFew from './FirstFew.jsx';
+import { DateStamp, FirstFew, Panel, Row, Stamp } from '../global/index.js';
 
 /** Make-ups still to review and meetings still to close, if there are any. */
 function Todo({ todo: { pendingMakeups, oldestMakeupOn, meetingsToClose } }) {

@@ -2,7 +2,9 @@ import { View } from 'react-native';
 import { spreadsheetFormats } from '../../common/schemas/spreadsheets.js';
 import { useExport } from '../../hooks/spreadsheets.js';
 import { useWords } from '../../hooks/words.js';
-import { Button, Field, Panel } from '../global/index.js';
+import Button from './Button.jsx';
+import Field from './Field.jsx';
+import Panel from './Panel.jsx';
 
 /** Downloads `path` as `name`.xlsx or `name`.csv. */
 function ExportButtons({ path, name, label }) {

@@ -1,5 +1,5 @@
 import { useWords } from '../../hooks/words.js';
-import { DateField } from '../global/index.js';
+import DateField from './DateField.jsx';
 
 function PeriodFields() {
   const { t } = useWords();

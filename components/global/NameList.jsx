@@ -1,5 +1,5 @@
 import { useWords } from '../../hooks/words.js';
-import { Text } from '../global/index.js';
+import Text from './Text.jsx';
 
 const unbroken = ({ name }) => name.replace(/\s/g, '\u00a0');
 

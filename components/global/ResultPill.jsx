@@ -1,5 +1,5 @@
 import { useWords } from '../../hooks/words.js';
-import { Pill } from '../global/index.js';
+import Pill from './Pill.jsx';
 
 const looks = {
   present: { tone: 'good', icon: 'checkmark' },

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Avatar, Row } from '../global/index.js';
+import Avatar from './Avatar.jsx';
+import Row from './Row.jsx';
 
 function MemberRow({ id, name, subtitle, action }) {
   const navigation = useNavigation();

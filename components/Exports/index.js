@@ -1,1 +1,0 @@
-export { default as ExportButtons } from './ExportButtons.jsx';

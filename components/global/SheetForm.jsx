@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useWords } from '../../hooks/words.js';
+import { describeFailure } from '../../utils/failures.js';
+import Button from './Button.jsx';
+import Form from './Form.jsx';
+import Problem from './Problem.jsx';
+import Sheet from './Sheet.jsx';
+import SubmitButton from './SubmitButton.jsx';
+import Text from './Text.jsx';
+
+/**
+ * A short form over the screen; `submit` holds its button's props. It shows its
+ * own failure and its own question: on a phone, a toast would be behind the
+ * sheet, and iOS opens no second one.
+ */
+function SheetForm({ title, mutation, submit, onClose, children, ...form }) {
+  const { t } = useWords();
+  const [leaving, setLeaving] = useState(false);
+  const { error } = mutation;
+
+  return (
+    <Form mutation={mutation} onSaved={onClose} {...form}>
+      {({ dirty }) =>
+        leaving ? (
+          <Sheet
+            title={t('general.leaveTitle')}
+            onClose={() => setLeaving(false)}
+          >
+            <Text>{t('general.leaveMessage')}</Text>
+            <Button
+              look="absent"
+              label={t('general.leave')}
+              onPress={onClose}
+            />
+          </Sheet>
+        ) : (
+          <Sheet
+            title={title}
+            onClose={dirty ? () => setLeaving(true) : onClose}
+          >
+            {children}
+            {error && !error.fields && (
+              <Problem text={describeFailure(t, error)} />
+            )}
+            <SubmitButton {...submit} />
+          </Sheet>
+        )
+      }
+    </Form>
+  );
+}
+
+export default SheetForm;

@@ -1,0 +1,3 @@
+/** Choices for `values`, each labelled by its message under `key`. */
+export const optionsOf = (t, key, values) =>
+  values.map(value => ({ value, label: t(`${key}.${value}`) }));
