@@ -19,6 +19,18 @@ export async function pickFile(types) {
   return assets?.[0] ?? null;
 }
 
+/** A large file may take minutes, so what times out is a pause in it. */
+async function unlessStalled(transfer) {
+  const stalled = new AbortController();
+  const keepWaiting = debounce(() => stalled.abort(), http.defaults.timeout);
+  keepWaiting();
+  try {
+    return await transfer(stalled.signal, keepWaiting);
+  } finally {
+    keepWaiting.cancel();
+  }
+}
+
 /** Posts a picked file with text `fields`. `onProgress` hears from 0 to 1. */
 export function upload(path, file, fields, { onProgress } = {}) {
   const form = new FormData();
@@ -26,12 +38,20 @@ export function upload(path, file, fields, { onProgress } = {}) {
     .filter(([, value]) => value !== undefined && value !== null)
     .forEach(([name, value]) => form.append(name, value));
   form.append('file', platform.files.formPart(file));
-  return create(path, form, {
-    identity: [file.uri, fields],
-    adapter: 'xhr',
-    timeout: UPLOAD_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
+  return unlessStalled((signal, keepWaiting) =>
+    create(path, form, {
+      identity: [file.uri, fields],
+      adapter: 'xhr',
+      timeout: UPLOAD_TIMEOUT_MS,
+      signal,
+      onUploadProgress({ progress = 0 }) {
+        // Once it has all gone, the server may need a while to read a roster.
+        if (progress < 1) keepWaiting();
+        else keepWaiting.cancel();
+        onProgress?.(progress);
+      },
+    }),
+  );
 }
 
 const placeOf = ({ fileKey, fileName }) => ({
@@ -42,24 +62,20 @@ const placeOf = ({ fileKey, fileName }) => ({
 
 async function download(path, place) {
   if (!(await checkOnline())) throw new Refusal('fileNotKept');
-  // A large file may take minutes, so what times out is a pause in it.
-  const stalled = new AbortController();
-  const keepWaiting = debounce(() => stalled.abort(), http.defaults.timeout);
-  keepWaiting();
   try {
-    await platform.files.download(place, {
-      url: `${platform.apiUrl}${path}`,
-      headers: { Authorization: await bearerOf(place.clubCode) },
-      signal: stalled.signal,
-      onProgress: keepWaiting,
-    });
+    await unlessStalled(async (signal, onProgress) =>
+      platform.files.download(place, {
+        url: `${platform.apiUrl}${path}`,
+        headers: { Authorization: await bearerOf(place.clubCode) },
+        signal,
+        onProgress,
+      }),
+    );
   } catch (error) {
     const { status } = error;
     if (status === 401) await forgetClub(place.clubCode);
     const code = { 401: 'signedOut', 404: 'notFound' }[status];
     throw new ApiError({ code, status }, error);
-  } finally {
-    keepWaiting.cancel();
   }
 }
 

@@ -1,5 +1,6 @@
 import { installPlatform } from '../../platform/current.js';
 import * as files from '../../platform/phone/files.js';
+import { ApiError } from '../../services/ApiError.js';
 import { pickDocument, uploadDocument } from '../../services/documents.js';
 
 jest.mock('expo-document-picker', () => ({
@@ -24,8 +25,8 @@ jest.mock('axios', () => {
   return jest.requireActual('axios');
 });
 
-/** Stands in for the network: takes half the body, then answers. Gives what it saw. */
-function takeOneRequest() {
+/** Stands in for the network: takes half the body, then answers or `stalls`. Gives what it saw. */
+function takeOneRequest({ stalls } = {}) {
   const seen = {};
   jest.spyOn(global, 'XMLHttpRequest').mockImplementation(() => {
     const listeners = {};
@@ -33,14 +34,17 @@ function takeOneRequest() {
       headers: {},
       onloadend: null,
       upload: {
+        removeEventListener: jest.fn(),
         addEventListener: (event, listener) =>
           Object.assign(listeners, { [event]: listener }),
       },
       open: jest.fn(),
+      abort: jest.fn(),
       setRequestHeader: (name, value) =>
         Object.assign(seen.headers, { [name]: value }),
       send(form) {
         listeners.progress({ lengthComputable: true, loaded: 5, total: 10 });
+        if (stalls) return;
         Object.assign(seen, {
           parts: form.getParts(),
           status: 201,
@@ -76,4 +80,19 @@ test('a picked file goes up as React Native needs it, with its name as text', as
     name: '議事録.jtd',
     fraction: 0.5,
   });
+});
+
+test('an upload that stalls for 15 seconds fails', async () => {
+  jest.useFakeTimers();
+  installPlatform({ files, apiUrl: 'https://club.example.org' });
+  const request = takeOneRequest({ stalls: true });
+  const failed = jest.fn();
+  uploadDocument(await pickDocument(), {}, jest.fn()).catch(failed);
+
+  await jest.advanceTimersByTimeAsync(14_000);
+  expect(failed).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(failed).toHaveBeenCalledWith(expect.any(ApiError));
+  expect(request.abort).toHaveBeenCalled();
+  jest.useRealTimers();
 });
