@@ -10,7 +10,7 @@ function DocumentCategory({ route }) {
     <ListScreen
       query={useDocuments(category)}
       header={
-        <Text role="heading" aria-level={2} size="title" bold>
+        <Text role="heading" aria-level={2} size="title" bold className="px-1">
           {t(`documents.categories.${category}`)}
         </Text>
       }

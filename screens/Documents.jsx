@@ -8,16 +8,20 @@ function Documents({ navigation }) {
   const { t } = useWords();
   const isSecretariat = useIsSecretariat();
   return (
-    <Screen query={useDocumentCategories()}>
+    <Screen
+      query={useDocumentCategories()}
+      footer={
+        isSecretariat && (
+          <Button
+            icon="cloud-upload-outline"
+            label={t('documents.add')}
+            onPress={() => navigation.navigate('DocumentUpload')}
+          />
+        )
+      }
+    >
       {categories => (
         <>
-          {isSecretariat && (
-            <Button
-              icon="cloud-upload-outline"
-              label={t('documents.add')}
-              onPress={() => navigation.navigate('DocumentUpload')}
-            />
-          )}
           {categories.every(({ latest }) => latest.length === 0) && (
             <NoDocuments />
           )}

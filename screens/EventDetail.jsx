@@ -1,5 +1,10 @@
 import { EventDocuments } from '../components/Documents/index.js';
-import { Agenda, EventReply, Manage } from '../components/EventDetail/index.js';
+import {
+  Agenda,
+  CancelEvent,
+  EventReply,
+  Manage,
+} from '../components/EventDetail/index.js';
 import { Screen } from '../components/global/index.js';
 import { Tally } from '../components/Tally/index.js';
 import { useLiveEvent } from '../hooks/events.js';
@@ -10,10 +15,13 @@ function EventDetail({ route }) {
       {event => (
         <>
           <EventReply key={event.id} event={event} />
+          {event.tally && <Manage event={event} />}
           {event.tally && <Tally event={event} />}
           <Agenda text={event.agenda} />
           <EventDocuments event={event} />
-          {event.tally && <Manage event={event} />}
+          {event.tally && event.status === 'scheduled' && (
+            <CancelEvent event={event} />
+          )}
         </>
       )}
     </Screen>

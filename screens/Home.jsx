@@ -1,5 +1,5 @@
 import { RateCard } from '../components/Attendance/index.js';
-import { Screen } from '../components/global/index.js';
+import { Loaded, Screen } from '../components/global/index.js';
 import {
   Greeting,
   NextMeeting,
@@ -12,24 +12,28 @@ import { NotificationsBanner } from '../components/Notifications/index.js';
 import { useHome } from '../hooks/home.js';
 
 function Home() {
+  const query = useHome();
   return (
-    <Screen query={useHome()}>
-      {home => (
-        <>
-          <Greeting />
-          <NotificationsBanner />
-          <NextMeeting event={home.nextMeeting} />
-          <Unanswered
-            items={home.unanswered.filter(
-              ({ id }) => id !== home.nextMeeting?.id,
-            )}
-          />
-          <RateCard rate={home.rate} months={home.months} />
-          <Shortcuts />
-          <LatestNotices notices={home.announcements} />
-          <DemoBanner />
-        </>
-      )}
+    <Screen query={query}>
+      {/* Always there: it is the way to another club, and to signing out. */}
+      <Greeting />
+      <Loaded query={query}>
+        {home => (
+          <>
+            <NotificationsBanner />
+            <NextMeeting event={home.nextMeeting} />
+            <Unanswered
+              items={home.unanswered.filter(
+                ({ id }) => id !== home.nextMeeting?.id,
+              )}
+            />
+            <RateCard rate={home.rate} months={home.months} />
+            <Shortcuts />
+            <LatestNotices notices={home.announcements} />
+            <DemoBanner />
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

@@ -1,13 +1,15 @@
-import { Button, Screen } from '../components/global/index.js';
-import { Leaves } from '../components/Leaves/index.js';
-import { Contact, Profile, Seats } from '../components/MemberDetail/index.js';
+import { Screen } from '../components/global/index.js';
+import {
+  Contact,
+  ManageMember,
+  Profile,
+  Seats,
+} from '../components/MemberDetail/index.js';
 import { useIsSecretariat } from '../hooks/account.js';
 import { useMember } from '../hooks/members.js';
-import { useWords } from '../hooks/words.js';
 
-function MemberDetail({ route, navigation }) {
+function MemberDetail({ route }) {
   const { id } = route.params;
-  const { t } = useWords();
   const isSecretariat = useIsSecretariat();
 
   return (
@@ -17,14 +19,7 @@ function MemberDetail({ route, navigation }) {
           <Profile member={member} />
           <Contact member={member} />
           <Seats committees={member.committees} />
-          {isSecretariat && <Leaves memberId={id} />}
-          {isSecretariat && (
-            <Button
-              look="outline"
-              label={t('members.edit')}
-              onPress={() => navigation.navigate('EditMember', { id })}
-            />
-          )}
+          {isSecretariat && <ManageMember id={id} />}
         </>
       )}
     </Screen>

@@ -13,6 +13,7 @@ import {
 } from '../components/MyPage/index.js';
 import { NotificationSettings } from '../components/Notifications/index.js';
 import { useClub, useMe } from '../hooks/account.js';
+import { useOwnHistory, useUsualPeriods } from '../hooks/attendance.js';
 import { useWords } from '../hooks/words.js';
 
 function MyPage() {
@@ -20,8 +21,9 @@ function MyPage() {
   const club = useClub();
   const me = useMe();
 
+  const history = useOwnHistory(useUsualPeriods().thisYear);
   return (
-    <Screen>
+    <Screen query={history}>
       <DemoBanner />
       <Hero eyebrow={club.name} title={me.name}>
         <HeroLine icon="key-outline">

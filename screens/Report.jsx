@@ -6,6 +6,7 @@ import {
   MemberFigures,
   NothingListed,
   PeriodChoice,
+  Unclosed,
   ViewChoice,
 } from '../components/Report/index.js';
 import { useReport, useUsualPeriods } from '../hooks/attendance.js';
@@ -33,6 +34,7 @@ function Report({ route, navigation }) {
       header={
         <>
           <PeriodChoice period={period} onChange={navigation.setParams} />
+          <Unclosed period={period} />
           {query.data && <ClubRate report={query.data} />}
           <ViewChoice
             lists={lists}

@@ -1,6 +1,8 @@
+import { View } from 'react-native';
 import {
   Brand,
   Button,
+  LanguageChoice,
   Panel,
   Screen,
   Text,
@@ -36,6 +38,9 @@ function SignIn({ route: { params: club } }) {
         onPress={chooseAnotherClub}
       />
       <YourClubs />
+      <View className="items-center">
+        <LanguageChoice />
+      </View>
     </Screen>
   );
 }

@@ -8,8 +8,11 @@ import { describeFailure } from '../utils/failures.js';
 
 export const currentWords = () => wordsFor(selectLanguage(store.getState()));
 
+let serial = 0;
+
 export function showToast(type, text) {
-  Toast.show({ type, text1: text });
+  serial += 1;
+  Toast.show({ type, text1: text, props: { serial } });
   AccessibilityInfo.announceForAccessibility(text);
   notificationAsync(type);
 }

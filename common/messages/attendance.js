@@ -66,7 +66,7 @@ export default {
         one: 'メークアップの承認待ち 1件',
         other: 'メークアップの承認待ち %{count}件',
       },
-      oldest: '最も古いもの: %{day}',
+      oldest: '%{day}の分から',
     },
   },
 };

@@ -36,7 +36,7 @@ export default {
     marker: { meeting: '例会', event: '行事', poll: '調整で決定' },
     nothing: 'この日の予定はありません',
     next: '次の予定 %{day}',
-    newEvent: 'この日に行事を作成',
+    newEvent: 'この日に予定を作成',
     feed: {
       title: 'カレンダー連携',
       about:

@@ -74,7 +74,7 @@ export default {
       corrected: '訂正：%{title}',
       poll: '日程調整：%{title}',
       approved: 'メークアップ承認のお知らせ',
-      rejected: 'メークアップ却下のお知らせ',
+      rejected: 'メークアップ不承認のお知らせ',
     },
     lead: {
       invitation: '下記のとおり開催いたします。出欠をお知らせください。',

@@ -62,8 +62,8 @@ export default {
   },
   ja: {
     detail: '例会・行事',
-    new: '行事を作成',
-    edit: '内容を編集',
+    new: '予定を作成',
+    edit: '予定を編集',
     type: { regular_meeting: '例会', event: '行事', committee: '委員会' },
     answer: { attend: '出席', absent: '欠席' },
     state: {
@@ -92,7 +92,7 @@ export default {
     agenda: 'プログラム',
     counts: '出席率の対象にする',
     committee: '対象の委員会',
-    committeeHint: 'その委員会の会員と事務局だけに表示されます。',
+    committeeHint: 'その委員会の委員と事務局だけに表示されます。',
     noCommittees:
       '委員会がまだありません。事務局メニューから追加してください。',
     chooseCommittee: '委員会を選んでください',
@@ -112,10 +112,10 @@ export default {
     endsTooEarly: '終了は開始より後にしてください',
     deadlineTooLate: '回答期限は開始以前にしてください',
     invitesTooLate: '案内は回答期限より前に送ってください',
-    takeAttendance: '出席をとる',
-    seeAttendance: '出席簿を確認・訂正',
+    takeAttendance: '出欠をとる',
+    seeAttendance: '出欠を確認・訂正',
     cancel: '中止にする',
-    cancelQuestion: 'この行事を中止しますか？',
+    cancelQuestion: 'この予定を中止しますか？',
     cancelMessage: '案内済みの会員に中止をお知らせします。元には戻せません。',
     cancelDone: '中止にしました',
   },

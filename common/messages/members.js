@@ -62,7 +62,7 @@ export default {
     noContact: '電話番号・メールアドレスは未登録です',
     contactHidden: 'デモでは連絡先を表示しません',
     noEmail: 'メール未登録',
-    export: '会員名簿を書き出す',
+    export: '会員名簿をダウンロード',
     fileName: '会員名簿',
     active: '在籍',
     deactivated: '退会',

@@ -44,7 +44,7 @@ export default {
     unread: '未読',
     corrected: '訂正あり',
     correctedAt: '%{time} 訂正',
-    from: '発信: %{name}',
+    from: '発信：%{name}',
     attachments: '添付ファイル',
     new: 'お知らせを作成',
     title: '件名',

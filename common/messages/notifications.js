@@ -30,8 +30,8 @@ export default {
     openSettings: '設定を開く',
     replyKept:
       'まだ送信できていません。回答は端末に保存しました。通信できる場所でアプリを開くと送信されます',
-    reminders: '出欠回答のリマインド',
-    remindersHint: '未回答のとき、期限の前にお知らせします',
+    reminders: '出欠の再案内',
+    remindersHint: '未回答のとき、回答期限の前にお知らせします',
     notices: '新着のお知らせ',
     noticesHint: 'オフでも「お知らせ」で読めます',
     alwaysSent: '開催のご案内、変更、中止の連絡はオフにできません。',

@@ -64,7 +64,7 @@ export default {
     },
     show: '表示',
     clubRate: 'クラブの出席率',
-    beforeMakeups: 'メークアップ前は %{rate}',
+    beforeMakeups: '当日出席率 %{rate}',
     unclosed: {
       one: 'この期間に出欠が未確定の例会が1件あり、集計に含まれていません。',
       other:

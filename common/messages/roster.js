@@ -25,7 +25,6 @@ export default {
     fixHint:
       'Change how the file is read below, or correct it and choose it again.',
     newCommittees: 'New committees: %{names}',
-    separator: ', ',
     people: 'Members in the file',
     outcomes: { created: 'New', updated: 'Changed', unchanged: 'Same' },
     lines: { problems: 'Problems', skipped: 'Lines left out' },
@@ -117,15 +116,14 @@ export default {
       same: 'すべて登録済みです',
     },
     fixHint: '下で読み取り方を変えるか、ファイルを直して選び直してください。',
-    newCommittees: '新しく作る委員会: %{names}',
-    separator: '、',
+    newCommittees: '新しく作る委員会：%{names}',
     people: 'ファイル内の会員',
     outcomes: { created: '新規', updated: '変更', unchanged: '変更なし' },
     lines: { problems: '修正が必要な箇所', skipped: '取り込まない行' },
-    joins: '加わる委員会: %{names}',
+    joins: '加わる委員会：%{names}',
     line: '%{line}行目',
-    fact: '%{field}: %{value}',
-    change: '%{field}: %{before} → %{value}',
+    fact: '%{field}：%{value}',
+    change: '%{field}：%{before} → %{value}',
     notes: {
       joinsToday: '入会日がないため、本日になります',
       namesake:
@@ -148,8 +146,8 @@ export default {
     confirmHint: 'メールアドレスのある方は、ログインできるようになります。',
     done: '名簿を取り込みました',
     seeMembers: '会員一覧を見る',
-    cellProblem: '%{field}「%{value}」: %{reason}',
-    blankProblem: '%{field}: %{reason}',
+    cellProblem: '%{field}「%{value}」：%{reason}',
+    blankProblem: '%{field}：%{reason}',
     problems: {
       noNameColumn:
         '氏名の列が見つかりません。氏名の列を選ぶか、見出しを「氏名」にしてください',

@@ -41,7 +41,7 @@ export default {
     inviteDaysHint: '案内は例会ごとに、その時期が来たら送ります。',
     deadlineHours: '回答期限（開始の何時間前）',
     dates: '開催日',
-    untick: '祝日など休会の日は、チェックを外してください。',
+    untick: '祝日など例会のない日は、チェックを外してください。',
     noDates: 'この期間に開催日がありません',
     tooMany: '一度に作成できるのは%{max}回までです',
     onePattern: '繰り返しの方法は1つだけ選んでください',

@@ -33,11 +33,11 @@ export default {
       '%{code} is your Tsudoi code for %{club}. It is good for %{minutes} minutes.',
   },
   ja: {
-    tagline: '例会の出欠とお知らせを、これひとつで',
+    tagline: '例会の出欠とお知らせを、\nこれひとつで',
     clubCode: 'クラブコード',
     clubCodeHint:
       '事務局から案内されたコードです。「demo」と入力すると見本をご覧いただけます。',
-    clubCodeIs: 'クラブコード: %{code}',
+    clubCodeIs: 'クラブコード：%{code}',
     clubCodeFormat: 'クラブコードは4〜20文字の英数字です',
     clubCodeTaken: 'このクラブコードは使われています',
     unknownTimezone: 'Asia/Tokyo のようなタイムゾーン名を指定してください',

@@ -6,7 +6,7 @@ function RateBar({ rate, upright }) {
   return (
     <View
       aria-hidden
-      className={`justify-end overflow-hidden rounded bg-page ${upright ? 'h-12 w-4' : 'h-4 shrink grow basis-tile'}`}
+      className={`justify-end overflow-hidden rounded bg-page ${upright ? 'h-12 w-3' : 'h-4 shrink grow basis-tile'}`}
     >
       <View
         className="h-full w-full rounded bg-amber"

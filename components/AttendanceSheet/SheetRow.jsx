@@ -33,7 +33,7 @@ function SheetRow({ eventId, row }) {
           size={32}
         />
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <View className="shrink grow basis-half">
+          <View className="shrink grow basis-[6.5rem]">
             <Text bold>{name}</Text>
             <Text size="caption" color="muted">
               {notes.filter(Boolean).join(' · ')}

@@ -35,7 +35,7 @@ function DocumentRow({ document }) {
       action={
         isSecretariat && (
           <IconButton
-            icon="ellipsis-horizontal"
+            icon="ellipsis-vertical"
             label={t('documents.detailsOf', { title })}
             onPress={() => navigation.navigate('DocumentDetail', { id })}
           />

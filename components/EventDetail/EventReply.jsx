@@ -37,7 +37,9 @@ function EventReply({ event }) {
               <HeroLine icon="location-outline">{event.place}</HeroLine>
             )}
             {event.committeeName && (
-              <HeroLine icon="people-outline">{event.committeeName}</HeroLine>
+              <HeroLine icon="git-network-outline">
+                {event.committeeName}
+              </HeroLine>
             )}
             {event.status !== 'cancelled' && (
               <ReplyButtons

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { dateOf } from '../../common/time.js';
+import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
-import { Button, ExportButtons } from '../global/index.js';
-import CancelEvent from './CancelEvent.jsx';
+import { Button } from '../global/index.js';
 
-/** What the secretariat can do to an event. */
+/** What the secretariat does most with an event. */
 function Manage({ event }) {
   const { t } = useWords();
   const navigation = useNavigation();
@@ -12,25 +11,21 @@ function Manage({ event }) {
   if (status === 'cancelled') return null;
 
   return (
-    <>
+    <View className="flex-row flex-wrap gap-2.5">
       <Button
         label={t(
           status === 'held' ? 'events.seeAttendance' : 'events.takeAttendance',
         )}
         onPress={() => navigation.navigate('Sheet', { id })}
-      />
-      <ExportButtons
-        path={`/events/${id}/export`}
-        name={t('spreadsheets.repliesFile', { date: dateOf(event.startsAt) })}
-        label={t('spreadsheets.downloadReplies')}
+        className="shrink grow basis-label"
       />
       <Button
         look="outline"
         label={t('events.edit')}
         onPress={() => navigation.navigate('EditEvent', { id })}
+        className="shrink grow basis-half"
       />
-      {status === 'scheduled' && <CancelEvent event={event} />}
-    </>
+    </View>
   );
 }
 

@@ -2,27 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
 import { useReply } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
-import {
-  Hero,
-  HeroLine,
-  Icon,
-  ReplyButtons,
-  ReplyPill,
-  Text,
-} from '../global/index.js';
+import { Hero, Icon, ReplyButtons, ReplyPill, Text } from '../global/index.js';
+import NoMeeting from './NoMeeting.jsx';
 
 function NextMeeting({ event }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const reply = useReply(event?.id);
 
-  if (!event) {
-    return (
-      <Hero eyebrow={t('home.nextMeeting')} title={t('home.noMeeting')}>
-        <HeroLine>{t('home.noMeetingHint')}</HeroLine>
-      </Hero>
-    );
-  }
+  if (!event) return <NoMeeting />;
   return (
     <Hero
       eyebrow={t('home.nextMeeting')}

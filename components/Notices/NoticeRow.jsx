@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
-import { Pill, Row } from '../global/index.js';
+import { Pill, Row, Text } from '../global/index.js';
 
 function NoticeRow({ notice: { id, title, sentAt, correctedAt, unread } }) {
   const { t, format } = useWords();
@@ -9,14 +10,17 @@ function NoticeRow({ notice: { id, title, sentAt, correctedAt, unread } }) {
   return (
     <Row
       title={title}
-      subtitle={correctedAt ? `${day} · ${t('notices.corrected')}` : day}
-      badge={
-        unread && (
-          <Pill tone="waiting" icon="ellipse" label={t('notices.unread')} />
-        )
-      }
       onPress={() => navigation.navigate('NoticeDetail', { id })}
-    />
+    >
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        {unread && (
+          <Pill tone="waiting" icon="ellipse" label={t('notices.unread')} />
+        )}
+        <Text color="muted">
+          {correctedAt ? `${day} · ${t('notices.corrected')}` : day}
+        </Text>
+      </View>
+    </Row>
   );
 }
 

@@ -5,7 +5,7 @@ import { Row, Text } from '../global/index.js';
 function Person({ row }) {
   const { name, lines, replaces, committees, notes } = row;
   const { t, format } = useWords();
-  const listed = items => items.join(t('roster.separator'));
+  const listed = items => items.join(t('members.nameSeparator'));
 
   function describe(field, before) {
     const show = field === 'joinedOn' ? format.date : String;

@@ -18,7 +18,7 @@ function Verdict({ file, preview, busy, onChoose }) {
         {newCommittees.length > 0 && (
           <HeroLine icon="git-network-outline">
             {t('roster.newCommittees', {
-              names: newCommittees.join(t('roster.separator')),
+              names: newCommittees.join(t('members.nameSeparator')),
             })}
           </HeroLine>
         )}

@@ -3,7 +3,7 @@ import { useNameSearch } from '../../hooks/search.js';
 import { useWords } from '../../hooks/words.js';
 import { Empty, FirstFew, SearchBox } from '../global/index.js';
 
-const ROWS_AT_ONCE = 30;
+const ROWS_AT_ONCE = 10;
 
 /** Rows from `children(entry)`. A long list comes in parts, and can be searched. */
 function SearchableRows({ entries, children }) {

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useToday } from '../../hooks/clubTime.js';
 import { useTakesReplies } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
 import { Panel, Text } from '../global/index.js';
+import ReplyExport from './ReplyExport.jsx';
 import SearchableRows from './SearchableRows.jsx';
 import PhonedReply from './PhonedReply.jsx';
 import Reminding from './Reminding.jsx';
@@ -15,6 +17,7 @@ const answerOf = { attending: 'attend', absent: 'absent' };
 function Tally({ event }) {
   const { t } = useWords();
   const { tally } = event;
+  const today = useToday();
   const open = useTakesReplies(event);
   // Chosen once, so that a reply coming in never swaps the list under a finger.
   const [group, setGroup] = useState(
@@ -38,12 +41,14 @@ function Tally({ event }) {
             <TallyRow
               key={entry.memberId}
               entry={entry}
+              today={today}
               onPress={open ? enterReplyFor(entry) : undefined}
             />
           )}
         </SearchableRows>
       </Panel>
       <Unreached event={event} />
+      <ReplyExport event={event} />
       {phoned && (
         <PhonedReply
           eventId={event.id}

@@ -1,16 +1,19 @@
+import { dateOf } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
 import { Avatar, Pill, Row, Text } from '../global/index.js';
 import CallButton from './CallButton.jsx';
 
-function TallyRow({ entry, onPress }) {
+function TallyRow({ entry, today, onPress }) {
   const { t, format } = useWords();
   const { name, via, comment, guests, answeredAt, phone, spared } = entry;
+  const briefly = time =>
+    dateOf(time) === today ? format.time(time) : format.day(time);
   return (
     <Row
       leading={<Avatar name={name} />}
       title={name}
       subtitle={
-        via ? `${t(`tally.via.${via}`)} · ${format.dayTime(answeredAt)}` : phone
+        via ? `${t(`tally.via.${via}`)} · ${briefly(answeredAt)}` : phone
       }
       badge={
         guests > 0 && <Pill label={t('tally.guests', { count: guests })} />

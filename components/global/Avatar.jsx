@@ -6,9 +6,12 @@ function Avatar({ name }) {
   return (
     <View
       aria-hidden
-      className="min-h-12 min-w-12 items-center justify-center rounded-full bg-line px-1"
+      className="h-12 w-12 items-center justify-center rounded-full bg-line"
     >
-      <Text bold>{initialsOf(name)}</Text>
+      {/* Only a picture: with large text, the name beside it needs the room. */}
+      <Text bold allowFontScaling={false} className="web:text-[17px]">
+        {initialsOf(name)}
+      </Text>
     </View>
   );
 }

@@ -19,7 +19,7 @@ function CountChoices({ label, options, value, onChange, disabled }) {
             checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-16 grow basis-tile items-center justify-center rounded-control p-1.5 active:opacity-70 ${chosen ? 'bg-ink' : 'bg-page'}`}
+            className={`min-h-16 grow basis-tile items-center justify-center rounded-control px-0.5 py-1.5 active:opacity-70 ${chosen ? 'bg-ink' : 'bg-page'}`}
           >
             <Text size="title" bold color={chosen ? 'white' : 'ink'}>
               {option.figure}

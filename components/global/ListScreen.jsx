@@ -4,13 +4,14 @@ import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
 import { isGone } from '../../utils/failures.js';
 import Frame from './Frame.jsx';
 import Loaded from './Loaded.jsx';
-import Unloaded from './Unloaded.jsx';
+import ShowMore from './ShowMore.jsx';
 
 const STAY_PUT = { disabled: true };
 
 /**
  * A screen that is one long list of rows on a white card. `items` default to the
- * query's data, and a paged query reads on as the end comes near.
+ * query's data, and a paged query reads on as the end comes near, or by a button
+ * if that fails.
  */
 function ListScreen({
   query,
@@ -21,11 +22,13 @@ function ListScreen({
   empty,
   footer,
   wide,
-  extraData,
 }) {
   const pull = usePullToRefresh(query);
   const column = `w-full self-center px-3 ${wide ? 'max-w-table' : 'max-w-column'}`;
   const rows = isGone(query) ? [] : items;
+
+  const readOn = () =>
+    query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
 
   const renderRow = ({ item, index }) => (
     <View className={column}>
@@ -41,7 +44,7 @@ function ListScreen({
     <Frame query={query} footer={footer}>
       <FlashList
         data={rows}
-        extraData={extraData}
+
         keyExtractor={keyOf}
         renderItem={renderRow}
         ListHeaderComponent={
@@ -55,13 +58,13 @@ function ListScreen({
           </View>
         }
         ListFooterComponent={
-          <View className="pb-3">
-            {query.isFetchingNextPage && <Unloaded query={query} />}
+          <View className={`pb-3 ${column}`}>
+            {query.hasNextPage && (
+              <ShowMore busy={query.isFetchingNextPage} onPress={readOn} />
+            )}
           </View>
         }
-        onEndReached={() =>
-          query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })
-        }
+        onEndReached={readOn}
         maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}

@@ -1,12 +1,17 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 
 function Problem({ text }) {
+  // A browser reads out an alert by itself; a phone has to be asked.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
   return (
     <View
       role="alert"
-      aria-live="polite"
+
       className="flex-row items-center gap-1.5"
     >
       <Icon name="alert-circle" color="absent" size={20} />

@@ -7,7 +7,7 @@ import Loaded from './Loaded.jsx';
  * A scrolling, centred column. Pulling it reads `query` again. If `children` is
  * a function of that data, the loading, failed and offline states come with it.
  */
-function Screen({ query, wide, footer, children }) {
+function Screen({ query, footer, children }) {
   const pull = usePullToRefresh(query);
   return (
     <Frame query={query} footer={footer}>
@@ -16,9 +16,7 @@ function Screen({ query, wide, footer, children }) {
         keyboardShouldPersistTaps="handled"
         refreshControl={query && <RefreshControl {...pull} />}
       >
-        <View
-          className={`w-full gap-3 self-center p-3 ${wide ? 'max-w-table' : 'max-w-column'}`}
-        >
+        <View className="w-full max-w-column gap-3 self-center p-3">
           {typeof children === 'function' ? (
             <Loaded query={query}>{children}</Loaded>
           ) : (

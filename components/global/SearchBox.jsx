@@ -23,7 +23,7 @@ function SearchBox({ onSearch, label }) {
         autoCorrect={false}
         clearButtonMode="always"
         inputMode="search"
-        className="min-h-14 rounded-control border border-edge bg-white pl-12 pr-4 font-sans text-body text-ink placeholder:text-muted"
+        className="min-h-14 rounded-control border border-edge bg-white pl-12 pr-4 font-sans text-body text-ink placeholder:text-muted web:text-ellipsis web:placeholder-shown:text-ink"
       />
       <View pointerEvents="none" className="absolute left-4">
         <Icon name="search" color="muted" />

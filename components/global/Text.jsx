@@ -22,6 +22,9 @@ const colors = {
   waitingDeep: 'text-waitingDeep',
 };
 
+// Japanese titles and labels break between phrases, not in the middle of a word.
+const BOLD = 'font-bold web:[word-break:auto-phrase]';
+
 function Text({
   size = 'body',
   color = 'ink',
@@ -31,7 +34,7 @@ function Text({
 }) {
   return (
     <NativeText
-      className={`max-w-full font-sans ${sizes[size]} ${colors[color]} ${bold ? 'font-bold' : ''} ${className}`}
+      className={`min-w-0 max-w-full font-sans ${sizes[size]} ${colors[color]} ${bold ? BOLD : ''} ${className}`}
       {...props}
     />
   );

@@ -18,7 +18,7 @@ function TextField({ name, label, hint, multiline, submits, ...props }) {
         enterKeyHint={submits && 'go'}
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
-        className={`rounded-control border bg-white px-4 py-3 font-sans text-body text-ink ${multiline ? 'min-h-32' : 'min-h-14'} ${error ? 'border-absent' : 'border-edge'}`}
+        className={`rounded-control border bg-white px-4 py-3 font-sans text-body text-ink ${multiline ? 'min-h-32 web:[field-sizing:content]' : 'min-h-14'} ${error ? 'border-absent' : 'border-edge'}`}
         {...props}
       />
     </Field>

@@ -4,10 +4,19 @@ import CountBadge from './CountBadge.jsx';
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 
+const WIDTH_FOR_FOUR = 350;
+
+/** As many to a line as leave their labels whole. */
+function shareOfLine(count, { width, fontScale }) {
+  if (fontScale > 1.15) return 'min-w-[50%]';
+  if (count > 4) return 'min-w-[33.3%]';
+  return width < WIDTH_FOR_FOUR ? 'min-w-[50%]' : 'min-w-[25%]';
+}
+
 /** Icon tiles, each `{icon, label, screen, params?, count?}`. */
 function Tiles({ tiles }) {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const share = shareOfLine(tiles.length, useWindowDimensions());
   return (
     <View className="flex-row flex-wrap p-1.5">
       {tiles.map(({ icon, label, screen, params, count }) => (
@@ -15,7 +24,7 @@ function Tiles({ tiles }) {
           key={label}
           role="button"
           onPress={() => navigation.navigate(screen, params)}
-          className={`basis-tile items-center gap-1.5 px-0.5 py-2.5 active:opacity-60 ${fontScale > 1.15 ? 'min-w-[50%]' : 'min-w-[25%]'}`}
+          className={`basis-tile items-center gap-1.5 px-0.5 py-2.5 active:opacity-60 ${share}`}
         >
           <View className="h-14 w-14 items-center justify-center rounded-control bg-page">
             <Icon name={icon} size={26} />

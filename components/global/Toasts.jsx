@@ -8,8 +8,9 @@ const BELOW_HEADER = 60;
 const READING_TIME_MS = 5000;
 
 // The live region is always there, since screen readers announce only its changes.
+// The key makes a change of the same words, said again.
 const toast = (icon, box) =>
-  function SolidToast({ text1, isVisible }) {
+  function SolidToast({ text1, isVisible, props: { serial } }) {
     return (
       <View
         aria-live="assertive"
@@ -18,6 +19,7 @@ const toast = (icon, box) =>
       >
         {isVisible && (
           <View
+            key={serial}
             role="alert"
             className={`flex-row items-center gap-3 rounded-control px-4 py-3 ${box}`}
           >

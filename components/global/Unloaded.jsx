@@ -1,11 +1,11 @@
 import { ActivityIndicator, View } from 'react-native';
 import { palette } from '../../common/palette.js';
 import { useWords } from '../../hooks/words.js';
-import { describeFailure } from '../../utils/failures.js';
+import { describeFailure, isGone } from '../../utils/failures.js';
 import Button from './Button.jsx';
 import Empty from './Empty.jsx';
 
-/** Stands in for a read with nothing to show: it is loading, failed or offline. */
+/** Stands in for a read with nothing to show: it is loading, gone, failed or offline. */
 function Unloaded({ query }) {
   const { t } = useWords();
   if (query.isPaused) {
@@ -14,6 +14,15 @@ function Unloaded({ query }) {
         icon="cloud-offline-outline"
         title={t('general.notSaved')}
         hint={t('general.notSavedHint')}
+      />
+    );
+  }
+  if (isGone(query)) {
+    return (
+      <Empty
+        icon="help-circle-outline"
+        title={describeFailure(t, query.error, 'errors.notFound')}
+        hint={t('general.goneHint')}
       />
     );
   }

@@ -73,3 +73,45 @@ test('moving an event’s start moves its end and deadline along', async ({
   await expect(text(page, 'Tue 20 Apr, 12:30–13:30')).toBeVisible();
   await expect(text(page, 'Reply by Mon 19 Apr, 12:00')).toBeVisible();
 });
+
+test('closing the tab asks only while a form is changed', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary, 'events/new');
+  await field(page, 'Title').click();
+  await page.keyboard.type('Half typed');
+  const asked = page.waitForEvent('dialog');
+  await page.close({ runBeforeUnload: true });
+  const question = await asked;
+  expect(question.type()).toBe('beforeunload');
+  await question.dismiss();
+
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Half typed' })).toBeVisible();
+  page.on('dialog', dialog => dialog.dismiss());
+  await page.close({ runBeforeUnload: true });
+  await expect.poll(() => page.isClosed()).toBe(true);
+});
+
+test('a form in a sheet shows its own failure, and asks before it is closed', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary, `members/${club.secretary.id}`);
+  const sheet = page.getByRole('dialog');
+  await button(page, 'Add leave').click();
+  await field(sheet, 'Last day').fill('2027-05-31');
+  await page.route('**/leaves', route => route.fulfill({ status: 502 }));
+  await button(sheet, 'Save').click();
+  await expect(text(sheet, 'Could not save, try again')).toBeVisible();
+
+  await button(sheet, 'Go back').click();
+  await expect(text(sheet, 'Leave without saving?')).toBeVisible();
+  await button(sheet, 'Go back').click();
+  await expect(field(sheet, 'Last day')).toHaveValue('2027-05-31');
+
+  await page.keyboard.press('Escape');
+  await button(sheet, 'Leave').click();
+  await expect(sheet).toBeHidden();
+});

@@ -93,7 +93,7 @@ test('what the server has since denied is not kept', async ({ club, open }) => {
   await saved(page).not.toContain('Pay by May');
 
   await page.route(isApi, route => route.abort());
-  await button(page, 'Try again').click();
+  await page.reload();
   await expect(text(page, 'Could not load')).toBeVisible();
 });
 

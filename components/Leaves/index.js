@@ -1,1 +1,0 @@
-export { default as Leaves } from './Leaves.jsx';
