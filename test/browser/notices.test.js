@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { button, field, openTab, text } from '../support/browser.js';
 import { pickWith, savedBy } from '../support/browserFiles.js';
 import { addDocument, addNotice, PDF_BYTES } from '../support/documents.js';
@@ -130,31 +129,4 @@ test('reading in the demo writes nothing and shows no error', async ({
   expect(bytes.toString()).toMatch(/^%PDF-.+Smile box.+%%EOF\n$/s);
   expect([...methods]).toEqual(['GET']);
   await expect(page.getByRole('alert')).toHaveCount(0);
-});
-
-test('axe finds nothing on the screens for notices and documents', async ({
-  club,
-  open,
-}) => {
-  await club.addMember('Aiko');
-  const file = await addDocument(club);
-  const { id } = await addNotice(club, { attachmentIds: [file.id] });
-  for (const [path, words] of [
-    ['notices', 'Unread'],
-    [`notices/${id}`, 'Read by'],
-    [`notices/${id}/edit`, 'bulletin.pdf'],
-    [`notices/${id}/unread`, 'Aiko'],
-    ['documents', 'April bulletin'],
-    ['documents/category/newsletter', 'April bulletin'],
-    [`documents/${file.id}`, 'April bulletin'],
-    ['documents/new', 'Choose a file'],
-  ]) {
-    const page = await open(club.secretary, path);
-    await expect(text(page, words)).toBeVisible();
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-      .analyze();
-    expect(violations, path).toEqual([]);
-    await page.close();
-  }
 });

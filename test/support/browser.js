@@ -21,6 +21,9 @@ export async function signedInStorage(caller) {
 export const button = (page, name) =>
   page.getByRole('button', { name, exact: true });
 
+export const radio = (page, name) =>
+  page.getByRole('radio', { name, exact: true });
+
 /** Text on the screen in front; those behind it stay in the page, hidden. */
 export const text = (page, words) =>
   page.getByText(words).filter({ visible: true });

@@ -1,0 +1,204 @@
+import { stackRoutes } from '../../navigation/routes/index.js';
+import tabRoutes from '../../navigation/routes/tabs.js';
+import { aVisit, hold, onDay } from '../support/attendance.js';
+import { button, field } from '../support/browser.js';
+import { expectAccessible } from '../support/browserAxe.js';
+import { pickWith } from '../support/browserFiles.js';
+import { addCommittee } from '../support/committees.js';
+import { addDocument, addNotice } from '../support/documents.js';
+import { expect, test } from '../support/fixtures.js';
+import { aPoll, marking } from '../support/polls.js';
+
+const press =
+  (name, role = 'button') =>
+  page =>
+    page.getByRole(role, { name }).first().click();
+
+const ROSTER = Buffer.from('Name,Joined,Handy\nPia,03/04/2021,202-555-0104');
+const pickRoster = page =>
+  pickWith(page, 'Choose a file', 'roster.csv', ROSTER);
+
+// For each route: words that it `shows` once loaded, what its path's id is `of`,
+// and `steps` to its dialogs and other states, each with the words that follow.
+const cases = {
+  Home: { shows: 'Latest notices' },
+  Calendar: { shows: 'Next: ', steps: [[press('Next: '), 'April lunch']] },
+  Notices: { shows: 'Unread' },
+  Members: { shows: 'Youth' },
+  Admin: { shows: 'Review 1 make-up' },
+  MyPage: {
+    shows: '100.0%',
+    steps: [
+      [press('Turn on the feed'), 'Copy the address'],
+      [press('Sign out'), 'Sign out of'],
+    ],
+  },
+  Makeups: { shows: 'Hillside Club' },
+  NewMakeup: {
+    shows: 'Visited club',
+    steps: [[press('Submit'), 'This is required']],
+  },
+  MakeupApprovals: {
+    shows: 'Hillside Club',
+    steps: [[press('Reject'), 'The member will read this']],
+  },
+  MakeupEntry: { shows: 'Aiko' },
+  Sheet: {
+    of: 'held',
+    shows: 'Aiko',
+    steps: [
+      [press('More choices'), 'Exempt at this meeting'],
+      [press('Excused'), 'not saved yet'],
+      [press('Add to the sheet'), 'Shiro'],
+    ],
+  },
+  Report: {
+    shows: 'Aiko',
+    steps: [[press('Other dates', 'radio'), 'First day']],
+  },
+  MemberAttendance: { of: 'member', shows: 'Meeting of' },
+  ClubSettings: { shows: 'Asia/Tokyo' },
+  NewSeries: { shows: 'Untick holidays' },
+  EventDetail: {
+    of: 'event',
+    shows: 'Cannot be reached',
+    steps: [[press('Aiko'), 'Reply for Aiko']],
+  },
+  NewEvent: { shows: 'Reply deadline' },
+  EditEvent: { of: 'event', shows: 'Reply deadline' },
+  MemberDetail: {
+    of: 'member',
+    shows: 'Youth',
+    steps: [[press('Add leave'), 'Last day']],
+  },
+  ManageMembers: { shows: 'Aiko' },
+  NewMember: { shows: 'Position' },
+  EditMember: { of: 'member', shows: 'Deactivate' },
+  RosterImport: {
+    shows: 'Choose a file',
+    steps: [
+      [pickRoster, 'Which date is'],
+      [press('Handy'), 'What is in'],
+    ],
+  },
+  Committees: { shows: 'Youth' },
+  CommitteeDetail: { of: 'committee', shows: 'Aiko' },
+  NewCommittee: { shows: 'Aiko' },
+  EditCommittee: { of: 'committee', shows: 'Vice-chair' },
+  NoticeDetail: { of: 'notice', shows: 'Read by' },
+  NewNotice: { shows: 'Send now' },
+  CorrectNotice: { of: 'notice', shows: 'bulletin.pdf' },
+  NoticeUnread: { of: 'notice', shows: 'Aiko' },
+  Documents: { shows: 'April bulletin' },
+  DocumentCategory: { of: 'category', shows: 'April bulletin' },
+  DocumentDetail: { of: 'document', shows: 'bulletin.pdf' },
+  DocumentUpload: { shows: 'Choose a file' },
+  Polls: { shows: 'Open polls' },
+  PollDetail: {
+    of: 'poll',
+    shows: 'Best so far',
+    steps: [[press('Names'), 'Aiko']],
+  },
+  NewPoll: { shows: 'Youth' },
+  EditPoll: { of: 'poll', shows: 'Description' },
+};
+
+/** Something for every screen to show. */
+async function fill(club) {
+  const { secretary } = club;
+  const member = await club.addMember('Aiko');
+  await secretary.patch(`/members/${secretary.id}`, { joinedOn: '2015-07-01' });
+  await secretary.post('/members', { name: 'Shiro', phone: '090-0000-0001' });
+  await secretary.post('/makeups', aVisit('2027-04-01'));
+  await club.addMeeting(onDay('2027-04-02'));
+  const event = await club.addMeeting();
+  await member.put(`/events/${event.id}/response`, { answer: 'attend' });
+  const poll = await secretary.post('/polls', aPoll());
+  await member.put(`/polls/${poll.id}/answers`, marking(poll, 'yes'));
+  const document = await addDocument(club);
+  return {
+    member,
+    event,
+    poll,
+    document,
+    category: { id: document.category },
+    committee: await addCommittee(club, 'Youth', [member]),
+    held: await hold(club, '2027-03-30', { present: [secretary] }),
+    notice: await addNotice(club, { attachmentIds: [document.id] }),
+  };
+}
+
+test('axe finds nothing on any route, or in its dialogs', async ({
+  server,
+  club,
+  open,
+}) => {
+  test.slow();
+  const routes = [...tabRoutes, ...stackRoutes];
+  expect(Object.keys(cases).sort()).toEqual(
+    routes.map(({ name }) => name).sort(),
+  );
+
+  const things = await fill(club);
+  const page = await open(club.secretary);
+  for (const { name, path } of routes) {
+    const { of, shows, steps = [] } = cases[name];
+    await test.step(name, async () => {
+      const address = path.replace(/:[^/]+/, () => things[of].id);
+      await page.goto(`${server.url}/app/${address}`);
+      await expectAccessible(page, shows);
+      for (const [act, words] of steps) {
+        await act(page);
+        await expectAccessible(page, words);
+      }
+    });
+  }
+});
+
+test('axe finds nothing on a screen that is empty, failed or offline', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary);
+  await press('Get started')(page);
+  await expectAccessible(page, 'Add your members');
+  await press('Notices', 'tab')(page);
+  await expectAccessible(page, 'No notices yet');
+
+  await page.route('**/events?*', route => route.abort());
+  await press('Calendar', 'tab')(page);
+  await expectAccessible(page, 'Could not load');
+  await page.context().setOffline(true);
+  await expectAccessible(page, 'Offline — showing saved data');
+});
+
+test('each toast is added to a live region that was already there', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary, 'members/new');
+  await field(page, 'Name').fill('Aiko');
+  const heard = await page
+    .locator('[aria-live=assertive]')
+    .evaluateHandle(region => {
+      const added = [];
+      const { MutationObserver } = region.ownerDocument.defaultView;
+      new MutationObserver(
+        () => region.textContent && added.push(region.textContent),
+      ).observe(region, { childList: true });
+      return added;
+    });
+  const expected = [];
+  async function saveAndHear(words) {
+    await button(page, 'Save').click();
+    expected.push(expect.stringContaining(words));
+    await expect.poll(() => heard.jsonValue()).toEqual(expected);
+  }
+
+  await page.route('**/members', route => route.fulfill({ status: 502 }), {
+    times: 2,
+  });
+  await saveAndHear('Could not save, try again');
+  await saveAndHear('Could not save, try again');
+  await saveAndHear('Saved');
+});
