@@ -5,7 +5,7 @@ import { Refusal } from '../../common/Refusal.js';
 import { routes } from '../routes/index.js';
 import { desk } from './desk.js';
 import { answerError } from './errors.js';
-import { noStore, securityHeaders } from './headers.js';
+import { dataHeaders, pageHeaders } from './headers.js';
 import { mountRoute } from './route.js';
 
 export function createApp(parts) {
@@ -13,15 +13,14 @@ export function createApp(parts) {
   app.set('trust proxy', parts.trustProxy);
   app.set('etag', false);
 
-  app.use(securityHeaders(parts));
   if (parts.origins.length > 0) {
     app.use(
       cors({ origin: parts.origins, exposedHeaders: ['Content-Disposition'] }),
     );
   }
-  app.use(APP_PATH, desk(parts.appDir));
+  app.use(APP_PATH, pageHeaders(parts), desk(parts.appDir));
 
-  app.use(noStore);
+  app.use(dataHeaders);
   routes.forEach(route => mountRoute(app, route, parts));
   app.get('/', (req, res) => res.redirect(`${APP_PATH}/`));
   app.use((req, res, next) => next(new Refusal('notFound')));

@@ -6,7 +6,8 @@ function sourceOf(address) {
   return origin === 'null' ? protocol : origin;
 }
 
-export function securityHeaders({ publicUrl, redirects }) {
+/** For whatever a browser draws. Data has no use for most of these. */
+export function pageHeaders({ publicUrl, redirects }) {
   const secure = publicUrl.startsWith('https:');
   return helmet({
     strictTransportSecurity: secure,
@@ -20,8 +21,9 @@ export function securityHeaders({ publicUrl, redirects }) {
   });
 }
 
-/** Members' data must not rest in a proxy's or a shared computer's cache. */
-export function noStore(req, res, next) {
+/** Members' data must not rest in a cache, or be taken for a page. */
+export function dataHeaders(req, res, next) {
   res.setHeader('Cache-Control', 'no-store');
+  res.setHeader('X-Content-Type-Options', 'nosniff');
   next();
 }

@@ -7,6 +7,7 @@ import { readClubTime } from '../rules/clubTime.js';
 import { requireSecretariat } from '../rules/members.js';
 import { networkOf } from '../rules/network.js';
 import { bodyReader } from './bodies.js';
+import { pageHeaders } from './headers.js';
 
 /**
  * @typedef {object} Route
@@ -79,8 +80,9 @@ export function mountRoute(app, route, parts) {
   const writes = method !== 'GET';
   const { transaction = writes && !isPublic } = route;
   const readBody = bodyReader(route);
+  const headers = route.page ? pageHeaders(parts) : [];
 
-  app[method.toLowerCase()](path, async (req, res) => {
+  app[method.toLowerCase()](path, headers, async (req, res) => {
     res.locals.route = route;
     const caller = isPublic
       ? { ...parts, ip: networkOf(req.ip) }
