@@ -134,5 +134,6 @@ export async function signIn({ code }) {
   await enterClubCode(code);
   returnTo(await passLogin());
   await see(/, Aiko$/);
+  await see('Next meeting');
   await eventually(() => expect(phone.permission).not.toBe('undetermined'));
 }
