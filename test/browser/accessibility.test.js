@@ -69,7 +69,11 @@ const cases = {
   MemberDetail: {
     of: 'member',
     shows: 'Youth',
-    steps: [[press('Add leave'), 'Last day']],
+    steps: [
+      [press('Member’s attendance'), 'Meeting of'],
+      [press('Back'), 'Youth'],
+      [press('Add leave'), 'Last day'],
+    ],
   },
   ManageMembers: { shows: 'Aiko' },
   NewMember: { shows: 'Position' },

@@ -130,3 +130,22 @@ test('reading in the demo writes nothing and shows no error', async ({
   expect([...methods]).toEqual(['GET']);
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
+
+test('older notices that failed to load can be asked for again', async ({
+  club,
+  open,
+}) => {
+  for (let i = 0; i < 60; i += 1)
+    await addNotice(club, { title: `Notice ${i}` });
+  const page = await open(club.secretary);
+  const isOlder = url => url.searchParams.has('after');
+  await page.route(isOlder, route => route.abort());
+  await openTab(page, 'Notices');
+  const failed = page.waitForEvent('requestfailed');
+  await button(page, 'Show more').click();
+  await failed;
+
+  await page.unroute(isOlder);
+  await button(page, 'Show more').click();
+  await expect(button(page, 'Show more')).toBeHidden();
+});
