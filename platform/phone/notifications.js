@@ -1,7 +1,7 @@
+import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { APP_SCHEME } from '../../common/addresses.js';
 import { answers } from '../../common/schemas/responses.js';
 
 const CHANNEL = 'club';
@@ -47,7 +47,10 @@ export async function askPermission({ t }) {
 export const openSettings = () =>
   Platform.OS === 'android'
     ? startActivityAsync(ActivityAction.APP_NOTIFICATION_SETTINGS, {
-        extra: { 'android.provider.extra.APP_PACKAGE': APP_SCHEME },
+        extra: {
+          'android.provider.extra.APP_PACKAGE':
+            Constants.expoConfig.android.package,
+        },
       })
     : Linking.openSettings();
 
