@@ -1,3 +1,4 @@
+import { monthOf } from '../common/periods.js';
 import { isDate } from '../common/schemas/fields.js';
 import { DayList, MonthGrid } from '../components/Calendar/index.js';
 import { Button, Screen } from '../components/global/index.js';
@@ -5,7 +6,6 @@ import { useIsSecretariat } from '../hooks/account.js';
 import { useMonthEvents } from '../hooks/calendar.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useWords } from '../hooks/words.js';
-import { monthOf } from '../utils/calendar.js';
 
 function Calendar({ route, navigation }) {
   const { t } = useWords();

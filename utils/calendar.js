@@ -1,6 +1,4 @@
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import {
   dateOf,
   fromDay,
@@ -10,14 +8,6 @@ import {
 } from '../common/time.js';
 
 export const markerKinds = ['meeting', 'event', 'poll'];
-
-/** The month that holds a date, with both ends included. */
-export const monthOf = date => ({
-  from: fromDay(startOfMonth(toDay(date))),
-  to: fromDay(endOfMonth(toDay(date))),
-});
-
-export const isWithin = ({ from, to }, date) => from <= date && date <= to;
 
 /** The weeks that touch a month, each as its seven dates from Sunday. */
 export const weeksOf = ({ from, to }) =>

@@ -1,12 +1,7 @@
 import { View } from 'react-native';
+import { isWithin, monthOf } from '../../common/periods.js';
 import { useToday } from '../../hooks/clubTime.js';
-import {
-  eventsOn,
-  isWithin,
-  markersOf,
-  monthOf,
-  weeksOf,
-} from '../../utils/calendar.js';
+import { eventsOn, markersOf, weeksOf } from '../../utils/calendar.js';
 import DayCell from './DayCell.jsx';
 import Legend from './Legend.jsx';
 import MonthTitle from './MonthTitle.jsx';

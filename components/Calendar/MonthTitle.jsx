@@ -1,7 +1,6 @@
 import { View } from 'react-native';
-import { shiftDate } from '../../common/time.js';
+import { monthOf } from '../../common/periods.js';
 import { useWords } from '../../hooks/words.js';
-import { monthOf } from '../../utils/calendar.js';
 import { IconButton, Text } from '../global/index.js';
 
 function MonthTitle({ month, onTurn }) {
@@ -12,7 +11,7 @@ function MonthTitle({ month, onTurn }) {
         icon="chevron-back"
         color="white"
         label={t('calendar.previousMonth')}
-        onPress={() => onTurn(monthOf(shiftDate(month.from, -1)))}
+        onPress={() => onTurn(monthOf(month.from, -1))}
       />
       <Text
         role="heading"
@@ -29,7 +28,7 @@ function MonthTitle({ month, onTurn }) {
         icon="chevron-forward"
         color="white"
         label={t('calendar.nextMonth')}
-        onPress={() => onTurn(monthOf(shiftDate(month.to, 1)))}
+        onPress={() => onTurn(monthOf(month.from, 1))}
       />
     </View>
   );

@@ -6,7 +6,7 @@ import { seriesDates } from '../../common/seriesDates.js';
 import { useWords } from '../../hooks/words.js';
 import { Choices, Field, Panel, SubmitButton, Text } from '../global/index.js';
 
-const monthOf = date => date.slice(0, 7);
+const yearAndMonth = date => date.slice(0, 7);
 
 /** The dates that would be made, each of which can be unticked, and the button that makes them. */
 function SeriesDates() {
@@ -17,7 +17,7 @@ function SeriesDates() {
   const without = others => dates.filter(date => !others.includes(date));
   const ticked = without(values.skipDates);
   const tooMany = ticked.length > limits.seriesMeetings;
-  const months = tooMany ? [] : [...new Set(dates.map(monthOf))];
+  const months = tooMany ? [] : [...new Set(dates.map(yearAndMonth))];
   const advice = dates.length > 0 ? 'series.untick' : 'series.noDates';
 
   return (
@@ -29,7 +29,7 @@ function SeriesDates() {
           })}
         </Text>
         {months.map(month => {
-          const days = dates.filter(date => monthOf(date) === month);
+          const days = dates.filter(date => yearAndMonth(date) === month);
           const label = format.month(days[0]);
           return (
             <Field key={month} label={label}>
