@@ -6,8 +6,14 @@ function Admin() {
   const todo = useTodo();
   return (
     <Screen query={todo}>
-      <FirstSteps />
-      <Loaded query={todo}>{data => <Todo todo={data} />}</Loaded>
+      <Loaded query={todo}>
+        {data => (
+          <>
+            <FirstSteps todo={data} />
+            <Todo todo={data} />
+          </>
+        )}
+      </Loaded>
       <Menu pendingMakeups={todo.data?.pendingMakeups} />
     </Screen>
   );

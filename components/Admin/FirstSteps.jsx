@@ -1,22 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useClub } from '../../hooks/account.js';
-import { useHome } from '../../hooks/home.js';
-import { useMembers } from '../../hooks/members.js';
 import { useWords } from '../../hooks/words.js';
 import { Panel, Pill, Row, Stamp } from '../global/index.js';
 
 /** Shown until the club has members and a meeting to come. */
-function FirstSteps() {
+function FirstSteps({ todo: { hasMembers, hasComingEvents } }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const { code } = useClub();
-  const { data: members } = useMembers();
-  const { data: home } = useHome();
-  if (!members || !home) return null;
 
   const steps = [
-    { name: 'members', screen: 'RosterImport', done: members.length > 1 },
-    { name: 'meetings', screen: 'NewSeries', done: Boolean(home.nextMeeting) },
+    { name: 'members', screen: 'RosterImport', done: hasMembers },
+    { name: 'meetings', screen: 'NewSeries', done: hasComingEvents },
   ];
   if (steps.every(({ done }) => done)) return null;
 

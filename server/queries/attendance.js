@@ -50,10 +50,12 @@ export const saveRecords = (db, eventId, records) =>
     { eventId, records: JSON.stringify(records) },
   );
 
-/** What the rates are waiting for. */
+/** What waits for the secretariat. */
 export const findTodo = (db, now) =>
   db.one(
     `select count(*) as "pendingMakeups", min(k.date) as "oldestMakeupOn",
+       exists (select from members where club_id = $club offset 1) as "hasMembers",
+       exists (select from events where club_id = $club and starts_at > $now) as "hasComingEvents",
        ${jsonRows(`
          select e.id, e.title, e.starts_at as "startsAt" from events e
          where e.club_id = $club and e.status = 'scheduled'
