@@ -52,7 +52,7 @@ export default {
     ...(hasFirebase && { googleServicesFile: firebaseFiles.android }),
   },
   web: { favicon: './assets/icon.png', themeColor: palette.ink },
-  experiments: { baseUrl: APP_PATH },
+  experiments: { baseUrl: APP_PATH, reactCompiler: true },
   extra: { apiUrl: process.env.PUBLIC_URL, hasFirebase },
   plugins: [
     [

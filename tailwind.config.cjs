@@ -8,5 +8,8 @@ module.exports = {
   ],
   presets: [nativewind],
   darkMode: 'class',
+  // Rules for `*` slow every change of style, and react-native-web has its own reset.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   theme,
 };

@@ -5,6 +5,7 @@ import * as screens from '../screens/index.js';
 import { renderHeader } from './Header.jsx';
 import tabRoutes from './routes/tabs.js';
 import { renderTabBar } from './TabBar.jsx';
+import { renderTabScene } from './TabScene.jsx';
 
 const Tab = createBottomTabNavigator();
 
@@ -15,6 +16,7 @@ function Tabs() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderTabScene}
       backBehavior="fullHistory"
       screenOptions={{ header: renderHeader }}
     >

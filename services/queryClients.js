@@ -1,8 +1,15 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import {
+  MutationCache,
+  notifyManager,
+  QueryClient,
+} from '@tanstack/react-query';
 import { clubReadsDropped } from '../redux/savedReadsSlice.js';
 import { store } from '../redux/store.js';
 import { showFailure, showSuccess } from './feedback.js';
 import { keepReads } from './savedReads.js';
+
+// By default a tap's result is drawn from a timer, a frame later.
+notifyManager.setScheduler(queueMicrotask);
 
 const caches = new Map();
 

@@ -6,6 +6,8 @@ import Text from './Text.jsx';
 
 const BELOW_HEADER = 60;
 const READING_TIME_MS = 5000;
+// The default spring draws for most of a second, just when the screen is busiest.
+const SLIDE = { type: 'timing', duration: 150 };
 
 // The live region is always there, since screen readers announce only its changes.
 // The key makes a change of the same words, said again.
@@ -43,6 +45,7 @@ function Toasts() {
   return (
     <Toast
       config={looks}
+      animationConfig={SLIDE}
       topOffset={top + BELOW_HEADER}
       visibilityTime={READING_TIME_MS}
     />

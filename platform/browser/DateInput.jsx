@@ -7,7 +7,7 @@ function DateInput({ mode, value, label, onChange }) {
       value={value}
       max={mode === 'date' ? '2199-12-31' : undefined}
       onChange={event => onChange(event.target.value)}
-      className="min-h-14 max-w-full grow rounded-control border border-edge bg-white px-3 font-sans text-body text-ink"
+      className="box-border min-h-14 max-w-full grow rounded-control border border-solid border-edge bg-white px-3 font-sans text-body text-ink"
     />
   );
 }

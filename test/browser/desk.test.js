@@ -69,3 +69,21 @@ test('a form can be filled in with the keyboard alone', async ({
     { type: 'event' },
   ]);
 });
+
+test('the keyboard cannot reach a tab that is behind another', async ({
+  club,
+  open,
+}) => {
+  await club.addMeeting();
+  const page = await open(club.secretary);
+  const attend = await button(page, 'Attend').elementHandle();
+  const takesFocus = () =>
+    attend.evaluate(element => {
+      element.focus();
+      return document.activeElement === element;
+    });
+
+  expect(await takesFocus()).toBe(true);
+  await openTab(page, 'Members');
+  expect(await takesFocus()).toBe(false);
+});
