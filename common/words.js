@@ -7,12 +7,22 @@ import { clockOf, dateOf, toDay } from './time.js';
 
 const i18n = new I18n(messages);
 
-// One pass, so that a "%{…}" in a member's own text is never filled in.
-i18n.interpolate = (_, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (__, name) => values[name]);
+// Blanks are filled here instead, in one pass, so that a "%{…}" in a member's own
+// text stays as it is.
+i18n.interpolate = (_, message) => message;
+const fill = (message, values) =>
+  message.replace(/%\{(\w+)\}/g, (_, name) => values[name]);
 
 function createWords(language, locale) {
-  const t = (key, values) => i18n.t(key, { ...values, locale: language });
+  const lookUp = (key, count) => i18n.t(key, { count, locale: language });
+  // Looking up is slow, and a screen or a mailing asks for the same few many times.
+  const known = {};
+  function t(key, values = {}) {
+    if (values.count !== undefined)
+      return fill(lookUp(key, values.count), values);
+    known[key] ??= lookUp(key);
+    return fill(known[key], values);
+  }
   const pattern = name => {
     const text = t(`formats.${name}`);
     return time => format(toDay(time), text, { locale });
