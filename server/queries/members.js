@@ -12,7 +12,7 @@ const CONTACT_FIELDS = 'm.phone, m.email';
 
 const COMMITTEES = jsonRows(`
   select k.id, k.name, seat.role
-  from committee_memberships seat join committees k on k.id = seat.committee_id
+  from committee_memberships seat join committees k on k.club_id = $club and k.id = seat.committee_id
   where seat.club_id = $club and seat.member_id = m.id
   order by k.sort_order, k.name`);
 

@@ -34,5 +34,6 @@ create table makeups (
   foreign key (club_id, credited_event_id) references events (club_id, id) deferrable initially deferred
 );
 create index on makeups (member_id, date);
+create index on makeups (club_id, date);
 create index on makeups (club_id, status, date);
 create index on makeups (reviewed_by);
