@@ -48,7 +48,7 @@ const meetingRows = (say, { meetings, clubRate, clubRateOnTheDay }) =>
   ]);
 
 /** A cell is blank where the member was not on that meeting's sheet. */
-const gridRows = (say, { members, meetings, marks }, resultNames) => [
+const gridRows = (say, { members, meetings, marks }, nameOf) => [
   [
     headingOf(say, 'name'),
     ...meetings.map(({ startsAt }) => dateOf(startsAt)),
@@ -56,7 +56,7 @@ const gridRows = (say, { members, meetings, marks }, resultNames) => [
   ],
   ...members.map(({ memberId, name, rate }) => [
     name,
-    ...meetings.map(({ id }) => resultNames[marks[memberId]?.[id]] ?? null),
+    ...meetings.map(({ id }) => nameOf(marks[memberId]?.[id])),
     rate,
   ]),
 ];
@@ -65,6 +65,7 @@ const gridRows = (say, { members, meetings, marks }, resultNames) => [
 export function reportWorkbook(report, club, language) {
   const words = wordsFor(language);
   const say = (key, values) => words.t(`attendance.report.${key}`, values);
+  const markName = mark => (mark ? words.t(`attendance.result.${mark}`) : null);
   const title = `${describePeriod(words, report)} ${club.name}`;
   const sheet = (key, rows) => ({ name: say(key), title, rows });
   return {
@@ -72,7 +73,7 @@ export function reportWorkbook(report, club, language) {
     sheets: [
       sheet('views.members', memberRows(say, report)),
       sheet('views.meetings', meetingRows(say, report)),
-      sheet('byMeeting', gridRows(say, report, words.t('attendance.result'))),
+      sheet('byMeeting', gridRows(say, report, markName)),
     ],
   };
 }
