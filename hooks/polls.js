@@ -30,11 +30,14 @@ export function usePollStatus({ status, closesAt }) {
 }
 
 /** A write that answers with the poll, which is then shown at once. */
-function usePollChange(mutationFn, done) {
+function usePollChange(mutationFn, done, onSaved) {
   const client = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: poll => client.setQueryData(['poll', poll.id], poll),
+    onSuccess(poll) {
+      client.setQueryData(['poll', poll.id], poll);
+      onSaved?.(poll);
+    },
     meta: { done },
   });
 }
@@ -48,8 +51,13 @@ export const useSavePoll = id =>
 export const useAnswerPoll = id =>
   usePollChange(answers => answerPoll(id, answers), 'polls.answersSaved');
 
-export const useFixPoll = id =>
-  usePollChange(candidateId => fixPoll(id, candidateId), 'polls.fixed');
+/** `onFixed` is called from here, since the button that asked is gone once the poll is fixed. */
+export const useFixPoll = (id, onFixed) =>
+  usePollChange(
+    candidateId => fixPoll(id, candidateId),
+    'polls.fixed',
+    onFixed,
+  );
 
 export const useDeletePoll = () =>
   useMutation({ mutationFn: deletePoll, meta: { done: 'general.deleted' } });

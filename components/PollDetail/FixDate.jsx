@@ -7,10 +7,10 @@ import { ConfirmButton } from '../global/index.js';
 function FixDate({ poll, candidate }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const fix = useFixPoll(poll.id);
+  const fix = useFixPoll(poll.id, ({ eventId }) =>
+    navigation.navigate('EditEvent', { id: eventId }),
+  );
   const time = format.dayTime(candidate.startsAt);
-  const editEvent = ({ eventId }) =>
-    navigation.navigate('EditEvent', { id: eventId });
 
   return (
     <ConfirmButton
@@ -20,7 +20,7 @@ function FixDate({ poll, candidate }) {
       question={t('polls.fixQuestion', { time })}
       message={t('polls.fixMessage')}
       busy={fix.isPending}
-      onConfirm={() => fix.mutate(candidate.id, { onSuccess: editEvent })}
+      onConfirm={() => fix.mutate(candidate.id)}
       className="shrink grow basis-half"
     />
   );
