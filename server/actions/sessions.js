@@ -14,18 +14,28 @@ import { spend } from './rateLimits.js';
  * Looks tokens up. Requests that arrive together share one statement, and nothing
  * is remembered, so a token that has ended is refused at its very next use.
  */
-export const createSessionFinder = (database, clock) =>
-  new DataLoader(
-    async tokens => {
-      const found = await listSessions(
-        database,
-        tokens.map(hashOf),
-        clock.now(),
-      );
-      return tokens.map((_, i) => found.find(({ index }) => index === i));
-    },
-    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
-  );
+export function createSessionFinder(database, clock) {
+  let underWay = 0;
+  async function findAll(tokens) {
+    underWay += 1;
+    const found = await listSessions(
+      database,
+      tokens.map(hashOf),
+      clock.now(),
+    ).finally(() => {
+      underWay -= 1;
+    });
+    return tokens.map((_, i) => found.find(({ index }) => index === i));
+  }
+  // Only a busy server waits, for a millisecond, to gather more.
+  const batchScheduleFn = send =>
+    underWay > 0 ? setTimeout(send, 1) : setImmediate(send);
+  return new DataLoader(findAll, {
+    cache: false,
+    maxBatchSize: 100,
+    batchScheduleFn,
+  });
+}
 
 export async function authenticate({ database, sessions }, token, now) {
   const session = token && (await sessions.load(token));

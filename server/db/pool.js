@@ -29,7 +29,8 @@ export function createPool(connectionString, { log, patienceMs = 0 } = {}) {
     // PostgreSQL may never hear that we gave up, and would keep our locks.
     statement_timeout: patienceMs,
     idle_in_transaction_session_timeout: 2 * patienceMs,
-    options: '-c jit=off -c datestyle=iso',
+    // Priced for a spinning disk, a tally's plan is made anew on every call.
+    options: '-c jit=off -c datestyle=iso -c random_page_cost=1.1',
     types,
   });
   // Unheard, a dropped connection would end the process.
