@@ -5,6 +5,7 @@ import {
   moveTo,
   press,
   see,
+  setNetwork,
   signIn,
   wake,
 } from './support/app.js';
@@ -64,11 +65,14 @@ test('a crash is reported with the club’s id alone, and there is a way back', 
   );
   jest.spyOn(console, 'error').mockImplementation(() => {});
 
+  // Offline, or a fresh Home could replace it before it is drawn.
+  phone.network = 'down';
   launch();
   await see('Something went wrong');
   await eventually(() => expect(phone.crashes).toHaveLength(1));
   expect(phone.crashTags).toEqual({ clubId: club.id });
 
+  setNetwork('up');
   await press('Back to Home');
   await see(/April lunch/);
 });
