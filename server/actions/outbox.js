@@ -7,7 +7,7 @@ import { leaseMessages } from '../queries/unscoped/outbox.js';
 
 // A club's turn ends at either of these. What it has not started by then goes
 // back, so nothing is sent on an old check of who is due it, or on a lapsed lease.
-const TURN_MESSAGES = 50;
+const TURN_MESSAGES = 25;
 const TURN_MS = 200;
 
 // A lease outlasts any send begun under it, so only a dead server's runs out.
