@@ -2,7 +2,13 @@ import { useState } from 'react';
 import { useNameSearch } from '../../hooks/search.js';
 import { useTickActions } from '../../hooks/sheet.js';
 import { useWords } from '../../hooks/words.js';
-import { Banner, Button, FirstFew, SearchBox, Sheet } from '../global/index.js';
+import {
+  Banner,
+  Button,
+  FirstFew,
+  SearchBox,
+  Dialog,
+} from '../global/index.js';
 
 /** Those who joined after the meeting, any of whom can be put on its sheet. */
 function LeftOut({ eventId, people }) {
@@ -30,7 +36,7 @@ function LeftOut({ eventId, people }) {
         onPress={() => setChoosing(true)}
       />
       {choosing && (
-        <Sheet title={t('attendance.sheet.add')} onClose={close}>
+        <Dialog title={t('attendance.sheet.add')} onClose={close}>
           {count > 1 && (
             <>
               <Button
@@ -51,7 +57,7 @@ function LeftOut({ eventId, people }) {
               />
             )}
           </FirstFew>
-        </Sheet>
+        </Dialog>
       )}
     </Banner>
   );

@@ -1,13 +1,13 @@
 import { rejectionSchema } from '../../common/schemas/makeups.js';
 import { useRejectMakeup } from '../../hooks/makeups.js';
 import { useWords } from '../../hooks/words.js';
-import { SheetForm, TextField } from '../global/index.js';
+import { DialogForm, TextField } from '../global/index.js';
 
 function Rejection({ makeup, onClose }) {
   const { t } = useWords();
   const reject = useRejectMakeup(makeup.id);
   return (
-    <SheetForm
+    <DialogForm
       title={t('makeups.rejectQuestion', { name: makeup.memberName })}
 
       schema={rejectionSchema}
@@ -22,7 +22,7 @@ function Rejection({ makeup, onClose }) {
         label={t('makeups.reason')}
         hint={t('makeups.reasonHint')}
       />
-    </SheetForm>
+    </DialogForm>
   );
 }
 

@@ -2,14 +2,14 @@ import { periodSchema } from '../../common/schemas/period.js';
 import { useToday } from '../../hooks/clubTime.js';
 import { useAddLeave } from '../../hooks/leaves.js';
 import { useWords } from '../../hooks/words.js';
-import { PeriodFields, SheetForm } from '../global/index.js';
+import { PeriodFields, DialogForm } from '../global/index.js';
 
 function NewLeave({ memberId, onClose }) {
   const { t } = useWords();
   const today = useToday();
   const add = useAddLeave(memberId);
   return (
-    <SheetForm
+    <DialogForm
       title={t('leaves.add')}
       schema={periodSchema}
       initialValues={{ from: today, to: '' }}
@@ -17,7 +17,7 @@ function NewLeave({ memberId, onClose }) {
       onClose={onClose}
     >
       <PeriodFields />
-    </SheetForm>
+    </DialogForm>
   );
 }
 

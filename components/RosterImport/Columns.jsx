@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { rosterFields } from '../../common/schemas/spreadsheets.js';
 import { useWords } from '../../hooks/words.js';
-import { Choices, Panel, Pill, Row, Sheet } from '../global/index.js';
+import { Choices, Panel, Pill, Row, Dialog } from '../global/index.js';
 
 /** Which column became what. Address books export dozens of empty ones, which are left out. */
 function Columns({ columns, onAdjust }) {
@@ -44,7 +44,7 @@ function Columns({ columns, onAdjust }) {
         />
       ))}
       {open && (
-        <Sheet title={question} onClose={() => setOpen(null)}>
+        <Dialog title={question} onClose={() => setOpen(null)}>
           <Choices
             label={question}
             options={rosterFields.map(value => ({
@@ -54,7 +54,7 @@ function Columns({ columns, onAdjust }) {
             value={open.field}
             onChange={assign}
           />
-        </Sheet>
+        </Dialog>
       )}
     </Panel>
   );

@@ -1,7 +1,7 @@
 import { responseSchema } from '../../common/schemas/responses.js';
 import { useEnterReply } from '../../hooks/tally.js';
 import { useWords } from '../../hooks/words.js';
-import { SheetForm } from '../global/index.js';
+import { DialogForm } from '../global/index.js';
 import PhonedFields from './PhonedFields.jsx';
 
 /** The secretariat enters a reply that a member gave some other way. */
@@ -11,7 +11,7 @@ function PhonedReply({ eventId, entry, onClose }) {
   const save = useEnterReply(eventId, memberId);
 
   return (
-    <SheetForm
+    <DialogForm
       title={t('tally.replyFor', { name })}
       schema={responseSchema}
       initialValues={{ answer, comment: comment ?? '', guests: guests ?? 0 }}
@@ -19,7 +19,7 @@ function PhonedReply({ eventId, entry, onClose }) {
       onClose={onClose}
     >
       <PhonedFields />
-    </SheetForm>
+    </DialogForm>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { DialogContext } from '../../hooks/dialog.js';
 import Button from './Button.jsx';
-import Sheet from './Sheet.jsx';
+import Dialog from './Dialog.jsx';
 import Text from './Text.jsx';
 
 function DialogProvider({ children }) {
@@ -22,7 +22,7 @@ function DialogProvider({ children }) {
     <DialogContext value={ask}>
       {children}
       {question && (
-        <Sheet title={question.title} onClose={() => answer(undefined)}>
+        <Dialog title={question.title} onClose={() => answer(undefined)}>
           {question.message && <Text>{question.message}</Text>}
           {question.choices.map(({ value, label, look }) => (
             <Button
@@ -32,7 +32,7 @@ function DialogProvider({ children }) {
               onPress={() => answer(value)}
             />
           ))}
-        </Sheet>
+        </Dialog>
       )}
     </DialogContext>
   );

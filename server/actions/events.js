@@ -8,10 +8,10 @@ import { changesForLater, editedEvent, newEvent } from '../rules/events.js';
 import { seriesTimes } from '../rules/series.js';
 import { recreditClub } from './credits.js';
 import {
-  announceCancelled,
-  announceEdited,
-  announceNew,
-} from './eventNotices.js';
+  tellOfCancellation,
+  tellOfEdits,
+  inviteToEvents,
+} from './eventMessages.js';
 
 /** Checks and writes events. One with no time for its invitation invites now. */
 async function saveEvents(db, drafts, now) {
@@ -33,7 +33,7 @@ async function createEvents(db, member, list, now) {
     list.map(facts => newEvent({ ...facts, createdBy: member.id })),
     now,
   );
-  await announceNew(db, events, now);
+  await inviteToEvents(db, events, now);
   return events;
 }
 
@@ -74,7 +74,7 @@ export async function editEvent(db, id, { scope, ...changes }, now) {
     now,
   );
   if (first.status === 'held') await recreditClub(db);
-  await announceEdited(
+  await tellOfEdits(
     db,
     [first, ...rest].map((before, i) => ({ before, after: saved[i] })),
     now,
@@ -89,5 +89,5 @@ export async function cancelEvent(db, id, { scope }, now) {
     .filter(({ status }) => status === 'scheduled')
     .map(event => ({ ...event, status: 'cancelled' }));
   await upsertEvents(db, cancelled, now);
-  await announceCancelled(db, cancelled, now);
+  await tellOfCancellation(db, cancelled, now);
 }

@@ -1,4 +1,4 @@
-import { readRosterApart } from '../formats/apart.js';
+import { readRosterInChild } from '../formats/workbookProcess.js';
 import { lockClub } from '../queries/clubs.js';
 import { listMembers, upsertMembers } from '../queries/members.js';
 import { addSeatsByName, listCommitteeNames } from '../queries/rosterImport.js';
@@ -35,7 +35,7 @@ export async function importRoster(
 ) {
   const today = clubToday(clubDb.club, now);
   const committeeNames = await listCommitteeNames(clubDb);
-  const { people, ...reading } = await readRosterApart(bytes, {
+  const { people, ...reading } = await readRosterInChild(bytes, {
     ...options,
     committeeNames,
     today,

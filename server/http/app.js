@@ -3,7 +3,7 @@ import express from 'express';
 import { APP_PATH } from '../../common/addresses.js';
 import { Refusal } from '../../common/Refusal.js';
 import { routes } from '../routes/index.js';
-import { desk } from './desk.js';
+import { browserApp } from './browserApp.js';
 import { answerError } from './errors.js';
 import { dataHeaders, pageHeaders } from './headers.js';
 import { mountRoute } from './route.js';
@@ -18,7 +18,7 @@ export function createApp(parts) {
       cors({ origin: parts.origins, exposedHeaders: ['Content-Disposition'] }),
     );
   }
-  app.use(APP_PATH, pageHeaders(parts), desk(parts.appDir));
+  app.use(APP_PATH, pageHeaders(parts), browserApp(parts.appDir));
 
   app.use(dataHeaders);
   routes.forEach(route => mountRoute(app, route, parts));

@@ -1,4 +1,4 @@
-import { announceDue } from '../actions/eventNotices.js';
+import { queueDueEvents } from '../actions/eventMessages.js';
 import { listClubsDue } from '../queries/unscoped/outbox.js';
 
 /**
@@ -11,7 +11,7 @@ export async function queueDueMessages({ database, clock }, signal) {
     if (signal.aborted) break;
     await database
       .forClub(club)
-      .transaction(db => announceDue(db, clock.now()))
+      .transaction(db => queueDueEvents(db, clock.now()))
       .catch(error => failures.push(error));
   }
   if (failures.length > 0) throw failures[0];

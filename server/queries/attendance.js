@@ -1,4 +1,4 @@
-import { IN_AUDIENCE } from './audience.js';
+import { inEventAudience } from './audience.js';
 import { jsonRows } from './fragments.js';
 import { isOnLeave } from './leaves.js';
 
@@ -12,7 +12,7 @@ const PEOPLE = jsonRows(`
       else 'absent' end) as result,
     case
       when r.result is not null then 'listed'
-      when not ${IN_AUDIENCE} then 'outside'
+      when not ${inEventAudience('e', 'm')} then 'outside'
       when e.status <> 'held' and m.joined_on <= e.starts_at::date then 'listed'
       else 'later' end as standing
   from members m

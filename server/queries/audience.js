@@ -1,22 +1,28 @@
 import { isFor } from './fragments.js';
 import { isOnLeave } from './leaves.js';
 
-/** Whether `members m` is among those whom something for this committee is for. */
-export const inAudienceOf = committeeId =>
-  `(m.club_id = $club and m.active and ${isFor(committeeId, 'm.id')})`;
+// Who something is for. Each argument is the alias of a row in the caller's statement.
 
-// Each of these needs `events e` and `members m`.
+/** Whether a member is among those whom something for this committee is for. */
+export const inAudienceOf = (committeeId, member) => `(
+  ${member}.club_id = $club and ${member}.active and ${isFor(committeeId, `${member}.id`)})`;
 
-export const IN_AUDIENCE = inAudienceOf('e.committee_id');
+export const inEventAudience = (event, member) =>
+  inAudienceOf(`${event}.committee_id`, member);
 
-export const HAS_REPLIED =
-  'exists (select from responses r where r.event_id = e.id and r.member_id = m.id)';
+export const inPollAudience = (poll, member) =>
+  inAudienceOf(`${poll}.committee_id`, member);
+
+export const hasReplied = (event, member) => `exists (
+  select from responses given
+  where given.event_id = ${event}.id and given.member_id = ${member}.id)`;
 
 /** Why the member is spared this event's reminders, or null if they are not. */
-export const WHY_SPARED = `case
-  when m.exempt_from_attendance then 'exempt'
-  when ${isOnLeave('m.id', 'e.starts_at::date')} then 'onLeave'
-  when m.mute_reminders then 'muted' end`;
+export const whySpared = (event, member) => `case
+  when ${member}.exempt_from_attendance then 'exempt'
+  when ${isOnLeave(`${member}.id`, `${event}.starts_at::date`)} then 'onLeave'
+  when ${member}.mute_reminders then 'muted' end`;
 
-export const NEEDS_REMINDING = `(
-  ${IN_AUDIENCE} and ${WHY_SPARED} is null and not ${HAS_REPLIED})`;
+export const needsReminding = (event, member) => `(
+  ${inEventAudience(event, member)} and ${whySpared(event, member)} is null
+  and not ${hasReplied(event, member)})`;

@@ -7,8 +7,8 @@ import {
   jsonRows,
   viewer,
 } from './fragments.js';
-import { ACCEPTS_REPLIES, RESPONSE_FIELDS } from './responses.js';
-import { TALLY } from './tally.js';
+import { acceptsReplies, RESPONSE_FIELDS } from './responses.js';
+import { tallyOf } from './tally.js';
 
 const SUMMARY_FIELDS = `
   e.id, e.type, e.title, e.place, e.status, e.starts_at as "startsAt",
@@ -28,7 +28,7 @@ const VIEWERS_RESPONSE =
   'from responses r where r.event_id = e.id and r.member_id = $viewerId';
 
 const VIEWER_FIELDS = `
-  ${ACCEPTS_REPLIES} as open, ${IS_FOR_VIEWER} as "inAudience",
+  ${acceptsReplies('e')} as open, ${IS_FOR_VIEWER} as "inAudience",
   ${jsonRow(`select ${RESPONSE_FIELDS} ${VIEWERS_RESPONSE}`)} as "myResponse"`;
 
 const SELECT_UPCOMING = `
@@ -40,7 +40,7 @@ export const NEXT_MEETING = jsonRow(
 );
 
 export const UNANSWERED_EVENTS = jsonRows(`
-  ${SELECT_UPCOMING} and e.invited_at is not null and ${ACCEPTS_REPLIES}
+  ${SELECT_UPCOMING} and e.invited_at is not null and ${acceptsReplies('e')}
     and ${IS_FOR_VIEWER} and not exists (select ${VIEWERS_RESPONSE})
   order by e.deadline_at`);
 
@@ -66,7 +66,7 @@ export const findEvent = (db, member, id, now) =>
     `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS},
        (select k.name from committees k where k.id = e.committee_id) as "committeeName",
        ${EVENT_DOCUMENTS} as documents
-       ${member.role === 'secretariat' ? `, ${TALLY} as tally` : ''}
+       ${member.role === 'secretariat' ? `, ${tallyOf('e')} as tally` : ''}
      from events e
      where e.club_id = $club and e.id = $id and ${isVisible('e.committee_id')}`,
     { ...viewer(member), id, now },

@@ -1,14 +1,14 @@
-import { inAudienceOf, WHY_SPARED } from './audience.js';
+import { inAudienceOf, whySpared } from './audience.js';
 import { jsonRow } from './fragments.js';
 import { MEMBER_LANGUAGE } from './members.js';
-import { ACCEPTS_ANSWERS } from './polls.js';
-import { ACCEPTS_REPLIES } from './responses.js';
+import { acceptsAnswers } from './polls.js';
+import { acceptsReplies } from './responses.js';
 
 const RECENT = 100;
 
 export const EVENT_FACTS = `
   e.title, e.place, e.starts_at as "startsAt", e.ends_at as "endsAt",
-  e.deadline_at as "deadlineAt", ${ACCEPTS_REPLIES} as open`;
+  e.deadline_at as "deadlineAt", ${acceptsReplies('e')} as open`;
 
 // Someone who has left a committee hears no more of its events and polls, and a
 // decision on a make-up that has been taken back takes its message with it.
@@ -20,7 +20,7 @@ const MESSAGES = `
   left join polls p on p.id = g.poll_id
   left join makeups k on k.id = g.makeup_id
   left join responses r on r.event_id = g.event_id and r.member_id = g.member_id
-  where g.club_id = $club and ${inAudienceOf('coalesce(e.committee_id, p.committee_id)')}
+  where g.club_id = $club and ${inAudienceOf('coalesce(e.committee_id, p.committee_id)', 'm')}
     and (k.id is null or k.status <> 'pending' and k.reviewed_at <= g.created_at)`;
 
 /** What the message is about. `cut` says how much of its long text to take. */
@@ -47,12 +47,12 @@ const followedBy = condition => `exists (
 /** Whether it is still true, not muted, and not said again by a newer one. */
 const STANDS = `(
   case g.kind
-    when 'invitation' then ${ACCEPTS_REPLIES}
-    when 'reminder' then ${ACCEPTS_REPLIES} and r.answer is null and ${WHY_SPARED} is null
+    when 'invitation' then ${acceptsReplies('e')}
+    when 'reminder' then ${acceptsReplies('e')} and r.answer is null and ${whySpared('e', 'm')} is null
     when 'change' then e.status = 'scheduled' and e.ends_at > $now
     when 'cancellation' then e.ends_at > $now
     when 'announcement' then not m.mute_announcements
-    when 'poll' then ${ACCEPTS_ANSWERS}
+    when 'poll' then ${acceptsAnswers('p')}
     else true end
   and not ${followedBy('newer.kind = g.kind and newer.later_events >= g.later_events')})`;
 
@@ -71,7 +71,7 @@ const FIELDS = `
   g.announcement_id as "announcementId", g.makeup_id as "makeupId",
   ${MEMBER_LANGUAGE} as language,
   (select token from reply_tokens
-   where event_id = g.event_id and member_id = m.id and ${ACCEPTS_REPLIES}) as "replyToken"`;
+   where event_id = g.event_id and member_id = m.id and ${acceptsReplies('e')}) as "replyToken"`;
 
 export const listMessages = (db, memberId, now) =>
   db.many(

@@ -1,10 +1,10 @@
 import {
-  HAS_REPLIED,
-  IN_AUDIENCE,
+  hasReplied,
+  inEventAudience,
   inAudienceOf,
-  NEEDS_REMINDING,
+  needsReminding,
 } from './audience.js';
-import { ACCEPTS_REPLIES } from './responses.js';
+import { acceptsReplies } from './responses.js';
 
 // However many members there are, each fan-out here is one statement.
 
@@ -29,12 +29,12 @@ export const inviteDue = (db, eventIds, now) =>
   db.run(
     `with due as (
        update events e set invite_at = null,
-         invited_at = case when ${ACCEPTS_REPLIES} then $now::timestamptz end
+         invited_at = case when ${acceptsReplies('e')} then $now::timestamptz end
        where e.club_id = $club and e.id = any($eventIds) and e.invite_at <= $now
        returning e.id, e.committee_id, e.invited_at
      ), recipients as (
        select e.id as event_id, m.id as member_id, 0 as later_events
-       from due e join members m on ${IN_AUDIENCE}
+       from due e join members m on ${inEventAudience('e', 'm')}
        where e.invited_at is not null
      ), ${tellRecipients()}`,
     { kind: 'invitation', eventIds, now },
@@ -45,7 +45,7 @@ export const remindUnanswered = (db, eventIds, now) =>
   db.run(
     `with recipients as (
        select e.id as event_id, m.id as member_id, 0 as later_events
-       from events e join members m on ${NEEDS_REMINDING}
+       from events e join members m on ${needsReminding('e', 'm')}
        where e.club_id = $club and e.id = any($eventIds)
      ), ${tellRecipients(KEEPING_TOKENS)}`,
     { kind: 'reminder', eventIds, now },
@@ -54,7 +54,7 @@ export const remindUnanswered = (db, eventIds, now) =>
 // A reply counts with no invitation: it may come from the calendar, well ahead of one.
 const WAS_INVITED = `(
   exists (select from messages g where g.event_id = e.id and g.member_id = m.id)
-  or ${HAS_REPLIED})`;
+  or ${hasReplied('e', 'm')})`;
 
 /**
  * Tells of a change to these events, or their cancellation: one notice a member,
@@ -70,7 +70,7 @@ export const tellInvited = (db, kind, eventIds, now) =>
          and status = case when $kind = 'change' then 'scheduled' else 'cancelled' end
      ), recipients as (
        select distinct on (m.id) e.id as event_id, m.id as member_id, e.later_events
-       from coming e join members m on ${IN_AUDIENCE} and ${WAS_INVITED}
+       from coming e join members m on ${inEventAudience('e', 'm')} and ${WAS_INVITED}
        order by m.id, e.later_events desc
      ), ${tellRecipients(KEEPING_TOKENS)}`,
     { kind, eventIds, now },
@@ -86,7 +86,7 @@ export const tellMembers = (db, message, now) =>
        (club_id, member_id, kind, announcement_id, poll_id, makeup_id, created_at, due_at)
      select $club, m.id, $kind, $announcementId, $pollId, $makeupId, $now, $now
      from members m
-     where ${inAudienceOf('$committeeId::uuid')}
+     where ${inAudienceOf('$committeeId::uuid', 'm')}
        and ($memberId::uuid is null or m.id = $memberId)`,
     { ...message, now },
   );

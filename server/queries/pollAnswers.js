@@ -1,11 +1,11 @@
 import { marks } from '../../common/schemas/polls.js';
-import { inAudienceOf } from './audience.js';
+import { inPollAudience } from './audience.js';
 import { jsonRow, jsonRows } from './fragments.js';
 
 // These fragments need `polls p`, and those of one date `poll_candidates d` too.
 // As on an event's tally, only those who are now in the audience count.
 
-const IN_AUDIENCE = inAudienceOf('p.committee_id');
+const IN_AUDIENCE = inPollAudience('p', 'm');
 
 const FROM_MARKS = `
   from poll_answers a join members m on m.id = a.member_id

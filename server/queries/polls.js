@@ -8,16 +8,15 @@ import {
   VIEWERS_ANSWERS,
 } from './pollAnswers.js';
 
-/** Whether `polls p` takes answers at `$now`. */
-export const ACCEPTS_ANSWERS =
-  '(p.fixed_candidate_id is null and p.closes_at > $now)';
+export const acceptsAnswers = poll =>
+  `(${poll}.fixed_candidate_id is null and ${poll}.closes_at > $now)`;
 
 const IS_FOR_VIEWER = isFor('p.committee_id', '$viewerId');
 
 const POLL_FIELDS = `
   p.id, p.title, p.description, p.closes_at as "closesAt", p.committee_id as "committeeId",
   p.fixed_candidate_id as "fixedCandidateId", p.event_id as "eventId",
-  case when ${ACCEPTS_ANSWERS} then 'open'
+  case when ${acceptsAnswers('p')} then 'open'
     when p.fixed_candidate_id is null then 'closed' else 'fixed' end as status,
   ${IS_FOR_VIEWER} as "inAudience"`;
 
@@ -34,11 +33,11 @@ const FROM_VISIBLE = `from polls p where p.club_id = $club and ${isVisible('p.co
 
 export const UNANSWERED_POLLS = jsonRows(`
   select p.id, p.title, p.closes_at as "closesAt" from polls p
-  where p.club_id = $club and ${ACCEPTS_ANSWERS} and ${IS_FOR_VIEWER}
+  where p.club_id = $club and ${acceptsAnswers('p')} and ${IS_FOR_VIEWER}
     and not ${hasAnswered('$viewerId')}
   order by p.closes_at`);
 
-const PLACE_IN_LIST = `${ACCEPTS_ANSWERS}, p.created_at, p.id`;
+const PLACE_IN_LIST = `${acceptsAnswers('p')}, p.created_at, p.id`;
 
 /** Open polls, then the others, the newest of each first. */
 export const listPolls = (db, member, after, now) =>

@@ -1,5 +1,5 @@
-import { NEEDS_REMINDING } from './audience.js';
-import { ACCEPTS_REPLIES } from './responses.js';
+import { needsReminding } from './audience.js';
+import { acceptsReplies } from './responses.js';
 
 /**
  * Brings the jobs of invited events into line with their offsets and deadline.
@@ -57,7 +57,7 @@ export const takeDueReminders = (db, eventIds, now) =>
   db.many(
     `with taken as (
        update reminder_jobs job set state = case
-         when ${ACCEPTS_REPLIES} and exists (select from members m where ${NEEDS_REMINDING})
+         when ${acceptsReplies('e')} and exists (select from members m where ${needsReminding('e', 'm')})
          then 'sent' else 'skipped' end
        from events e
        where e.club_id = $club and e.id = any($eventIds) and job.event_id = e.id

@@ -1,4 +1,4 @@
-import { IN_AUDIENCE } from './audience.js';
+import { inEventAudience } from './audience.js';
 import { jsonRow } from './fragments.js';
 import { EVENT_FACTS } from './inbox.js';
 import { MEMBER_LANGUAGE } from './members.js';
@@ -26,7 +26,7 @@ export const findInvitation = (db, { eventId, memberId }, now) =>
          where r.event_id = e.id and r.member_id = m.id`)} as response
      from events e
      join clubs c on c.id = e.club_id
-     join members m on ${IN_AUDIENCE}
+     join members m on ${inEventAudience('e', 'm')}
      where e.club_id = $club and e.id = $eventId and m.id = $memberId`,
     { eventId, memberId, now },
   );

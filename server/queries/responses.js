@@ -1,11 +1,11 @@
-import { IN_AUDIENCE } from './audience.js';
+import { inEventAudience } from './audience.js';
 import { jsonRow } from './fragments.js';
 
 export const RESPONSE_FIELDS = `
   r.event_id as "eventId", r.answer, r.comment, r.guests, r.via, r.answered_at as "answeredAt"`;
 
-/** Whether `events e` takes replies at `$now`. */
-export const ACCEPTS_REPLIES = `(e.status = 'scheduled' and e.deadline_at >= $now)`;
+export const acceptsReplies = event =>
+  `(${event}.status = 'scheduled' and ${event}.deadline_at >= $now)`;
 
 /**
  * Saves a reply if the event takes it and no newer one stands. Returns the
@@ -15,8 +15,8 @@ export const ACCEPTS_REPLIES = `(e.status = 'scheduled' and e.deadline_at >= $no
 export const upsertResponse = (db, reply, now) =>
   db.one(
     `with target as (
-       select e.status, ${ACCEPTS_REPLIES} as open
-       from events e join members m on ${IN_AUDIENCE}
+       select e.status, ${acceptsReplies('e')} as open
+       from events e join members m on ${inEventAudience('e', 'm')}
        where e.club_id = $club and e.id = $eventId and m.id = $memberId
      ), saved as (
        insert into responses as r

@@ -1,4 +1,4 @@
-import { IN_AUDIENCE, WHY_SPARED } from './audience.js';
+import { inEventAudience, whySpared } from './audience.js';
 
 // A member who is signed in has the app's catch-up, whatever becomes of their mail.
 const WHY_UNREACHED = `case
@@ -15,10 +15,10 @@ const listOf = (columns, condition) => `coalesce(array_to_json(
 const REPLY = 'via, comment, guests, "answeredAt"';
 
 /**
- * The audience of `events e` by answer, in one pass over it. "No reply" is
+ * The audience of an event by answer, in one pass over it. "No reply" is
  * derived, never stored.
  */
-export const TALLY = `(
+export const tallyOf = event => `(
   select json_build_object(
     'attending', ${listOf(REPLY, `answer = 'attend'`)},
     'absent', ${listOf(REPLY, `answer = 'absent'`)},
@@ -27,15 +27,15 @@ export const TALLY = `(
     'guests', coalesce(sum(guests), 0),
     'headCount', count(*) filter (where answer = 'attend') + coalesce(sum(guests), 0),
     'nextReminderAt', (
-      select min(run_at) from reminder_jobs where event_id = e.id and state = 'queued'))
+      select min(run_at) from reminder_jobs where event_id = ${event}.id and state = 'queued'))
   from (
     select m.id as "memberId", m.name, m.phone, r.answer, r.via, r.comment, r.guests,
       r.answered_at as "answeredAt", ${WHY_UNREACHED} as reason,
-      case when r.answer is null then ${WHY_SPARED} end as spared
+      case when r.answer is null then ${whySpared(event, 'm')} end as spared
     from members m
-    left join responses r on r.event_id = e.id and r.member_id = m.id
+    left join responses r on r.event_id = ${event}.id and r.member_id = m.id
     left join mail_failures failure
       on failure.club_id = $club and failure.member_id = m.id and failure.email = m.email
-    where ${IN_AUDIENCE}
+    where ${inEventAudience(event, 'm')}
     order by m.sort_key, m.id
   ) seats)`;

@@ -1,4 +1,4 @@
-import { remindNow } from '../actions/eventNotices.js';
+import { remindNow } from '../actions/eventMessages.js';
 import { whole } from '../queries/fragments.js';
 import { listMessages } from '../queries/inbox.js';
 import { asNotification } from '../views/messages.js';

@@ -1,4 +1,4 @@
-import { writeXlsxApart } from '../formats/apart.js';
+import { writeXlsxInChild } from '../formats/workbookProcess.js';
 import { writeCsv } from '../formats/csv.js';
 import { render } from '../views/render.js';
 
@@ -14,7 +14,7 @@ export const page =
 
 export const redirect = url => res => res.redirect(303, url);
 
-const writers = { csv: writeCsv, xlsx: writeXlsxApart };
+const writers = { csv: writeCsv, xlsx: writeXlsxInChild };
 
 /**
  * A download of `sheets`, each `{name, title?, rows}`. Rows hold text, numbers

@@ -4,16 +4,16 @@ import { describeFailure } from '../../utils/failures.js';
 import Button from './Button.jsx';
 import Form from './Form.jsx';
 import Problem from './Problem.jsx';
-import Sheet from './Sheet.jsx';
+import Dialog from './Dialog.jsx';
 import SubmitButton from './SubmitButton.jsx';
 import Text from './Text.jsx';
 
 /**
  * A short form over the screen; `submit` holds its button's props. It shows its
  * own failure and its own question: on a phone, a toast would be behind the
- * sheet, and iOS opens no second one.
+ * dialog, and iOS opens no second one.
  */
-function SheetForm({ title, mutation, submit, onClose, children, ...form }) {
+function DialogForm({ title, mutation, submit, onClose, children, ...form }) {
   const { t } = useWords();
   const [leaving, setLeaving] = useState(false);
   const { error } = mutation;
@@ -22,7 +22,7 @@ function SheetForm({ title, mutation, submit, onClose, children, ...form }) {
     <Form mutation={mutation} onSaved={onClose} {...form}>
       {({ dirty }) =>
         leaving ? (
-          <Sheet
+          <Dialog
             title={t('general.leaveTitle')}
             onClose={() => setLeaving(false)}
           >
@@ -32,9 +32,9 @@ function SheetForm({ title, mutation, submit, onClose, children, ...form }) {
               label={t('general.leave')}
               onPress={onClose}
             />
-          </Sheet>
+          </Dialog>
         ) : (
-          <Sheet
+          <Dialog
             title={title}
             onClose={dirty ? () => setLeaving(true) : onClose}
           >
@@ -43,11 +43,11 @@ function SheetForm({ title, mutation, submit, onClose, children, ...form }) {
               <Problem text={describeFailure(t, error)} />
             )}
             <SubmitButton {...submit} />
-          </Sheet>
+          </Dialog>
         )
       }
     </Form>
   );
 }
 
-export default SheetForm;
+export default DialogForm;

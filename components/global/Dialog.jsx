@@ -4,7 +4,7 @@ import Button from './Button.jsx';
 import Text from './Text.jsx';
 
 /** A card over the screen, with a way back. `Alert` does nothing in a browser. */
-function Sheet({ title, onClose, children }) {
+function Dialog({ title, onClose, children }) {
   const { t } = useWords();
   return (
     <Modal
@@ -36,4 +36,4 @@ function Sheet({ title, onClose, children }) {
   );
 }
 
-export default Sheet;
+export default Dialog;

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 
-// The process that apart.js starts: one call in, one answer out.
+// The process that workbookProcess.js starts: one call in, one answer out.
 
 const [{ module, name, args }] = await once(process, 'message');
 try {

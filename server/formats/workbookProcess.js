@@ -8,7 +8,7 @@ import { tooHeavy } from '../rules/roster/limits.js';
 // or memory while the server goes on answering.
 
 async function run(call, { heapMegabytes, seconds, exhausted }) {
-  const child = fork(new URL('./apartProcess.js', import.meta.url), {
+  const child = fork(new URL('./workbookWorker.js', import.meta.url), {
     execArgv: [`--max-old-space-size=${heapMegabytes}`, '--optimize-for-size'],
     timeout: seconds * 1000,
     serialization: 'advanced',
@@ -34,7 +34,7 @@ async function run(call, { heapMegabytes, seconds, exhausted }) {
 let turn = Promise.resolve();
 
 /** A module's function, called in such a process. Calls take turns, to bound memory. */
-const apart =
+const inChild =
   (module, name, bounds) =>
   (...args) => {
     const running = turn.then(() => run({ module, name, args }, bounds));
@@ -42,13 +42,13 @@ const apart =
     return running;
   };
 
-export const readRosterApart = apart('./rosterFile.js', 'readRosterFile', {
+export const readRosterInChild = inChild('./rosterFile.js', 'readRosterFile', {
   heapMegabytes: 192,
   seconds: 30,
   exhausted: tooHeavy,
 });
 
-export const writeXlsxApart = apart('./writeXlsx.js', 'writeXlsx', {
+export const writeXlsxInChild = inChild('./writeXlsx.js', 'writeXlsx', {
   heapMegabytes: 1024,
   seconds: 120,
 });

@@ -19,33 +19,33 @@ import { needsChangeNotice } from '../rules/events.js';
 
 const idsOf = events => events.map(({ id }) => id);
 
-export async function announceNew(db, events, now) {
+export async function inviteToEvents(db, events, now) {
   await inviteDue(db, idsOf(events), now);
   await planReminders(db, idsOf(events), now);
 }
 
-export async function announceEdited(db, edits, now) {
+export async function tellOfEdits(db, edits, now) {
   const movedIds = edits
     .filter(({ before, after }) => needsChangeNotice(before, after))
     .map(({ after }) => after.id);
   // First, or those whom this very edit invites would hear of a change too.
   await tellInvited(db, 'change', movedIds, now);
-  await announceNew(
+  await inviteToEvents(
     db,
     edits.map(({ after }) => after),
     now,
   );
 }
 
-export async function announceCancelled(db, events, now) {
+export async function tellOfCancellation(db, events, now) {
   await skipReminders(db, idsOf(events));
   await tellInvited(db, 'cancellation', idsOf(events), now);
 }
 
 /** Sends the club's invitations and reminders whose time has come. */
-export async function announceDue(db, now) {
+export async function queueDueEvents(db, now) {
   const events = await lockDueEvents(db, now);
-  await announceNew(db, events, now);
+  await inviteToEvents(db, events, now);
   const unanswered = await takeDueReminders(db, idsOf(events), now);
   await remindUnanswered(db, idsOf(unanswered), now);
 }

@@ -6,7 +6,7 @@ const NO_BUILD =
   'The app has not been built. Run "npm run build" on the server, then reload this page.';
 
 /** The app's browser build. Every address that is not a file opens the app. */
-export function desk(appDir) {
+export function browserApp(appDir) {
   const router = express.Router();
   const hashed = folder =>
     express.static(`${appDir}/${folder}`, {
