@@ -49,18 +49,3 @@ export const saveRecords = (db, eventId, records) =>
        result = excluded.result, exempt = excluded.exempt`,
     { eventId, records: JSON.stringify(records) },
   );
-
-/** What waits for the secretariat. */
-export const findTodo = (db, now) =>
-  db.one(
-    `select count(*) as "pendingMakeups", min(k.date) as "oldestMakeupOn",
-       exists (select from members where club_id = $club offset 1) as "hasMembers",
-       exists (select from events where club_id = $club and starts_at > $now) as "hasComingEvents",
-       ${jsonRows(`
-         select e.id, e.title, e.starts_at as "startsAt" from events e
-         where e.club_id = $club and e.status = 'scheduled'
-           and e.counts_for_attendance and e.starts_at <= $now
-         order by e.starts_at desc, e.id`)} as "meetingsToClose"
-     from makeups k where k.club_id = $club and k.status = 'pending'`,
-    { now },
-  );

@@ -2,7 +2,7 @@ import { sheetSchema } from '../../common/schemas/attendance.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { closeSheet, readSheet } from '../actions/attendance.js';
 import { readHistory } from '../actions/rates.js';
-import { findTodo } from '../queries/attendance.js';
+import { findTodo } from '../queries/todo.js';
 
 export default [
   {
