@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import {
   cancelEvent,
   createEvent,
@@ -7,9 +7,7 @@ import {
   editEvent,
   getEvent,
   getEvents,
-  sendReply,
 } from '../services/events.js';
-import { showSuccess } from '../services/feedback.js';
 import { useHasPassed } from './clubTime.js';
 import { itemsOf, useRead } from './read.js';
 
@@ -56,24 +54,4 @@ export const useCancelEvent = id =>
 export function useTakesReplies(event) {
   const late = useHasPassed(event.deadlineAt);
   return event.open && !late;
-}
-
-export function useReply(eventId) {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: reply => sendReply(eventId, reply),
-    // Two quick taps reach the server in their order.
-    scope: { id: eventId },
-    onSuccess(myResponse) {
-      // Written in at once, or the old answer would show until the next read.
-      const answered = event =>
-        event?.id === eventId ? { ...event, myResponse } : event;
-      client.setQueryData(['event', eventId], answered);
-      client.setQueryData(
-        ['home'],
-        home => home && { ...home, nextMeeting: answered(home.nextMeeting) },
-      );
-      showSuccess(`events.replied.${myResponse.answer}`);
-    },
-  });
 }

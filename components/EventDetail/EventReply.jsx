@@ -1,5 +1,5 @@
 import { responseSchema } from '../../common/schemas/responses.js';
-import { useReply } from '../../hooks/events.js';
+import { useReply } from '../../hooks/replies.js';
 import { useWords } from '../../hooks/words.js';
 import {
   Form,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable } from 'react-native';
-import { useReply } from '../../hooks/events.js';
+import { useReply } from '../../hooks/replies.js';
 import { useWords } from '../../hooks/words.js';
 import { Hero, Icon, ReplyButtons, ReplyPill, Text } from '../global/index.js';
 import NoMeeting from './NoMeeting.jsx';
