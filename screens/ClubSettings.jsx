@@ -1,6 +1,7 @@
 import { clubSettingsSchema } from '../common/schemas/club.js';
 import {
   ClubFields,
+  OfficeFields,
   RuleFields,
   SaveSettings,
 } from '../components/ClubSettings/index.js';
@@ -19,6 +20,7 @@ function ClubSettings({ navigation }) {
           onSaved={() => navigation.goBack()}
         >
           <ClubFields club={club} />
+          <OfficeFields />
           <RuleFields />
           <SaveSettings />
         </Form>

@@ -11,6 +11,13 @@ export default {
       'For the sign-in page, and for members who have not chosen their own.',
     languages: { en: 'English', ja: 'Japanese' },
     yearStarts: 'The fiscal year starts in',
+    office: 'The secretariat’s office',
+    officeHint:
+      'Shown wherever members are asked to contact the secretariat. That includes the sign-in page, which anyone with the club code can open.',
+    officeEmail: 'Office e-mail',
+    officeEmailHint:
+      'Answers to the club’s e-mails go here. If it is blank, they go to a member of the secretariat.',
+    officePhone: 'Office phone',
     rules: 'Attendance rules',
     window: 'A make-up covers a meeting',
     withinDays: 'Within a number of days',
@@ -35,6 +42,13 @@ export default {
     languageHint: 'ログイン画面と、表示言語を選んでいない会員に使われます。',
     languages: { en: '英語', ja: '日本語' },
     yearStarts: '年度の開始月',
+    office: '事務局の連絡先',
+    officeHint:
+      '事務局への連絡をご案内する箇所に表示されます。クラブコードを知っていれば誰でも開けるログイン画面にも表示されます。',
+    officeEmail: '事務局のメールアドレス',
+    officeEmailHint:
+      'クラブからのメールへの返信はここに届きます。空欄の場合は、事務局の担当者に届きます。',
+    officePhone: '事務局の電話番号',
     rules: '出席規定',
     window: 'メークアップの有効期間',
     withinDays: '例会の前後の日数で指定',

@@ -1,5 +1,14 @@
 import { languages } from '../words.js';
-import { choice, flag, record, REQUIRED, text, wholeNumber } from './fields.js';
+import {
+  choice,
+  email,
+  flag,
+  phone,
+  record,
+  REQUIRED,
+  text,
+  wholeNumber,
+} from './fields.js';
 
 export const clubSettingsSchema = record({
   name: text().required(REQUIRED),
@@ -8,6 +17,8 @@ export const clubSettingsSchema = record({
   // Null means any time in the same fiscal year.
   makeupWindowDays: wholeNumber(1, 365).nullable(),
   exemptCountWhenPresent: flag(),
+  officeEmail: email(),
+  officePhone: phone(),
 });
 
 /** Whether make-ups may cover other meetings after this change of settings. */

@@ -1,3 +1,4 @@
 export { default as ClubFields } from './ClubFields.jsx';
+export { default as OfficeFields } from './OfficeFields.jsx';
 export { default as RuleFields } from './RuleFields.jsx';
 export { default as SaveSettings } from './SaveSettings.jsx';

@@ -2,7 +2,8 @@ export const CLUB_FIELDS = `
   c.id, c.code, c.name, c.timezone, c.language, c.is_demo as "isDemo",
   c.fiscal_year_start_month as "fiscalYearStartMonth",
   c.makeup_window_days as "makeupWindowDays",
-  c.exempt_count_when_present as "exemptCountWhenPresent"`;
+  c.exempt_count_when_present as "exemptCountWhenPresent",
+  c.office_email as "officeEmail", c.office_phone as "officePhone"`;
 
 /**
  * Makes changes that must see the whole club take turns, until the transaction
@@ -18,7 +19,8 @@ export const saveClubSettings = (db, settings) =>
     `update clubs c set name = $name, language = $language,
        fiscal_year_start_month = $fiscalYearStartMonth,
        makeup_window_days = $makeupWindowDays,
-       exempt_count_when_present = $exemptCountWhenPresent
+       exempt_count_when_present = $exemptCountWhenPresent,
+       office_email = $officeEmail, office_phone = $officePhone
      where c.id = $club returning ${CLUB_FIELDS}`,
     settings,
   );

@@ -47,6 +47,8 @@ export default {
       language: 'en',
       fiscalYearStartMonth: 7,
       makeupWindowDays: 30,
+      officeEmail: 'office@example.org',
+      officePhone: '03-1111-0000',
       exemptCountWhenPresent: true,
     },
   }),
