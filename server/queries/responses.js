@@ -1,11 +1,17 @@
 import { inEventAudience } from './audience.js';
 import { jsonRow } from './fragments.js';
+import { holdsInvitation } from './invited.js';
 
 export const RESPONSE_FIELDS = `
   r.event_id as "eventId", r.answer, r.comment, r.guests, r.via, r.answered_at as "answeredAt"`;
 
 export const acceptsReplies = event =>
   `(${event}.status = 'scheduled' and ${event}.deadline_at >= $now)`;
+
+// Without an invitation, only this reply gets its member told of a cancellation,
+// so the two take turns. Those who hold one are told anyway, and wait for nobody.
+const LOCKED_IF_UNINVITED = `
+  select * from events where id = e.id and not ${holdsInvitation('e', 'm')} for share`;
 
 /**
  * Saves a reply if the event takes it and no newer one stands. Returns the
@@ -15,8 +21,10 @@ export const acceptsReplies = event =>
 export const upsertResponse = (db, reply, now) =>
   db.one(
     `with target as (
-       select e.status, ${acceptsReplies('e')} as open
+       select coalesce(locked.status, e.status) as status,
+         coalesce(${acceptsReplies('locked')}, ${acceptsReplies('e')}) as open
        from events e join members m on ${inEventAudience('e', 'm')}
+       left join lateral (${LOCKED_IF_UNINVITED}) locked on true
        where e.club_id = $club and e.id = $eventId and m.id = $memberId
      ), saved as (
        insert into responses as r
