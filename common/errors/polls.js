@@ -1,4 +1,9 @@
 export default {
+  datePassed: {
+    status: 409,
+    en: 'This date has already passed. Choose another',
+    ja: 'この候補日はすでに過ぎています。別の候補日を選んでください',
+  },
   pollClosed: {
     status: 409,
     en: 'This poll is closed',

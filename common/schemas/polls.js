@@ -35,9 +35,7 @@ export const answersSchema = record({
       mark: choice(marks).required(REQUIRED),
     }),
     { max: limits.candidates, uniqueBy: ({ candidateId }) => candidateId },
-  )
-    .min(1, { code: 'polls.markOne' })
-    .required(REQUIRED),
+  ).required(REQUIRED),
 });
 
 export const fixSchema = record({ candidateId: id().required(REQUIRED) });

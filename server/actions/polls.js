@@ -1,4 +1,5 @@
 import { Refusal } from '../../common/Refusal.js';
+import { isAfter } from '../../common/time.js';
 import { holdCommittee } from '../queries/committees.js';
 import { tellMembers } from '../queries/messages.js';
 import { replaceAnswers } from '../queries/pollAnswers.js';
@@ -58,6 +59,7 @@ export async function answerPoll(db, member, id, { answers }, now) {
 export async function fixPoll(db, member, id, { candidateId }, now) {
   const poll = await lockUnfixedPoll(db, member, id, now);
   const { startsAt } = candidateOf(poll, candidateId);
+  if (!isAfter(startsAt, now)) throw new Refusal('datePassed');
   const facts = eventOfPoll(db.club, poll, startsAt, now);
   const event = await createEvent(db, member, facts, now);
   await updatePoll(db, {

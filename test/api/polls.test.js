@@ -184,7 +184,7 @@ test('bad answers are refused, and the earlier ones stand', async ({
 
   for (const [body, status] of [
     [marking(poll, 'perhaps'), 400],
-    [{ answers: [] }, 400],
+    [{}, 400],
     [{ answers: [null] }, 400],
     [{ answers: [...myAnswers, ...myAnswers] }, 400],
     [marking(other, 'no'), 404],
@@ -194,6 +194,15 @@ test('bad answers are refused, and the earlier ones stand', async ({
     );
   }
   expect(await secretary.get(path)).toMatchObject({ myAnswers });
+});
+
+test('blanking the last mark leaves the member as not having answered', async ({
+  club: { secretary },
+}) => {
+  const poll = await secretary.post('/polls', aPoll());
+  const path = `/polls/${poll.id}/answers`;
+  await secretary.put(path, marking(poll, 'yes'));
+  expect(await secretary.put(path, { answers: [] })).toEqual(poll);
 });
 
 test('the list puts open polls first, and comes in pages', async ({
