@@ -103,6 +103,19 @@ module.exports = {
       },
     },
     {
+      files: ['{navigation,screens,components}/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: 'react-native',
+            importNames: ['Pressable'],
+            message: 'Use Tappable, which takes a double tap as one.',
+          },
+        ],
+      },
+    },
+    {
       // These wrap one primitive each, and pass its props through.
       files: ['components/global/**'],
       rules: { 'react/jsx-props-no-spreading': 'off' },

@@ -4,7 +4,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { CrashBoundary } from './components/Crash/index.js';
-import { DialogProvider, Toasts } from './components/global/index.js';
+import {
+  DialogProvider,
+  TapShield,
+  Toasts,
+} from './components/global/index.js';
 import Navigator from './navigation/Navigator.jsx';
 import { installPlatform } from './platform/current.js';
 import { persistor, store } from './redux/store.js';
@@ -31,6 +35,7 @@ function createApp(platform) {
             </PersistGate>
             {/* Outside the gate: a sign-in can fail before it lifts. */}
             <Toasts />
+            <TapShield />
             <StatusBar />
           </SafeAreaProvider>
         </Provider>

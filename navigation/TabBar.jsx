@@ -1,5 +1,5 @@
-import { Pressable, Text, View } from 'react-native';
-import { CountBadge, Icon } from '../components/global/index.js';
+import { Text, View } from 'react-native';
+import { CountBadge, Icon, Tappable } from '../components/global/index.js';
 import { useHome } from '../hooks/home.js';
 
 const unreadOf = home => home.unreadCount;
@@ -17,7 +17,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
           const { title, icon } = descriptors[key].options;
           const selected = i === state.index;
           return (
-            <Pressable
+            <Tappable
               key={key}
               role="tab"
               aria-selected={selected}
@@ -40,7 +40,7 @@ function TabBar({ state, descriptors, navigation, insets }) {
               >
                 {title}
               </Text>
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
-import { Icon, Text } from '../global/index.js';
+import { Icon, Tappable, Text } from '../global/index.js';
 import RateBar from './RateBar.jsx';
 
 const MONTHS_SHOWN = 6;
@@ -11,7 +11,7 @@ function RateCard({ rate, months }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
   return (
-    <Pressable
+    <Tappable
       role="button"
       onPress={() => navigation.navigate('MyPage')}
       className="flex-row items-center gap-2 rounded-card bg-white p-4 active:opacity-70"
@@ -30,7 +30,7 @@ function RateCard({ rate, months }) {
         </View>
       </View>
       <Icon name="chevron-forward" color="muted" size={20} />
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -9,6 +9,7 @@ function YearStepper({ year, hasEarlier, hasLater, onStep }) {
   return (
     <View className="flex-row items-center border-b border-page p-1">
       <IconButton
+        repeats
         icon="chevron-back"
         label={t('attendance.earlierYear')}
         color={hasEarlier ? 'ink' : 'mist'}
@@ -22,6 +23,7 @@ function YearStepper({ year, hasEarlier, hasLater, onStep }) {
         })}
       </Text>
       <IconButton
+        repeats
         icon="chevron-forward"
         label={t('attendance.laterYear')}
         color={hasLater ? 'ink' : 'mist'}

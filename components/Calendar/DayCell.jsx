@@ -1,7 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { toDay } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
-import { Text } from '../global/index.js';
+import { Tappable, Text } from '../global/index.js';
 import Marker from './Marker.jsx';
 
 function DayCell({ date, markers, isToday, selected, onPress }) {
@@ -16,7 +16,7 @@ function DayCell({ date, markers, isToday, selected, onPress }) {
   ];
 
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-pressed={selected}
@@ -38,7 +38,7 @@ function DayCell({ date, markers, isToday, selected, onPress }) {
           <Marker key={kind} kind={kind} hollow={cancelled} onDark={selected} />
         ))}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -8,6 +8,7 @@ function MonthTitle({ month, onTurn }) {
   return (
     <View className="flex-row items-center bg-ink px-1">
       <IconButton
+        repeats
         icon="chevron-back"
         color="white"
         label={t('calendar.previousMonth')}
@@ -25,6 +26,7 @@ function MonthTitle({ month, onTurn }) {
         {format.month(month.from)}
       </Text>
       <IconButton
+        repeats
         icon="chevron-forward"
         color="white"
         label={t('calendar.nextMonth')}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { clockOf } from '../../common/time.js';
 import { useClub, useMe } from '../../hooks/account.js';
 import { useClubTime } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
-import { Avatar, Text } from '../global/index.js';
+import { Avatar, Tappable, Text } from '../global/index.js';
 
 function partOfDay(now) {
   const time = clockOf(now);
@@ -27,14 +27,14 @@ function Greeting() {
           {t(`home.greeting.${part}`, { name })}
         </Text>
       </View>
-      <Pressable
+      <Tappable
         role="button"
         aria-label={t('home.account')}
         onPress={() => navigation.navigate('MyPage')}
         className="rounded-full active:opacity-60"
       >
         <Avatar name={name} />
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

@@ -1,8 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable } from 'react-native';
 import { useReply } from '../../hooks/replies.js';
 import { useWords } from '../../hooks/words.js';
-import { Hero, Icon, ReplyButtons, ReplyPill, Text } from '../global/index.js';
+import {
+  Hero,
+  Icon,
+  ReplyButtons,
+  ReplyPill,
+  Tappable,
+  Text,
+} from '../global/index.js';
 import NoMeeting from './NoMeeting.jsx';
 
 function NextMeeting({ event }) {
@@ -18,7 +24,7 @@ function NextMeeting({ event }) {
       title={format.dayTime(event.startsAt)}
     >
       {/* Reaches up over the date, so that a tap there opens the meeting too. */}
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => navigation.navigate('EventDetail', { id: event.id })}
         className="-mt-10 flex-row items-center gap-2 pt-10 active:opacity-60"
@@ -27,7 +33,7 @@ function NextMeeting({ event }) {
           {[event.title, event.place].filter(Boolean).join(' · ')}
         </Text>
         <Icon name="chevron-forward" color="mist" />
-      </Pressable>
+      </Tappable>
       <ReplyButtons event={event} reply={reply} />
     </Hero>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
-import { Icon, Text } from '../global/index.js';
+import { Icon, Tappable, Text } from '../global/index.js';
 
 /** How many members are listed, and the way to the committees. */
 function RosterSummary({ count }) {
@@ -12,14 +12,14 @@ function RosterSummary({ count }) {
       <Text aria-live="polite" color="muted">
         {t('members.count', { count })}
       </Text>
-      <Pressable
+      <Tappable
         role="button"
         onPress={() => navigation.navigate('Committees')}
         className="min-h-12 flex-row items-center gap-1 active:opacity-60"
       >
         <Text bold>{t('committees.title')}</Text>
         <Icon name="chevron-forward" size={20} />
-      </Pressable>
+      </Tappable>
     </View>
   );
 }

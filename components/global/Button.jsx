@@ -1,6 +1,7 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { palette } from '../../common/palette.js';
 import Icon from './Icon.jsx';
+import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 
 const looks = {
@@ -25,7 +26,7 @@ function Button({
 }) {
   const { box, color } = looks[look];
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
@@ -37,7 +38,7 @@ function Button({
       <Text size="lead" bold color={color} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,4 +1,4 @@
-import { Pressable } from 'react-native';
+import Tappable from './Tappable.jsx';
 
 /** Something to tick: a `radio`, `checkbox` or `switch`. */
 function Checkable({ role = 'checkbox', checked, onPress, ...props }) {
@@ -9,7 +9,7 @@ function Checkable({ role = 'checkbox', checked, onPress, ...props }) {
     onPress();
   };
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={checked}
       onPress={onPress}

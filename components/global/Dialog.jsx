@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import Button from './Button.jsx';
+import TapShield from './TapShield.jsx';
 import Text from './Text.jsx';
 
 /** A card over the screen, with a way back. `Alert` does nothing in a browser. */
@@ -32,6 +33,7 @@ function Dialog({ title, onClose, children }) {
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from './Icon.jsx';
+import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 
 /**
@@ -7,7 +8,7 @@ import Text from './Text.jsx';
  * is a control of its own beside the row.
  */
 function Row({ leading, title, subtitle, badge, action, onPress, children }) {
-  const Box = onPress ? Pressable : View;
+  const Box = onPress ? Tappable : View;
   return (
     <View className="flex-row items-center border-b border-page bg-white">
       <Box

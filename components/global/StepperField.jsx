@@ -13,6 +13,7 @@ function StepperField({ name, label, min = 0, max }) {
       <Text bold>{label}</Text>
       <View className="flex-row items-center rounded-control bg-page">
         <IconButton
+          repeats
           icon="remove"
           label={t('general.fewer', { label })}
           color={value > min ? 'ink' : 'edge'}
@@ -28,6 +29,7 @@ function StepperField({ name, label, min = 0, max }) {
           {value}
         </Text>
         <IconButton
+          repeats
           icon="add"
           label={t('general.more', { label })}
           color={value < max ? 'ink' : 'edge'}

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import CountBadge from './CountBadge.jsx';
 import Icon from './Icon.jsx';
+import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 
 const WIDTH_FOR_FOUR = 350;
@@ -20,7 +21,7 @@ function Tiles({ tiles }) {
   return (
     <View className="flex-row flex-wrap p-1.5">
       {tiles.map(({ icon, label, screen, params, count }) => (
-        <Pressable
+        <Tappable
           key={label}
           role="button"
           onPress={() => navigation.navigate(screen, params)}
@@ -33,7 +34,7 @@ function Tiles({ tiles }) {
           <Text size="caption" className="text-center">
             {label}
           </Text>
-        </Pressable>
+        </Tappable>
       ))}
     </View>
   );

@@ -45,6 +45,8 @@ export { default as ShowMore } from './ShowMore.jsx';
 export { default as Stamp } from './Stamp.jsx';
 export { default as StepperField } from './StepperField.jsx';
 export { default as SubmitButton } from './SubmitButton.jsx';
+export { default as Tappable } from './Tappable.jsx';
+export { default as TapShield } from './TapShield.jsx';
 export { default as Text } from './Text.jsx';
 export { default as TextField } from './TextField.jsx';
 export { default as Tiles } from './Tiles.jsx';

@@ -1,0 +1,23 @@
+import { useId, useLayoutEffect } from 'react';
+// eslint-disable-next-line no-restricted-imports -- Everything else comes through here.
+import { Pressable } from 'react-native';
+import { isSecondTap, noteChange, noteTap } from '../../services/taps.js';
+
+/**
+ * A `Pressable` on which a double tap is one tap, whatever has come under the
+ * finger since. With `repeats` every tap counts, as on a stepper.
+ */
+function Tappable({ onPress, disabled, repeats = false, ...props }) {
+  const control = useId();
+  useLayoutEffect(() => () => noteChange(control), [control, disabled]);
+
+  const press = event => {
+    if (isSecondTap(event)) return;
+    noteTap(control, event, { repeats });
+    onPress(event);
+  };
+
+  return <Pressable disabled={disabled} onPress={press} {...props} />;
+}
+
+export default Tappable;
