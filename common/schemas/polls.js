@@ -38,4 +38,9 @@ export const answersSchema = record({
   ).required(REQUIRED),
 });
 
+/** With no mark to take back, a blank ballot is a slip. */
+export const firstAnswersSchema = record({
+  answers: answersSchema.fields.answers.min(1, { code: 'polls.markOne' }),
+});
+
 export const fixSchema = record({ candidateId: id().required(REQUIRED) });

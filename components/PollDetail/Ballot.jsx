@@ -1,4 +1,7 @@
-import { answersSchema } from '../../common/schemas/polls.js';
+import {
+  answersSchema,
+  firstAnswersSchema,
+} from '../../common/schemas/polls.js';
 import { useAnswerPoll, usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
 import { markOn, withMark } from '../../utils/polls.js';
@@ -14,7 +17,7 @@ function Ballot({ poll }) {
 
   return (
     <Form
-      schema={answersSchema}
+      schema={poll.myAnswers.length > 0 ? answersSchema : firstAnswersSchema}
       initialValues={{ answers: poll.myAnswers }}
       mutation={answer}
       guarded={canAnswer}
