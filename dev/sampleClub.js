@@ -1,5 +1,6 @@
 import { issueToken } from '../server/actions/sessions.js';
 import { fillSampleClub } from '../server/demo/sampleClub.js';
+import { countAllAsInvited } from '../server/queries/invitations.js';
 import { upsertMembers } from '../server/queries/members.js';
 import { saveDevice } from '../server/queries/sessions.js';
 import { insertClub } from '../server/queries/unscoped/clubs.js';
@@ -53,5 +54,6 @@ export const seedSampleClub = (database, now) =>
     const db = transaction.forClub(club);
     const { members } = await fillSampleClub(db, now);
     await upsertMembers(db, members.map(withContacts));
+    await countAllAsInvited(db, now);
     for (const member of members.slice(0, 4)) await givePhone(db, member, now);
   });

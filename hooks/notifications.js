@@ -34,7 +34,9 @@ export function useDeviceRegistration() {
   });
 }
 
-function screenFor({ announcementId, eventId, makeupId, pollId }) {
+function screenFor({ kind, announcementId, eventId, makeupId, pollId }) {
+  // Its event or poll is no longer the member's to see.
+  if (kind === 'withdrawal') return ['Tabs'];
   if (announcementId) return ['NoticeDetail', { id: announcementId }];
   if (pollId) return ['PollDetail', { id: pollId }];
   if (makeupId) return ['Makeups'];

@@ -6,6 +6,8 @@ export default {
       reminder: 'Reminder – %{title}',
       change: 'Changed – %{title}',
       cancellation: 'Cancelled – %{title}',
+      withdrawal: 'Invitation withdrawn – %{title}',
+      pollWithdrawal: 'No answer needed – %{title}',
       corrected: 'Corrected – %{title}',
       poll: 'Date poll – %{title}',
       approved: 'Make-up approved',
@@ -19,6 +21,10 @@ export default {
       change:
         'The time, place or reply deadline has changed. These are the new details.',
       cancellation: 'This event has been cancelled.',
+      withdrawal:
+        'The list of those invited has changed, and you are no longer expected at this event.',
+      pollWithdrawal:
+        'The list of those asked has changed, and you no longer need to answer this date poll.',
       files: {
         one: 'This notice has an attachment. Open it in Tsudoi.',
         other: 'This notice has %{count} attachments. Open them in Tsudoi.',
@@ -45,6 +51,8 @@ export default {
       dates: 'Dates',
       reason: 'Reason',
     },
+    changedFrom: '%{is} (was %{was})',
+    noPlace: 'to be decided',
     yourAnswer: 'Your answer: %{answer}',
     greeting: 'Dear %{name},',
     reply: 'Reply: attend or absent',
@@ -71,6 +79,8 @@ export default {
       reminder: '出欠ご回答のお願い：%{title}',
       change: '変更のお知らせ：%{title}',
       cancellation: '中止のお知らせ：%{title}',
+      withdrawal: 'ご案内の取り消し：%{title}',
+      pollWithdrawal: 'ご回答不要のお知らせ：%{title}',
       corrected: '訂正：%{title}',
       poll: '日程調整：%{title}',
       approved: 'メークアップ承認のお知らせ',
@@ -83,6 +93,10 @@ export default {
       change:
         '日時・会場・回答期限のいずれかに変更がありました。変更後の内容は下記のとおりです。',
       cancellation: '下記の予定は中止となりました。',
+      withdrawal:
+        '対象者の変更に伴い、この予定のご案内を取り消させていただきます。ご出席、ご回答の必要はございません。',
+      pollWithdrawal:
+        '対象者の変更に伴い、この日程調整へのご回答は不要となりました。',
       files: {
         one: '添付ファイルが1件あります。Tsudoiでご覧ください。',
         other: '添付ファイルが%{count}件あります。Tsudoiでご覧ください。',
@@ -109,6 +123,8 @@ export default {
       dates: '候補日',
       reason: '理由',
     },
+    changedFrom: '%{is}（変更前：%{was}）',
+    noPlace: '未定',
     yourAnswer: '現在のご回答：%{answer}',
     greeting: '%{name} 様',
     reply: '出欠を回答する',

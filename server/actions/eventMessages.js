@@ -2,14 +2,21 @@ import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
 import { lockEvent } from '../queries/events.js';
 import {
-  inviteDue,
+  inviteLacking,
+  inviteWithheld,
+  tryLock,
+  withdrawFromDropped,
+} from '../queries/invitations.js';
+import { EVENTS } from '../queries/invitationSubjects.js';
+import {
   remindUnanswered,
-  tellInvited,
+  tellCancelled,
+  tellChanged,
 } from '../queries/messages.js';
 import {
-  lockDueEvents,
   planReminders,
   skipReminders,
+  takeDueInvitations,
   takeDueReminders,
 } from '../queries/reminders.js';
 import { needsChangeNotice } from '../rules/events.js';
@@ -19,42 +26,64 @@ import { needsChangeNotice } from '../rules/events.js';
 
 const idsOf = events => events.map(({ id }) => id);
 
+const stillAhead = (events, now) =>
+  events.filter(
+    ({ status, endsAt }) => status !== 'held' && isAfter(endsAt, now),
+  );
+
 export async function inviteToEvents(db, events, now) {
-  await inviteDue(db, idsOf(events), now);
+  await takeDueInvitations(db, idsOf(events), now);
+  await inviteLacking(db, EVENTS, idsOf(events), now);
   await planReminders(db, idsOf(events), now);
 }
 
 export async function tellOfEdits(db, edits, now) {
-  const movedIds = edits
-    .filter(({ before, after }) => needsChangeNotice(before, after))
-    .map(({ after }) => after.id);
+  const events = edits.map(({ after }) => after);
   // First, or those whom this very edit invites would hear of a change too.
-  await tellInvited(db, 'change', movedIds, now);
-  await inviteToEvents(
+  await tellChanged(
     db,
-    edits.map(({ after }) => after),
+    edits
+      .filter(({ before, after }) => needsChangeNotice(before, after))
+      .map(({ before }) => before),
     now,
   );
+  await withdrawFromDropped(db, EVENTS, idsOf(stillAhead(events, now)), now);
+  await inviteToEvents(db, events, now);
 }
 
 export async function tellOfCancellation(db, events, now) {
   await skipReminders(db, idsOf(events));
-  await tellInvited(db, 'cancellation', idsOf(events), now);
+  // The scheduler passes over cancelled events, and may not have seen the last drop.
+  await withdrawFromDropped(db, EVENTS, idsOf(stillAhead(events, now)), now);
+  await tellCancelled(db, idsOf(events), now);
 }
 
-/** Sends the club's invitations and reminders whose time has come. */
-export async function queueDueEvents(db, now) {
-  const events = await lockDueEvents(db, now);
-  await inviteToEvents(db, events, now);
-  const unanswered = await takeDueReminders(db, idsOf(events), now);
-  await remindUnanswered(db, idsOf(unanswered), now);
+/** Sends all that an event is due to. If someone holds it, that waits for the next turn. */
+export async function queueForEvent(db, id, now) {
+  const event = await tryLock(db, EVENTS, id, now);
+  if (!event) return;
+  if (event.coming) await withdrawFromDropped(db, EVENTS, [id], now);
+  // First, or a latecomer would be reminded in the moment that they are invited.
+  if (await takeDueReminders(db, id, now)) await remindUnanswered(db, id, now);
+  await inviteToEvents(db, [{ id }], now);
 }
 
-/** A reminder besides the planned ones. Returns how many members it goes to. */
-export async function remindNow(db, id, now) {
+async function lockInvitedEvent(db, id, now) {
   const { status, deadlineAt, invitedAt } = await lockEvent(db, id);
   if (status === 'cancelled') throw new Refusal('eventCancelled');
   if (isAfter(now, deadlineAt)) throw new Refusal('deadlinePassed');
   if (!invitedAt) throw new Refusal('notInvitedYet');
-  return remindUnanswered(db, [id], now);
+}
+
+/** A reminder besides the planned ones. Returns how many members it goes to. */
+export async function remindNow(db, id, now) {
+  await lockInvitedEvent(db, id, now);
+  await inviteLacking(db, EVENTS, [id], now);
+  return remindUnanswered(db, id, now);
+}
+
+/** The secretariat's word for invitations that an import withheld. Returns how many go. */
+export async function sendWithheldToEvent(db, id, now) {
+  await lockInvitedEvent(db, id, now);
+  return inviteWithheld(db, EVENTS, [id], now);
 }

@@ -1,7 +1,6 @@
 import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
 import { holdCommittee } from '../queries/committees.js';
-import { tellMembers } from '../queries/messages.js';
 import { replaceAnswers } from '../queries/pollAnswers.js';
 import {
   deletePoll,
@@ -11,6 +10,7 @@ import {
 } from '../queries/polls.js';
 import { eventOfPoll, pastFields } from '../rules/polls.js';
 import { createEvent } from './events.js';
+import { inviteToPoll } from './pollMessages.js';
 
 function candidateOf(poll, candidateId) {
   const candidate = poll.candidates.find(({ id }) => id === candidateId);
@@ -34,7 +34,7 @@ export async function createPoll(db, facts, now) {
     );
   }
   const poll = await insertPoll(db, facts, now);
-  await tellMembers(db, { kind: 'poll', pollId: poll.id, committeeId }, now);
+  await inviteToPoll(db, poll.id, now);
   return poll;
 }
 

@@ -1,5 +1,6 @@
 import { readRosterInChild } from '../formats/workbookProcess.js';
 import { lockClub } from '../queries/clubs.js';
+import { withholdInvitations } from '../queries/invitations.js';
 import { listMembers, upsertMembers } from '../queries/members.js';
 import { addSeatsByName, listCommitteeNames } from '../queries/rosterImport.js';
 import { clubToday } from '../rules/clubTime.js';
@@ -7,7 +8,7 @@ import { planImport } from '../rules/roster/plan.js';
 import { importPreview } from '../views/importPreview.js';
 import { endOutdatedAccess } from './members.js';
 
-async function save(db, entries) {
+async function save(db, entries, now) {
   const changed = entries.filter(({ outcome }) => outcome !== 'unchanged');
   await upsertMembers(
     db,
@@ -22,6 +23,11 @@ async function save(db, entries) {
   await endOutdatedAccess(
     db,
     changed.filter(({ before }) => before),
+  );
+  await withholdInvitations(
+    db,
+    changed.filter(({ before }) => !before).map(({ after }) => after.id),
+    now,
   );
 }
 
@@ -50,7 +56,7 @@ export async function importRoster(
     );
     const problems = [...reading.problems, ...plan.problems];
     const saved = commit && problems.length === 0;
-    if (saved) await save(db, entries);
+    if (saved) await save(db, entries, now);
     const newCommittees = [
       ...new Set(entries.flatMap(({ seats }) => seats)),
     ].filter(name => !committeeNames.includes(name));

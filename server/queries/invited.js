@@ -1,5 +1,10 @@
 // Who has been invited. Each argument is the alias of a row in the caller's statement.
 
 export const holdsInvitation = (event, member) => `exists (
-  select from messages told
-  where told.event_id = ${event}.id and told.member_id = ${member}.id)`;
+  select from invitations held
+  where held.event_id = ${event}.id and held.member_id = ${member}.id and held.state = 'sent')`;
+
+/** Whether the member's invitation waits for the secretariat's word. */
+export const isWithheld = (event, member) => `${member}.id in (
+  select member_id from invitations
+  where club_id = $club and state = 'withheld' and event_id = ${event}.id)`;

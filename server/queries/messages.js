@@ -1,92 +1,96 @@
-import {
-  hasReplied,
-  inEventAudience,
-  inAudienceOf,
-  needsReminding,
-} from './audience.js';
-import { acceptsReplies } from './responses.js';
+import { hasReplied, inEventAudience } from './audience.js';
+import { holdsInvitation } from './invited.js';
+import { KINDS } from './messageKinds.js';
+import { isDueReminder } from './reminders.js';
 
 // However many members there are, each fan-out here is one statement.
 
+const TOKENS = `, tokens as (
+  insert into reply_tokens (club_id, event_id, member_id)
+  select $club, event_id, member_id from recipients
+  on conflict (event_id, member_id) do nothing)`;
+
 /**
- * Ends a `with` whose `recipients` are rows of event_id, member_id and
- * later_events. Each gets a message of `$kind`, and a reply token.
+ * Ends a `with` whose `recipients` have a member_id and these `columns` of a message.
+ * Each gets one of that `kind`, and a reply token if it needs one and they have none.
  */
-const tellRecipients = (onConflict = '') => `
-  tokens as (
-    insert into reply_tokens (club_id, event_id, member_id)
-    select $club, event_id, member_id from recipients where $kind <> 'cancellation'
-    ${onConflict}
-  )
-  insert into messages (club_id, member_id, kind, event_id, later_events, created_at, due_at)
-  select $club, member_id, $kind, event_id, later_events, $now, $now from recipients`;
-
-// After the invitation, only a latecomer or someone with a new address lacks one.
-const KEEPING_TOKENS = 'on conflict (event_id, member_id) do nothing';
-
-/** Sends the invitation of each of these events whose time for it has come. */
-export const inviteDue = (db, eventIds, now) =>
-  db.run(
-    `with due as (
-       update events e set invite_at = null,
-         invited_at = case when ${acceptsReplies('e')} then $now::timestamptz end
-       where e.club_id = $club and e.id = any($eventIds) and e.invite_at <= $now
-       returning e.id, e.committee_id, e.invited_at
-     ), recipients as (
-       select e.id as event_id, m.id as member_id, 0 as later_events
-       from due e join members m on ${inEventAudience('e', 'm')}
-       where e.invited_at is not null
-     ), ${tellRecipients()}`,
-    { kind: 'invitation', eventIds, now },
-  );
+export const tellRecipients = (kind, columns) => `
+  ${KINDS[kind].takesReply ? TOKENS : ''}
+  insert into messages (club_id, member_id, kind, ${columns}, created_at, due_at)
+  select $club, member_id, '${kind}', ${columns}, $now, $now from recipients`;
 
 /** Returns how many members it reminded. */
-export const remindUnanswered = (db, eventIds, now) =>
+export const remindUnanswered = (db, eventId, now) =>
   db.run(
     `with recipients as (
-       select e.id as event_id, m.id as member_id, 0 as later_events
-       from events e join members m on ${needsReminding('e', 'm')}
-       where e.club_id = $club and e.id = any($eventIds)
-     ), ${tellRecipients(KEEPING_TOKENS)}`,
-    { kind: 'reminder', eventIds, now },
+       select e.id as event_id, m.id as member_id
+       from events e join members m on ${isDueReminder('e', 'm')}
+       where e.club_id = $club and e.id = $eventId
+     ) ${tellRecipients('reminder', ['event_id'])}`,
+    { eventId, now },
   );
 
-// A reply counts with no invitation: it may come from the calendar, well ahead of one.
-const WAS_INVITED = `(
-  exists (select from messages g where g.event_id = e.id and g.member_id = m.id)
-  or ${hasReplied('e', 'm')})`;
-
 /**
- * Tells of a change to these events, or their cancellation: one notice a member,
- * about the first still to come that they were invited to.
+ * Begins a `with`. `told` has one row a member, for the first of `$eventIds` still
+ * to come that they were invited to or replied to.
  */
-export const tellInvited = (db, kind, eventIds, now) =>
+const whoKnowsOf = status => `
+  coming as (
+    select id, row_number() over (order by starts_at desc) - 1 as later_events
+    from events
+    where club_id = $club and id = any($eventIds) and ends_at > $now and status = '${status}'
+  ), told as (
+    select distinct on (m.id) e.id as event_id, m.id as member_id, coming.later_events,
+      m.email is not null and m.mail_preference <> 'never' as gets_mail
+    from coming join events e using (id)
+    join members m on ${inEventAudience('e', 'm')}
+      and (${holdsInvitation('e', 'm')} or ${hasReplied('e', 'm')})
+    order by m.id, coming.later_events desc
+  )`;
+
+// A new notice replaces the last one, so if that may not have reached the member,
+// the new one says what it would have said.
+const UNHEARD = `(
+  select case when last.due_at is not null or not (last.pushed or told.gets_mail)
+    then last.earlier end
+  from messages last
+  where last.event_id = told.event_id and last.member_id = told.member_id and last.kind = 'change'
+  order by last.created_at desc limit 1)`;
+
+/** Tells of changed events, given as they were `before`. */
+export const tellChanged = (db, before, now) =>
   db.run(
-    `with coming as (
-       select id, committee_id,
-         row_number() over (order by starts_at desc) - 1 as later_events
-       from events
-       where club_id = $club and id = any($eventIds) and ends_at > $now
-         and status = case when $kind = 'change' then 'scheduled' else 'cancelled' end
+    `with ${whoKnowsOf('scheduled')}, noted as (
+       update invitations i set title = e.title, starts_at = e.starts_at
+       from coming join events e using (id) join members m on ${inEventAudience('e', 'm')}
+       where i.event_id = e.id and i.member_id = m.id
      ), recipients as (
-       select distinct on (m.id) e.id as event_id, m.id as member_id, e.later_events
-       from coming e join members m on ${inEventAudience('e', 'm')} and ${WAS_INVITED}
-       order by m.id, e.later_events desc
-     ), ${tellRecipients(KEEPING_TOKENS)}`,
-    { kind, eventIds, now },
+       select told.*, coalesce(${UNHEARD}, '[]') || (to_jsonb(was) - 'id') as earlier
+       from told join json_to_recordset($before) as was (id uuid, place text,
+         "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz)
+         on was.id = told.event_id
+     ) ${tellRecipients('change', ['event_id', 'later_events', 'earlier'])}`,
+    {
+      eventIds: before.map(({ id }) => id),
+      before: JSON.stringify(before),
+      now,
+    },
   );
 
-/**
- * Tells active members of an announcement, a poll or a make-up decision: all of
- * them, or only a `committeeId`'s, or only one `memberId`.
- */
+export const tellCancelled = (db, eventIds, now) =>
+  db.run(
+    `with ${whoKnowsOf('cancelled')}, recipients as (table told)
+     ${tellRecipients('cancellation', ['event_id', 'later_events'])}`,
+    { eventIds, now },
+  );
+
+/** Tells every active member of an announcement, or one `memberId` of a make-up decision. */
 export const tellMembers = (db, message, now) =>
   db.run(
-    `insert into messages
-       (club_id, member_id, kind, announcement_id, poll_id, makeup_id, created_at, due_at)
-     select $club, m.id, $kind, $announcementId, $pollId, $makeupId, $now, $now
-     from members m
-     where ${inAudienceOf('$committeeId::uuid', 'm')}
-       and ($memberId::uuid is null or m.id = $memberId)`,
-    { ...message, now },
+    `with recipients as (
+       select id as member_id, $announcementId::uuid as announcement_id, $makeupId::uuid as makeup_id
+       from members
+       where club_id = $club and active and ($memberId::uuid is null or id = $memberId)
+     ) ${tellRecipients(message.kind, ['announcement_id', 'makeup_id'])}`,
+    { announcementId: null, makeupId: null, memberId: null, ...message, now },
   );

@@ -1,5 +1,19 @@
 import { needsReminding } from './audience.js';
+import { holdsInvitation } from './invited.js';
 import { acceptsReplies } from './responses.js';
+
+/** Nobody is reminded of an invitation that they have not had. */
+export const isDueReminder = (event, member) =>
+  `(${needsReminding(event, member)} and ${holdsInvitation(event, member)})`;
+
+/** Marks those of these events whose time to invite has come as invited, unless it is too late. */
+export const takeDueInvitations = (db, eventIds, now) =>
+  db.run(
+    `update events e set invite_at = null,
+       invited_at = case when ${acceptsReplies('e')} then $now::timestamptz end
+     where e.club_id = $club and e.id = any($eventIds) and e.invite_at <= $now`,
+    { eventIds, now },
+  );
 
 /**
  * Brings the jobs of invited events into line with their offsets and deadline.
@@ -41,29 +55,21 @@ export const DUE_EVENT_IDS = `array(
   union all
   select event_id from reminder_jobs where state = 'queued' and run_at <= $now)`;
 
-/** An event that an edit or another server holds is left for the next turn. */
-export const lockDueEvents = (db, now) =>
-  db.many(
-    `select id from events where club_id = $club and id = any(${DUE_EVENT_IDS})
-     for no key update skip locked`,
-    { now },
-  );
-
 /**
- * Marks these events' due jobs sent, or skipped if it is too late or nobody needs
- * reminding. Returns the events to remind of, once however many were overdue.
+ * Marks an event's due jobs sent, or skipped if it is too late or nobody needs
+ * reminding. Returns whether to remind, which is once however many were overdue.
  */
-export const takeDueReminders = (db, eventIds, now) =>
-  db.many(
+export const takeDueReminders = async (db, eventId, now) =>
+  (await db.run(
     `with taken as (
        update reminder_jobs job set state = case
-         when ${acceptsReplies('e')} and exists (select from members m where ${needsReminding('e', 'm')})
+         when ${acceptsReplies('e')} and exists (select from members m where ${isDueReminder('e', 'm')})
          then 'sent' else 'skipped' end
        from events e
-       where e.club_id = $club and e.id = any($eventIds) and job.event_id = e.id
+       where e.club_id = $club and e.id = $eventId and job.event_id = e.id
          and job.state = 'queued' and job.run_at <= $now
-       returning job.event_id, job.state
+       returning job.state
      )
-     select distinct event_id as id from taken where state = 'sent'`,
-    { eventIds, now },
-  );
+     select from taken where state = 'sent'`,
+    { eventId, now },
+  )) > 0;

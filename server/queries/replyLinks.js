@@ -1,7 +1,7 @@
 import { inEventAudience } from './audience.js';
 import { jsonRow } from './fragments.js';
-import { EVENT_FACTS } from './inbox.js';
 import { MEMBER_LANGUAGE } from './members.js';
+import { eventFacts } from './messageKinds.js';
 import { RESPONSE_FIELDS } from './responses.js';
 
 /** The member's token for the event, which is made if they have none. */
@@ -20,7 +20,7 @@ export async function ensureReplyToken(db, { eventId, memberId }) {
 export const findInvitation = (db, { eventId, memberId }, now) =>
   db.one(
     `select m.name, ${MEMBER_LANGUAGE} as language,
-       ${jsonRow(`select e.status, ${EVENT_FACTS}`)} as event,
+       ${jsonRow(`select e.status, ${eventFacts('e')}`)} as event,
        ${jsonRow(`
          select ${RESPONSE_FIELDS} from responses r
          where r.event_id = e.id and r.member_id = m.id`)} as response

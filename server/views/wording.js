@@ -15,9 +15,34 @@ const labelled = (t, facts) =>
     .filter(([, value]) => value)
     .map(([name, value]) => [t(`delivery.facts.${name}`), value]);
 
-function ofEvent({ kind, eventId, subject: event }, { t, format }) {
-  const when = format.span(event.startsAt, event.endsAt);
-  const deadline = event.open && format.dayTime(event.deadlineAt);
+const detailsOf = (event, { t, format }) => ({
+  when: format.span(event.startsAt, event.endsAt),
+  place: event.place ?? t('delivery.noPlace'),
+  deadline: format.dayTime(event.deadlineAt),
+});
+
+/** What each changed detail was. After several edits, that is the oldest the member may know. */
+function formerDetails(event, words) {
+  const earlier = event.earlier.map(was => detailsOf(was, words));
+  return Object.fromEntries(
+    Object.entries(detailsOf(event, words)).map(([name, text]) => [
+      name,
+      earlier.find(was => was[name] !== text)?.[name],
+    ]),
+  );
+}
+
+function ofEvent({ kind, eventId, subject: event }, words) {
+  const { t } = words;
+  const is = detailsOf(event, words);
+  const was = formerDetails(event, words);
+  const detail = (name, applies) =>
+    was[name]
+      ? t('delivery.changedFrom', { is: is[name], was: was[name] })
+      : applies && is[name];
+  const when = detail('when', true);
+  const place = detail('place', event.place);
+  const deadline = detail('deadline', event.open);
   const answer =
     (kind === 'change' || (event.open && event.answer)) &&
     t(`events.state.${event.answer ?? 'none'}`);
@@ -28,15 +53,28 @@ function ofEvent({ kind, eventId, subject: event }, { t, format }) {
   return {
     headline: t(`delivery.headline.${kind}`, event),
     summary: present([
-      present([when, event.place]).join(' · '),
+      present([when, place]).join(' · '),
       laterToo,
       answer && t('delivery.yourAnswer', { answer }),
       deadline && t('events.replyBy', { time: deadline }),
     ]),
     lead: present([t(`delivery.lead.${kind}`), laterToo]),
-    facts: labelled(t, { when, place: event.place, deadline, answer }),
+    facts: labelled(t, { when, place, deadline, answer }),
     text: kind === 'cancellation' ? null : event.text,
     path: `events/${eventId}`,
+  };
+}
+
+function ofWithdrawal({ pollId, subject: was }, { t, format }) {
+  const of = pollId ? 'pollWithdrawal' : 'withdrawal';
+  const when = was.startsAt && format.dayTime(was.startsAt);
+  const lead = t(`delivery.lead.${of}`);
+  return {
+    headline: t(`delivery.headline.${of}`, was),
+    summary: present([when, lead]),
+    lead: [lead],
+    facts: labelled(t, { when }),
+    path: '',
   };
 }
 
@@ -88,6 +126,7 @@ const byKind = {
   reminder: ofEvent,
   change: ofEvent,
   cancellation: ofEvent,
+  withdrawal: ofWithdrawal,
   announcement: ofAnnouncement,
   poll: ofPoll,
   makeup: ofMakeup,

@@ -82,22 +82,34 @@ test('someone who leaves the committee loses the event, their reply link and its
   );
   await secretary.post(`${path}/cancel`);
   await server.runJobs();
-  expect(mailed(server)).toEqual([aiko.email]);
+  expect(server.mailbox.received).toMatchObject([
+    { to: aiko.email, subject: 'Sakura Club: April lunch' },
+    {
+      to: aiko.email,
+      subject: 'Sakura Club: Invitation withdrawn – April lunch',
+    },
+  ]);
 });
 
-test('someone who joins later shows as no reply, is reminded, and may reply', async ({
+test('someone who joins later shows as no reply, is invited and reminded, and may reply', async ({
   server,
   club,
-  youth: { aiko, ben, path, seat },
+  youth: { ben, path, seat },
 }) => {
   await seat(ben);
   expect((await club.secretary.get(path)).tally.noReply).toMatchObject([
     { name: 'Ben' },
   ]);
 
+  await server.runJobs();
   server.clock.set('2027-04-11T12:00:00+09:00');
   await server.runJobs();
-  expect(mailed(server)).toEqual([aiko.email, ben.email]);
+  expect(
+    server.mailbox.received.filter(({ to }) => to === ben.email),
+  ).toMatchObject([
+    { subject: 'Sakura Club: April lunch' },
+    { subject: 'Sakura Club: Reminder – April lunch' },
+  ]);
   expect(await accessOf(ben, path)).toEqual(ASKED);
 });
 

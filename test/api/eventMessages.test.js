@@ -1,4 +1,4 @@
-import { addCommittee, seatsFor } from '../support/committees.js';
+import { addCommittee } from '../support/committees.js';
 import { expect, test } from '../support/fixtures.js';
 import { currentKinds, inboxOf } from '../support/inbox.js';
 import {
@@ -87,7 +87,7 @@ test('a change tells those invited their answer; other edits tell nobody', async
 
   await club.secretary.patch(path, { place: 'Town Hall' });
   const mail = await nextMail(server);
-  expect(readersOf(mail)).toEqual(['aiko', 'secretary']);
+  expect(readersOf(mail)).toEqual(['aiko', 'latecomer', 'secretary']);
   expect(mail[0].text).toMatch(/Place: Town Hall[^]*Your answer: Attending/);
   expect(mail[1].text).toContain('Your answer: Not answered');
   expect((await inboxOf(aiko))[0]).toMatchObject({
@@ -150,11 +150,8 @@ test('a committee’s event reaches only those who sit on it', async ({
   club,
 }) => {
   const [aiko, ben] = await addMembers(club, ['Aiko', 'Ben']);
-  const { id } = await addCommittee(club, 'Youth', [aiko, ben]);
+  const { id } = await addCommittee(club, 'Youth', [aiko]);
   await club.addMeeting({ type: 'committee', committeeId: id });
-  await club.secretary.patch(`/committees/${id}`, {
-    members: seatsFor([aiko]),
-  });
   expect(await nextReaders(server)).toEqual(['aiko']);
   expect(await inboxOf(ben)).toEqual([]);
 });

@@ -6,10 +6,13 @@ const ago = interval => `$now::timestamptz - ${interval}`;
 const LONG_AGO = ago(`interval '90 days'`);
 
 const EXPIRED = [
-  // An event's messages say who was invited, so they stay until it is over.
+  // An event's messages stay in the inbox until it is over.
   `messages g where created_at < ${LONG_AGO}
      and not exists (select from events e where e.id = g.event_id and e.ends_at > $now)`,
   `reply_tokens t using events e where e.id = t.event_id and e.ends_at < ${LONG_AGO}`,
+  `invitations i using events e where e.id = i.event_id and e.ends_at < ${LONG_AGO}`,
+  // Any other poll can be opened again.
+  'invitations i using polls p where p.id = i.poll_id and p.fixed_candidate_id is not null',
   `sessions where last_used_at <= ${ago(SESSION_LIFE)}`,
   `idempotency_keys where created_at < ${ago(`interval '7 days'`)}`,
   'sign_in_attempts where expires_at < $now',

@@ -1,15 +1,5 @@
 import { CLUB_FIELDS } from '../clubs.js';
 import { jsonRow } from '../fragments.js';
-import { DUE_EVENT_IDS } from '../reminders.js';
-
-/** The clubs that have an invitation or a reminder to send. The demo sends nothing. */
-export const listClubsDue = (database, now) =>
-  database.many(
-    `select ${CLUB_FIELDS} from clubs c
-     where not c.is_demo
-       and c.id in (select club_id from events where id = any(${DUE_EVENT_IDS}))`,
-    { now },
-  );
 
 const firstClubDue = condition =>
   `(select club_id from messages where due_at <= $now and ${condition} order by club_id limit 1)`;

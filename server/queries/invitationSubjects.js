@@ -1,0 +1,44 @@
+import { hasReplied, inEventAudience, inPollAudience } from './audience.js';
+import { hasAnswered } from './pollAnswers.js';
+import { acceptsAnswers } from './polls.js';
+import { acceptsReplies } from './responses.js';
+
+/**
+ * @typedef {object} Subject What members are invited to, as SQL about one of its
+ * rows and `members m`.
+ * @property {string} table
+ * @property {string} row The alias of that row.
+ * @property {string} key The column by which invitations and messages name it.
+ * @property {string} kind The message that invites to it.
+ * @property {string} startsAt
+ * @property {string} isComing Whether it still matters to those invited.
+ * @property {string} isInviting Whether all of its audience should hold an invitation.
+ * @property {string} inAudience
+ * @property {string} hasReplied
+ */
+
+/** @type {Subject} */
+export const EVENTS = {
+  table: 'events',
+  row: 'e',
+  key: 'event_id',
+  kind: 'invitation',
+  startsAt: 'e.starts_at',
+  isComing: `(e.status = 'scheduled' and e.ends_at > $now)`,
+  isInviting: `(e.invited_at is not null and ${acceptsReplies('e')})`,
+  inAudience: inEventAudience('e', 'm'),
+  hasReplied: hasReplied('e', 'm'),
+};
+
+/** @type {Subject} */
+export const POLLS = {
+  table: 'polls',
+  row: 'p',
+  key: 'poll_id',
+  kind: 'poll',
+  startsAt: 'null::timestamptz',
+  isComing: acceptsAnswers('p'),
+  isInviting: acceptsAnswers('p'),
+  inAudience: inPollAudience('p', 'm'),
+  hasReplied: hasAnswered('m.id'),
+};

@@ -1,0 +1,112 @@
+import { inEventAudience, inPollAudience, whySpared } from './audience.js';
+import { jsonRows } from './fragments.js';
+import { acceptsAnswers } from './polls.js';
+import { acceptsReplies } from './responses.js';
+
+export const eventFacts = event => `
+  ${event}.title, ${event}.place, ${event}.starts_at as "startsAt", ${event}.ends_at as "endsAt",
+  ${event}.deadline_at as "deadlineAt", ${acceptsReplies(event)} as open`;
+
+/** The rows that the kinds below speak of. */
+export const MESSAGE_ROWS = `
+  messages g
+  join clubs c on c.id = g.club_id
+  join members m on m.id = g.member_id
+  left join events e on e.id = g.event_id
+  left join polls p on p.id = g.poll_id
+  left join makeups k on k.id = g.makeup_id
+  left join responses r on r.event_id = g.event_id and r.member_id = g.member_id`;
+
+const subjectId = message =>
+  `coalesce(${message}.event_id, ${message}.poll_id, ${message}.announcement_id)`;
+
+/** Whether the member has a `newer` message about the same thing. */
+export const followedBy = condition => `exists (
+  select from messages newer
+  where newer.member_id = g.member_id and newer.created_at > g.created_at and ${condition}
+    and ${subjectId('newer')} = ${subjectId('g')})`;
+
+// A new address is about to get an invitation of its own, and must not get this one too.
+const isAtInvitedAddress = key => `not exists (
+  select from invitations i
+  where i.${key} = g.${key} and i.member_id = m.id
+    and (i.state <> 'sent' or m.email is not null and i.email is distinct from m.email))`;
+
+const SELECT_EARLIER = `
+  select * from jsonb_to_recordset(g.earlier) as was (title text, place text,
+    "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz)`;
+
+const ofEvent = {
+  isShown: inEventAudience('e', 'm'),
+  subject: cut => `
+    select ${eventFacts('e')}, ${cut('e.agenda')} as text, r.answer,
+      g.later_events as "laterEvents", ${jsonRows(SELECT_EARLIER)} as earlier`,
+};
+
+const AWAITS_REPLY = `r.answer is null and not ${followedBy('true')}`;
+
+/**
+ * Each kind of message, as SQL.
+ * - `isShown`: whether its member may still read it.
+ * - `subject`: selects what it is about. `cut` says how much of a long text to take.
+ * - `stands`: whether it is still true, and not muted.
+ * - `isNews`: whether the member has yet to act on it, or to hear something newer.
+ * - `takesReply`: it comes with a reply token.
+ */
+export const KINDS = {
+  invitation: {
+    ...ofEvent,
+    takesReply: true,
+    stands: `${acceptsReplies('e')} and ${isAtInvitedAddress('event_id')}`,
+    isNews: AWAITS_REPLY,
+  },
+  reminder: {
+    ...ofEvent,
+    takesReply: true,
+    stands: `${acceptsReplies('e')} and r.answer is null and ${whySpared('e', 'm')} is null
+      and not ${followedBy(`newer.kind = 'invitation'`)}`,
+    isNews: AWAITS_REPLY,
+  },
+  change: {
+    ...ofEvent,
+    takesReply: true,
+    stands: `e.status = 'scheduled' and e.ends_at > $now`,
+    isNews: 'r.answer is null or r.answered_at <= g.created_at',
+  },
+  cancellation: { ...ofEvent, stands: 'e.ends_at > $now', isNews: 'true' },
+  withdrawal: {
+    isShown: 'true',
+    subject: () => SELECT_EARLIER,
+    stands: `case when p.id is null then e.ends_at > $now and not ${inEventAudience('e', 'm')}
+      else ${acceptsAnswers('p')} and not ${inPollAudience('p', 'm')} end`,
+    isNews: 'true',
+  },
+  poll: {
+    isShown: inPollAudience('p', 'm'),
+    subject: cut => `
+      select p.title, ${cut('p.description')} as text, p.closes_at as "closesAt",
+        array(select starts_at from poll_candidates where poll_id = p.id order by 1) as dates`,
+    stands: `${acceptsAnswers('p')} and ${isAtInvitedAddress('poll_id')}`,
+    isNews: `not exists (
+      select from poll_answers where poll_id = g.poll_id and member_id = m.id)`,
+  },
+  announcement: {
+    isShown: 'true',
+    subject: cut => `
+      select a.title, ${cut('a.body')} as text,
+        a.corrected_at is not null and g.created_at > a.sent_at as corrected,
+        (select count(*) from announcement_attachments where announcement_id = a.id) as files
+      from announcements a where a.id = g.announcement_id`,
+    stands: 'not m.mute_announcements',
+    isNews: `not exists (
+      select from announcement_reads where announcement_id = g.announcement_id and member_id = m.id)`,
+  },
+  makeup: {
+    // A decision that has been taken back takes its message with it.
+    isShown: `k.status <> 'pending' and k.reviewed_at <= g.created_at`,
+    subject: cut => `
+      select k.visited_club as title, k.date, k.status, ${cut('k.reject_reason')} as reason`,
+    stands: 'true',
+    isNews: 'true',
+  },
+};
