@@ -13,9 +13,10 @@ import { anonymously, http } from './http.js';
 import { secretList } from './secretList.js';
 import { saveToken } from './tokens.js';
 
-// Several, since a member may press Sign in again and then finish the earlier page.
+// Several, since a member may start another sign-in and then finish the earlier page.
 const handOffs = secretList('signIn.handOffs');
 const HAND_OFFS_KEPT = 5;
+const REOPEN_MS = 60 * 60_000;
 
 async function openSession(proof) {
   const { token, member, club, now } = await http.post(
@@ -62,37 +63,57 @@ async function challengeFor(verifier) {
   return digest.replaceAll('+', '-').replaceAll('/', '_').replace('=', '');
 }
 
-let lastReturn;
-
-async function finishSignIn(url) {
-  // Android may report one return twice.
-  if (!url?.startsWith(platform.hostedLogin.redirectUri) || url === lastReturn)
-    return;
-  lastReturn = url;
-
+/** Resolves to whether this return signed someone in. */
+async function redeemReturn(url) {
   await restored;
   const { searchParams } = new URL(url);
-  const waiting = await handOffs.read();
-  const handOff = waiting.find(
-    ({ state }) => state === searchParams.get('state'),
-  );
-  if (!handOff) return;
-  await handOffs.write(waiting.filter(other => other !== handOff));
+  const isReturned = ({ state }) => state === searchParams.get('state');
+  const handOff = (await handOffs.read()).find(isReturned);
+  if (!handOff) return false;
+
   await openSession({
     code: searchParams.get('code'),
     codeVerifier: handOff.verifier,
   });
+  const waiting = await handOffs.read();
+  await handOffs.write(waiting.filter(other => !isReturned(other)));
+  return true;
+}
+
+let returning;
+
+async function finishSignIn(url) {
+  // Android may report one return twice.
+  if (!url?.startsWith(platform.hostedLogin.redirectUri) || url === returning)
+    return false;
+  returning = url;
+  return redeemReturn(url).finally(() => {
+    returning = null;
+  });
+}
+
+/** Pressing Sign in again soon keeps the challenge, so earlier codes still work. */
+async function handOffFor(clubCode) {
+  const waiting = await handOffs.read();
+  const now = Date.now();
+  const recent = waiting.find(
+    other => other.clubCode === clubCode && now - other.openedAt < REOPEN_MS,
+  );
+  const handOff = {
+    clubCode,
+    state: randomUUID(),
+    verifier: randomUUID() + randomUUID(),
+    ...recent,
+    openedAt: now,
+  };
+  const others = waiting.filter(other => other !== recent);
+  await handOffs.write([handOff, ...others].slice(0, HAND_OFFS_KEPT));
+  return handOff;
 }
 
 export async function startSignIn(clubCode) {
   const { hostedLogin, apiUrl } = platform;
-  const handOff = {
-    state: randomUUID(),
-    verifier: randomUUID() + randomUUID(),
-  };
-  const earlier = await handOffs.read();
-  await handOffs.write([handOff, ...earlier].slice(0, HAND_OFFS_KEPT));
-
+  const handOff = await handOffFor(clubCode);
   const params = {
     club: clubCode,
     redirect_uri: hostedLogin.redirectUri,

@@ -16,8 +16,13 @@ export default {
   },
   tooManyCodes: {
     status: 429,
-    en: 'An address gets five codes an hour. Try again later',
-    ja: '確認コードの送信は1時間に5回までです。時間をおいてお試しください',
+    en: 'This address has had too many codes. Try again in an hour',
+    ja: '確認コードの送信回数が上限に達しました。1時間ほどおいてお試しください',
+  },
+  useEarlierCode: {
+    status: 429,
+    en: 'No more codes can be sent for now. Enter one you have already asked for',
+    ja: '送信回数が上限に達しました。すでにお送りした確認コードを入力してください',
   },
   wrongCode: {
     status: 400,

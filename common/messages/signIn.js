@@ -19,7 +19,8 @@ export default {
     sendCode: 'Send me a code',
     enterCode: 'Enter your code',
     codeSent:
-      'If the club has that address, an 8-digit code is on its way. It is good for 10 minutes.',
+      'If the club has this address, an 8-digit code is on its way. It is good for 10 minutes.',
+    changeContact: 'Correct the address',
     code: '8-digit code',
     noCode:
       'Nothing came? Look in your junk mail, or ask the secretariat which address they have.',
@@ -52,7 +53,8 @@ export default {
     sendCode: '確認コードを受け取る',
     enterCode: '確認コードの入力',
     codeSent:
-      'ご登録のある宛先であれば、8桁の確認コードをお送りしました。有効期間は10分です。',
+      'この宛先がご登録のものであれば、8桁の確認コードをお送りしました。有効期間は10分です。',
+    changeContact: '宛先を修正する',
     code: '確認コード（8桁）',
     noCode:
       '届かないときは迷惑メールをご確認いただくか、登録の宛先を事務局にお尋ねください。',

@@ -1,4 +1,4 @@
-import { folded, id, record, REQUIRED, rule, text } from './fields.js';
+import { choice, folded, id, record, REQUIRED, rule, text } from './fields.js';
 
 export const clubCode = () =>
   folded(/^[a-z0-9]{4,20}$/, { code: 'signIn.clubCodeFormat' });
@@ -6,7 +6,7 @@ export const clubCode = () =>
 export const clubCodeSchema = record({ code: clubCode().required(REQUIRED) });
 
 /** What the app sends to the hosted page, which each of its forms carries on. */
-export const handOffSchema = record({
+const handOffSchema = record({
   club: clubCode().required(REQUIRED),
   redirect_uri: text(2000).required(REQUIRED),
   code_challenge: text()
@@ -16,6 +16,19 @@ export const handOffSchema = record({
     ),
   state: text(500),
 });
+
+/** A refused form comes back with its `problem`, and any `contact` that got no code. */
+export const firstPageSchema = handOffSchema.shape({
+  attempt: text(),
+  contact: text(500),
+  problem: text(),
+});
+
+export const laterPageSchema = firstPageSchema.shape({
+  attempt: text().required(REQUIRED),
+});
+
+export const nextFormSchema = record({ next: choice(['redirect']) });
 
 export const contactFormSchema = handOffSchema.shape({ contact: text(500) });
 

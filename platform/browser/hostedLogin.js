@@ -1,4 +1,8 @@
-import { APP_PATH, browserRedirect } from '../../common/addresses.js';
+import {
+  APP_PATH,
+  browserRedirect,
+  signedInCookie,
+} from '../../common/addresses.js';
 
 const WANTED = 'wantedPath';
 
@@ -14,10 +18,14 @@ export async function open(url) {
 export async function watchReturns(handle) {
   const { href } = window.location;
   if (!href.startsWith(redirectUri)) return;
+  // The address stays until then, so that a reload tries again.
+  if (await handle(href)) {
+    const state = new URL(href).searchParams.get('state');
+    document.cookie = `${signedInCookie(state)}; Path=/auth; SameSite=Lax`;
+  }
   window.history.replaceState(
     null,
     '',
     sessionStorage.getItem(WANTED) ?? APP_PATH,
   );
-  await handle(href);
 }

@@ -8,7 +8,7 @@ import { listSessions, takeGrant } from '../queries/unscoped/sessions.js';
 import { clubTime } from '../rules/clubTime.js';
 import { accountsOf, isEmail } from '../rules/contacts.js';
 import { DEMO_TOKEN, hashOf, newSecret } from '../rules/secrets.js';
-import { spend } from './rateLimits.js';
+import { refund, spend } from './rateLimits.js';
 
 /**
  * Looks tokens up. Requests that arrive together share one statement, and nothing
@@ -54,10 +54,12 @@ export async function issueToken(db, session, now) {
 
 async function redeemGrant({ database, ip, now }, { code, codeVerifier }) {
   const grant = await takeGrant(database, hashOf(code), now);
-  if (grant?.codeChallenge !== hashOf(codeVerifier).toString('base64url')) {
+  const challenge = hashOf(codeVerifier).toString('base64url');
+  if (!grant?.challengeHash.equals(hashOf(challenge))) {
     await spend(database, 'failedGrantsByIp', ip, now);
     throw new Refusal('signInFailed');
   }
+  await refund(database, grant.hits);
   return database.forClub(grant.club).transaction(async db => {
     // Waits for a change of address under way, which must end this sign-in too.
     await lockClub(db);

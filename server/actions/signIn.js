@@ -2,23 +2,22 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { phoneDigits } from '../../common/folding.js';
 import { Refusal } from '../../common/Refusal.js';
 import {
-  grantAttempt,
-  insertAttempt,
+  findProvenCode,
+  findVisitByKey,
+  grantCode,
+  insertCode,
   listContacts,
   tryCode,
 } from '../queries/signInAttempts.js';
 import { findClubByCode } from '../queries/unscoped/clubs.js';
+import { codeHashOf, grantFor, keyHashOf } from '../rules/attempts.js';
 import { accountsOf, isEmail } from '../rules/contacts.js';
-import { hashOf, newSecret, newSignInCode } from '../rules/secrets.js';
+import { hashOf, newSignInCode } from '../rules/secrets.js';
 import { codeMail, codeSms } from '../views/signIn.js';
 import { spend } from './rateLimits.js';
 
 const CODE_MINUTES = 10;
 const GRANT_MINUTES = 5;
-const MOST_TRIES = 5;
-
-// Eight digits alone could be found from their hash; the attempt's key salts them.
-const codeHash = (attempt, code) => hashOf(`${attempt} ${code}`);
 
 /** The club that the app's hand-off names, if it may be signed in to this way. */
 export async function openHandOff({ database, redirects, ip, now }, handOff) {
@@ -31,29 +30,45 @@ export async function openHandOff({ database, redirects, ip, now }, handOff) {
   return club;
 }
 
-/** Sends a code, and returns the attempt's key whether or not anyone is known. */
-export async function sendCode(
-  { database, channels, log, ip, now },
-  club,
-  { contact, codeChallenge },
-) {
-  await spend(database, 'codesByIp', ip, now);
-  await spend(database, 'codesByContact', `${club.id} ${contact}`, now);
+/** `{contact, live}`: the address that a visit gave, and whether a code of it works. */
+export const findVisit = ({ db, now }, attempt) =>
+  findVisitByKey(db, keyHashOf(attempt), now);
 
-  const db = database.forClub(club);
+/** Both or neither, so that a refused request uses up nothing. */
+const spendOnCode = ({ database, db, ip, now }, contact) =>
+  database.transaction(async counts => {
+    const address = `${db.club.id} ${contact}`;
+    return [
+      await spend(counts, 'codesByContactAndIp', `${address} ${ip}`, now),
+      await spend(counts, 'codesByContact', address, now),
+    ];
+  });
+
+/** Adds a code to the visit whether or not anyone is known, and sends it if so. */
+export async function sendCode(call, { attempt, contact, codeChallenge }) {
+  const { database, db, channels, log, ip, now } = call;
+  await spend(database, 'codesByIp', ip, now);
+  const hits = await spendOnCode(call, contact).catch(async error => {
+    const hasOne =
+      error.code === 'tooManyCodes' && (await findVisit(call, attempt))?.live;
+    throw hasOne ? new Refusal('useEarlierCode') : error;
+  });
+
   const accounts = accountsOf(contact, await listContacts(db));
-  const attempt = newSecret();
   const code = newSignInCode();
-  await insertAttempt(db, {
-    keyHash: hashOf(attempt),
+  const expiresAt = addMinutes(now, CODE_MINUTES);
+  await insertCode(db, {
+    keyHash: keyHashOf(attempt),
     contact,
     memberIds: accounts.map(({ id }) => id),
-    codeChallenge,
-    codeHash: codeHash(attempt, code),
-    expiresAt: addMinutes(now, CODE_MINUTES),
+    challengeHash: hashOf(codeChallenge),
+    codeHash: codeHashOf(attempt, code),
+    hits,
+    expiresAt,
   });
 
   if (accounts.length > 0) {
+    const { club } = db;
     const facts = { club, member: accounts[0], code, minutes: CODE_MINUTES };
     const sending = isEmail(contact)
       ? channels.codeMail.send(codeMail(facts))
@@ -61,48 +76,44 @@ export async function sendCode(
     // Not awaited: a slower answer would give away that the address is known.
     sending.catch(error => log.error({ err: error }, 'sign-in code not sent'));
   }
-  return attempt;
 }
 
-/** The accounts that a right code opens. */
-export async function checkCode(
-  { database, ip, now },
-  club,
-  { attempt, code },
-) {
+/** Records that this attempt knows one of its visit's codes, or refuses. */
+export async function checkCode({ database, db, ip, now }, { attempt, code }) {
   await spend(database, 'guessesByIp', ip, now);
-
-  const db = database.forClub(club);
-  const tried = await tryCode(db, {
-    keyHash: hashOf(attempt),
-    codeHash: codeHash(attempt, phoneDigits(code ?? '')),
-    mostTries: MOST_TRIES,
+  const { proven, mayRetry } = await tryCode(db, {
+    keyHash: keyHashOf(attempt),
+    attemptHash: hashOf(attempt),
+    codeHash: codeHashOf(attempt, phoneDigits(code ?? '')),
     now,
   });
-  if (!tried?.verified) {
-    throw new Refusal(tried?.tries < MOST_TRIES ? 'wrongCode' : 'codeEnded');
-  }
+  if (!proven) throw new Refusal(mayRetry ? 'wrongCode' : 'codeEnded');
+}
 
-  const accounts = accountsOf(tried.contact, await listContacts(db)).filter(
-    ({ id }) => tried.memberIds.includes(id),
+/** The code that this attempt got right, and the accounts that it still opens. */
+export async function openProof({ db, now }, attempt) {
+  const proven = await findProvenCode(db, {
+    keyHash: keyHashOf(attempt),
+    attemptHash: hashOf(attempt),
+    now,
+  });
+  if (!proven) throw new Refusal('codeEnded');
+
+  const accounts = accountsOf(proven.contact, await listContacts(db)).filter(
+    ({ id }) => proven.memberIds.includes(id),
   );
   if (accounts.length === 0) throw new Refusal('codeEnded');
-  return accounts;
+  return { attempt, codeId: proven.id, accounts };
 }
 
 /** The one-time code that the app trades for a token. */
-export async function grantSignIn(
-  { database, now },
-  club,
-  { attempt, memberId },
-) {
-  const grant = newSecret();
-  const granted = await grantAttempt(database.forClub(club), {
-    keyHash: hashOf(attempt),
+export async function grantSignIn({ db, now }, { attempt, codeId }, memberId) {
+  const grant = grantFor(attempt, codeId, memberId);
+  const granted = await grantCode(db, {
+    id: codeId,
     grantHash: hashOf(grant),
     memberId,
     expiresAt: addMinutes(now, GRANT_MINUTES),
-    now,
   });
   if (!granted) throw new Refusal('codeEnded');
   return grant;

@@ -21,7 +21,7 @@ import { pageHeaders } from './headers.js';
  * @property {number} [status]
  * @property {(call: object) => unknown} handle Gets `params`, `query`, `body`,
  *   `file`, `now` and `publicUrl`. Signed in, it also gets `member`, `sessionId`
- *   and the club's `db`; in public, the server's parts and the caller's `ip`.
+ *   and the club's `db`; in public, the server's parts, `ip` and `cookies`.
  *   Returns data for JSON, nothing for 204, or a function that writes to `res`.
  */
 
@@ -85,7 +85,7 @@ export function mountRoute(app, route, parts) {
   app[method.toLowerCase()](path, headers, async (req, res) => {
     res.locals.route = route;
     const caller = isPublic
-      ? { ...parts, ip: networkOf(req.ip) }
+      ? { ...parts, ip: networkOf(req.ip), cookies: req.headers.cookie ?? '' }
       : await admit(route, writes, req, parts, parts.clock.now());
     if (readBody) await readBody(req, res);
 

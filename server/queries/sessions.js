@@ -22,8 +22,8 @@ export async function listPhoneUsers(db, memberIds) {
     `select member_id as id from sessions
      where club_id = $club and by_phone and member_id = any($memberIds)
      union
-     select id from sign_in_attempts, unnest(member_ids) id
-     where club_id = $club and contact not like '%@%' and id = any($memberIds)`,
+     select member_id from sign_in_attempts, unnest(member_ids) member_id
+     where club_id = $club and contact not like '%@%' and member_id = any($memberIds)`,
     { memberIds },
   );
   return rows.map(({ id }) => id);

@@ -1,100 +1,167 @@
+import { APP_PATH, signedInCookie } from '../../common/addresses.js';
 import { Refusal } from '../../common/Refusal.js';
 import {
   codeFormSchema,
   contactFormSchema,
-  handOffSchema,
+  firstPageSchema,
+  laterPageSchema,
+  nextFormSchema,
   whoFormSchema,
 } from '../../common/schemas/signIn.js';
 import { wordsFor } from '../../common/words.js';
 import {
   checkCode,
+  findVisit,
   grantSignIn,
   openHandOff,
+  openProof,
   sendCode,
 } from '../actions/signIn.js';
+import { newAttempt, visitKey } from '../rules/attempts.js';
 import { foldContact, isEmail } from '../rules/contacts.js';
 import { page, redirect } from './responders.js';
 
+const contactForm = {
+  path: '/auth/login',
+  template: 'signInContact',
+  facts: async (call, { attempt, contact }) => ({
+    takesPhone: Boolean(call.channels.sms),
+    contact: contact ?? (attempt && (await findVisit(call, attempt))?.contact),
+  }),
+};
+
+const codeForm = {
+  path: '/auth/code',
+  template: 'signInCode',
+  async facts(call, { attempt }) {
+    const visit = await findVisit(call, attempt);
+    // A post has its own outcome to tell. A page opened again has only this.
+    if (!visit || !(call.body || visit.live)) throw new Refusal('codeEnded');
+    return { contact: visit.contact, attempt: newAttempt(attempt) };
+  },
+};
+
+const whoForm = {
+  path: '/auth/member',
+  template: 'signInWho',
+  facts: (call, { attempt }) => openProof(call, attempt),
+};
+
 // The form on which a member can put each of these right.
-const formFor = {
-  tooManyCodes: 'signInContact',
-  codeEnded: 'signInContact',
-  notAContact: 'signInContact',
-  wrongCode: 'signInCode',
+const formFor = new Map([
+  ['tooManyCodes', contactForm],
+  ['codeEnded', contactForm],
+  ['notAContact', contactForm],
+  ['useEarlierCode', codeForm],
+  ['wrongCode', codeForm],
+]);
+
+const queryOf = fields =>
+  new URLSearchParams(Object.entries(fields).filter(([, value]) => value));
+
+/**
+ * A form's button asks for the next form at its own address, so that Back and
+ * reload post nothing. A program that sends only the fields gets it at once.
+ */
+async function show(call, form, state, status) {
+  const { query, db, handOff } = call;
+  if (query.next === 'redirect')
+    return redirect(`${form.path}?${queryOf({ ...handOff, ...state })}`);
+
+  const { club } = db;
+  const problem =
+    formFor.has(state.problem) &&
+    wordsFor(club.language).t(`errors.${state.problem}`);
+  const facts = { club, handOff, problem, ...(await form.facts(call, state)) };
+  return page(form.template, club.language, facts, status);
+}
+
+/** Answers a refusal with the form for it, which keeps what `state` holds. */
+function showRefusal(call, error, state) {
+  if (!formFor.has(error.code)) throw error;
+  const form = formFor.get(error.code);
+  return show(call, form, { ...state, problem: error.code }, error.status);
+}
+
+async function returnToApp(call, proof, memberId) {
+  const { redirect_uri: address, state } = call.handOff;
+  const code = await grantSignIn(call, proof, memberId);
+  return redirect(`${address}?${new URLSearchParams({ code, state })}`);
+}
+
+/** Adds the app's `handOff` and its club's `db` to a step's call. */
+const step = handle => async given => {
+  const input = given.body ?? given.query;
+  const handOff = {
+    club: input.club,
+    redirect_uri: input.redirect_uri,
+    code_challenge: input.code_challenge,
+    state: input.state ?? '',
+  };
+  const club = await openHandOff(given, handOff);
+  if (given.cookies.includes(signedInCookie(handOff.state)))
+    return redirect(new URL(`${APP_PATH}/`, handOff.redirect_uri).href);
+
+  const call = { ...given, handOff, db: given.database.forClub(club) };
+  return handle(call, input).catch(error =>
+    showRefusal(call, error, { attempt: input.attempt }),
+  );
 };
 
-/** Gives a step the club, and its two ways on: another form, or back to the app. */
-const step = handle => async call => {
-  const { contact, attempt, code, memberId, ...given } =
-    call.body ?? call.query;
-  const handOff = { ...given, state: given.state ?? '' };
-  const club = await openHandOff(call, handOff);
-  const takesPhone = Boolean(call.channels.sms);
-
-  const show = (template, facts, status) =>
-    page(
-      template,
-      club.language,
-      { club, handOff, takesPhone, contact, attempt, ...facts },
-      status,
-    );
-
-  async function finish(id) {
-    const grant = await grantSignIn(call, club, { attempt, memberId: id });
-    const answer = new URLSearchParams({ code: grant, state: handOff.state });
-    return redirect(`${handOff.redirect_uri}?${answer}`);
-  }
-
-  try {
-    return await handle(call, { club, takesPhone, show, finish });
-  } catch (error) {
-    if (!formFor[error.code]) throw error;
-    const problem = wordsFor(club.language).t(`errors.${error.code}`);
-    return show(formFor[error.code], { problem }, error.status);
-  }
-};
+const pageRoute = (form, query) => ({
+  route: `GET ${form.path}`,
+  access: 'public',
+  page: true,
+  query,
+  handle: step((call, state) => show(call, form, state)),
+});
 
 export default [
-  {
-    route: 'GET /auth/login',
-    access: 'public',
-    page: true,
-    query: handOffSchema,
-    handle: step((_, { show }) => show('signInContact')),
-  },
+  pageRoute(contactForm, firstPageSchema),
   {
     route: 'POST /auth/login',
     access: 'public',
     page: true,
+    query: nextFormSchema,
     body: contactFormSchema,
-    handle: step(async (call, { club, takesPhone, show }) => {
-      const contact = foldContact(call.body.contact ?? '');
-      if (!contact || !(takesPhone || isEmail(contact)))
-        throw new Refusal('notAContact');
-      const attempt = await sendCode(call, club, {
-        contact,
-        codeChallenge: call.body.code_challenge,
-      });
-      return show('signInCode', { attempt });
+    handle: step(async (call, { contact: typed }) => {
+      const contact = foldContact(typed ?? '');
+      const codeChallenge = call.handOff.code_challenge;
+      const attempt = visitKey(codeChallenge, contact);
+      try {
+        if (!contact || !(call.channels.sms || isEmail(contact)))
+          throw new Refusal('notAContact');
+        await sendCode(call, { attempt, contact, codeChallenge });
+      } catch (error) {
+        return showRefusal(call, error, { attempt, contact: typed });
+      }
+      return show(call, codeForm, { attempt });
     }),
   },
+  pageRoute(codeForm, laterPageSchema),
   {
     route: 'POST /auth/code',
     access: 'public',
     page: true,
+    query: nextFormSchema,
     body: codeFormSchema,
-    handle: step(async (call, { club, show, finish }) => {
-      const accounts = await checkCode(call, club, call.body);
-      return accounts.length > 1
-        ? show('signInWho', { accounts })
-        : finish(accounts[0].id);
+    handle: step(async (call, { attempt, code }) => {
+      await checkCode(call, { attempt, code });
+      const proof = await openProof(call, attempt);
+      return proof.accounts.length > 1
+        ? show(call, whoForm, { attempt })
+        : returnToApp(call, proof, proof.accounts[0].id);
     }),
   },
+  pageRoute(whoForm, laterPageSchema),
   {
     route: 'POST /auth/member',
     access: 'public',
     page: true,
+    query: nextFormSchema,
     body: whoFormSchema,
-    handle: step(({ body }, { finish }) => finish(body.memberId)),
+    handle: step(async (call, { attempt, memberId }) =>
+      returnToApp(call, await openProof(call, attempt), memberId),
+    ),
   },
 ];

@@ -46,10 +46,9 @@ test('known and unknown addresses get the same page', async ({
   const visit = await openHostedLogin(server.url, club.code);
   const form = visit.page;
   const pageFor = async contact =>
-    (await visit.submit({ contact }, form)).body.replace(
-      /"attempt" value=".*?"/,
-      '',
-    );
+    (await visit.submit({ contact }, form)).body
+      .replaceAll(/[\w-]{43}\.[\w-]{43}/g, 'the attempt')
+      .replace(contact, 'the address');
   expect(await pageFor('stranger@example.org')).toBe(
     await pageFor(club.secretary.email),
   );

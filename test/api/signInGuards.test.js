@@ -56,7 +56,7 @@ test('a code takes five tries in all, however many come at once to two servers',
   }
 });
 
-test('a code, and the app’s code after it, each work once', async ({
+test('a code gives the same grant each time, until that is redeemed, once', async ({
   server,
   twin,
   club,
@@ -67,12 +67,17 @@ test('a code, and the app’s code after it, each work once', async ({
   const answers = await atOnce([server, twin], 4, at =>
     guess(at, visit, { code: typed }),
   );
-  expect(statusesOf(answers)).toEqual([303, 400, 400, 400]);
+  expect(statusesOf(answers)).toEqual([303, 303, 303, 303]);
+  expect(new Set(answers.map(({ headers }) => headers.location)).size).toBe(1);
 
-  visit.page = answers.find(({ status }) => status === 303);
+  const codeForm = visit.page;
+  [visit.page] = answers;
   expect(statusesOf(await atOnce([server], 4, () => visit.redeem()))).toEqual([
     200, 400, 400, 400,
   ]);
+  expect((await visit.submit({ code }, codeForm)).body).toContain(
+    'can no longer be used',
+  );
 });
 
 test('a code opens neither another visit nor another club', async ({
@@ -184,12 +189,20 @@ test('the database holds no code, session token or feed address', async ({
 }) => {
   const { visit, code } = await askForCode(server, club.secretary.email);
   const [, attempt] = /"attempt" value="(.+?)"/.exec(visit.page.body);
+  const [, challenge] = /"code_challenge" value="(.+?)"/.exec(visit.page.body);
   const { headers } = await visit.submit({ code });
   const grant = new URL(headers.location).searchParams.get('code');
   const feed = (await turnOnFeed(club.secretary)).slice(-40, -4);
 
   const stored = JSON.stringify(await dumpRows(server));
   expect(stored).toContain(club.secretary.email);
-  for (const secret of [code, attempt, grant, feed, club.secretary.token])
+  for (const secret of [
+    code,
+    ...attempt.split('.'),
+    challenge,
+    grant,
+    feed,
+    club.secretary.token,
+  ])
     expect(stored).not.toContain(secret);
 });

@@ -15,36 +15,38 @@ const HOME_PHONE = '03-5550-0199';
 
 /** Three sign-ins under way, one ready for each step after the address. */
 async function startSignIns({ nobody, sms }, club, sharer) {
-  const codeVerifier = `${club.code}-verifier-`.repeat(4);
-  const handOff = {
+  const handOffFor = verifier => ({
     club: club.code,
     redirect_uri: APP_REDIRECT,
-    code_challenge: createHash('sha256')
-      .update(codeVerifier)
-      .digest('base64url'),
+    code_challenge: createHash('sha256').update(verifier).digest('base64url'),
     state: 'a-state',
-  };
-  const submit = (path, fields) =>
+  });
+  const submit = (path, handOff, fields) =>
     nobody.tries.post(path, new URLSearchParams({ ...handOff, ...fields }));
 
-  async function ask() {
+  async function ask(handOff) {
     let page;
     const code = await codeAfter(sms.sent, async () => {
-      page = await submit('/auth/login', { contact: HOME_PHONE });
+      page = await submit('/auth/login', handOff, { contact: HOME_PHONE });
     });
     return { code, attempt: /"attempt" value="(.+?)"/.exec(page.body)[1] };
   }
-  async function verify() {
-    const asked = await ask();
-    await submit('/auth/code', asked);
+  async function verify(handOff) {
+    const asked = await ask(handOff);
+    await submit('/auth/code', handOff, asked);
     return { attempt: asked.attempt, memberId: sharer.id };
   }
-  const { headers } = await submit('/auth/member', await verify());
+  // Under a challenge of its own, or redeeming it would end the other two.
+  const codeVerifier = `${club.code}-verifier-`.repeat(4);
+  const ahead = handOffFor(codeVerifier);
+  const { headers } = await submit('/auth/member', ahead, await verify(ahead));
   const code = new URL(headers.location).searchParams.get('code');
+
+  const handOff = handOffFor(club.code);
   return {
     handOff,
-    asked: await ask(),
-    verified: await verify(),
+    asked: await ask(handOff),
+    verified: await verify(handOff),
     granted: { code, codeVerifier },
   };
 }

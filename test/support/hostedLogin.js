@@ -19,10 +19,22 @@ export async function codeAfter(sent, ask) {
   return find();
 }
 
-/** The hosted page, used as a browser without scripts would use it. */
-export async function openHostedLogin(url, club, overrides) {
+const formIn = html => ({
+  action: /action="(.+?)"/.exec(html)[1],
+  hidden: Object.fromEntries(
+    [...html.matchAll(/type="hidden" name="(\w+)" value="(.*?)"/g)].map(match =>
+      match.slice(1),
+    ),
+  ),
+});
+
+/** The hosted page, used as a program that posts its forms would use it. */
+export async function openHostedLogin(
+  url,
+  club,
+  { codeVerifier = randomUUID() + randomUUID(), headers, ...overrides } = {},
+) {
   const nobody = callerFor(url);
-  const codeVerifier = randomUUID() + randomUUID();
   const query = new URLSearchParams({
     club,
     redirect_uri: APP_REDIRECT,
@@ -34,20 +46,18 @@ export async function openHostedLogin(url, club, overrides) {
   });
 
   const visit = {
+    codeVerifier,
     page: await nobody.tries.get(`/auth/login?${query}`),
     async submit(fields, { body: html } = visit.page) {
-      const hidden = [
-        ...html.matchAll(/type="hidden" name="(\w+)" value="(.*?)"/g),
-      ];
-      const form = new URLSearchParams([
-        ...hidden.map(match => match.slice(1)),
-        ...Object.entries(fields),
-      ]);
-      visit.page = await nobody.tries.post(
-        /action="(.+?)"/.exec(html)[1],
-        form,
-      );
+      const { action, hidden } = formIn(html);
+      const form = new URLSearchParams({ ...hidden, ...fields });
+      visit.page = await nobody.tries.post(action, form, headers);
       return visit.page;
+    },
+    /** The open form, fetched from its own address. */
+    reload() {
+      const { action, hidden } = formIn(visit.page.body);
+      return nobody.tries.get(`${action}?${new URLSearchParams(hidden)}`);
     },
     redeem(proof) {
       const code = new URL(visit.page.headers.location).searchParams.get(

@@ -12,7 +12,7 @@ import { createClock } from './clock.js';
 import { addClub } from './clubs.js';
 
 /** The real app in this process, with a clock to move and jobs that run when asked. */
-export async function startTestServer(databaseUrl, handedIn) {
+export async function startTestServer(databaseUrl, handedIn, settings) {
   const listener = createServer({ keepAliveTimeout: 60_000 });
   await once(listener.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${listener.address().port}`;
@@ -30,6 +30,7 @@ export async function startTestServer(databaseUrl, handedIn) {
       publicUrl: url,
       smtpUrl: mailbox.url,
       mailFrom: 'tsudoi@example.org',
+      ...settings,
     },
     {
       ...standIns,

@@ -15,7 +15,7 @@ const EXPIRED = [
   'invitations i using polls p where p.id = i.poll_id and p.fixed_candidate_id is not null',
   `sessions where last_used_at <= ${ago(SESSION_LIFE)}`,
   `idempotency_keys where created_at < ${ago(`interval '7 days'`)}`,
-  'sign_in_attempts where expires_at < $now',
+  'sign_in_attempts where greatest(expires_at, grant_expires_at) < $now',
   'rate_counts where resets_at <= $now',
 ];
 

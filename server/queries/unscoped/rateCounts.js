@@ -1,13 +1,21 @@
-/** Counts one more hit, and returns how many its window now holds. */
-export async function countHit(database, { keyHash, minutes, now }) {
-  const { hits } = await database.one(
+/** Counts one more hit unless its window is full, and returns it: `{key, resetsAt}`. */
+export const countHit = (database, allowance) =>
+  database.maybe(
     `insert into rate_counts as old (key_hash, hits, resets_at)
      values ($keyHash, 1, $now::timestamptz + make_interval(mins => $minutes))
      on conflict (key_hash) do update set
        hits = case when old.resets_at > $now then old.hits + 1 else 1 end,
-       resets_at = case when old.resets_at > $now then old.resets_at else excluded.resets_at end
-     returning hits`,
-    { keyHash, minutes, now },
+       resets_at = case when old.resets_at > $now and old.hits > 0
+         then old.resets_at else excluded.resets_at end
+     where old.hits < $most or old.resets_at <= $now
+     returning encode(key_hash, 'hex') as key, resets_at as "resetsAt"`,
+    allowance,
   );
-  return hits;
-}
+
+/** Takes a hit back, unless its window has given way to another. */
+export const uncountHit = (database, hit) =>
+  database.run(
+    `update rate_counts set hits = hits - 1
+     where key_hash = decode($key, 'hex') and resets_at = $resetsAt`,
+    hit,
+  );

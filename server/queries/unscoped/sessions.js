@@ -19,13 +19,21 @@ export const listSessions = (database, tokenHashes, now) =>
     { tokenHashes, now },
   );
 
-/** Spends the one-time code that the hosted page gave the app. */
+/** Spends the grant that the hosted page gave the app, and every code of its visit. */
 export const takeGrant = (database, grantHash, now) =>
   database.maybe(
-    `delete from sign_in_attempts a using clubs c
-     where a.grant_hash = $grantHash and a.expires_at >= $now and c.id = a.club_id
-     returning a.contact, a.member_ids[1] as "memberId",
-       a.code_challenge as "codeChallenge",
-       ${jsonRow(`select ${CLUB_FIELDS}`)} as club`,
+    `with visit as (
+       select id from sign_in_attempts
+       where (club_id, key_hash) = (
+         select club_id, key_hash from sign_in_attempts
+         where grant_hash = $grantHash and grant_expires_at >= $now)
+       order by id for update
+     ), spent as (
+       delete from sign_in_attempts where id in (select id from visit) returning *
+     )
+     select a.contact, a.granted_to as "memberId", a.challenge_hash as "challengeHash",
+       a.hits, ${jsonRow(`select ${CLUB_FIELDS}`)} as club
+     from spent a join clubs c on c.id = a.club_id
+     where a.grant_hash = $grantHash and a.granted_to = any(a.member_ids)`,
     { grantHash, now },
   );

@@ -1,18 +1,25 @@
 import { bare, on } from './parts.js';
 
+const contact = 'aiko@example.org';
+
+const signInPage = (handOff, { attempt }) => ({
+  query: { ...handOff, attempt, contact, problem: 'wrongCode' },
+});
+
+const signInForm = (handOff, fields) => ({
+  query: { next: 'redirect' },
+  form: { ...handOff, ...fields },
+});
+
 export default {
   'GET /health': bare,
   'GET /clubs/lookup': ({ handOff }) => ({ query: { code: handOff.club } }),
-  'GET /auth/login': ({ handOff }) => ({ query: handOff }),
-  'POST /auth/login': ({ handOff }) => ({
-    form: { ...handOff, contact: 'aiko@example.org' },
-  }),
-  'POST /auth/code': ({ handOff, asked }) => ({
-    form: { ...handOff, ...asked },
-  }),
-  'POST /auth/member': ({ handOff, verified }) => ({
-    form: { ...handOff, ...verified },
-  }),
+  'GET /auth/login': ({ handOff, asked }) => signInPage(handOff, asked),
+  'POST /auth/login': ({ handOff }) => signInForm(handOff, { contact }),
+  'GET /auth/code': ({ handOff, asked }) => signInPage(handOff, asked),
+  'POST /auth/code': ({ handOff, asked }) => signInForm(handOff, asked),
+  'GET /auth/member': ({ handOff, verified }) => signInPage(handOff, verified),
+  'POST /auth/member': ({ handOff, verified }) => signInForm(handOff, verified),
   'POST /auth/session': ({ granted }) => ({
     json: { ...granted, clubCode: null },
   }),
