@@ -1,13 +1,6 @@
 import { DEFAULT_REMINDERS } from '../common/schemas/events.js';
-import { isDateTime } from '../common/schemas/fields.js';
 import { DEFAULT_INVITE_DAYS } from '../common/schemas/series.js';
-import {
-  fiscalYearOf,
-  shiftDate,
-  shiftWallClock,
-  wallClockMinutes,
-  wallClockOf,
-} from '../common/time.js';
+import { fiscalYearOf, shiftDate, wallClockOf } from '../common/time.js';
 
 const blankBasics = {
   type: 'regular_meeting',
@@ -52,20 +45,9 @@ export const eventToForm = event => ({
   startsAt: wallClockOf(event.startsAt),
   endsAt: wallClockOf(event.endsAt),
   deadlineAt: wallClockOf(event.deadlineAt),
-  // Blank invites on saving, as a poll's event should.
+  // Blank invites on saving.
   inviteAt:
-    event.inviteAt && !event.invitedAt && !event.pollId
+    event.inviteAt && !event.invitedAt && !event.invitesOnSave
       ? wallClockOf(event.inviteAt)
       : '',
 });
-
-/** The other times, moved along with a start that went `from` one time `to` another. */
-export const followStart = (values, from, to) =>
-  Object.fromEntries(
-    ['endsAt', 'deadlineAt', 'inviteAt']
-      .filter(name => isDateTime(values[name]))
-      .map(name => [
-        name,
-        shiftWallClock(values[name], wallClockMinutes(from, to)),
-      ]),
-  );

@@ -29,8 +29,11 @@ export function describeTiming({ t, format }, poll, status) {
     return t('polls.closedOn', { date: format.date(poll.closesAt) });
   if (status === 'open')
     return t('polls.openUntil', { time: format.dayTime(poll.closesAt) });
-  const { startsAt } = poll.candidates.find(
-    ({ id }) => id === poll.fixedCandidateId,
-  );
-  return t('polls.fixedFor', { time: format.dayTime(startsAt) });
+  const chosen = poll.candidates.find(({ id }) => id === poll.fixedCandidateId);
+  // Its event may since have moved, or gone to a committee that is not theirs.
+  const event = poll.event ?? chosen;
+  const time = format.dayTime(event.startsAt);
+  if (event.status === 'cancelled') return t('polls.calledOff', { time });
+  const hasMoved = event.startsAt !== chosen.startsAt;
+  return t(hasMoved ? 'polls.movedTo' : 'polls.fixedFor', { time });
 }

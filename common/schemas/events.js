@@ -19,6 +19,19 @@ export const eventTypes = ['regular_meeting', 'event', 'committee'];
 export const scopes = ['one', 'following'];
 export const DEFAULT_REMINDERS = [48, 24];
 
+/** What a meeting of a series can share with the others, or have its own of. */
+export const meetingDetails = [
+  'day',
+  'time',
+  'deadline',
+  'place',
+  'title',
+  'agenda',
+  'type',
+  'counts',
+  'reminders',
+];
+
 // Dropping a committee in silence would show its event to the whole club.
 const committeeOfType = () =>
   id().when('type', ([type], field) =>
@@ -52,11 +65,25 @@ const fields = {
   }),
 };
 
-/** Which meetings of a series an edit or a cancellation is for. */
-export const scopeSchema = record({ scope: choice(scopes) });
+/** Which meetings an edit or a cancellation is for, and the preview that it must match. */
+export const scopeSchema = record({ scope: choice(scopes), digest: text() });
+
+/** The details that later meetings take though they had their own. */
+const ticks = list(
+  record({
+    eventId: id().required(REQUIRED),
+    detail: choice(meetingDetails).required(REQUIRED),
+  }),
+  {
+    max: limits.seriesMeetings * meetingDetails.length,
+    uniqueBy: tick => JSON.stringify([tick.eventId, tick.detail]),
+  },
+);
 
 /** Each field by itself. The event they make is then held to `eventSchema`. */
-export const eventChangesSchema = scopeSchema.shape(fields).partial();
+export const eventChangesSchema = scopeSchema
+  .shape({ ...fields, ticks })
+  .partial();
 
 export const eventSchema = record({
   ...fields,

@@ -1,3 +1,4 @@
+import { meetingMinutes } from '../eventTimes.js';
 import { limits } from '../limits.js';
 import { LAST_WEEK } from '../seriesDates.js';
 import { eventSchema } from './events.js';
@@ -15,6 +16,14 @@ import { lastDay } from './period.js';
 
 export const weeksOfAMonth = [1, 2, 3, 4, 5, LAST_WEEK];
 export const DEFAULT_INVITE_DAYS = 7;
+
+// Any longer, as from 12:30 to 11:30, is a slip of the finger.
+const OVERNIGHT_HOURS = 18;
+
+export const endsNextDay = times =>
+  times.endTime === '00:00' ||
+  (times.endTime < times.startTime &&
+    meetingMinutes(times) <= OVERNIGHT_HOURS * 60);
 
 export const patternSchema = record({
   from: date().required(REQUIRED),
@@ -44,8 +53,10 @@ export const seriesSchema = eventSchema
       .test(
         rule(
           { code: 'events.endsTooEarly' },
-          (end, { parent: { startTime } }) =>
-            typeof startTime !== 'string' || end > startTime,
+          (endTime, { parent: { startTime } }) =>
+            typeof startTime !== 'string' ||
+            endTime > startTime ||
+            endsNextDay({ startTime, endTime }),
         ),
       ),
     deadlineHoursBefore: wholeNumber(0, 90 * 24).required(REQUIRED),

@@ -1,10 +1,10 @@
 import { useFormikContext } from 'formik';
 import { useRef } from 'react';
+import { movedTo } from '../../common/eventTimes.js';
 import { isDateTime } from '../../common/schemas/fields.js';
 import { wallClockOf } from '../../common/time.js';
 import { useClubTime } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
-import { followStart } from '../../utils/eventForm.js';
 import { Banner, DateField } from '../global/index.js';
 
 function EventTimes({ invited }) {
@@ -18,7 +18,7 @@ function EventTimes({ invited }) {
     if (isDateTime(values.startsAt)) lastWholeStart.current = values.startsAt;
     const moved =
       isDateTime(startsAt) &&
-      followStart(values, lastWholeStart.current, startsAt);
+      movedTo({ ...values, startsAt: lastWholeStart.current }, startsAt);
     setValues({ ...values, ...moved, startsAt });
   };
 

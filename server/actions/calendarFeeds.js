@@ -17,5 +17,5 @@ export async function readFeed(call, token) {
   if (!owner) return refuseUnknownToken(call);
   const { club, member } = owner;
   const events = await listFeedEvents(database.forClub(club), member, now);
-  return writeICalendar(club.name, events);
+  return writeICalendar(club, events);
 }

@@ -4,7 +4,8 @@ import { accept } from '../../common/schemas/check.js';
 import { eventSchema } from '../../common/schemas/events.js';
 import { holdCommittee } from '../queries/committees.js';
 import { lockEvent, lockFollowing, upsertEvents } from '../queries/events.js';
-import { changesForLater, editedEvent, newEvent } from '../rules/events.js';
+import { editedEvent, newEvent } from '../rules/events.js';
+import { changesAnything, followingEdits } from '../rules/following.js';
 import { seriesTimes } from '../rules/series.js';
 import { recreditClub } from './credits.js';
 import {
@@ -57,37 +58,43 @@ export async function createSeries(db, member, series, now) {
 const lockRest = async (db, first, scope) =>
   scope === 'following' ? lockFollowing(db, first) : [];
 
-export async function editEvent(db, id, { scope, ...changes }, now) {
+/** Returns each meeting's `before` and `after`, changed or not. */
+export async function editEvent(db, id, body, now) {
   const { club } = db;
+  const { scope, ticks = [], ...changes } = body;
   const first = await lockEvent(db, id);
   if (first.status === 'cancelled') throw new Refusal('eventCancelled');
-  const rest = await lockRest(db, first, scope);
 
+  const edit = { before: first, after: editedEvent(club, first, changes) };
+  accept(eventSchema, edit.after);
+  const rest = await lockRest(db, first, scope);
+  const following = followingEdits(club, edit, rest, ticks);
+
+  const edits = [edit, ...following.filter(changesAnything)];
   const saved = await saveEvents(
     db,
-    [
-      editedEvent(club, first, changes),
-      ...rest.map(later =>
-        editedEvent(club, later, changesForLater(club, first, changes, later)),
-      ),
-    ],
+    edits.map(({ after }) => after),
     now,
   );
   if (first.status === 'held') await recreditClub(db);
   await tellOfEdits(
     db,
-    [first, ...rest].map((before, i) => ({ before, after: saved[i] })),
+    edits.map(({ before }, i) => ({ before, after: saved[i] })),
     now,
   );
+  return [edit, ...following];
 }
 
+/** Returns the `before` and `after` of each meeting that it cancels. */
 export async function cancelEvent(db, id, { scope }, now) {
   const first = await lockEvent(db, id);
   if (first.status === 'held') throw new Refusal('eventHeld');
 
-  const cancelled = [first, ...(await lockRest(db, first, scope))]
+  const edits = [first, ...(await lockRest(db, first, scope))]
     .filter(({ status }) => status === 'scheduled')
-    .map(event => ({ ...event, status: 'cancelled' }));
+    .map(before => ({ before, after: { ...before, status: 'cancelled' } }));
+  const cancelled = edits.map(({ after }) => after);
   await upsertEvents(db, cancelled, now);
   await tellOfCancellation(db, cancelled, now);
+  return edits;
 }

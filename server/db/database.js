@@ -86,6 +86,20 @@ class Handle {
     });
   }
 
+  /** What `work` would come to, in a transaction of its own that is never kept. */
+  rehearse(work) {
+    const outside = new Handle(this.#pool, this.club);
+    return outside.#withClient(async client => {
+      await send(client, 'begin');
+      try {
+        return await work(new Handle(this.#pool, this.club, client));
+      } finally {
+        zones.delete(client);
+        await send(client, 'rollback');
+      }
+    });
+  }
+
   close() {
     return this.#pool.end();
   }

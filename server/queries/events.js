@@ -17,10 +17,14 @@ const SUMMARY_FIELDS = `
   (select p.id from polls p where p.event_id = e.id) as "pollId",
   e.counts_for_attendance as "countsForAttendance"`;
 
+// A poll's new event holds its invitation only until it is first saved.
+const AWAITS_EDITOR = `(e.revision = 0 and e.invite_at is not null
+  and exists (select from polls p where p.event_id = e.id))`;
+
 const DETAIL_FIELDS = `
   e.agenda, e.reminder_offsets_hours as "reminderOffsetsHours",
   coalesce(e.invited_at, e.invite_at) as "inviteAt", e.invited_at as "invitedAt",
-  e.created_by as "createdBy"`;
+  e.created_by as "createdBy", ${AWAITS_EDITOR} as "invitesOnSave"`;
 
 const IS_FOR_VIEWER = isFor('e.committee_id', '$viewerId');
 
@@ -75,7 +79,7 @@ export const findEvent = (db, member, id, now) =>
 /** An event as stored, held against other changes until the transaction ends. */
 export const lockEvent = (db, id) =>
   db.one(
-    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS} from events e
+    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, e.revision from events e
      where e.club_id = $club and e.id = $id for no key update`,
     { id },
   );
@@ -83,7 +87,7 @@ export const lockEvent = (db, id) =>
 /** The meetings still to be held that follow an event in its series. */
 export const lockFollowing = (db, { seriesId, startsAt }) =>
   db.many(
-    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS} from events e
+    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, e.revision from events e
      where e.club_id = $club and e.series_id = $seriesId
        and e.starts_at > $startsAt and e.status = 'scheduled'
      order by e.starts_at for no key update`,
@@ -115,4 +119,14 @@ export const upsertEvents = (db, events, now) =>
        revision = old.revision + 1, updated_at = $now
      where old.club_id = $club`,
     { events: JSON.stringify(events), now },
+  );
+
+/** The messages about these events that were written at this very moment, by kind. */
+export const countNewMessages = (db, eventIds, now) =>
+  db.many(
+    `select kind, count(distinct member_id) as members, count(distinct event_id) as events
+     from messages
+     where club_id = $club and event_id = any($eventIds) and created_at = $now
+     group by kind order by kind`,
+    { eventIds, now },
   );

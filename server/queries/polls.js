@@ -1,4 +1,11 @@
-import { isFor, isVisible, jsonRows, PAGE_SIZE, viewer } from './fragments.js';
+import {
+  isFor,
+  isVisible,
+  jsonRow,
+  jsonRows,
+  PAGE_SIZE,
+  viewer,
+} from './fragments.js';
 import {
   COUNTS,
   hasAnswered,
@@ -20,8 +27,13 @@ const POLL_FIELDS = `
     when p.fixed_candidate_id is null then 'closed' else 'fixed' end as status,
   ${IS_FOR_VIEWER} as "inAudience"`;
 
+const POLLS_EVENT = jsonRow(`
+  select e.starts_at as "startsAt", e.status from events e
+  where e.id = p.event_id and ${isVisible('e.committee_id')}`);
+
 const resultFields = ({ named }) => `
   (select k.name from committees k where k.id = p.committee_id) as "committeeName",
+  ${POLLS_EVENT} as event,
   ${VIEWERS_ANSWERS} as "myAnswers", ${TURNOUT} as turnout,
   ${jsonRows(`
     select d.id, d.starts_at as "startsAt", ${COUNTS} as counts

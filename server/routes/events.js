@@ -5,6 +5,7 @@ import {
 } from '../../common/schemas/events.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { seriesSchema } from '../../common/schemas/series.js';
+import { holdToPreview, previewOf } from '../actions/eventPreviews.js';
 import {
   cancelEvent,
   createEvent,
@@ -13,6 +14,23 @@ import {
 } from '../actions/events.js';
 import { findEvent, listEvents, listSeries } from '../queries/events.js';
 import { whole } from '../queries/fragments.js';
+
+/** Does something to the path's event, and answers with the event as it then stands. */
+const doing =
+  action =>
+  async ({ db, member, params, body: { digest, ...body }, now }) => {
+    const edits = await action(db, params.id, body, now);
+    if (digest) await holdToPreview(db, edits, digest, now);
+    return findEvent(db, member, params.id, now);
+  };
+
+/** Does the very same, answers with what came of it, and keeps none of it. */
+const previewing =
+  action =>
+  ({ db: outside, params, body: { digest, ...body }, now }) =>
+    outside.rehearse(async db =>
+      previewOf(db, await action(db, params.id, body, now), now),
+    );
 
 export default [
   {
@@ -42,19 +60,27 @@ export default [
     route: 'PATCH /events/:id',
     access: 'secretariat',
     body: eventChangesSchema,
-    async handle({ db, member, params, body, now }) {
-      await editEvent(db, params.id, body, now);
-      return findEvent(db, member, params.id, now);
-    },
+    handle: doing(editEvent),
+  },
+  {
+    route: 'POST /events/:id/preview',
+    access: 'secretariat',
+    body: eventChangesSchema,
+    transaction: false,
+    handle: previewing(editEvent),
   },
   {
     route: 'POST /events/:id/cancel',
     access: 'secretariat',
     body: scopeSchema,
-    async handle({ db, member, params, body, now }) {
-      await cancelEvent(db, params.id, body, now);
-      return findEvent(db, member, params.id, now);
-    },
+    handle: doing(cancelEvent),
+  },
+  {
+    route: 'POST /events/:id/cancel/preview',
+    access: 'secretariat',
+    body: scopeSchema,
+    transaction: false,
+    handle: previewing(cancelEvent),
   },
   {
     route: 'POST /event-series',

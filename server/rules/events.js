@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
+import { addMinutes } from 'date-fns/addMinutes';
+import { movedTo } from '../../common/eventTimes.js';
 import { DEFAULT_REMINDERS } from '../../common/schemas/events.js';
-import {
-  dateOf,
-  isAfter,
-  shiftWallClock,
-  wallClockMinutes,
-} from '../../common/time.js';
-import { readClubTime } from './clubTime.js';
+import { isAfter, wallClockMinutes } from '../../common/time.js';
+import { clubTime, readClubTime } from './clubTime.js';
 
 const TIMES = ['startsAt', 'endsAt', 'deadlineAt'];
 
@@ -25,19 +21,40 @@ export const needsChangeNotice = (before, after) =>
   before.place !== after.place ||
   TIMES.some(field => Date.parse(before[field]) !== Date.parse(after[field]));
 
-const shifted = (club, time, minutes) =>
-  readClubTime(club, shiftWallClock(time, minutes));
+/**
+ * An event's wall-clock times with the club's offsets, still in their order.
+ * Those that are as `stored` keep its very instants.
+ */
+export function readTimes(club, times, stored = {}) {
+  const read = name =>
+    stored[name]?.startsWith(times[name])
+      ? stored[name]
+      : readClubTime(club, times[name]);
+  const start = Date.parse(read('startsAt'));
 
-/** An unsent invitation keeps its distance from the start. Null means at once. */
-function inviteAtAfter(club, before, after) {
-  // A poll's event only waits for its editor to be saved.
-  if (!before.inviteAt || before.pollId) return null;
-  const inviteAt = shifted(
-    club,
-    before.inviteAt,
-    wallClockMinutes(before.startsAt, after.startsAt),
+  // A time that a clock change skips reads as an hour later, and can overtake.
+  function inOrder(name) {
+    const time = read(name);
+    const minutes = wallClockMinutes(times.startsAt, times[name]);
+    return Math.sign(Date.parse(time) - start) === Math.sign(minutes)
+      ? time
+      : clubTime(club, addMinutes(start, minutes));
+  }
+  return Object.fromEntries(
+    Object.keys(times).map(name => [name, inOrder(name)]),
   );
-  return isAfter(after.deadlineAt, inviteAt) ? inviteAt : null;
+}
+
+/**
+ * An unsent invitation keeps its distance from the start or, if that would leave
+ * no time to reply, from the deadline. Null means at once.
+ */
+function inviteAtAfter(club, before, after) {
+  if (!before.inviteAt || before.invitedAt || before.invitesOnSave) return null;
+  const { inviteAt } = readTimes(club, movedTo(before, after.startsAt), before);
+  if (isAfter(after.deadlineAt, inviteAt)) return inviteAt;
+  const toReply = Date.parse(before.deadlineAt) - Date.parse(before.inviteAt);
+  return clubTime(club, Date.parse(after.deadlineAt) - toReply);
 }
 
 export function editedEvent(club, before, changes) {
@@ -47,32 +64,4 @@ export function editedEvent(club, before, changes) {
     committeeId = after.type === 'committee' ? before.committeeId : null,
   } = changes;
   return { ...after, inviteAt, committeeId };
-}
-
-/**
- * What an edit of `first` means for a `later` meeting of its series: only what
- * it changed, so that each keeps its own agenda, with times on the later's own day.
- */
-export function changesForLater(club, first, changes, later) {
-  const after = { ...first, ...changes };
-  const differs = field => !isDeepStrictEqual(first[field], after[field]);
-  // A new start brings its end and deadline, or they could fall out of order.
-  const fields = [
-    ...Object.keys(changes).filter(differs),
-    ...(differs('startsAt') ? TIMES : []),
-  ];
-  const midnight = ({ startsAt }) => `${dateOf(startsAt)}T00:00`;
-  const gap = wallClockMinutes(midnight(first), midnight(later));
-
-  return Object.fromEntries(
-    fields
-      // Inviting to one meeting at once must not invite to a whole year.
-      .filter(field => field !== 'inviteAt' || after.inviteAt)
-      .map(field => [
-        field,
-        [...TIMES, 'inviteAt'].includes(field)
-          ? shifted(club, after[field], gap)
-          : after[field],
-      ]),
-  );
 }

@@ -1,8 +1,9 @@
+import { meetingMinutes } from '../../common/eventTimes.js';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
 import { seriesDates } from '../../common/seriesDates.js';
 import { shiftWallClock } from '../../common/time.js';
-import { readClubTime } from './clubTime.js';
+import { readTimes } from './events.js';
 
 /** The times of each meeting of a series, which follow the club's wall clock. */
 export function seriesTimes(club, series) {
@@ -17,17 +18,14 @@ export function seriesTimes(club, series) {
     });
   }
 
+  const minutes = meetingMinutes(series);
   return dates.map(date => {
-    const hoursBefore = hours =>
-      readClubTime(
-        club,
-        shiftWallClock(`${date}T${series.startTime}`, -60 * hours),
-      );
-    return {
-      startsAt: hoursBefore(0),
-      endsAt: readClubTime(club, `${date}T${series.endTime}`),
-      deadlineAt: hoursBefore(series.deadlineHoursBefore),
-      inviteAt: hoursBefore(24 * series.inviteDaysBefore),
-    };
+    const startsAt = `${date}T${series.startTime}`;
+    return readTimes(club, {
+      startsAt,
+      endsAt: shiftWallClock(startsAt, minutes),
+      deadlineAt: shiftWallClock(startsAt, -60 * series.deadlineHoursBefore),
+      inviteAt: shiftWallClock(startsAt, -24 * 60 * series.inviteDaysBefore),
+    });
   });
 }

@@ -1,28 +1,7 @@
 import { shiftDate } from '../../common/time.js';
+import { readFeed, turnOnFeed } from '../support/feed.js';
 import { expect, test } from '../support/fixtures.js';
-
-const aSeries = facts => ({
-  type: 'regular_meeting',
-  title: 'Weekly lunch',
-  place: 'Harbour Hotel',
-  from: '2027-04-08',
-  until: '2027-04-29',
-  weekday: 4,
-  everyWeeks: 1,
-  startTime: '12:30',
-  endTime: '13:30',
-  deadlineHoursBefore: 24,
-  ...facts,
-});
-
-const addSeries = async (club, facts) =>
-  (await club.secretary.post('/event-series', aSeries(facts))).events;
-
-const reread = (club, events) =>
-  Promise.all(events.map(({ id }) => club.secretary.get(`/events/${id}`)));
-
-const kindsSentTo = async member =>
-  (await member.get('/messages')).items.map(({ kind }) => kind);
+import { addSeries, kindsSentTo, reread } from '../support/series.js';
 
 test('each meeting invites at its own time', async ({ server, club }) => {
   expect(await addSeries(club, { skipDates: ['2027-04-29'] })).toHaveLength(3);
@@ -124,6 +103,42 @@ test('editing or cancelling many sends a member one notice', async ({
   ]);
 });
 
+test('a series may end at or after midnight, on the night that clocks change too', async ({
+  server,
+}) => {
+  const club = await server.addClub({ timezone: 'America/New_York' });
+  const endOf = async (startTime, endTime, day = '2028-03-11', weekday = 6) => {
+    const facts = { startTime, endTime, from: day, until: day, weekday };
+    return (await addSeries(club, facts))[0].endsAt;
+  };
+  expect(await endOf('21:00', '00:00')).toBe('2028-03-12T00:00:00-05:00');
+  expect(await endOf('21:00', '06:00')).toBe('2028-03-12T06:00:00-04:00');
+  expect(await endOf('02:30', '03:15', '2028-03-12', 7)).toBe(
+    '2028-03-12T04:15:00-04:00',
+  );
+});
+
+// Santiago's 5 September has no midnight.
+for (const timezone of ['Asia/Tokyo', 'America/Santiago']) {
+  test(`midnight to midnight in ${timezone} is all day in the feed`, async ({
+    server,
+  }) => {
+    const club = await server.addClub({ timezone });
+    for (const [startsAt, endsAt] of [
+      ['2027-09-05T00:00', '2027-09-06T00:00'],
+      ['2027-09-11T00:00', '2027-09-13T00:00'],
+      ['2027-09-18T21:00', '2027-09-19T00:00'],
+    ])
+      await club.addMeeting({ startsAt, endsAt });
+
+    expect(await readFeed(await turnOnFeed(club.secretary))).toMatchObject([
+      { dtstart: '2027-09-05', dtend: '2027-09-06' },
+      { dtstart: '2027-09-11', dtend: '2027-09-13' },
+      { dtstart: expect.stringMatching(/T\d\d:00:00Z$/) },
+    ]);
+  });
+}
+
 test('a series holds 400 meetings, and no more', async ({ club }) => {
   const until = weeks => ({ until: shiftDate('2027-04-08', 7 * (weeks - 1)) });
   expect(await addSeries(club, until(400))).toHaveLength(400);
@@ -136,6 +151,7 @@ for (const [facts, message] of [
   [{ until: '2027-04-07' }, 'cannot be before the first'],
   [{ until: '2027-04-08', weekday: 1 }, 'No meeting falls'],
   [{ endTime: '12:30' }, 'must be after the start'],
+  [{ endTime: '11:30' }, 'must be after the start'],
   [{ weeksOfMonth: [1] }, 'not both'],
   [{ deadlineHoursBefore: 168 }, 'must go before the deadline'],
   [{ type: 'committee' }, 'Choose a committee'],

@@ -39,6 +39,21 @@ const gatheringOf = ({ committee }) => ({
 const eventOf = ids =>
   aMeeting({ ...gatheringOf(ids), inviteAt: '2027-04-05T08:00' });
 
+const editing = ids => ({
+  params: [ids.eventToEdit],
+  json: {
+    ...eventOf(ids),
+    scope: 'following',
+    ticks: [{ eventId: ids.eventToEdit, detail: 'place' }],
+    digest: null,
+  },
+});
+
+const cancelling = ({ spareEvent }) => ({
+  params: [spareEvent],
+  json: { scope: 'one', digest: null },
+});
+
 export default {
   'GET /todo': bare,
   'PATCH /club': () => ({
@@ -91,14 +106,10 @@ export default {
   'DELETE /committees/:id': on('spareCommittee'),
 
   'POST /events': ids => ({ json: eventOf(ids) }),
-  'PATCH /events/:id': ids => ({
-    params: [ids.eventToEdit],
-    json: { ...eventOf(ids), scope: 'following' },
-  }),
-  'POST /events/:id/cancel': ({ spareEvent }) => ({
-    params: [spareEvent],
-    json: { scope: 'one' },
-  }),
+  'PATCH /events/:id': editing,
+  'POST /events/:id/preview': editing,
+  'POST /events/:id/cancel/preview': cancelling,
+  'POST /events/:id/cancel': cancelling,
   'POST /event-series': ids => ({
     json: {
       ...gatheringOf(ids),

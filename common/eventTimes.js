@@ -1,0 +1,23 @@
+import { isDateTime } from './schemas/fields.js';
+import { shiftWallClock, wallClockMinutes } from './time.js';
+
+const TIMES = ['startsAt', 'endsAt', 'deadlineAt', 'inviteAt'];
+
+/** An event's times on the wall clock, moved together so that it starts at `start`. */
+export function movedTo(event, start) {
+  const minutes = wallClockMinutes(event.startsAt, start);
+  return Object.fromEntries(
+    TIMES.filter(name => isDateTime(event[name])).map(name => [
+      name,
+      shiftWallClock(event[name], minutes),
+    ]),
+  );
+}
+
+const minutesOf = clock => 60 * clock.slice(0, 2) + Number(clock.slice(3));
+
+/** How long a series' meetings last. An end that is not after the start is next day's. */
+export function meetingMinutes({ startTime, endTime }) {
+  const minutes = minutesOf(endTime) - minutesOf(startTime);
+  return minutes > 0 ? minutes : minutes + 24 * 60;
+}

@@ -1,0 +1,15 @@
+import { Refusal } from '../../common/Refusal.js';
+import { countNewMessages } from '../queries/events.js';
+import { eventPreview } from '../views/eventPreview.js';
+
+/** What the `edits` that this transaction has just made come to. */
+export async function previewOf(db, edits, now) {
+  const ids = edits.map(({ before }) => before.id);
+  return eventPreview(edits, await countNewMessages(db, ids, now));
+}
+
+/** Undoes the transaction unless it came to what the preview of that `digest` said. */
+export async function holdToPreview(db, edits, digest, now) {
+  const done = await previewOf(db, edits, now);
+  if (done.digest !== digest) throw new Refusal('previewOutdated');
+}
