@@ -27,7 +27,7 @@ export class Refusal extends Error {
   }
 
   toJSON() {
-    const { code, message, values, fields } = this;
-    return { code, message, values, fields };
+    const { code, message, values, fields, current } = this;
+    return { code, message, values, fields, current };
   }
 }

@@ -7,6 +7,7 @@ import {
   getCommittee,
   getCommittees,
 } from '../services/committees.js';
+import { createOrEdit } from '../utils/forms.js';
 import { useListed } from './listed.js';
 import { itemsOf, useRead } from './read.js';
 import { useWords } from './words.js';
@@ -46,8 +47,7 @@ export const useCommittee = id =>
 
 export const useSaveCommittee = id =>
   useMutation({
-    mutationFn: committee =>
-      id ? editCommittee(id, committee) : createCommittee(committee),
+    mutationFn: createOrEdit(id, createCommittee, editCommittee),
     meta: { done: 'general.saved' },
   });
 

@@ -5,11 +5,25 @@ import { platform } from '../platform/current.js';
 import { useConfirm } from './dialog.js';
 import { useWords } from './words.js';
 
-/** A field of the form around: its value, its setter, and its problem in words. */
-export function useFormField(name) {
+/**
+ * A field of the form around: its value, its setter, and its problem in words.
+ * With a `wording` of `{label, show?}`, the form can speak of it in a question:
+ * `show(value, other)` puts a value in words, as against another.
+ */
+export function useFormField(name, wording) {
   const { t } = useWords();
-  const { values, errors, status, submitCount, setFieldValue } =
-    useFormikContext();
+  const {
+    values,
+    errors,
+    status,
+    submitCount,
+    setFieldValue,
+    locked,
+    wordings,
+  } = useFormikContext();
+  useEffect(() => {
+    if (wording) wordings.set(name, wording);
+  });
   const value = getIn(values, name);
   // What the server refused stands until that value is changed.
   const refused =
@@ -17,8 +31,25 @@ export function useFormField(name) {
   const problem = submitCount > 0 && (errors[name] || refused);
   return {
     value,
+    locked,
     setValue: next => setFieldValue(name, next),
     error: problem ? t(problem.code, problem) : undefined,
+  };
+}
+
+/** Gives the `label` and `show` of any field of the form around. */
+export function useFieldWording() {
+  const { t } = useWords();
+  const { wordings } = useFormikContext();
+  return name => {
+    const { label = t('forms.otherDetail'), show = value => value } =
+      wordings.get(name) ?? {};
+    return {
+      label,
+      show: (value, other) =>
+        [show(value, other)].flat().join(t('forms.separator')) ||
+        t('forms.blank'),
+    };
   };
 }
 
@@ -34,11 +65,11 @@ export function useLeaveGuard(hasChanges, saving = false) {
     () => (hasChanges ? platform.page?.askBeforeClosing() : undefined),
     [hasChanges],
   );
-  usePreventRemove(hasChanges && !saving, async ({ data }) => {
+  usePreventRemove(hasChanges, async ({ data }) => {
     const leave = await confirm({
-      title: t('general.leaveTitle'),
-      message: t('general.leaveMessage'),
-      action: t('general.leave'),
+      title: t(saving ? 'forms.savingTitle' : 'general.leaveTitle'),
+      message: t(saving ? 'forms.savingMessage' : 'general.leaveMessage'),
+      action: t(saving ? 'forms.leaveSaving' : 'general.leave'),
     });
     if (leave) navigation.dispatch(data.action);
   });

@@ -6,6 +6,7 @@ import {
   getMember,
   getMembers,
 } from '../services/members.js';
+import { createOrEdit } from '../utils/forms.js';
 import { useListed } from './listed.js';
 import { itemsOf, useRead } from './read.js';
 import { useNameSearch } from './search.js';
@@ -40,6 +41,6 @@ export const useMember = id =>
 
 export const useSaveMember = id =>
   useMutation({
-    mutationFn: member => (id ? editMember(id, member) : createMember(member)),
+    mutationFn: createOrEdit(id, createMember, editMember),
     meta: { done: 'general.saved' },
   });

@@ -47,8 +47,8 @@ export const useYetToRead = id =>
 
 export const useSaveNotice = id =>
   useUploading(
-    (notice, onProgress) => saveNotice(id, notice, onProgress),
-    id ? 'general.saved' : 'notices.sent',
+    (notice, onProgress) => saveNotice({ id, ...notice }, onProgress),
+    notice => (id || notice.id ? 'general.saved' : 'notices.sent'),
   );
 
 export const useWithdrawNotice = () =>

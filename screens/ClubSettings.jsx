@@ -16,6 +16,7 @@ function ClubSettings({ navigation }) {
         <Form
           schema={clubSettingsSchema}
           initialValues={club}
+          editing
           mutation={save}
           onSaved={() => navigation.goBack()}
         >

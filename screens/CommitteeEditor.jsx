@@ -15,6 +15,8 @@ function CommitteeEditor({ route, navigation }) {
     <Form
       schema={committeeSchema}
       initialValues={committee}
+      editing={Boolean(id)}
+      correctable={committeeSchema}
       mutation={save}
       onSaved={() => navigation.goBack()}
     >

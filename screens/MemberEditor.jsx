@@ -27,6 +27,8 @@ function MemberEditor({ route, navigation }) {
         <Form
           schema={schema}
           initialValues={member ?? blank}
+          editing={Boolean(member)}
+          correctable={schema}
           mutation={save}
           onSaved={() => navigation.goBack()}
         >

@@ -18,6 +18,8 @@ function NoticeComposer({ route, navigation }) {
         <Form
           schema={noticeFormSchema}
           initialValues={noticeToForm(notice)}
+          editing={Boolean(notice)}
+          correctable={noticeFormSchema}
           mutation={save}
           onSaved={saved => navigation.popTo('NoticeDetail', { id: saved.id })}
         >

@@ -1,8 +1,11 @@
-/** A failed call. The server's `code`, `values` and `fields` are there if it answered. */
+/** A failed call. If the server answered, the parts of its refusal are there. */
 export class ApiError extends Error {
-  constructor({ code = 'unreachable', status, values, fields }, cause) {
+  constructor(
+    { code = 'unreachable', status, values, fields, current },
+    cause,
+  ) {
     // Only the code: crash reports record this message.
     super(code, { cause });
-    Object.assign(this, { code, status, values, fields });
+    Object.assign(this, { code, status, values, fields, current });
   }
 }

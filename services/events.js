@@ -1,11 +1,11 @@
-import { create, http } from './http.js';
+import { http } from './http.js';
 
 export const getEvents = period => http.get('/events', { params: period });
 export const getEvent = id => http.get(`/events/${id}`);
-export const createEvent = event => create('/events', event);
+export const createEvent = event => http.post('/events', event);
 export const editEvent = (id, changes) => http.patch(`/events/${id}`, changes);
 export const cancelEvent = (id, scope) =>
   http.post(`/events/${id}/cancel`, { scope });
-export const createSeries = series => create('/event-series', series);
+export const createSeries = series => http.post('/event-series', series);
 export const sendReply = (id, reply) =>
   http.put(`/events/${id}/response`, reply);

@@ -20,6 +20,9 @@ export function showToast(type, text) {
 export const showSuccess = (key, values) =>
   showToast(NotificationFeedbackType.Success, currentWords().t(key, values));
 
+export const showWarning = key =>
+  showToast(NotificationFeedbackType.Error, currentWords().t(key));
+
 export const showFailure = (error, fallback) =>
   showToast(
     NotificationFeedbackType.Error,

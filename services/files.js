@@ -4,9 +4,10 @@ import { Refusal } from '../common/Refusal.js';
 import { platform } from '../platform/current.js';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
+import { apiClient } from './apiClient.js';
 import { ApiError } from './ApiError.js';
 import { forgetClub } from './forgetClub.js';
-import { create, http } from './http.js';
+import { http } from './http.js';
 import { checkOnline } from './network.js';
 import { bearerOf } from './tokens.js';
 
@@ -22,7 +23,10 @@ export async function pickFile(types) {
 /** A large file may take minutes, so what times out is a pause in it. */
 async function unlessStalled(transfer) {
   const stalled = new AbortController();
-  const keepWaiting = debounce(() => stalled.abort(), http.defaults.timeout);
+  const keepWaiting = debounce(
+    () => stalled.abort(),
+    apiClient.defaults.timeout,
+  );
   keepWaiting();
   try {
     return await transfer(stalled.signal, keepWaiting);
@@ -32,14 +36,15 @@ async function unlessStalled(transfer) {
 }
 
 /** Posts a picked file with text `fields`. `onProgress` hears from 0 to 1. */
-export function upload(path, file, fields, { onProgress } = {}) {
+export function upload(path, file, fields, { onProgress, ...config }) {
   const form = new FormData();
   Object.entries(fields)
     .filter(([, value]) => value !== undefined && value !== null)
     .forEach(([name, value]) => form.append(name, value));
   form.append('file', platform.files.formPart(file));
   return unlessStalled((signal, keepWaiting) =>
-    create(path, form, {
+    http.post(path, form, {
+      ...config,
       identity: [file.uri, fields],
       adapter: 'xhr',
       timeout: UPLOAD_TIMEOUT_MS,

@@ -1,58 +1,27 @@
-import axios from 'axios';
-import { randomUUID } from 'expo-crypto';
-import { platform } from '../platform/current.js';
-import { selectCurrentCode } from '../redux/clubsSlice.js';
-import { store } from '../redux/store.js';
-import { ApiError } from './ApiError.js';
-import { forgetClub } from './forgetClub.js';
-import { checkOnline } from './network.js';
-import { bearerOf } from './tokens.js';
+import { apiClient } from './apiClient.js';
+import { sendOnce, sendUntilAnswered } from './lostAnswers.js';
 
-const TIMEOUT_MS = 15_000;
+export const anonymously = { clubCode: null, send: apiClient };
 
-/**
- * The one client. Calls resolve to the response's data, and reject with an
- * ApiError. They are signed in to the current club, unless their config names
- * another `clubCode`, or null for none.
- */
-export const http = axios.create({ timeout: TIMEOUT_MS });
+/** For a write that takes no `Idempotency-Key`, and does no harm when repeated. */
+export const repeatable = { send: sendUntilAnswered };
 
-export const anonymously = { clubCode: null };
+/** For a preview, where a lost answer leaves nothing in doubt. */
+export const savesNothing = { send: apiClient };
 
-// A slow 401 may be about a token that a new sign-in has since replaced.
-const usedCurrentToken = async ({ clubCode, headers }) =>
-  clubCode && headers.getAuthorization() === (await bearerOf(clubCode));
-
-http.interceptors.request.use(async config => {
-  const { clubCode = selectCurrentCode(store.getState()) } = config;
-  if (config.method !== 'get' && !(await checkOnline()))
-    throw new ApiError({ code: 'offline' });
-  if (clubCode) config.headers.setAuthorization(await bearerOf(clubCode));
-  return { ...config, clubCode, baseURL: platform.apiUrl };
-});
-
-http.interceptors.response.use(
-  response => response.data,
-  async error => {
-    if (!axios.isAxiosError(error)) throw error;
-    const { status, data } = error.response ?? {};
-    if (status === 401 && (await usedCurrentToken(error.config)))
-      await forgetClub(error.config.clubCode);
-    throw new ApiError({ ...data, status }, error);
-  },
-);
-
-const unconfirmedKeys = new Map();
+const write = ({ send = sendOnce, ...request }) => send(request);
 
 /**
- * Posts something new. Until that succeeds, sending the same again carries the
- * same key, so that a double tap or a retry after a time-out makes only one.
+ * Calls resolve to the response's data, and reject with an ApiError. They are
+ * signed in to the current club, unless their config names another `clubCode`.
+ * When the answer to a write is lost, they find out what happened first.
  */
-export async function create(path, body, { identity = body, ...config } = {}) {
-  const request = JSON.stringify([path, identity]);
-  if (!unconfirmedKeys.has(request)) unconfirmedKeys.set(request, randomUUID());
-  const headers = { 'Idempotency-Key': unconfirmedKeys.get(request) };
-  const created = await http.post(path, body, { ...config, headers });
-  unconfirmedKeys.delete(request);
-  return created;
-}
+export const http = {
+  get: apiClient.get,
+  put: (url, data, config) =>
+    write({ method: 'PUT', url, data, ...repeatable, ...config }),
+  post: (url, data, config) => write({ method: 'POST', url, data, ...config }),
+  patch: (url, data, config) =>
+    write({ method: 'PATCH', url, data, ...config }),
+  delete: (url, config) => write({ method: 'DELETE', url, ...config }),
+};

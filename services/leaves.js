@@ -1,7 +1,7 @@
-import { create, http } from './http.js';
+import { http } from './http.js';
 
 export const getLeaves = memberId => http.get(`/members/${memberId}/leaves`);
 export const createLeave = (memberId, period) =>
-  create(`/members/${memberId}/leaves`, period);
+  http.post(`/members/${memberId}/leaves`, period);
 export const deleteLeave = ({ memberId, id }) =>
   http.delete(`/members/${memberId}/leaves/${id}`);

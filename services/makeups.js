@@ -1,9 +1,9 @@
-import { create, http } from './http.js';
+import { http } from './http.js';
 
 export const getMakeups = filter => http.get('/makeups', { params: filter });
 export const getPreview = visit =>
   http.get('/makeups/preview', { params: visit });
-export const createMakeup = makeup => create('/makeups', makeup);
+export const createMakeup = makeup => http.post('/makeups', makeup);
 export const deleteMakeup = id => http.delete(`/makeups/${id}`);
 export const approveMakeup = id => http.post(`/makeups/${id}/approve`);
 export const rejectMakeup = (id, rejection) =>

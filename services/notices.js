@@ -1,42 +1,47 @@
 import { titleFor } from '../utils/files.js';
 import { uploadDocument } from './documents.js';
-import { create, http } from './http.js';
+import { http, repeatable } from './http.js';
 
 export const getNotices = after =>
   http.get('/announcements', { params: { after } });
 export const getNotice = id => http.get(`/announcements/${id}`);
 export const getYetToRead = id => http.get(`/announcements/${id}/unread`);
-export const markRead = id => http.post(`/announcements/${id}/read`);
+export const markRead = id =>
+  http.post(`/announcements/${id}/read`, undefined, repeatable);
 export const withdrawNotice = id => http.delete(`/announcements/${id}`);
 
-// A second try reuses the files that arrived. Its notice is then the same
-// request as before, so it cannot be announced twice.
-const arrived = new WeakMap();
+// A second try reuses the files that arrived, each by its place on the device.
+const arrived = new Map();
 
-async function attachmentIdOf(file, category, onProgress) {
-  if (file.id) return file.id;
-  if (arrived.get(file)?.category !== category) {
+async function attachmentIdOf({ id, category, ...file }, onProgress) {
+  if (id) return id;
+  const upload = `${category} ${file.uri}`;
+  if (!arrived.has(upload)) {
     const fields = { title: titleFor(file), category, purpose: 'notice' };
-    arrived.set(file, await uploadDocument(file, fields, onProgress));
+    arrived.set(upload, await uploadDocument(file, fields, onProgress));
   }
-  return arrived.get(file).id;
+  return arrived.get(upload).id;
 }
 
-/** Uploads the new files one by one, then sends the notice, or with an `id` corrects it. */
-export async function saveNotice(
-  id,
-  { files, category, ...words },
-  onProgress,
-) {
-  const attachmentIds = await files.reduce(
+async function withAttachmentIds({ files, category, ...words }, onProgress) {
+  const attachmentIds = await files?.reduce(
     async (earlier, file) => [
       ...(await earlier),
-      await attachmentIdOf(file, category, onProgress),
+      await attachmentIdOf(file, onProgress),
     ],
     [],
   );
-  const notice = { ...words, attachmentIds };
+  // A picked file may have come back as an attached one, after a lost answer.
+  return { ...words, attachmentIds: files && [...new Set(attachmentIds)] };
+}
+
+/** Uploads the new files one by one, then sends the notice, or with an `id` corrects it. */
+export async function saveNotice({ id, was, ...fields }, onProgress) {
+  const notice = await withAttachmentIds(fields, onProgress);
   return id
-    ? http.patch(`/announcements/${id}`, notice)
-    : create('/announcements', notice);
+    ? http.patch(`/announcements/${id}`, {
+        ...notice,
+        was: await withAttachmentIds(was, onProgress),
+      })
+    : http.post('/announcements', notice);
 }

@@ -15,8 +15,8 @@ const caches = new Map();
 
 /**
  * After any write, whatever is on screen is read again, so no screen lists what
- * it outdates. A mutation's `meta.done` and `meta.failed` are its toasts' keys;
- * with `meta.quiet` it fails without one.
+ * it outdates. A mutation's `meta.done` and `meta.failed` are its toasts' keys, the
+ * first perhaps as a function of what was sent. With `meta.quiet` it fails without one.
  */
 function createQueryClient() {
   const client = new QueryClient({
@@ -31,14 +31,19 @@ function createQueryClient() {
     },
     mutationCache: new MutationCache({
       onSuccess(data, variables, context, { meta }) {
-        if (meta?.done) showSuccess(meta.done);
+        const { done } = meta ?? {};
+        if (done)
+          showSuccess(typeof done === 'function' ? done(variables) : done);
       },
       onError(error, variables, context, { meta }) {
-        if (!meta?.quiet) showFailure(error, meta?.failed);
+        // A form puts a clash to its user as a question.
+        if (!meta?.quiet && !error.current) showFailure(error, meta?.failed);
       },
       onSettled(data, error, variables, context, { meta }) {
-        // A conflict, too, means that the screen is behind the times.
-        const outdated = error ? error.status === 409 : !meta?.changesNothing;
+        // After a conflict or a lost answer, too, the screen may be behind the times.
+        const outdated = error
+          ? error.status === 409 || error.code === 'unconfirmed'
+          : !meta?.changesNothing;
         if (outdated) client.invalidateQueries();
       },
     }),

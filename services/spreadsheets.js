@@ -1,4 +1,5 @@
 import { downloadFresh, upload } from './files.js';
+import { repeatable, savesNothing } from './http.js';
 
 export const downloadSpreadsheet = ({ path, name, format }) =>
   downloadFresh(
@@ -7,7 +8,7 @@ export const downloadSpreadsheet = ({ path, name, format }) =>
   );
 
 export const previewRoster = ({ file, options }) =>
-  upload('/members/import', file, options);
+  upload('/members/import', file, options, savesNothing);
 
 export const importRoster = ({ file, options }) =>
-  previewRoster({ file, options: { ...options, commit: true } });
+  upload('/members/import', file, { ...options, commit: true }, repeatable);

@@ -1,5 +1,5 @@
-import { create, http } from './http.js';
+import { http } from './http.js';
 
-export const remindNow = eventId => create(`/events/${eventId}/remind`);
+export const remindNow = eventId => http.post(`/events/${eventId}/remind`);
 export const enterReply = (eventId, memberId, reply) =>
   http.put(`/events/${eventId}/responses/${memberId}`, reply);

@@ -7,6 +7,7 @@ export function describeFailure(
   fallback = 'errors.serverFault',
 ) {
   if (code === 'offline') return t('general.offlineBlocked');
+  if (code === 'unconfirmed') return t('forms.unconfirmed');
   if (fields) {
     const [problem] = Object.values(fields);
     return t(problem.code, problem);

@@ -32,6 +32,16 @@ export default {
     ja: 'デモではご利用いただけません',
   },
   notFound: { status: 404, en: 'Not found', ja: '見つかりません' },
+  editedMeanwhile: {
+    status: 409,
+    en: 'Someone else has changed this meanwhile, so nothing was saved',
+    ja: 'ほかの方が先に変更したため、保存していません',
+  },
+  givenUp: {
+    status: 409,
+    en: 'This arrived after it was given up, so nothing was saved',
+    ja: '送信の取り消し後に届いたため、保存していません',
+  },
   requestTooLarge: {
     status: 413,
     en: 'A request can be at most 1 MB',

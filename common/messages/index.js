@@ -10,6 +10,7 @@ import documents from './documents.js';
 import events from './events.js';
 import fields from './fields.js';
 import formats from './formats.js';
+import forms from './forms.js';
 import general from './general.js';
 import home from './home.js';
 import leaves from './leaves.js';
@@ -38,6 +39,7 @@ const topics = {
   events,
   fields,
   formats,
+  forms,
   general,
   home,
   leaves,

@@ -4,6 +4,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { array, mixed, object } from 'yup';
 import { foldTyped, phoneDigits } from '../folding.js';
 import { limits } from '../limits.js';
+import { wallClockOf } from '../time.js';
 
 // Yup's own string and number cast nearly anything, and speak only English.
 // These take one type each, and report `{code: a message key, ...values}`.
@@ -112,6 +113,7 @@ export const time = () => folded(TIME, problem('time'));
 /** The server passes `toClubTime`, so every time it sees has the club's offset. */
 export const dateTime = () =>
   string()
+    .meta({ comparedBy: wallClockOf })
     .transform((value, _, __, { context }) =>
       context?.toClubTime && isDateTime(value)
         ? context.toClubTime(value)
@@ -121,6 +123,7 @@ export const dateTime = () =>
 
 export const list = (item, { min = 0, max, uniqueBy = value => value }) =>
   array(item)
+    .meta({ uniqueBy })
     // Enough is kept to be refused, without checking each of a million items.
     .transform(items =>
       Array.isArray(items) && items.length > max

@@ -19,11 +19,23 @@ function seatedFirst(people, seats) {
   return [...people].sort((a, b) => placeOf(a) - placeOf(b));
 }
 
+const roleIn = (seats, id) => seats.find(seat => seat.memberId === id)?.role;
+
 /** The committee's name, over the whole roster to tick its members in. */
 function CommitteeFields({ committee }) {
   const { t } = useWords();
   const { query, found = [], search } = useRoster();
-  const { value: seats } = useFormField('members');
+  const { value: seats } = useFormField('members', {
+    label: t('general.tabs.members'),
+    show: (these, others) =>
+      query.data
+        ?.filter(({ id }) => roleIn(these, id) !== roleIn(others, id))
+        .map(({ id, name }) => {
+          const role = roleIn(these, id);
+          const value = t(role ? `committees.role.${role}` : 'forms.removed');
+          return t('forms.item', { name, value });
+        }),
+  });
 
   return (
     <ListScreen

@@ -12,8 +12,16 @@ import { Button, Field, IconButton, Text } from '../global/index.js';
  */
 function FilesField({ label, hint, addLabel, max, suggest }) {
   const { t } = useWords();
-  const { isSubmitting, setValues } = useFormikContext();
-  const { value: files, setValue, error } = useFormField('files');
+  const { setValues } = useFormikContext();
+  const {
+    value: files,
+    setValue,
+    error,
+    locked,
+  } = useFormField('files', {
+    label,
+    show: chosen => chosen.map(({ name }) => name),
+  });
   const pick = usePickDocument(file =>
     setValues(values => ({
       ...values,
@@ -38,7 +46,7 @@ function FilesField({ label, hint, addLabel, max, suggest }) {
           <IconButton
             icon="close"
             label={t('documents.remove', { name: file.name })}
-            disabled={isSubmitting}
+            disabled={locked}
             onPress={() => setValue(files.filter(other => other !== file))}
           />
         </View>
@@ -48,7 +56,7 @@ function FilesField({ label, hint, addLabel, max, suggest }) {
           look="outline"
           icon="attach"
           label={addLabel}
-          disabled={isSubmitting}
+          disabled={locked}
           onPress={() => pick.mutate()}
         />
       )}

@@ -8,13 +8,24 @@ const toggled = (values, value) =>
     ? values.filter(other => other !== value)
     : [...values, value];
 
-/** Chips for `options` of `{value, label}`. With `multiple`, `value` is a list. */
-function Choices({ label, options, value, onChange, multiple }) {
+/**
+ * Chips for `options` of `{value, label}`, or with `stacked` a line for each.
+ * With `multiple`, `value` is a list.
+ */
+function Choices({
+  label,
+  options,
+  value,
+  onChange,
+  multiple,
+  stacked,
+  disabled,
+}) {
   return (
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      className="flex-row flex-wrap gap-2"
+      className={`gap-2 ${stacked ? '' : 'flex-row flex-wrap'}`}
     >
       {options.map(option => {
         const chosen = multiple
@@ -25,10 +36,11 @@ function Choices({ label, options, value, onChange, multiple }) {
             key={String(option.value)}
             role={multiple ? 'checkbox' : 'radio'}
             checked={chosen}
+            disabled={disabled}
             onPress={() =>
               onChange(multiple ? toggled(value, option.value) : option.value)
             }
-            className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-1.5 rounded-control border px-3 py-1.5 active:opacity-70 ${chosen ? 'border-ink bg-ink' : 'border-edge bg-white'}`}
+            className={`min-h-12 min-w-12 max-w-full flex-row items-center gap-1.5 rounded-control border px-3 py-1.5 active:opacity-70 ${stacked ? '' : 'justify-center'} ${chosen ? 'border-ink bg-ink' : 'border-edge bg-white'}`}
           >
             {chosen && <Icon name="checkmark" color="white" size={18} />}
             <Text

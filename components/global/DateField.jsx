@@ -10,7 +10,14 @@ const partsOf = { date: ['date'], time: ['time'], dateTime: ['date', 'time'] };
 /** A club `date`, `time` or `dateTime`, such as `2027-01-12T12:30`. */
 function DateField({ name, label, hint, mode = 'date', onChange }) {
   const { t, format, language } = useWords();
-  const { value, setValue, error } = useFormField(name);
+  const { value, setValue, error, locked } = useFormField(name, {
+    label,
+    show: time =>
+      time
+        ?.split('T')
+        .map(part => (isDate(part) ? format.fullDay(part) : part))
+        .join(' '),
+  });
   const { DateInput } = platform;
   const parts = partsOf[mode];
   const texts = parts.map((_, i) => value?.split('T')[i] ?? '');
@@ -30,6 +37,7 @@ function DateField({ name, label, hint, mode = 'date', onChange }) {
             language={language}
             label={parts.length > 1 ? t(`general.${part}Of`, { label }) : label}
             value={texts[i]}
+            disabled={locked}
             shown={
               isDate(texts[i])
                 ? format.fullDay(texts[i])

@@ -1,50 +1,61 @@
 import { useNavigation } from '@react-navigation/native';
-import { FormikProvider, useFormik } from 'formik';
-import { useState } from 'react';
-import { check } from '../../common/schemas/check.js';
+import { FormikProvider } from 'formik';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useLeaveGuard } from '../../hooks/forms.js';
+import { useFormSaving } from '../../hooks/formSaving.js';
+import { useWords } from '../../hooks/words.js';
+import Dialog from './Dialog.jsx';
+import FormQuestion from './FormQuestion.jsx';
+
+const ignore = async () => {};
+const LOCKED = {
+  locked: true,
+  setFieldValue: ignore,
+  setValues: ignore,
+  submitForm: ignore,
+};
 
 /**
  * A form held to the schema that the server uses too. It gives `mutation` the
  * tidied values, keeps its input if that fails, and asks before it is left.
+ * Fresher `initialValues` replace whatever its user has not changed.
+ *
+ * - `editing`: the mutation gets only the changed fields, with what each `was`,
+ *   and those named in `always`. A clash with another's edit is put to the user.
+ * - `correctable`: the schema of what can be changed in a new thing. If an
+ *   unanswered try proves to have made it, the mutation gets an edit with its `id`.
+ * - `onSaved` leaves the form, so it is locked while it saves. A form that stays
+ *   keeps what is typed meanwhile, as a change still to save.
+ * - `inDialog`: the children show the form's `question`.
  */
-function Form({
-  schema,
-  initialValues,
-  mutation,
-  onSaved,
-  guarded = true,
-  children,
-}) {
+function Form({ onSaved, guarded = true, inDialog, children, ...options }) {
+  const { t } = useWords();
   const navigation = useNavigation();
-  const [start, setStart] = useState(initialValues);
-  const formik = useFormik({
-    initialValues: start,
-    enableReinitialize: true,
-    validate: values => check(schema, values).problems,
-    onSubmit: (values, { resetForm, setStatus }) =>
-      mutation.mutateAsync(check(schema, values).value).then(
-        saved => {
-          resetForm({ values });
-          // After a long upload, the member may be on another screen.
-          if (navigation.isFocused()) onSaved?.(saved);
-        },
-        ({ fields }) => setStatus({ values, fields }),
-      ),
-  });
+  const keepsDraft = Boolean(onSaved) && !inDialog;
+  const saving = useFormSaving({ ...options, keepsDraft });
+  const { dirty, isSubmitting, done, question } = saving;
+  const [wordings] = useState(() => new Map());
+  const form = { ...saving, wordings, ...(onSaved && isSubmitting && LOCKED) };
 
-  // A fresher read replaces a saved one, but never what has been typed.
-  if (
-    !formik.dirty &&
-    JSON.stringify(start) !== JSON.stringify(initialValues)
-  ) {
-    setStart(initialValues);
-  }
-  useLeaveGuard(guarded && formik.dirty, formik.isSubmitting);
+  useLeaveGuard(guarded && dirty, keepsDraft && isSubmitting);
+
+  // Only once the guard is down. By then the member may be on another screen.
+  const leave = useEffectEvent(({ result }) => {
+    if (navigation.isFocused()) onSaved?.(result);
+  });
+  useEffect(() => {
+    if (done) leave(done);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
+  }, [done]);
 
   return (
-    <FormikProvider value={formik}>
-      {typeof children === 'function' ? children(formik) : children}
+    <FormikProvider value={form}>
+      {typeof children === 'function' ? children(form) : children}
+      {question && !inDialog && (
+        <Dialog title={t(question.title)} onClose={question.dismiss}>
+          <FormQuestion />
+        </Dialog>
+      )}
     </FormikProvider>
   );
 }

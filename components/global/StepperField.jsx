@@ -7,7 +7,7 @@ import Text from './Text.jsx';
 /** A small count, set without a keyboard. */
 function StepperField({ name, label, min = 0, max }) {
   const { t } = useWords();
-  const { value, setValue } = useFormField(name);
+  const { value, setValue, locked } = useFormField(name, { label });
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <Text bold>{label}</Text>
@@ -17,7 +17,7 @@ function StepperField({ name, label, min = 0, max }) {
           icon="remove"
           label={t('general.fewer', { label })}
           color={value > min ? 'ink' : 'edge'}
-          disabled={value <= min}
+          disabled={locked || value <= min}
           onPress={() => setValue(value - 1)}
         />
         <Text
@@ -33,7 +33,7 @@ function StepperField({ name, label, min = 0, max }) {
           icon="add"
           label={t('general.more', { label })}
           color={value < max ? 'ink' : 'edge'}
-          disabled={value >= max}
+          disabled={locked || value >= max}
           onPress={() => setValue(value + 1)}
         />
       </View>

@@ -5,7 +5,7 @@ import Field from './Field.jsx';
 
 /** With `submits`, Enter sends the form. */
 function TextField({ name, label, hint, multiline, submits, ...props }) {
-  const { value, setValue, error } = useFormField(name);
+  const { value, setValue, error, locked } = useFormField(name, { label });
   const { submitForm } = useFormikContext();
   return (
     <Field label={label} hint={hint} error={error}>
@@ -13,12 +13,13 @@ function TextField({ name, label, hint, multiline, submits, ...props }) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={String(value ?? '')}
+        readOnly={locked}
         onChangeText={setValue}
         onSubmitEditing={submits && submitForm}
         enterKeyHint={submits && 'go'}
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}
-        className={`rounded-control border bg-white px-4 py-3 font-sans text-body text-ink ${multiline ? 'min-h-32 web:[field-sizing:content]' : 'min-h-14'} ${error ? 'border-absent' : 'border-edge'}`}
+        className={`rounded-control border px-4 py-3 font-sans text-body text-ink ${locked ? 'bg-page' : 'bg-white'} ${multiline ? 'min-h-32 web:[field-sizing:content]' : 'min-h-14'} ${error ? 'border-absent' : 'border-edge'}`}
         {...props}
       />
     </Field>

@@ -4,10 +4,11 @@ import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 
 /** A tick box whose whole line can be pressed. */
-function Toggle({ label, hint, value, onChange }) {
+function Toggle({ label, hint, value, disabled, onChange }) {
   return (
     <Checkable
       checked={value}
+      disabled={disabled}
       onPress={() => onChange(!value)}
       className="min-h-12 flex-row items-center gap-3 active:opacity-60"
     >

@@ -14,7 +14,15 @@ const modes = {
 };
 
 /** Picks a `YYYY-MM-DD` date or an `HH:mm` time with the OS's own picker. */
-function DateInput({ mode, value, shown, label, language, onChange }) {
+function DateInput({
+  mode,
+  value,
+  shown,
+  label,
+  language,
+  disabled,
+  onChange,
+}) {
   const [open, setOpen] = useState(false);
   const { toInstant, read, ios } = modes[mode];
   const isDialog = Platform.OS === 'android';
@@ -30,12 +38,13 @@ function DateInput({ mode, value, shown, label, language, onChange }) {
         role="button"
         aria-label={`${label}: ${shown}`}
         aria-expanded={open}
+        disabled={disabled}
         onPress={() => setOpen(!open)}
         className="min-h-14 grow justify-center rounded-control border border-edge bg-white px-4 active:opacity-60"
       >
         <Text className="font-sans text-body text-ink">{shown}</Text>
       </Pressable>
-      {open && (
+      {open && !disabled && (
         <DateTimePicker
           mode={mode}
           value={value ? new Date(toInstant(value)) : new Date()}

@@ -1,12 +1,15 @@
 import { Refusal } from '../../common/Refusal.js';
+import { correctionSchema } from '../../common/schemas/announcements.js';
 import {
   deleteAttachments,
   deleteReads,
   insertAnnouncement,
   insertAttachments,
+  lockAnnouncement,
   updateAnnouncement,
 } from '../queries/announcements.js';
 import { tellMembers } from '../queries/messages.js';
+import { settleEdit } from '../rules/edits.js';
 
 async function attach(db, id, documentIds = []) {
   const attached = await insertAttachments(db, id, documentIds);
@@ -28,7 +31,9 @@ export async function sendAnnouncement(db, member, facts, now) {
 }
 
 /** A correction is quiet, unless `notifyAgain` makes it unread news for everyone. */
-export async function correctAnnouncement(db, id, changes, now) {
+export async function correctAnnouncement(db, id, edit, now) {
+  const before = await lockAnnouncement(db, id);
+  const changes = settleEdit(correctionSchema, before, edit);
   await updateAnnouncement(db, id, changes, now);
   if (changes.attachmentIds) {
     await deleteAttachments(db, id);

@@ -1,12 +1,15 @@
 import { Refusal } from '../../common/Refusal.js';
+import { committeeSchema } from '../../common/schemas/committees.js';
 import { lockClub } from '../queries/clubs.js';
 import {
   deleteCommittee,
+  findCommittee,
   insertCommittee,
   isCommitteeUsed,
   replaceSeats,
   updateCommittee,
 } from '../queries/committees.js';
+import { settleEdit } from '../rules/edits.js';
 
 // Each change locks the club, to take turns with a roster import.
 
@@ -22,8 +25,10 @@ export async function addCommittee(db, { members = [], ...facts }) {
   return committee;
 }
 
-export async function changeCommittee(db, id, { members, ...changes }) {
+export async function changeCommittee(db, id, edit) {
   await lockClub(db);
+  const before = await findCommittee(db, id);
+  const { members, ...changes } = settleEdit(committeeSchema, before, edit);
   await updateCommittee(db, id, changes);
   if (members) await seat(db, id, members);
 }

@@ -1,5 +1,6 @@
 import { phoneDigits } from '../../common/folding.js';
 import { Refusal } from '../../common/Refusal.js';
+import { memberSchema } from '../../common/schemas/members.js';
 import { lockClub } from '../queries/clubs.js';
 import { listStoredMembers, upsertMembers } from '../queries/members.js';
 import {
@@ -9,6 +10,7 @@ import {
 } from '../queries/sessions.js';
 import { clubToday } from '../rules/clubTime.js';
 import { exposedSecretariat } from '../rules/contacts.js';
+import { settleEdit } from '../rules/edits.js';
 import { newMember } from '../rules/members.js';
 
 /** The roster, held against other changes until the transaction ends. */
@@ -53,12 +55,12 @@ export async function addMember(db, facts, now) {
   return member;
 }
 
-export async function changeMember(db, id, changes) {
+export async function changeMember(db, id, edit) {
   const roster = await lockRoster(db);
   const before = roster.find(member => member.id === id);
   if (!before) throw new Refusal('notFound');
 
-  const after = { ...before, ...changes };
+  const after = { ...before, ...settleEdit(memberSchema, before, edit) };
   guardSecretariat(roster.map(member => (member === before ? after : member)));
   await upsertMembers(db, [after]);
   await endOutdatedAccess(db, [{ before, after }]);

@@ -1,6 +1,7 @@
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
 import { isId } from '../../common/schemas/fields.js';
+import { keyedMethods } from '../../common/schemas/outcomes.js';
 import { oncePerKey } from '../actions/idempotency.js';
 import { authenticate } from '../actions/sessions.js';
 import { readClubTime } from '../rules/clubTime.js';
@@ -54,9 +55,10 @@ function readInput({ query, body }, req, club) {
 const inTransaction = ({ handle }, req, call) =>
   call.db.transaction(db => {
     const inside = { ...call, db };
-    const key = req.method === 'POST' && req.headers['idempotency-key'];
+    const { method, path, headers } = req;
+    const key = keyedMethods.includes(method) && headers['idempotency-key'];
     return key
-      ? oncePerKey(inside, `${req.path} ${key}`, () => handle(inside))
+      ? oncePerKey(inside, { method, path, key }, () => handle(inside))
       : handle(inside);
   });
 

@@ -75,6 +75,20 @@ export const insertAnnouncement = (db, { title, body, sentBy }, now) =>
     { title, body, sentBy, now },
   );
 
+export async function lockAnnouncement(db, id) {
+  const words = await db.one(
+    'select title, body from announcements where club_id = $club and id = $id for no key update',
+    { id },
+  );
+  // A statement that waited for the lock would still see the files from before it.
+  const files = await db.many(
+    `select document_id as id from announcement_attachments
+     where club_id = $club and announcement_id = $id order by position`,
+    { id },
+  );
+  return { ...words, attachmentIds: files.map(file => file.id) };
+}
+
 export const updateAnnouncement = (db, id, { title, body }, now) =>
   db.one(
     `update announcements

@@ -1,3 +1,4 @@
+import { withWas } from '../../common/edits.js';
 import {
   announcementSchema,
   correctionSchema,
@@ -55,7 +56,7 @@ export default [
   {
     route: 'PATCH /announcements/:id',
     access: 'secretariat',
-    body: correctionSchema,
+    body: withWas(correctionSchema),
     async handle({ db, member, params, body, now }) {
       await correctAnnouncement(db, params.id, body, now);
       return findAnnouncement(db, member, params.id);

@@ -1,3 +1,4 @@
+import { withWas } from '../../common/edits.js';
 import { clubSettingsSchema } from '../../common/schemas/club.js';
 import { changeClubSettings } from '../actions/clubSettings.js';
 
@@ -10,7 +11,7 @@ export default [
   {
     route: 'PATCH /club',
     access: 'secretariat',
-    body: clubSettingsSchema.partial(),
+    body: withWas(clubSettingsSchema.partial()),
     handle: ({ db, body }) => changeClubSettings(db, body),
   },
 ];

@@ -1,3 +1,4 @@
+import { withWas } from '../../common/edits.js';
 import { committeeSchema } from '../../common/schemas/committees.js';
 import {
   addCommittee,
@@ -31,7 +32,7 @@ export default [
   {
     route: 'PATCH /committees/:id',
     access: 'secretariat',
-    body: committeeSchema.partial(),
+    body: withWas(committeeSchema.partial()),
     async handle({ db, params, body }) {
       await changeCommittee(db, params.id, body);
       return findCommittee(db, params.id);

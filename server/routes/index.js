@@ -12,6 +12,7 @@ import makeups from './makeups.js';
 import me from './me.js';
 import members from './members.js';
 import messages from './messages.js';
+import outcomes from './outcomes.js';
 import polls from './polls.js';
 import replies from './replies.js';
 import replyPage from './replyPage.js';
@@ -39,6 +40,7 @@ export const routes = [
   makeups,
   members,
   messages,
+  outcomes,
   polls,
   replyPage,
   reports,

@@ -1,3 +1,4 @@
+import { withWas } from '../../common/edits.js';
 import { memberSchema } from '../../common/schemas/members.js';
 import { addMember, changeMember } from '../actions/members.js';
 import { whole } from '../queries/fragments.js';
@@ -27,7 +28,7 @@ export default [
   {
     route: 'PATCH /members/:id',
     access: 'secretariat',
-    body: memberSchema.partial(),
+    body: withWas(memberSchema.partial()),
     async handle({ db, member, params, body }) {
       await changeMember(db, params.id, body);
       return findMember(db, member, params.id);

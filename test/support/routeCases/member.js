@@ -21,6 +21,9 @@ export default {
     json: { pushToken: 'a-push-token', platform: 'ios' },
   }),
   'DELETE /devices': bare,
+  'POST /outcomes': () => ({
+    json: { method: 'POST', path: '/makeups', key: 'a-lost-one' },
+  }),
 
   'GET /members': bare,
   'GET /members/:id': on('member'),

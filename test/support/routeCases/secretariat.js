@@ -65,13 +65,14 @@ export default {
       officeEmail: 'office@example.org',
       officePhone: '03-1111-0000',
       exemptCountWhenPresent: true,
+      was: { fiscalYearStartMonth: 7 },
     },
   }),
 
   'POST /members': () => ({ json: MEMBER }),
   'PATCH /members/:id': ({ spareMember }) => ({
     params: [spareMember],
-    json: MEMBER,
+    json: { ...MEMBER, was: { position: null } },
   }),
   'GET /members/:id/attendance': ({ member }) => ({
     params: [member],
@@ -101,7 +102,10 @@ export default {
   'POST /committees': ids => ({ json: committeeOf(ids) }),
   'PATCH /committees/:id': ids => ({
     params: [ids.committee],
-    json: committeeOf(ids),
+    json: {
+      ...committeeOf(ids),
+      was: { members: [{ memberId: ids.spareMember, role: 'member' }] },
+    },
   }),
   'DELETE /committees/:id': on('spareCommittee'),
 
@@ -172,7 +176,11 @@ export default {
   }),
   'PATCH /announcements/:id': ({ notice, document }) => ({
     params: [notice],
-    json: aNotice({ attachmentIds: [document], notifyAgain: false }),
+    json: aNotice({
+      attachmentIds: [document],
+      notifyAgain: false,
+      was: { attachmentIds: [] },
+    }),
   }),
   'DELETE /announcements/:id': on('spareNotice'),
   'GET /announcements/:id/unread': on('notice'),

@@ -1,0 +1,59 @@
+export default {
+  en: {
+    unconfirmed:
+      'No answer came, so this may or may not be saved. Try again: it will not be done twice',
+    clashTitle: 'Someone else changed this too',
+    clashMessage: 'Your changes are not saved yet. Choose which should stand.',
+    theirs: 'Theirs: %{value}',
+    mine: 'Yours: %{value}',
+    saveChoice: 'Save my choice',
+    firstTryTitle: 'Your first try did go through',
+    firstTryMessage: 'What you changed after it is not saved:',
+    saveCorrection: 'Save as a correction',
+    noCorrection:
+      'It cannot be changed from here. Look at what was saved, and edit or remove it there.',
+    seeSaved: 'See what was saved',
+    savingTitle: 'Still saving',
+    savingMessage:
+      'It will go on if you leave. If it fails, open this screen again to find what you entered.',
+    leaveSaving: 'Leave',
+    waitForSave: 'This will close as soon as it is saved.',
+    draftBack: 'What you entered earlier is back. It is not saved yet',
+    otherDetail: 'Another detail',
+    blank: '(none)',
+    on: 'Yes',
+    off: 'No',
+    separator: ', ',
+    item: '%{name} (%{value})',
+    removed: 'removed',
+  },
+  ja: {
+    unconfirmed:
+      '応答がなく、保存できたか確認できません。もう一度お試しください。二重に登録されることはありません',
+    clashTitle: '同じ項目をほかの方が変更しています',
+    clashMessage:
+      'あなたの変更はまだ保存されていません。どちらを残すか選んでください。',
+    theirs: 'ほかの方の変更：%{value}',
+    mine: 'あなたの変更：%{value}',
+    saveChoice: '選んだ内容で保存',
+    firstTryTitle: '先ほどの送信は完了していました',
+    firstTryMessage: 'その後に変更した次の内容は、まだ保存されていません。',
+    saveCorrection: '訂正として保存',
+    noCorrection:
+      'この画面からは変更できません。保存された内容を確認し、必要に応じて編集または削除してください。',
+    seeSaved: '保存された内容を見る',
+    savingTitle: '保存しています',
+    savingMessage:
+      '画面を閉じても保存は続きます。保存できなかったときは、この画面をもう一度開くと入力内容が残っています。',
+    leaveSaving: '画面を閉じる',
+    waitForSave: '保存が終わると自動で閉じます。',
+    draftBack: '前回の入力内容を復元しました。まだ保存されていません',
+    otherDetail: 'その他の項目',
+    blank: '（なし）',
+    on: 'はい',
+    off: 'いいえ',
+    separator: '、',
+    item: '%{name}（%{value}）',
+    removed: '外す',
+  },
+};

@@ -1,0 +1,11 @@
+import { keyedWriteSchema } from '../../common/schemas/outcomes.js';
+import { settleKey } from '../actions/idempotency.js';
+
+export default [
+  {
+    route: 'POST /outcomes',
+    access: 'member',
+    body: keyedWriteSchema,
+    handle: call => settleKey(call, call.body),
+  },
+];

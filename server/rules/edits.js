@@ -1,0 +1,32 @@
+import { combine } from '../../common/edits.js';
+import { Refusal } from '../../common/Refusal.js';
+
+/**
+ * The changes that an edit makes to a thing as it is `stored`, which the caller
+ * has locked. Refuses if someone else has changed a field since the sender saw it.
+ */
+export function settleEdit(schema, stored, { was = {}, ...changes }) {
+  const outcomes = Object.keys(was)
+    .filter(name => changes[name] !== undefined && name in stored)
+    .map(name => ({
+      name,
+      ...combine(schema.fields[name], {
+        was: was[name],
+        mine: changes[name],
+        theirs: stored[name],
+      }),
+    }));
+
+  const clashes = outcomes.filter(({ clash }) => clash);
+  if (clashes.length > 0) {
+    throw Object.assign(new Refusal('editedMeanwhile'), {
+      current: Object.fromEntries(
+        clashes.map(({ name }) => [name, stored[name]]),
+      ),
+    });
+  }
+  return {
+    ...changes,
+    ...Object.fromEntries(outcomes.map(({ name, mine }) => [name, mine])),
+  };
+}

@@ -1,0 +1,36 @@
+import axios from 'axios';
+import { platform } from '../platform/current.js';
+import { selectCurrentCode } from '../redux/clubsSlice.js';
+import { store } from '../redux/store.js';
+import { ApiError } from './ApiError.js';
+import { forgetClub } from './forgetClub.js';
+import { checkOnline } from './network.js';
+import { bearerOf } from './tokens.js';
+
+const TIMEOUT_MS = 15_000;
+
+/** One request and its answer. With a `clubCode` of null, it is not signed in. */
+export const apiClient = axios.create({ timeout: TIMEOUT_MS });
+
+// A slow 401 may be about a token that a new sign-in has since replaced.
+const usedCurrentToken = async ({ clubCode, headers }) =>
+  clubCode && headers.getAuthorization() === (await bearerOf(clubCode));
+
+apiClient.interceptors.request.use(async config => {
+  const { clubCode = selectCurrentCode(store.getState()) } = config;
+  if (config.method !== 'get' && !(await checkOnline()))
+    throw new ApiError({ code: 'offline' });
+  if (clubCode) config.headers.setAuthorization(await bearerOf(clubCode));
+  return { ...config, clubCode, baseURL: platform.apiUrl };
+});
+
+apiClient.interceptors.response.use(
+  response => response.data,
+  async error => {
+    if (!axios.isAxiosError(error)) throw error;
+    const { status, data } = error.response ?? {};
+    if (status === 401 && (await usedCurrentToken(error.config)))
+      await forgetClub(error.config.clubCode);
+    throw new ApiError({ ...data, status }, error);
+  },
+);
