@@ -1,0 +1,44 @@
+import { readFileSync } from 'node:fs';
+import { test as base } from '@playwright/test';
+import pg from 'pg';
+import { migrate } from '../../server/db/migrate.js';
+import { callerFor } from './caller.js';
+import { withDatabase } from './database.js';
+import { startTestServer } from './server.js';
+
+export { expect } from '@playwright/test';
+
+/** When the release's data was saved. */
+export const SAVED_AT = '2027-04-05T09:00:00+09:00';
+
+export const releasedFile = name =>
+  readFileSync(new URL(`../fixtures/1.0.0/${name}`, import.meta.url));
+
+export const released = name => JSON.parse(releasedFile(`${name}.json`));
+
+export const { ids, tokens } = released('names');
+
+async function load(connectionString) {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  await client
+    .query(releasedFile('database.sql').toString())
+    .finally(() => client.end());
+}
+
+export const test = base.extend({
+  /** Today's server on the release's database. `as(name)` calls with an old sign-in. */
+  // eslint-disable-next-line no-empty-pattern
+  server: ({}, provide) =>
+    withDatabase(async url => {
+      await load(url);
+      await migrate(url);
+      const server = await startTestServer(url);
+      server.clock.set(SAVED_AT);
+      await provide({
+        ...server,
+        as: name => callerFor(server.url, tokens[name]),
+      });
+      await server.stop();
+    }),
+});
