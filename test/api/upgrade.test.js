@@ -1,7 +1,7 @@
 import { differences } from '../support/differences.js';
 import { readFeed } from '../support/feed.js';
 import { signInByMail } from '../support/hostedLogin.js';
-import { nextMail } from '../support/mail.js';
+import { nextMail, nextReaders } from '../support/mail.js';
 import { importRoster } from '../support/rosters.js';
 import {
   expect,
@@ -77,9 +77,18 @@ test('the upgrade sends nothing, and what was planned goes on its day', async ({
   });
 });
 
-test('a member signs in afresh as the same person', async ({ server }) => {
+test('long after clean-up, a new member is the only one who lacks an invitation', async ({
+  server,
+}) => {
+  server.clock.advance({ days: 200 });
+  await nextMail(server);
   const officer = await signInByMail(server, 'kamome', 'officer@example.org');
   expect(officer).toMatchObject({ id: ids.officer, role: 'secretariat' });
+  expect(await nextReaders(server)).toEqual(['officer']);
+
+  await officer.post('/members', { name: '森 望', email: 'mori@example.org' });
+  // To the anniversary and the long poll, which are both still open.
+  expect(await nextReaders(server)).toEqual(['mori', 'mori']);
 });
 
 test('the release’s roster files import, into their own club or a new one', async ({
