@@ -4,7 +4,7 @@ export const DialogContext = createContext(null);
 
 /**
  * `ask({title, message?, choices: [{value, label, look?}]})` resolves to the
- * chosen value, or to undefined if the member backs out.
+ * chosen value, or to undefined if the member backs out or a `signal` withdraws it.
  */
 export const useAsk = () => useContext(DialogContext);
 

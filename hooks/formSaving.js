@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { check } from '../common/schemas/check.js';
-import { showFailure } from '../services/feedback.js';
+import { showFailure, showSuccess } from '../services/feedback.js';
 import {
   catchUp,
   changedNames,
@@ -37,6 +37,8 @@ export function useFormSaving({
   const [asking, setAsking] = useState(null);
   const [done, setDone] = useState(null);
 
+  const changesIn = values => changedNames(schema, draft.seen, values);
+
   async function settleDoubt() {
     const { findOut, seen, values } = draft.doubt;
     const { saved, result } = await findOut();
@@ -58,10 +60,10 @@ export function useFormSaving({
   async function send(values) {
     const { seen, unsure } = draft;
     const body = bodyOf(values);
-    draft.unsure = [...unsure, ...changedNames(schema, seen, values)];
+    draft.unsure = [...unsure, ...changesIn(values)];
     try {
       const result = await mutation.mutateAsync(body);
-      Object.assign(draft, { seen: values, unsure: [], doubt: null });
+      Object.assign(draft, { seen: values, unsure: [] });
       setDone({ result });
       return undefined;
     } catch ({ code, findOut, current, fields }) {
@@ -73,15 +75,13 @@ export function useFormSaving({
   }
 
   async function save(values, { setStatus }) {
-    const { doubt } = draft;
-    // The very same thing can be created again: its key sees that there is only one.
-    const isRepeat =
-      doubt &&
-      !editing &&
-      changedNames(schema, doubt.values, values).length === 0;
-    if (doubt && !isRepeat) await settleDoubt();
-    if (draft.made?.agreed === false) setAsking({});
-    else setStatus(await send(values));
+    if (draft.doubt) await settleDoubt();
+    if (!draft.made || draft.made.agreed) setStatus(await send(values));
+    else if (changesIn(values).length > 0) setAsking({});
+    else {
+      showSuccess('forms.firstTryTitle');
+      setDone(draft.made);
+    }
   }
 
   const formik = useFormik({
@@ -90,7 +90,7 @@ export function useFormSaving({
     async onSubmit(values, helpers) {
       setUnderWay(count => count + 1);
       await save(values, helpers).catch(showFailure);
-      if (draft.seen !== values) kept.keepIfLeft({ draft, values });
+      if (changesIn(values).length > 0) kept.keepIfLeft({ draft, values });
       setUnderWay(count => count - 1);
     },
   });
@@ -108,7 +108,9 @@ export function useFormSaving({
     setValues(next.values, formik.submitCount > 0);
   });
 
-  const changed = changedNames(schema, draft.seen, values);
+  const changed = changesIn(values);
+  const isSubmitting = formik.isSubmitting || underWay > 0;
+  const idle = draft.doubt ? 'unconfirmed' : 'unsaved';
   const dismiss = () => setAsking(null);
 
   const aboutClashes = current => ({
@@ -133,15 +135,16 @@ export function useFormSaving({
     accept() {
       dismiss();
       setValues(draft.seen);
-      setDone({ result: draft.made.result });
+      setDone(draft.made);
     },
   });
 
   return {
     ...formik,
     initialValues: draft.seen,
-    dirty: changed.length > 0,
-    isSubmitting: formik.isSubmitting || underWay > 0,
+    dirty: changed.length > 0 || Boolean(draft.doubt),
+    isSubmitting,
+    state: isSubmitting ? 'saving' : idle,
     done,
     question: asking && {
       ...(asking.current ? aboutClashes(asking.current) : aboutFirstTry()),

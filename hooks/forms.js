@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { getIn, useFormikContext } from 'formik';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { platform } from '../platform/current.js';
 import { useConfirm } from './dialog.js';
 import { useWords } from './words.js';
@@ -55,21 +55,27 @@ export function useFieldWording() {
 
 /**
  * Asks before the screen or the browser's tab is left while there is something
- * to lose. A save that is under way outlives the screen, but not the tab.
+ * to lose. `state` picks the question from `forms.leaving`.
  */
-export function useLeaveGuard(hasChanges, saving = false) {
+export function useLeaveGuard(hasChanges, state = 'unsaved') {
   const { t } = useWords();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const asking = useRef(null);
   useEffect(
     () => (hasChanges ? platform.page?.askBeforeClosing() : undefined),
     [hasChanges],
   );
+  // A save may end while the question is open, which makes it the wrong one.
+  useEffect(() => () => asking.current?.abort(), [hasChanges, state]);
+
   usePreventRemove(hasChanges, async ({ data }) => {
+    asking.current = new AbortController();
     const leave = await confirm({
-      title: t(saving ? 'forms.savingTitle' : 'general.leaveTitle'),
-      message: t(saving ? 'forms.savingMessage' : 'general.leaveMessage'),
-      action: t(saving ? 'forms.leaveSaving' : 'general.leave'),
+      title: t(`forms.leaving.${state}.title`),
+      message: t(`forms.leaving.${state}.message`),
+      action: t(`forms.leaving.${state}.action`),
+      signal: asking.current.signal,
     });
     if (leave) navigation.dispatch(data.action);
   });

@@ -31,6 +31,7 @@ export function useRosterImport() {
     options,
     preview,
     busy,
+    importing: saving.isPending,
     error: reading.error,
     async choose() {
       // Any type: phones and browsers disagree on what a CSV file's is.

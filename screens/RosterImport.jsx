@@ -14,10 +14,20 @@ import { useLeaveGuard } from '../hooks/forms.js';
 import { useRosterImport } from '../hooks/spreadsheets.js';
 
 function RosterImport() {
-  const { file, options, preview, busy, error, choose, adjust, save } =
-    useRosterImport();
+  const {
+    file,
+    options,
+    preview,
+    busy,
+    importing,
+    error,
+    choose,
+    adjust,
+    save,
+  } = useRosterImport();
   useLeaveGuard(
     preview?.saved === false && preview.created + preview.updated > 0,
+    importing ? 'importing' : 'unsaved',
   );
 
   if (!preview || preview.saved) {

@@ -41,7 +41,11 @@ export const sendUntilAnswered = request =>
     });
   });
 
-// The last write to each thing, for as long as nobody knows what became of it.
+const askOutcome = (clubCode, data) =>
+  followUp({ method: 'POST', url: '/outcomes', data, clubCode });
+
+// The last write under each top-level path, while nobody knows what became of it.
+// Any other write there drops it, since that may have been its undoing.
 const inDoubt = new Map();
 
 /**
@@ -55,16 +59,15 @@ export async function sendOnce({
   identity = data,
   ...config
 }) {
-  const { method, url } = config;
-  const thing = [clubCode, ...url.split('/', 3)].join();
-  const content = JSON.stringify([method, url, identity]);
-  const earlier = inDoubt.get(thing);
+  const { method, url: path } = config;
+  const place = [clubCode, path.split('/')[1]].join();
+  const content = JSON.stringify([method, path, identity]);
+  const earlier = inDoubt.get(place);
+  inDoubt.delete(place);
   if (earlier?.content === content) {
     const { saved, result } = await earlier.findOut();
-    inDoubt.delete(thing);
     if (saved) return result;
   }
-  inDoubt.delete(thing);
 
   const key = randomUUID();
   try {
@@ -72,16 +75,13 @@ export async function sendOnce({
     return await apiClient({ ...config, clubCode, data, headers });
   } catch (error) {
     if (!leavesDoubt(error)) throw error;
-    const findOut = () =>
-      followUp({
-        method: 'POST',
-        url: '/outcomes',
-        data: { method, path: url, key },
-        clubCode,
-      }).catch(() => {
-        inDoubt.set(thing, { content, findOut });
+    const findOut = () => {
+      inDoubt.delete(place);
+      return askOutcome(clubCode, { method, path, key }).catch(() => {
+        inDoubt.set(place, { content, findOut });
         throw Object.assign(unconfirmed(error), { findOut });
       });
+    };
     const { saved, result } = await findOut();
     if (saved) return result;
     throw error;

@@ -1,4 +1,5 @@
 import { titleFor } from '../utils/files.js';
+import { ApiError } from './ApiError.js';
 import { uploadDocument } from './documents.js';
 import { http, repeatable } from './http.js';
 
@@ -13,12 +14,20 @@ export const withdrawNotice = id => http.delete(`/announcements/${id}`);
 // A second try reuses the files that arrived, each by its place on the device.
 const arrived = new Map();
 
+/** Whatever became of its file, there is no doubt that the notice has not gone. */
+function failNotice(error) {
+  throw error.findOut ? new ApiError({}, error) : error;
+}
+
 async function attachmentIdOf({ id, category, ...file }, onProgress) {
   if (id) return id;
   const upload = `${category} ${file.uri}`;
   if (!arrived.has(upload)) {
     const fields = { title: titleFor(file), category, purpose: 'notice' };
-    arrived.set(upload, await uploadDocument(file, fields, onProgress));
+    arrived.set(
+      upload,
+      await uploadDocument(file, fields, onProgress).catch(failNotice),
+    );
   }
   return arrived.get(upload).id;
 }

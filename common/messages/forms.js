@@ -13,10 +13,31 @@ export default {
     noCorrection:
       'It cannot be changed from here. Look at what was saved, and edit or remove it there.',
     seeSaved: 'See what was saved',
-    savingTitle: 'Still saving',
-    savingMessage:
-      'It will go on if you leave. If it fails, open this screen again to find what you entered.',
-    leaveSaving: 'Leave',
+    leaving: {
+      unsaved: {
+        title: 'Leave without saving?',
+        message: 'What you entered will be lost.',
+        action: 'Leave',
+      },
+      saving: {
+        title: 'Leave while this is being saved?',
+        message:
+          'Saving will go on. If it fails, open this screen again to find what you entered.',
+        action: 'Leave',
+      },
+      importing: {
+        title: 'Leave while this is being saved?',
+        message: 'The import will go on, but you will not see its result.',
+        action: 'Leave',
+      },
+      unconfirmed: {
+        title: 'This may already be saved',
+        message:
+          'To find out, go back and save again. If you leave, look for it before you enter it anew.',
+        action: 'Leave',
+      },
+    },
+    stillSaving: 'Still saving',
     waitForSave: 'This will close as soon as it is saved.',
     draftBack: 'What you entered earlier is back. It is not saved yet',
     otherDetail: 'Another detail',
@@ -42,10 +63,31 @@ export default {
     noCorrection:
       'この画面からは変更できません。保存された内容を確認し、必要に応じて編集または削除してください。',
     seeSaved: '保存された内容を見る',
-    savingTitle: '保存しています',
-    savingMessage:
-      '画面を閉じても保存は続きます。保存できなかったときは、この画面をもう一度開くと入力内容が残っています。',
-    leaveSaving: '画面を閉じる',
+    leaving: {
+      unsaved: {
+        title: '保存せずに閉じますか？',
+        message: '入力した内容は失われます。',
+        action: '保存せずに閉じる',
+      },
+      saving: {
+        title: '保存の途中ですが、閉じますか？',
+        message:
+          '閉じても保存は続きます。保存できなかったときは、この画面をもう一度開くと入力内容が残っています。',
+        action: '画面を閉じる',
+      },
+      importing: {
+        title: '保存の途中ですが、閉じますか？',
+        message: '閉じても取り込みは続きますが、結果は表示されません。',
+        action: '画面を閉じる',
+      },
+      unconfirmed: {
+        title: 'すでに保存されている可能性があります',
+        message:
+          '戻ってもう一度保存すると確認できます。閉じる場合は、入力し直す前に保存済みでないかお確かめください。',
+        action: '画面を閉じる',
+      },
+    },
+    stillSaving: '保存しています',
     waitForSave: '保存が終わると自動で閉じます。',
     draftBack: '前回の入力内容を復元しました。まだ保存されていません',
     otherDetail: 'その他の項目',

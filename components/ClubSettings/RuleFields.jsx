@@ -1,4 +1,5 @@
 import { useFormikContext } from 'formik';
+import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import {
   LabelledChoices,
@@ -9,13 +10,17 @@ import {
 
 function RuleFields() {
   const { t } = useWords();
-  const { values, initialValues, setFieldValue } = useFormikContext();
-  const byDays = values.makeupWindowDays !== null;
+  const { initialValues } = useFormikContext();
+  const { value, setValue } = useFormField('makeupWindowDays', {
+    label: t('club.window'),
+    show: days =>
+      days === null
+        ? t('club.withinYear')
+        : t('forms.item', { name: t('club.withinDays'), value: days }),
+  });
+  const byDays = value !== null;
   const setByDays = wanted =>
-    setFieldValue(
-      'makeupWindowDays',
-      wanted ? (initialValues.makeupWindowDays ?? '') : null,
-    );
+    setValue(wanted ? (initialValues.makeupWindowDays ?? '') : null);
 
   return (
     <Panel padded icon="calculator-outline" title={t('club.rules')}>

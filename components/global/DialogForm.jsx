@@ -20,7 +20,7 @@ function DialogForm({ title, mutation, submit, onClose, children, ...form }) {
   const { error } = mutation;
   const stay = () => setLeaving(null);
 
-  function draw({ dirty, isSubmitting, submitCount, question }) {
+  function draw({ dirty, isSubmitting, submitCount, question, state }) {
     if (question) {
       return (
         <Dialog title={t(question.title)} onClose={question.dismiss}>
@@ -30,15 +30,19 @@ function DialogForm({ title, mutation, submit, onClose, children, ...form }) {
     }
     if (leaving && !leaving.duringSave) {
       return (
-        <Dialog title={t('general.leaveTitle')} onClose={stay}>
-          <Text>{t('general.leaveMessage')}</Text>
-          <Button look="absent" label={t('general.leave')} onPress={onClose} />
+        <Dialog title={t(`forms.leaving.${state}.title`)} onClose={stay}>
+          <Text>{t(`forms.leaving.${state}.message`)}</Text>
+          <Button
+            look="absent"
+            label={t(`forms.leaving.${state}.action`)}
+            onPress={onClose}
+          />
         </Dialog>
       );
     }
     if (isSubmitting && leaving?.duringSave === submitCount) {
       return (
-        <Dialog title={t('forms.savingTitle')} onClose={stay}>
+        <Dialog title={t('forms.stillSaving')} onClose={stay}>
           <Text>{t('forms.waitForSave')}</Text>
         </Dialog>
       );
@@ -47,7 +51,9 @@ function DialogForm({ title, mutation, submit, onClose, children, ...form }) {
     return (
       <Dialog title={title} onClose={dirty || isSubmitting ? ask : onClose}>
         {children}
-        {error && !error.fields && <Problem text={describeFailure(t, error)} />}
+        {error && !error.fields && !error.current && (
+          <Problem text={describeFailure(t, error)} />
+        )}
         <SubmitButton {...submit} />
       </Dialog>
     );

@@ -7,9 +7,13 @@ import Text from './Text.jsx';
 function DialogProvider({ children }) {
   const [question, setQuestion] = useState(null);
   const ask = useCallback(
-    asked =>
+    ({ signal, ...asked }) =>
       new Promise(resolve => {
         setQuestion({ ...asked, resolve });
+        signal?.addEventListener('abort', () => {
+          setQuestion(open => (open?.resolve === resolve ? null : open));
+          resolve(undefined);
+        });
       }),
     [],
   );

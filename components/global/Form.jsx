@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffectEvent, useState } from 'react';
 import { useLeaveGuard } from '../../hooks/forms.js';
 import { useFormSaving } from '../../hooks/formSaving.js';
 import { useWords } from '../../hooks/words.js';
@@ -30,23 +30,25 @@ const LOCKED = {
  */
 function Form({ onSaved, guarded = true, inDialog, children, ...options }) {
   const { t } = useWords();
-  const navigation = useNavigation();
-  const keepsDraft = Boolean(onSaved) && !inDialog;
-  const saving = useFormSaving({ ...options, keepsDraft });
-  const { dirty, isSubmitting, done, question } = saving;
-  const [wordings] = useState(() => new Map());
-  const form = { ...saving, wordings, ...(onSaved && isSubmitting && LOCKED) };
-
-  useLeaveGuard(guarded && dirty, keepsDraft && isSubmitting);
-
-  // Only once the guard is down. By then the member may be on another screen.
-  const leave = useEffectEvent(({ result }) => {
-    if (navigation.isFocused()) onSaved?.(result);
+  const saving = useFormSaving({
+    ...options,
+    keepsDraft: guarded && !inDialog,
   });
-  useEffect(() => {
-    if (done) leave(done);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
-  }, [done]);
+  const { dirty, isSubmitting, state, done, question } = saving;
+  const [wordings] = useState(() => new Map());
+  const locked = onSaved && (isSubmitting || done);
+  const form = { ...saving, wordings, ...(locked && LOCKED) };
+
+  useLeaveGuard(guarded && dirty, state);
+
+  // After the guard is down, and not while the member is on another screen.
+  const leave = useEffectEvent(({ result }) => onSaved?.(result));
+  useFocusEffect(
+    useCallback(() => {
+      if (done) leave(done);
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is no dependency.
+    }, [done]),
+  );
 
   return (
     <FormikProvider value={form}>

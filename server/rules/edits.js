@@ -1,5 +1,6 @@
 import { combine } from '../../common/edits.js';
 import { Refusal } from '../../common/Refusal.js';
+import { accept } from '../../common/schemas/check.js';
 
 /**
  * The changes that an edit makes to a thing as it is `stored`, which the caller
@@ -25,8 +26,14 @@ export function settleEdit(schema, stored, { was = {}, ...changes }) {
       ),
     });
   }
-  return {
-    ...changes,
-    ...Object.fromEntries(outcomes.map(({ name, mine }) => [name, mine])),
-  };
+
+  const combined = Object.fromEntries(
+    outcomes.map(({ name, mine }) => [name, mine]),
+  );
+  // Two lists that were each within a limit may pass it together.
+  const lists = Object.keys(combined).filter(name =>
+    Array.isArray(combined[name]),
+  );
+  accept(schema.pick(lists), combined);
+  return { ...changes, ...combined };
 }

@@ -65,3 +65,36 @@ test('a refusal does not use a key up', async ({ club: { secretary } }) => {
   await secretary.post('/announcements', aNotice(), headers);
   expect((await secretary.get('/announcements')).items).toHaveLength(1);
 });
+
+test('a sender can ask what became of a write, and the answer holds', async ({
+  club,
+}) => {
+  const { secretary } = club;
+  const aiko = await club.addMember('Aiko');
+  const outcomeOf = (method, path, caller = secretary) =>
+    caller.post('/outcomes', { method, path, key: 'one-tap' });
+
+  const result = await secretary.post('/announcements', aNotice(), headers);
+  expect(await outcomeOf('POST', '/announcements')).toEqual({
+    saved: true,
+    result,
+  });
+  expect(await outcomeOf('POST', '/announcements', aiko)).toEqual({
+    saved: false,
+  });
+
+  const notice = `/announcements/${result.id}`;
+  const tellAgain = () =>
+    secretary.patch(notice, { notifyAgain: true }, headers);
+  await Promise.all([tellAgain(), tellAgain()]);
+  expect((await aiko.get('/messages')).items).toHaveLength(2);
+
+  await secretary.delete(notice, undefined, headers);
+  expect(await outcomeOf('DELETE', notice)).toEqual({ saved: true });
+
+  expect(await outcomeOf('POST', '/makeups')).toEqual({ saved: false });
+  expect(
+    await secretary.tries.post('/makeups', aVisit('2027-04-01'), headers),
+  ).toMatchObject({ status: 409, body: { code: 'givenUp' } });
+  expect((await secretary.get('/makeups')).items).toEqual([]);
+});

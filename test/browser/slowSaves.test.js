@@ -1,0 +1,66 @@
+import { holdAnswer, saveUnanswered } from '../support/badLine.js';
+import { button, field, openTab, text } from '../support/browser.js';
+import { pickWith } from '../support/browserFiles.js';
+import { expect, test } from '../support/fixtures.js';
+
+const QUESTION = 'Leave while this is being saved?';
+
+async function openComposer(page) {
+  await openTab(page, 'Notices');
+  await button(page, /notice$/).click();
+}
+
+async function compose(page) {
+  await openComposer(page);
+  await field(page, 'Title').fill('Dinner');
+  await field(page, 'Message').fill('The map is attached.');
+  await pickWith(page, 'Attach a file', 'map.pdf');
+}
+
+async function send(page) {
+  await button(page, 'Send now').click();
+  await button(page, 'Send to everyone').click();
+}
+
+test('a notice cannot be changed while its file uploads, and Back asks', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary);
+  await compose(page);
+  const upload = await holdAnswer(page, '/documents');
+  await send(page);
+  await expect(field(page, 'Message')).not.toBeEditable();
+  await expect(page.getByRole('radio').first()).toBeDisabled();
+  await expect(button(page, 'Remove map.pdf')).toBeDisabled();
+
+  await button(page, 'Back').click();
+  await expect(text(page, QUESTION)).toBeVisible();
+  await upload.pass();
+  await expect(text(page, QUESTION)).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Dinner' })).toBeVisible();
+});
+
+test('a notice that fails after it was left is still there, and then goes once', async ({
+  server,
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary);
+  await compose(page);
+  await saveUnanswered(page, '/documents', async () => {
+    await send(page);
+    await page.goBack();
+    await button(page, 'Leave').click();
+    await expect(field(page, 'Message')).toBeHidden();
+  });
+  await expect(text(page, 'Could not save, try again')).toBeVisible();
+
+  await openComposer(page);
+  await expect(field(page, 'Message')).toHaveValue('The map is attached.');
+  await send(page);
+  await expect(text(page, 'Sent to every member')).toBeVisible();
+  expect((await club.secretary.get('/documents')).items).toHaveLength(1);
+  expect(await server.database.run('select from documents')).toBe(1);
+  expect((await club.secretary.get('/announcements')).items).toHaveLength(1);
+});

@@ -1,0 +1,33 @@
+/**
+ * Holds back the answer to the next write to `path`, which the server does get.
+ * `pass()` lets it through, and `drop()` loses it.
+ */
+export async function holdAnswer(page, path) {
+  const url = new URL(path, page.url()).href;
+  let hold;
+  const held = new Promise(resolve => {
+    hold = async route =>
+      route.request().method() === 'GET'
+        ? route.fallback()
+        : resolve([route, await route.fetch()]);
+  });
+  await page.route(url, hold);
+  const end = finish => async () => {
+    await finish(...(await held));
+    await page.unroute(url, hold);
+  };
+  return {
+    pass: end((route, response) => route.fulfill({ response })),
+    drop: end(route => route.abort('timedout')),
+  };
+}
+
+/** Loses the answer to what `save` writes to `path`, and the app's tries to find it out. */
+export async function saveUnanswered(page, path, save) {
+  const answer = await holdAnswer(page, path);
+  await page.route('**/outcomes', route => route.abort());
+  await save();
+  await answer.drop();
+  await page.getByRole('alert').first().waitFor();
+  await page.unroute('**/outcomes');
+}
