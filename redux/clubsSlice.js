@@ -14,7 +14,8 @@ export const clubsSlice = createSlice({
   reducers: {
     clubChosen(state, { payload: club }) {
       state.currentCode = club.code;
-      state.accounts[club.code] ??= { club };
+      if (!state.accounts[club.code]?.member)
+        state.accounts[club.code] = { club };
     },
     clubLeft(state) {
       state.currentCode = null;
@@ -37,8 +38,11 @@ export const clubsSlice = createSlice({
       ids.splice(MESSAGES_REMEMBERED);
     },
     signedOut(state, { payload: code }) {
-      const { name, isDemo } = state.accounts[code].club;
-      state.accounts[code] = { club: { code, name, isDemo } };
+      const { name, isDemo, officeEmail, officePhone } =
+        state.accounts[code].club;
+      state.accounts[code] = {
+        club: { code, name, isDemo, officeEmail, officePhone },
+      };
     },
   },
   selectors: {

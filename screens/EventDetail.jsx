@@ -3,6 +3,7 @@ import {
   Agenda,
   CancelEvent,
   EventReply,
+  LateChange,
   Manage,
 } from '../components/EventDetail/index.js';
 import { Screen } from '../components/global/index.js';
@@ -15,7 +16,11 @@ function EventDetail({ route }) {
       {event => (
         <>
           <EventReply key={event.id} event={event} />
-          {event.tally && <Manage event={event} />}
+          {event.tally ? (
+            <Manage event={event} />
+          ) : (
+            <LateChange event={event} />
+          )}
           {event.tally && <Tally event={event} />}
           <Agenda text={event.agenda} />
           <EventDocuments event={event} />

@@ -1,5 +1,5 @@
 import { RateCard } from '../components/Attendance/index.js';
-import { Loaded, Screen } from '../components/global/index.js';
+import { Loaded, MailHeld, Screen } from '../components/global/index.js';
 import {
   Greeting,
   NextMeeting,
@@ -20,6 +20,7 @@ function Home() {
       <Loaded query={query}>
         {home => (
           <>
+            <MailHeld since={home.mailHeldSince} />
             <NotificationsBanner />
             <NextMeeting event={home.nextMeeting} />
             <Unanswered

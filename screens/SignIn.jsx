@@ -3,6 +3,7 @@ import {
   Brand,
   Button,
   LanguageChoice,
+  OfficeContacts,
   Panel,
   Screen,
   Text,
@@ -31,6 +32,7 @@ function SignIn({ route: { params: club } }) {
           onPress={() => signIn.mutate(club.code)}
         />
         <Text color="muted">{t('signIn.noAccount')}</Text>
+        <OfficeContacts />
       </Panel>
       <Button
         look="outline"

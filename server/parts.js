@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { APP_REDIRECT, browserRedirect } from '../common/addresses.js';
+import { createCodeMailer } from './actions/codeMail.js';
 import { createSessionFinder } from './actions/sessions.js';
 import { createMailer } from './channels/mail.js';
 import { openDatabase } from './db/database.js';
@@ -34,14 +35,14 @@ export function createParts(settings, handedIn = {}) {
     log,
     patienceMs: DATABASE_PATIENCE_MS,
   });
+  const mail = createMailer(settings);
 
   return {
     database,
     sessions: createSessionFinder(database, clock),
     channels: {
-      mail: createMailer(settings),
-      // Its own connections, so that a code never queues behind a mailing.
-      codeMail: createMailer(settings),
+      mail,
+      codeMail: createCodeMailer({ database, mail, clock, log }),
       sms,
       push,
     },
@@ -55,9 +56,8 @@ export function createParts(settings, handedIn = {}) {
   };
 }
 
-export const closeParts = ({ database, channels }) =>
-  Promise.all([
-    channels.mail.close(),
-    channels.codeMail.close(),
-    database.close(),
-  ]);
+export async function closeParts({ database, channels }) {
+  await channels.codeMail.close();
+  channels.mail.close();
+  await database.close();
+}

@@ -6,6 +6,7 @@ import { jobs } from './jobs/index.js';
 import { runJobs } from './jobs/runner.js';
 import { listen } from './listen.js';
 import { closeParts, createParts } from './parts.js';
+import { hurryProbe } from './queries/unscoped/mailHold.js';
 
 /**
  * Migrates, then runs the API and the jobs until `stop`, which finishes the work
@@ -21,9 +22,10 @@ export async function startServer(
   // Real clubs do not need the demo. Its job tries again, and reports a failure.
   await refreshDemo(parts).catch(() => {});
 
+  // The operator may just have put the mail account right.
+  await hurryProbe(parts.database, parts.clock.now());
+
   const stopListening = await listen(around(createApp(parts), parts), settings);
-  const stopJobs = runJobs(jobs, parts);
-  log.info({ port: settings.port }, 'Tsudoi is listening');
   // Mail waits in the outbox, so this is no reason to keep members out.
   channels.mail
     .verify()
@@ -33,6 +35,8 @@ export async function startServer(
         'mail cannot be sent: check SMTP_URL',
       ),
     );
+  const stopJobs = runJobs(jobs, parts);
+  log.info({ port: settings.port }, 'Tsudoi is listening');
 
   async function stop() {
     await Promise.all([stopListening(), stopJobs()]);

@@ -39,7 +39,8 @@ export default {
     searchNames: 'Search by name or kana',
     nobodyFound: 'Nobody matches',
     nobodyFoundHint: 'Try a shorter part of the name.',
-    pageHelp: 'Open the Tsudoi app, or ask your club’s secretariat.',
+    pageHelp:
+      'Open the Tsudoi app, or ask your club’s secretariat by answering any e-mail from the club.',
   },
   ja: {
     tabs: {
@@ -81,6 +82,7 @@ export default {
     searchNames: '氏名・ふりがなで検索',
     nobodyFound: '該当する会員はいません',
     nobodyFoundHint: '氏名の一部だけでも検索できます。',
-    pageHelp: 'Tsudoiアプリを開くか、クラブの事務局へお問い合わせください。',
+    pageHelp:
+      'Tsudoiアプリを開くか、クラブから届いたメールに返信して事務局へお問い合わせください。',
   },
 };

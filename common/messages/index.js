@@ -19,6 +19,7 @@ import members from './members.js';
 import myPage from './myPage.js';
 import notices from './notices.js';
 import notifications from './notifications.js';
+import office from './office.js';
 import polls from './polls.js';
 import roster from './roster.js';
 import series from './series.js';
@@ -48,6 +49,7 @@ const topics = {
   myPage,
   notices,
   notifications,
+  office,
   polls,
   roster,
   series,

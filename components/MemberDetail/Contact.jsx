@@ -1,7 +1,7 @@
 import { useClub } from '../../hooks/account.js';
 import { useOpenLink } from '../../hooks/links.js';
 import { useWords } from '../../hooks/words.js';
-import { callLink, mailLink } from '../../utils/contactLinks.js';
+import { callLink, mailLink } from '../../common/contactLinks.js';
 import { Empty, Panel, Row, Stamp } from '../global/index.js';
 
 function Contact({ member: { phone, email } }) {

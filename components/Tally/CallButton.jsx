@@ -1,6 +1,6 @@
 import { useOpenLink } from '../../hooks/links.js';
 import { useWords } from '../../hooks/words.js';
-import { callLink } from '../../utils/contactLinks.js';
+import { callLink } from '../../common/contactLinks.js';
 import { IconButton } from '../global/index.js';
 
 function CallButton({ name, phone }) {

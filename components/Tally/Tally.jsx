@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../hooks/clubTime.js';
 import { useTakesReplies } from '../../hooks/events.js';
+import { useMailHeldSince } from '../../hooks/office.js';
 import { useWords } from '../../hooks/words.js';
-import { Panel, Text } from '../global/index.js';
+import { MailHeld, Panel, Text } from '../global/index.js';
 import ReplyExport from './ReplyExport.jsx';
 import SearchableRows from './SearchableRows.jsx';
 import PhonedReply from './PhonedReply.jsx';
@@ -19,6 +20,7 @@ function Tally({ event }) {
   const { tally } = event;
   const today = useToday();
   const open = useTakesReplies(event);
+  const mailHeldSince = useMailHeldSince();
   // Chosen once, so that a reply coming in never swaps the list under a finger.
   const [group, setGroup] = useState(
     Object.keys(answerOf).find(name => tally[name].length > 0) ?? 'noReply',
@@ -29,6 +31,7 @@ function Tally({ event }) {
 
   return (
     <>
+      <MailHeld since={mailHeldSince} />
       <Panel icon="people-outline" title={t('tally.title')}>
         <View className="gap-2.5 p-3">
           <TallyCounts tally={tally} group={group} onChoose={setGroup} />

@@ -19,9 +19,9 @@ export async function openMailbox(port = 0) {
   };
 
   let refusals = {};
-  function pass(step, to) {
+  function pass(step, to, mail) {
     const { reply, applies } = refusals[step] ?? {};
-    if (!applies?.(to)) return;
+    if (!applies?.(to, mail)) return;
     mailbox.refused.push({ step, to });
     throw Object.assign(new Error(reply.slice(4)), {
       responseCode: Number(reply.slice(0, 3)),
@@ -54,7 +54,7 @@ export async function openMailbox(port = 0) {
     onData: callbackify(async (stream, { envelope }) => {
       const to = envelope.rcptTo.map(({ address }) => address).join();
       const mail = await simpleParser(stream);
-      pass('data', to);
+      pass('data', to, mail);
       mailbox.received.push({ ...mail, to });
     }),
   });
@@ -68,7 +68,7 @@ export async function openMailbox(port = 0) {
     /**
      * @param {'connection'|'login'|'sender'|'recipient'|'data'} step
      * @param {string} reply Such as `550 5.4.5 Daily quota exceeded`.
-     * @param {(to?: string) => boolean} [applies] By default, to every mail.
+     * @param {(to?: string, mail?: object) => boolean} [applies] By default, to every mail.
      */
     refuse(step, reply, applies = () => true) {
       refusals[step] = { reply, applies };

@@ -1,13 +1,11 @@
-import { isRefusedForGood } from '../channels/mail.js';
 import { pushInTime } from '../channels/push.js';
-import { finishMessage, postponeMessage } from '../queries/deliveries.js';
+import { finishMessage, holdMessage } from '../queries/deliveries.js';
 import { ensureReplyToken } from '../queries/replyLinks.js';
-import { nextTry } from '../rules/retries.js';
+import { faultOf } from '../rules/mailFaults.js';
 import { asMail, asNotification } from '../views/messages.js';
+import { resumeMail, retryAlone, settleFault } from './mailFaults.js';
 
-// Each road answers `sent`, `failed` (for now), `refused` (for good), or
-// `closed` when it does not lead to this member.
-
+/** Answers `sent`, `failed`, or `closed` when no push leads to this member. */
 async function byPush({ channels, log }, club, outgoing) {
   const { pushTokens } = outgoing.member;
   if (outgoing.pushed) return 'sent';
@@ -24,18 +22,29 @@ async function byPush({ channels, log }, club, outgoing) {
   return 'failed';
 }
 
-async function byMail({ channels, log, publicUrl }, club, outgoing, pushed) {
-  const { email, mailPreference } = outgoing.member;
-  const wanted = { always: true, auto: !pushed, never: false }[mailPreference];
-  if (!email || !wanted) return 'closed';
+const wantsMail = ({ member: { email, mailPreference }, pushed }) =>
+  email && { always: true, auto: !pushed, never: false }[mailPreference];
 
+async function byMail(parts, { db, wary }, outgoing) {
+  const { channels, clock, database, log, publicUrl } = parts;
+  const { id, member, pushed } = outgoing;
+  const begunAt = clock.now();
   try {
-    await channels.mail.send(asMail(outgoing, club, publicUrl));
-    return 'sent';
+    await channels.mail.send(asMail(outgoing, db.club, publicUrl));
   } catch (error) {
-    log.warn({ err: error, messageId: outgoing.id }, 'mail not sent');
-    return isRefusedForGood(error) ? 'refused' : 'failed';
+    const fault = faultOf(error);
+    log.warn({ err: error, fault: fault.kind, messageId: id }, 'mail not sent');
+    await settleFault(
+      db,
+      { ...outgoing, email: member.email },
+      fault,
+      clock.now(),
+    );
+    return fault;
   }
+  await finishMessage(db, { id, pushed, mailed: true });
+  if (wary) await resumeMail(database, begunAt, outgoing);
+  return null;
 }
 
 /** A change of address ends a member's tokens, perhaps while this was waiting. */
@@ -48,23 +57,23 @@ async function withReplyToken(db, outgoing) {
   };
 }
 
-/** Sends a leased message by the roads that lead to its member, and records how it went. */
-export async function deliver(parts, db, message) {
-  const { id } = message;
-  const outgoing = await withReplyToken(db, message);
-  const push = await byPush(parts, db.club, outgoing);
-  const pushed = push === 'sent';
-  const mail = await byMail(parts, db.club, outgoing, pushed);
+/**
+ * Sends a leased message by the roads that lead to its member, and records how it
+ * went. Returns its mail's fault, if there was one.
+ */
+export async function deliver(parts, due) {
+  const { db, message, paused } = due;
+  const linked = await withReplyToken(db, message);
+  const push = await byPush(parts, db.club, linked);
+  const outgoing = { ...linked, pushed: push === 'sent' };
 
-  if (mail === 'failed' || (push === 'failed' && mail === 'closed')) {
-    const now = parts.clock.now();
-    const failingSince = message.failingSince ?? now;
-    const dueAt = nextTry(failingSince, now);
-    if (dueAt) return postponeMessage(db, { id, dueAt, failingSince, pushed });
+  if (wantsMail(outgoing)) {
+    if (!paused) return byMail(parts, due, outgoing);
+    await holdMessage(db, outgoing);
+  } else if (push === 'failed') {
+    await retryAlone(db, outgoing, parts.clock.now());
+  } else {
+    await finishMessage(db, outgoing);
   }
-  return finishMessage(db, {
-    id,
-    email: mail === 'closed' ? null : message.member.email,
-    failure: { refused: 'refused', failed: 'undelivered' }[mail],
-  });
+  return null;
 }

@@ -3,7 +3,8 @@ import { MAIL_TIMEOUT_MS } from '../channels/mail.js';
 import { PUSH_TIMEOUT_MS } from '../channels/push.js';
 import { dropMessages, releaseMessages } from '../queries/deliveries.js';
 import { listOutgoing } from '../queries/inbox.js';
-import { leaseMessages } from '../queries/unscoped/outbox.js';
+import { leaseMessages, leaseProbe } from '../queries/unscoped/outbox.js';
+import { FIRST_GAP_MS } from '../rules/retries.js';
 
 // A club's turn ends at either of these. What it has not started by then goes
 // back, so nothing is sent on an old check of who is due it, or on a lapsed lease.
@@ -14,9 +15,11 @@ const TURN_MS = 200;
 const LONGEST_SEND_MS = PUSH_TIMEOUT_MS + MAIL_TIMEOUT_MS;
 const LEASE_MS = LONGEST_SEND_MS + 5000;
 
-async function* turnOf({ database, clock }, { club, ids, until }) {
+async function* turnOf({ database, clock }, lease) {
+  const { club, ids, lastIds, until, ...manner } = lease;
   const db = database.forClub(club);
   const waiting = await listOutgoing(db, ids, clock.now());
+  waiting.sort((a, b) => lastIds.includes(a.id) - lastIds.includes(b.id));
   const waitingIds = () => waiting.map(({ id }) => id);
   const outdated = ids.filter(
     id => !waiting.some(message => message.id === id),
@@ -29,7 +32,7 @@ async function* turnOf({ database, clock }, { club, ids, until }) {
   );
   try {
     while (waiting.length > 0 && clock.now() < endsAt)
-      yield { db, message: waiting.shift() };
+      yield { db, message: waiting.shift(), ...manner };
   } finally {
     if (waiting.length > 0) await releaseMessages(db, waitingIds(), until);
   }
@@ -37,15 +40,18 @@ async function* turnOf({ database, clock }, { club, ids, until }) {
 
 /** Yields due messages, each leased and just checked, until there are none. */
 export async function* dueMessages(parts) {
+  const { database, clock } = parts;
   let lastClubId = null;
   for (;;) {
-    const now = parts.clock.now();
+    const now = clock.now();
     const until = addMilliseconds(now, LEASE_MS);
-    const lease = await leaseMessages(
-      parts.database,
-      { lastClubId, most: TURN_MESSAGES, until },
-      now,
-    );
+    const restedAt = addMilliseconds(now, -FIRST_GAP_MS);
+    const lease =
+      (await leaseMessages(
+        database,
+        { lastClubId, most: TURN_MESSAGES, until },
+        now,
+      )) ?? (await leaseProbe(database, { restedAt, until }, now));
     if (!lease) return;
     yield* turnOf(parts, { ...lease, until });
     lastClubId = lease.club.id;

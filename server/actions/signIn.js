@@ -13,7 +13,7 @@ import { findClubByCode } from '../queries/unscoped/clubs.js';
 import { codeHashOf, grantFor, keyHashOf } from '../rules/attempts.js';
 import { accountsOf, isEmail } from '../rules/contacts.js';
 import { hashOf, newSignInCode } from '../rules/secrets.js';
-import { codeMail, codeSms } from '../views/signIn.js';
+import { codeSms } from '../views/signIn.js';
 import { spend } from './rateLimits.js';
 
 const CODE_MINUTES = 10;
@@ -70,11 +70,12 @@ export async function sendCode(call, { attempt, contact, codeChallenge }) {
   if (accounts.length > 0) {
     const { club } = db;
     const facts = { club, member: accounts[0], code, minutes: CODE_MINUTES };
-    const sending = isEmail(contact)
-      ? channels.codeMail.send(codeMail(facts))
-      : channels.sms.send(codeSms(facts));
     // Not awaited: a slower answer would give away that the address is known.
-    sending.catch(error => log.error({ err: error }, 'sign-in code not sent'));
+    if (isEmail(contact)) channels.codeMail.send(facts);
+    else
+      channels.sms
+        .send(codeSms(facts))
+        .catch(error => log.error({ err: error }, 'sign-in code not sent'));
   }
 }
 

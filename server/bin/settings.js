@@ -10,13 +10,13 @@ const address = (...protocols) =>
       test: value => !value || protocols.includes(URL.parse(value)?.protocol),
     });
 
-const count = max => {
+const count = (min, max) => {
   const message = ({ path }) =>
-    `${path} must be a whole number from 0 to ${max}`;
+    `${path} must be a whole number from ${min} to ${max}`;
   return number()
     .typeError(message)
     .integer(message)
-    .min(0, message)
+    .min(min, message)
     .max(max, message);
 };
 
@@ -39,9 +39,11 @@ const schema = object({
       SENDER,
       'MAIL_FROM must be like club@example.org or Our Club <club@example.org>',
     ),
-  PORT: count(65535).default(3000),
+  SMTP_CONNECTIONS: count(1, 20),
+  MAIL_PER_MINUTE: count(5, 60_000),
+  PORT: count(0, 65535).default(3000),
   HOST: string().default('127.0.0.1'),
-  TRUST_PROXY: count(10).default(0),
+  TRUST_PROXY: count(0, 10).default(0),
   LOG_LEVEL: string()
     .oneOf(['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'])
     .default('info'),
@@ -74,6 +76,8 @@ export function readSettings() {
     publicUrl: new URL(settings.PUBLIC_URL).origin,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
+    smtpConnections: settings.SMTP_CONNECTIONS,
+    mailPerMinute: settings.MAIL_PER_MINUTE,
     port: settings.PORT,
     host: settings.HOST,
     trustProxy: settings.TRUST_PROXY,

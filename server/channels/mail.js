@@ -1,53 +1,71 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import nodemailer from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
 import { inTime } from './inTime.js';
+import { createPace } from './pace.js';
 
-export const MAIL_CONNECTIONS = 5;
+// All that Microsoft 365 allows an account.
+export const MAIL_CONNECTIONS = 3;
 export const MAIL_TIMEOUT_MS = 30_000;
+
+const HANG_UP_MS = 250;
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-/**
- * Whether this recipient or this mail was turned down for good. A refused login
- * or sender is for the operator to put right, after which the mail can still go.
- */
-export const isRefusedForGood = ({ responseCode, command }) =>
-  responseCode >= 500 && ['RCPT TO', 'DATA'].includes(command);
+// A reader would decode =?…?= in a header, so an invisible joiner breaks it up.
+const asText = text => text.replaceAll('=?', '=\u2060?');
 
-/** Mail over one pool of SMTP connections. */
-export function createMailer({ smtpUrl, mailFrom }) {
+/** Mail over one pool of SMTP connections, in the order it is handed in. */
+export function createMailer({
+  smtpUrl,
+  mailFrom,
+  smtpConnections = MAIL_CONNECTIONS,
+  mailPerMinute,
+}) {
   const transport = nodemailer.createTransport(
     {
       url: smtpUrl,
       pool: true,
-      maxConnections: MAIL_CONNECTIONS,
+      maxConnections: smtpConnections,
       // Reconnecting is slow. A server that allows fewer says so, and is retried.
       maxMessages: 1000,
       requireTLS: !LOOPBACK.test(new URL(smtpUrl).hostname),
       connectionTimeout: 5000,
       greetingTimeout: 10_000,
       idleTimeout: 30_000,
+      socketTimeout: 40_000,
     },
     // The header keeps out-of-office answers away.
-    { from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } },
+    { headers: { 'Auto-Submitted': 'auto-generated' } },
   );
-  const inHand = new Set();
+  const [{ address }] = addressparser(mailFrom);
+  const pace = createPace(mailPerMinute);
+  let checked;
 
   return {
-    /** @param {{to: string, subject: string, text: string, html: string}} mail */
-    async send(mail) {
-      const sending = inTime(MAIL_TIMEOUT_MS, signal =>
-        transport.sendMail({ ...mail, signal }),
-      );
-      inHand.add(sending);
-      await sending.finally(() => inHand.delete(sending));
+    connections: smtpConnections,
+    pace,
+
+    /** Takes `{senderName, replyTo, to, subject, text, html}`. */
+    send: ({ senderName, subject, ...mail }) =>
+      inTime(MAIL_TIMEOUT_MS, async signal => {
+        await checked;
+        await pace.takeTurn(signal);
+        await transport.sendMail({
+          ...mail,
+          from: { name: asText(senderName), address },
+          subject: asText(subject),
+          signal,
+        });
+      }),
+
+    /** Connects and logs in. Its connection is not the pool's, so mail waits for it to end. */
+    verify() {
+      const checking = transport.verify();
+      checked = checking.catch(() => {}).then(() => sleep(HANG_UP_MS));
+      return checking;
     },
 
-    /** Connects and logs in, and sends nothing. */
-    verify: () => transport.verify(),
-
-    async close() {
-      await Promise.allSettled(inHand);
-      transport.close();
-    },
+    close: () => transport.close(),
   };
 }

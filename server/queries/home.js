@@ -1,4 +1,5 @@
 import { LATEST_ANNOUNCEMENTS, UNREAD_COUNT } from './announcements.js';
+import { MAIL_HELD_SINCE } from './deliveries.js';
 import { NEXT_MEETING, UNANSWERED_EVENTS } from './events.js';
 import { viewer } from './fragments.js';
 import { UNANSWERED_POLLS } from './polls.js';
@@ -9,6 +10,12 @@ const HOME = `
     ${UNANSWERED_POLLS} as polls, ${LATEST_ANNOUNCEMENTS} as announcements,
     ${UNREAD_COUNT} as "unreadCount", ${OWN_MONTHS} as months`;
 
+const SECRETARIAT_HOME = `${HOME}, ${MAIL_HELD_SINCE} as "mailHeldSince"`;
+
 /** Everything on Home, in one statement. `year` is the fiscal year's period. */
 export const findHome = (db, member, year, now) =>
-  db.one(HOME, { ...viewer(member), ...year, now });
+  db.one(member.role === 'secretariat' ? SECRETARIAT_HOME : HOME, {
+    ...viewer(member),
+    ...year,
+    now,
+  });

@@ -2,6 +2,7 @@ import { inEventAudience } from './audience.js';
 import { jsonRow } from './fragments.js';
 import { MEMBER_LANGUAGE } from './members.js';
 import { eventFacts } from './messageKinds.js';
+import { replyToOf } from './office.js';
 import { RESPONSE_FIELDS } from './responses.js';
 
 /** The member's token for the event, which is made if they have none. */
@@ -19,7 +20,7 @@ export async function ensureReplyToken(db, { eventId, memberId }) {
 /** What the reply page shows, while the member is in the event's audience. */
 export const findInvitation = (db, { eventId, memberId }, now) =>
   db.one(
-    `select m.name, ${MEMBER_LANGUAGE} as language,
+    `select m.name, ${MEMBER_LANGUAGE} as language, ${replyToOf('c')} as "replyTo",
        ${jsonRow(`select e.status, ${eventFacts('e')}`)} as event,
        ${jsonRow(`
          select ${RESPONSE_FIELDS} from responses r

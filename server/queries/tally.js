@@ -1,11 +1,5 @@
 import { inEventAudience, whySpared } from './audience.js';
-
-// A member who is signed in has the app's catch-up, whatever becomes of their mail.
-const WHY_UNREACHED = `case
-  when m.email is not null and m.mail_preference <> 'never' then failure.reason
-  when exists (select from sessions s where s.club_id = $club and s.member_id = m.id) then null
-  when m.email is null then 'noAddress'
-  else 'mailOff' end`;
+import { whyUnreached } from './reach.js';
 
 /** These columns of the seats that meet a condition, as a JSON list. */
 const listOf = (columns, condition) => `coalesce(array_to_json(
@@ -30,7 +24,7 @@ export const tallyOf = event => `(
       select min(run_at) from reminder_jobs where event_id = ${event}.id and state = 'queued'))
   from (
     select m.id as "memberId", m.name, m.phone, r.answer, r.via, r.comment, r.guests,
-      r.answered_at as "answeredAt", ${WHY_UNREACHED} as reason,
+      r.answered_at as "answeredAt", ${whyUnreached('m', 'failure')} as reason,
       case when r.answer is null then ${whySpared(event, 'm')} end as spared
     from members m
     left join responses r on r.event_id = ${event}.id and r.member_id = m.id

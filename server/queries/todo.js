@@ -1,3 +1,4 @@
+import { MAIL_HELD_SINCE } from './deliveries.js';
 import { jsonRows } from './fragments.js';
 
 /** What waits for the secretariat. */
@@ -6,6 +7,7 @@ export const findTodo = (db, now) =>
     `select count(*) as "pendingMakeups", min(k.date) as "oldestMakeupOn",
        exists (select from members where club_id = $club offset 1) as "hasMembers",
        exists (select from events where club_id = $club and starts_at > $now) as "hasComingEvents",
+       ${MAIL_HELD_SINCE} as "mailHeldSince",
        ${jsonRows(`
          select e.id, e.title, e.starts_at as "startsAt" from events e
          where e.club_id = $club and e.status = 'scheduled'

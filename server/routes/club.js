@@ -1,12 +1,13 @@
 import { withWas } from '../../common/edits.js';
 import { clubSettingsSchema } from '../../common/schemas/club.js';
 import { changeClubSettings } from '../actions/clubSettings.js';
+import { findReplyTo } from '../queries/office.js';
 
 export default [
   {
     route: 'GET /club',
     access: 'member',
-    handle: ({ db }) => db.club,
+    handle: async ({ db }) => ({ ...db.club, replyTo: await findReplyTo(db) }),
   },
   {
     route: 'PATCH /club',

@@ -1,13 +1,15 @@
 import { remindNow } from '../actions/eventMessages.js';
 import { whole } from '../queries/fragments.js';
 import { listMessages } from '../queries/inbox.js';
+import { noteCatchUp } from '../queries/reach.js';
 import { asNotification } from '../views/messages.js';
 
 export default [
   {
     route: 'GET /messages',
     access: 'member',
-    async handle({ db, member, now }) {
+    async handle({ db, member, sessionId, now }) {
+      if (!db.club.isDemo) await noteCatchUp(db, sessionId, now);
       const messages = await listMessages(db, member.id, now);
       return whole(messages.map(message => asNotification(message, db.club)));
     },

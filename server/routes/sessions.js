@@ -9,8 +9,17 @@ export default [
     access: 'public',
     query: clubCodeSchema,
     async handle(call) {
-      const { code, name, isDemo } = await lookUpClub(call, call.query.code);
-      return { code, name, isDemo };
+      const { code, name, isDemo, officeEmail, officePhone } = await lookUpClub(
+        call,
+        call.query.code,
+      );
+      return {
+        code,
+        name,
+        isDemo,
+        ...(officeEmail && { officeEmail }),
+        ...(officePhone && { officePhone }),
+      };
     },
   },
   {

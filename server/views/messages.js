@@ -1,5 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { APP_PATH } from '../../common/addresses.js';
+import { officeContactsOf } from '../../common/contactLinks.js';
 import { wordsFor } from '../../common/words.js';
 import { render } from './render.js';
 import { wordingOf } from './wording.js';
@@ -34,7 +35,16 @@ export function asNotification(message, club) {
   };
 }
 
-const plainText = ({ greeting, headline, lead, facts, text, links, footer }) =>
+const plainText = ({
+  greeting,
+  headline,
+  lead,
+  facts,
+  text,
+  links,
+  footer,
+  office,
+}) =>
   [
     greeting,
     lead.join('\n'),
@@ -48,10 +58,12 @@ const plainText = ({ greeting, headline, lead, facts, text, links, footer }) =>
     links.reply && `${links.reply.label}\n${links.reply.url}`,
     text,
     `${links.app.label}\n${links.app.url}`,
-    `-- \n${footer}`,
+    ['-- ', footer, ...office].join('\n'),
   ]
     .filter(Boolean)
     .join('\n\n');
+
+export const senderOf = ({ name, replyTo }) => ({ senderName: name, replyTo });
 
 export function asMail(message, club, publicUrl) {
   const { id, language, member, replyToken, subject } = message;
@@ -71,14 +83,21 @@ export function asMail(message, club, publicUrl) {
         url: `${publicUrl}${APP_PATH}/${wording.path}?club=${club.code}`,
       },
     },
-    footer: t(replyToken ? 'delivery.replyFooter' : 'delivery.footer', {
-      club: club.name,
-    }),
+    footer: [
+      t(replyToken ? 'delivery.replyFooter' : 'delivery.footer', {
+        club: club.name,
+      }),
+      t('office.answerMail'),
+    ].join('\n'),
+    office: officeContactsOf(club).map(
+      ({ kind, text }) => `${t(`office.${kind}`)}: ${text}`,
+    ),
   };
 
   return {
     // The same on each try, so that a mailbox can drop a mail that came twice.
     messageId: `<${id}@${new URL(publicUrl).hostname}>`,
+    ...senderOf(club),
     to: member.email,
     subject: t('delivery.title', {
       club: club.name,

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
+import { officeContactsOf } from '../../common/contactLinks.js';
 import { palette } from '../../common/palette.js';
 import { wordsFor } from '../../common/words.js';
 
@@ -10,4 +11,9 @@ const eta = new Eta({
 
 /** HTML from a template, which gets `t` and `format` in that language. */
 export const render = (template, language, facts) =>
-  eta.render(template, { ...wordsFor(language), palette, ...facts });
+  eta.render(template, {
+    ...wordsFor(language),
+    palette,
+    officeContactsOf,
+    ...facts,
+  });

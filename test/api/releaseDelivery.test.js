@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import { expect, test } from '@playwright/test';
 import { add } from 'date-fns/add';
 import { callerFor } from '../support/caller.js';
-import { signInByMail } from '../support/hostedLogin.js';
+import { openHostedLogin } from '../support/hostedLogin.js';
 import {
   addLiveClub,
   comingTimes,
@@ -10,7 +10,7 @@ import {
   unsentCount,
 } from '../support/liveClub.js';
 import { addMembers, readersOf } from '../support/mail.js';
-import { withRelease, withServer } from '../support/release.js';
+import { startRelease, withRelease, withServer } from '../support/release.js';
 
 const MEMBERS = 40;
 const REPLYING = 8;
@@ -84,12 +84,12 @@ test('SIGTERM finishes the replies and mail in hand, so none is lost or doubled'
   expect(readers).toHaveLength(MEMBERS);
 });
 
-test('kill -9 loses no accepted reply and no mail, and doubles at most 5', async () => {
+test('kill -9 loses no accepted reply and no mail, and doubles at most 3', async () => {
   const { readers, unheard } = await stopAmidWork('SIGKILL');
   expect(unheard).toHaveLength(REPLYING);
   unheard.forEach(count => expect([0, 1]).toContain(count));
   expect(new Set(readers).size).toBe(MEMBERS);
-  expect(readers.length).toBeLessThanOrEqual(MEMBERS + 5);
+  expect(readers.length).toBeLessThanOrEqual(MEMBERS + 3);
 });
 
 test('a recipient who stalls holds up neither that mailing nor a timed reminder', () =>
@@ -110,22 +110,54 @@ test('a recipient who stalls holds up neither that mailing nor a timed reminder'
     await expect.poll(readers).toBe('aiko,aiko,secretary,secretary,slow,slow');
   }));
 
-test('a mailing that fills every connection does not hold up a sign-in code', () =>
-  withRelease(async release => {
-    const { mailbox } = release;
-    const club = await addLiveClub(release);
-    await fillClub(club, 12);
-    const gate = createGate();
-    let begun = 0;
-    mailbox.screen = () => {
-      begun += 1;
-      return begun <= 5 && gate.opened;
-    };
-    await club.addMeeting(comingTimes());
-    await expect.poll(() => begun).toBe(5);
+for (const [connections, env] of [
+  [3, {}],
+  [1, { SMTP_CONNECTIONS: 1 }],
+]) {
+  test(`a mailing that fills its ${connections} connections gives the next to a sign-in code`, () =>
+    withRelease(
+      async release => {
+        const { mailbox } = release;
+        const club = await addLiveClub(release);
+        await fillClub(club, 12);
+        const gates = [];
+        mailbox.screen = to => {
+          if (to === club.secretary.email) return null;
+          gates.push(createGate());
+          return gates.at(-1).opened;
+        };
+        await club.addMeeting(comingTimes());
+        await expect.poll(() => gates).toHaveLength(connections);
 
-    const member = await signInByMail(release, club.code, 'm0@example.org');
-    expect(member.name).toBe('M0');
-    expect(await unsentCount(release)).toBe(12);
-    gate.open();
-  }));
+        const visit = await openHostedLogin(release.url, club.code);
+        await visit.submit({ contact: club.secretary.email });
+        // Any request that follows gives the code time to reach its queue.
+        await club.secretary.get('/home');
+        gates[0].open();
+        await expect
+          .poll(() => mailbox.received[1]?.subject)
+          .toContain('sign-in code');
+
+        mailbox.screen = null;
+        gates.forEach(({ open }) => open());
+        await expect.poll(() => mailbox.received).toHaveLength(13);
+        expect(mailbox.peakConnections).toBe(connections);
+      },
+      site => startRelease(site, env),
+    ));
+}
+
+test('mail goes no faster than the operator’s rate', () =>
+  withRelease(
+    async release => {
+      const club = await addLiveClub(release);
+      await fillClub(club, 5);
+      const begunAt = performance.now();
+      await club.addMeeting(comingTimes());
+      await expect
+        .poll(() => release.mailbox.received, { intervals: [20] })
+        .toHaveLength(5);
+      expect(performance.now() - begunAt).toBeGreaterThan(4 * 500);
+    },
+    site => startRelease(site, { MAIL_PER_MINUTE: 120 }),
+  ));

@@ -21,7 +21,7 @@ async function blamedFor(env) {
   const { code, stderr } = await runScript('start', env).catch(error => error);
   expect(code).toBe(1);
   expect(stderr).not.toMatch(/hunter2|^ +at /m);
-  return [...new Set(stderr.match(/\b([A-Z]+_[A-Z]+|PORT)\b/g))].sort();
+  return [...new Set(stderr.match(/\b([A-Z]+_[A-Z_]+|PORT)\b/g))].sort();
 }
 
 test('each missing setting is named', async () => {
@@ -38,8 +38,10 @@ test('each malformed setting is named, and no password is shown', async () => {
     DATABASE_URL: 'mysql://club:hunter2@127.0.0.1/club',
     LOG_LEVEL: 'loud',
     MAIL_FROM: 'Sakura Club',
+    MAIL_PER_MINUTE: 'slow',
     PORT: '65536',
     PUBLIC_URL: 'https://127.0.0.1/club',
+    SMTP_CONNECTIONS: '0',
     SMTP_URL: 'smtp:club:hunter2@127.0.0.1',
     TRUST_PROXY: 'true',
   };

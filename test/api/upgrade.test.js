@@ -14,7 +14,10 @@ import {
 
 /** Where today's results are meant to differ. CHANGELOG.md explains each one. */
 const DELIBERATE = {
-  answers: [],
+  answers: [
+    // Being signed in no longer counts as being reached.
+    /tally\.unreached\[(phoneOnly|ben)\] is new$/,
+  ],
   feeds: [],
   links: [],
   sendings: [],

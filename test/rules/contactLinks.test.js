@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { callLink, mailLink } from '../../utils/contactLinks.js';
+import { callLink, mailLink } from '../../common/contactLinks.js';
 
 for (const [phone, link] of [
   ['+81 90-0000-0001', 'tel:+819000000001'],

@@ -24,7 +24,8 @@ export const test = base.extend({
   async server({ databaseUrl, handedIn }, provide, testInfo) {
     const server = await startTestServer(databaseUrl, handedIn);
     await server.database.run(
-      'with counts as (delete from rate_counts) delete from clubs',
+      `with counts as (delete from rate_counts), hold as (delete from mail_hold)
+       delete from clubs`,
     );
     await provide(server);
     await server.stop();

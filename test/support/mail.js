@@ -14,9 +14,16 @@ export const nextReaders = async server => readersOf(await nextMail(server));
 export const replyLinkIn = ({ text }) =>
   /^http\S+\/r\/[\w-]{21}$/m.exec(text)?.[0];
 
-/** What a mailbox's `screen` throws to turn a recipient down. */
-export const smtpRefusal = responseCode =>
-  Object.assign(new Error('Not taken'), { responseCode });
+export function readersAfter(server, duration) {
+  server.clock.advance(duration);
+  return nextReaders(server);
+}
+
+export const unreachedAt = async (club, { id }) =>
+  (await club.secretary.get(`/events/${id}`)).tally.unreached;
+
+export const heldSince = async club =>
+  (await club.secretary.get('/todo')).mailHeldSince;
 
 export const addMembers = (club, names) =>
   Promise.all(names.map(name => club.addMember(name)));

@@ -1,0 +1,16 @@
+/**
+ * The address at which a club's members reach its secretariat: the office's, or
+ * else that of the longest-standing member of it. It is for members' eyes only.
+ */
+export const replyToOf = club => `coalesce(${club}.office_email, (
+  select secretary.email from members secretary
+  where secretary.club_id = ${club}.id and not ${club}.is_demo
+    and secretary.role = 'secretariat' and secretary.active and secretary.email is not null
+  order by secretary.joined_on, secretary.sort_key, secretary.id limit 1))`;
+
+export async function findReplyTo(db) {
+  const { replyTo } = await db.one(
+    `select ${replyToOf('c')} as "replyTo" from clubs c where c.id = $club`,
+  );
+  return replyTo;
+}
