@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import {
   answerPoll,
@@ -12,15 +13,26 @@ import { useHasPassed } from './clubTime.js';
 import { useListed } from './listed.js';
 import { usePages, useRead } from './read.js';
 
+const COUNTS_REFRESH_MS = 3000;
+
 export const usePolls = () =>
   usePages({ queryKey: ['polls'], getPage: getPolls });
 
-export const usePoll = id =>
+export const usePoll = (id, options) =>
   useRead({
     ...useListed(['polls'], id),
     queryKey: ['poll', id],
     queryFn: () => getPoll(id),
     enabled: Boolean(id),
+    ...options,
+  });
+
+/** A poll whose counts keep themselves fresh while marks can still come. */
+export const useLivePoll = id =>
+  usePoll(id, {
+    enabled: useIsFocused(),
+    refetchInterval: ({ state: { data } }) =>
+      data?.status === 'open' ? COUNTS_REFRESH_MS : false,
   });
 
 /** A poll closes on time even while it is on screen, or read offline. */

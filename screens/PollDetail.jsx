@@ -6,12 +6,12 @@ import {
   PollCard,
 } from '../components/PollDetail/index.js';
 import { useIsSecretariat } from '../hooks/account.js';
-import { usePoll } from '../hooks/polls.js';
+import { useLivePoll } from '../hooks/polls.js';
 
 function PollDetail({ route }) {
   const isSecretariat = useIsSecretariat();
   return (
-    <Screen query={usePoll(route.params.id)}>
+    <Screen query={useLivePoll(route.params.id)}>
       {poll => (
         <>
           <PollCard poll={poll} />

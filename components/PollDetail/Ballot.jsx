@@ -5,7 +5,7 @@ import {
 import { useAnswerPoll, usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
 import { markOn, withMark } from '../../utils/polls.js';
-import { Banner, Button, Form, Problem } from '../global/index.js';
+import { Banner, Button, Form, Problem, Text } from '../global/index.js';
 import Candidate from './Candidate.jsx';
 
 /** A poll's dates, with the member's marks on them. */
@@ -22,10 +22,15 @@ function Ballot({ poll }) {
       mutation={answer}
       guarded={canAnswer}
     >
-      {({ values, errors, setFieldValue, isSubmitting, submitForm }) => (
+      {({ values, errors, dirty, setFieldValue, isSubmitting, submitForm }) => (
         <>
           {status === 'open' && !canAnswer && (
             <Banner text={t('polls.notAsked')} />
+          )}
+          {canAnswer && (
+            <Text color="muted" className="px-1">
+              {t('polls.markHint')}
+            </Text>
           )}
           {poll.candidates.map(candidate => (
             <Candidate
@@ -37,7 +42,7 @@ function Ballot({ poll }) {
                 canAnswer ? values.answers : poll.myAnswers,
                 candidate,
               )}
-              disabled={!canAnswer || isSubmitting}
+              disabled={!canAnswer}
               onMark={mark =>
                 setFieldValue(
                   'answers',
@@ -53,6 +58,11 @@ function Ballot({ poll }) {
               busy={isSubmitting}
               onPress={submitForm}
             />
+          )}
+          {canAnswer && dirty && (
+            <Text color="waitingDeep" className="text-center">
+              {t('events.changeUnsaved')}
+            </Text>
           )}
         </>
       )}

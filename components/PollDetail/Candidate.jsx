@@ -33,7 +33,7 @@ function Candidate({ poll, status, candidate, mark, disabled, onMark }) {
         }))}
         value={mark}
         disabled={disabled}
-        onChange={onMark}
+        onChange={tapped => onMark(tapped === mark ? null : tapped)}
       />
       {isSecretariat && <CandidateTools poll={poll} candidate={candidate} />}
     </View>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { marks } from '../../common/schemas/polls.js';
+import { useHasPassed } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
 import { markSigns } from '../../utils/polls.js';
 import { Button, NameList } from '../global/index.js';
@@ -10,11 +11,15 @@ import FixDate from './FixDate.jsx';
 function CandidateTools({ poll, candidate }) {
   const { t } = useWords();
   const [showsNames, setShowsNames] = useState(false);
+  const passed = useHasPassed(candidate.startsAt);
+  const canFix = poll.status !== 'fixed' && !passed;
+  const hasNames = candidate.marks?.length > 0;
+  if (!canFix && !hasNames) return null;
 
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        {candidate.marks?.length > 0 && (
+        {hasNames && (
           <Button
             look="plain"
             icon={showsNames ? 'chevron-up' : 'chevron-down'}
@@ -24,9 +29,7 @@ function CandidateTools({ poll, candidate }) {
             className="shrink grow basis-half"
           />
         )}
-        {poll.status !== 'fixed' && (
-          <FixDate poll={poll} candidate={candidate} />
-        )}
+        {canFix && <FixDate poll={poll} candidate={candidate} />}
       </View>
       {showsNames &&
         marks.map(mark => (

@@ -1,10 +1,6 @@
 import { button, field, openTab, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
-import { aPoll, marking } from '../support/polls.js';
-
-const dateCard = (page, day) => page.getByRole('group', { name: day });
-const mark = (page, day, name) =>
-  dateCard(page, day).getByRole('radio', { name });
+import { aPoll, dateCard, mark, marking } from '../support/polls.js';
 
 test('9. Poll to event', async ({ club, open }) => {
   const poll = await club.secretary.post('/polls', aPoll());

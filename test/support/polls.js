@@ -11,11 +11,16 @@ export const aPoll = (facts = {}) => ({
 /** The body that gives a poll's dates these marks, in order. Null leaves one blank. */
 export const marking = ({ candidates }, ...marks) => ({
   answers: marks
-    .map((mark, i) => ({ candidateId: candidates[i].id, mark }))
-    .filter(({ mark }) => mark),
+    .map((given, i) => ({ candidateId: candidates[i].id, mark: given }))
+    .filter(answer => answer.mark),
 });
 
 export const fixDate = (secretary, poll, index) =>
   secretary.post(`/polls/${poll.id}/fix`, {
     candidateId: poll.candidates[index].id,
   });
+
+export const dateCard = (page, day) => page.getByRole('group', { name: day });
+
+export const mark = (page, day, name) =>
+  dateCard(page, day).getByRole('radio', { name });
