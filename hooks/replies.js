@@ -1,23 +1,45 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  useMutationState,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { sendReply } from '../services/events.js';
-import { showSuccess } from '../services/feedback.js';
+import { showToast } from '../services/feedback.js';
+import { describeReply } from '../utils/replies.js';
+import { useWords } from './words.js';
 
-export function useReply(eventId) {
+export function useReply({ id, myResponse: shown }) {
+  const { t } = useWords();
   const client = useQueryClient();
   return useMutation({
-    mutationFn: reply => sendReply(eventId, reply),
+    mutationKey: ['reply', id],
+    mutationFn: reply => sendReply(id, reply),
     // Two quick taps reach the server in their order.
-    scope: { id: eventId },
-    onSuccess(myResponse) {
+    scope: { id },
+    onMutate: ({ answer = shown?.answer }) => ({ expected: answer }),
+    onSuccess(saved, sent, { expected }) {
+      const { guestsCleared, ...myResponse } = saved;
       // Written in at once, or the old answer would show until the next read.
       const answered = event =>
-        event?.id === eventId ? { ...event, myResponse } : event;
-      client.setQueryData(['event', eventId], answered);
+        event?.id === id ? { ...event, myResponse } : event;
+      client.setQueryData(['event', id], answered);
       client.setQueryData(
         ['home'],
         home => home && { ...home, nextMeeting: answered(home.nextMeeting) },
       );
-      showSuccess(`events.replied.${myResponse.answer}`);
+      const topic = saved.answer === expected ? 'replied' : 'changedMeanwhile';
+      showToast('success', describeReply(t, saved, `events.${topic}`));
     },
   });
+}
+
+/** How many guests a recent reply from this device took off, if none have come back. */
+export function useClearedGuests({ id, myResponse }) {
+  const replies = useMutationState({
+    filters: { mutationKey: ['reply', id], status: 'success' },
+    select: ({ state }) => state.data,
+  });
+  if (myResponse?.guests) return 0;
+  const last = replies.findLast(saved => saved.guests || saved.guestsCleared);
+  return last?.guestsCleared ?? 0;
 }

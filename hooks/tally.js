@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { showSuccess } from '../services/feedback.js';
+import { showSuccess, showToast } from '../services/feedback.js';
 import { enterReply, remindNow } from '../services/tally.js';
+import { describeReply } from '../utils/replies.js';
+import { useWords } from './words.js';
 
 export const useRemindNow = eventId =>
   useMutation({
@@ -9,8 +11,11 @@ export const useRemindNow = eventId =>
       showSuccess('tally.reminded', { count: reminded }),
   });
 
-export const useEnterReply = (eventId, memberId) =>
-  useMutation({
+export function useEnterReply(eventId, { memberId, name }) {
+  const { t } = useWords();
+  return useMutation({
     mutationFn: reply => enterReply(eventId, memberId, reply),
-    meta: { done: 'general.saved' },
+    onSuccess: saved =>
+      showToast('success', describeReply(t, saved, 'tally.entered', { name })),
   });
+}

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { platform } from '../platform/current.js';
 import { restored } from '../redux/store.js';
 import { describeFailure } from '../utils/failures.js';
+import { describeReply } from '../utils/replies.js';
 import { currentWords } from './feedback.js';
 import { anonymously, http } from './http.js';
 import { notify } from './notifications.js';
@@ -36,7 +37,7 @@ const post = ({ message, answer, tappedAt }) =>
 
 function describeOutcome({ saved, refusal } = {}) {
   const { t } = currentWords();
-  if (saved) return t(`events.replied.${saved.answer}`);
+  if (saved) return describeReply(t, saved, 'events.replied');
   return refusal ? describeFailure(t, refusal) : t('notifications.replyKept');
 }
 

@@ -19,6 +19,19 @@ export default {
       attend: 'Saved: you will attend',
       absent: 'Saved: you will be absent',
     },
+    changedMeanwhile: {
+      attend: 'Saved. Meanwhile your answer was changed to Attend',
+      absent: 'Saved. Meanwhile your answer was changed to Absent',
+    },
+    guestsCleared: {
+      one: 'Answering Absent removed 1 guest',
+      other: 'Answering Absent removed %{count} guests',
+    },
+    restoreGuests: {
+      one: 'Put my guest back',
+      other: 'Put my %{count} guests back',
+    },
+    changeUnsaved: 'This change is not saved yet',
     replyBy: 'Reply by %{time}',
     repliesClosed: 'Deadline passed (%{time})',
     comment: 'Comment (optional)',
@@ -76,6 +89,15 @@ export default {
       attend: '「出席」で受け付けました',
       absent: '「欠席」で受け付けました',
     },
+    changedMeanwhile: {
+      attend: '保存しました。なお、回答は「出席」に変更されています',
+      absent: '保存しました。なお、回答は「欠席」に変更されています',
+    },
+    guestsCleared: {
+      other: '「欠席」の回答により、同伴ゲスト%{count}名を取り消しました',
+    },
+    restoreGuests: { other: '同伴ゲスト%{count}名を元に戻す' },
+    changeUnsaved: 'この変更はまだ保存されていません',
     replyBy: '回答期限 %{time}',
     repliesClosed: '回答は締め切りました（%{time}）',
     comment: 'コメント（任意）',

@@ -15,6 +15,10 @@ export default {
     },
     find: 'Find a name',
     phonedHint: 'Tap a name to enter a phoned reply.',
+    entered: {
+      attend: 'Saved: %{name} will attend',
+      absent: 'Saved: %{name} will be absent',
+    },
     replyFor: 'Reply for %{name}',
     answer: 'Answer',
     invitesAt: 'The invitation goes on %{time}',
@@ -64,6 +68,10 @@ export default {
     },
     find: '氏名で検索',
     phonedHint: '電話などで受けた回答は、氏名を押して入力できます。',
+    entered: {
+      attend: '%{name}さんを「出席」で保存しました',
+      absent: '%{name}さんを「欠席」で保存しました',
+    },
     replyFor: '%{name}さんの回答を入力',
     answer: '出欠',
     invitesAt: '案内の送信予定 %{time}',

@@ -1,3 +1,4 @@
+import { withWas } from '../edits.js';
 import { limits } from '../limits.js';
 import { choice, record, REQUIRED, text, wholeNumber } from './fields.js';
 
@@ -9,6 +10,15 @@ export const responseSchema = record({
   answer: choice(answers).required(REQUIRED),
   comment: text(limits.comment),
   guests: wholeNumber(0, limits.guests),
+});
+
+export const noteSchema = responseSchema.omit(['answer']);
+
+/** An edit, which says what its fields `was`, can leave the answer as it stands. */
+export const replyEditSchema = withWas(responseSchema).shape({
+  answer: choice(answers).when('was', ([was], answer) =>
+    was ? answer : answer.required(REQUIRED),
+  ),
 });
 
 export const tokenReplySchema = record({

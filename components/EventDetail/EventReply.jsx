@@ -1,4 +1,6 @@
-import { responseSchema } from '../../common/schemas/responses.js';
+import { useRef } from 'react';
+import { noteSchema } from '../../common/schemas/responses.js';
+import { useTakesReplies } from '../../hooks/events.js';
 import { useReply } from '../../hooks/replies.js';
 import { useWords } from '../../hooks/words.js';
 import {
@@ -13,17 +15,27 @@ import ReplyNote from './ReplyNote.jsx';
 /** The event's card, and the member's reply to it. */
 function EventReply({ event }) {
   const { t, format } = useWords();
-  const reply = useReply(event.id);
-  const { answer, comment, guests = 0 } = event.myResponse ?? {};
+  const reply = useReply(event);
+  const open = useTakesReplies(event);
+  const saved = event.myResponse;
+  // The answer is no field of the form, so only a tap on it ever sends one.
+  const tapped = useRef();
+  const mutateAsync = edit =>
+    reply.mutateAsync({ ...edit, answer: tapped.current });
+  const sender = submitForm => chosen => {
+    tapped.current = chosen;
+    submitForm();
+  };
 
   return (
     <Form
-      schema={responseSchema}
-      initialValues={{ answer, comment: comment ?? '', guests }}
-      mutation={reply}
-      guarded={false}
+      editing
+      schema={noteSchema}
+      initialValues={{ guests: 0, ...saved, comment: saved?.comment ?? '' }}
+      mutation={{ mutateAsync }}
+      guarded={open}
     >
-      {({ setFieldValue, submitForm }) => (
+      {({ submitForm }) => (
         <>
           <Hero
             eyebrow={t(`events.type.${event.type}`)}
@@ -45,13 +57,13 @@ function EventReply({ event }) {
               <ReplyButtons
                 event={event}
                 reply={reply}
-                onAnswer={chosen =>
-                  setFieldValue('answer', chosen, false).then(submitForm)
-                }
+                onAnswer={sender(submitForm)}
               />
             )}
           </Hero>
-          {event.inAudience && <ReplyNote event={event} />}
+          {event.inAudience && (
+            <ReplyNote saved={saved} open={open} onSave={sender(submitForm)} />
+          )}
         </>
       )}
     </Form>

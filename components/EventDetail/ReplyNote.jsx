@@ -1,7 +1,5 @@
 import { useFormikContext } from 'formik';
 import { limits } from '../../common/limits.js';
-import { useTakesReplies } from '../../hooks/events.js';
-import { useLeaveGuard } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import {
   Button,
@@ -13,16 +11,9 @@ import {
 } from '../global/index.js';
 
 /** The comment and guests that go with an answer. */
-function ReplyNote({ event }) {
+function ReplyNote({ saved, open, onSave }) {
   const { t } = useWords();
-  const open = useTakesReplies(event);
-  const { values, initialValues, isSubmitting, setFieldValue, submitForm } =
-    useFormikContext();
-  const saved = event.myResponse;
-  const changed =
-    values.comment !== initialValues.comment ||
-    values.guests !== initialValues.guests;
-  useLeaveGuard(open && changed);
+  const { values, dirty, isSubmitting } = useFormikContext();
 
   if (!open) {
     return (
@@ -49,21 +40,22 @@ function ReplyNote({ event }) {
         label={t('events.comment')}
         hint={t(saved ? 'events.commentPrivate' : 'events.commentHint')}
       />
-      {saved?.answer !== 'absent' && (
+      {(saved?.answer !== 'absent' || values.guests > 0) && (
         <StepperField
           name="guests"
           label={t('events.guests')}
           max={limits.guests}
         />
       )}
-      {saved && changed && (
-        <Button
-          label={t('general.save')}
-          busy={isSubmitting}
-          onPress={() =>
-            setFieldValue('answer', saved.answer, false).then(submitForm)
-          }
-        />
+      {saved && dirty && (
+        <>
+          <Text color="waitingDeep">{t('events.changeUnsaved')}</Text>
+          <Button
+            label={t('general.save')}
+            busy={isSubmitting}
+            onPress={() => onSave()}
+          />
+        </>
       )}
     </Panel>
   );

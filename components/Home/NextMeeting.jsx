@@ -14,7 +14,7 @@ import NoMeeting from './NoMeeting.jsx';
 function NextMeeting({ event }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const reply = useReply(event?.id);
+  const reply = useReply(event ?? {});
 
   if (!event) return <NoMeeting />;
   return (

@@ -7,11 +7,12 @@ import PhonedFields from './PhonedFields.jsx';
 /** The secretariat enters a reply that a member gave some other way. */
 function PhonedReply({ eventId, entry, onClose }) {
   const { t } = useWords();
-  const { memberId, name, answer, comment, guests } = entry;
-  const save = useEnterReply(eventId, memberId);
+  const { name, answer, comment, guests } = entry;
+  const save = useEnterReply(eventId, entry);
 
   return (
     <DialogForm
+      editing
       title={t('tally.replyFor', { name })}
       schema={responseSchema}
       initialValues={{ answer, comment: comment ?? '', guests: guests ?? 0 }}

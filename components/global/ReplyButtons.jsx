@@ -3,6 +3,7 @@ import { answers } from '../../common/schemas/responses.js';
 import { useTakesReplies } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
 import Button from './Button.jsx';
+import ClearedGuests from './ClearedGuests.jsx';
 import HeroLine from './HeroLine.jsx';
 
 const icons = { attend: 'checkmark-circle', absent: 'close-circle' };
@@ -46,6 +47,7 @@ function ReplyButtons({
           })}
         </View>
       )}
+      {open && <ClearedGuests event={event} reply={reply} />}
     </>
   );
 }

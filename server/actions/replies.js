@@ -1,11 +1,20 @@
 import { Refusal } from '../../common/Refusal.js';
-import { findResponse, upsertResponse } from '../queries/responses.js';
+import { responseSchema } from '../../common/schemas/responses.js';
+import {
+  findResponse,
+  lockResponse,
+  upsertResponse,
+} from '../queries/responses.js';
 import { findReplyToken } from '../queries/unscoped/replyTokens.js';
+import { settleEdit } from '../rules/edits.js';
 import { refuseUnknownToken } from './rateLimits.js';
 
-/** Saves a reply, however it came, and returns the answer that now stands. */
+/**
+ * Saves a reply, however it came, and returns the answer that now stands, with
+ * `guestsCleared` if it took any off.
+ */
 export async function saveReply(db, { tappedMsAgo = 0, ...reply }, now) {
-  const { status, open, response } = await upsertResponse(
+  const { status, open, response, earlierGuests } = await upsertResponse(
     db,
     {
       ...reply,
@@ -16,7 +25,29 @@ export async function saveReply(db, { tappedMsAgo = 0, ...reply }, now) {
   );
   if (status === 'cancelled') throw new Refusal('eventCancelled');
   if (!open) throw new Refusal('deadlinePassed');
-  return response ?? findResponse(db, reply);
+  if (!response) return findResponse(db, reply);
+  const guestsCleared =
+    reply.answer === 'absent' && (reply.guests ?? earlierGuests);
+  return guestsCleared ? { ...response, guestsCleared } : response;
+}
+
+/** With `was`, saves a reply only if it undoes nobody else's change. */
+export function editReply(db, { was, ...reply }, now) {
+  const needsStored = !reply.answer || Object.keys(was ?? {}).length > 0;
+  if (!needsStored) return saveReply(db, reply, now);
+
+  return db.transaction(async tx => {
+    const stored = (await lockResponse(tx, reply)) ?? {};
+    const { answer = stored.answer } = reply;
+    if (!answer) throw new Refusal('notFound');
+    // Someone absent has no guests to disagree about.
+    const { guests, ...guestless } = stored;
+    settleEdit(responseSchema, answer === 'absent' ? guestless : stored, {
+      ...reply,
+      was,
+    });
+    return saveReply(tx, { ...reply, answer }, now);
+  });
 }
 
 /** Whose reply token this is: `{db, eventId, memberId}`. */

@@ -15,8 +15,8 @@ const LOCKED_IF_UNINVITED = `
 
 /**
  * Saves a reply if the event takes it and no newer one stands. Returns the
- * event's `status` and `open`, and the `response` if it was written.
- * A comment or guests left undefined stay as they were.
+ * event's `status` and `open`, the `response` if it was written, and an absent
+ * member's `earlierGuests`. A comment or guests left undefined stay as they were.
  */
 export const upsertResponse = (db, reply, now) =>
   db.one(
@@ -42,13 +42,25 @@ export const upsertResponse = (db, reply, now) =>
        where $via = 'notification' and exists (select from saved)
          and event_id = $eventId and member_id = $memberId and used_at is null
      )
-     select status, open, ${jsonRow('select * from saved')} as response from target`,
+     select status, open, ${jsonRow('select * from saved')} as response,
+       (select guests from responses
+        where $answer = 'absent' and event_id = $eventId and member_id = $memberId) as "earlierGuests"
+     from target`,
     { ...reply, keepsComment: reply.comment === undefined, now },
   );
 
+const SELECT_RESPONSE = `
+  select ${RESPONSE_FIELDS} from responses r
+  where r.club_id = $club and r.event_id = $eventId and r.member_id = $memberId`;
+
 export const findResponse = (db, { eventId, memberId }) =>
-  db.maybe(
-    `select ${RESPONSE_FIELDS} from responses r
-     where r.club_id = $club and r.event_id = $eventId and r.member_id = $memberId`,
-    { eventId, memberId },
+  db.maybe(SELECT_RESPONSE, { eventId, memberId });
+
+/** The event goes first, as it does for a reply that this may have to wait for. */
+export async function lockResponse(db, { eventId, memberId }) {
+  await db.run(
+    'select from events where club_id = $club and id = $eventId for share',
+    { eventId },
   );
+  return db.maybe(`${SELECT_RESPONSE} for update`, { eventId, memberId });
+}

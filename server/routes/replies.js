@@ -1,8 +1,8 @@
 import {
-  responseSchema,
+  replyEditSchema,
   tokenReplySchema,
 } from '../../common/schemas/responses.js';
-import { replyByToken, saveReply } from '../actions/replies.js';
+import { editReply, replyByToken } from '../actions/replies.js';
 
 export default [
   {
@@ -14,10 +14,10 @@ export default [
   {
     route: 'PUT /events/:id/response',
     access: 'member',
-    body: responseSchema,
+    body: replyEditSchema,
     transaction: false,
     handle: ({ db, member, params, body, now }) =>
-      saveReply(
+      editReply(
         db,
         { ...body, eventId: params.id, memberId: member.id, via: 'app' },
         now,
@@ -26,10 +26,10 @@ export default [
   {
     route: 'PUT /events/:id/responses/:memberId',
     access: 'secretariat',
-    body: responseSchema,
+    body: replyEditSchema,
     transaction: false,
     handle: ({ db, params: { id, memberId }, body, now }) =>
-      saveReply(
+      editReply(
         db,
         { ...body, eventId: id, memberId, via: 'secretariat' },
         now,

@@ -136,3 +136,33 @@ test('someone who replied before the invitation hears of a change and a cancella
     { to: aiko.email, subject: expect.stringMatching(/cancelled/i) },
   ]);
 });
+
+test('an edit leaves what it does not name, and stops at what another has changed', async ({
+  server,
+  invited: { aiko, path, tap },
+}) => {
+  const edit = body => aiko.tries.put(`${path}/response`, body);
+  const late = { comment: 'Late', was: { comment: null } };
+  expect((await edit(late)).status).toBe(404);
+
+  await edit({ answer: 'attend', guests: 3 });
+  expect((await edit({ comment: 'Late' })).status).toBe(400);
+  expect((await edit(late)).body).toMatchObject({
+    answer: 'attend',
+    comment: 'Late',
+    guests: 3,
+  });
+  expect(await edit({ guests: 1, was: { guests: 0 } })).toMatchObject({
+    status: 409,
+    body: { code: 'editedMeanwhile', current: { guests: 3 } },
+  });
+
+  expect((await tap('absent')).body).toMatchObject({ guestsCleared: 3 });
+  expect((await edit({ guests: 4, was: { guests: 3 } })).body).toMatchObject({
+    answer: 'absent',
+    guests: 0,
+    guestsCleared: 4,
+  });
+  server.clock.set('2027-04-12T12:00:01+09:00');
+  expect((await edit(late)).body.code).toBe('deadlinePassed');
+});

@@ -7,7 +7,12 @@ export const on =
 
 export const YEAR = { from: '2026-07-01', to: '2027-06-30' };
 
-export const REPLY = { answer: 'attend', comment: 'A little late', guests: 1 };
+export const REPLY = {
+  answer: 'attend',
+  comment: 'A little late',
+  guests: 1,
+  was: {},
+};
 
 export const VISIT = {
   visitedClub: 'Hillside Club',
