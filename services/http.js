@@ -17,6 +17,7 @@ const write = ({ send = sendOnce, ...request }) => send(request);
  * When the answer to a write is lost, they find out what happened first.
  */
 export const http = {
+  getUri: apiClient.getUri,
   get: apiClient.get,
   put: (url, data, config) =>
     write({ method: 'PUT', url, data, ...repeatable, ...config }),
