@@ -1,4 +1,4 @@
-import { Screen } from '../components/global/index.js';
+import { MailHeld, Screen } from '../components/global/index.js';
 import {
   Ballot,
   ManagePoll,
@@ -6,14 +6,17 @@ import {
   PollCard,
 } from '../components/PollDetail/index.js';
 import { useIsSecretariat } from '../hooks/account.js';
+import { useMailHeldSince } from '../hooks/office.js';
 import { useLivePoll } from '../hooks/polls.js';
 
 function PollDetail({ route }) {
   const isSecretariat = useIsSecretariat();
+  const mailHeldSince = useMailHeldSince();
   return (
     <Screen query={useLivePoll(route.params.id)}>
       {poll => (
         <>
+          <MailHeld since={mailHeldSince} />
           <PollCard poll={poll} />
           <Ballot key={poll.id} poll={poll} />
           <NotAnswered members={poll.notAnswered} />
