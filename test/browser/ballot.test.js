@@ -1,4 +1,5 @@
-import { button, text, whileDelayed } from '../support/browser.js';
+import { holdAnswer } from '../support/badLine.js';
+import { button, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 import { aPoll, dateCard, mark, marking } from '../support/polls.js';
 
@@ -15,10 +16,10 @@ test('counts refresh around marks not yet saved, and any mark can be blanked', a
   await mark(page, 'Wed 21 Apr', 'No').click();
   await club.secretary.put(`${path}/answers`, marking(poll, 'yes'));
   await expect(mark(page, 'Tue 20 Apr', '○ 2')).toBeChecked();
-  await whileDelayed(page, '**/answers', async () => {
-    await button(page, 'Save my answers').click();
-    await mark(page, 'Tue 20 Apr', 'Yes').click();
-  });
+  const answer = await holdAnswer(page, `${path}/answers`);
+  await button(page, 'Save my answers').click();
+  await mark(page, 'Tue 20 Apr', 'Yes').click();
+  await answer.pass();
   await expect(mark(page, 'Wed 21 Apr', '× 0')).not.toBeChecked();
   await expect(button(page, 'Save my answers')).toBeEnabled();
   await expect(mark(page, 'Tue 20 Apr', '○ 2')).not.toBeChecked();

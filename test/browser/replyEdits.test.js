@@ -1,10 +1,5 @@
-import {
-  button,
-  field,
-  radio,
-  text,
-  whileDelayed,
-} from '../support/browser.js';
+import { holdAnswer } from '../support/badLine.js';
+import { button, field, radio, text } from '../support/browser.js';
 import { expect, test as base } from '../support/fixtures.js';
 
 const test = base.extend({
@@ -33,12 +28,12 @@ test('what is typed while Attend is on its way is kept, and shown as unsaved', a
   open,
 }) => {
   const page = await open(aiko, path);
-  await whileDelayed(page, '**/response', async () => {
-    await button(page, 'Attend').click();
-    await stands({ answer: 'attend' });
-    await button(page, 'Guests: one more').click();
-    await field(page, 'Comment (optional)').fill('With my wife');
-  });
+  const answer = await holdAnswer(page, `/${path}/response`);
+  await button(page, 'Attend').click();
+  await stands({ answer: 'attend' });
+  await button(page, 'Guests: one more').click();
+  await field(page, 'Comment (optional)').fill('With my wife');
+  await answer.pass();
   await says(page, 'Saved: you will attend');
   await expect(text(page, 'This change is not saved yet')).toBeVisible();
   await button(page, 'Save').click();
@@ -89,16 +84,16 @@ test('saving a comment leaves the guests and the answer that were entered meanwh
 });
 
 test('a slip onto Absent says what became of the guests, and offers them back', async ({
-  meeting: { aiko, enter, stands },
+  meeting: { aiko, path, enter, stands },
   open,
 }) => {
   const page = await open(aiko);
   await expect(text(page, 'Not answered')).toBeVisible();
   await enter({ answer: 'attend', guests: 3 });
-  await whileDelayed(page, '**/response', async () => {
-    await button(page, 'Absent').click();
-    await button(page, 'Attend').click();
-  });
+  const answer = await holdAnswer(page, `/${path}/response`);
+  await button(page, 'Absent').click();
+  await button(page, 'Attend').click();
+  await answer.pass();
   await says(page, 'Saved: you will attend');
   await expect(text(page, 'Answering Absent removed 3 guests')).toBeVisible();
 
@@ -109,18 +104,23 @@ test('a slip onto Absent says what became of the guests, and offers them back', 
 });
 
 test('a reply whose answer is lost is reported as saved', async ({
-  meeting: { aiko, stands },
+  meeting: { aiko, path, stands },
   open,
 }) => {
   const page = await open(aiko);
-  await page.route(
-    '**/response',
-    route => route.fetch().then(() => route.abort('timedout')),
-    { times: 1 },
-  );
+  const answer = await holdAnswer(page, `/${path}/response`);
   await button(page, 'Attend').click();
+  await answer.drop();
   await says(page, 'Saved: you will attend');
   await stands({ answer: 'attend' });
+
+  // With every answer lost, reading again still shows what stands.
+  await page.route('**/response', route =>
+    route.fetch().then(() => route.abort('timedout')),
+  );
+  await button(page, 'Absent').click();
+  await expect(text(page, 'Attending')).toBeHidden();
+  await expect(text(page, 'Could not save')).toBeHidden();
 });
 
 test('a phoned reply undoes nothing that the member has said meanwhile', async ({

@@ -6,10 +6,12 @@ export async function holdAnswer(page, path) {
   const url = new URL(path, page.url()).href;
   let hold;
   const held = new Promise(resolve => {
-    hold = async route =>
-      route.request().method() === 'GET'
-        ? route.fallback()
-        : resolve([route, await route.fetch()]);
+    let taken = false;
+    hold = async route => {
+      if (taken || route.request().method() === 'GET') return route.fallback();
+      taken = true;
+      return resolve([route, await route.fetch()]);
+    };
   });
   await page.route(url, hold);
   const end = finish => async () => {

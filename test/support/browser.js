@@ -32,17 +32,3 @@ export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-/** A slow line: the server gets these requests at once, and the page its answers after `work`. */
-export async function whileDelayed(page, url, work) {
-  let release;
-  const released = new Promise(resolve => {
-    release = resolve;
-  });
-  await page.route(url, async route => {
-    const response = await route.fetch();
-    await released;
-    await route.fulfill({ response });
-  });
-  await work().finally(release);
-}
