@@ -1,8 +1,10 @@
 import { RateCard } from '../components/Attendance/index.js';
 import { Loaded, MailHeld, Screen } from '../components/global/index.js';
 import {
+  CancelledMeetings,
   Greeting,
   NextMeeting,
+  NoMeeting,
   Shortcuts,
   Unanswered,
 } from '../components/Home/index.js';
@@ -22,7 +24,12 @@ function Home() {
           <>
             <MailHeld since={home.mailHeldSince} />
             <NotificationsBanner />
-            <NextMeeting event={home.nextMeeting} />
+            <CancelledMeetings events={home.cancelledMeetings} />
+            {home.nextMeeting ? (
+              <NextMeeting event={home.nextMeeting} />
+            ) : (
+              <NoMeeting afterCancelling={home.cancelledMeetings?.length > 0} />
+            )}
             <Unanswered
               items={home.unanswered.filter(
                 ({ id }) => id !== home.nextMeeting?.id,

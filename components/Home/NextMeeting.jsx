@@ -9,14 +9,12 @@ import {
   Tappable,
   Text,
 } from '../global/index.js';
-import NoMeeting from './NoMeeting.jsx';
 
 function NextMeeting({ event }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const reply = useReply(event ?? {});
+  const reply = useReply(event);
 
-  if (!event) return <NoMeeting />;
   return (
     <Hero
       eyebrow={t('home.nextMeeting')}

@@ -3,18 +3,29 @@ import { useIsSecretariat } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Hero, HeroLine } from '../global/index.js';
 
-function NoMeeting() {
+const firstStep = {
+  icon: 'footsteps-outline',
+  label: 'home.getStarted',
+  screen: 'Admin',
+};
+const planAnother = { icon: 'add', label: 'events.new', screen: 'NewEvent' };
+
+function NoMeeting({ afterCancelling }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const isSecretariat = useIsSecretariat();
+  const step = afterCancelling ? planAnother : firstStep;
   return (
-    <Hero eyebrow={t('home.nextMeeting')} title={t('home.noMeeting')}>
+    <Hero
+      eyebrow={t('home.nextMeeting')}
+      title={t(afterCancelling ? 'home.noOtherMeeting' : 'home.noMeeting')}
+    >
       {isSecretariat ? (
         <Button
           look="amber"
-          icon="footsteps-outline"
-          label={t('home.getStarted')}
-          onPress={() => navigation.navigate('Admin')}
+          icon={step.icon}
+          label={t(step.label)}
+          onPress={() => navigation.navigate(step.screen)}
           className="mt-1"
         />
       ) : (

@@ -1,16 +1,32 @@
 import { LATEST_ANNOUNCEMENTS, UNREAD_COUNT } from './announcements.js';
 import { MAIL_HELD_SINCE } from './deliveries.js';
 import { NEXT_MEETING, UNANSWERED_EVENTS } from './events.js';
-import { viewer } from './fragments.js';
+import { jsonRows, viewer } from './fragments.js';
 import { UNANSWERED_POLLS } from './polls.js';
 import { OWN_MONTHS } from './rates.js';
 
-const HOME = `
-  select ${NEXT_MEETING} as "nextMeeting", ${UNANSWERED_EVENTS} as events,
-    ${UNANSWERED_POLLS} as polls, ${LATEST_ANNOUNCEMENTS} as announcements,
-    ${UNREAD_COUNT} as "unreadCount", ${OWN_MONTHS} as months`;
+// A month of them, where a whole year's series may have been cancelled.
+const CANCELLED_SHOWN = 5;
 
-const SECRETARIAT_HOME = `${HOME}, ${MAIL_HELD_SINCE} as "mailHeldSince"`;
+/** One that `meeting` replaces on the same day is not named. */
+const cancelledBefore = meeting =>
+  jsonRows(`
+    select e.id, e.title, e.starts_at as "startsAt" from events e
+    where e.club_id = $club and e.type = 'regular_meeting' and e.status = 'cancelled'
+      and e.ends_at > $now and e.starts_at >= date_trunc('day', $now)
+      and e.starts_at < coalesce((${meeting} ->> 'startsAt')::timestamptz::date, 'infinity')
+    order by e.starts_at limit ${CANCELLED_SHOWN}`);
+
+const home = (moreFields = '') => `
+  with coming as materialized (select ${NEXT_MEETING} as meeting)
+  select meeting as "nextMeeting", ${cancelledBefore('meeting')} as "cancelledMeetings",
+    ${UNANSWERED_EVENTS} as events, ${UNANSWERED_POLLS} as polls,
+    ${LATEST_ANNOUNCEMENTS} as announcements,
+    ${UNREAD_COUNT} as "unreadCount", ${OWN_MONTHS} as months ${moreFields}
+  from coming`;
+
+const HOME = home();
+const SECRETARIAT_HOME = home(`, ${MAIL_HELD_SINCE} as "mailHeldSince"`);
 
 /** Everything on Home, in one statement. `year` is the fiscal year's period. */
 export const findHome = (db, member, year, now) =>
