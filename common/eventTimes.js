@@ -14,10 +14,14 @@ export function movedTo(event, start) {
   );
 }
 
-const minutesOf = clock => 60 * clock.slice(0, 2) + Number(clock.slice(3));
+/** When an invitation is to go. Null if it has gone, or goes on saving. */
+export const plannedInviteAt = ({ inviteAt, invitedAt, invitesOnSave }) =>
+  invitedAt || invitesOnSave ? null : inviteAt;
+
+const onAnyDay = clock => `2000-01-01T${clock}`;
 
 /** How long a series' meetings last. An end that is not after the start is next day's. */
 export function meetingMinutes({ startTime, endTime }) {
-  const minutes = minutesOf(endTime) - minutesOf(startTime);
+  const minutes = wallClockMinutes(onAnyDay(startTime), onAnyDay(endTime));
   return minutes > 0 ? minutes : minutes + 24 * 60;
 }

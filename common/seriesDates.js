@@ -29,3 +29,6 @@ export function seriesDates({
   }
   return dates;
 }
+
+export const meetingDates = series =>
+  seriesDates(series).filter(date => !series.skipDates.includes(date));

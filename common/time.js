@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addYears } from 'date-fns/addYears';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 
 // Times carry the club's offset, so their text already is the club's wall
@@ -16,6 +17,9 @@ export const toDay = time => new Date(`${dateOf(time)}T12:00:00`);
 export const fromDay = day => lightFormat(day, 'yyyy-MM-dd');
 
 export const shiftDate = (date, days) => fromDay(addDays(toDay(date), days));
+
+export const daysBetween = (from, to) =>
+  differenceInCalendarDays(toDay(to), toDay(from));
 
 const asUtc = time => Date.parse(`${wallClockOf(time)}:00Z`);
 

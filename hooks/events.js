@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { meetingDates } from '../common/seriesDates.js';
 import {
   cancelEvent,
   createEvent,
@@ -7,8 +8,14 @@ import {
   editEvent,
   getEvent,
   getEvents,
+  previewCancellation,
+  previewEdit,
 } from '../services/events.js';
+import { withShownInvitation } from '../utils/eventForm.js';
+import { createOrEdit } from '../utils/forms.js';
 import { useHasPassed } from './clubTime.js';
+import { useCreateOnce } from './doubles.js';
+import { usePreviewed } from './previews.js';
 import { itemsOf, useRead } from './read.js';
 
 const TALLY_REFRESH_MS = 3000;
@@ -36,20 +43,37 @@ export const useLiveEvent = id =>
       data?.tally && data.open ? TALLY_REFRESH_MS : false,
   });
 
-export const useSaveEvent = id =>
-  useMutation({
-    mutationFn: event => (id ? editEvent(id, event) : createEvent(event)),
+export function useSaveEvent(event) {
+  const createOnce = useCreateOnce();
+  const { write, shown } = usePreviewed(previewEdit, editEvent);
+  const save = useMutation({
+    mutationFn: createOrEdit(
+      event?.id,
+      facts => createOnce(createEvent, facts),
+      (id, edit) => write(id, withShownInvitation(event, edit)),
+    ),
     meta: { done: 'general.saved' },
   });
+  return { save, shown };
+}
 
-export const useCreateSeries = () =>
-  useMutation({ mutationFn: createSeries, meta: { done: 'series.created' } });
+export function useCreateSeries() {
+  const createOnce = useCreateOnce();
+  return useMutation({
+    mutationFn: series =>
+      createOnce(createSeries, series, meetingDates(series)),
+    meta: { done: 'series.created' },
+  });
+}
 
-export const useCancelEvent = id =>
-  useMutation({
-    mutationFn: scope => cancelEvent(id, scope),
+export function useCancelEvent(id) {
+  const { write, shown } = usePreviewed(previewCancellation, cancelEvent);
+  const cancel = useMutation({
+    mutationFn: scope => write(id, { scope }),
     meta: { done: 'events.cancelDone' },
   });
+  return { cancel, shown };
+}
 
 export function useTakesReplies(event) {
   const late = useHasPassed(event.deadlineAt);

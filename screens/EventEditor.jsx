@@ -11,26 +11,31 @@ import {
   Panel,
   SubmitButton,
 } from '../components/global/index.js';
+import { EditPreview } from '../components/SeriesPreview/index.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useEvent, useSaveEvent } from '../hooks/events.js';
 import { useWords } from '../hooks/words.js';
 import { blankEvent, eventToForm } from '../utils/eventForm.js';
 import { optionsOf } from '../utils/options.js';
 
-const schema = eventSchema.shape(scopeSchema.fields);
+const schema = eventSchema.shape({ scope: scopeSchema.fields.scope });
 
 function EventEditor({ route, navigation }) {
   const { id, date } = route.params ?? {};
   const { t } = useWords();
   const today = useToday();
-  const save = useSaveEvent(id);
+  const query = useEvent(id);
+  const { save, shown } = useSaveEvent(query.data);
 
   return (
-    <EditorScreen id={id} query={useEvent(id)}>
+    <EditorScreen id={id} query={query}>
       {event => (
         <Form
           schema={schema}
           initialValues={event ? eventToForm(event) : blankEvent(today, date)}
+          editing={Boolean(event)}
+          always={['scope']}
+          correctable={schema}
           mutation={save}
           onSaved={saved => navigation.popTo('EventDetail', { id: saved.id })}
         >
@@ -50,6 +55,7 @@ function EventEditor({ route, navigation }) {
             </Panel>
           )}
           <SubmitButton />
+          {shown && <EditPreview id={id} shown={shown} />}
         </Form>
       )}
     </EditorScreen>

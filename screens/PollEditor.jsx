@@ -23,6 +23,8 @@ function PollEditor({ route, navigation }) {
         <Form
           schema={poll ? pollDetailsSchema : pollSchema}
           initialValues={poll ? pollToForm(poll) : blankPoll(today)}
+          editing={Boolean(poll)}
+          correctable={pollDetailsSchema}
           mutation={save}
           onSaved={saved => navigation.popTo('PollDetail', { id: saved.id })}
         >

@@ -9,3 +9,6 @@ export class ApiError extends Error {
     Object.assign(this, { code, status, values, fields, current });
   }
 }
+
+/** Ends a write whose user, when asked, chose not to go on. It is no failure. */
+export const backedOut = () => new ApiError({ code: 'backedOut' });

@@ -37,7 +37,8 @@ function createQueryClient() {
       },
       onError(error, variables, context, { meta }) {
         // A form puts a clash to its user as a question.
-        if (!meta?.quiet && !error.current) showFailure(error, meta?.failed);
+        if (meta?.quiet || error.current || error.code === 'backedOut') return;
+        showFailure(error, meta?.failed);
       },
       onSettled(data, error, variables, context, { meta }) {
         // After a conflict or a lost answer, too, the screen may be behind the times.

@@ -1,3 +1,4 @@
+import { plannedInviteAt } from '../common/eventTimes.js';
 import { DEFAULT_REMINDERS } from '../common/schemas/events.js';
 import { DEFAULT_INVITE_DAYS } from '../common/schemas/series.js';
 import { fiscalYearOf, shiftDate, wallClockOf } from '../common/time.js';
@@ -14,6 +15,7 @@ const blankBasics = {
 
 export const blankEvent = (today, date = shiftDate(today, 7)) => ({
   ...blankBasics,
+  scope: 'one',
   startsAt: `${date}T12:30`,
   endsAt: `${date}T13:30`,
   deadlineAt: `${shiftDate(date, -1)}T12:00`,
@@ -45,9 +47,18 @@ export const eventToForm = event => ({
   startsAt: wallClockOf(event.startsAt),
   endsAt: wallClockOf(event.endsAt),
   deadlineAt: wallClockOf(event.deadlineAt),
-  // Blank invites on saving.
-  inviteAt:
-    event.inviteAt && !event.invitedAt && !event.invitesOnSave
-      ? wallClockOf(event.inviteAt)
-      : '',
+  inviteAt: wallClockOf(plannedInviteAt(event) ?? ''),
 });
+
+/** An edit that says of the invitation just what its form shows. */
+export function withShownInvitation(event, edit) {
+  if (event?.invitedAt) return { ...edit, inviteAt: undefined };
+  // Unless told, the server would move it along with the start.
+  const inviteAt = event && edit.startsAt && plannedInviteAt(event);
+  return inviteAt ? { inviteAt, ...edit } : edit;
+}
+
+export const reminderInWords = (t, hours) =>
+  hours > 48 && hours % 24 === 0
+    ? t('events.days', { count: hours / 24 })
+    : t('events.hours', { count: hours });

@@ -9,6 +9,7 @@ import delivery from './delivery.js';
 import documents from './documents.js';
 import events from './events.js';
 import fields from './fields.js';
+import following from './following.js';
 import formats from './formats.js';
 import forms from './forms.js';
 import general from './general.js';
@@ -39,6 +40,7 @@ const topics = {
   documents,
   events,
   fields,
+  following,
   formats,
   forms,
   general,

@@ -22,9 +22,20 @@ export default {
     create: { one: 'Create 1 meeting', other: 'Create %{count} meetings' },
     created: 'The meetings are on the calendar',
     appliesTo: 'Apply the changes to',
-    appliesToHint: 'Later meetings take only what you changed.',
+    appliesToHint:
+      'Before later meetings change, you see what will happen to each.',
     scope: { one: 'This one', following: 'This and following' },
     cancel: { one: 'Cancel this one', following: 'Cancel this and following' },
+    endsNextDay: 'Each meeting ends on the next day.',
+    doubleTitle: 'Already on the calendar',
+    doubleMessage:
+      'If you add more on the same day, members are invited to both.',
+    andMore: 'and %{count} more',
+    createOthers: {
+      one: 'Create only the other one',
+      other: 'Create only the other %{count}',
+    },
+    createAnyway: 'Create anyway',
   },
   ja: {
     new: '例会を一括作成',
@@ -48,8 +59,18 @@ export default {
     create: { one: '1回分を作成', other: '%{count}回分を作成' },
     created: '予定表に登録しました',
     appliesTo: '変更する範囲',
-    appliesToHint: '以降の回には、変更した項目だけを反映します。',
+    appliesToHint:
+      '以降の回も変更するときは、保存の前に各回の内容を確認できます。',
     scope: { one: 'この回のみ', following: 'この回以降すべて' },
     cancel: { one: 'この回のみ中止', following: 'この回以降すべて中止' },
+    endsNextDay: '終了は翌日になります。',
+    doubleTitle: '同じ日に予定があります',
+    doubleMessage: 'このまま作成すると、会員には両方の案内が届きます。',
+    andMore: 'ほか%{count}件',
+    createOthers: {
+      one: '重ならない1回分だけ作成',
+      other: '重ならない%{count}回分だけ作成',
+    },
+    createAnyway: 'このまま作成',
   },
 };

@@ -1,3 +1,4 @@
+import { withWas } from '../edits.js';
 import { limits } from '../limits.js';
 import { isAfter } from '../time.js';
 import {
@@ -81,9 +82,14 @@ const ticks = list(
 );
 
 /** Each field by itself. The event they make is then held to `eventSchema`. */
-export const eventChangesSchema = scopeSchema
-  .shape({ ...fields, ticks })
-  .partial();
+export const eventChangesSchema = withWas(record(fields).partial()).shape({
+  ...scopeSchema.fields,
+  ticks,
+});
+
+/** A new event's or series' schema, which may ask to be refused if it is a double. */
+export const withDoubleCheck = schema =>
+  schema.shape({ refuseDoubles: flag() });
 
 export const eventSchema = record({
   ...fields,

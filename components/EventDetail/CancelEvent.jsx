@@ -4,11 +4,12 @@ import { useCancelEvent } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
 import { Button } from '../global/index.js';
+import { CancelPreview } from '../SeriesPreview/index.js';
 
 function CancelEvent({ event }) {
   const { t } = useWords();
   const ask = useAsk();
-  const cancel = useCancelEvent(event.id);
+  const { cancel, shown } = useCancelEvent(event.id);
   const choices = event.seriesId
     ? optionsOf(t, 'series.cancel', scopes)
     : [{ value: 'one', label: t('events.cancel') }];
@@ -23,12 +24,15 @@ function CancelEvent({ event }) {
   }
 
   return (
-    <Button
-      look="warning"
-      label={t('events.cancel')}
-      busy={cancel.isPending}
-      onPress={() => askAndCancel()}
-    />
+    <>
+      <Button
+        look="warning"
+        label={t('events.cancel')}
+        busy={cancel.isPending}
+        onPress={() => askAndCancel()}
+      />
+      {shown && <CancelPreview shown={shown} />}
+    </>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useWords } from '../../hooks/words.js';
+import { reminderInWords } from '../../utils/eventForm.js';
 import { ChoiceField } from '../global/index.js';
 
 const USUAL_HOURS = [336, 168, 72, 48, 24, 12, 3, 1];
@@ -10,10 +11,6 @@ function ReminderChoice() {
   const offsets = [
     ...new Set([...USUAL_HOURS, ...initialValues.reminderOffsetsHours]),
   ].sort((a, b) => b - a);
-  const inWords = hours =>
-    hours > 48 && hours % 24 === 0
-      ? t('events.days', { count: hours / 24 })
-      : t('events.hours', { count: hours });
 
   return (
     <ChoiceField
@@ -21,7 +18,10 @@ function ReminderChoice() {
       name="reminderOffsetsHours"
       label={t('events.reminders')}
       hint={t('events.remindersHint')}
-      options={offsets.map(value => ({ value, label: inWords(value) }))}
+      options={offsets.map(value => ({
+        value,
+        label: reminderInWords(t, value),
+      }))}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { weeksOfAMonth } from '../../common/schemas/series.js';
+import { endsNextDay, weeksOfAMonth } from '../../common/schemas/series.js';
 import { shiftDate } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
@@ -55,7 +55,12 @@ function SeriesPattern() {
         />
       )}
       <DateField mode="time" name="startTime" label={t('events.starts')} />
-      <DateField mode="time" name="endTime" label={t('events.ends')} />
+      <DateField
+        mode="time"
+        name="endTime"
+        label={t('events.ends')}
+        hint={endsNextDay(values) ? t('series.endsNextDay') : undefined}
+      />
       <DateField name="from" label={t('series.from')} />
       <DateField name="until" label={t('series.until')} />
     </Panel>

@@ -2,9 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
 import { eventSchema } from '../../common/schemas/events.js';
+import { dateOf } from '../../common/time.js';
+import { lockClub } from '../queries/clubs.js';
 import { holdCommittee } from '../queries/committees.js';
-import { lockEvent, lockFollowing, upsertEvents } from '../queries/events.js';
-import { editedEvent, newEvent } from '../rules/events.js';
+import {
+  listDoubles,
+  lockEvent,
+  lockFollowing,
+  upsertEvents,
+} from '../queries/events.js';
+import { editedEvent, newEvent, settleEventEdit } from '../rules/events.js';
 import { changesAnything, followingEdits } from '../rules/following.js';
 import { seriesTimes } from '../rules/series.js';
 import { recreditClub } from './credits.js';
@@ -28,7 +35,16 @@ async function saveEvents(db, drafts, now) {
   return events;
 }
 
+/** Two who plan the same meetings at once take turns, so that the second is warned. */
+async function requireNoDoubles(db, list) {
+  await lockClub(db);
+  const days = list.map(({ startsAt }) => dateOf(startsAt));
+  const events = await listDoubles(db, list[0], days);
+  if (events.length > 0) throw new Refusal('alreadyPlanned', { events });
+}
+
 async function createEvents(db, member, list, now) {
+  if (list[0].refuseDoubles) await requireNoDoubles(db, list);
   const events = await saveEvents(
     db,
     list.map(facts => newEvent({ ...facts, createdBy: member.id })),
@@ -59,12 +75,12 @@ const lockRest = async (db, first, scope) =>
   scope === 'following' ? lockFollowing(db, first) : [];
 
 /** Returns each meeting's `before` and `after`, changed or not. */
-export async function editEvent(db, id, body, now) {
+export async function editEvent(db, id, { scope, ticks = [], ...body }, now) {
   const { club } = db;
-  const { scope, ticks = [], ...changes } = body;
   const first = await lockEvent(db, id);
   if (first.status === 'cancelled') throw new Refusal('eventCancelled');
 
+  const changes = settleEventEdit(first, body);
   const edit = { before: first, after: editedEvent(club, first, changes) };
   accept(eventSchema, edit.after);
   const rest = await lockRest(db, first, scope);

@@ -1,4 +1,5 @@
 import { Refusal } from '../../common/Refusal.js';
+import { pollDetailsSchema } from '../../common/schemas/polls.js';
 import { isAfter } from '../../common/time.js';
 import { holdCommittee } from '../queries/committees.js';
 import { replaceAnswers } from '../queries/pollAnswers.js';
@@ -8,6 +9,7 @@ import {
   lockPoll,
   updatePoll,
 } from '../queries/polls.js';
+import { settleEdit } from '../rules/edits.js';
 import { eventOfPoll, pastFields } from '../rules/polls.js';
 import { createEvent } from './events.js';
 import { inviteToPoll } from './pollMessages.js';
@@ -38,8 +40,9 @@ export async function createPoll(db, facts, now) {
   return poll;
 }
 
-export async function editPoll(db, member, id, changes, now) {
+export async function editPoll(db, member, id, edit, now) {
   const poll = await lockUnfixedPoll(db, member, id, now);
+  const changes = settleEdit(pollDetailsSchema, poll, edit);
   await updatePoll(db, { ...poll, ...changes });
 }
 

@@ -94,6 +94,20 @@ export const lockFollowing = (db, { seriesId, startsAt }) =>
     { seriesId, startsAt },
   );
 
+/**
+ * The events that new ones on these `days` would repeat: those of the same title
+ * and audience. A whole series is in doubt even under another title.
+ */
+export const listDoubles = (db, { title, type, committeeId, seriesId }, days) =>
+  db.many(
+    `select id, title, starts_at as "startsAt" from events
+     where club_id = $club and status <> 'cancelled' and starts_at::date = any($days)
+       and committee_id is not distinct from $committeeId
+       and (lower(title) = lower($title) or $seriesId::uuid is not null and type = $type)
+     order by starts_at, id`,
+    { title, type, committeeId, seriesId, days },
+  );
+
 /** Writes whole events, new or changed, in one statement. */
 export const upsertEvents = (db, events, now) =>
   db.run(

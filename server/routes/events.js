@@ -2,6 +2,7 @@ import {
   eventChangesSchema,
   eventSchema,
   scopeSchema,
+  withDoubleCheck,
 } from '../../common/schemas/events.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { seriesSchema } from '../../common/schemas/series.js';
@@ -49,7 +50,7 @@ export default [
   {
     route: 'POST /events',
     access: 'secretariat',
-    body: eventSchema,
+    body: withDoubleCheck(eventSchema),
     status: 201,
     async handle({ db, member, body, now }) {
       const { id } = await createEvent(db, member, body, now);
@@ -85,7 +86,7 @@ export default [
   {
     route: 'POST /event-series',
     access: 'secretariat',
-    body: seriesSchema,
+    body: withDoubleCheck(seriesSchema),
     status: 201,
     async handle({ db, member, body, now }) {
       const id = await createSeries(db, member, body, now);

@@ -1,3 +1,4 @@
+import { withWas } from '../../common/edits.js';
 import { pageSchema } from '../../common/schemas/page.js';
 import {
   answersSchema,
@@ -52,7 +53,7 @@ export default [
   {
     route: 'PATCH /polls/:id',
     access: 'secretariat',
-    body: pollDetailsSchema.partial(),
+    body: withWas(pollDetailsSchema.partial()),
     handle: changing(editPoll),
   },
   {

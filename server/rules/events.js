@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
-import { movedTo } from '../../common/eventTimes.js';
-import { DEFAULT_REMINDERS } from '../../common/schemas/events.js';
+import { movedTo, plannedInviteAt } from '../../common/eventTimes.js';
+import { Refusal } from '../../common/Refusal.js';
+import { DEFAULT_REMINDERS, eventSchema } from '../../common/schemas/events.js';
 import { isAfter, wallClockMinutes } from '../../common/time.js';
 import { clubTime, readClubTime } from './clubTime.js';
+import { settleEdit } from './edits.js';
 
 const TIMES = ['startsAt', 'endsAt', 'deadlineAt'];
 
@@ -30,11 +32,12 @@ export function readTimes(club, times, stored = {}) {
     stored[name]?.startsWith(times[name])
       ? stored[name]
       : readClubTime(club, times[name]);
-  const start = Date.parse(read('startsAt'));
+  const startsAt = read('startsAt');
+  const start = Date.parse(startsAt);
 
   // A time that a clock change skips reads as an hour later, and can overtake.
   function inOrder(name) {
-    const time = read(name);
+    const time = name === 'startsAt' ? startsAt : read(name);
     const minutes = wallClockMinutes(times.startsAt, times[name]);
     return Math.sign(Date.parse(time) - start) === Math.sign(minutes)
       ? time
@@ -50,11 +53,28 @@ export function readTimes(club, times, stored = {}) {
  * no time to reply, from the deadline. Null means at once.
  */
 function inviteAtAfter(club, before, after) {
-  if (!before.inviteAt || before.invitedAt || before.invitesOnSave) return null;
-  const { inviteAt } = readTimes(club, movedTo(before, after.startsAt), before);
+  if (!plannedInviteAt(before)) return null;
+  const inviteAt =
+    after.startsAt === before.startsAt
+      ? before.inviteAt
+      : readClubTime(club, movedTo(before, after.startsAt).inviteAt);
   if (isAfter(after.deadlineAt, inviteAt)) return inviteAt;
   const toReply = Date.parse(before.deadlineAt) - Date.parse(before.inviteAt);
   return clubTime(club, Date.parse(after.deadlineAt) - toReply);
+}
+
+/** `settleEdit` for an event, whose invitation may have gone since its sender looked. */
+export function settleEventEdit(stored, edit) {
+  const { inviteAt: seenInviteAt, ...was } = edit.was ?? {};
+  if (!stored.invitedAt)
+    return settleEdit(
+      eventSchema,
+      { ...stored, inviteAt: plannedInviteAt(stored) },
+      edit,
+    );
+  if (edit.inviteAt && seenInviteAt !== undefined)
+    throw new Refusal('invitedMeanwhile');
+  return settleEdit(eventSchema, stored, { ...edit, was });
 }
 
 export function editedEvent(club, before, changes) {

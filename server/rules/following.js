@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
 import { movedTo } from '../../common/eventTimes.js';
 import { meetingDetails } from '../../common/schemas/events.js';
@@ -7,6 +6,7 @@ import { DEFAULT_INVITE_DAYS } from '../../common/schemas/series.js';
 import {
   clockOf,
   dateOf,
+  daysBetween,
   shiftDate,
   shiftWallClock,
   toDay,
@@ -37,9 +37,6 @@ const sameIn = (fields, a, b) =>
     isDeepStrictEqual(inAnyOrder(a[field]), inAnyOrder(b[field])),
   );
 
-const daysBetween = (from, to) =>
-  differenceInCalendarDays(toDay(to.startsAt), toDay(from.startsAt));
-
 const weekdayOf = ({ startsAt }) => getISODay(toDay(startsAt));
 
 const leadOf = (event, field) => wallClockMinutes(event[field], event.startsAt);
@@ -63,7 +60,7 @@ function areAlike(detail, a, b) {
 export const changedDetails = ({ before, after }) =>
   meetingDetails.filter(detail =>
     detail === 'day'
-      ? daysBetween(before, after) !== 0
+      ? dateOf(before.startsAt) !== dateOf(after.startsAt)
       : !areAlike(detail, before, after),
   );
 
@@ -74,7 +71,8 @@ function dateFor({ before, after }, later, ticked) {
   const toSameWeekday = ((weekdayOf(before) - weekdayOf(later) + 10) % 7) - 3;
   return shiftDate(
     later.startsAt,
-    daysBetween(before, after) + (ticked.includes('day') ? toSameWeekday : 0),
+    daysBetween(before.startsAt, after.startsAt) +
+      (ticked.includes('day') ? toSameWeekday : 0),
   );
 }
 

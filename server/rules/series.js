@@ -1,15 +1,13 @@
 import { meetingMinutes } from '../../common/eventTimes.js';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
-import { seriesDates } from '../../common/seriesDates.js';
+import { meetingDates } from '../../common/seriesDates.js';
 import { shiftWallClock } from '../../common/time.js';
 import { readTimes } from './events.js';
 
 /** The times of each meeting of a series, which follow the club's wall clock. */
 export function seriesTimes(club, series) {
-  const dates = seriesDates(series).filter(
-    date => !series.skipDates.includes(date),
-  );
+  const dates = meetingDates(series);
   if (dates.length === 0)
     throw Refusal.ofFields({ until: { code: 'series.noDates' } });
   if (dates.length > limits.seriesMeetings) {

@@ -139,6 +139,31 @@ for (const timezone of ['Asia/Tokyo', 'America/Santiago']) {
   });
 }
 
+test('of two who plan the same days at once, and ask to be warned, one is', async ({
+  club,
+}) => {
+  const asking = { refuseDoubles: true };
+  const tries = await Promise.allSettled([
+    addSeries(club, asking),
+    addSeries(club, { ...asking, title: 'Lunch' }),
+  ]);
+  expect(tries.map(({ status }) => status).sort()).toEqual([
+    'fulfilled',
+    'rejected',
+  ]);
+  expect(tries.find(({ reason }) => reason).reason.message).toContain(
+    'already has such an event',
+  );
+
+  const [{ id }] = tries.find(({ value }) => value).value;
+  await club.secretary.post(`/events/${id}/cancel`, { scope: 'following' });
+  expect(await addSeries(club, asking)).toHaveLength(4);
+  expect(
+    await addSeries(club, { ...asking, type: 'event', title: 'Choir' }),
+  ).toHaveLength(4);
+  expect(await addSeries(club)).toHaveLength(4);
+});
+
 test('a series holds 400 meetings, and no more', async ({ club }) => {
   const until = weeks => ({ until: shiftDate('2027-04-08', 7 * (weeks - 1)) });
   expect(await addSeries(club, until(400))).toHaveLength(400);

@@ -43,6 +43,7 @@ const editing = ids => ({
   params: [ids.eventToEdit],
   json: {
     ...eventOf(ids),
+    was: { agenda: null },
     scope: 'following',
     ticks: [{ eventId: ids.eventToEdit, detail: 'place' }],
     digest: null,
@@ -109,7 +110,7 @@ export default {
   }),
   'DELETE /committees/:id': on('spareCommittee'),
 
-  'POST /events': ids => ({ json: eventOf(ids) }),
+  'POST /events': ids => ({ json: { ...eventOf(ids), refuseDoubles: false } }),
   'PATCH /events/:id': editing,
   'POST /events/:id/preview': editing,
   'POST /events/:id/cancel/preview': cancelling,
@@ -127,6 +128,7 @@ export default {
       deadlineHoursBefore: 24,
       inviteDaysBefore: 7,
       skipDates: ['2027-05-04'],
+      refuseDoubles: false,
     },
   }),
   'POST /events/:id/remind': on('event'),
@@ -164,7 +166,10 @@ export default {
   'POST /polls': ({ committee }) => ({
     json: aPoll({ ...POLL_DETAILS, committeeId: committee }),
   }),
-  'PATCH /polls/:id': ({ poll }) => ({ params: [poll], json: POLL_DETAILS }),
+  'PATCH /polls/:id': ({ poll }) => ({
+    params: [poll],
+    json: { ...POLL_DETAILS, was: { description: null } },
+  }),
   'DELETE /polls/:id': on('sparePoll'),
   'POST /polls/:id/fix': ({ pollToFix, candidateToFix }) => ({
     params: [pollToFix],
