@@ -9,6 +9,7 @@ import {
   getPoll,
   getPolls,
 } from '../services/polls.js';
+import { createOrEdit } from '../utils/forms.js';
 import { useHasPassed } from './clubTime.js';
 import { useListed } from './listed.js';
 import { usePages, useRead } from './read.js';
@@ -56,7 +57,7 @@ function usePollChange(mutationFn, done, onSaved) {
 
 export const useSavePoll = id =>
   usePollChange(
-    poll => (id ? editPoll(id, poll) : createPoll(poll)),
+    createOrEdit(id, createPoll, editPoll),
     id ? 'general.saved' : 'polls.sent',
   );
 
