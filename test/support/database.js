@@ -11,3 +11,10 @@ export async function withDatabase(work) {
     await dropDatabase(url);
   }
 }
+
+/** Removes whatever an earlier test left. */
+export const emptyDatabase = database =>
+  database.run(
+    `with counts as (delete from rate_counts), hold as (delete from mail_hold)
+     delete from clubs`,
+  );

@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
 import { migrate } from '../../server/db/migrate.js';
 import { signedInStorage } from './browser.js';
-import { withDatabase } from './database.js';
+import { emptyDatabase, withDatabase } from './database.js';
 import { startTestServer } from './server.js';
 
 export { expect } from '@playwright/test';
@@ -23,10 +23,7 @@ export const test = base.extend({
 
   async server({ databaseUrl, handedIn }, provide, testInfo) {
     const server = await startTestServer(databaseUrl, handedIn);
-    await server.database.run(
-      `with counts as (delete from rate_counts), hold as (delete from mail_hold)
-       delete from clubs`,
-    );
+    await emptyDatabase(server.database);
     await provide(server);
     await server.stop();
     if (testInfo.status !== 'passed')
