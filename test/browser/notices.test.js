@@ -1,20 +1,10 @@
 import { button, field, openTab, text } from '../support/browser.js';
 import { pickWith, savedBy } from '../support/browserFiles.js';
+import { compose, send } from '../support/browserNotices.js';
 import { addDocument, addNotice, PDF_BYTES } from '../support/documents.js';
 import { expect, test } from '../support/fixtures.js';
 
 const noticesTab = page => page.getByRole('tab', { name: 'Notices' });
-
-async function compose(page) {
-  await field(page, 'Title').fill('Spring <b>dinner</b>');
-  await field(page, 'Message').fill('The map is attached.');
-  await pickWith(page, 'Attach a file', '会場の地図.pdf');
-}
-
-async function send(page) {
-  await button(page, 'Send now').click();
-  await button(page, 'Send to everyone').click();
-}
 
 test('a notice with a file goes from the composer to a member, who reads it', async ({
   server,

@@ -1,6 +1,6 @@
 import { holdAnswer, saveUnanswered } from '../support/badLine.js';
 import { button, field, openTab, text } from '../support/browser.js';
-import { pickWith } from '../support/browserFiles.js';
+import { compose, send } from '../support/browserNotices.js';
 import { expect, test } from '../support/fixtures.js';
 
 const QUESTION = 'Leave while this is being saved?';
@@ -10,35 +10,24 @@ async function openComposer(page) {
   await button(page, /notice$/).click();
 }
 
-async function compose(page) {
-  await openComposer(page);
-  await field(page, 'Title').fill('Dinner');
-  await field(page, 'Message').fill('The map is attached.');
-  await pickWith(page, 'Attach a file', 'map.pdf');
-}
-
-async function send(page) {
-  await button(page, 'Send now').click();
-  await button(page, 'Send to everyone').click();
-}
-
 test('a notice cannot be changed while its file uploads, and Back asks', async ({
   club,
   open,
 }) => {
   const page = await open(club.secretary);
+  await openComposer(page);
   await compose(page);
   const upload = await holdAnswer(page, '/documents');
   await send(page);
   await expect(field(page, 'Message')).not.toBeEditable();
   await expect(page.getByRole('radio').first()).toBeDisabled();
-  await expect(button(page, 'Remove map.pdf')).toBeDisabled();
+  await expect(button(page, 'Remove 会場の地図.pdf')).toBeDisabled();
 
   await button(page, 'Back').click();
   await expect(text(page, QUESTION)).toBeVisible();
   await upload.pass();
   await expect(text(page, QUESTION)).toBeHidden();
-  await expect(page.getByRole('heading', { name: 'Dinner' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Spring' })).toBeVisible();
 });
 
 test('a notice that fails after it was left is still there, and then goes once', async ({
@@ -47,6 +36,7 @@ test('a notice that fails after it was left is still there, and then goes once',
   open,
 }) => {
   const page = await open(club.secretary);
+  await openComposer(page);
   await compose(page);
   await saveUnanswered(page, '/documents', async () => {
     await send(page);

@@ -1,6 +1,5 @@
 import { installPlatform } from '../../platform/current.js';
 import * as files from '../../platform/phone/files.js';
-import { ApiError } from '../../services/ApiError.js';
 import { pickDocument, uploadDocument } from '../../services/documents.js';
 
 jest.mock('expo-document-picker', () => ({
@@ -82,7 +81,7 @@ test('a picked file goes up as React Native needs it, with its name as text', as
   });
 });
 
-test('an upload that stalls for 15 seconds fails', async () => {
+test('an upload that stalls for 15 seconds fails, once the server confirms it', async () => {
   jest.useFakeTimers();
   installPlatform({ files, apiUrl: 'https://club.example.org' });
   const request = takeOneRequest({ stalls: true });
@@ -91,8 +90,19 @@ test('an upload that stalls for 15 seconds fails', async () => {
 
   await jest.advanceTimersByTimeAsync(14_000);
   expect(failed).not.toHaveBeenCalled();
+  const followUp = {
+    onloadend: null,
+    status: 200,
+    responseText: '{"saved":false}',
+    open: jest.fn(),
+    send: () => followUp.onloadend(),
+  };
+  global.XMLHttpRequest.mockImplementation(() => followUp);
   await jest.advanceTimersByTimeAsync(1000);
-  expect(failed).toHaveBeenCalledWith(expect.any(ApiError));
+  expect(followUp.open.mock.calls[0]).toContain(
+    'https://club.example.org/outcomes',
+  );
+  expect(failed.mock.calls).toMatchObject([[{ code: 'unreachable' }]]);
   expect(request.abort).toHaveBeenCalled();
   jest.useRealTimers();
 });

@@ -103,10 +103,7 @@ export default {
   'POST /committees': ids => ({ json: committeeOf(ids) }),
   'PATCH /committees/:id': ids => ({
     params: [ids.committee],
-    json: {
-      ...committeeOf(ids),
-      was: { members: [{ memberId: ids.spareMember, role: 'member' }] },
-    },
+    json: { ...committeeOf(ids), was: { sortOrder: 1 } },
   }),
   'DELETE /committees/:id': on('spareCommittee'),
 
