@@ -1,6 +1,6 @@
 import { issueToken } from '../server/actions/sessions.js';
 import { fillSampleClub } from '../server/demo/sampleClub.js';
-import { countAllAsInvited } from '../server/queries/invitations.js';
+import { countAllAsInvited } from '../server/queries/withheldInvitations.js';
 import { upsertMembers } from '../server/queries/members.js';
 import { saveDevice } from '../server/queries/sessions.js';
 import { insertClub } from '../server/queries/unscoped/clubs.js';

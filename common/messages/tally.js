@@ -39,6 +39,28 @@ export default {
       onLeave: 'On leave, so not reminded',
       muted: 'Has turned reminders off',
     },
+    withheld: {
+      notInvited: 'Not invited yet',
+      count: {
+        one: '1 imported member has not been invited',
+        other: '%{count} imported members have not been invited',
+      },
+      waiting: 'Earlier invitations',
+      inviteTo: 'Invite to %{title}',
+      invite: { one: 'Invite 1 member', other: 'Invite %{count} members' },
+      question: {
+        one: 'Invite 1 member to %{title}?',
+        other: 'Invite %{count} members to %{title}?',
+      },
+      goesTo: 'It goes at once to %{names}. Nobody else gets it again.',
+      andOthers: '%{names} and %{others} more',
+      send: 'Invite now',
+      sent: {
+        zero: 'Nobody was left to invite',
+        one: 'Inviting 1 member',
+        other: 'Inviting %{count} members',
+      },
+    },
     unreached: 'Cannot be reached',
     unreachedHint:
       'The club’s mail does not get to these members. Please call them.',
@@ -91,6 +113,32 @@ export default {
       exempt: '出席免除（再案内なし）',
       onLeave: '休会中（再案内なし）',
       muted: '再案内を止めています',
+    },
+    withheld: {
+      notInvited: '未案内',
+      count: {
+        one: '名簿から取り込んだ1名が未案内です',
+        other: '名簿から取り込んだ%{count}名が未案内です',
+      },
+      waiting: 'まだ送っていない案内',
+      inviteTo: '「%{title}」の案内を送る',
+      invite: {
+        one: '未案内の1名に案内を送る',
+        other: '未案内の%{count}名に案内を送る',
+      },
+      question: {
+        one: '「%{title}」の案内を1名に送りますか？',
+        other: '「%{title}」の案内を%{count}名に送りますか？',
+      },
+      goesTo:
+        '宛先：%{names}\nすぐに送信します。案内済みの会員には送りません。',
+      andOthers: '%{names} ほか%{others}名',
+      send: '今すぐ送る',
+      sent: {
+        zero: '未案内の会員はもういません',
+        one: '1名に案内を送ります',
+        other: '%{count}名に案内を送ります',
+      },
     },
     unreached: '連絡が届かない会員',
     unreachedHint: '次の会員にはメールが届きません。お電話でお知らせください。',

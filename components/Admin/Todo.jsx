@@ -1,15 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
 import { DateStamp, FirstFew, Panel, Row, Stamp } from '../global/index.js';
+import { WithheldRow } from '../Invitations/index.js';
 
-/** Make-ups still to review and meetings still to close, if there are any. */
-function Todo({ todo: { pendingMakeups, oldestMakeupOn, meetingsToClose } }) {
+/** Invitations to send, make-ups to review and meetings to close, if there are any. */
+function Todo({ todo }) {
+  const {
+    pendingMakeups,
+    oldestMakeupOn,
+    meetingsToClose,
+    withheldInvitations = [],
+  } = todo;
   const { t, format } = useWords();
   const navigation = useNavigation();
-  if (pendingMakeups + meetingsToClose.length === 0) return null;
+  if (
+    pendingMakeups + meetingsToClose.length + withheldInvitations.length ===
+    0
+  )
+    return null;
 
   return (
     <Panel icon="flag-outline" title={t('attendance.todo.title')}>
+      <FirstFew items={withheldInvitations} few={3}>
+        {invitation => (
+          <WithheldRow
+            key={invitation.eventId ?? invitation.pollId}
+            invitation={invitation}
+          />
+        )}
+      </FirstFew>
       {pendingMakeups > 0 && (
         <Row
           leading={<Stamp icon="swap-horizontal-outline" />}

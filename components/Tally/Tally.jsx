@@ -5,6 +5,7 @@ import { useTakesReplies } from '../../hooks/events.js';
 import { useMailHeldSince } from '../../hooks/office.js';
 import { useWords } from '../../hooks/words.js';
 import { MailHeld, Panel, Text } from '../global/index.js';
+import { WithheldOffer } from '../Invitations/index.js';
 import ReplyExport from './ReplyExport.jsx';
 import SearchableRows from './SearchableRows.jsx';
 import PhonedReply from './PhonedReply.jsx';
@@ -36,6 +37,7 @@ function Tally({ event }) {
         <View className="gap-2.5 p-3">
           <TallyCounts tally={tally} group={group} onChoose={setGroup} />
           <Text bold>{t('tally.headCount', tally)}</Text>
+          {open && <WithheldOffer event={event} />}
           {open && <Reminding event={event} />}
           {open && <Text color="muted">{t('tally.phonedHint')}</Text>}
         </View>

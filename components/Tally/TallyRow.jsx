@@ -6,6 +6,7 @@ import CallButton from './CallButton.jsx';
 function TallyRow({ entry, today, onPress }) {
   const { t, format } = useWords();
   const { name, via, comment, guests, answeredAt, phone, spared } = entry;
+  const notInvited = spared === 'notInvited';
   const briefly = time =>
     dateOf(time) === today ? format.time(time) : format.day(time);
   return (
@@ -16,13 +17,19 @@ function TallyRow({ entry, today, onPress }) {
         via ? `${t(`tally.via.${via}`)} · ${briefly(answeredAt)}` : phone
       }
       badge={
-        guests > 0 && <Pill label={t('tally.guests', { count: guests })} />
+        notInvited ? (
+          <Pill tone="waiting" label={t('tally.withheld.notInvited')} />
+        ) : (
+          guests > 0 && <Pill label={t('tally.guests', { count: guests })} />
+        )
       }
       action={phone && <CallButton name={name} phone={phone} />}
       onPress={onPress}
     >
       {comment && <Text>{t('tally.quote', { comment })}</Text>}
-      {spared && <Text color="muted">{t(`tally.spared.${spared}`)}</Text>}
+      {spared && !notInvited && (
+        <Text color="muted">{t(`tally.spared.${spared}`)}</Text>
+      )}
     </Row>
   );
 }

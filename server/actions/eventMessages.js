@@ -3,7 +3,6 @@ import { isAfter } from '../../common/time.js';
 import { lockEvent } from '../queries/events.js';
 import {
   inviteLacking,
-  inviteWithheld,
   tryLock,
   withdrawFromDropped,
 } from '../queries/invitations.js';
@@ -19,6 +18,7 @@ import {
   takeDueInvitations,
   takeDueReminders,
 } from '../queries/reminders.js';
+import { inviteWithheld } from '../queries/withheldInvitations.js';
 import { needsChangeNotice } from '../rules/events.js';
 
 // Each of these runs in the transaction that holds its events' rows, so that a
@@ -62,7 +62,7 @@ export async function tellOfCancellation(db, events, now) {
 export async function queueForEvent(db, id, now) {
   const event = await tryLock(db, EVENTS, id, now);
   if (!event) return;
-  if (event.coming) await withdrawFromDropped(db, EVENTS, [id], now);
+  if (event.awaited) await withdrawFromDropped(db, EVENTS, [id], now);
   // First, or a latecomer would be reminded in the moment that they are invited.
   if (await takeDueReminders(db, id, now)) await remindUnanswered(db, id, now);
   await inviteToEvents(db, [{ id }], now);

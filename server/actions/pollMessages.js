@@ -1,12 +1,12 @@
 import { Refusal } from '../../common/Refusal.js';
 import {
   inviteLacking,
-  inviteWithheld,
   tryLock,
   withdrawFromDropped,
 } from '../queries/invitations.js';
 import { POLLS } from '../queries/invitationSubjects.js';
 import { lockPoll } from '../queries/polls.js';
+import { inviteWithheld } from '../queries/withheldInvitations.js';
 
 export const inviteToPoll = (db, id, now) =>
   inviteLacking(db, POLLS, [id], now);
@@ -14,7 +14,7 @@ export const inviteToPoll = (db, id, now) =>
 /** Sends all that a poll is due to. If someone holds it, that waits for the next turn. */
 export async function queueForPoll(db, id, now) {
   const poll = await tryLock(db, POLLS, id, now);
-  if (!poll?.coming) return;
+  if (!poll?.awaited) return;
   await withdrawFromDropped(db, POLLS, [id], now);
   await inviteToPoll(db, id, now);
 }

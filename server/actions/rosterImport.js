@@ -1,8 +1,8 @@
 import { readRosterInChild } from '../formats/workbookProcess.js';
 import { lockClub } from '../queries/clubs.js';
-import { withholdInvitations } from '../queries/invitations.js';
 import { listMembers, upsertMembers } from '../queries/members.js';
 import { addSeatsByName, listCommitteeNames } from '../queries/rosterImport.js';
+import { withholdInvitations } from '../queries/withheldInvitations.js';
 import { clubToday } from '../rules/clubTime.js';
 import { planImport } from '../rules/roster/plan.js';
 import { importPreview } from '../views/importPreview.js';

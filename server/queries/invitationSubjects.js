@@ -11,7 +11,7 @@ import { acceptsReplies } from './responses.js';
  * @property {string} key The column by which invitations and messages name it.
  * @property {string} kind The message that invites to it.
  * @property {string} startsAt
- * @property {string} isComing Whether it still matters to those invited.
+ * @property {string} isAwaited Whether it is still ahead, and anyone was invited or has replied.
  * @property {string} isInviting Whether all of its audience should hold an invitation.
  * @property {string} inAudience
  * @property {string} hasReplied
@@ -24,7 +24,8 @@ export const EVENTS = {
   key: 'event_id',
   kind: 'invitation',
   startsAt: 'e.starts_at',
-  isComing: `(e.status = 'scheduled' and e.ends_at > $now)`,
+  isAwaited: `(e.status = 'scheduled' and e.ends_at > $now and (
+    e.invited_at is not null or exists (select from responses where event_id = e.id)))`,
   isInviting: `(e.invited_at is not null and ${acceptsReplies('e')})`,
   inAudience: inEventAudience('e', 'm'),
   hasReplied: hasReplied('e', 'm'),
@@ -37,7 +38,7 @@ export const POLLS = {
   key: 'poll_id',
   kind: 'poll',
   startsAt: 'null::timestamptz',
-  isComing: acceptsAnswers('p'),
+  isAwaited: acceptsAnswers('p'),
   isInviting: acceptsAnswers('p'),
   inAudience: inPollAudience('p', 'm'),
   hasReplied: hasAnswered('m.id'),

@@ -6,7 +6,7 @@ import { DUE_EVENT_IDS } from './reminders.js';
 // someone entered or left it.
 
 /** Each subject with each of the club's people `m`, and their invitation `i` if any. */
-const pairsOf = ({ table, row, key }) => `
+export const pairsOf = ({ table, row, key }) => `
   ${table} ${row} join members m on m.club_id = $club and ${row}.club_id = $club
   left join invitations i on i.${key} = ${row}.id and i.member_id = m.id`;
 
@@ -23,9 +23,6 @@ const wasDropped = ({ inAudience, hasReplied }) => `(
     when 'withdrawn' then false
     else ${hasReplied} end)`;
 
-const awaitsWord = ({ isInviting, inAudience, hasReplied }) =>
-  `(i.state = 'withheld' and ${isInviting} and ${inAudience} and not ${hasReplied})`;
-
 /** Writes `found` rows of id, member_id, email, title and starts_at as invitations. */
 const record = ({ key }, state) => `
   insert into invitations (club_id, ${key}, member_id, state, email, title, starts_at)
@@ -34,7 +31,8 @@ const record = ({ key }, state) => `
     state = excluded.state, email = excluded.email,
     title = excluded.title, starts_at = excluded.starts_at`;
 
-const inviteWho = condition => (db, subject, ids, now) => {
+/** Makes a query that invites the pairs that meet a condition, and returns how many. */
+export const inviteWho = condition => (db, subject, ids, now) => {
   const { row, key, kind, startsAt } = subject;
   return db.run(
     `with found as (
@@ -50,9 +48,6 @@ const inviteWho = condition => (db, subject, ids, now) => {
 
 /** Invites whoever in these subjects' audiences holds no invitation at their present address. */
 export const inviteLacking = inviteWho(lacksInvitation);
-
-/** Returns how many members it invited. */
-export const inviteWithheld = inviteWho(awaitsWord);
 
 /** Tells whoever has left these subjects' audiences, unless they have left the club. */
 export function withdrawFromDropped(db, subject, ids, now) {
@@ -71,55 +66,9 @@ export function withdrawFromDropped(db, subject, ids, now) {
   );
 }
 
-// Closed ones too, or a later deadline would set off the mailing after all.
-const recordAudiences = (subject, condition) => {
-  const { row, key, startsAt, inAudience } = subject;
-  return `
-    insert into invitations (club_id, ${key}, member_id, state, email, title, starts_at)
-    select $club, ${row}.id, m.id, $state, m.email, ${row}.title, ${startsAt}
-    from ${pairsOf(subject)}
-    where ${condition} and i.state is null and ${inAudience} and m.id in (table chosen)
-    for key share of ${row} on conflict do nothing`;
-};
-
-const recordUnsent = members => `
-  with chosen as (${members}), to_events as (
-    ${recordAudiences(EVENTS, 'e.invited_at is not null and e.ends_at > $now')}
-  ) ${recordAudiences(POLLS, 'p.fixed_candidate_id is null')}`;
-
-/**
- * Keeps back, from these members and any who already wait for one, the invitations
- * that the rest of the audience has had.
- */
-export const withholdInvitations = (db, memberIds, now) =>
-  db.run(
-    recordUnsent(`
-      select unnest($memberIds::uuid[])
-      union select m.id from ${pairsOf(EVENTS)} where ${awaitsWord(EVENTS)}
-      union select m.id from ${pairsOf(POLLS)} where ${awaitsWord(POLLS)}`),
-    { memberIds, state: 'withheld', now },
-  );
-
-/** For invented data, whose invitations are said to have gone. */
-export const countAllAsInvited = (db, now) =>
-  db.run(recordUnsent('select id from members where club_id = $club'), {
-    state: 'sent',
-    now,
-  });
-
-/** Selects the subjects with invitations that wait for the secretariat, and for whom. */
-export function selectWithheld(subject) {
-  const { row, startsAt } = subject;
-  return `
-    select ${row}.id, ${row}.title, ${startsAt} as "startsAt",
-      array_agg(m.name order by m.sort_key) as names
-    from ${pairsOf(subject)} where i.club_id = $club and ${awaitsWord(subject)}
-    group by ${row}.id order by "startsAt", ${row}.title`;
-}
-
 const selectOutOfStep = subject => `
   select distinct ${subject.row}.id from ${pairsOf(subject)}
-  where ${subject.isComing} and (${lacksInvitation(subject)} or ${wasDropped(subject)})`;
+  where ${subject.isAwaited} and (${lacksInvitation(subject)} or ${wasDropped(subject)})`;
 
 /**
  * The `eventIds` and `pollIds` that have something to send. If there are none, the
@@ -144,9 +93,9 @@ export const checkAudiences = (db, now) =>
   );
 
 /** Holds a subject until the transaction ends. It is null if an edit or another server does. */
-export const tryLock = (db, { table, row, isComing }, id, now) =>
+export const tryLock = (db, { table, row, isAwaited }, id, now) =>
   db.maybe(
-    `select ${isComing} as coming from ${table} ${row}
+    `select ${isAwaited} as awaited from ${table} ${row}
      where club_id = $club and id = $id for no key update skip locked`,
     { id, now },
   );

@@ -1,4 +1,5 @@
 import { inEventAudience, whySpared } from './audience.js';
+import { isWithheld } from './invited.js';
 import { whyUnreached } from './reach.js';
 
 /** These columns of the seats that meet a condition, as a JSON list. */
@@ -25,7 +26,9 @@ export const tallyOf = event => `(
   from (
     select m.id as "memberId", m.name, m.phone, r.answer, r.via, r.comment, r.guests,
       r.answered_at as "answeredAt", ${whyUnreached('m', 'failure')} as reason,
-      case when r.answer is null then ${whySpared(event, 'm')} end as spared
+      case when r.answer is not null then null
+        when ${isWithheld(event, 'm')} then 'notInvited'
+        else ${whySpared(event, 'm')} end as spared
     from members m
     left join responses r on r.event_id = ${event}.id and r.member_id = m.id
     left join mail_failures failure

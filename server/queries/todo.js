@@ -1,5 +1,6 @@
 import { MAIL_HELD_SINCE } from './deliveries.js';
 import { jsonRows } from './fragments.js';
+import { WITHHELD_INVITATIONS } from './withheldInvitations.js';
 
 /** What waits for the secretariat. */
 export const findTodo = (db, now) =>
@@ -12,7 +13,8 @@ export const findTodo = (db, now) =>
          select e.id, e.title, e.starts_at as "startsAt" from events e
          where e.club_id = $club and e.status = 'scheduled'
            and e.counts_for_attendance and e.starts_at <= $now
-         order by e.starts_at desc, e.id`)} as "meetingsToClose"
+         order by e.starts_at desc, e.id`)} as "meetingsToClose",
+       ${WITHHELD_INVITATIONS} as "withheldInvitations"
      from makeups k where k.club_id = $club and k.status = 'pending'`,
     { now },
   );

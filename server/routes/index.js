@@ -7,6 +7,7 @@ import documents from './documents.js';
 import events from './events.js';
 import health from './health.js';
 import hostedSignIn from './hostedSignIn.js';
+import invitations from './invitations.js';
 import leaves from './leaves.js';
 import makeups from './makeups.js';
 import me from './me.js';
@@ -36,6 +37,7 @@ export const routes = [
   documents,
   health,
   hostedSignIn,
+  invitations,
   leaves,
   makeups,
   members,

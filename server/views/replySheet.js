@@ -5,9 +5,9 @@ const GROUPS = ['attending', 'absent', 'noReply'];
 export function replySheet({ t, format }, { title, startsAt, tally }) {
   const rowsOf = group => {
     const answer = t(`tally.${group}`);
-    return tally[group].map(({ name, guests, comment }) => [
+    return tally[group].map(({ name, guests, comment, spared }) => [
       name,
-      answer,
+      spared === 'notInvited' ? t('tally.withheld.notInvited') : answer,
       guests || null,
       comment,
       null,

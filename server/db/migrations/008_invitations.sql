@@ -67,7 +67,8 @@ declare
 begin
   insert into audience_checks (club_id)
   select id from clubs
-  where id = coalesce(written ->> 'club_id', written ->> 'id')::uuid and not is_demo;
+  where id = coalesce(written ->> 'club_id', written ->> 'id')::uuid and not is_demo
+    and to_jsonb(new) is distinct from to_jsonb(old);
   return null;
 end $$;
 

@@ -129,6 +129,7 @@ export default {
     },
   }),
   'POST /events/:id/remind': on('event'),
+  'POST /events/:id/invite': on('event'),
   'GET /events/:id/export': ({ event }) => ({
     params: [event],
     query: { format: 'csv' },
@@ -168,6 +169,7 @@ export default {
     json: { ...POLL_DETAILS, was: { description: null } },
   }),
   'DELETE /polls/:id': on('sparePoll'),
+  'POST /polls/:id/invite': on('poll'),
   'POST /polls/:id/fix': ({ pollToFix, candidateToFix }) => ({
     params: [pollToFix],
     json: { candidateId: candidateToFix },

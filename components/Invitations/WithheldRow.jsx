@@ -1,0 +1,22 @@
+import { useOfferInvitation } from '../../hooks/invitations.js';
+import { useWords } from '../../hooks/words.js';
+import { DateStamp, Row, Stamp } from '../global/index.js';
+
+/** An event or poll that imported members have yet to be invited to. */
+function WithheldRow({ invitation }) {
+  const { t } = useWords();
+  const { title, startsAt, members } = invitation;
+  const { offer, busy } = useOfferInvitation(invitation);
+  return (
+    <Row
+      leading={
+        startsAt ? <DateStamp date={startsAt} /> : <Stamp icon="mail-outline" />
+      }
+      title={t('tally.withheld.inviteTo', { title })}
+      subtitle={t('tally.withheld.count', { count: members.length })}
+      onPress={busy ? undefined : offer}
+    />
+  );
+}
+
+export default WithheldRow;
