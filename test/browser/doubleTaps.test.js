@@ -10,7 +10,7 @@ async function fingerOver(target, { hasTouch }) {
   const page = target.page();
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
-  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   const tap = stray => () => {
     const spot = [x + width / 2 + stray, y + height / 2 + stray];
     return hasTouch ? page.touchscreen.tap(...spot) : page.mouse.click(...spot);
