@@ -94,9 +94,13 @@ export default {
       absent: '保存しました。なお、回答は「欠席」に変更されています',
     },
     guestsCleared: {
+      one: '「欠席」の回答により、同伴ゲスト1名を取り消しました',
       other: '「欠席」の回答により、同伴ゲスト%{count}名を取り消しました',
     },
-    restoreGuests: { other: '同伴ゲスト%{count}名を元に戻す' },
+    restoreGuests: {
+      one: '同伴ゲスト1名を元に戻す',
+      other: '同伴ゲスト%{count}名を元に戻す',
+    },
     changeUnsaved: 'この変更はまだ保存されていません',
     replyBy: '回答期限 %{time}',
     repliesClosed: '回答は締め切りました（%{time}）',

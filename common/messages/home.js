@@ -32,7 +32,10 @@ export default {
     nextMeeting: '次回の例会',
     noMeeting: '例会の予定はまだありません',
     noOtherMeeting: '次回の日程は未定です',
-    cancelled: { other: '%{days}の例会は中止です' },
+    cancelled: {
+      one: '%{days}の例会は中止です',
+      other: '%{days}の例会は中止です',
+    },
     noMeetingHint: '事務局が登録するとお知らせします。',
     getStarted: '準備を始める',
     waiting: 'ご回答をお待ちしています',
