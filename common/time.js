@@ -29,10 +29,17 @@ export const shiftWallClock = (time, minutes) =>
 export const wallClockMinutes = (from, to) =>
   (asUtc(to) - asUtc(from)) / 60_000;
 
-/** The fiscal year that holds a date, with both ends included. */
-export function fiscalYearOf(date, startMonth) {
+/** A fiscal year is named by the calendar year that it starts in. */
+export function nameOfFiscalYear(date, startMonth) {
   const day = toDay(date);
-  const year = day.getFullYear() - (day.getMonth() + 1 < startMonth ? 1 : 0);
+  return day.getFullYear() - (day.getMonth() + 1 < startMonth ? 1 : 0);
+}
+
+/** A fiscal year's days, with both ends included. */
+export function fiscalYearNamed(year, startMonth) {
   const start = new Date(year, startMonth - 1, 1, 12);
   return { from: fromDay(start), to: fromDay(addDays(addYears(start, 1), -1)) };
 }
+
+export const fiscalYearOf = (date, startMonth) =>
+  fiscalYearNamed(nameOfFiscalYear(date, startMonth), startMonth);

@@ -4,6 +4,7 @@ import {
   selectClub,
   selectMember,
   selectMemberships,
+  selectVerbs,
 } from '../redux/clubsSlice.js';
 import { languageChosen } from '../redux/preferencesSlice.js';
 import { savePreferences } from '../services/me.js';
@@ -13,8 +14,16 @@ import { signOut } from '../services/signOut.js';
 export const useClub = () => useSelector(selectClub);
 export const useMe = () => useSelector(selectMember);
 export const useMemberships = () => useSelector(selectMemberships);
-export const useIsSecretariat = () =>
-  useSelector(state => selectMember(state)?.role === 'secretariat');
+
+/** Whether the member may do this to anything. Each thing says what they `can` do to it. */
+export const useCan = verb =>
+  useSelector(state => selectVerbs(state).includes(verb));
+
+/** Those of these screens, or ways to them, whose `verb` the member has or that need none. */
+export function useAllowed(items) {
+  const verbs = useSelector(selectVerbs);
+  return items.filter(({ verb }) => !verb || verbs.includes(verb));
+}
 
 export const useEnterClub = () =>
   useMutation({

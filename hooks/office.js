@@ -1,6 +1,6 @@
 import { getTodo } from '../services/attendance.js';
 import { getClubSettings } from '../services/club.js';
-import { useClub, useIsSecretariat, useMe } from './account.js';
+import { useCan, useClub, useMe } from './account.js';
 import { useRead } from './read.js';
 
 // Mail is refused a moment after the save that sent it, with its screen still open.
@@ -22,6 +22,6 @@ export const useMailHeldSince = () =>
   useRead({
     queryKey: ['todo'],
     queryFn: getTodo,
-    enabled: useIsSecretariat(),
+    enabled: useCan('club.manage'),
     refetchInterval: MAIL_CHECK_MS,
   }).data?.mailHeldSince;

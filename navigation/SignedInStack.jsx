@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useAllowed } from '../hooks/account.js';
 import {
   useDeviceRegistration,
   useOpenedMessage,
@@ -14,7 +14,7 @@ const Stack = createNativeStackNavigator();
 
 function SignedInStack() {
   const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
+  const routes = useAllowed(stackRoutes);
   useDeviceRegistration();
   useOpenedMessage();
 
@@ -25,16 +25,14 @@ function SignedInStack() {
         component={Tabs}
         options={{ headerShown: false }}
       />
-      {stackRoutes
-        .filter(route => isSecretariat || !route.secretariat)
-        .map(({ name, screen = name, title }) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={screens[screen]}
-            options={{ title: t(title) }}
-          />
-        ))}
+      {routes.map(({ name, screen = name, title }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={screens[screen]}
+          options={{ title: t(title) }}
+        />
+      ))}
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useAllowed } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
 import * as screens from '../screens/index.js';
 import { renderHeader } from './Header.jsx';
@@ -11,7 +11,7 @@ const Tab = createBottomTabNavigator();
 
 function Tabs() {
   const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
+  const routes = useAllowed(tabRoutes);
 
   return (
     <Tab.Navigator
@@ -20,16 +20,14 @@ function Tabs() {
       backBehavior="fullHistory"
       screenOptions={{ header: renderHeader }}
     >
-      {tabRoutes
-        .filter(route => isSecretariat || !route.secretariat)
-        .map(({ name, title, icon }) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={screens[name]}
-            options={{ title: t(title), icon, headerShown: name !== 'Home' }}
-          />
-        ))}
+      {routes.map(({ name, title, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screens[name]}
+          options={{ title: t(title), icon, headerShown: name !== 'Home' }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -71,10 +71,14 @@ export const {
   selectMember,
 } = clubsSlice.selectors;
 
+const NO_VERBS = [];
+
+export const selectVerbs = state => selectMember(state)?.can ?? NO_VERBS;
+
 /** The accounts that are signed in. A visit to the demo is none. */
 export const selectMemberships = createSelector(selectAccounts, accounts =>
   Object.values(accounts).filter(({ club, member }) => member && !club.isDemo),
 );
 
 /** Who is reading. What was read is theirs only while this stays the same. */
-export const readerOf = member => member && `${member.id} ${member.role}`;
+export const readerOf = member => member && `${member.id} ${member.can}`;

@@ -2,14 +2,14 @@ import { monthOf } from '../common/periods.js';
 import { isDate } from '../common/schemas/fields.js';
 import { DayList, MonthGrid } from '../components/Calendar/index.js';
 import { Button, Screen } from '../components/global/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useCan } from '../hooks/account.js';
 import { useMonthEvents } from '../hooks/calendar.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useWords } from '../hooks/words.js';
 
 function Calendar({ route, navigation }) {
   const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('events.manage');
   const today = useToday();
   const date = isDate(route.params?.date) ? route.params.date : today;
   const events = useMonthEvents(monthOf(date));
@@ -19,7 +19,7 @@ function Calendar({ route, navigation }) {
     <Screen query={events}>
       <MonthGrid selected={date} events={events.data ?? []} onSelect={select} />
       <DayList date={date} query={events} onSelect={select} />
-      {isSecretariat && (
+      {canManage && (
         <Button
           icon="add"
           label={t('calendar.newEvent')}

@@ -1,12 +1,12 @@
 import { CommitteeRow } from '../components/Committees/index.js';
 import { Button, Empty, ListScreen } from '../components/global/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useCan } from '../hooks/account.js';
 import { useCommittees } from '../hooks/committees.js';
 import { useWords } from '../hooks/words.js';
 
 function Committees({ navigation }) {
   const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('committees.manage');
 
   return (
     <ListScreen
@@ -20,7 +20,7 @@ function Committees({ navigation }) {
       }
       renderItem={committee => <CommitteeRow committee={committee} />}
       footer={
-        isSecretariat && (
+        canManage && (
           <Button
             icon="add"
             label={t('committees.new')}

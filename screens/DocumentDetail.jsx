@@ -1,13 +1,13 @@
 import { DocumentHero } from '../components/Documents/index.js';
 import { Button, ConfirmButton, Screen } from '../components/global/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useCan } from '../hooks/account.js';
 import { useDeleteDocument, useDocument } from '../hooks/documents.js';
 import { useWords } from '../hooks/words.js';
 
 function DocumentDetail({ route, navigation }) {
   const { id } = route.params;
   const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('documents.manage');
   const remove = useDeleteDocument();
 
   return (
@@ -24,7 +24,7 @@ function DocumentDetail({ route, navigation }) {
               }
             />
           )}
-          {isSecretariat && (
+          {canManage && (
             <ConfirmButton
               label={t('general.delete')}
               question={t('documents.deleteQuestion')}

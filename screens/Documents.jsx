@@ -1,17 +1,17 @@
 import { CategoryPanel, NoDocuments } from '../components/Documents/index.js';
 import { Button, Screen } from '../components/global/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useCan } from '../hooks/account.js';
 import { useDocumentCategories } from '../hooks/documents.js';
 import { useWords } from '../hooks/words.js';
 
 function Documents({ navigation }) {
   const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('documents.manage');
   return (
     <Screen
       query={useDocumentCategories()}
       footer={
-        isSecretariat && (
+        canManage && (
           <Button
             icon="cloud-upload-outline"
             label={t('documents.add')}

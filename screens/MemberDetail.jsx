@@ -5,12 +5,12 @@ import {
   Profile,
   Seats,
 } from '../components/MemberDetail/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useCan } from '../hooks/account.js';
 import { useMember } from '../hooks/members.js';
 
 function MemberDetail({ route }) {
   const { id } = route.params;
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('members.manage');
 
   return (
     <Screen query={useMember(id)}>
@@ -19,7 +19,7 @@ function MemberDetail({ route }) {
           <Profile member={member} />
           <Contact member={member} />
           <Seats committees={member.committees} />
-          {isSecretariat && <ManageMember id={id} />}
+          {canManage && <ManageMember id={id} />}
         </>
       )}
     </Screen>

@@ -1,17 +1,17 @@
 import { Button, Empty, ListScreen } from '../components/global/index.js';
 import { NoticeRow } from '../components/Notices/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useCan } from '../hooks/account.js';
 import { useNotices } from '../hooks/notices.js';
 import { useWords } from '../hooks/words.js';
 
 function Notices({ navigation }) {
   const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('notices.manage');
   return (
     <ListScreen
       query={useNotices()}
       header={
-        isSecretariat && (
+        canManage && (
           <Button
             icon="add"
             label={t('notices.new')}

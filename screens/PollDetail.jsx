@@ -5,12 +5,12 @@ import {
   NotAnswered,
   PollCard,
 } from '../components/PollDetail/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useCan } from '../hooks/account.js';
 import { useMailHeldSince } from '../hooks/office.js';
 import { useLivePoll } from '../hooks/polls.js';
 
 function PollDetail({ route }) {
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('polls.manage');
   const mailHeldSince = useMailHeldSince();
   return (
     <Screen query={useLivePoll(route.params.id)}>
@@ -20,7 +20,7 @@ function PollDetail({ route }) {
           <PollCard poll={poll} />
           <Ballot key={poll.id} poll={poll} />
           <NotAnswered members={poll.notAnswered} />
-          {isSecretariat && <ManagePoll poll={poll} />}
+          {canManage && <ManagePoll poll={poll} />}
         </>
       )}
     </Screen>

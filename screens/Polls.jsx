@@ -1,19 +1,19 @@
 import { Button, Empty, Screen, ShowMore } from '../components/global/index.js';
 import { PollGroup } from '../components/Polls/index.js';
-import { useIsSecretariat } from '../hooks/account.js';
+import { useCan } from '../hooks/account.js';
 import { usePolls } from '../hooks/polls.js';
 import { useWords } from '../hooks/words.js';
 
 function Polls({ navigation }) {
   const { t } = useWords();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('polls.manage');
   const query = usePolls();
 
   return (
     <Screen
       query={query}
       footer={
-        isSecretariat && (
+        canManage && (
           <Button
             icon="add"
             label={t('polls.new')}

@@ -26,6 +26,11 @@ export default {
     en: 'Only the secretariat can do this',
     ja: 'この操作は事務局のみ行えます',
   },
+  notForStaff: {
+    status: 403,
+    en: 'This is for those who attend meetings, not for office staff',
+    ja: 'この操作は会員向けです。事務局職員は行えません',
+  },
   demo: {
     status: 403,
     en: 'Not available in demo',

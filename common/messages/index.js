@@ -17,6 +17,7 @@ import home from './home.js';
 import leaves from './leaves.js';
 import makeups from './makeups.js';
 import members from './members.js';
+import membership from './membership.js';
 import myPage from './myPage.js';
 import notices from './notices.js';
 import notifications from './notifications.js';
@@ -48,6 +49,7 @@ const topics = {
   leaves,
   makeups,
   members,
+  membership,
   myPage,
   notices,
   notifications,

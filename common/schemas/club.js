@@ -17,6 +17,7 @@ export const clubSettingsSchema = record({
   // Null means any time in the same fiscal year.
   makeupWindowDays: wholeNumber(1, 365).nullable(),
   exemptCountWhenPresent: flag(),
+  chairsManage: flag(),
   officeEmail: email(),
   officePhone: phone(),
 });

@@ -8,10 +8,11 @@ import {
   text,
   wholeNumber,
 } from './fields.js';
+import { yearSchema } from './year.js';
 
 export const committeeRoles = ['chair', 'vice', 'member'];
 
-export const committeeSchema = record({
+export const committeeSchema = yearSchema.shape({
   name: text().required(REQUIRED),
   sortOrder: wholeNumber(0, 9999),
   members: list(

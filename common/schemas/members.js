@@ -3,6 +3,7 @@ import {
   date,
   email,
   flag,
+  list,
   phone,
   record,
   REQUIRED,
@@ -10,6 +11,8 @@ import {
 } from './fields.js';
 
 export const roles = ['member', 'secretariat'];
+export const kinds = ['member', 'honorary', 'staff'];
+export const duties = ['door', 'reports'];
 
 export const memberSchema = record({
   name: text().required(REQUIRED),
@@ -18,7 +21,11 @@ export const memberSchema = record({
   phone: phone(),
   email: email(),
   role: choice(roles),
+  duties: list(choice(duties).required(REQUIRED), { max: duties.length }),
+  kind: choice(kinds),
   active: flag(),
   exemptFromAttendance: flag(),
   joinedOn: date().nonNullable(REQUIRED),
+  leftOn: date(),
+  rejoinedOn: date(),
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useIsSecretariat } from '../../hooks/account.js';
+import { useCan } from '../../hooks/account.js';
 import { useDeleteCommittee } from '../../hooks/committees.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, ConfirmButton, Hero } from '../global/index.js';
@@ -8,12 +8,12 @@ import { Button, ConfirmButton, Hero } from '../global/index.js';
 function CommitteeCard({ committee: { id, name, members } }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('committees.manage');
   const remove = useDeleteCommittee();
 
   return (
     <Hero eyebrow={t('members.count', { count: members.length })} title={name}>
-      {isSecretariat && (
+      {canManage && (
         <View className="mt-1 flex-row flex-wrap gap-2.5">
           <Button
             look="amber"

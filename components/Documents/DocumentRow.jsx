@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator } from 'react-native';
 import { palette } from '../../common/palette.js';
-import { useIsSecretariat } from '../../hooks/account.js';
+import { useCan } from '../../hooks/account.js';
 import { useDocumentFile } from '../../hooks/documents.js';
 import { useWords } from '../../hooks/words.js';
 import { formatSize } from '../../utils/files.js';
@@ -14,7 +14,7 @@ function DocumentRow({ document }) {
   const { id, title, fileName, uploadedAt, sizeBytes } = document;
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('documents.manage');
   const { kept, opening, open } = useDocumentFile(document);
 
   return (
@@ -33,7 +33,7 @@ function DocumentRow({ document }) {
         )
       }
       action={
-        isSecretariat && (
+        canManage && (
           <IconButton
             icon="ellipsis-vertical"
             label={t('documents.detailsOf', { title })}

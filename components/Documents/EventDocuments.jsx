@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { limits } from '../../common/limits.js';
-import { useIsSecretariat } from '../../hooks/account.js';
+import { useCan } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Text } from '../global/index.js';
 import DocumentPanel from './DocumentPanel.jsx';
@@ -8,7 +8,7 @@ import DocumentPanel from './DocumentPanel.jsx';
 function EventDocuments({ event: { id, documents } }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('documents.manage');
 
   const attach =
     documents.length < limits.attachments ? (
@@ -28,7 +28,7 @@ function EventDocuments({ event: { id, documents } }) {
     <DocumentPanel
       title={t('documents.ofEvent')}
       documents={documents}
-      action={isSecretariat && attach}
+      action={canManage && attach}
     />
   );
 }

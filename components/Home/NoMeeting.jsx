@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsSecretariat } from '../../hooks/account.js';
+import { useCan } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Hero, HeroLine } from '../global/index.js';
 
@@ -13,14 +13,14 @@ const planAnother = { icon: 'add', label: 'events.new', screen: 'NewEvent' };
 function NoMeeting({ afterCancelling }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const isSecretariat = useIsSecretariat();
+  const canManage = useCan('club.manage');
   const step = afterCancelling ? planAnother : firstStep;
   return (
     <Hero
       eyebrow={t('home.nextMeeting')}
       title={t(afterCancelling ? 'home.noOtherMeeting' : 'home.noMeeting')}
     >
-      {isSecretariat ? (
+      {canManage ? (
         <Button
           look="amber"
           icon={step.icon}

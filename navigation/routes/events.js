@@ -4,7 +4,7 @@ export default [
     path: 'series/new',
     screen: 'SeriesEditor',
     title: 'series.new',
-    secretariat: true,
+    verb: 'events.manage',
   },
   { name: 'EventDetail', path: 'events/:id', title: 'events.detail' },
   {
@@ -12,13 +12,13 @@ export default [
     path: 'events/new',
     screen: 'EventEditor',
     title: 'events.new',
-    secretariat: true,
+    verb: 'events.manage',
   },
   {
     name: 'EditEvent',
     path: 'events/:id/edit',
     screen: 'EventEditor',
     title: 'events.edit',
-    secretariat: true,
+    verb: 'events.manage',
   },
 ];

@@ -7,7 +7,7 @@ import polls from './polls.js';
 
 /**
  * Every screen above the tabs: its `name`, its `path`, the message key of its
- * `title`, whether it is only for the `secretariat`, and its `screen` if that has
+ * `title`, the `verb` that it needs if any, and its `screen` if that has
  * another name. Plain data, so that tests can walk it.
  */
 export const stackRoutes = [

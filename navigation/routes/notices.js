@@ -7,20 +7,20 @@ export default [
     path: 'notices/new',
     screen: 'NoticeComposer',
     title: 'notices.new',
-    secretariat: true,
+    verb: 'notices.manage',
   },
   {
     name: 'CorrectNotice',
     path: 'notices/:id/edit',
     screen: 'NoticeComposer',
     title: 'notices.correct',
-    secretariat: true,
+    verb: 'notices.manage',
   },
   {
     name: 'NoticeUnread',
     path: 'notices/:id/unread',
     title: 'notices.yetToRead',
-    secretariat: true,
+    verb: 'notices.manage',
   },
   { name: 'Documents', path: 'documents', title: 'documents.all' },
   {
@@ -33,6 +33,6 @@ export default [
     name: 'DocumentUpload',
     path: 'documents/new',
     title: 'documents.add',
-    secretariat: true,
+    verb: 'documents.manage',
   },
 ];

@@ -6,13 +6,13 @@ export default [
     path: 'polls/new',
     screen: 'PollEditor',
     title: 'polls.new',
-    secretariat: true,
+    verb: 'polls.manage',
   },
   {
     name: 'EditPoll',
     path: 'polls/:id/edit',
     screen: 'PollEditor',
     title: 'polls.edit',
-    secretariat: true,
+    verb: 'polls.manage',
   },
 ];

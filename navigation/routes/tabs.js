@@ -23,6 +23,6 @@ export default [
     path: 'admin',
     title: 'general.tabs.admin',
     icon: 'briefcase',
-    secretariat: true,
+    verb: 'club.manage',
   },
 ];

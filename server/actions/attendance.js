@@ -1,11 +1,12 @@
 import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
 import { findSheet, saveRecords } from '../queries/attendance.js';
+import { lockClub } from '../queries/clubs.js';
 import { lockEvent } from '../queries/events.js';
 import { recreditMembers } from './credits.js';
 
-export async function readSheet(db, eventId) {
-  const { people, ...event } = await findSheet(db, eventId);
+export async function readSheet(db, eventId, now) {
+  const { people, ...event } = await findSheet(db, eventId, now);
   const whoAre = wanted =>
     people.flatMap(({ standing, ...row }) => (standing === wanted ? row : []));
   return { event, records: whoAre('listed'), joinedLater: whoAre('later') };
@@ -35,7 +36,8 @@ export async function closeSheet(db, eventId, given, now) {
   if (status === 'scheduled' && isAfter(startsAt, now))
     throw new Refusal('meetingNotStarted');
 
-  const records = recordsToWrite(await findSheet(db, eventId), given);
+  await lockClub(db);
+  const records = recordsToWrite(await findSheet(db, eventId, now), given);
   await saveRecords(db, eventId, records);
   // Credit moves only for those who gain an absence, or may have lost one.
   await recreditMembers(

@@ -13,7 +13,7 @@ export async function issueFeedToken(db, sessionId) {
 
 export async function readFeed(call, token) {
   const { database, now } = call;
-  const owner = await findFeedOwner(database, hashOf(token));
+  const owner = await findFeedOwner(database, hashOf(token), now);
   if (!owner) return refuseUnknownToken(call);
   const { club, member } = owner;
   const events = await listFeedEvents(database.forClub(club), member, now);

@@ -32,7 +32,7 @@ export const provisionClub = (
       throw Refusal.ofFields({ code: { code: 'signIn.clubCodeTaken' } });
 
     const secretary = await addMember(
-      transaction.forClub(club),
+      transaction.forClub(club).actingAs(null, now),
       { name: adminName, email: adminEmail, role: 'secretariat' },
       now,
     );

@@ -4,33 +4,29 @@ import { lockClub } from '../queries/clubs.js';
 import {
   deleteCommittee,
   findCommittee,
-  insertCommittee,
+  insertCommittees,
   isCommitteeUsed,
-  replaceSeats,
   updateCommittee,
 } from '../queries/committees.js';
 import { settleEdit } from '../rules/edits.js';
+import { changeSeats } from './seats.js';
 
 // Each change locks the club, to take turns with a roster import.
 
-async function seat(db, id, members) {
-  const seated = await replaceSeats(db, id, members);
-  if (seated < members.length) throw new Refusal('notFound');
-}
-
-export async function addCommittee(db, { members = [], ...facts }) {
+export async function addCommittee(db, { members = [], ...facts }, year) {
   await lockClub(db);
-  const committee = await insertCommittee(db, facts);
-  await seat(db, committee.id, members);
+  const [committee] = await insertCommittees(db, [facts]);
+  await changeSeats(db, year, [{ committeeId: committee.id, seats: members }]);
   return committee;
 }
 
-export async function changeCommittee(db, id, edit) {
+export async function changeCommittee(db, id, edit, year) {
   await lockClub(db);
-  const before = await findCommittee(db, id);
+  const before = await findCommittee(db, id, year);
   const { members, ...changes } = settleEdit(committeeSchema, before, edit);
   await updateCommittee(db, id, changes);
-  if (members) await seat(db, id, members);
+  if (members)
+    await changeSeats(db, year, [{ committeeId: id, seats: members }]);
 }
 
 export async function removeCommittee(db, id) {

@@ -37,12 +37,13 @@ export async function addDocument(db, { purpose, ...facts }, file, now) {
 }
 
 /** Each category's newest few documents, and whether it has `more`. */
-export async function readCategories(db, member) {
+export async function readCategories(db, member, now) {
   const rows = await listLatestByCategory(
     db,
     member,
     categories,
     LATEST_SHOWN + 1,
+    now,
   );
   return rows.map(({ category, latest }) => ({
     category,

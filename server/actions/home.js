@@ -1,5 +1,6 @@
 import { dateOf, fiscalYearOf } from '../../common/time.js';
 import { findHome } from '../queries/home.js';
+import { withRights } from '../rights.js';
 import { clubTime } from '../rules/clubTime.js';
 import { ownRates } from '../rules/rates.js';
 
@@ -20,7 +21,7 @@ export async function readHome(db, member, instant) {
     ...home,
     ...ownRates(months),
     unanswered: [...ofKind('event', events), ...ofKind('poll', polls)],
-    member,
+    member: withRights(member),
     club,
     now,
   };

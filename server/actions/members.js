@@ -2,7 +2,9 @@ import { phoneDigits } from '../../common/folding.js';
 import { Refusal } from '../../common/Refusal.js';
 import { memberSchema } from '../../common/schemas/members.js';
 import { lockClub } from '../queries/clubs.js';
+import { writeHistory } from '../queries/history.js';
 import { listStoredMembers, upsertMembers } from '../queries/members.js';
+import { findOffice } from '../queries/seats.js';
 import {
   endAccess,
   endSharedAccess,
@@ -11,7 +13,9 @@ import {
 import { clubToday } from '../rules/clubTime.js';
 import { exposedSecretariat } from '../rules/contacts.js';
 import { settleEdit } from '../rules/edits.js';
-import { newMember } from '../rules/members.js';
+import { changedMember, newMember, recordedFacts } from '../rules/members.js';
+import { clubYear } from '../rules/years.js';
+import { changeSeats, OFFICERS } from './seats.js';
 
 /** The roster, held against other changes until the transaction ends. */
 async function lockRoster(db) {
@@ -38,7 +42,7 @@ const lostMainAddress = ({ before, after }) =>
     : before.phone && hasNewPhone({ before, after });
 
 /** Ends the access of members who were deactivated or lost their sign-in address. */
-export async function endOutdatedAccess(db, changes) {
+async function endOutdatedAccess(db, changes) {
   const idsWhere = test => changes.filter(test).map(({ after }) => after.id);
 
   await endAccess(db, [
@@ -48,22 +52,53 @@ export async function endOutdatedAccess(db, changes) {
   ]);
 }
 
+/**
+ * Writes members, each as `{before?, after}`, with their offices, their history
+ * and what follows for their access. The caller holds the club's lock.
+ */
+export async function saveMembers(db, changes, now) {
+  const members = changes.map(({ after }) => after);
+  await upsertMembers(db, members);
+  await writeHistory(
+    db,
+    changes.map(({ before, after }) => ({
+      action: before ? 'member.change' : 'member.add',
+      memberId: after.id,
+      before: before && recordedFacts(before),
+      after: recordedFacts(after),
+    })),
+  );
+  const seats = members
+    .filter(({ position }) => position !== undefined)
+    .map(({ id, position }) => ({ memberId: id, role: position }));
+  if (seats.length > 0) {
+    await changeSeats(db, clubYear(db.club, now), [
+      { committeeId: OFFICERS, seats, keepsOthers: true },
+    ]);
+  }
+  await endOutdatedAccess(
+    db,
+    changes.filter(({ before }) => before),
+  );
+}
+
 export async function addMember(db, facts, now) {
   const member = newMember(facts, clubToday(db.club, now));
   guardSecretariat([...(await lockRoster(db)), member]);
-  await upsertMembers(db, [member]);
+  await saveMembers(db, [{ after: member }], now);
   return member;
 }
 
-export async function changeMember(db, id, edit) {
+export async function changeMember(db, id, edit, now) {
   const roster = await lockRoster(db);
   const before = roster.find(member => member.id === id);
   if (!before) throw new Refusal('notFound');
 
-  const after = { ...before, ...settleEdit(memberSchema, before, edit) };
+  const position = await findOffice(db, id, clubYear(db.club, now));
+  const changes = settleEdit(memberSchema, { ...before, position }, edit);
+  const after = changedMember(before, changes, clubToday(db.club, now));
   guardSecretariat(roster.map(member => (member === before ? after : member)));
-  await upsertMembers(db, [after]);
-  await endOutdatedAccess(db, [{ before, after }]);
+  await saveMembers(db, [{ before, after }], now);
   // Whoever else holds that address must not become the secretariat with them.
   if (before.role === 'member' && after.role === 'secretariat')
     await endSharedAccess(db, id);

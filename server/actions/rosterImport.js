@@ -1,29 +1,42 @@
 import { readRosterInChild } from '../formats/workbookProcess.js';
 import { lockClub } from '../queries/clubs.js';
-import { listMembers, upsertMembers } from '../queries/members.js';
-import { addSeatsByName, listCommitteeNames } from '../queries/rosterImport.js';
+import { insertCommittees, listCommitteeNames } from '../queries/committees.js';
+import { listMembers } from '../queries/members.js';
 import { withholdInvitations } from '../queries/withheldInvitations.js';
 import { clubToday } from '../rules/clubTime.js';
 import { planImport } from '../rules/roster/plan.js';
+import { clubYear } from '../rules/years.js';
 import { importPreview } from '../views/importPreview.js';
-import { endOutdatedAccess } from './members.js';
+import { saveMembers } from './members.js';
+import { changeSeats } from './seats.js';
+
+/** Seats people on committees by name. Those that the club lacks are added last. */
+async function addSeats(db, entries, now) {
+  const names = [...new Set(entries.flatMap(({ seats }) => seats))];
+  const known = await listCommitteeNames(db);
+  const named = (committees, wanted) =>
+    committees.find(({ name }) => name === wanted);
+  const added = await insertCommittees(
+    db,
+    names.filter(name => !named(known, name)).map(name => ({ name })),
+  );
+  await changeSeats(
+    db,
+    clubYear(db.club, now),
+    names.map(name => ({
+      committeeId: named([...known, ...added], name).id,
+      seats: entries
+        .filter(({ seats }) => seats.includes(name))
+        .map(({ after }) => ({ memberId: after.id, role: 'member' })),
+      keepsOthers: true,
+    })),
+  );
+}
 
 async function save(db, entries, now) {
   const changed = entries.filter(({ outcome }) => outcome !== 'unchanged');
-  await upsertMembers(
-    db,
-    changed.map(({ after }) => after),
-  );
-  await addSeatsByName(
-    db,
-    changed.flatMap(({ after, seats }) =>
-      seats.map(name => ({ memberId: after.id, name })),
-    ),
-  );
-  await endOutdatedAccess(
-    db,
-    changed.filter(({ before }) => before),
-  );
+  await saveMembers(db, changed, now);
+  await addSeats(db, changed, now);
   await withholdInvitations(
     db,
     changed.filter(({ before }) => !before).map(({ after }) => after.id),
@@ -40,7 +53,9 @@ export async function importRoster(
   now,
 ) {
   const today = clubToday(clubDb.club, now);
-  const committeeNames = await listCommitteeNames(clubDb);
+  const committeeNames = (await listCommitteeNames(clubDb)).map(
+    ({ name }) => name,
+  );
   const { people, ...reading } = await readRosterInChild(bytes, {
     ...options,
     committeeNames,
@@ -51,7 +66,7 @@ export async function importRoster(
     if (commit) await lockClub(db);
     const { entries, ...plan } = planImport(
       people,
-      await listMembers(db, secretary),
+      await listMembers(db, secretary, clubYear(db.club, now)),
       today,
     );
     const problems = [...reading.problems, ...plan.problems];

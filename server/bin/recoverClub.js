@@ -39,7 +39,8 @@ function onlyMatch(members, typed) {
 await runCommand(USAGE, schema, async (database, options) => {
   const club = await findClubByCode(database, options.code);
   if (!club || club.isDemo) throw new Refusal('clubNotFound');
-  const db = database.forClub(club);
+  const now = new Date();
+  const db = database.forClub(club).actingAs(null, now);
   const members = (await listStoredMembers(db)).filter(({ active }) => active);
 
   if (!options.member) {
@@ -51,6 +52,11 @@ await runCommand(USAGE, schema, async (database, options) => {
 
   const member = onlyMatch(members, options.member);
   const address = options.email ?? member.email;
-  await changeMember(db, member.id, { role: 'secretariat', email: address });
+  await changeMember(
+    db,
+    member.id,
+    { role: 'secretariat', email: address },
+    now,
+  );
   return `${member.name} is secretariat of ${club.name}, and signs in with the club code ${club.code} and ${address}.`;
 });

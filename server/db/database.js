@@ -37,15 +37,21 @@ class Handle {
 
   #client;
 
-  constructor(pool, club, client) {
+  constructor(pool, { club, actor, client } = {}) {
     this.#pool = pool;
     this.#client = client;
     this.club = club;
+    this.actor = actor;
   }
 
   /** This club's handle, within the same transaction if there is one. */
   forClub(club) {
-    return new Handle(this.#pool, club, this.#client);
+    return this.#with({ club });
+  }
+
+  /** A handle whose history is this member's doing or, with null, the operator's. */
+  actingAs(member, now) {
+    return this.#with({ actor: { member, now } });
   }
 
   async many(sql, values) {
@@ -74,7 +80,7 @@ class Handle {
     return this.#withClient(async client => {
       await send(client, 'begin');
       try {
-        const result = await work(new Handle(this.#pool, this.club, client));
+        const result = await work(this.#with({ client }));
         await send(client, 'commit');
         return result;
       } catch (error) {
@@ -88,11 +94,11 @@ class Handle {
 
   /** What `work` would come to, in a transaction of its own that is never kept. */
   rehearse(work) {
-    const outside = new Handle(this.#pool, this.club);
+    const outside = this.#with({ client: undefined });
     return outside.#withClient(async client => {
       await send(client, 'begin');
       try {
-        return await work(new Handle(this.#pool, this.club, client));
+        return await work(this.#with({ client }));
       } finally {
         zones.delete(client);
         await send(client, 'rollback');
@@ -104,11 +110,24 @@ class Handle {
     return this.#pool.end();
   }
 
-  #query(sql, given) {
+  #with(changes) {
+    const { club, actor } = this;
+    return new Handle(this.#pool, {
+      club,
+      actor,
+      client: this.#client,
+      ...changes,
+    });
+  }
+
+  #query(sql, given = {}) {
     const { name, text, parameters } = prepare(sql, { scoped: !!this.club });
-    const values = parameters.map(key =>
-      key === 'club' ? this.club.id : given[key],
-    );
+    const values = parameters.map(key => {
+      if (key === 'club') return this.club.id;
+      if (!Object.hasOwn(given, key))
+        throw new TypeError(`No value for $${key}`);
+      return given[key];
+    });
     return this.#withClient(client => send(client, { name, text, values }));
   }
 

@@ -4,8 +4,8 @@ import { isId } from '../../common/schemas/fields.js';
 import { keyedMethods } from '../../common/schemas/outcomes.js';
 import { oncePerKey } from '../actions/idempotency.js';
 import { authenticate } from '../actions/sessions.js';
+import { authorize, may, refusalOf, verbs, verbsOf } from '../rights.js';
 import { readClubTime } from '../rules/clubTime.js';
-import { requireSecretariat } from '../rules/members.js';
 import { networkOf } from '../rules/network.js';
 import { bodyReader } from './bodies.js';
 import { pageHeaders } from './headers.js';
@@ -13,7 +13,10 @@ import { pageHeaders } from './headers.js';
 /**
  * @typedef {object} Route
  * @property {string} route The method and path, such as `GET /events/:id`.
- * @property {'public' | 'member' | 'secretariat'} access
+ * @property {string} access `public`, or the verb of `rights.js` that the caller needs.
+ * @property {(call: object) => Promise<object[]>} [on] The things that it acts on, for a
+ *   caller who has the verb for only some. Without it, the verb is needed club-wide.
+ * @property {string} [noHistory] Why this write leaves no history.
  * @property {object} [query] The Yup schema of the query string.
  * @property {object} [body] The Yup schema of the body.
  * @property {{bytes: number}} [upload] Takes a multipart `file` of at most this size.
@@ -26,14 +29,16 @@ import { pageHeaders } from './headers.js';
  *   Returns data for JSON, nothing for 204, or a function that writes to `res`.
  */
 
-const ACCESS = ['public', 'member', 'secretariat'];
+const ACCESS = ['public', ...verbs];
 
-async function admit({ access }, writes, req, parts, now) {
+async function admit({ access, on }, writes, req, parts, now) {
   const [, token] = /^Bearer (.+)$/i.exec(req.headers.authorization) ?? [];
   const { id, club, member } = await authenticate(parts, token, now);
   if (writes && club.isDemo) throw new Refusal('demo');
-  if (access === 'secretariat') requireSecretariat(member);
-  return { db: parts.database.forClub(club), member, sessionId: id };
+  if (!(on ? verbsOf(member).includes(access) : may(member, access)))
+    throw refusalOf(access);
+  const db = parts.database.forClub(club).actingAs(member, now);
+  return { db, member, sessionId: id };
 }
 
 function readParam([name, value]) {
@@ -52,14 +57,21 @@ function readInput({ query, body }, req, club) {
   };
 }
 
-const inTransaction = ({ handle }, req, call) =>
+async function perform({ access, on, handle }, call) {
+  if (on && !may(call.member, access)) {
+    for (const thing of await on(call)) authorize(call.member, access, thing);
+  }
+  return handle(call);
+}
+
+const inTransaction = (route, req, call) =>
   call.db.transaction(db => {
     const inside = { ...call, db };
     const { method, path, headers } = req;
     const key = keyedMethods.includes(method) && headers['idempotency-key'];
     return key
-      ? oncePerKey(inside, { method, path, key }, () => handle(inside))
-      : handle(inside);
+      ? oncePerKey(inside, { method, path, key }, () => perform(route, inside))
+      : perform(route, inside);
   });
 
 function respond({ status = 200 }, res, result) {
@@ -100,7 +112,7 @@ export function mountRoute(app, route, parts) {
     };
     const result = await (transaction
       ? inTransaction(route, req, call)
-      : route.handle(call));
+      : perform(route, call));
     await respond(route, res, result);
   });
 }

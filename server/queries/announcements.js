@@ -1,5 +1,7 @@
+import { may } from '../rights.js';
+import { hearsFromClub, viewer } from './audience.js';
 import { ATTACHMENTS } from './documents.js';
-import { jsonRow, jsonRows, PAGE_SIZE, viewer } from './fragments.js';
+import { jsonRow, jsonRows, PAGE_SIZE } from './fragments.js';
 
 // A look-up by key for each row: "not exists" may be planned as a scan of years of reads.
 const isUnreadBy = memberId => `(
@@ -24,7 +26,7 @@ export const UNREAD_COUNT = `(
 
 const READERSHIP = jsonRow(`
   select count(*) as members, count(*) filter (where ${isUnreadBy('m.id')}) as unread
-  from members m where m.club_id = $club and m.active`);
+  from members m where ${hearsFromClub('m')}`);
 
 const findSent = (db, id) =>
   db.one(
@@ -45,14 +47,14 @@ export async function listAnnouncements(db, member, { after }) {
 }
 
 /** An announcement as this member may see it. Only the secretariat gets `readership`. */
-export async function findAnnouncement(db, member, id) {
+export async function findAnnouncement(db, member, id, now) {
   const found = await db.one(
     `select ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy", sender.name as "senderName",
        ${ATTACHMENTS} as attachments
-       ${member.role === 'secretariat' ? `, ${READERSHIP} as readership` : ''}
+       ${may(member, 'notices.manage') ? `, ${READERSHIP} as readership` : ''}
      from announcements a join members sender on sender.id = a.sent_by
      where a.club_id = $club and a.id = $id`,
-    { ...viewer(member), id },
+    { ...viewer(member), id, now },
   );
   return { ...found, attachmentIds: found.attachments.map(file => file.id) };
 }
@@ -61,7 +63,7 @@ export async function listYetToRead(db, id) {
   await findSent(db, id);
   return db.many(
     `select m.id as "memberId", m.name, m.kana
-     from announcements a join members m on m.club_id = $club and m.active
+     from announcements a join members m on ${hearsFromClub('m')}
      where a.club_id = $club and a.id = $id and ${isUnreadBy('m.id')}
      order by m.sort_key, m.id`,
     { id },

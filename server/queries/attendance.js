@@ -1,24 +1,34 @@
-import { inEventAudience } from './audience.js';
+import {
+  dayOfEvent,
+  inEventAudience,
+  joinsAudienceLater,
+  kindBetween,
+  latestKind,
+} from './audience.js';
 import { jsonRows } from './fragments.js';
 import { isOnLeave } from './leaves.js';
+
+const DAY = dayOfEvent('e');
 
 // Once a meeting is held its records are the sheet, whatever becomes of the roster.
 const PEOPLE = jsonRows(`
   select m.id as "memberId", m.name, m.kana, reply.answer, away."onLeave",
     coalesce(r.exempt, m.exempt_from_attendance) as exempt,
+    coalesce(r.honorary, coalesce(${kindBetween('m', DAY, DAY)}, ${latestKind('m')}) = 'honorary')
+      as honorary,
     coalesce(r.result, case
       when reply.answer = 'attend' then 'present'
       when away."onLeave" then 'excused'
       else 'absent' end) as result,
     case
       when r.result is not null then 'listed'
-      when not ${inEventAudience('e', 'm')} then 'outside'
-      when e.status <> 'held' and m.joined_on <= e.starts_at::date then 'listed'
-      else 'later' end as standing
+      when ${inEventAudience('e', 'm')} then case e.status when 'held' then 'later' else 'listed' end
+      when ${joinsAudienceLater('e', 'm')} then 'later'
+      else 'outside' end as standing
   from members m
   left join attendance_records r on r.event_id = e.id and r.member_id = m.id
   left join responses reply on reply.event_id = e.id and reply.member_id = m.id
-  cross join lateral (select ${isOnLeave('m.id', 'e.starts_at::date')} as "onLeave") away
+  cross join lateral (select ${isOnLeave('m.id', DAY)} as "onLeave") away
   where m.club_id = $club
   order by m.sort_key, m.id`);
 
@@ -27,12 +37,12 @@ const PEOPLE = jsonRows(`
  * Their `standing` is `listed`, `later` for those who joined the audience since
  * and may be added, or `outside`.
  */
-export const findSheet = (db, id) =>
+export const findSheet = (db, id, now) =>
   db.one(
     `select e.id, e.title, e.status, e.starts_at as "startsAt",
        e.counts_for_attendance as "countsForAttendance", ${PEOPLE} as people
      from events e where e.club_id = $club and e.id = $id`,
-    { id },
+    { id, now },
   );
 
 /** Writes these records, and makes the meeting held. */
@@ -42,9 +52,10 @@ export const saveRecords = (db, eventId, records) =>
        update events set status = 'held', invite_at = null
        where club_id = $club and id = $eventId
      )
-     insert into attendance_records (club_id, event_id, member_id, result, exempt)
-     select $club, $eventId, "memberId", result, exempt
-     from json_to_recordset($records) as given ("memberId" uuid, result text, exempt boolean)
+     insert into attendance_records (club_id, event_id, member_id, result, exempt, honorary)
+     select $club, $eventId, "memberId", result, exempt, honorary
+     from json_to_recordset($records)
+       as given ("memberId" uuid, result text, exempt boolean, honorary boolean)
      on conflict (event_id, member_id) do update set
        result = excluded.result, exempt = excluded.exempt`,
     { eventId, records: JSON.stringify(records) },

@@ -1,17 +1,87 @@
-import { isFor } from './fragments.js';
+import { may } from '../rights.js';
 import { isOnLeave } from './leaves.js';
 
-// Who something is for. Each argument is the alias of a row in the caller's statement.
+// The one answer to "who, on this date?". An `event`, `poll` or `member` is the alias
+// of a row in the caller's statement, and an id or a date is any SQL for one.
 
-/** Whether a member is among those whom something for this committee is for. */
-export const inAudienceOf = (committeeId, member) => `(
-  ${member}.club_id = $club and ${member}.active and ${isFor(committeeId, `${member}.id`)})`;
+export const TODAY = '$now::timestamptz::date';
+
+export const dayOfEvent = event => `${event}.starts_at::date`;
+export const dayOfPoll = poll => `${poll}.closes_at::date`;
+
+const periodsBetween = (member, from, to) => `
+  from memberships period
+  where period.club_id = $club and period.member_id = ${member}.id
+    and period.from_date <= ${to}
+    and coalesce(period.to_date, 'infinity') >= greatest(${from}, period.from_date)`;
+
+/** Whether someone was with the club on any of these days, if only as staff. */
+export const belongsBetween = (member, from, to) =>
+  `exists (select ${periodsBetween(member, from, to)})`;
+
+/** Whether someone was a member, honorary or not, on any of these days. */
+export const isMemberBetween = (member, from, to) =>
+  `exists (select ${periodsBetween(member, from, to)} and period.kind <> 'staff')`;
+
+/** Someone's last kind within these days, or null if they were not with the club. */
+export const kindBetween = (member, from, to) => `(
+  select period.kind ${periodsBetween(member, from, to)}
+  order by period.from_date desc limit 1)`;
+
+export const latestKind = member => `(
+  select period.kind from memberships period where period.member_id = ${member}.id
+  order by period.from_date desc limit 1)`;
+
+export const lineupOn = (committeeId, date) => `(
+  select latest.id from lineups latest
+  where latest.committee_id = ${committeeId} and latest.starts_on <= ${date}
+  order by latest.starts_on desc limit 1)`;
+
+/** The ids of the officers' lineup and of every committee's, as an array. */
+export const lineupsOn = date => `array(
+  select distinct on (committee_id) id from lineups
+  where club_id = $club and starts_on <= ${date}
+  order by committee_id, starts_on desc)`;
+
+export const isSeated = (committeeId, memberId, date) => `exists (
+  select from seats seat
+  where seat.lineup_id = ${lineupOn(committeeId, date)} and seat.member_id = ${memberId})`;
+
+/** The ids of the committees that someone is chair or vice-chair of, as an array. */
+export const chairedOn = (member, date) => `array(
+  select led.committee_id from seats seat join lineups led on led.id = seat.lineup_id
+  where seat.member_id = ${member}.id and seat.role in ('chair', 'vice')
+    and led.id = ${lineupOn('led.committee_id', date)}
+  order by 1)`;
+
+/** Whether something on this date is for someone: a committee's, or with null the club's. */
+export const inAudienceOf = (committeeId, member, date) => `(
+  ${member}.club_id = $club and ${isMemberBetween(member, date, date)}
+  and (${committeeId} is null or ${isSeated(committeeId, `${member}.id`, date)}))`;
 
 export const inEventAudience = (event, member) =>
-  inAudienceOf(`${event}.committee_id`, member);
+  inAudienceOf(`${event}.committee_id`, member, dayOfEvent(event));
 
 export const inPollAudience = (poll, member) =>
-  inAudienceOf(`${poll}.committee_id`, member);
+  inAudienceOf(`${poll}.committee_id`, member, dayOfPoll(poll));
+
+/** Whether an event would be for someone if it were held today, or once they have joined. */
+export const joinsAudienceLater = (event, member) => `(
+  ${member}.active and ${isMemberBetween(member, TODAY, `'infinity'`)}
+  and (${event}.committee_id is null
+    or ${isSeated(`${event}.committee_id`, `${member}.id`, TODAY)}))`;
+
+// Someone deactivated still counts on their days, but gets no message or link.
+
+export const hearsOfEvent = (event, member) =>
+  `(${member}.active and ${inEventAudience(event, member)})`;
+
+export const hearsOfPoll = (poll, member) =>
+  `(${member}.active and ${inPollAudience(poll, member)})`;
+
+/** Whether someone hears what is for the whole club, as staff do too. */
+export const hearsFromClub = member =>
+  `(${member}.club_id = $club and ${member}.active)`;
 
 export const hasReplied = (event, member) => `exists (
   select from responses given
@@ -20,9 +90,32 @@ export const hasReplied = (event, member) => `exists (
 /** Why the member is spared this event's reminders, or null if they are not. */
 export const whySpared = (event, member) => `case
   when ${member}.exempt_from_attendance then 'exempt'
-  when ${isOnLeave(`${member}.id`, `${event}.starts_at::date`)} then 'onLeave'
+  when ${isOnLeave(`${member}.id`, dayOfEvent(event))} then 'onLeave'
   when ${member}.mute_reminders then 'muted' end`;
 
 export const needsReminding = (event, member) => `(
-  ${inEventAudience(event, member)} and ${whySpared(event, member)} is null
+  ${hearsOfEvent(event, member)} and ${whySpared(event, member)} is null
   and not ${hasReplied(event, member)})`;
+
+/** The parameters that the fragments about the viewer need, besides `$now`. */
+export const viewer = member => ({
+  viewerId: member.id,
+  seesAllCommittees: may(member, 'committees.seeAll'),
+});
+
+/** Whether `inEventAudience` or `inPollAudience` holds for the viewer. */
+export const viewerIs = (inAudience, thing) => `exists (
+  select from members viewer
+  where viewer.id = $viewerId and ${inAudience(thing, 'viewer')})`;
+
+/** A committee's things are seen by those on it today, and by those they are to be for. */
+export const viewerSees = (committeeId, date = TODAY) => `(
+  $seesAllCommittees or ${committeeId} is null
+  or ${isSeated(committeeId, '$viewerId', TODAY)}
+  or ${date} > ${TODAY} and ${isSeated(committeeId, '$viewerId', date)})`;
+
+export const viewerSeesEvent = event =>
+  viewerSees(`${event}.committee_id`, dayOfEvent(event));
+
+export const viewerSeesPoll = poll =>
+  viewerSees(`${poll}.committee_id`, dayOfPoll(poll));

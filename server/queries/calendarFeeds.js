@@ -1,4 +1,4 @@
-import { isVisible, viewer } from './fragments.js';
+import { viewer, viewerSeesEvent } from './audience.js';
 
 export const findFeedState = (db, memberId) =>
   db.one(
@@ -23,7 +23,7 @@ export const listFeedEvents = (db, member, now) =>
     `select e.id, e.title, e.place, e.status, e.revision,
        e.starts_at as "startsAt", e.ends_at as "endsAt", e.updated_at as "updatedAt"
      from events e
-     where e.club_id = $club and ${isVisible('e.committee_id')}
+     where e.club_id = $club and ${viewerSeesEvent('e')}
        and e.starts_at >= $now::timestamptz - interval '1 year'
      order by e.starts_at, e.id`,
     { ...viewer(member), now },

@@ -1,4 +1,5 @@
-import { isVisible, jsonRows, PAGE_SIZE, viewer } from './fragments.js';
+import { viewer, viewerSeesEvent } from './audience.js';
+import { jsonRows, PAGE_SIZE } from './fragments.js';
 
 const FIELDS = `
   d.id, d.category, d.title, d.id as "fileKey", d.file_name as "fileName",
@@ -17,7 +18,7 @@ const selectVisible = (join = '') => `
   select ${FIELDS} from documents d ${join}
   left join events its_event on its_event.id = d.event_id
   where d.club_id = $club and ${IS_PUBLISHED}
-    and ${isVisible('its_event.committee_id')}`;
+    and ${viewerSeesEvent('its_event')}`;
 
 /** The documents of the event `e`. */
 export const EVENT_DOCUMENTS = jsonRows(
@@ -30,29 +31,29 @@ export const ATTACHMENTS = jsonRows(`
     and t.announcement_id = a.id
   order by t.position`);
 
-export const findDocument = (db, member, id) =>
-  db.one(`${selectVisible()} and d.id = $id`, { ...viewer(member), id });
+export const findDocument = (db, member, id, now) =>
+  db.one(`${selectVisible()} and d.id = $id`, { ...viewer(member), id, now });
 
-export async function listDocuments(db, member, { category, after }) {
-  const last = after && (await findDocument(db, member, after));
+export async function listDocuments(db, member, { category, after }, now) {
+  const last = after && (await findDocument(db, member, after, now));
   return db.many(
     `${selectVisible()}
        ${category ? 'and d.category = $category' : ''}
        ${last ? 'and (d.uploaded_at, d.id) < ($uploadedAt, $id)' : ''}
      ${NEWEST_FIRST} limit ${PAGE_SIZE + 1}`,
-    { ...last, ...viewer(member), category },
+    { ...last, ...viewer(member), category, now },
   );
 }
 
 /** Each category with its `latest` documents, `count` at most. */
-export const listLatestByCategory = (db, member, categories, count) =>
+export const listLatestByCategory = (db, member, categories, count, now) =>
   db.many(
     `select shelf.category, ${jsonRows(`
        ${selectVisible()} and d.category = shelf.category
        ${NEWEST_FIRST} limit $count`)} as latest
      from unnest($categories::text[]) with ordinality as shelf (category, position)
      order by shelf.position`,
-    { ...viewer(member), categories, count },
+    { ...viewer(member), categories, count, now },
   );
 
 export const insertDocument = (db, document, now) =>
@@ -62,7 +63,7 @@ export const insertDocument = (db, document, now) =>
      values ($club, $category, $title, $fileName, $mimeType, $bytes, $eventId,
        $forNotice, $now)
      returning ${FIELDS}`,
-    { ...document, now },
+    { eventId: null, ...document, now },
   );
 
 export async function countEventDocuments(db, eventId) {

@@ -1,12 +1,12 @@
-import { EVENT_DOCUMENTS } from './documents.js';
+import { may } from '../rights.js';
 import {
-  IN_PERIOD,
-  isFor,
-  isVisible,
-  jsonRow,
-  jsonRows,
+  inEventAudience,
   viewer,
-} from './fragments.js';
+  viewerIs,
+  viewerSeesEvent,
+} from './audience.js';
+import { EVENT_DOCUMENTS } from './documents.js';
+import { inPeriod, jsonRow, jsonRows } from './fragments.js';
 import { acceptsReplies, RESPONSE_FIELDS } from './responses.js';
 import { tallyOf } from './tally.js';
 
@@ -26,7 +26,7 @@ const DETAIL_FIELDS = `
   coalesce(e.invited_at, e.invite_at) as "inviteAt", e.invited_at as "invitedAt",
   e.created_by as "createdBy", ${AWAITS_EDITOR} as "invitesOnSave"`;
 
-const IS_FOR_VIEWER = isFor('e.committee_id', '$viewerId');
+const IS_FOR_VIEWER = viewerIs(inEventAudience, 'e');
 
 const VIEWERS_RESPONSE =
   'from responses r where r.event_id = e.id and r.member_id = $viewerId';
@@ -51,7 +51,7 @@ export const UNANSWERED_EVENTS = jsonRows(`
 export const listEvents = (db, member, { from, to }, now) =>
   db.many(
     `select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS} from events e
-     where e.club_id = $club and ${isVisible('e.committee_id')} and ${IN_PERIOD}
+     where e.club_id = $club and ${viewerSeesEvent('e')} and ${inPeriod('e')}
      order by e.starts_at, e.id`,
     { ...viewer(member), from, to, now },
   );
@@ -70,9 +70,9 @@ export const findEvent = (db, member, id, now) =>
     `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS},
        (select k.name from committees k where k.id = e.committee_id) as "committeeName",
        ${EVENT_DOCUMENTS} as documents
-       ${member.role === 'secretariat' ? `, ${tallyOf('e')} as tally` : ''}
+       ${may(member, 'tallies.read') ? `, ${tallyOf('e')} as tally` : ''}
      from events e
-     where e.club_id = $club and e.id = $id and ${isVisible('e.committee_id')}`,
+     where e.club_id = $club and e.id = $id and ${viewerSeesEvent('e')}`,
     { ...viewer(member), id, now },
   );
 

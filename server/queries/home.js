@@ -1,7 +1,8 @@
 import { LATEST_ANNOUNCEMENTS, UNREAD_COUNT } from './announcements.js';
+import { viewer } from './audience.js';
 import { MAIL_HELD_SINCE } from './deliveries.js';
 import { NEXT_MEETING, UNANSWERED_EVENTS } from './events.js';
-import { jsonRows, viewer } from './fragments.js';
+import { jsonRows } from './fragments.js';
 import { UNANSWERED_POLLS } from './polls.js';
 import { OWN_MONTHS } from './rates.js';
 

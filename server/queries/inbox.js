@@ -1,5 +1,5 @@
 import { jsonRow } from './fragments.js';
-import { MEMBER_LANGUAGE } from './members.js';
+import { languageOf } from './members.js';
 import { followedBy, KINDS, MESSAGE_ROWS } from './messageKinds.js';
 import { acceptsReplies } from './responses.js';
 
@@ -24,7 +24,7 @@ const IS_NEWS = byKind(kind => kind.isNews);
 const FIELDS = `
   g.id, g.kind, g.created_at as "createdAt", g.event_id as "eventId", g.poll_id as "pollId",
   g.announcement_id as "announcementId", g.makeup_id as "makeupId",
-  ${MEMBER_LANGUAGE} as language,
+  ${languageOf('m', 'c')} as language,
   (select token from reply_tokens
    where event_id = g.event_id and member_id = m.id and ${acceptsReplies('e')}
      and ${byKind(kind => Boolean(kind.takesReply))}) as "replyToken"`;

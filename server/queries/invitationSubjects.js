@@ -1,4 +1,4 @@
-import { hasReplied, inEventAudience, inPollAudience } from './audience.js';
+import { hasReplied, hearsOfEvent, hearsOfPoll } from './audience.js';
 import { hasAnswered } from './pollAnswers.js';
 import { acceptsAnswers } from './polls.js';
 import { acceptsReplies } from './responses.js';
@@ -27,7 +27,7 @@ export const EVENTS = {
   isAwaited: `(e.status = 'scheduled' and e.ends_at > $now and (
     e.invited_at is not null or exists (select from responses where event_id = e.id)))`,
   isInviting: `(e.invited_at is not null and ${acceptsReplies('e')})`,
-  inAudience: inEventAudience('e', 'm'),
+  inAudience: hearsOfEvent('e', 'm'),
   hasReplied: hasReplied('e', 'm'),
 };
 
@@ -40,6 +40,6 @@ export const POLLS = {
   startsAt: 'null::timestamptz',
   isAwaited: acceptsAnswers('p'),
   isInviting: acceptsAnswers('p'),
-  inAudience: inPollAudience('p', 'm'),
+  inAudience: hearsOfPoll('p', 'm'),
   hasReplied: hasAnswered('m.id'),
 };

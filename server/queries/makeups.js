@@ -33,7 +33,7 @@ export const insertMakeup = (db, makeup, now) =>
      select $club, m.id, $visitedClub, $date, $meetingType, $note, $now
      from members m where m.club_id = $club and m.id = $memberId
      returning id`,
-    { ...makeup, now },
+    { meetingType: null, note: null, ...makeup, now },
   );
 
 export const saveDecision = (db, id, decision) =>
@@ -41,7 +41,7 @@ export const saveDecision = (db, id, decision) =>
     `update makeups set status = $status, reject_reason = $reason,
        reviewed_by = $reviewedBy, reviewed_at = $reviewedAt, credited_event_id = null
      where club_id = $club and id = $id`,
-    { ...decision, id },
+    { reason: null, reviewedBy: null, reviewedAt: null, ...decision, id },
   );
 
 export const deleteMakeup = (db, id) =>

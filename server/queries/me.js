@@ -1,12 +1,23 @@
-import { MEMBER_LANGUAGE } from './members.js';
+import { chairedOn, latestKind } from './audience.js';
+import { languageOf } from './members.js';
 
-/** What members know of their own account. Needs `members m` and `clubs c`. */
-export const OWN_FIELDS = `
-  m.id, m.auth_subject as "authSubject", m.name, m.role, ${MEMBER_LANGUAGE} as language,
-  m.mail_preference as "mailPreference", m.mute_reminders as "muteReminders",
-  m.mute_announcements as "muteAnnouncements"`;
+/** What members know of their own account at `$now`, with all that their rights rest on. */
+export const ownFields = (member, club) => `
+  ${member}.id, ${member}.auth_subject as "authSubject", ${member}.name,
+  ${languageOf(member, club)} as language, ${member}.mail_preference as "mailPreference",
+  ${member}.mute_reminders as "muteReminders",
+  ${member}.mute_announcements as "muteAnnouncements",
+  ${member}.role, ${member}.duties, ${latestKind(member)} as kind,
+  case when ${club}.chairs_manage
+    then ${chairedOn(member, `($now::timestamptz at time zone ${club}.timezone)::date`)}
+    else '{}' end as "chairOf"`;
 
-export const savePreferences = (db, memberId, preferences) =>
+export const savePreferences = (
+  db,
+  memberId,
+  { language, mailPreference, muteReminders, muteAnnouncements },
+  now,
+) =>
   db.one(
     `update members m set
        language = coalesce($language, m.language),
@@ -15,6 +26,13 @@ export const savePreferences = (db, memberId, preferences) =>
        mute_announcements = coalesce($muteAnnouncements, m.mute_announcements)
      from clubs c
      where c.id = $club and m.club_id = c.id and m.id = $memberId
-     returning ${OWN_FIELDS}`,
-    { ...preferences, memberId },
+     returning ${ownFields('m', 'c')}`,
+    {
+      language,
+      mailPreference,
+      muteReminders,
+      muteAnnouncements,
+      memberId,
+      now,
+    },
   );

@@ -1,56 +1,104 @@
 import { foldName } from '../../common/folding.js';
-import { jsonRows, viewer } from './fragments.js';
+import { standingOf } from '../../common/membership.js';
+import { may } from '../rights.js';
+import { lineupsOn } from './audience.js';
+import { jsonRows } from './fragments.js';
 
-/** Needs `members m` and `clubs c`. */
-export const MEMBER_LANGUAGE = 'coalesce(m.language, c.language)';
+export const languageOf = (member, club) =>
+  `coalesce(${member}.language, ${club}.language)`;
 
 const ROSTER_FIELDS = `
-  m.id, m.name, m.kana, m.position, m.role, m.active,
-  m.exempt_from_attendance as "exemptFromAttendance", m.joined_on as "joinedOn"`;
+  m.id, m.name, m.kana, m.role, m.duties, m.exempt_from_attendance as "exemptFromAttendance",
+  ${jsonRows(`
+    select kind, from_date as "from", to_date as "to", end_unknown as "endUnknown"
+    from memberships where member_id = m.id order by from_date`)} as periods`;
 
 const CONTACT_FIELDS = 'm.phone, m.email';
 
-const COMMITTEES = jsonRows(`
-  select k.id, k.name, seat.role
-  from committee_memberships seat join committees k on k.club_id = $club and k.id = seat.committee_id
-  where seat.club_id = $club and seat.member_id = m.id
-  order by k.sort_order, k.name`);
+const FROM_SEATS = `
+  from seats seat join lineups l on l.id = seat.lineup_id
+  left join committees k on k.id = l.committee_id
+  where seat.member_id = m.id and array_position(${lineupsOn('$day')}, seat.lineup_id) > 0`;
+
+const SEAT_FIELDS = `
+  (select seat.role ${FROM_SEATS} and k.id is null) as position,
+  ${jsonRows(`
+    select k.id, k.name, seat.role ${FROM_SEATS} and k.id is not null
+    order by k.sort_order, k.name`)} as committees`;
 
 // The demo's visitor is never sent a contact field.
 const selectVisible = ({ isDemo }) => `
-  select ${ROSTER_FIELDS}, ${isDemo ? '' : `${CONTACT_FIELDS},`} ${COMMITTEES} as committees
+  select ${ROSTER_FIELDS}, ${isDemo ? '' : `${CONTACT_FIELDS},`} ${SEAT_FIELDS}
   from members m
-  where m.club_id = $club and (m.active or $secretariat)`;
+  where m.club_id = $club and (m.active or $keepsRoster)`;
 
-export const listMembers = (db, member) =>
-  db.many(
+const seenBy =
+  keepsRoster =>
+  ({ periods, duties, ...member }) => ({
+    ...member,
+    ...standingOf(periods),
+    ...(keepsRoster && { periods, duties }),
+  });
+
+/** The roster as this member may see it, with the seats and offices of a `clubYear`. */
+export async function listMembers(db, member, { day }) {
+  const keepsRoster = may(member, 'members.manage');
+  const rows = await db.many(
     `${selectVisible(db.club)} order by m.sort_key, m.id`,
-    viewer(member),
+    { keepsRoster, day },
   );
+  return rows.map(seenBy(keepsRoster));
+}
 
-export const findMember = (db, member, id) =>
-  db.one(`${selectVisible(db.club)} and m.id = $id`, { ...viewer(member), id });
+export async function findMember(db, member, id, { day }) {
+  const keepsRoster = may(member, 'members.manage');
+  return seenBy(keepsRoster)(
+    await db.one(`${selectVisible(db.club)} and m.id = $id`, {
+      keepsRoster,
+      day,
+      id,
+    }),
+  );
+}
 
 /** Everyone as stored, for checking a change against the whole club. */
-export const listStoredMembers = db =>
-  db.many(
+export async function listStoredMembers(db) {
+  const rows = await db.many(
     `select ${ROSTER_FIELDS}, ${CONTACT_FIELDS} from members m where m.club_id = $club`,
   );
+  return rows.map(seenBy(true));
+}
 
-/** Writes whole members, new or changed, in one statement. */
+/** Writes whole members, new or changed, with their periods, in one statement. */
 export const upsertMembers = (db, members) =>
   db.run(
-    `insert into members as old (id, club_id, name, kana, sort_key, position, phone, email,
-       role, active, exempt_from_attendance, joined_on)
-     select id, $club, name, kana, "sortKey", position, phone, email,
-       role, active, "exemptFromAttendance", "joinedOn"
-     from json_to_recordset($members) as given (id uuid, name text, kana text,
-       "sortKey" text, position text, phone text, email text, role text,
-       active boolean, "exemptFromAttendance" boolean, "joinedOn" date)
+    `with given as (
+       select * from json_to_recordset($members) as given (id uuid, name text, kana text,
+         "sortKey" text, phone text, email text, role text, duties text[],
+         active boolean, "exemptFromAttendance" boolean, periods json)
+     ), periods as (
+       select given.id, period.* from given, json_to_recordset(given.periods)
+         as period (kind text, "from" date, "to" date, "endUnknown" boolean)
+     ), dropped as (
+       delete from memberships
+       where club_id = $club and member_id = any(array(select id from given))
+         and (member_id, from_date) not in (select id, "from" from periods)
+     ), dated as (
+       insert into memberships as old (club_id, member_id, kind, from_date, to_date, end_unknown)
+       select $club, id, kind, "from", "to", "endUnknown" is true from periods
+       on conflict (member_id, from_date) do update set
+         kind = excluded.kind, to_date = excluded.to_date, end_unknown = excluded.end_unknown
+       where old.club_id = $club
+     )
+     insert into members as old (id, club_id, name, kana, sort_key, phone, email,
+       role, duties, active, exempt_from_attendance)
+     select id, $club, name, kana, "sortKey", phone, email,
+       role, duties, active, "exemptFromAttendance"
+     from given
      on conflict (id) do update set
        name = excluded.name, kana = excluded.kana, sort_key = excluded.sort_key,
-       position = excluded.position, phone = excluded.phone, email = excluded.email,
-       role = excluded.role, active = excluded.active, joined_on = excluded.joined_on,
+       phone = excluded.phone, email = excluded.email, role = excluded.role,
+       duties = excluded.duties, active = excluded.active,
        exempt_from_attendance = excluded.exempt_from_attendance
      where old.club_id = $club`,
     {

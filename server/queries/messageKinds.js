@@ -1,4 +1,4 @@
-import { inEventAudience, inPollAudience, whySpared } from './audience.js';
+import { hearsOfEvent, hearsOfPoll, whySpared } from './audience.js';
 import { jsonRows } from './fragments.js';
 import { acceptsAnswers } from './polls.js';
 import { acceptsReplies } from './responses.js';
@@ -37,7 +37,7 @@ const SELECT_EARLIER = `
     "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz)`;
 
 const ofEvent = {
-  isShown: inEventAudience('e', 'm'),
+  isShown: hearsOfEvent('e', 'm'),
   subject: cut => `
     select ${eventFacts('e')}, ${cut('e.agenda')} as text, r.answer,
       g.later_events as "laterEvents", ${jsonRows(SELECT_EARLIER)} as earlier`,
@@ -77,12 +77,12 @@ export const KINDS = {
   withdrawal: {
     isShown: 'true',
     subject: () => SELECT_EARLIER,
-    stands: `case when p.id is null then e.ends_at > $now and not ${inEventAudience('e', 'm')}
-      else ${acceptsAnswers('p')} and not ${inPollAudience('p', 'm')} end`,
+    stands: `case when p.id is null then e.ends_at > $now and not ${hearsOfEvent('e', 'm')}
+      else ${acceptsAnswers('p')} and not ${hearsOfPoll('p', 'm')} end`,
     isNews: 'true',
   },
   poll: {
-    isShown: inPollAudience('p', 'm'),
+    isShown: hearsOfPoll('p', 'm'),
     subject: cut => `
       select p.title, ${cut('p.description')} as text, p.closes_at as "closesAt",
         array(select starts_at from poll_candidates where poll_id = p.id order by 1) as dates`,

@@ -1,4 +1,4 @@
-import { hasReplied, inEventAudience } from './audience.js';
+import { hasReplied, hearsFromClub, hearsOfEvent } from './audience.js';
 import { holdsInvitation } from './invited.js';
 import { KINDS } from './messageKinds.js';
 import { isDueReminder } from './reminders.js';
@@ -43,7 +43,7 @@ const whoKnowsOf = status => `
     select distinct on (m.id) e.id as event_id, m.id as member_id, coming.later_events,
       m.email is not null and m.mail_preference <> 'never' as gets_mail
     from coming join events e using (id)
-    join members m on ${inEventAudience('e', 'm')}
+    join members m on ${hearsOfEvent('e', 'm')}
       and (${holdsInvitation('e', 'm')} or ${hasReplied('e', 'm')})
     order by m.id, coming.later_events desc
   )`;
@@ -62,7 +62,7 @@ export const tellChanged = (db, before, now) =>
   db.run(
     `with ${whoKnowsOf('scheduled')}, noted as (
        update invitations i set title = e.title, starts_at = e.starts_at
-       from coming join events e using (id) join members m on ${inEventAudience('e', 'm')}
+       from coming join events e using (id) join members m on ${hearsOfEvent('e', 'm')}
        where i.event_id = e.id and i.member_id = m.id
      ), recipients as (
        select told.*, coalesce(${UNHEARD}, '[]') || (to_jsonb(was) - 'id') as earlier
@@ -89,8 +89,8 @@ export const tellMembers = (db, message, now) =>
   db.run(
     `with recipients as (
        select id as member_id, $announcementId::uuid as announcement_id, $makeupId::uuid as makeup_id
-       from members
-       where club_id = $club and active and ($memberId::uuid is null or id = $memberId)
+       from members m
+       where ${hearsFromClub('m')} and ($memberId::uuid is null or id = $memberId)
      ) ${tellRecipients(message.kind, ['announcement_id', 'makeup_id'])}`,
     { announcementId: null, makeupId: null, memberId: null, ...message, now },
   );

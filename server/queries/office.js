@@ -6,7 +6,8 @@ export const replyToOf = club => `coalesce(${club}.office_email, (
   select secretary.email from members secretary
   where secretary.club_id = ${club}.id and not ${club}.is_demo
     and secretary.role = 'secretariat' and secretary.active and secretary.email is not null
-  order by secretary.joined_on, secretary.sort_key, secretary.id limit 1))`;
+  order by (select min(from_date) from memberships where member_id = secretary.id),
+    secretary.sort_key, secretary.id limit 1))`;
 
 export async function findReplyTo(db) {
   const { replyTo } = await db.one(

@@ -3,7 +3,7 @@ import { inPollAudience } from './audience.js';
 import { jsonRow, jsonRows } from './fragments.js';
 
 // These fragments need `polls p`, and those of one date `poll_candidates d` too.
-// As on an event's tally, only those who are now in the audience count.
+// As on an event's tally, only those in the audience count.
 
 const IN_AUDIENCE = inPollAudience('p', 'm');
 

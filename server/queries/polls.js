@@ -1,11 +1,12 @@
+import { may } from '../rights.js';
 import {
-  isFor,
-  isVisible,
-  jsonRow,
-  jsonRows,
-  PAGE_SIZE,
+  inPollAudience,
   viewer,
-} from './fragments.js';
+  viewerIs,
+  viewerSeesEvent,
+  viewerSeesPoll,
+} from './audience.js';
+import { jsonRow, jsonRows, PAGE_SIZE } from './fragments.js';
 import {
   COUNTS,
   hasAnswered,
@@ -18,7 +19,7 @@ import {
 export const acceptsAnswers = poll =>
   `(${poll}.fixed_candidate_id is null and ${poll}.closes_at > $now)`;
 
-const IS_FOR_VIEWER = isFor('p.committee_id', '$viewerId');
+const IS_FOR_VIEWER = viewerIs(inPollAudience, 'p');
 
 const POLL_FIELDS = `
   p.id, p.title, p.description, p.closes_at as "closesAt", p.committee_id as "committeeId",
@@ -29,7 +30,7 @@ const POLL_FIELDS = `
 
 const POLLS_EVENT = jsonRow(`
   select e.starts_at as "startsAt", e.status from events e
-  where e.id = p.event_id and ${isVisible('e.committee_id')}`);
+  where e.id = p.event_id and ${viewerSeesEvent('e')}`);
 
 const resultFields = ({ named }) => `
   (select k.name from committees k where k.id = p.committee_id) as "committeeName",
@@ -41,7 +42,7 @@ const resultFields = ({ named }) => `
     from poll_candidates d where d.poll_id = p.id order by d.starts_at`)} as candidates
   ${named ? `, ${NOT_ANSWERED} as "notAnswered"` : ''}`;
 
-const FROM_VISIBLE = `from polls p where p.club_id = $club and ${isVisible('p.committee_id')}`;
+const FROM_VISIBLE = `from polls p where p.club_id = $club and ${viewerSeesPoll('p')}`;
 
 export const UNANSWERED_POLLS = jsonRows(`
   select p.id, p.title, p.closes_at as "closesAt" from polls p
@@ -61,15 +62,13 @@ export const listPolls = (db, member, after, now) =>
     { ...viewer(member), after, now },
   );
 
-/** A poll as this member may see it. Only the secretariat gets names. */
-export function findPoll(db, member, id, now) {
-  const asking = viewer(member);
-  return db.one(
-    `select ${POLL_FIELDS}, ${resultFields({ named: asking.secretariat })}
+/** A poll as this member may see it. Only a reader of tallies gets names. */
+export const findPoll = (db, member, id, now) =>
+  db.one(
+    `select ${POLL_FIELDS}, ${resultFields({ named: may(member, 'tallies.read') })}
      ${FROM_VISIBLE} and p.id = $id`,
-    { ...asking, id, now },
+    { ...viewer(member), id, now },
   );
-}
 
 /** A poll with its candidates, held against other changes until the transaction ends. */
 export const lockPoll = (db, member, id, now) =>
@@ -92,7 +91,13 @@ export const insertPoll = (db, { candidates, ...poll }, now) =>
        select $club, poll.id, unnest($starts::timestamptz[]) from poll
      )
      select id from poll`,
-    { ...poll, starts: candidates.map(({ startsAt }) => startsAt), now },
+    {
+      committeeId: null,
+      description: null,
+      ...poll,
+      starts: candidates.map(({ startsAt }) => startsAt),
+      now,
+    },
   );
 
 export const updatePoll = (db, poll) =>

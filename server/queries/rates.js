@@ -1,4 +1,5 @@
-import { IN_PERIOD, jsonRow, jsonRows } from './fragments.js';
+import { isMemberBetween } from './audience.js';
+import { inPeriod, jsonRow, jsonRows } from './fragments.js';
 
 const IS_COUNTED = `
   e.club_id = $club and e.status = 'held' and e.counts_for_attendance`;
@@ -13,11 +14,11 @@ const ITS_MAKEUP = `
  */
 const fromRecords = condition => `
   from events e cross join lateral (
-    select r.member_id, r.result, r.exempt,
+    select r.member_id, r.result, r.exempt, r.honorary,
       case when r.result = 'absent' then (select true ${ITS_MAKEUP}) end as made_up
     from attendance_records r where r.event_id = e.id and ${condition} offset 0
   ) r
-  where ${IS_COUNTED} and ${IN_PERIOD}`;
+  where ${IS_COUNTED} and ${inPeriod('e')}`;
 
 const COUNTS = `
   count(*) filter (where result = 'present') as present,
@@ -64,9 +65,10 @@ const MARKS = `(
 export const findReportCounts = (db, period, { withMarks } = {}) =>
   db.one(
     `with counts as (
-       select r.member_id, e.id as event_id, bool_or(r.exempt) as exempt, ${COUNTS}
+       select r.member_id, e.id as event_id, bool_or(r.exempt) as exempt,
+         bool_or(r.honorary) as honorary, ${COUNTS}
        ${fromRecords('true')}
-       group by grouping sets ((r.member_id), (e.id, r.exempt))
+       group by grouping sets ((r.member_id), (e.id, r.exempt, r.honorary))
      )
      select ${jsonRows(`
        select m.id as "memberId", m.name, m.kana, m.active,
@@ -74,7 +76,8 @@ export const findReportCounts = (db, period, { withMarks } = {}) =>
          coalesce(c.present, 0) as present, coalesce(c.absent, 0) as absent,
          coalesce(c.excused, 0) as excused, coalesce(c."madeUp", 0) as "madeUp"
        from members m left join counts c on c.member_id = m.id
-       where m.club_id = $club and (m.active or c.member_id is not null)
+       where m.club_id = $club
+         and (c.member_id is not null or ${isMemberBetween('m', '$from::date', '$to::date')})
        order by m.sort_key, m.id`)} as members,
      ${jsonRows(`
        select e.id, e.title, e.starts_at as "startsAt", json_agg(c) as groups

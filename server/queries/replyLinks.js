@@ -1,6 +1,6 @@
-import { inEventAudience } from './audience.js';
+import { hearsOfEvent } from './audience.js';
 import { jsonRow } from './fragments.js';
-import { MEMBER_LANGUAGE } from './members.js';
+import { languageOf } from './members.js';
 import { eventFacts } from './messageKinds.js';
 import { replyToOf } from './office.js';
 import { RESPONSE_FIELDS } from './responses.js';
@@ -20,14 +20,14 @@ export async function ensureReplyToken(db, { eventId, memberId }) {
 /** What the reply page shows, while the member is in the event's audience. */
 export const findInvitation = (db, { eventId, memberId }, now) =>
   db.one(
-    `select m.name, ${MEMBER_LANGUAGE} as language, ${replyToOf('c')} as "replyTo",
+    `select m.name, ${languageOf('m', 'c')} as language, ${replyToOf('c')} as "replyTo",
        ${jsonRow(`select e.status, ${eventFacts('e')}`)} as event,
        ${jsonRow(`
          select ${RESPONSE_FIELDS} from responses r
          where r.event_id = e.id and r.member_id = m.id`)} as response
      from events e
      join clubs c on c.id = e.club_id
-     join members m on ${inEventAudience('e', 'm')}
+     join members m on ${hearsOfEvent('e', 'm')}
      where e.club_id = $club and e.id = $eventId and m.id = $memberId`,
     { eventId, memberId, now },
   );

@@ -1,4 +1,4 @@
-import { inEventAudience } from './audience.js';
+import { hearsOfEvent } from './audience.js';
 import { jsonRow } from './fragments.js';
 import { holdsInvitation } from './invited.js';
 
@@ -23,7 +23,7 @@ export const upsertResponse = (db, reply, now) =>
     `with target as (
        select coalesce(locked.status, e.status) as status,
          coalesce(${acceptsReplies('locked')}, ${acceptsReplies('e')}) as open
-       from events e join members m on ${inEventAudience('e', 'm')}
+       from events e join members m on ${hearsOfEvent('e', 'm')}
        left join lateral (${LOCKED_IF_UNINVITED}) locked on true
        where e.club_id = $club and e.id = $eventId and m.id = $memberId
      ), saved as (
@@ -46,7 +46,7 @@ export const upsertResponse = (db, reply, now) =>
        (select guests from responses
         where $answer = 'absent' and event_id = $eventId and member_id = $memberId) as "earlierGuests"
      from target`,
-    { ...reply, keepsComment: reply.comment === undefined, now },
+    { comment: null, ...reply, keepsComment: reply.comment === undefined, now },
   );
 
 const SELECT_RESPONSE = `

@@ -1,8 +1,8 @@
-import { MEMBER_LANGUAGE } from './members.js';
+import { languageOf } from './members.js';
 
 export const listContacts = db =>
   db.many(
-    `select m.id, m.name, m.email, m.phone, m.role, m.active, ${MEMBER_LANGUAGE} as language
+    `select m.id, m.name, m.email, m.phone, m.role, m.active, ${languageOf('m', 'c')} as language
      from members m join clubs c on c.id = m.club_id
      where m.club_id = $club
      order by m.sort_key`,

@@ -20,19 +20,20 @@ import { paged, whole } from '../queries/fragments.js';
 export default [
   {
     route: 'GET /announcements',
-    access: 'member',
+    access: 'club.use',
     query: pageSchema,
     handle: async ({ db, member, query }) =>
       paged(await listAnnouncements(db, member, query)),
   },
   {
     route: 'GET /announcements/:id',
-    access: 'member',
-    handle: ({ db, member, params }) => findAnnouncement(db, member, params.id),
+    access: 'club.use',
+    handle: ({ db, member, params, now }) =>
+      findAnnouncement(db, member, params.id, now),
   },
   {
     route: 'POST /announcements/:id/read',
-    access: 'member',
+    access: 'club.use',
     transaction: false,
     async handle({ db, member, params, now }) {
       await insertRead(db, member, params.id, now);
@@ -40,31 +41,31 @@ export default [
   },
   {
     route: 'GET /announcements/:id/unread',
-    access: 'secretariat',
+    access: 'notices.manage',
     handle: async ({ db, params }) => whole(await listYetToRead(db, params.id)),
   },
   {
     route: 'POST /announcements',
-    access: 'secretariat',
+    access: 'notices.manage',
     body: announcementSchema,
     status: 201,
     async handle({ db, member, body, now }) {
       const id = await sendAnnouncement(db, member, body, now);
-      return findAnnouncement(db, member, id);
+      return findAnnouncement(db, member, id, now);
     },
   },
   {
     route: 'PATCH /announcements/:id',
-    access: 'secretariat',
+    access: 'notices.manage',
     body: withWas(correctionSchema),
     async handle({ db, member, params, body, now }) {
       await correctAnnouncement(db, params.id, body, now);
-      return findAnnouncement(db, member, params.id);
+      return findAnnouncement(db, member, params.id, now);
     },
   },
   {
     route: 'DELETE /announcements/:id',
-    access: 'secretariat',
+    access: 'notices.manage',
     async handle({ db, params }) {
       await deleteAnnouncement(db, params.id);
     },

@@ -4,12 +4,12 @@ import { findFeedState, saveFeedHash } from '../queries/calendarFeeds.js';
 export default [
   {
     route: 'GET /me/calendar-feed',
-    access: 'member',
+    access: 'club.use',
     handle: ({ db, member }) => findFeedState(db, member.id),
   },
   {
     route: 'POST /me/calendar-feed',
-    access: 'member',
+    access: 'club.use',
     status: 201,
     // A transaction would keep the secret address, as an Idempotency-Key's result.
     transaction: false,
@@ -20,7 +20,7 @@ export default [
   },
   {
     route: 'DELETE /me/calendar-feed',
-    access: 'member',
+    access: 'club.use',
     async handle({ db, sessionId }) {
       await saveFeedHash(db, sessionId, null);
     },

@@ -6,12 +6,12 @@ import { findReplyTo } from '../queries/office.js';
 export default [
   {
     route: 'GET /club',
-    access: 'member',
+    access: 'club.use',
     handle: async ({ db }) => ({ ...db.club, replyTo: await findReplyTo(db) }),
   },
   {
     route: 'PATCH /club',
-    access: 'secretariat',
+    access: 'club.manage',
     body: withWas(clubSettingsSchema.partial()),
     handle: ({ db, body }) => changeClubSettings(db, body),
   },

@@ -27,32 +27,34 @@ const attachment = (document, slices) => async res => {
 export default [
   {
     route: 'GET /document-categories',
-    access: 'member',
-    handle: async ({ db, member }) => whole(await readCategories(db, member)),
+    access: 'club.use',
+    handle: async ({ db, member, now }) =>
+      whole(await readCategories(db, member, now)),
   },
   {
     route: 'GET /documents',
-    access: 'member',
+    access: 'club.use',
     query: documentPageSchema,
-    handle: async ({ db, member, query }) =>
-      paged(await listDocuments(db, member, query)),
+    handle: async ({ db, member, query, now }) =>
+      paged(await listDocuments(db, member, query, now)),
   },
   {
     route: 'GET /documents/:id',
-    access: 'member',
-    handle: ({ db, member, params }) => findDocument(db, member, params.id),
+    access: 'club.use',
+    handle: ({ db, member, params, now }) =>
+      findDocument(db, member, params.id, now),
   },
   {
     route: 'GET /documents/:id/file',
-    access: 'member',
-    async handle({ db, member, params }) {
-      const document = await findDocument(db, member, params.id);
+    access: 'club.use',
+    async handle({ db, member, params, now }) {
+      const document = await findDocument(db, member, params.id, now);
       return attachment(document, slicesOf(db, document));
     },
   },
   {
     route: 'POST /documents',
-    access: 'secretariat',
+    access: 'documents.manage',
     upload: { bytes: limits.uploadBytes },
     body: documentSchema,
     status: 201,
@@ -60,7 +62,7 @@ export default [
   },
   {
     route: 'DELETE /documents/:id',
-    access: 'secretariat',
+    access: 'documents.manage',
     async handle({ db, params }) {
       await deleteDocument(db, params.id);
     },

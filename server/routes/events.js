@@ -36,20 +36,20 @@ const previewing =
 export default [
   {
     route: 'GET /events',
-    access: 'member',
+    access: 'club.use',
     query: periodSchema,
     handle: async ({ db, member, query, now }) =>
       whole(await listEvents(db, member, query, now)),
   },
   {
     route: 'GET /events/:id',
-    access: 'member',
+    access: 'club.use',
     handle: ({ db, member, params, now }) =>
       findEvent(db, member, params.id, now),
   },
   {
     route: 'POST /events',
-    access: 'secretariat',
+    access: 'events.manage',
     body: withDoubleCheck(eventSchema),
     status: 201,
     async handle({ db, member, body, now }) {
@@ -59,33 +59,33 @@ export default [
   },
   {
     route: 'PATCH /events/:id',
-    access: 'secretariat',
+    access: 'events.manage',
     body: eventChangesSchema,
     handle: doing(editEvent),
   },
   {
     route: 'POST /events/:id/preview',
-    access: 'secretariat',
+    access: 'events.manage',
     body: eventChangesSchema,
     transaction: false,
     handle: previewing(editEvent),
   },
   {
     route: 'POST /events/:id/cancel',
-    access: 'secretariat',
+    access: 'events.manage',
     body: scopeSchema,
     handle: doing(cancelEvent),
   },
   {
     route: 'POST /events/:id/cancel/preview',
-    access: 'secretariat',
+    access: 'events.manage',
     body: scopeSchema,
     transaction: false,
     handle: previewing(cancelEvent),
   },
   {
     route: 'POST /event-series',
-    access: 'secretariat',
+    access: 'events.manage',
     body: withDoubleCheck(seriesSchema),
     status: 201,
     async handle({ db, member, body, now }) {

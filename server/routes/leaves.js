@@ -2,26 +2,27 @@ import { periodSchema } from '../../common/schemas/period.js';
 import { whole } from '../queries/fragments.js';
 import { deleteLeave, insertLeave, listLeaves } from '../queries/leaves.js';
 import { findMember } from '../queries/members.js';
+import { clubYear } from '../rules/years.js';
 
 export default [
   {
     route: 'GET /members/:id/leaves',
-    access: 'secretariat',
-    async handle({ db, member, params }) {
-      await findMember(db, member, params.id);
+    access: 'members.manage',
+    async handle({ db, member, params, now }) {
+      await findMember(db, member, params.id, clubYear(db.club, now));
       return whole(await listLeaves(db, params.id));
     },
   },
   {
     route: 'POST /members/:id/leaves',
-    access: 'secretariat',
+    access: 'members.manage',
     body: periodSchema,
     status: 201,
     handle: ({ db, params, body }) => insertLeave(db, params.id, body),
   },
   {
     route: 'DELETE /members/:id/leaves/:leaveId',
-    access: 'secretariat',
+    access: 'members.manage',
     async handle({ db, params }) {
       await deleteLeave(db, params.id, params.leaveId);
     },

@@ -12,59 +12,60 @@ import {
   reopenMakeup,
   withdrawMakeup,
 } from '../actions/makeups.js';
-import { requireSecretariat } from '../rules/members.js';
+import { authorize } from '../rights.js';
 
 export default [
   {
     route: 'GET /makeups',
-    access: 'member',
+    access: 'club.use',
     query: makeupListSchema,
     handle({ db, member, query: { scope, ...filter }, now }) {
-      if (scope === 'club') requireSecretariat(member);
+      if (scope === 'club') authorize(member, 'makeups.review');
       const ownerId = scope === 'club' ? null : member.id;
       return readMakeups(db, { ...filter, ownerId }, now);
     },
   },
   {
     route: 'GET /makeups/preview',
-    access: 'member',
+    access: 'club.use',
     query: previewSchema,
     handle({ db, member, query: { date, memberId } }) {
-      if (memberId) requireSecretariat(member);
+      if (memberId) authorize(member, 'makeups.review');
       return previewCredit(db, memberId ?? member.id, date);
     },
   },
   {
     route: 'POST /makeups',
-    access: 'member',
+    access: 'club.use',
     body: makeupSchema,
     status: 201,
     handle({ db, member, body, now }) {
-      if (body.memberId || body.approve) requireSecretariat(member);
+      if (body.memberId || body.approve) authorize(member, 'makeups.review');
+      if (!body.memberId) authorize(member, 'meetings.attend');
       return addMakeup(db, member, body, now);
     },
   },
   {
     route: 'DELETE /makeups/:id',
-    access: 'member',
+    access: 'club.use',
     handle: ({ db, member, params }) => withdrawMakeup(db, member, params.id),
   },
   {
     route: 'POST /makeups/:id/approve',
-    access: 'secretariat',
+    access: 'makeups.review',
     handle: ({ db, member, params, now }) =>
       decideMakeup(db, member, params.id, { status: 'approved' }, now),
   },
   {
     route: 'POST /makeups/:id/reject',
-    access: 'secretariat',
+    access: 'makeups.review',
     body: rejectionSchema,
     handle: ({ db, member, params, body, now }) =>
       decideMakeup(db, member, params.id, { ...body, status: 'rejected' }, now),
   },
   {
     route: 'POST /makeups/:id/reopen',
-    access: 'secretariat',
+    access: 'makeups.review',
     handle: ({ db, params, now }) => reopenMakeup(db, params.id, now),
   },
 ];

@@ -2,22 +2,24 @@ import { deviceSchema, preferencesSchema } from '../../common/schemas/me.js';
 import { readHome } from '../actions/home.js';
 import { savePreferences } from '../queries/me.js';
 import { deleteDevice, saveDevice } from '../queries/sessions.js';
+import { withRights } from '../rights.js';
 
 export default [
   {
     route: 'GET /home',
-    access: 'member',
+    access: 'club.use',
     handle: ({ db, member, now }) => readHome(db, member, now),
   },
   {
     route: 'PATCH /me',
-    access: 'member',
+    access: 'club.use',
     body: preferencesSchema,
-    handle: ({ db, member, body }) => savePreferences(db, member.id, body),
+    handle: async ({ db, member, body, now }) =>
+      withRights(await savePreferences(db, member.id, body, now)),
   },
   {
     route: 'PUT /devices',
-    access: 'member',
+    access: 'club.use',
     body: deviceSchema,
     async handle({ db, member, sessionId, body, now }) {
       await saveDevice(db, { ...body, sessionId, memberId: member.id }, now);
@@ -26,7 +28,7 @@ export default [
   },
   {
     route: 'DELETE /devices',
-    access: 'member',
+    access: 'club.use',
     async handle({ db, sessionId }) {
       await deleteDevice(db, sessionId);
     },

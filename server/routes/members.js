@@ -1,37 +1,43 @@
 import { withWas } from '../../common/edits.js';
 import { memberSchema } from '../../common/schemas/members.js';
+import { yearSchema } from '../../common/schemas/year.js';
 import { addMember, changeMember } from '../actions/members.js';
 import { whole } from '../queries/fragments.js';
 import { findMember, listMembers } from '../queries/members.js';
+import { clubYear } from '../rules/years.js';
 
 export default [
   {
     route: 'GET /members',
-    access: 'member',
-    handle: async ({ db, member }) => whole(await listMembers(db, member)),
+    access: 'club.use',
+    query: yearSchema,
+    handle: async ({ db, member, query, now }) =>
+      whole(await listMembers(db, member, clubYear(db.club, now, query.year))),
   },
   {
     route: 'GET /members/:id',
-    access: 'member',
-    handle: ({ db, member, params }) => findMember(db, member, params.id),
+    access: 'club.use',
+    query: yearSchema,
+    handle: ({ db, member, params, query, now }) =>
+      findMember(db, member, params.id, clubYear(db.club, now, query.year)),
   },
   {
     route: 'POST /members',
-    access: 'secretariat',
+    access: 'members.manage',
     body: memberSchema,
     status: 201,
     async handle({ db, member, body, now }) {
       const { id } = await addMember(db, body, now);
-      return findMember(db, member, id);
+      return findMember(db, member, id, clubYear(db.club, now));
     },
   },
   {
     route: 'PATCH /members/:id',
-    access: 'secretariat',
+    access: 'members.manage',
     body: withWas(memberSchema.partial()),
-    async handle({ db, member, params, body }) {
-      await changeMember(db, params.id, body);
-      return findMember(db, member, params.id);
+    async handle({ db, member, params, body, now }) {
+      await changeMember(db, params.id, body, now);
+      return findMember(db, member, params.id, clubYear(db.club, now));
     },
   },
 ];

@@ -7,7 +7,7 @@ import { asNotification } from '../views/messages.js';
 export default [
   {
     route: 'GET /messages',
-    access: 'member',
+    access: 'club.use',
     async handle({ db, member, sessionId, now }) {
       if (!db.club.isDemo) await noteCatchUp(db, sessionId, now);
       const messages = await listMessages(db, member.id, now);
@@ -16,7 +16,7 @@ export default [
   },
   {
     route: 'POST /events/:id/remind',
-    access: 'secretariat',
+    access: 'events.manage',
     handle: async ({ db, params, now }) => ({
       reminded: await remindNow(db, params.id, now),
     }),

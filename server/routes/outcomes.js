@@ -4,7 +4,7 @@ import { settleKey } from '../actions/idempotency.js';
 export default [
   {
     route: 'POST /outcomes',
-    access: 'member',
+    access: 'club.use',
     body: keyedWriteSchema,
     handle: call => settleKey(call, call.body),
   },

@@ -27,7 +27,7 @@ const changing =
 export default [
   {
     route: 'GET /polls',
-    access: 'member',
+    access: 'club.use',
     query: pageSchema,
     async handle({ db, member, query: { after }, now }) {
       if (after) await findPoll(db, member, after, now);
@@ -36,13 +36,13 @@ export default [
   },
   {
     route: 'GET /polls/:id',
-    access: 'member',
+    access: 'club.use',
     handle: ({ db, member, params, now }) =>
       findPoll(db, member, params.id, now),
   },
   {
     route: 'POST /polls',
-    access: 'secretariat',
+    access: 'polls.manage',
     body: pollSchema,
     status: 201,
     async handle({ db, member, body, now }) {
@@ -52,25 +52,25 @@ export default [
   },
   {
     route: 'PATCH /polls/:id',
-    access: 'secretariat',
+    access: 'polls.manage',
     body: withWas(pollDetailsSchema.partial()),
     handle: changing(editPoll),
   },
   {
     route: 'DELETE /polls/:id',
-    access: 'secretariat',
+    access: 'polls.manage',
     handle: ({ db, member, params, now }) =>
       withdrawPoll(db, member, params.id, now),
   },
   {
     route: 'PUT /polls/:id/answers',
-    access: 'member',
+    access: 'club.use',
     body: answersSchema,
     handle: changing(answerPoll),
   },
   {
     route: 'POST /polls/:id/fix',
-    access: 'secretariat',
+    access: 'polls.manage',
     body: fixSchema,
     handle: changing(fixPoll),
   },

@@ -13,7 +13,7 @@ export default [
   },
   {
     route: 'PUT /events/:id/response',
-    access: 'member',
+    access: 'club.use',
     body: replyEditSchema,
     transaction: false,
     handle: ({ db, member, params, body, now }) =>
@@ -25,7 +25,7 @@ export default [
   },
   {
     route: 'PUT /events/:id/responses/:memberId',
-    access: 'secretariat',
+    access: 'replies.enter',
     body: replyEditSchema,
     transaction: false,
     handle: ({ db, params: { id, memberId }, body, now }) =>

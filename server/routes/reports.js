@@ -6,7 +6,7 @@ import { spreadsheet } from './responders.js';
 export default [
   {
     route: 'GET /reports/attendance',
-    access: 'secretariat',
+    access: 'reports.read',
     query: reportSchema,
     async handle({ db, member, query: { format, ...period } }) {
       if (!format) return readReport(db, period);

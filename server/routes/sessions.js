@@ -30,7 +30,7 @@ export default [
   },
   {
     route: 'POST /auth/signout',
-    access: 'member',
+    access: 'club.use',
     async handle({ db, sessionId }) {
       await deleteSession(db, sessionId);
     },

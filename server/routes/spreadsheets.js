@@ -8,6 +8,7 @@ import { wordsFor } from '../../common/words.js';
 import { importRoster } from '../actions/rosterImport.js';
 import { findEvent } from '../queries/events.js';
 import { listMembers } from '../queries/members.js';
+import { clubYear } from '../rules/years.js';
 import { replySheet } from '../views/replySheet.js';
 import { rosterSheet } from '../views/rosterSheet.js';
 import { spreadsheet } from './responders.js';
@@ -15,7 +16,7 @@ import { spreadsheet } from './responders.js';
 export default [
   {
     route: 'POST /members/import',
-    access: 'secretariat',
+    access: 'members.manage',
     upload: { bytes: limits.rosterBytes },
     body: importSchema,
     // It opens its own, so that no connection waits while the file is read.
@@ -25,20 +26,20 @@ export default [
   },
   {
     route: 'GET /members/export',
-    access: 'secretariat',
+    access: 'members.manage',
     query: exportSchema,
-    async handle({ db, member, query: { format } }) {
+    async handle({ db, member, query: { format }, now }) {
       const sheet = rosterSheet(
         wordsFor(member.language),
         db.club,
-        await listMembers(db, member),
+        await listMembers(db, member, clubYear(db.club, now)),
       );
       return spreadsheet({ name: sheet.name, format, sheets: [sheet] });
     },
   },
   {
     route: 'GET /events/:id/export',
-    access: 'secretariat',
+    access: 'tallies.read',
     query: exportSchema,
     async handle({ db, member, params, query: { format }, now }) {
       const words = wordsFor(member.language);

@@ -31,10 +31,11 @@ const memberRates = member => ({
     member.present + member.absent > 0 && member.absent === member.madeUp,
 });
 
-/** `groups` are a meeting's counts, for its exempt members and for the others. */
+/** `groups` are a meeting's counts, apart for its exempt and its honorary members. */
 function meetingRates({ groups, ...meeting }, { exemptCountWhenPresent }) {
-  const obliged = addCounts(groups.filter(group => !group.exempt));
-  const exempt = addCounts(groups.filter(group => group.exempt));
+  const rated = groups.filter(group => !group.honorary);
+  const obliged = addCounts(rated.filter(group => !group.exempt));
+  const exempt = addCounts(rated.filter(group => group.exempt));
   const attended =
     obliged.present + (exemptCountWhenPresent ? exempt.present : 0);
   const credited = attended + obliged.madeUp;

@@ -17,10 +17,19 @@ const DELIBERATE = {
   answers: [
     // Being signed in no longer counts as being reached.
     /tally\.unreached\[(phoneOnly|ben)\] is new$/,
+    // An audience or a report is of those who were members on its date.
+    /(noReply|notAnswered|members)\[(lateJoiner|futureJoiner|cameBeforeJoining)\] is gone$/,
+    /(lastYear|newYearsEve|to=2026-06-30) body.*(\[(clerk|margaret|namesake)\] is gone|inAudience was true, is false)$/,
+    /\[(lastYear|newYearsEve)\]\.inAudience was true, is false$/,
+    /\/(held\w*|lastYear|closedPoll) body.*\[leftWithRecords\] is new$/,
+    /\/held body\.tally\.(guests was 0, is 2|headCount was 1, is 4)$/,
+    /(fixed|closed)Poll.*turnout\.asked was 15, is 14$/,
+    /closedPoll.*(answered was 1, is 2|counts\.(yes|no) was 0, is 1)$/,
   ],
   feeds: [],
-  links: [],
-  sendings: [],
+  // Nobody is asked to a meeting from before they join.
+  links: [/^(futurejoiner|camebeforejoining)@/],
+  sendings: [/^day [6-9] sent\[futurejoiner@.* is gone$/],
 };
 
 /** Does again each thing that the release was recorded doing, and gathers the differences. */

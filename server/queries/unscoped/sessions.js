@@ -1,6 +1,6 @@
 import { CLUB_FIELDS } from '../clubs.js';
 import { jsonRow } from '../fragments.js';
-import { OWN_FIELDS } from '../me.js';
+import { ownFields } from '../me.js';
 
 export const SESSION_LIFE = `interval '2160 hours'`;
 
@@ -10,7 +10,7 @@ export const listSessions = (database, tokenHashes, now) =>
     `select given.place - 1 as index, s.id,
        not c.is_demo and s.last_used_at < $now::timestamptz - interval '10 minutes' as stale,
        ${jsonRow(`select ${CLUB_FIELDS}`)} as club,
-       ${jsonRow(`select ${OWN_FIELDS}`)} as member
+       ${jsonRow(`select ${ownFields('m', 'c')}`)} as member
      from unnest($tokenHashes::bytea[]) with ordinality as given (token_hash, place)
      join sessions s using (token_hash)
      join members m on m.auth_subject = s.subject and m.active

@@ -1,5 +1,7 @@
 import { bare, on, REPLY, VISIT, YEAR } from './parts.js';
 
+const IN_YEAR = { query: { year: 2026 } };
+
 export default {
   'POST /auth/signout': bare,
   'GET /home': bare,
@@ -25,10 +27,13 @@ export default {
     json: { method: 'POST', path: '/makeups', key: 'a-lost-one' },
   }),
 
-  'GET /members': bare,
-  'GET /members/:id': on('member'),
-  'GET /committees': bare,
-  'GET /committees/:id': on('committee'),
+  'GET /members': () => IN_YEAR,
+  'GET /members/:id': ({ member }) => ({ params: [member], ...IN_YEAR }),
+  'GET /committees': () => IN_YEAR,
+  'GET /committees/:id': ({ committee }) => ({
+    params: [committee],
+    ...IN_YEAR,
+  }),
 
   'GET /events': () => ({ query: YEAR }),
   'GET /events/:id': on('event'),

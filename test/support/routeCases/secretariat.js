@@ -12,7 +12,11 @@ const MEMBER = {
   role: 'member',
   active: true,
   exemptFromAttendance: false,
+  kind: 'member',
+  duties: ['door'],
   joinedOn: '2020-07-01',
+  leftOn: null,
+  rejoinedOn: null,
 };
 const POLL_DETAILS = {
   title: 'Outing',
@@ -23,6 +27,7 @@ const POLL_DETAILS = {
 const committeeOf = ({ member }) => ({
   name: 'Youth',
   sortOrder: 1,
+  year: 2026,
   members: [{ memberId: member, role: 'chair' }],
 });
 
@@ -67,6 +72,7 @@ export default {
       officePhone: '03-1111-0000',
       exemptCountWhenPresent: true,
       was: { fiscalYearStartMonth: 7 },
+      chairsManage: false,
     },
   }),
 
