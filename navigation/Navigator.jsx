@@ -10,10 +10,11 @@ import {
   selectCurrentCode,
   selectMember,
 } from '../redux/clubsSlice.js';
+import { selectOtherReaderId } from '../redux/mailLinkSlice.js';
 import { queryClientFor } from '../services/queryClients.js';
+import EntranceStack from './EntranceStack.jsx';
 import { linking } from './linking.js';
 import SignedInStack from './SignedInStack.jsx';
-import SignedOutStack from './SignedOutStack.jsx';
 
 const theme = {
   ...DefaultTheme,
@@ -31,6 +32,8 @@ const selectReader = state => readerOf(selectMember(state));
 function Navigator() {
   const clubCode = useSelector(selectOpenCode);
   const reader = useSelector(selectReader);
+  const otherReaderId = useSelector(selectOtherReaderId);
+  const isInside = clubCode && !otherReaderId;
   const { language } = useWords();
   useEffect(() => platform.page?.declareLanguage(language), [language]);
 
@@ -38,11 +41,12 @@ function Navigator() {
   return (
     <QueryClientProvider key={reader} client={queryClientFor(clubCode)}>
       <NavigationContainer
+        key={otherReaderId}
         theme={theme}
         documentTitle={documentTitle}
-        linking={clubCode ? linking : undefined}
+        linking={isInside ? linking : undefined}
       >
-        {clubCode ? <SignedInStack /> : <SignedOutStack />}
+        {isInside ? <SignedInStack /> : <EntranceStack />}
       </NavigationContainer>
     </QueryClientProvider>
   );

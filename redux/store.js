@@ -10,6 +10,7 @@ import {
   REHYDRATE,
 } from 'redux-persist';
 import { clubsSlice } from './clubsSlice.js';
+import { mailLinkSlice } from './mailLinkSlice.js';
 import { openedMessageSlice } from './openedMessageSlice.js';
 import { preferencesSlice } from './preferencesSlice.js';
 import { savedReadsSlice } from './savedReadsSlice.js';
@@ -39,7 +40,7 @@ const ticks = persistReducer(
 export const store = configureStore({
   reducer: persistReducer(
     settings,
-    combineSlices(clubsSlice, openedMessageSlice, preferencesSlice, {
+    combineSlices(clubsSlice, mailLinkSlice, openedMessageSlice, preferencesSlice, {
       savedReads,
       ticks,
     }),

@@ -6,6 +6,7 @@ import {
 } from 'expo-crypto';
 import { platform } from '../platform/current.js';
 import { clubChosen, selectAccounts, signedIn } from '../redux/clubsSlice.js';
+import { mailLinkOpened } from '../redux/mailLinkSlice.js';
 import { restored, store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { showFailure } from './feedback.js';
@@ -41,9 +42,11 @@ export async function enterClub({ code }) {
 
 /** A link from mail opens its own club, and spares a new device the club code. */
 export async function enterLinkedClub() {
-  const code = platform.page?.linkedClubCode;
+  const link = platform.page?.readMailLink();
+  const code = link?.clubCode;
   if (!code) return;
   await restored;
+  store.dispatch(mailLinkOpened(link));
   const known = selectAccounts(store.getState())[code]?.club;
   if (known) store.dispatch(clubChosen(known));
   else

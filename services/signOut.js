@@ -27,13 +27,13 @@ export async function reportSignOuts() {
 }
 
 /** The device forgets at once, whether or not the server can be told yet. */
-export async function signOut({ code, isDemo }) {
+export async function signOut({ code, isDemo }, { keepsAddress } = {}) {
   if (!isDemo)
     await tokensToEnd.write([
       ...(await tokensToEnd.read()),
       await readToken(code),
     ]);
-  platform.page?.resetAddress();
+  if (!keepsAddress) platform.page?.resetAddress();
   await forgetClub(code);
   await reportSignOuts();
 }

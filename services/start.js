@@ -36,7 +36,7 @@ export function startServices() {
 
   return Promise.allSettled([
     watchNetwork(),
-    watchSignIns(),
-    enterLinkedClub(),
+    // A return from signing in puts the link back first.
+    watchSignIns().then(enterLinkedClub),
   ]);
 }

@@ -27,6 +27,14 @@ export default {
     newCode: 'Get a new code',
     who: 'Who are you?',
     whoHint: 'These members share that address.',
+    other: {
+      title: 'Signed in as %{name}',
+      sentTo: 'That mail was sent to %{name}.',
+      sentToAnother: 'That mail was for someone else.',
+      warning: 'Any answer you give here is saved as %{name}’s. To answer for yourself, sign in under your own name.',
+      change: 'Sign in as someone else',
+      keep: 'Continue as %{name}',
+    },
     mailSubject: '%{club}: your sign-in code',
     mailText:
       'Your code for signing in to %{club} on Tsudoi:\n\n%{code}\n\nIt is good for %{minutes} minutes. If you did not ask for it, ignore this mail.',
@@ -61,6 +69,14 @@ export default {
     newCode: '新しいコードを受け取る',
     who: 'お名前を選んでください',
     whoHint: 'この宛先は次の会員が共用しています。',
+    other: {
+      title: '%{name}さんでログイン中です',
+      sentTo: '%{name}さん宛てのメールです。',
+      sentToAnother: '別の方宛てのメールです。',
+      warning: 'このまま進むと、%{name}さんの回答として保存されます。ご自身の回答をするには、ログインし直してください。',
+      change: 'ログインし直す',
+      keep: '%{name}さんのまま続ける',
+    },
     mailSubject: '【%{club}】ログイン用の確認コード',
     mailText:
       '%{club}（Tsudoi）にログインするための確認コードです。\n\n%{code}\n\n有効期間は%{minutes}分です。お心当たりがない場合は、このメールを破棄してください。',

@@ -11,7 +11,8 @@ export const redirectUri = browserRedirect(window.location.origin);
 /** Leaves the page, which comes back through `watchReturns`. */
 export async function open(url) {
   // So that a link from mail survives signing in.
-  sessionStorage.setItem(WANTED, window.location.pathname);
+  const { pathname, search } = window.location;
+  sessionStorage.setItem(WANTED, pathname + search);
   window.location.assign(url);
 }
 

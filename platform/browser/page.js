@@ -1,9 +1,10 @@
 import { APP_PATH } from '../../common/addresses.js';
 
-/** The club that a link from mail names. */
-export const linkedClubCode = new URLSearchParams(window.location.search).get(
-  'club',
-);
+/** The club that a link from mail names, and the member whom it was sent to. */
+export function readMailLink() {
+  const query = new URLSearchParams(window.location.search);
+  return { clubCode: query.get('club'), memberId: query.get('for') };
+}
 
 export function declareLanguage(language) {
   document.documentElement.lang = language;

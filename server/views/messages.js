@@ -80,7 +80,7 @@ export function asMail(message, club, publicUrl) {
       },
       app: {
         label: t('delivery.openApp'),
-        url: `${publicUrl}${APP_PATH}/${wording.path}?club=${club.code}`,
+        url: `${publicUrl}${APP_PATH}/${wording.path}?club=${club.code}&for=${member.id}`,
       },
     },
     footer: [
