@@ -40,10 +40,16 @@ const ticks = persistReducer(
 export const store = configureStore({
   reducer: persistReducer(
     settings,
-    combineSlices(clubsSlice, mailLinkSlice, openedMessageSlice, preferencesSlice, {
-      savedReads,
-      ticks,
-    }),
+    combineSlices(
+      clubsSlice,
+      mailLinkSlice,
+      openedMessageSlice,
+      preferencesSlice,
+      {
+        savedReads,
+        ticks,
+      },
+    ),
   ),
   middleware: defaults =>
     defaults({

@@ -23,7 +23,9 @@ function OtherAccount() {
       <Brand title={t('signIn.other.title', me)} subtitle={club.name} />
       <Panel padded>
         <Text bold>
-          {reader ? t('signIn.other.sentTo', reader) : t('signIn.other.sentToAnother')}
+          {reader
+            ? t('signIn.other.sentTo', reader)
+            : t('signIn.other.sentToAnother')}
         </Text>
         <Text>{t('signIn.other.warning', me)}</Text>
         <Button

@@ -66,7 +66,10 @@ export default {
       for: 'For %{name}',
       question: 'Will you attend?',
       choose: 'Choose Attend or Absent, then press Send',
-      keepsComment: 'Leave this blank to keep your earlier comment.',
+      commentChanged:
+        'Not saved yet. The comment was changed meanwhile to “%{comment}”. Press Send to replace it with yours',
+      commentRemoved:
+        'Not saved yet. The comment was removed meanwhile. Press Send to save yours',
       send: 'Send',
       thanks: 'Thank you. You can close this page.',
       late: 'If your plans have changed, please tell the secretariat.',
@@ -138,7 +141,10 @@ export default {
       for: '%{name} 様',
       question: '出欠をお選びください',
       choose: '「出席」か「欠席」を選んでから、「送信する」を押してください',
-      keepsComment: '空欄のままにすると、前回のコメントが残ります。',
+      commentChanged:
+        'まだ保存されていません。コメントが先に「%{comment}」に変更されています。置き換える場合は、もう一度送信してください',
+      commentRemoved:
+        'まだ保存されていません。コメントが先に削除されています。この内容で保存する場合は、もう一度送信してください',
       send: '送信する',
       thanks: 'ご回答ありがとうございました。この画面は閉じていただけます。',
       late: 'ご予定が変わった場合は、事務局までご連絡ください。',

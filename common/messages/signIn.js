@@ -31,7 +31,8 @@ export default {
       title: 'Signed in as %{name}',
       sentTo: 'That mail was sent to %{name}.',
       sentToAnother: 'That mail was for someone else.',
-      warning: 'Any answer you give here is saved as %{name}’s. To answer for yourself, sign in under your own name.',
+      warning:
+        'Any answer you give here is saved as %{name}’s. To answer for yourself, sign in under your own name.',
       change: 'Sign in as someone else',
       keep: 'Continue as %{name}',
     },
@@ -73,7 +74,8 @@ export default {
       title: '%{name}さんでログイン中です',
       sentTo: '%{name}さん宛てのメールです。',
       sentToAnother: '別の方宛てのメールです。',
-      warning: 'このまま進むと、%{name}さんの回答として保存されます。ご自身の回答をするには、ログインし直してください。',
+      warning:
+        'このまま進むと、%{name}さんの回答として保存されます。ご自身の回答をするには、ログインし直してください。',
       change: 'ログインし直す',
       keep: '%{name}さんのまま続ける',
     },

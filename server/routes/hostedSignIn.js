@@ -56,9 +56,6 @@ const formFor = new Map([
   ['wrongCode', codeForm],
 ]);
 
-const queryOf = fields =>
-  new URLSearchParams(Object.entries(fields).filter(([, value]) => value));
-
 /**
  * A form's button asks for the next form at its own address, so that Back and
  * reload post nothing. A program that sends only the fields gets it at once.
@@ -66,7 +63,7 @@ const queryOf = fields =>
 async function show(call, form, state, status) {
   const { query, db, handOff } = call;
   if (query.next === 'redirect')
-    return redirect(`${form.path}?${queryOf({ ...handOff, ...state })}`);
+    return redirect(form.path, { ...handOff, ...state });
 
   const { club } = db;
   const problem =
@@ -86,7 +83,7 @@ function showRefusal(call, error, state) {
 async function returnToApp(call, proof, memberId) {
   const { redirect_uri: address, state } = call.handOff;
   const code = await grantSignIn(call, proof, memberId);
-  return redirect(`${address}?${new URLSearchParams({ code, state })}`);
+  return redirect(address, { code, state });
 }
 
 /** Adds the app's `handOff` and its club's `db` to a step's call. */

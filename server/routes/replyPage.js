@@ -1,13 +1,14 @@
 import { mixed } from 'yup';
+import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
 import { check } from '../../common/schemas/check.js';
-import { record } from '../../common/schemas/fields.js';
+import { record, wholeNumber } from '../../common/schemas/fields.js';
 import { answers, responseSchema } from '../../common/schemas/responses.js';
-import { openReplyToken, replyByToken } from '../actions/replies.js';
+import { editReply, openReplyToken } from '../actions/replies.js';
 import { findInvitation } from '../queries/replyLinks.js';
-import { page } from './responders.js';
+import { page, redirect } from './responders.js';
 
-/** The link's event, and a way to show its page. */
+/** The link's event, and ways to show its page and to reply. */
 async function openLink(call) {
   const { token } = call.params;
   try {
@@ -22,10 +23,32 @@ async function openLink(call) {
       event: invitation.event,
       show: (more, status) =>
         page('reply', language, { ...facts, ...more }, status),
+      save: reply =>
+        editReply(db, { ...reply, ...holder, via: 'notification' }, call.now),
     };
   } catch (error) {
     throw error.code === 'notFound' ? new Refusal('unknownLink') : error;
   }
+}
+
+// A browser sends each line break as two characters.
+const asTyped = () =>
+  mixed().transform(value =>
+    typeof value === 'string' ? value.replaceAll('\r\n', '\n').trim() : value,
+  );
+
+// Checked by the route instead, so that a refused form comes back as it was typed.
+const formSchema = record({
+  answer: mixed(),
+  comment: asTyped(),
+  shownComment: asTyped(),
+});
+
+/** A comment left as the page showed it is no change, so an old page undoes nothing. */
+function changesIn({ answer, comment }, shownComment) {
+  if ((comment ?? '') === (shownComment ?? '')) return { answer };
+  const was = shownComment === undefined ? {} : { comment: shownComment };
+  return { answer, comment, was };
 }
 
 export default [
@@ -33,28 +56,35 @@ export default [
     route: 'GET /r/:token',
     access: 'public',
     page: true,
-    handle: async call => (await openLink(call)).show(),
+    query: record({
+      saved: mixed(),
+      guestsCleared: wholeNumber(1, limits.guests),
+    }),
+    handle: async call => (await openLink(call)).show(call.query),
   },
   {
     route: 'POST /r/:token',
     access: 'public',
     page: true,
-    // Checked below instead, so that a refused form comes back as it was typed.
-    body: record({ answer: mixed(), comment: mixed() }),
+    body: formSchema,
     async handle(call) {
-      const { event, show } = await openLink(call);
+      const { body: typed, params } = call;
+      const { event, show, save } = await openLink(call);
       if (!event.open) return show({}, 409);
 
-      const { value, problems } = check(responseSchema, call.body);
-      if (problems) return show({ problems, typed: call.body }, 400);
+      const { value, problems } = check(responseSchema, typed);
+      if (problems) return show({ problems, typed }, 400);
 
-      const response = await replyByToken(call, {
-        token: call.params.token,
-        answer: value.answer,
-        // The box starts empty, so leaving it so keeps the earlier comment.
-        comment: value.comment ?? undefined,
-      });
-      return show({ response, saved: true });
+      try {
+        const { guestsCleared } = await save(
+          changesIn(value, typed.shownComment),
+        );
+        return redirect(`/r/${params.token}`, { saved: 1, guestsCleared });
+      } catch (error) {
+        if (error.status !== 409) throw error;
+        // The page is read again, to show what it was behind on.
+        return (await openLink(call)).show({ typed, isOvertaken: true }, 409);
+      }
     },
   },
 ];

@@ -12,7 +12,13 @@ export const page =
       .type('html')
       .send(render(template, language, facts));
 
-export const redirect = url => res => res.redirect(303, url);
+/** To `address`, with those of `fields` that have a value as its query. */
+export function redirect(address, fields = {}) {
+  const query = new URLSearchParams(
+    Object.entries(fields).filter(([, value]) => (value ?? null) !== null),
+  );
+  return res => res.redirect(303, query.size ? `${address}?${query}` : address);
+}
 
 const writers = { csv: writeCsv, xlsx: writeXlsxInChild };
 

@@ -91,7 +91,7 @@ test('with every limit spent, a valid reply and a signed-in member still get thr
 
   expect(await miss()).toEqual(Array(6).fill(429));
   expect(await reply(server, replyToken)).toBe(200);
-  await server.nobody.post(
+  await tries.post(
     `/r/${replyToken}`,
     new URLSearchParams({ answer: 'absent' }),
   );

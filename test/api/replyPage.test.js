@@ -8,6 +8,7 @@ const test = base.extend({
     await provide({
       open: (query = '') => server.nobody.get(url + query),
       send: form => server.nobody.tries.post(url, new URLSearchParams(form)),
+      replyInApp: reply => club.secretary.put(`/events/${id}/response`, reply),
       saved: async () => (await club.secretary.get(`/events/${id}`)).myResponse,
     });
   },
@@ -16,9 +17,9 @@ const test = base.extend({
 test('opening the link, or pressing Send with no choice, saves nothing', async ({
   link,
 }) => {
-  const html = await link.open('?answer=attend');
+  const html = await link.open('?answer=attend&saved=1');
   expect(html).toContain('&lt;b&gt;Lunch');
-  expect(html).not.toMatch(/ checked|<script/);
+  expect(html).not.toMatch(/ checked|<script|Saved/);
   expect(await link.send({ comment: 'Hello' })).toMatchObject({
     status: 400,
     body: expect.stringMatching(/Choose Attend or Absent[^]*>Hello</),
@@ -26,22 +27,63 @@ test('opening the link, or pressing Send with no choice, saves nothing', async (
   expect(await link.saved()).toBeNull();
 });
 
-test('the page says what it saved, and a blank comment keeps the last', async ({
+test('saving leads to a page that says so, and a comment can be changed or removed', async ({
+  server,
   link,
 }) => {
-  const { body } = await link.send({ answer: 'absent', comment: '<i>Away' });
-  expect(body).toMatch(/Saved: you will be absent[^]*&lt;i&gt;Away/);
+  const { status, headers } = await link.send({
+    answer: 'absent',
+    comment: '<i>Away',
+  });
+  expect(status).toBe(303);
+  expect(await server.nobody.get(headers.location)).toMatch(
+    /Saved: you will be absent[^]*&lt;i&gt;Away/,
+  );
 
   const again = await link.open();
-  expect(again).toContain('Your answer: Absent');
+  expect(again).toMatch(/Your answer: Absent[^]*&lt;i&gt;Away<\/textarea>/);
   expect(again).not.toContain(' checked');
 
+  // Only a form that showed the comment can mean to remove it.
   await link.send({ answer: 'attend', comment: '' });
   expect(await link.saved()).toMatchObject({
     answer: 'attend',
     comment: '<i>Away',
     via: 'notification',
   });
+  await link.send({ answer: 'attend', comment: '', shownComment: '<i>Away' });
+  expect((await link.saved()).comment).toBeNull();
+});
+
+test('an old page neither undoes a later comment nor replaces it unseen', async ({
+  link,
+}) => {
+  await link.replyInApp({ answer: 'attend', comment: 'Two\nlines' });
+  const shownComment = 'Two\r\nlines';
+  const form = { answer: 'attend', shownComment, comment: 'Later' };
+  const twice = await Promise.all([link.send(form), link.send(form)]);
+  expect(twice.map(({ status }) => status)).toEqual([303, 303]);
+
+  await link.send({ answer: 'absent', shownComment, comment: shownComment });
+  const stands = { answer: 'absent', comment: 'Later' };
+  expect(await link.saved()).toMatchObject(stands);
+
+  expect(await link.send({ ...form, comment: 'Mine' })).toMatchObject({
+    status: 409,
+    body: expect.stringMatching(/value="Later"[^]*>Mine<[^]*to “Later”/),
+  });
+  expect(await link.saved()).toMatchObject(stands);
+});
+
+test('the page says that Absent took the guests off', async ({
+  server,
+  link,
+}) => {
+  await link.replyInApp({ answer: 'attend', guests: 2 });
+  const { headers } = await link.send({ answer: 'absent' });
+  expect(await server.nobody.get(headers.location)).toContain(
+    'removed 2 guests',
+  );
 });
 
 test('a refused comment comes back as it was typed', async ({ link }) => {

@@ -26,10 +26,17 @@ export default {
   'POST /reply': ({ replyToken }) => ({
     json: { token: replyToken, answer: 'attend', tappedMsAgo: 0 },
   }),
-  'GET /r/:token': on('replyToken'),
+  'GET /r/:token': ({ replyToken }) => ({
+    params: [replyToken],
+    query: { saved: 1, guestsCleared: 1 },
+  }),
   'POST /r/:token': ({ replyToken }) => ({
     params: [replyToken],
-    form: { answer: 'absent', comment: 'In hospital' },
+    form: {
+      answer: 'absent',
+      comment: 'In hospital',
+      shownComment: 'In hospital',
+    },
   }),
   'GET /feeds/:token.ics': on('feedToken'),
 };
