@@ -18,20 +18,22 @@ export const released = name => JSON.parse(releasedFile(`${name}.json`));
 
 export const { ids, tokens } = released('names');
 
-async function load(connectionString) {
+async function load(connectionString, moreSql) {
   const client = new pg.Client({ connectionString });
   await client.connect();
   await client
-    .query(releasedFile('database.sql').toString())
+    .query(releasedFile('database.sql').toString() + moreSql)
     .finally(() => client.end());
 }
 
 export const test = base.extend({
+  /** More SQL for the release's database, through `test.use`. */
+  beforeUpgrade: ['', { option: true }],
+
   /** Today's server on the release's database. `as(name)` calls with an old sign-in. */
-  // eslint-disable-next-line no-empty-pattern
-  server: ({}, provide) =>
+  server: ({ beforeUpgrade }, provide) =>
     withDatabase(async url => {
-      await load(url);
+      await load(url, beforeUpgrade);
       await migrate(url);
       const server = await startTestServer(url);
       server.clock.set(SAVED_AT);
