@@ -32,7 +32,7 @@ export default {
       sentTo: 'That mail was sent to %{name}.',
       sentToAnother: 'That mail was for someone else.',
       warning:
-        'Any answer you give here is saved as %{name}’s. To answer for yourself, sign in under your own name.',
+        'Any answer you give here is saved as %{name}’s. To answer for yourself, sign in under your own name, which signs them out here.',
       change: 'Sign in as someone else',
       keep: 'Continue as %{name}',
     },
@@ -75,7 +75,7 @@ export default {
       sentTo: '%{name}さん宛てのメールです。',
       sentToAnother: '別の方宛てのメールです。',
       warning:
-        'このまま進むと、%{name}さんの回答として保存されます。ご自身の回答をするには、ログインし直してください。',
+        'このまま進むと、%{name}さんの回答として保存されます。ご自身の回答をするには、ログインし直してください（%{name}さんはログアウトされます）。',
       change: 'ログインし直す',
       keep: '%{name}さんのまま続ける',
     },

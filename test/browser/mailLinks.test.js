@@ -31,6 +31,7 @@ for (const language of ['en', 'ja']) {
       await expect(
         page.getByRole('alert').filter({ hasText: words }),
       ).toBeInViewport(WHOLE);
+      await expect(comment).toBeInViewport(WHOLE);
       await expect(send).toBeInViewport(WHOLE);
     }
 
@@ -75,7 +76,7 @@ test('a link from her mail says that the account is his, and leads on as either'
     )[1];
   const replyOf = async ({ get }) => (await get(`/events/${id}`)).myResponse;
 
-  const page = await open(sora, pathFor(sora));
+  const page = await open(await club.signIn(sora), pathFor(sora));
   const event = page.getByRole('heading', { name: 'April lunch' });
   const followHers = () => page.goto(`${server.url}/app/${pathFor(umi)}`);
   await expect(event).toBeVisible();
