@@ -1,0 +1,20 @@
+import committees from './committees.js';
+import edits from './edits.js';
+import events from './events.js';
+import mail from './mail.js';
+import members from './members.js';
+import polls from './polls.js';
+import replies from './replies.js';
+import time from './time.js';
+
+/** Everything that can happen in a month, by name. `../commands.js` has their shape. */
+export default {
+  ...time,
+  ...events,
+  ...edits,
+  ...replies,
+  ...polls,
+  ...members,
+  ...committees,
+  ...mail,
+};

@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { importRoster } from '../../rosters.js';
+import { anAudience, nameOfAudience, oneOf } from '../commands.js';
+import {
+  audienceOf,
+  DEAD_DOMAIN,
+  isFor,
+  isOpen,
+  occasionsOf,
+} from '../model.js';
+
+const ADDRESSES = [
+  name => `${name}@home.example.org`,
+  name => `${name}@work.example.org`,
+  () => 'family@example.org',
+  name => `${name}@${DEAD_DOMAIN}`,
+  () => null,
+];
+
+const addressesFor = name => ADDRESSES.map(at => at(name.toLowerCase()));
+
+const aNewName = oneOf(({ people }) => [`Joiner${people.length + 1}`]);
+
+const aMember = test =>
+  oneOf(({ people }) =>
+    people.filter(person => person.role === 'member' && test(person)),
+  );
+
+/** Saves a change that ends someone's reply links for good. */
+async function endAccess(model, secretary, person, change) {
+  await secretary.patch(`/members/${person.id}`, change);
+  Object.assign(person, change);
+  for (const link of model.links) if (link.person === person) link.ended = true;
+}
+
+export default {
+  join: {
+    weight: 2,
+    given: {
+      name: aNewName,
+      email: oneOf((model, { name }) => addressesFor(name)),
+    },
+    says: ({ name, email }) => `${name} joins, with ${email ?? 'no address'}`,
+    async run(model, { secretary }, facts) {
+      model.people.push(await secretary.post('/members', facts));
+    },
+  },
+
+  importMember: {
+    weight: 2,
+    given: { name: aNewName, committee: anAudience },
+    says: ({ name, committee }) =>
+      `An import adds ${name} to ${nameOfAudience(committee)}`,
+    async run(model, { secretary }, { name, committee }) {
+      const { saved } = await importRoster(
+        secretary,
+        `Name,E-mail,Committee\n${name},${addressesFor(name)[0]},${committee?.name ?? ''}`,
+      );
+      assert(saved, 'The import was not saved');
+      const { items } = await secretary.get('/members');
+      const person = items.find(member => member.name === name);
+      model.people.push(person);
+      committee?.seats.add(person);
+      for (const occasion of occasionsOf(model))
+        if (occasion.invitedAt && isFor(model, occasion, person))
+          occasion.waiting.add(person);
+    },
+  },
+
+  inviteImported: {
+    weight: 2,
+    given: {
+      occasion: oneOf(model =>
+        occasionsOf(model).filter(
+          occasion => occasion.waiting.size > 0 && isOpen(model, occasion),
+        ),
+      ),
+    },
+    says: ({ occasion }) => `Those imported are invited to ${occasion.name}`,
+    async run(model, { secretary }, { occasion }) {
+      const { id, waiting, answers } = occasion;
+      const noun = model.polls.includes(occasion) ? 'polls' : 'events';
+      await secretary.post(`/${noun}/${id}/invite`);
+      for (const person of audienceOf(model, occasion))
+        if (!answers.has(person)) waiting.delete(person);
+    },
+  },
+
+  changeAddress: {
+    weight: 4,
+    given: {
+      person: aMember(() => true),
+      email: oneOf((model, { person }) =>
+        addressesFor(person.name).filter(email => email !== person.email),
+      ),
+    },
+    says: ({ person, email }) =>
+      `${person.name} now has ${email ?? 'no address'}`,
+    run: (model, { secretary }, { person, email }) =>
+      endAccess(model, secretary, person, { email }),
+  },
+
+  leave: {
+    weight: 2,
+    given: { person: aMember(({ active }) => active) },
+    says: ({ person }) => `${person.name} leaves the club`,
+    run: (model, { secretary }, { person }) =>
+      endAccess(model, secretary, person, { active: false }),
+  },
+
+  comeBack: {
+    weight: 3,
+    given: { person: aMember(({ active }) => !active) },
+    says: ({ person }) => `${person.name} comes back`,
+    async run(model, { secretary }, { person }) {
+      await secretary.patch(`/members/${person.id}`, { active: true });
+      Object.assign(person, { active: true });
+    },
+  },
+};

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { oneOf } from '../commands.js';
+import { activePeople, isAhead, isFor, isOpen } from '../model.js';
+import { SECOND } from '../time.js';
+
+const anAnswer = fc.constantFrom('attend', 'absent');
+
+// Whether or not they are invited yet, or still in time, or in its audience.
+const aReply = {
+  event: oneOf(model => model.events.filter(event => isAhead(model, event))),
+  person: oneOf(activePeople),
+  answer: anAnswer,
+};
+
+const aLink = oneOf(model =>
+  model.links.filter(({ event }) => isAhead(model, event)),
+);
+
+const byLink = ({ link, answer }, road) =>
+  `${link.person.name} answers ${answer} to ${link.event.name} by ${link.ended ? 'an old' : 'a'} ${road}`;
+
+/** Holds the server's status to the rules, and keeps the answer if it is the latest. */
+function record(model, { status }, reply) {
+  const { event, person, answer, ended, givenAt = model.now } = reply;
+  let expected = 'saved';
+  if (!isOpen(model, event)) expected = 409;
+  if (ended || !isFor(model, event, person)) expected = 404;
+  const outcome = status < 400 ? 'saved' : status;
+  assert(
+    outcome === expected,
+    `The reply was ${outcome}, but should be ${expected}`,
+  );
+
+  const isLatest = givenAt > (event.answers.get(person)?.givenAt ?? 0);
+  if (outcome === 'saved' && isLatest)
+    event.answers.set(person, { answer, givenAt });
+}
+
+export default {
+  replyInApp: {
+    weight: 7,
+    given: aReply,
+    says: ({ event, person, answer }) =>
+      `${person.name} answers ${answer} to ${event.name} in the app`,
+    async run(model, club, reply) {
+      const { event, person, answer } = reply;
+      const { tries } = await club.signIn(person);
+      const path = `/events/${event.id}/response`;
+      record(model, await tries.put(path, { answer }), reply);
+    },
+  },
+
+  replyByPhone: {
+    weight: 3,
+    given: aReply,
+    says: ({ event, person, answer }) =>
+      `${person.name} answers ${answer} to ${event.name} through the secretary`,
+    async run(model, { secretary }, reply) {
+      const { event, person, answer } = reply;
+      const path = `/events/${event.id}/responses/${person.id}`;
+      record(model, await secretary.tries.put(path, { answer }), reply);
+    },
+  },
+
+  replyByMail: {
+    weight: 5,
+    given: { link: aLink, answer: anAnswer },
+    says: facts => byLink(facts, 'mailed link'),
+    async run(model, { server }, { link, answer }) {
+      const form = new URLSearchParams({ answer });
+      const result = await server.nobody.tries.post(link.url, form);
+      record(model, result, { ...link, answer });
+    },
+  },
+
+  replyByNotification: {
+    weight: 6,
+    given: {
+      link: aLink,
+      answer: anAnswer,
+      // Between steps, so that no two answers are given at the same instant.
+      secondsAgo: fc.constantFrom(0, 12, 3602, 86_402),
+    },
+    says: facts =>
+      `${byLink(facts, 'notification')}, tapped ${facts.secondsAgo} s ago`,
+    async run(model, { server }, { link, answer, secondsAgo }) {
+      const tappedMsAgo = secondsAgo * SECOND;
+      const result = await server.nobody.tries.post('/reply', {
+        token: link.url.split('/').at(-1),
+        answer,
+        tappedMsAgo,
+      });
+      const givenAt = model.now - tappedMsAgo;
+      record(model, result, { ...link, answer, givenAt });
+    },
+  },
+};

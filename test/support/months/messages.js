@@ -1,0 +1,157 @@
+import {
+  audienceOf,
+  isAhead,
+  isComing,
+  isFor,
+  isOpen,
+  isReachable,
+  occasionsOf,
+} from './model.js';
+import { HOUR } from './time.js';
+
+// The model's account of who is owed what. Each cause enters one debt for each
+// person, and each mail must pay one off: so none is missing, and none comes twice.
+
+/** By kind, whether a message is still worth sending. */
+const STANDS = {
+  invitation: (model, occasion, person) =>
+    isOpen(model, occasion) && isFor(model, occasion, person),
+  reminder: (model, event, person) =>
+    STANDS.invitation(model, event, person) &&
+    !person.exemptFromAttendance &&
+    !event.answers.has(person),
+  change: (model, event, person) =>
+    isComing(model, event) && isFor(model, event, person),
+  cancellation: (model, event, person) =>
+    event.ended && isAhead(model, event) && isFor(model, event, person),
+  withdrawal: (model, occasion, person) =>
+    person.active &&
+    isAhead(model, occasion) &&
+    !isFor(model, occasion, person),
+};
+
+export const stands = (model, { kind, person }, occasion) =>
+  STANDS[kind](model, occasion, person);
+
+/** Whether a debt must be paid as soon as mail gets through. */
+export const isPressing = (model, debt) =>
+  isReachable(debt.person) &&
+  [...debt.needed].some(occasion => stands(model, debt, occasion));
+
+/** An outbox has an hour to notice that its provider is back. */
+export const mailResumesAt = ({ outage }) =>
+  outage ? outage.endsAt + HOUR : 0;
+
+/** One message may name any of `about`, and must come for the sake of `needed`. */
+const owe = (model, kind, person, about, needed = about) =>
+  model.owed.push({ kind, person, about, needed: new Set(needed) });
+
+export const debtsOf = ({ owed }, { kind, person }, occasion) =>
+  owed.filter(
+    debt =>
+      debt.kind === kind &&
+      debt.person === person &&
+      debt.about.includes(occasion),
+  );
+
+export const writeOff = (model, test) =>
+  Object.assign(model, { owed: model.owed.filter(debt => !test(debt)) });
+
+/**
+ * One message for each person who knows of any of these events. Someone whose
+ * invitation is still on its way can do without.
+ */
+export function tell(model, kind, events) {
+  for (const person of model.people) {
+    const theirs = events.filter(event => STANDS[kind](model, event, person));
+    const among = those =>
+      theirs.filter(
+        event => event[those].has(person) || event.answers.has(person),
+      );
+    if (among('asked').length > 0)
+      owe(model, kind, person, among('asked'), among('reached'));
+  }
+}
+
+/** Returns how many it reminds. */
+export function remind(model, event) {
+  const silent = [...event.asked.keys()].filter(person =>
+    STANDS.reminder(model, event, person),
+  );
+  silent.forEach(person => owe(model, 'reminder', person, [event]));
+  return silent.length;
+}
+
+/** It takes the place of any earlier invitation that has not come. */
+function invite(model, occasion, person) {
+  const earlier = debtsOf(model, { kind: 'invitation', person }, occasion);
+  writeOff(model, debt => earlier.includes(debt));
+  owe(model, 'invitation', person, [occasion]);
+  occasion.asked.set(person, person.email);
+}
+
+function dropLeavers(model, occasion) {
+  const { lastAudience, asked, reached, answers } = occasion;
+  const audience = audienceOf(model, occasion);
+  for (const person of lastAudience.filter(one => !audience.includes(one))) {
+    const knows = reached.has(person) || answers.has(person);
+    if (knows || asked.has(person))
+      owe(model, 'withdrawal', person, [occasion], knows ? [occasion] : []);
+    asked.delete(person);
+    reached.delete(person);
+  }
+  Object.assign(occasion, { lastAudience: audience });
+}
+
+function followAudience(model, occasion) {
+  const { asked, waiting, inviteAt, invitedAt } = occasion;
+  if (isComing(model, occasion)) dropLeavers(model, occasion);
+  if (!isOpen(model, occasion) || model.now < inviteAt) return;
+
+  Object.assign(occasion, { invitedAt: invitedAt ?? model.now });
+  for (const person of audienceOf(model, occasion)) {
+    if (asked.get(person) !== person.email && !waiting.has(person))
+      invite(model, occasion, person);
+  }
+}
+
+const reminderTime = ({ deadlineAt }, hours) => deadlineAt - hours * HOUR;
+
+function remindOnSchedule(model, event, since) {
+  const { reminderHours, reminded } = event;
+  for (const [hours, oldDeadline] of reminded)
+    if (reminderTime(event, hours) >= oldDeadline) reminded.delete(hours);
+
+  const fallen = reminderHours.filter(hours => {
+    const time = reminderTime(event, hours);
+    return since < time && time <= model.now && !reminded.has(hours);
+  });
+  if (fallen.length > 0 && remind(model, event) > 0)
+    fallen.forEach(hours => reminded.set(hours, event.deadlineAt));
+}
+
+/** Takes the model to a later time in one step, and enters what has fallen due. */
+export function advance(model, now) {
+  const since = model.now;
+  const inviteAll = () =>
+    occasionsOf(model).forEach(occasion => followAudience(model, occasion));
+  inviteAll();
+  Object.assign(model, { now });
+  model.events.forEach(event => remindOnSchedule(model, event, since));
+  inviteAll();
+}
+
+/** The next time at which something falls due, or Infinity. */
+export const nextDueTime = model =>
+  Math.min(
+    ...[
+      model.outage?.endsAt,
+      mailResumesAt(model),
+      ...model.events
+        .filter(event => isOpen(model, event))
+        .flatMap(event => [
+          event.inviteAt,
+          ...event.reminderHours.map(hours => reminderTime(event, hours)),
+        ]),
+    ].filter(time => time > model.now),
+  );
