@@ -13,12 +13,13 @@ async function openLink(call) {
   const { token } = call.params;
   try {
     const { db, ...holder } = await openReplyToken(call, token);
-    const { language, ...invitation } = await findInvitation(
+    const { language, replyTo, ...invitation } = await findInvitation(
       db,
       holder,
       call.now,
     );
-    const facts = { ...invitation, club: db.club, token, answers };
+    const club = { ...db.club, replyTo };
+    const facts = { ...invitation, club, token, answers };
     return {
       event: invitation.event,
       show: (more, status) =>
