@@ -16,6 +16,8 @@ export default {
     lead: {
       invitation:
         'You are invited. Please let us know whether you will attend.',
+      answered:
+        'You are invited, and we have your answer. You can change it until the deadline.',
       reminder:
         'We have not had your reply yet. Please let us know whether you will attend.',
       change:
@@ -51,7 +53,7 @@ export default {
       dates: 'Dates',
       reason: 'Reason',
     },
-    changedFrom: '%{is} (was %{was})',
+    was: '(was %{was})',
     noPlace: 'to be decided',
     yourAnswer: 'Your answer: %{answer}',
     greeting: 'Dear %{name},',
@@ -91,6 +93,8 @@ export default {
     },
     lead: {
       invitation: '下記のとおり開催いたします。出欠をお知らせください。',
+      answered:
+        '下記のとおり開催いたします。ご回答はすでに承っております。期限までは変更もできます。',
       reminder:
         '出欠のご回答をまだいただいておりません。期限までにお知らせください。',
       change:
@@ -126,7 +130,7 @@ export default {
       dates: '候補日',
       reason: '理由',
     },
-    changedFrom: '%{is}（変更前：%{was}）',
+    was: '（変更前：%{was}）',
     noPlace: '未定',
     yourAnswer: '現在のご回答：%{answer}',
     greeting: '%{name} 様',

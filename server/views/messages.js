@@ -50,10 +50,10 @@ const plainText = ({
     lead.join('\n'),
     [
       headline,
-      ...facts.map(
-        ([label, value]) =>
-          `${label}:${value.includes('\n') ? '\n' : ' '}${value}`,
-      ),
+      ...facts.flatMap(([label, value, note]) => [
+        `${label}:${value.includes('\n') ? '\n' : ' '}${value}`,
+        ...(note ? [note] : []),
+      ]),
     ].join('\n'),
     links.reply && `${links.reply.label}\n${links.reply.url}`,
     text,

@@ -3,17 +3,17 @@
  * @property {string} headline
  * @property {string[]} summary A notification's lines.
  * @property {string[]} lead A mail's opening sentences.
- * @property {[string, string][]} facts A mail's labelled lines.
+ * @property {[string, string, string?][]} facts A mail's lines: a label, a value and any note.
  * @property {string} [text] The subject's own long text.
  * @property {string} path Its screen in the app.
  */
 
 const present = lines => lines.filter(Boolean);
 
-const labelled = (t, facts) =>
+const labelled = (t, facts, notes = {}) =>
   Object.entries(facts)
     .filter(([, value]) => value)
-    .map(([name, value]) => [t(`delivery.facts.${name}`), value]);
+    .map(([name, value]) => [t(`delivery.facts.${name}`), value, notes[name]]);
 
 const detailsOf = (event, { t, format }) => ({
   when: format.span(event.startsAt, event.endsAt),
@@ -22,30 +22,32 @@ const detailsOf = (event, { t, format }) => ({
 });
 
 /** What each changed detail was. After several edits, that is the oldest the member may know. */
-function formerDetails(event, words) {
-  const earlier = event.earlier.map(was => detailsOf(was, words));
+function changeNotes(event, words) {
+  const earlier = event.earlier.map(facts => detailsOf(facts, words));
   return Object.fromEntries(
-    Object.entries(detailsOf(event, words)).map(([name, text]) => [
-      name,
-      earlier.find(was => was[name] !== text)?.[name],
-    ]),
+    Object.entries(detailsOf(event, words)).map(([name, text]) => {
+      const was = earlier.find(details => details[name] !== text)?.[name];
+      return [name, was && words.t('delivery.was', { was })];
+    }),
   );
 }
 
 function ofEvent({ kind, eventId, subject: event }, words) {
   const { t } = words;
-  const is = detailsOf(event, words);
-  const was = formerDetails(event, words);
-  const detail = (name, applies) =>
-    was[name]
-      ? t('delivery.changedFrom', { is: is[name], was: was[name] })
-      : applies && is[name];
-  const when = detail('when', true);
-  const place = detail('place', event.place);
-  const deadline = detail('deadline', event.open);
+  const details = detailsOf(event, words);
+  const notes = changeNotes(event, words);
+  const noted = name => present([details[name], notes[name]]).join(' ');
+  const { when } = details;
+  const place = (event.place || notes.place) && details.place;
+  const deadline = (event.open || notes.deadline) && details.deadline;
   const answer =
     (kind === 'change' || (event.open && event.answer)) &&
     t(`events.state.${event.answer ?? 'none'}`);
+  // They replied early, or have a new address.
+  const lead =
+    kind === 'invitation' && event.answer
+      ? t('delivery.lead.answered')
+      : t(`delivery.lead.${kind}`);
   const laterToo =
     event.laterEvents > 0 &&
     t(`delivery.laterToo.${kind}`, { count: event.laterEvents });
@@ -53,13 +55,13 @@ function ofEvent({ kind, eventId, subject: event }, words) {
   return {
     headline: t(`delivery.headline.${kind}`, event),
     summary: present([
-      present([when, place]).join(' · '),
+      present([noted('when'), place && noted('place')]).join(' · '),
       laterToo,
       answer && t('delivery.yourAnswer', { answer }),
-      deadline && t('events.replyBy', { time: deadline }),
+      deadline && t('events.replyBy', { time: noted('deadline') }),
     ]),
-    lead: present([t(`delivery.lead.${kind}`), laterToo]),
-    facts: labelled(t, { when, place, deadline, answer }),
+    lead: present([lead, laterToo]),
+    facts: labelled(t, { when, place, deadline, answer }, notes),
     text: kind === 'cancellation' ? null : event.text,
     path: `events/${eventId}`,
   };

@@ -2,6 +2,8 @@ import { expect, test } from '../support/fixtures.js';
 import { inboxOf } from '../support/inbox.js';
 import { nextMail } from '../support/mail.js';
 
+const asOneLine = part => part.replace(/(<[^>]+>|\s)+/g, ' ');
+
 test('a change notice says what each detail was when the member last heard', async ({
   server,
   club,
@@ -21,7 +23,7 @@ test('a change notice says what each detail was when the member last heard', asy
     { place: 'Town Hall' },
     { startsAt: '2027-04-14T18:30', endsAt: '2027-04-14T20:00' },
   );
-  for (const part of [quick.text, quick.html, quick.body]) {
+  for (const part of [quick.text, quick.html, quick.body].map(asOneLine)) {
     expect(part).toContain(
       'Wed 14 Apr, 18:30–20:00 (was Tue 13 Apr, 12:30–13:30)',
     );
@@ -39,7 +41,7 @@ test('a change notice says what each detail was when the member last heard', asy
 
   await secretary.patch('/me', { language: 'ja' });
   expect((await noticeOf({ place: null })).text).toContain(
-    '会場: 未定（変更前：Town Hall）',
+    '会場: 未定\n（変更前：Town Hall）',
   );
 });
 

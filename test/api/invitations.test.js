@@ -99,7 +99,7 @@ test('a new address gets one invitation, with the answer given and a link that w
   await deliverMessages(server.parts, new AbortController().signal);
   const [mail, ...others] = await nextMail(server);
   expect(others).toMatchObject([{ to: club.secretary.email }]);
-  expect(mail.text).toContain('Your answer: Attending');
+  expect(mail.text).toMatch(/we have your answer[^]*Your answer: Attending/);
   expect(await server.nobody.get(replyLinkIn(mail))).toContain('For Aiko');
 });
 
