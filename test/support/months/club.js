@@ -1,7 +1,7 @@
 import { addCommittee } from '../committees.js';
 import { checkMail } from './invariants.js';
 import { advance } from './messages.js';
-import { DEAD_DOMAIN, emptyModel } from './model.js';
+import { aPerson, DEAD_DOMAIN, emptyModel } from './model.js';
 
 const FOUNDERS = { Aiko: {}, Ben: {}, Chie: { exemptFromAttendance: true } };
 const SEATS = { Board: ['Aiko', 'Chie'], Youth: ['Ben', 'Chie'] };
@@ -21,12 +21,16 @@ export async function foundClub(server) {
   const club = await server.addClub();
 
   for (const [name, facts] of Object.entries(FOUNDERS))
-    model.people.push(await club.addMember(name, facts));
-  model.people.push(await club.secretary.get(`/members/${club.secretary.id}`));
+    model.people.push(aPerson(await club.addMember(name, facts)));
+  model.people.push(
+    aPerson(await club.secretary.get(`/members/${club.secretary.id}`)),
+  );
   for (const [name, names] of Object.entries(SEATS)) {
     const seated = model.people.filter(person => names.includes(person.name));
     const { id } = await addCommittee(club, name, seated);
-    model.committees.push({ id, name, seats: new Set(seated) });
+    // A committee's first seats stand for the past too.
+    const lineups = [{ from: '', seats: new Set(seated) }];
+    model.committees.push({ id, name, lineups });
   }
   return { model, club: { ...club, server } };
 }

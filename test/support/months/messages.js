@@ -1,8 +1,8 @@
 import {
-  audienceOf,
+  hearersOf,
   isAhead,
   isComing,
-  isFor,
+  hearsOf,
   isOpen,
   isReachable,
   occasionsOf,
@@ -15,19 +15,19 @@ import { HOUR } from './time.js';
 /** By kind, whether a message is still worth sending. */
 const STANDS = {
   invitation: (model, occasion, person) =>
-    isOpen(model, occasion) && isFor(model, occasion, person),
+    isOpen(model, occasion) && hearsOf(model, occasion, person),
   reminder: (model, event, person) =>
     STANDS.invitation(model, event, person) &&
     !person.exemptFromAttendance &&
     !event.answers.has(person),
   change: (model, event, person) =>
-    isComing(model, event) && isFor(model, event, person),
+    isComing(model, event) && hearsOf(model, event, person),
   cancellation: (model, event, person) =>
-    event.ended && isAhead(model, event) && isFor(model, event, person),
+    event.ended && isAhead(model, event) && hearsOf(model, event, person),
   withdrawal: (model, occasion, person) =>
     person.active &&
     isAhead(model, occasion) &&
-    !isFor(model, occasion, person),
+    !hearsOf(model, occasion, person),
 };
 
 export const stands = (model, { kind, person }, occasion) =>
@@ -92,7 +92,7 @@ function invite(model, occasion, person) {
 
 function dropLeavers(model, occasion) {
   const { lastAudience, asked, reached, answers } = occasion;
-  const audience = audienceOf(model, occasion);
+  const audience = hearersOf(model, occasion);
   for (const person of lastAudience.filter(one => !audience.includes(one))) {
     const knows = reached.has(person) || answers.has(person);
     if (knows || asked.has(person))
@@ -109,7 +109,7 @@ function followAudience(model, occasion) {
   if (!isOpen(model, occasion) || model.now < inviteAt) return;
 
   Object.assign(occasion, { invitedAt: invitedAt ?? model.now });
-  for (const person of audienceOf(model, occasion)) {
+  for (const person of hearersOf(model, occasion)) {
     if (asked.get(person) !== person.email && !waiting.has(person))
       invite(model, occasion, person);
   }

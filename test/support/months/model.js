@@ -1,4 +1,4 @@
-import { FIRST_MORNING } from './time.js';
+import { clubDate, FIRST_MORNING } from './time.js';
 
 // The club as docs/rules.md describes it. Nothing here comes from the server's code.
 // An occasion is an event or a poll: whatever people are invited to.
@@ -44,14 +44,42 @@ export const anEvent = facts =>
 
 export const occasionsOf = ({ events, polls }) => [...events, ...polls];
 
-/** Whom an occasion is for. Every other part of the model asks here. */
-export const audienceOf = ({ people }, { committee }) =>
-  people.filter(
-    person => person.active && (!committee || committee.seats.has(person)),
-  );
+/** Someone as the API first gave them, with their periods of membership. */
+export const aPerson = member => ({
+  ...member,
+  periods: [{ from: member.joinedOn, to: null }],
+});
 
-export const isFor = (model, occasion, person) =>
-  audienceOf(model, occasion).includes(person);
+const seatsOn = ({ lineups }, date) =>
+  lineups.findLast(({ from }) => from <= date).seats;
+
+/** Gives or takes a seat from today on, and returns those now seated. */
+export function toggleSeat({ now }, committee, person) {
+  const from = clubDate(now);
+  const seats = new Set(seatsOn(committee, from));
+  if (!seats.delete(person)) seats.add(person);
+  committee.lineups.push({ from, seats });
+  return seats;
+}
+
+/** Whom an occasion is for, on its date. Every other part of the model asks here. */
+export function audienceOf({ people }, { committee, startsAt, deadlineAt }) {
+  const date = clubDate(startsAt ?? deadlineAt);
+  return people.filter(
+    person =>
+      person.periods.some(
+        ({ from, to }) => from <= date && date <= (to ?? date),
+      ) &&
+      (!committee || seatsOn(committee, date).has(person)),
+  );
+}
+
+/** Someone who has left still counts on their days, but hears nothing. */
+export const hearersOf = (model, occasion) =>
+  audienceOf(model, occasion).filter(({ active }) => active);
+
+export const hearsOf = (model, occasion, person) =>
+  hearersOf(model, occasion).includes(person);
 
 export const isOpen = ({ now }, { ended, deadlineAt }) =>
   !ended && now < deadlineAt;

@@ -11,6 +11,8 @@ export const FIRST_MORNING = Date.parse('2027-06-21T09:00:01+09:00');
 export const clubTime = time =>
   new Date(time + 9 * HOUR).toISOString().slice(0, 16);
 
+export const clubDate = time => clubTime(time).slice(0, 10);
+
 /** So many hours after the last full one. */
 export const hoursAhead = ({ now }, hours) =>
   (Math.floor(now / HOUR) + hours) * HOUR;

@@ -1,6 +1,6 @@
 import { seatsFor } from '../../committees.js';
 import { oneOf } from '../commands.js';
-import { activePeople } from '../model.js';
+import { activePeople, toggleSeat } from '../model.js';
 
 export default {
   changeSeat: {
@@ -9,12 +9,12 @@ export default {
       committee: oneOf(({ committees }) => committees),
       person: oneOf(activePeople),
     },
-    says: ({ committee: { name, seats }, person }) =>
-      `${person.name} ${seats.has(person) ? 'gives up the' : 'takes a'} seat on ${name}`,
-    async run(model, { secretary }, { committee: { id, seats }, person }) {
-      if (!seats.delete(person)) seats.add(person);
-      await secretary.patch(`/committees/${id}`, {
-        members: seatsFor(activePeople(model).filter(one => seats.has(one))),
+    says: ({ committee: { name, lineups }, person }) =>
+      `${person.name} ${lineups.at(-1).seats.has(person) ? 'gives up the' : 'takes a'} seat on ${name}`,
+    run(model, { secretary }, { committee, person }) {
+      const seats = [...toggleSeat(model, committee, person)];
+      return secretary.patch(`/committees/${committee.id}`, {
+        members: seatsFor(seats.filter(({ active }) => active)),
       });
     },
   },

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { anAudience, nameOfAudience, oneOf } from '../commands.js';
 import { remind, tell } from '../messages.js';
 import { anEvent, comingEvents, isOpen } from '../model.js';
-import { clubTime, DAY, HOUR, hoursAhead } from '../time.js';
+import { clubDate, clubTime, DAY, HOUR, hoursAhead } from '../time.js';
 
 const MEETINGS = 3;
 
@@ -74,7 +74,7 @@ export default {
     says: ({ committee, daysAway, inviteDaysBefore }) =>
       `A weekly series for ${nameOfAudience(committee)} starts in ${daysAway} days, and invites ${inviteDaysBefore} days ahead`,
     async run(model, { secretary }, { committee, daysAway, inviteDaysBefore }) {
-      const dateIn = days => clubTime(model.now + days * DAY).slice(0, 10);
+      const dateIn = days => clubDate(model.now + days * DAY);
       const from = dateIn(daysAway);
       const shared = { title: 'Weekly lunch', place: 'Harbour Hotel' };
       const series = await secretary.post('/event-series', {

@@ -2,12 +2,15 @@ import assert from 'node:assert/strict';
 import { importRoster } from '../../rosters.js';
 import { anAudience, nameOfAudience, oneOf } from '../commands.js';
 import {
-  audienceOf,
+  aPerson,
   DEAD_DOMAIN,
-  isFor,
+  hearersOf,
+  hearsOf,
   isOpen,
   occasionsOf,
+  toggleSeat,
 } from '../model.js';
+import { clubDate } from '../time.js';
 
 const ADDRESSES = [
   name => `${name}@home.example.org`,
@@ -42,7 +45,7 @@ export default {
     },
     says: ({ name, email }) => `${name} joins, with ${email ?? 'no address'}`,
     async run(model, { secretary }, facts) {
-      model.people.push(await secretary.post('/members', facts));
+      model.people.push(aPerson(await secretary.post('/members', facts)));
     },
   },
 
@@ -58,11 +61,11 @@ export default {
       );
       assert(saved, 'The import was not saved');
       const { items } = await secretary.get('/members');
-      const person = items.find(member => member.name === name);
+      const person = aPerson(items.find(member => member.name === name));
       model.people.push(person);
-      committee?.seats.add(person);
+      if (committee) toggleSeat(model, committee, person);
       for (const occasion of occasionsOf(model))
-        if (occasion.invitedAt && isFor(model, occasion, person))
+        if (occasion.invitedAt && hearsOf(model, occasion, person))
           occasion.waiting.add(person);
     },
   },
@@ -81,7 +84,7 @@ export default {
       const { id, waiting, answers } = occasion;
       const noun = model.polls.includes(occasion) ? 'polls' : 'events';
       await secretary.post(`/${noun}/${id}/invite`);
-      for (const person of audienceOf(model, occasion))
+      for (const person of hearersOf(model, occasion))
         if (!answers.has(person)) waiting.delete(person);
     },
   },
@@ -104,8 +107,10 @@ export default {
     weight: 2,
     given: { person: aMember(({ active }) => active) },
     says: ({ person }) => `${person.name} leaves the club`,
-    run: (model, { secretary }, { person }) =>
-      endAccess(model, secretary, person, { active: false }),
+    async run(model, { secretary }, { person }) {
+      await endAccess(model, secretary, person, { active: false });
+      Object.assign(person.periods.at(-1), { to: clubDate(model.now) });
+    },
   },
 
   comeBack: {
@@ -115,6 +120,7 @@ export default {
     async run(model, { secretary }, { person }) {
       await secretary.patch(`/members/${person.id}`, { active: true });
       Object.assign(person, { active: true });
+      person.periods.push({ from: clubDate(model.now), to: null });
     },
   },
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { fixDate, marking } from '../../polls.js';
 import { anAudience, nameOfAudience, oneOf } from '../commands.js';
-import { anEvent, anOccasion, audienceOf, isOpen } from '../model.js';
+import { anEvent, anOccasion, hearersOf, isOpen } from '../model.js';
 import { clubTime, DAY, HOUR, hoursAhead, MINUTE } from '../time.js';
 
 const aMark = fc.constantFrom('yes', 'maybe', 'no');
@@ -36,7 +36,7 @@ export default {
     weight: 3,
     given: {
       poll: oneOf(({ polls }) => polls),
-      person: oneOf((model, { poll }) => audienceOf(model, poll)),
+      person: oneOf((model, { poll }) => hearersOf(model, poll)),
       marks: fc.tuple(aMark, fc.option(aMark)),
     },
     says: ({ poll, person, marks }) =>

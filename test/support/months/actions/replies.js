@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { oneOf } from '../commands.js';
-import { activePeople, isAhead, isFor, isOpen } from '../model.js';
+import { activePeople, isAhead, hearsOf, isOpen } from '../model.js';
 import { SECOND } from '../time.js';
 
 const anAnswer = fc.constantFrom('attend', 'absent');
@@ -25,7 +25,7 @@ function record(model, { status }, reply) {
   const { event, person, answer, ended, givenAt = model.now } = reply;
   let expected = 'saved';
   if (!isOpen(model, event)) expected = 409;
-  if (ended || !isFor(model, event, person)) expected = 404;
+  if (ended || !hearsOf(model, event, person)) expected = 404;
   const outcome = status < 400 ? 'saved' : status;
   assert(
     outcome === expected,
