@@ -82,6 +82,12 @@ export function authorize(member, verb, thing) {
   if (!may(member, verb, thing)) throw refusalOf(verb);
 }
 
+/** A thing as the app is told of it: with what this member `can` do to it. */
+export const withVerbs = (member, thing) => ({
+  ...thing,
+  can: verbsOn(member, thing),
+});
+
 /** A member as the app is told of them: what they `can` somewhere, and club-wide. */
 export const withRights = member => ({
   ...member,

@@ -1,6 +1,8 @@
-import { may } from '../rights.js';
+import { may, verbsOf, withVerbs } from '../rights.js';
 import {
+  dayOfEvent,
   inEventAudience,
+  TODAY,
   viewer,
   viewerIs,
   viewerSeesEvent,
@@ -25,6 +27,9 @@ const DETAIL_FIELDS = `
   e.agenda, e.reminder_offsets_hours as "reminderOffsetsHours",
   coalesce(e.invited_at, e.invite_at) as "inviteAt", e.invited_at as "invitedAt",
   e.created_by as "createdBy", ${AWAITS_EDITOR} as "invitesOnSave"`;
+
+// Every day that it touches, as one that runs past midnight has two.
+const IS_TODAY = `(${dayOfEvent('e')} <= ${TODAY} and e.ends_at > ${TODAY})`;
 
 const IS_FOR_VIEWER = viewerIs(inEventAudience, 'e');
 
@@ -64,15 +69,30 @@ export const listSeries = (db, member, seriesId, now) =>
     { ...viewer(member), seriesId, now },
   );
 
-/** An event as this member may see it. Only the secretariat gets the tally. */
-export const findEvent = (db, member, id, now) =>
-  db.one(
-    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS},
+/** An event as this member may see it, in one statement even with its tally. */
+export async function findEvent(db, member, id, now) {
+  const readsTallies = verbsOf(member).includes('tallies.read');
+  const { tally, ...event } = await db.one(
+    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS}, ${IS_TODAY} as "isToday",
        (select k.name from committees k where k.id = e.committee_id) as "committeeName",
        ${EVENT_DOCUMENTS} as documents
-       ${may(member, 'tallies.read') ? `, ${tallyOf('e')} as tally` : ''}
+       ${readsTallies ? `, ${tallyOf('e', member)} as tally` : ''}
      from events e
      where e.club_id = $club and e.id = $id and ${viewerSeesEvent('e')}`,
+    { ...viewer(member), id, now },
+  );
+  return {
+    ...withVerbs(member, event),
+    ...(may(member, 'tallies.read', event) && { tally }),
+  };
+}
+
+/** What rights on an event rest on, held until the transaction ends. */
+export const lockVisibleEvent = (db, member, id, now) =>
+  db.one(
+    `select ${SUMMARY_FIELDS}, ${IS_TODAY} as "isToday" from events e
+     where e.club_id = $club and e.id = $id and ${viewerSeesEvent('e')}
+     for no key update`,
     { ...viewer(member), id, now },
   );
 

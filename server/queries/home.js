@@ -1,3 +1,4 @@
+import { may } from '../rights.js';
 import { LATEST_ANNOUNCEMENTS, UNREAD_COUNT } from './announcements.js';
 import { viewer } from './audience.js';
 import { MAIL_HELD_SINCE } from './deliveries.js';
@@ -31,7 +32,7 @@ const SECRETARIAT_HOME = home(`, ${MAIL_HELD_SINCE} as "mailHeldSince"`);
 
 /** Everything on Home, in one statement. `year` is the fiscal year's period. */
 export const findHome = (db, member, year, now) =>
-  db.one(member.role === 'secretariat' ? SECRETARIAT_HOME : HOME, {
+  db.one(may(member, 'club.manage') ? SECRETARIAT_HOME : HOME, {
     ...viewer(member),
     ...year,
     now,

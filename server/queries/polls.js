@@ -1,4 +1,4 @@
-import { may } from '../rights.js';
+import { may, verbsOf, withVerbs } from '../rights.js';
 import {
   inPollAudience,
   viewer,
@@ -53,22 +53,34 @@ export const UNANSWERED_POLLS = jsonRows(`
 const PLACE_IN_LIST = `${acceptsAnswers('p')}, p.created_at, p.id`;
 
 /** Open polls, then the others, the newest of each first. */
-export const listPolls = (db, member, after, now) =>
-  db.many(
+export async function listPolls(db, member, after, now) {
+  const polls = await db.many(
     `select ${POLL_FIELDS}, ${resultFields({ named: false })} ${FROM_VISIBLE}
        and ($after::uuid is null or (${PLACE_IN_LIST}) <
          (select ${PLACE_IN_LIST} ${FROM_VISIBLE} and p.id = $after))
      order by (${PLACE_IN_LIST}) desc limit ${PAGE_SIZE + 1}`,
     { ...viewer(member), after, now },
   );
+  return polls.map(poll => withVerbs(member, poll));
+}
 
-/** A poll as this member may see it. Only a reader of tallies gets names. */
-export const findPoll = (db, member, id, now) =>
-  db.one(
-    `select ${POLL_FIELDS}, ${resultFields({ named: may(member, 'tallies.read') })}
-     ${FROM_VISIBLE} and p.id = $id`,
+const withoutNames = ({ notAnswered, candidates, ...poll }) => ({
+  ...poll,
+  candidates: candidates.map(({ marks, ...candidate }) => candidate),
+});
+
+/** A poll as this member may see it. Only a reader of its tally gets names. */
+export async function findPoll(db, member, id, now) {
+  const named = verbsOf(member).includes('tallies.read');
+  const poll = await db.one(
+    `select ${POLL_FIELDS}, ${resultFields({ named })} ${FROM_VISIBLE} and p.id = $id`,
     { ...viewer(member), id, now },
   );
+  return withVerbs(
+    member,
+    may(member, 'tallies.read', poll) ? poll : withoutNames(poll),
+  );
+}
 
 /** A poll with its candidates, held against other changes until the transaction ends. */
 export const lockPoll = (db, member, id, now) =>

@@ -1,3 +1,4 @@
+import { may } from '../rights.js';
 import { inEventAudience, whySpared } from './audience.js';
 import { isWithheld } from './invited.js';
 import { whyUnreached } from './reach.js';
@@ -7,13 +8,18 @@ const listOf = (columns, condition) => `coalesce(array_to_json(
   array_agg((select entry from (select "memberId", name, ${columns}) entry))
     filter (where ${condition})), '[]')`;
 
+/** A text for a reader who has the verb, and null for any other. */
+const onlyWith = (reader, verb, text) =>
+  may(reader, verb) ? text : 'null::text';
+
 const REPLY = 'via, comment, guests, "answeredAt"';
 
 /**
  * The audience of an event by answer, in one pass over it. "No reply" is
- * derived, never stored.
+ * derived, never stored. A `reader` who may not know of leave and exemption is not
+ * told who muted reminders either, or they could tell the rest by elimination.
  */
-export const tallyOf = event => `(
+export const tallyOf = (event, reader) => `(
   select json_build_object(
     'attending', ${listOf(REPLY, `answer = 'attend'`)},
     'absent', ${listOf(REPLY, `answer = 'absent'`)},
@@ -24,11 +30,12 @@ export const tallyOf = event => `(
     'nextReminderAt', (
       select min(run_at) from reminder_jobs where event_id = ${event}.id and state = 'queued'))
   from (
-    select m.id as "memberId", m.name, m.phone, r.answer, r.via, r.comment, r.guests,
+    select m.id as "memberId", m.name, m.phone, r.answer, r.via, r.guests,
+      ${onlyWith(reader, 'comments.read', 'r.comment')} as comment,
       r.answered_at as "answeredAt", ${whyUnreached('m', 'failure')} as reason,
       case when r.answer is not null then null
         when ${isWithheld(event, 'm')} then 'notInvited'
-        else ${whySpared(event, 'm')} end as spared
+        else ${onlyWith(reader, 'exemptions.read', whySpared(event, 'm'))} end as spared
     from members m
     left join responses r on r.event_id = ${event}.id and r.member_id = m.id
     left join mail_failures failure

@@ -3,6 +3,7 @@ import { whole } from '../queries/fragments.js';
 import { listMessages } from '../queries/inbox.js';
 import { noteCatchUp } from '../queries/reach.js';
 import { asNotification } from '../views/messages.js';
+import { theEvent } from './subjects.js';
 
 export default [
   {
@@ -17,6 +18,7 @@ export default [
   {
     route: 'POST /events/:id/remind',
     access: 'events.manage',
+    on: theEvent,
     handle: async ({ db, params, now }) => ({
       reminded: await remindNow(db, params.id, now),
     }),

@@ -8,10 +8,12 @@ import { wordsFor } from '../../common/words.js';
 import { importRoster } from '../actions/rosterImport.js';
 import { findEvent } from '../queries/events.js';
 import { listMembers } from '../queries/members.js';
+import { authorize } from '../rights.js';
 import { clubYear } from '../rules/years.js';
 import { replySheet } from '../views/replySheet.js';
 import { rosterSheet } from '../views/rosterSheet.js';
 import { spreadsheet } from './responders.js';
+import { theEvent } from './subjects.js';
 
 export default [
   {
@@ -40,10 +42,13 @@ export default [
   {
     route: 'GET /events/:id/export',
     access: 'tallies.read',
+    on: theEvent,
     query: exportSchema,
     async handle({ db, member, params, query: { format }, now }) {
       const words = wordsFor(member.language);
       const event = await findEvent(db, member, params.id, now);
+      // A read holds no lock, so the event may just have changed hands.
+      authorize(member, 'tallies.read', event);
       return spreadsheet({
         name: words.t('spreadsheets.repliesFile', {
           date: dateOf(event.startsAt),
