@@ -1,9 +1,7 @@
-import { button, field, openTab, text } from '../support/browser.js';
+import { button, field, isApi, openTab, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
 const OFFLINE = 'Offline — showing saved data';
-
-const isApi = url => !new URL(url).pathname.startsWith('/app');
 
 const saved = page =>
   expect.poll(() =>

@@ -1,7 +1,5 @@
-import { button, openTab, text } from '../support/browser.js';
+import { button, isApi, openTab, text } from '../support/browser.js';
 import { expect, ids, released, SAVED_AT, test } from '../support/upgrade.js';
-
-const isApi = url => !url.pathname.startsWith('/app');
 
 /** Today's app, in a browser as the released app left it. */
 async function launch({ page, server }, who, online) {

@@ -32,3 +32,5 @@ export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export const isApi = url => !new URL(url).pathname.startsWith('/app');
