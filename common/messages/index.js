@@ -13,6 +13,7 @@ import following from './following.js';
 import formats from './formats.js';
 import forms from './forms.js';
 import general from './general.js';
+import history from './history/index.js';
 import home from './home.js';
 import leaves from './leaves.js';
 import makeups from './makeups.js';
@@ -45,6 +46,7 @@ const topics = {
   formats,
   forms,
   general,
+  history,
   home,
   leaves,
   makeups,

@@ -1,6 +1,10 @@
 import { Refusal } from '../../common/Refusal.js';
-import { correctionSchema } from '../../common/schemas/announcements.js';
 import {
+  announcementSchema,
+  correctionSchema,
+} from '../../common/schemas/announcements.js';
+import {
+  deleteAnnouncement,
   deleteAttachments,
   deleteReads,
   insertAnnouncement,
@@ -8,8 +12,12 @@ import {
   lockAnnouncement,
   updateAnnouncement,
 } from '../queries/announcements.js';
+import { writeHistory } from '../queries/history.js';
 import { tellMembers } from '../queries/messages.js';
 import { settleEdit } from '../rules/edits.js';
+import { pick } from '../rules/history/entries.js';
+
+const factsOf = notice => pick(notice, Object.keys(announcementSchema.fields));
 
 async function attach(db, id, documentIds = []) {
   const attached = await insertAttachments(db, id, documentIds);
@@ -27,6 +35,13 @@ export async function sendAnnouncement(db, member, facts, now) {
   );
   await attach(db, id, facts.attachmentIds);
   await tellEveryone(db, id, now);
+  await writeHistory(db, [
+    {
+      action: 'notice.send',
+      about: pick(facts, ['title']),
+      after: factsOf(facts),
+    },
+  ]);
   return id;
 }
 
@@ -39,8 +54,19 @@ export async function correctAnnouncement(db, id, edit, now) {
     await deleteAttachments(db, id);
     await attach(db, id, changes.attachmentIds);
   }
+  const after = factsOf({ ...before, ...changes });
+  const about = pick(after, ['title']);
+  await writeHistory(db, [{ action: 'notice.correct', about, before, after }]);
   if (changes.notifyAgain) {
     await deleteReads(db, id);
     await tellEveryone(db, id, now);
+    await writeHistory(db, [{ action: 'notice.sendAgain', about }]);
   }
+}
+
+export async function removeAnnouncement(db, id) {
+  const { title, body } = await deleteAnnouncement(db, id);
+  await writeHistory(db, [
+    { action: 'notice.delete', about: { title }, before: { title, body } },
+  ]);
 }

@@ -3,6 +3,8 @@ import { isAfter } from '../../common/time.js';
 import { findSheet, saveRecords } from '../queries/attendance.js';
 import { lockClub } from '../queries/clubs.js';
 import { lockEvent } from '../queries/events.js';
+import { writeHistory } from '../queries/history.js';
+import { sheetClosed, sheetCorrected } from '../rules/history/attendance.js';
 import { recreditMembers } from './credits.js';
 
 export async function readSheet(db, eventId, now) {
@@ -37,8 +39,11 @@ export async function closeSheet(db, eventId, given, now) {
     throw new Refusal('meetingNotStarted');
 
   await lockClub(db);
-  const records = recordsToWrite(await findSheet(db, eventId, now), given);
+  const sheet = await findSheet(db, eventId, now);
+  const records = recordsToWrite(sheet, given);
   await saveRecords(db, eventId, records);
+  const entriesOf = status === 'held' ? sheetCorrected : sheetClosed;
+  await writeHistory(db, entriesOf(sheet, records));
   // Credit moves only for those who gain an absence, or may have lost one.
   await recreditMembers(
     db,

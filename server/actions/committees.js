@@ -8,14 +8,30 @@ import {
   isCommitteeUsed,
   updateCommittee,
 } from '../queries/committees.js';
+import { writeHistory } from '../queries/history.js';
 import { settleEdit } from '../rules/edits.js';
+import { pick } from '../rules/history/entries.js';
 import { changeSeats } from './seats.js';
 
 // Each change locks the club, to take turns with a roster import.
 
+/** Returns each `{id, name}`. The caller holds the club's lock. */
+export async function saveNewCommittees(db, list) {
+  const committees = await insertCommittees(db, list);
+  await writeHistory(
+    db,
+    committees.map(({ name }) => ({
+      action: 'committee.add',
+      about: { name },
+      after: { name },
+    })),
+  );
+  return committees;
+}
+
 export async function addCommittee(db, { members = [], ...facts }, year) {
   await lockClub(db);
-  const [committee] = await insertCommittees(db, [facts]);
+  const [committee] = await saveNewCommittees(db, [facts]);
   await changeSeats(db, year, [{ committeeId: committee.id, seats: members }]);
   return committee;
 }
@@ -25,6 +41,10 @@ export async function changeCommittee(db, id, edit, year) {
   const before = await findCommittee(db, id, year);
   const { members, ...changes } = settleEdit(committeeSchema, before, edit);
   await updateCommittee(db, id, changes);
+  const after = pick({ ...before, ...changes }, ['name', 'sortOrder']);
+  await writeHistory(db, [
+    { action: 'committee.change', about: { name: after.name }, before, after },
+  ]);
   if (members)
     await changeSeats(db, year, [{ committeeId: id, seats: members }]);
 }
@@ -32,6 +52,9 @@ export async function changeCommittee(db, id, edit, year) {
 export async function removeCommittee(db, id) {
   await lockClub(db);
   // Deleting first waits for any event or poll being made for it. A refusal undoes it.
-  await deleteCommittee(db, id);
+  const { name } = await deleteCommittee(db, id);
   if (await isCommitteeUsed(db, id)) throw new Refusal('committeeInUse');
+  await writeHistory(db, [
+    { action: 'committee.delete', about: { name }, before: { name } },
+  ]);
 }

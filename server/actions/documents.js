@@ -4,16 +4,23 @@ import { accept } from '../../common/schemas/check.js';
 import { categories, fileFactsSchema } from '../../common/schemas/documents.js';
 import {
   countEventDocuments,
+  deleteDocument,
   insertDocument,
   listLatestByCategory,
   readSlice,
 } from '../queries/documents.js';
 import { lockEvent } from '../queries/events.js';
+import { writeHistory } from '../queries/history.js';
+import { pick } from '../rules/history/entries.js';
 
 // pg reads a slice as hex text of twice its size. From 128 KB, V8 treats that as a
 // large object, and many downloads at once take far more memory.
 const SLICE_BYTES = 60 * 1024;
 const LATEST_SHOWN = 4;
+
+const factsOf = document => pick(document, ['title', 'category', 'fileName']);
+
+const subjectOf = ({ eventId, title }) => ({ eventId, about: { title } });
 
 async function checkRoomOnEvent(db, eventId) {
   await lockEvent(db, eventId);
@@ -29,11 +36,30 @@ export async function addDocument(db, { purpose, ...facts }, file, now) {
   });
   if (facts.eventId) await checkRoomOnEvent(db, facts.eventId);
   const forNotice = purpose === 'notice';
-  return insertDocument(
+  const document = await insertDocument(
     db,
     { ...facts, ...fileFacts, forNotice, bytes: file.buffer },
     now,
   );
+  await writeHistory(db, [
+    {
+      action: 'document.add',
+      ...subjectOf(document),
+      after: factsOf(document),
+    },
+  ]);
+  return document;
+}
+
+export async function removeDocument(db, id) {
+  const document = await deleteDocument(db, id);
+  await writeHistory(db, [
+    {
+      action: 'document.delete',
+      ...subjectOf(document),
+      before: factsOf(document),
+    },
+  ]);
 }
 
 /** Each category's newest few documents, and whether it has `more`. */

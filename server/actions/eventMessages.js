@@ -1,6 +1,7 @@
 import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
 import { lockEvent } from '../queries/events.js';
+import { writeHistory } from '../queries/history.js';
 import {
   inviteLacking,
   tryLock,
@@ -20,6 +21,7 @@ import {
 } from '../queries/reminders.js';
 import { inviteWithheld } from '../queries/withheldInvitations.js';
 import { needsChangeNotice } from '../rules/events.js';
+import { sentTo } from '../rules/history/entries.js';
 
 // Each of these runs in the transaction that holds its events' rows, so that a
 // message is written exactly when its cause is, and by one server only.
@@ -79,11 +81,21 @@ async function lockInvitedEvent(db, id, now) {
 export async function remindNow(db, id, now) {
   await lockInvitedEvent(db, id, now);
   await inviteLacking(db, EVENTS, [id], now);
-  return remindUnanswered(db, id, now);
+  const count = await remindUnanswered(db, id, now);
+  await writeHistory(
+    db,
+    sentTo(count, { action: 'event.remind', eventId: id }),
+  );
+  return count;
 }
 
 /** The secretariat's word for invitations that an import withheld. Returns how many go. */
 export async function sendWithheldToEvent(db, id, now) {
   await lockInvitedEvent(db, id, now);
-  return inviteWithheld(db, EVENTS, [id], now);
+  const count = await inviteWithheld(db, EVENTS, [id], now);
+  await writeHistory(
+    db,
+    sentTo(count, { action: 'event.invite', eventId: id }),
+  );
+  return count;
 }

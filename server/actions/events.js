@@ -11,8 +11,16 @@ import {
   lockFollowing,
   upsertEvents,
 } from '../queries/events.js';
+import { writeHistory } from '../queries/history.js';
 import { editedEvent, newEvent, settleEventEdit } from '../rules/events.js';
 import { changesAnything, followingEdits } from '../rules/following.js';
+import {
+  eventAdded,
+  eventCancelled,
+  eventChanged,
+  seriesAdded,
+  underSeries,
+} from '../rules/history/events.js';
 import { seriesTimes } from '../rules/series.js';
 import { recreditClub } from './credits.js';
 import {
@@ -45,17 +53,17 @@ async function requireNoDoubles(db, list) {
 
 async function createEvents(db, member, list, now) {
   if (list[0].refuseDoubles) await requireNoDoubles(db, list);
-  const events = await saveEvents(
-    db,
-    list.map(facts => newEvent({ ...facts, createdBy: member.id })),
-    now,
+  const events = list.map(facts =>
+    newEvent({ ...facts, createdBy: member.id }),
   );
+  await saveEvents(db, events, now);
   await inviteToEvents(db, events, now);
   return events;
 }
 
 export async function createEvent(db, member, facts, now) {
   const [event] = await createEvents(db, member, [facts], now);
+  await writeHistory(db, [eventAdded(event)]);
   return event;
 }
 
@@ -67,7 +75,8 @@ export async function createSeries(db, member, series, now) {
     ...times,
     seriesId,
   }));
-  await createEvents(db, member, meetings, now);
+  const events = await createEvents(db, member, meetings, now);
+  await writeHistory(db, seriesAdded(events));
   return seriesId;
 }
 
@@ -98,6 +107,7 @@ export async function editEvent(db, id, { scope, ticks = [], ...body }, now) {
     edits.map(({ before }, i) => ({ before, after: saved[i] })),
     now,
   );
+  await writeHistory(db, underSeries('series.change', edits, eventChanged));
   return [edit, ...following];
 }
 
@@ -112,5 +122,6 @@ export async function cancelEvent(db, id, { scope }, now) {
   const cancelled = edits.map(({ after }) => after);
   await upsertEvents(db, cancelled, now);
   await tellOfCancellation(db, cancelled, now);
+  await writeHistory(db, underSeries('series.cancel', edits, eventCancelled));
   return edits;
 }

@@ -7,6 +7,7 @@ import {
 import { lockClub } from '../queries/clubs.js';
 import { listUnclosedDates } from '../queries/credits.js';
 import { paged } from '../queries/fragments.js';
+import { writeHistory } from '../queries/history.js';
 import {
   deleteMakeup,
   findMakeup,
@@ -17,6 +18,7 @@ import {
 import { tellMembers } from '../queries/messages.js';
 import { clubToday } from '../rules/clubTime.js';
 import { creditState, windowOf } from '../rules/credits.js';
+import { pick } from '../rules/history/entries.js';
 import { recreditMembers } from './credits.js';
 
 const ALREADY = {
@@ -24,6 +26,13 @@ const ALREADY = {
   approved: 'makeupApproved',
   rejected: 'makeupRejected',
 };
+
+const FACTS = ['visitedClub', 'meetingType', 'note'];
+
+const record = (db, { memberId, visitedClub, date }, entry) =>
+  writeHistory(db, [
+    { ...entry, memberId, about: { visitedClub, visitedOn: date } },
+  ]);
 
 async function withCreditStates(db, makeups, now) {
   const today = clubToday(db.club, now);
@@ -53,7 +62,8 @@ async function lockMakeup(db, id, ownerId) {
 
 /** `decision` is `{status, reason?}`. */
 export async function decideMakeup(db, reviewer, id, decision, now) {
-  const { status, memberId } = await lockMakeup(db, id);
+  const before = await lockMakeup(db, id);
+  const { status, memberId } = before;
   if (status !== 'pending') throw new Refusal(ALREADY[status]);
   await saveDecision(db, id, {
     ...decision,
@@ -62,14 +72,25 @@ export async function decideMakeup(db, reviewer, id, decision, now) {
   });
   await recreditMembers(db, [memberId]);
   await tellMembers(db, { kind: 'makeup', makeupId: id, memberId }, now);
+  await record(db, before, {
+    action: decision.status === 'approved' ? 'makeup.approve' : 'makeup.reject',
+    before,
+    after: { status: decision.status, rejectReason: decision.reason },
+  });
   return readMakeup(db, id, now);
 }
 
 export async function reopenMakeup(db, id, now) {
-  const { status, memberId } = await lockMakeup(db, id);
+  const before = await lockMakeup(db, id);
+  const { status, memberId } = before;
   if (status === 'pending') throw new Refusal(ALREADY[status]);
   await saveDecision(db, id, { status: 'pending' });
   await recreditMembers(db, [memberId]);
+  await record(db, before, {
+    action: 'makeup.reopen',
+    before,
+    after: { status: 'pending', rejectReason: null },
+  });
   return readMakeup(db, id, now);
 }
 
@@ -77,14 +98,24 @@ export async function addMakeup(db, member, facts, now) {
   const schemaOn = facts.memberId ? entrySchemaOn : applicationSchemaOn;
   accept(schemaOn(clubToday(db.club, now)), facts);
   const memberId = facts.memberId ?? member.id;
-  const { id } = await insertMakeup(db, { ...facts, memberId }, now);
+  const makeup = { ...facts, memberId };
+  const { id } = await insertMakeup(db, makeup, now);
+  await record(db, makeup, {
+    action: memberId === member.id ? 'makeup.apply' : 'makeup.enter',
+    after: pick(makeup, FACTS),
+  });
   return facts.approve
     ? decideMakeup(db, member, id, { status: 'approved' }, now)
     : readMakeup(db, id, now);
 }
 
 export async function withdrawMakeup(db, member, id) {
-  const { status } = await lockMakeup(db, id, member.id);
+  const makeup = await lockMakeup(db, id, member.id);
+  const { status } = makeup;
   if (status !== 'pending') throw new Refusal(ALREADY[status]);
   await deleteMakeup(db, id);
+  await record(db, makeup, {
+    action: 'makeup.withdraw',
+    before: pick(makeup, FACTS),
+  });
 }

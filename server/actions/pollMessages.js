@@ -1,4 +1,5 @@
 import { Refusal } from '../../common/Refusal.js';
+import { writeHistory } from '../queries/history.js';
 import {
   inviteLacking,
   tryLock,
@@ -7,6 +8,7 @@ import {
 import { POLLS } from '../queries/invitationSubjects.js';
 import { lockPoll } from '../queries/polls.js';
 import { inviteWithheld } from '../queries/withheldInvitations.js';
+import { sentTo } from '../rules/history/entries.js';
 
 export const inviteToPoll = (db, id, now) =>
   inviteLacking(db, POLLS, [id], now);
@@ -21,7 +23,12 @@ export async function queueForPoll(db, id, now) {
 
 /** The secretariat's word for invitations that an import withheld. Returns how many go. */
 export async function sendWithheldToPoll(db, member, id, now) {
-  const { status } = await lockPoll(db, member, id, now);
+  const { status, title } = await lockPoll(db, member, id, now);
   if (status !== 'open') throw new Refusal('pollClosed');
-  return inviteWithheld(db, POLLS, [id], now);
+  const count = await inviteWithheld(db, POLLS, [id], now);
+  await writeHistory(
+    db,
+    sentTo(count, { action: 'poll.invite', about: { title } }),
+  );
+  return count;
 }

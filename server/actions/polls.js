@@ -2,6 +2,7 @@ import { Refusal } from '../../common/Refusal.js';
 import { pollDetailsSchema } from '../../common/schemas/polls.js';
 import { isAfter } from '../../common/time.js';
 import { holdCommittee } from '../queries/committees.js';
+import { writeHistory } from '../queries/history.js';
 import { replaceAnswers } from '../queries/pollAnswers.js';
 import {
   deletePoll,
@@ -10,9 +11,18 @@ import {
   updatePoll,
 } from '../queries/polls.js';
 import { settleEdit } from '../rules/edits.js';
+import { pick } from '../rules/history/entries.js';
 import { eventOfPoll, pastFields } from '../rules/polls.js';
 import { createEvent } from './events.js';
 import { inviteToPoll } from './pollMessages.js';
+
+const factsOf = poll => ({
+  ...pick(poll, ['title', 'description', 'closesAt', 'committeeId']),
+  candidatesAt: poll.candidates.map(({ startsAt }) => startsAt).sort(),
+});
+
+const record = (db, { title }, entry) =>
+  writeHistory(db, [{ ...entry, about: { title } }]);
 
 function candidateOf(poll, candidateId) {
   const candidate = poll.candidates.find(({ id }) => id === candidateId);
@@ -37,18 +47,25 @@ export async function createPoll(db, facts, now) {
   }
   const poll = await insertPoll(db, facts, now);
   await inviteToPoll(db, poll.id, now);
+  await record(db, facts, { action: 'poll.add', after: factsOf(facts) });
   return poll;
 }
 
 export async function editPoll(db, member, id, edit, now) {
   const poll = await lockUnfixedPoll(db, member, id, now);
-  const changes = settleEdit(pollDetailsSchema, poll, edit);
-  await updatePoll(db, { ...poll, ...changes });
+  const edited = { ...poll, ...settleEdit(pollDetailsSchema, poll, edit) };
+  await updatePoll(db, edited);
+  await record(db, edited, {
+    action: 'poll.change',
+    before: factsOf(poll),
+    after: factsOf(edited),
+  });
 }
 
 export async function withdrawPoll(db, member, id, now) {
-  await lockUnfixedPoll(db, member, id, now);
+  const poll = await lockUnfixedPoll(db, member, id, now);
   await deletePoll(db, id);
+  await record(db, poll, { action: 'poll.delete', before: factsOf(poll) });
 }
 
 export async function answerPoll(db, member, id, { answers }, now) {
@@ -69,5 +86,10 @@ export async function fixPoll(db, member, id, { candidateId }, now) {
     ...poll,
     fixedCandidateId: candidateId,
     eventId: event.id,
+  });
+  await record(db, poll, {
+    action: 'poll.fix',
+    eventId: event.id,
+    after: { startsAt },
   });
 }

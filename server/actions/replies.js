@@ -1,5 +1,6 @@
 import { Refusal } from '../../common/Refusal.js';
 import { responseSchema } from '../../common/schemas/responses.js';
+import { writeHistory } from '../queries/history.js';
 import {
   findResponse,
   lockResponse,
@@ -7,6 +8,7 @@ import {
 } from '../queries/responses.js';
 import { findReplyToken } from '../queries/unscoped/replyTokens.js';
 import { settleEdit } from '../rules/edits.js';
+import { replyEntered } from '../rules/history/attendance.js';
 import { refuseUnknownToken } from './rateLimits.js';
 
 /**
@@ -48,6 +50,14 @@ export function editReply(db, { was, ...reply }, now) {
     });
     return saveReply(tx, { ...reply, answer }, now);
   });
+}
+
+/** A reply made for someone else. Unlike their own, it leaves history. */
+export async function enterReply(db, reply, now) {
+  const before = await lockResponse(db, reply);
+  const after = await editReply(db, { ...reply, via: 'secretariat' }, now);
+  await writeHistory(db, replyEntered(reply, before, after));
+  return after;
 }
 
 /** Whose reply token this is: `{db, eventId, memberId}`. */

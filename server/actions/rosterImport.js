@@ -1,12 +1,14 @@
 import { readRosterInChild } from '../formats/workbookProcess.js';
 import { lockClub } from '../queries/clubs.js';
-import { insertCommittees, listCommitteeNames } from '../queries/committees.js';
+import { listCommitteeNames } from '../queries/committees.js';
+import { writeHistory } from '../queries/history.js';
 import { listMembers } from '../queries/members.js';
 import { withholdInvitations } from '../queries/withheldInvitations.js';
 import { clubToday } from '../rules/clubTime.js';
 import { planImport } from '../rules/roster/plan.js';
 import { clubYear } from '../rules/years.js';
 import { importPreview } from '../views/importPreview.js';
+import { saveNewCommittees } from './committees.js';
 import { saveMembers } from './members.js';
 import { changeSeats } from './seats.js';
 
@@ -16,7 +18,7 @@ async function addSeats(db, entries, now) {
   const known = await listCommitteeNames(db);
   const named = (committees, wanted) =>
     committees.find(({ name }) => name === wanted);
-  const added = await insertCommittees(
+  const added = await saveNewCommittees(
     db,
     names.filter(name => !named(known, name)).map(name => ({ name })),
   );
@@ -35,13 +37,21 @@ async function addSeats(db, entries, now) {
 
 async function save(db, entries, now) {
   const changed = entries.filter(({ outcome }) => outcome !== 'unchanged');
+  const addedIds = changed
+    .filter(({ before }) => !before)
+    .map(({ after }) => after.id);
+  await writeHistory(db, [
+    {
+      action: 'roster.import',
+      after: {
+        added: addedIds.length,
+        changed: changed.length - addedIds.length,
+      },
+    },
+  ]);
   await saveMembers(db, changed, now);
   await addSeats(db, changed, now);
-  await withholdInvitations(
-    db,
-    changed.filter(({ before }) => !before).map(({ after }) => after.id),
-    now,
-  );
+  await withholdInvitations(db, addedIds, now);
 }
 
 /** Previews a roster file. With `commit` and no problem, it also saves all of it. */

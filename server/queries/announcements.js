@@ -101,7 +101,7 @@ export const updateAnnouncement = (db, id, { title, body }, now) =>
 
 export const deleteAnnouncement = (db, id) =>
   db.one(
-    'delete from announcements where club_id = $club and id = $id returning id',
+    'delete from announcements where club_id = $club and id = $id returning title, body',
     { id },
   );
 

@@ -50,7 +50,7 @@ export const updateCommittee = (db, id, { name, sortOrder }) =>
 
 export const deleteCommittee = (db, id) =>
   db.one(
-    'delete from committees where club_id = $club and id = $id returning id',
+    'delete from committees where club_id = $club and id = $id returning name',
     { id },
   );
 

@@ -88,6 +88,6 @@ export async function readSlice(db, id, offset, length) {
 
 export const deleteDocument = (db, id) =>
   db.one(
-    'delete from documents where club_id = $club and id = $id returning id',
+    `delete from documents d where club_id = $club and id = $id returning ${FIELDS}`,
     { id },
   );

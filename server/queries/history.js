@@ -1,33 +1,58 @@
 import { isDeepStrictEqual } from 'node:util';
 
-const pick = (values, fields) =>
-  Object.fromEntries(fields.map(field => [field, values[field] ?? null]));
+const EXCERPT_LENGTH = 260;
+const LEAD_IN = 30;
 
-function narrowed(entry) {
-  const { before, after } = entry;
-  if (!before || !after) return entry;
-  const changed = Object.keys(after).filter(
-    field => !isDeepStrictEqual(before[field] ?? null, after[field] ?? null),
+/** A long text is kept only from just before it parts from the `other`. */
+function excerpt(text, other) {
+  if (typeof text !== 'string') return text;
+  if (Math.max(text.length, other?.length ?? 0) <= EXCERPT_LENGTH) return text;
+  let shared = 0;
+  while (shared < text.length && text[shared] === other?.[shared]) shared += 1;
+  const start = Math.max(0, shared - LEAD_IN);
+  const end = start + EXCERPT_LENGTH;
+  // PostgreSQL refuses half of a character.
+  const part = text.slice(start, end).replace(/\p{Surrogate}/gu, '');
+  return `${start > 0 ? '…' : ''}${part}${end < text.length ? '…' : ''}`;
+}
+
+/** An entry as it is stored, or no entry if its `before` and `after` agree. */
+function condensed({ before, after, ...entry }) {
+  const fields = Object.keys(after ?? before ?? {}).filter(
+    field =>
+      !isDeepStrictEqual(before?.[field] ?? null, after?.[field] ?? null),
   );
-  return changed.length > 0
-    ? { ...entry, before: pick(before, changed), after: pick(after, changed) }
-    : [];
+  if (before && after && fields.length === 0) return [];
+
+  const kept = (side, other) =>
+    side &&
+    Object.fromEntries(
+      fields.map(field => [
+        field,
+        excerpt(side[field] ?? null, other?.[field]),
+      ]),
+    );
+  return { ...entry, before: kept(before, after), after: kept(after, before) };
 }
 
 /**
  * Records what the handle's actor did. An entry is `{action, memberId?, eventId?,
  * about?, before?, after?}`. Given both, it keeps those of `after`'s fields that
- * changed, and is left out if none did.
+ * changed, and is left out if none did. Its event's title and start are noted too.
  */
 export const writeHistory = (db, entries) =>
   db.run(
     `insert into history (club_id, at, actor_id, action, member_id, event_id, about, before, after)
-     select $club, $now, $actorId, action, "memberId", "eventId", about, before, after
+     select $club, $now, $actorId, action, "memberId", "eventId",
+       coalesce(about, '{}') || coalesce((
+         select jsonb_build_object('event', jsonb_build_object('title', e.title, 'startsAt', e.starts_at))
+         from events e where e.club_id = $club and e.id = "eventId"), '{}'),
+       before, after
      from json_to_recordset($entries) as given (action text, "memberId" uuid,
        "eventId" uuid, about jsonb, before jsonb, after jsonb)`,
     {
       now: db.actor.now,
       actorId: db.actor.member?.id,
-      entries: JSON.stringify(entries.flatMap(narrowed)),
+      entries: JSON.stringify(entries.flatMap(condensed)),
     },
   );

@@ -25,6 +25,6 @@ export const insertLeave = (db, memberId, period) =>
 export const deleteLeave = (db, memberId, id) =>
   db.one(
     `delete from leaves where club_id = $club and member_id = $memberId and id = $id
-     returning id`,
+     returning ${LEAVE_FIELDS}`,
     { memberId, id },
   );

@@ -6,10 +6,10 @@ import {
 import { pageSchema } from '../../common/schemas/page.js';
 import {
   correctAnnouncement,
+  removeAnnouncement,
   sendAnnouncement,
 } from '../actions/announcements.js';
 import {
-  deleteAnnouncement,
   findAnnouncement,
   insertRead,
   listAnnouncements,
@@ -34,6 +34,7 @@ export default [
   {
     route: 'POST /announcements/:id/read',
     access: 'club.use',
+    noHistory: 'Reading changes no record',
     transaction: false,
     async handle({ db, member, params, now }) {
       await insertRead(db, member, params.id, now);
@@ -66,8 +67,6 @@ export default [
   {
     route: 'DELETE /announcements/:id',
     access: 'notices.manage',
-    async handle({ db, params }) {
-      await deleteAnnouncement(db, params.id);
-    },
+    handle: ({ db, params }) => removeAnnouncement(db, params.id),
   },
 ];

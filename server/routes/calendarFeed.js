@@ -10,6 +10,7 @@ export default [
   {
     route: 'POST /me/calendar-feed',
     access: 'club.use',
+    noHistory: 'A member’s own subscription',
     status: 201,
     // A transaction would keep the secret address, as an Idempotency-Key's result.
     transaction: false,
@@ -21,6 +22,7 @@ export default [
   {
     route: 'DELETE /me/calendar-feed',
     access: 'club.use',
+    noHistory: 'A member’s own subscription',
     async handle({ db, sessionId }) {
       await saveFeedHash(db, sessionId, null);
     },

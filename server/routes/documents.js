@@ -4,12 +4,13 @@ import {
   documentPageSchema,
   documentSchema,
 } from '../../common/schemas/documents.js';
-import { addDocument, readCategories, slicesOf } from '../actions/documents.js';
 import {
-  deleteDocument,
-  findDocument,
-  listDocuments,
-} from '../queries/documents.js';
+  addDocument,
+  readCategories,
+  removeDocument,
+  slicesOf,
+} from '../actions/documents.js';
+import { findDocument, listDocuments } from '../queries/documents.js';
 import { paged, whole } from '../queries/fragments.js';
 
 /** Answers with a file that a browser saves and never runs. */
@@ -63,8 +64,6 @@ export default [
   {
     route: 'DELETE /documents/:id',
     access: 'documents.manage',
-    async handle({ db, params }) {
-      await deleteDocument(db, params.id);
-    },
+    handle: ({ db, params }) => removeDocument(db, params.id),
   },
 ];

@@ -66,6 +66,7 @@ export default [
   {
     route: 'POST /events/:id/preview',
     access: 'events.manage',
+    noHistory: 'A preview saves nothing',
     body: eventChangesSchema,
     transaction: false,
     handle: previewing(editEvent),
@@ -79,6 +80,7 @@ export default [
   {
     route: 'POST /events/:id/cancel/preview',
     access: 'events.manage',
+    noHistory: 'A preview saves nothing',
     body: scopeSchema,
     transaction: false,
     handle: previewing(cancelEvent),

@@ -1,6 +1,7 @@
 import { periodSchema } from '../../common/schemas/period.js';
+import { addLeave, removeLeave } from '../actions/leaves.js';
 import { whole } from '../queries/fragments.js';
-import { deleteLeave, insertLeave, listLeaves } from '../queries/leaves.js';
+import { listLeaves } from '../queries/leaves.js';
 import { findMember } from '../queries/members.js';
 import { clubYear } from '../rules/years.js';
 
@@ -18,13 +19,11 @@ export default [
     access: 'members.manage',
     body: periodSchema,
     status: 201,
-    handle: ({ db, params, body }) => insertLeave(db, params.id, body),
+    handle: ({ db, params, body }) => addLeave(db, params.id, body),
   },
   {
     route: 'DELETE /members/:id/leaves/:leaveId',
     access: 'members.manage',
-    async handle({ db, params }) {
-      await deleteLeave(db, params.id, params.leaveId);
-    },
+    handle: ({ db, params }) => removeLeave(db, params.id, params.leaveId),
   },
 ];

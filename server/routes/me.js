@@ -13,6 +13,7 @@ export default [
   {
     route: 'PATCH /me',
     access: 'club.use',
+    noHistory: 'A member’s own preferences',
     body: preferencesSchema,
     handle: async ({ db, member, body, now }) =>
       withRights(await savePreferences(db, member.id, body, now)),
@@ -20,6 +21,7 @@ export default [
   {
     route: 'PUT /devices',
     access: 'club.use',
+    noHistory: 'A member’s own phone',
     body: deviceSchema,
     async handle({ db, member, sessionId, body, now }) {
       await saveDevice(db, { ...body, sessionId, memberId: member.id }, now);
@@ -29,6 +31,7 @@ export default [
   {
     route: 'DELETE /devices',
     access: 'club.use',
+    noHistory: 'A member’s own phone',
     async handle({ db, sessionId }) {
       await deleteDevice(db, sessionId);
     },

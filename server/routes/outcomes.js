@@ -5,6 +5,7 @@ export default [
   {
     route: 'POST /outcomes',
     access: 'club.use',
+    noHistory: 'It only asks after another write',
     body: keyedWriteSchema,
     handle: call => settleKey(call, call.body),
   },

@@ -65,6 +65,7 @@ export default [
   {
     route: 'PUT /polls/:id/answers',
     access: 'club.use',
+    noHistory: 'A member’s own reply',
     body: answersSchema,
     handle: changing(answerPoll),
   },

@@ -2,18 +2,20 @@ import {
   replyEditSchema,
   tokenReplySchema,
 } from '../../common/schemas/responses.js';
-import { editReply, replyByToken } from '../actions/replies.js';
+import { editReply, enterReply, replyByToken } from '../actions/replies.js';
 
 export default [
   {
     route: 'POST /reply',
     access: 'public',
+    noHistory: 'A member’s own reply',
     body: tokenReplySchema,
     handle: call => replyByToken(call, call.body),
   },
   {
     route: 'PUT /events/:id/response',
     access: 'club.use',
+    noHistory: 'A member’s own reply',
     body: replyEditSchema,
     transaction: false,
     handle: ({ db, member, params, body, now }) =>
@@ -27,12 +29,7 @@ export default [
     route: 'PUT /events/:id/responses/:memberId',
     access: 'replies.enter',
     body: replyEditSchema,
-    transaction: false,
     handle: ({ db, params: { id, memberId }, body, now }) =>
-      editReply(
-        db,
-        { ...body, eventId: id, memberId, via: 'secretariat' },
-        now,
-      ),
+      enterReply(db, { ...body, eventId: id, memberId }, now),
   },
 ];

@@ -25,12 +25,14 @@ export default [
   {
     route: 'POST /auth/session',
     access: 'public',
+    noHistory: 'Signing in changes no record',
     body: sessionSchema,
     handle: call => openSession(call, call.body),
   },
   {
     route: 'POST /auth/signout',
     access: 'club.use',
+    noHistory: 'Signing out changes no record',
     async handle({ db, sessionId }) {
       await deleteSession(db, sessionId);
     },

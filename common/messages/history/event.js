@@ -1,0 +1,83 @@
+import events from '../events.js';
+
+export default {
+  en: {
+    did: {
+      add: '%{actor} created %{event}.',
+      addInSeries: '%{actor} created %{event} as part of a series.',
+      change: '%{actor} changed %{event}.',
+      cancel: '%{actor} cancelled %{event}.',
+      remind: {
+        one: '%{actor} sent 1 member a reminder of %{event}.',
+        other: '%{actor} sent %{count} members a reminder of %{event}.',
+      },
+      invite: {
+        one: '%{actor} invited 1 imported member to %{event}.',
+        other: '%{actor} invited %{count} imported members to %{event}.',
+      },
+    },
+    fields: {
+      type: { label: 'Type', values: events.en.type },
+      title: 'Title',
+      committeeId: { label: 'Audience', none: 'the whole club' },
+      startsAt: 'Start',
+      endsAt: 'End',
+      deadlineAt: 'Reply deadline',
+      inviteAt: { label: 'Invitation time', none: 'at once' },
+      place: 'Place',
+      agenda: 'Agenda',
+      countsForAttendance: {
+        label: 'Attendance',
+        values: { true: 'Counted in rates', false: 'Not counted in rates' },
+      },
+      reminderOffsetsHours: { label: 'Reminders', count: events.en.hours },
+      status: {
+        label: 'Status',
+        values: {
+          scheduled: 'Scheduled',
+          held: 'Held',
+          cancelled: 'Cancelled',
+        },
+      },
+    },
+  },
+  ja: {
+    did: {
+      add: '%{actor}が%{event}を作成しました。',
+      addInSeries: '%{actor}が一括作成で%{event}を作成しました。',
+      change: '%{actor}が%{event}を変更しました。',
+      cancel: '%{actor}が%{event}を中止しました。',
+      remind: {
+        one: '%{actor}が%{event}の再案内を1名に送りました。',
+        other: '%{actor}が%{event}の再案内を%{count}名に送りました。',
+      },
+      invite: {
+        one: '%{actor}が%{event}の案内を未案内の1名に送りました。',
+        other: '%{actor}が%{event}の案内を未案内の%{count}名に送りました。',
+      },
+    },
+    fields: {
+      type: { label: '種類', values: events.ja.type },
+      title: '名称',
+      committeeId: { label: '対象', none: '全会員' },
+      startsAt: '開始',
+      endsAt: '終了',
+      deadlineAt: '回答期限',
+      inviteAt: { label: '案内を送る日時', none: '保存と同時' },
+      place: '会場',
+      agenda: 'プログラム',
+      countsForAttendance: {
+        label: '出席率の計算',
+        values: { true: '対象', false: '対象外' },
+      },
+      reminderOffsetsHours: {
+        label: events.ja.reminders,
+        count: events.ja.hours,
+      },
+      status: {
+        label: '状態',
+        values: { scheduled: '開催予定', held: '開催済み', cancelled: '中止' },
+      },
+    },
+  },
+};

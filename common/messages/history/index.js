@@ -1,0 +1,46 @@
+import club from './club.js';
+import committee from './committee.js';
+import document from './document.js';
+import event from './event.js';
+import leave from './leave.js';
+import makeup from './makeup.js';
+import member from './member.js';
+import notice from './notice.js';
+import office from './office.js';
+import poll from './poll.js';
+import reply from './reply.js';
+import roster from './roster.js';
+import seat from './seat.js';
+import series from './series.js';
+import sheet from './sheet.js';
+
+// The action `noun.verb` is told by `did[verb]` in the noun's file. Its blanks are
+// `actor`, `member`, `event`, and any key of the entry's `about`, `after` or `before`.
+// A field that the sentence leaves out gets a line of its own, from `fields`: a
+// label, or `{label, values?, count?, none?}` to word its codes, numbers and null.
+// Names that end in At, On, Id or Ids are shown as times, dates and names.
+const nouns = {
+  club,
+  committee,
+  document,
+  event,
+  leave,
+  makeup,
+  member,
+  notice,
+  office,
+  poll,
+  reply,
+  roster,
+  seat,
+  series,
+  sheet,
+};
+
+const inLanguage = language => ({
+  of: Object.fromEntries(
+    Object.entries(nouns).map(([noun, words]) => [noun, words[language]]),
+  ),
+});
+
+export default { en: inLanguage('en'), ja: inLanguage('ja') };

@@ -1,0 +1,48 @@
+import makeups from '../makeups.js';
+
+export default {
+  en: {
+    did: {
+      apply:
+        '%{actor} applied for a make-up at %{visitedClub} on %{visitedOn}.',
+      enter:
+        '%{actor} entered a make-up for %{member} at %{visitedClub} on %{visitedOn}.',
+      withdraw:
+        '%{actor} withdrew their make-up at %{visitedClub} on %{visitedOn}.',
+      approve:
+        '%{actor} approved the make-up of %{member} at %{visitedClub} on %{visitedOn}.',
+      reject:
+        '%{actor} rejected the make-up of %{member} at %{visitedClub} on %{visitedOn}.',
+      reopen:
+        '%{actor} took back the decision on the make-up of %{member} at %{visitedClub} on %{visitedOn}.',
+    },
+    fields: {
+      meetingType: 'Kind of meeting',
+      note: 'Note',
+      status: { label: 'Status', values: makeups.en.status },
+      rejectReason: 'Reason',
+    },
+  },
+  ja: {
+    did: {
+      apply:
+        '%{actor}が%{visitedOn}の%{visitedClub}でのメークアップを申請しました。',
+      enter:
+        '%{actor}が%{member}のメークアップ（%{visitedOn}%{visitedClub}）を登録しました。',
+      withdraw:
+        '%{actor}が%{visitedOn}の%{visitedClub}でのメークアップの申請を取り下げました。',
+      approve:
+        '%{actor}が%{member}のメークアップ（%{visitedOn}%{visitedClub}）を承認しました。',
+      reject:
+        '%{actor}が%{member}のメークアップ（%{visitedOn}%{visitedClub}）を不承認にしました。',
+      reopen:
+        '%{actor}が%{member}のメークアップ（%{visitedOn}%{visitedClub}）を承認待ちに戻しました。',
+    },
+    fields: {
+      meetingType: '会合の種類',
+      note: '備考',
+      status: { label: '状態', values: makeups.ja.status },
+      rejectReason: '理由',
+    },
+  },
+};

@@ -1,0 +1,63 @@
+import members from '../members.js';
+
+export default {
+  en: {
+    did: {
+      add: '%{actor} added %{member} to the roster.',
+      change: '%{actor} changed the details of %{member}.',
+    },
+    fields: {
+      name: 'Name',
+      kana: 'Kana',
+      email: 'E-mail',
+      phone: 'Phone',
+      kind: {
+        label: 'Kind of membership',
+        values: {
+          member: 'Member',
+          honorary: 'Honorary member',
+          staff: 'Office staff',
+        },
+      },
+      role: { label: 'Role', values: members.en.role },
+      duties: {
+        label: 'Duties',
+        values: { door: 'Door helper', reports: 'Reader of reports' },
+      },
+      active: {
+        label: 'Standing',
+        values: { true: 'Active', false: 'Deactivated' },
+      },
+      exemptFromAttendance: 'Exemption from attendance',
+      joinedOn: 'Joining date',
+      leftOn: 'Leaving date',
+      rejoinedOn: 'Rejoining date',
+    },
+  },
+  ja: {
+    did: {
+      add: '%{actor}が%{member}を名簿に追加しました。',
+      change: '%{actor}が%{member}の会員情報を変更しました。',
+    },
+    fields: {
+      name: '氏名',
+      kana: 'ふりがな',
+      email: 'メールアドレス',
+      phone: '電話番号',
+      kind: {
+        label: '区分',
+        values: { member: '正会員', honorary: '名誉会員', staff: '事務局職員' },
+      },
+      role: { label: '権限', values: members.ja.role },
+      duties: {
+        label: '担当',
+        values: { door: '受付', reports: '出席報告の閲覧' },
+      },
+      active: { label: '在籍状況', values: { true: '在籍', false: '退会' } },
+      exemptFromAttendance: '出席免除',
+      joinedOn: '入会日',
+      leftOn: '退会日',
+      rejoinedOn: '再入会日',
+    },
+  },
+};

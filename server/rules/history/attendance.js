@@ -1,0 +1,47 @@
+import { results } from '../../../common/schemas/attendance.js';
+import { pick } from './entries.js';
+
+const REPLY = ['answer', 'guests'];
+const RECORD = ['result', 'exempt'];
+
+/** A comment is the member's own, so history says only that it was changed. */
+export function replyEntered({ eventId, memberId }, before, after) {
+  const entry = {
+    action: before ? 'reply.change' : 'reply.enter',
+    eventId,
+    memberId,
+    before: before && pick(before, REPLY),
+    after: pick(after, REPLY),
+  };
+  return (before?.comment ?? null) === after.comment
+    ? [entry]
+    : [entry, { action: 'reply.comment', eventId, memberId }];
+}
+
+export const sheetClosed = (sheet, records) => [
+  {
+    action: 'sheet.close',
+    eventId: sheet.id,
+    after: Object.fromEntries(
+      results.map(wanted => [
+        wanted,
+        records.filter(({ result }) => result === wanted).length,
+      ]),
+    ),
+  },
+];
+
+export function sheetCorrected(sheet, records) {
+  const stored = new Map(
+    sheet.people
+      .filter(({ standing }) => standing === 'listed')
+      .map(person => [person.memberId, pick(person, RECORD)]),
+  );
+  return records.map(({ memberId, ...record }) => ({
+    action: stored.has(memberId) ? 'sheet.correct' : 'sheet.add',
+    eventId: sheet.id,
+    memberId,
+    before: stored.get(memberId),
+    after: pick(record, RECORD),
+  }));
+}

@@ -1,0 +1,63 @@
+import { eventSchema } from '../../../common/schemas/events.js';
+import { dateOf } from '../../../common/time.js';
+import { pick } from './entries.js';
+
+const TIMES = ['startsAt', 'endsAt', 'deadlineAt', 'inviteAt'];
+const FIELDS = Object.keys(eventSchema.fields);
+
+const factsOf = event => ({
+  ...pick(event, FIELDS),
+  inviteAt: event.invitedAt ? null : event.inviteAt,
+});
+
+export const eventAdded = event => ({
+  action: 'event.add',
+  eventId: event.id,
+  after: factsOf(event),
+});
+
+export const eventChanged = ({ before, after }) => ({
+  action: 'event.change',
+  eventId: after.id,
+  before: factsOf(before),
+  after: factsOf(after),
+});
+
+export const eventCancelled = ({ before, after }) => ({
+  action: 'event.cancel',
+  eventId: after.id,
+  before: pick(before, ['status']),
+  after: pick(after, ['status']),
+});
+
+const aboutSeries = meetings => ({
+  title: meetings[0].title,
+  count: meetings.length,
+  firstOn: dateOf(meetings[0].startsAt),
+  lastOn: dateOf(meetings.at(-1).startsAt),
+});
+
+/** What the meetings share is recorded once. */
+export const seriesAdded = meetings => [
+  {
+    action: 'series.add',
+    about: aboutSeries(meetings),
+    after: pick(
+      meetings[0],
+      FIELDS.filter(field => !TIMES.includes(field)),
+    ),
+  },
+  ...meetings.map(meeting => ({
+    action: 'event.addInSeries',
+    eventId: meeting.id,
+    after: pick(meeting, [...TIMES, 'place']),
+  })),
+];
+
+/** An entry for each edit, headed by one for the series if there are several. */
+export function underSeries(action, edits, entryOf) {
+  const entries = edits.map(entryOf);
+  if (edits.length < 2) return entries;
+  const about = aboutSeries(edits.map(({ after }) => after));
+  return [{ action, about }, ...entries];
+}
