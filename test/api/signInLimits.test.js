@@ -68,7 +68,7 @@ test('six members who share an address sign in one after another', async ({
   }
 });
 
-test('asking once too often leaves the code form, and a sign-in gives one code back', async ({
+test('asking too often while mail is down still gets her in, which gives one code back', async ({
   server,
   club,
 }) => {
@@ -76,13 +76,17 @@ test('asking once too often leaves the code form, and a sign-in gives one code b
   const visit = await openHostedLogin(server.url, club.code);
   const form = visit.page;
   const ask = () => visit.submit({ contact }, form);
-  const code = await codeAfter(server.mailbox.received, ask);
-  await Promise.all([ask(), ask(), ask(), ask()]);
+  server.mailbox.refuse('connection', '421 4.3.2 Down');
+  await Promise.all([ask(), ask(), ask(), ask(), ask()]);
+  await server.runJobs();
 
   expect(await ask()).toMatchObject({
     status: 429,
     body: expect.stringContaining('one you have already asked for'),
   });
+  server.mailbox.accept();
+  server.clock.advance({ minutes: 3 });
+  const code = await codeAfter(server.mailbox.received, server.runJobs);
   await visit.submit({ code });
   expect((await visit.redeem()).status).toBe(200);
   expect(await countTaken(server, contact)).toBe(1);
