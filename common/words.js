@@ -28,8 +28,10 @@ function createWords(language, locale) {
     return time => format(toDay(time), text, { locale });
   };
   const day = pattern('day');
-  const dayTime = time =>
-    t('formats.dayTime', { day: day(time), time: clockOf(time) });
+  const fullDay = pattern('fullDay');
+  const withClock = dayOf => time =>
+    t('formats.dayTime', { day: dayOf(time), time: clockOf(time) });
+  const dayTime = withClock(day);
 
   return {
     language,
@@ -38,7 +40,8 @@ function createWords(language, locale) {
       day,
       dayTime,
       date: pattern('date'),
-      fullDay: pattern('fullDay'),
+      fullDay,
+      fullDayTime: withClock(fullDay),
       month: pattern('month'),
       shortMonth: pattern('shortMonth'),
       weekday: pattern('weekday'),

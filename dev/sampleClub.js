@@ -4,6 +4,7 @@ import { countAllAsInvited } from '../server/queries/withheldInvitations.js';
 import { upsertMembers } from '../server/queries/members.js';
 import { saveDevice } from '../server/queries/sessions.js';
 import { insertClub } from '../server/queries/unscoped/clubs.js';
+import { addSampleHistory } from './sampleHistory.js';
 
 export const sampleClub = {
   code: 'minato',
@@ -52,8 +53,10 @@ export const seedSampleClub = (database, now) =>
     const club = await insertClub(transaction, sampleClub, now);
     if (!club) return;
     const db = transaction.forClub(club);
-    const { members } = await fillSampleClub(db, now);
+    const sample = await fillSampleClub(db, now);
+    const { members } = sample;
     await upsertMembers(db, members.map(withContacts));
+    await addSampleHistory(db, sample);
     await countAllAsInvited(db, now);
     for (const member of members.slice(0, 4)) await givePhone(db, member, now);
   });

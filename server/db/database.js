@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { Refusal } from '../../common/Refusal.js';
 import { createPool } from './pool.js';
@@ -49,9 +50,9 @@ class Handle {
     return this.#with({ club });
   }
 
-  /** A handle whose history is this member's doing or, with null, the operator's. */
+  /** A handle whose history is one act of this member or, with null, of the operator. */
   actingAs(member, now) {
-    return this.#with({ actor: { member, now } });
+    return this.#with({ actor: { member, now, actId: randomUUID() } });
   }
 
   async many(sql, values) {

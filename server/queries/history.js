@@ -1,16 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
 
 const EXCERPT_LENGTH = 260;
-const LEAD_IN = 30;
+const CONTEXT = 30;
 
-/** A long text is kept only from just before it parts from the `other`. */
+function sharedLength(text, other, indexOf) {
+  let n = 0;
+  while (n < text.length && text.at(indexOf(n)) === other?.at(indexOf(n)))
+    n += 1;
+  return n;
+}
+
+/** Of a long text, only the part that differs from the `other` is kept. */
 function excerpt(text, other) {
   if (typeof text !== 'string') return text;
   if (Math.max(text.length, other?.length ?? 0) <= EXCERPT_LENGTH) return text;
-  let shared = 0;
-  while (shared < text.length && text[shared] === other?.[shared]) shared += 1;
-  const start = Math.max(0, shared - LEAD_IN);
-  const end = start + EXCERPT_LENGTH;
+  const from = sharedLength(text, other, n => n);
+  const to = Math.max(
+    from,
+    text.length - sharedLength(text, other, n => -n - 1),
+  );
+  const start = Math.max(0, from - CONTEXT);
+  const end = Math.min(to + CONTEXT, start + EXCERPT_LENGTH);
   // PostgreSQL refuses half of a character.
   const part = text.slice(start, end).replace(/\p{Surrogate}/gu, '');
   return `${start > 0 ? '…' : ''}${part}${end < text.length ? '…' : ''}`;
@@ -39,20 +49,28 @@ function condensed({ before, after, ...entry }) {
  * Records what the handle's actor did. An entry is `{action, memberId?, eventId?,
  * about?, before?, after?}`. Given both, it keeps those of `after`'s fields that
  * changed, and is left out if none did. Its event's title and start are noted too.
+ * An act's first entry takes the act's id, and the others are its parts.
  */
 export const writeHistory = (db, entries) =>
   db.run(
-    `insert into history (club_id, at, actor_id, action, member_id, event_id, about, before, after)
-     select $club, $now, $actorId, action, "memberId", "eventId",
+    `insert into history
+       (id, part_of, club_id, at, actor_id, action, member_id, event_id, about, before, after)
+     select case when heads then $actId::uuid else gen_random_uuid() end,
+       case when not heads then $actId::uuid end,
+       $club, $now, $actorId, action, "memberId", "eventId",
        coalesce(about, '{}') || coalesce((
          select jsonb_build_object('event', jsonb_build_object('title', e.title, 'startsAt', e.starts_at))
          from events e where e.club_id = $club and e.id = "eventId"), '{}'),
        before, after
-     from json_to_recordset($entries) as given (action text, "memberId" uuid,
-       "eventId" uuid, about jsonb, before jsonb, after jsonb)`,
+     from json_to_recordset($entries) as given (n int, action text, "memberId" uuid,
+       "eventId" uuid, about jsonb, before jsonb, after jsonb),
+       lateral (select n = 0 and not exists (select from history where id = $actId) as heads) act
+     order by n`,
     {
-      now: db.actor.now,
+      ...db.actor,
       actorId: db.actor.member?.id,
-      entries: JSON.stringify(entries.flatMap(condensed)),
+      entries: JSON.stringify(
+        entries.flatMap(condensed).map((entry, n) => ({ ...entry, n })),
+      ),
     },
   );

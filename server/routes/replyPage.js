@@ -66,6 +66,7 @@ export default [
   {
     route: 'POST /r/:token',
     access: 'public',
+    noHistory: 'A member’s own reply',
     page: true,
     body: formSchema,
     async handle(call) {

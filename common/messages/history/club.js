@@ -1,4 +1,11 @@
+import { enUS } from 'date-fns/locale/en-US';
+import { ja } from 'date-fns/locale/ja';
 import club from '../club.js';
+
+const monthsIn = ({ localize }) =>
+  Object.fromEntries(
+    Array.from({ length: 12 }, (_, i) => [i + 1, localize.month(i)]),
+  );
 
 export default {
   en: {
@@ -6,7 +13,10 @@ export default {
     fields: {
       name: club.en.name,
       language: { label: club.en.language, values: club.en.languages },
-      fiscalYearStartMonth: 'First month of the fiscal year',
+      fiscalYearStartMonth: {
+        label: 'First month of the fiscal year',
+        values: monthsIn(enUS),
+      },
       makeupWindowDays: {
         label: 'Time allowed for a make-up',
         count: {
@@ -26,7 +36,7 @@ export default {
     fields: {
       name: club.ja.name,
       language: { label: club.ja.language, values: club.ja.languages },
-      fiscalYearStartMonth: club.ja.yearStarts,
+      fiscalYearStartMonth: { label: club.ja.yearStarts, values: monthsIn(ja) },
       makeupWindowDays: {
         label: club.ja.window,
         count: { one: '前後1日', other: '前後%{count}日' },

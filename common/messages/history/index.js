@@ -2,6 +2,7 @@ import club from './club.js';
 import committee from './committee.js';
 import document from './document.js';
 import event from './event.js';
+import frame from './frame.js';
 import leave from './leave.js';
 import makeup from './makeup.js';
 import member from './member.js';
@@ -16,6 +17,7 @@ import sheet from './sheet.js';
 
 // The action `noun.verb` is told by `did[verb]` in the noun's file. Its blanks are
 // `actor`, `member`, `event`, and any key of the entry's `about`, `after` or `before`.
+// `nameBefore` is a field's old value.
 // A field that the sentence leaves out gets a line of its own, from `fields`: a
 // label, or `{label, values?, count?, none?}` to word its codes, numbers and null.
 // Names that end in At, On, Id or Ids are shown as times, dates and names.
@@ -38,6 +40,7 @@ const nouns = {
 };
 
 const inLanguage = language => ({
+  ...frame[language],
   of: Object.fromEntries(
     Object.entries(nouns).map(([noun, words]) => [noun, words[language]]),
   ),

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { eventSchema } from '../../../common/schemas/events.js';
 import { dateOf } from '../../../common/time.js';
 import { pick } from './entries.js';
@@ -7,8 +8,10 @@ const FIELDS = Object.keys(eventSchema.fields);
 
 const factsOf = event => ({
   ...pick(event, FIELDS),
-  inviteAt: event.invitedAt ? null : event.inviteAt,
+  inviteAt: event.invitedAt ? null : (event.inviteAt ?? null),
 });
+
+const stateOf = event => [event.status, factsOf(event)];
 
 export const eventAdded = event => ({
   action: 'event.add',
@@ -56,8 +59,11 @@ export const seriesAdded = meetings => [
 
 /** An entry for each edit, headed by one for the series if there are several. */
 export function underSeries(action, edits, entryOf) {
-  const entries = edits.map(entryOf);
-  if (edits.length < 2) return entries;
-  const about = aboutSeries(edits.map(({ after }) => after));
+  const made = edits.filter(
+    ({ before, after }) => !isDeepStrictEqual(stateOf(before), stateOf(after)),
+  );
+  const entries = made.map(entryOf);
+  if (made.length < 2) return entries;
+  const about = aboutSeries(made.map(({ after }) => after));
   return [{ action, about }, ...entries];
 }
