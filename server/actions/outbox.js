@@ -1,7 +1,8 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { MAIL_TIMEOUT_MS } from '../channels/mail.js';
 import { PUSH_TIMEOUT_MS } from '../channels/push.js';
-import { dropMessages, releaseMessages } from '../queries/deliveries.js';
+import { releaseMessages } from '../queries/deliveries.js';
+import { dropMessages } from '../queries/dropping.js';
 import { listOutgoing } from '../queries/inbox.js';
 import { leaseMessages, leaseProbe } from '../queries/unscoped/outbox.js';
 import { FIRST_GAP_MS } from '../rules/retries.js';
@@ -24,7 +25,7 @@ async function* turnOf({ database, clock }, lease) {
   const outdated = ids.filter(
     id => !waiting.some(message => message.id === id),
   );
-  if (outdated.length > 0) await dropMessages(db, outdated);
+  if (outdated.length > 0) await dropMessages(db, outdated, clock.now());
 
   const endsAt = Math.min(
     clock.now().getTime() + TURN_MS,

@@ -1,10 +1,3 @@
-/** Takes messages out of the outbox unsent. */
-export const dropMessages = (db, ids) =>
-  db.run(
-    'update messages set due_at = null where club_id = $club and id = any($ids)',
-    { ids },
-  );
-
 /** Puts messages back at the head of the queue, if they are still leased `until` then. */
 export const releaseMessages = (db, ids, until) =>
   db.run(

@@ -1,6 +1,6 @@
 import { jsonRow } from './fragments.js';
 import { languageOf } from './members.js';
-import { followedBy, KINDS, MESSAGE_ROWS } from './messageKinds.js';
+import { IS_SAID_AGAIN, KINDS, MESSAGE_ROWS } from './messageKinds.js';
 import { acceptsReplies } from './responses.js';
 
 const RECENT = 100;
@@ -16,8 +16,7 @@ const MESSAGES = `${MESSAGE_ROWS}
 const subject = cut => byKind(kind => jsonRow(kind.subject(cut)));
 
 /** Whether it still stands, and is not said again by a newer one. */
-const STANDS = `(${byKind(kind => kind.stands)}
-  and not ${followedBy('newer.kind = g.kind and newer.later_events >= g.later_events')})`;
+const STANDS = `(${byKind(kind => kind.stands)} and not ${IS_SAID_AGAIN})`;
 
 const IS_NEWS = byKind(kind => kind.isNews);
 

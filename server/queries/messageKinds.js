@@ -21,10 +21,14 @@ const subjectId = message =>
   `coalesce(${message}.event_id, ${message}.poll_id, ${message}.announcement_id)`;
 
 /** Whether the member has a `newer` message about the same thing. */
-export const followedBy = condition => `exists (
+const followedBy = condition => `exists (
   select from messages newer
   where newer.member_id = g.member_id and newer.created_at > g.created_at and ${condition}
     and ${subjectId('newer')} = ${subjectId('g')})`;
+
+export const IS_SAID_AGAIN = followedBy(
+  'newer.kind = g.kind and newer.later_events >= g.later_events',
+);
 
 // A new address is about to get an invitation of its own, and must not get this one too.
 const isAtInvitedAddress = key => `not exists (

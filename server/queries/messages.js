@@ -31,8 +31,8 @@ export const remindUnanswered = (db, eventId, now) =>
   );
 
 /**
- * Begins a `with`. `told` has one row a member, for the first of `$eventIds` still
- * to come that they were invited to or replied to.
+ * Begins a `with`. `told` has a row for each of `$eventIds` still to come, and each
+ * member who was invited to it or has replied.
  */
 const whoKnowsOf = status => `
   coming as (
@@ -40,13 +40,27 @@ const whoKnowsOf = status => `
     from events
     where club_id = $club and id = any($eventIds) and ends_at > $now and status = '${status}'
   ), told as (
-    select distinct on (m.id) e.id as event_id, m.id as member_id, coming.later_events,
+    select e.id as event_id, m.id as member_id, coming.later_events,
       m.email is not null and m.mail_preference <> 'never' as gets_mail
     from coming join events e using (id)
     join members m on ${hearsOfEvent('e', 'm')}
       and (${holdsInvitation('e', 'm')} or ${hasReplied('e', 'm')})
-    order by m.id, coming.later_events desc
   )`;
+
+/** The first of a JSON list of meetings, as the columns that make a message about it. */
+export const firstMeetingOf = list =>
+  `jsonb_to_record(${list} -> 0) as meeting (event_id uuid, later_events int, earlier jsonb)`;
+
+/** Ends that `with`. Each member in `rows` gets one message, about their first meeting. */
+const tellEachOnce = (kind, rows) => `
+  listed as (
+    select member_id,
+      jsonb_agg(to_jsonb(${rows}) - 'member_id' - 'gets_mail' order by later_events desc) as meetings
+    from ${rows} group by member_id
+  ), recipients as (
+    select member_id, meeting.*, nullif(meetings - 0, '[]') as fallbacks
+    from listed, ${firstMeetingOf('meetings')}
+  ) ${tellRecipients(kind, ['event_id', 'later_events', 'earlier', 'fallbacks'])}`;
 
 // A new notice replaces the last one, so if that may not have reached the member,
 // the new one says what it would have said.
@@ -64,12 +78,12 @@ export const tellChanged = (db, before, now) =>
        update invitations i set title = e.title, starts_at = e.starts_at
        from coming join events e using (id) join members m on ${hearsOfEvent('e', 'm')}
        where i.event_id = e.id and i.member_id = m.id
-     ), recipients as (
+     ), changed as (
        select told.*, coalesce(${UNHEARD}, '[]') || (to_jsonb(was) - 'id') as earlier
        from told join json_to_recordset($before) as was (id uuid, place text,
          "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz)
          on was.id = told.event_id
-     ) ${tellRecipients('change', ['event_id', 'later_events', 'earlier'])}`,
+     ), ${tellEachOnce('change', 'changed')}`,
     {
       eventIds: before.map(({ id }) => id),
       before: JSON.stringify(before),
@@ -79,8 +93,7 @@ export const tellChanged = (db, before, now) =>
 
 export const tellCancelled = (db, eventIds, now) =>
   db.run(
-    `with ${whoKnowsOf('cancelled')}, recipients as (table told)
-     ${tellRecipients('cancellation', ['event_id', 'later_events'])}`,
+    `with ${whoKnowsOf('cancelled')}, ${tellEachOnce('cancellation', 'told')}`,
     { eventIds, now },
   );
 

@@ -49,7 +49,9 @@ alter table messages
   add constraint messages_kind_check check (kind in (
     'invitation', 'reminder', 'change', 'cancellation', 'withdrawal', 'announcement', 'poll', 'makeup')),
   -- A list of what its subject was before a change or a withdrawal, oldest first.
-  add column earlier jsonb;
+  add column earlier jsonb,
+  -- The other meetings that it can be about, if its own stops mattering before it is sent.
+  add column fallbacks jsonb;
 
 -- When a club's invitations are next compared with its audiences. Writers only
 -- add rows, so that none of them waits for another.

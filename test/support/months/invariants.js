@@ -43,8 +43,11 @@ function receive(model, letter) {
 
   // Mail that was held up says how things are now, so one may do for several.
   const debts = debtsOf(model, letter, occasion);
-  debts.forEach(({ needed }) => needed.delete(occasion));
-  writeOff(model, debt => debt === debts[0]);
+  debts.forEach(({ needed }) =>
+    letter.laterToo ? needed.clear() : needed.delete(occasion),
+  );
+  const paid = debts.find(({ needed }) => needed.size === 0);
+  writeOff(model, debt => debt === paid);
   if (kind === 'invitation') occasion.reached.add(person);
   if (replyLink && !model.links.some(({ url }) => url === replyLink))
     model.links.push({ url: replyLink, person, event: occasion });

@@ -37,6 +37,7 @@ export function readLetter(model, mail) {
     person: model.people.find(({ name }) =>
       text.startsWith(t('delivery.greeting', { name })),
     ),
+    laterToo: /later meeting/.test(text),
     replyLink: replyLinkIn(mail),
   };
 }
