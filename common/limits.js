@@ -12,6 +12,7 @@ export const limits = {
   reminderHours: 720,
   seriesMeetings: 400,
   guests: 20,
+  membershipPeriods: 50,
   periodYears: 20,
   fewestCandidates: 2,
   candidates: 10,

@@ -21,3 +21,15 @@ export function standingOf(periods) {
     rejoinedOn: returnsIn(periods).at(-1)?.from ?? null,
   };
 }
+
+/** Periods as they are shown and corrected, where an end that nobody gave is blank. */
+export const statedPeriods = periods =>
+  periods.map(({ kind, from, to, endUnknown = false }) => ({
+    kind,
+    from,
+    to: endUnknown ? null : to,
+    endUnknown,
+  }));
+
+/** Whether a person, or a period of theirs, is of a kind that attends meetings. */
+export const attends = ({ kind }) => kind !== 'staff';

@@ -1,4 +1,19 @@
 export default {
+  alreadyListed: {
+    status: 409,
+    en: 'Someone of this name is already on the roster',
+    ja: '同じお名前の方がすでに名簿に登録されています',
+  },
+  alreadyOnLeave: {
+    status: 409,
+    en: 'Leave is already entered for some or all of these days',
+    ja: 'この期間と重なる休会がすでに登録されています',
+  },
+  isStaff: {
+    status: 409,
+    en: '%{name} is office staff, and so has no make-ups or leave',
+    ja: '%{name}さんは事務局職員のため、メークアップや休会は登録できません',
+  },
   lastSecretariat: {
     status: 409,
     en: 'The club needs at least one active secretariat member',

@@ -33,6 +33,29 @@ export default {
     emailHint: 'They sign in with this address.',
     phone: 'Phone',
     joinedOn: 'Joined on',
+    kindLabel: 'Kind',
+    kind: {
+      member: 'Regular member',
+      honorary: 'Honorary member',
+      staff: 'Office staff',
+    },
+    kindHint: {
+      member: 'Invited to meetings, and counted in the club’s rate.',
+      honorary: 'Invited, but not in the club’s rate or its number of members.',
+      staff: 'Reads notices. Not invited, and in no sheet or count.',
+    },
+    kindFromToday:
+      'This starts today. For earlier days, use “Correct dates and kinds” on their page.',
+    countOf: {
+      honorary: '%{number} honorary',
+      staff: '%{number} office staff',
+    },
+    namesake: {
+      name: '%{name} (%{detail})',
+      detail: '%{value}',
+      joined: 'joined %{value}',
+      number: 'no. %{value}',
+    },
     roleLabel: 'Role',
     role: { member: 'Member', secretariat: 'Secretariat' },
     roleHint: 'The secretariat sees every reply and can change everything.',
@@ -80,6 +103,25 @@ export default {
     emailHint: 'ログインに使うアドレスです。',
     phone: '電話番号',
     joinedOn: '入会日',
+    kindLabel: '種別',
+    kind: { member: '正会員', honorary: '名誉会員', staff: '事務局職員' },
+    kindHint: {
+      member: '例会の案内が届き、クラブの出席率に含まれます。',
+      honorary: '案内は届きますが、クラブの出席率と会員数には含まれません。',
+      staff: 'お知らせは届きますが、例会の案内・出席簿・会員数の対象外です。',
+    },
+    kindFromToday:
+      '本日からの変更です。さかのぼるには、会員情報の「在籍期間を訂正」をお使いください。',
+    countOf: {
+      honorary: '名誉会員%{number}名',
+      staff: '事務局職員%{number}名',
+    },
+    namesake: {
+      name: '%{name}（%{detail}）',
+      detail: '%{value}',
+      joined: '%{value} 入会',
+      number: '%{value}',
+    },
     roleLabel: '権限',
     role: { member: '会員', secretariat: '事務局' },
     roleHint: '事務局は全員の回答を見られ、すべての内容を変更できます。',

@@ -87,10 +87,6 @@ export const eventChangesSchema = withWas(record(fields).partial()).shape({
   ticks,
 });
 
-/** A new event's or series' schema, which may ask to be refused if it is a double. */
-export const withDoubleCheck = schema =>
-  schema.shape({ refuseDoubles: flag() });
-
 export const eventSchema = record({
   ...fields,
   committeeId: committeeOfType(),

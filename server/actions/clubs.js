@@ -1,5 +1,6 @@
 import { DEMO_CODE } from '../../common/addresses.js';
 import { Refusal } from '../../common/Refusal.js';
+import { setKindAssumed } from '../queries/memberships.js';
 import {
   findClubByCode,
   insertClub,
@@ -19,7 +20,7 @@ export async function lookUpClub({ database, ip, now }, code) {
 /** A new club, empty but for its first secretariat account. */
 export const provisionClub = (
   database,
-  { adminName, adminEmail, ...facts },
+  { adminName, adminEmail, adminKind, ...facts },
   now,
 ) =>
   database.transaction(async transaction => {
@@ -31,10 +32,17 @@ export const provisionClub = (
     if (!club)
       throw Refusal.ofFields({ code: { code: 'signIn.clubCodeTaken' } });
 
+    const db = transaction.forClub(club).actingAs(null, now);
     const secretary = await addMember(
-      transaction.forClub(club).actingAs(null, now),
-      { name: adminName, email: adminEmail, role: 'secretariat' },
+      db,
+      {
+        name: adminName,
+        email: adminEmail,
+        kind: adminKind,
+        role: 'secretariat',
+      },
       now,
     );
+    await setKindAssumed(db, secretary.id, !adminKind);
     return { club, secretary };
   });

@@ -4,6 +4,7 @@ import { memberSchema } from '../../common/schemas/members.js';
 import { lockClub } from '../queries/clubs.js';
 import { writeHistory } from '../queries/history.js';
 import { listStoredMembers, upsertMembers } from '../queries/members.js';
+import { setKindAssumed } from '../queries/memberships.js';
 import { findOffice } from '../queries/seats.js';
 import {
   endAccess,
@@ -14,6 +15,7 @@ import { clubToday } from '../rules/clubTime.js';
 import { exposedSecretariat } from '../rules/contacts.js';
 import { settleEdit } from '../rules/edits.js';
 import { changedMember, newMember, recordedFacts } from '../rules/members.js';
+import { areNamesakes } from '../rules/namesakes.js';
 import { clubYear } from '../rules/years.js';
 import { changeSeats, OFFICERS } from './seats.js';
 
@@ -82,24 +84,41 @@ export async function saveMembers(db, changes, now) {
   );
 }
 
-export async function addMember(db, facts, now) {
+function requireNoNamesake(roster, member) {
+  const members = roster.filter(other => areNamesakes(other, member));
+  if (members.length > 0) throw new Refusal('alreadyListed', { members });
+}
+
+export async function addMember(db, { refuseDoubles, ...facts }, now) {
   const member = newMember(facts, clubToday(db.club, now));
-  guardSecretariat([...(await lockRoster(db)), member]);
+  const roster = await lockRoster(db);
+  if (refuseDoubles) requireNoNamesake(roster, member);
+  guardSecretariat([...roster, member]);
   await saveMembers(db, [{ after: member }], now);
   return member;
 }
 
-export async function changeMember(db, id, edit, now) {
+/** Saves the whole member that `revise` makes of the stored one. */
+export async function reviseMember(db, id, revise, now) {
   const roster = await lockRoster(db);
   const before = roster.find(member => member.id === id);
   if (!before) throw new Refusal('notFound');
 
-  const position = await findOffice(db, id, clubYear(db.club, now));
-  const changes = settleEdit(memberSchema, { ...before, position }, edit);
-  const after = changedMember(before, changes, clubToday(db.club, now));
+  const after = await revise(before);
   guardSecretariat(roster.map(member => (member === before ? after : member)));
   await saveMembers(db, [{ before, after }], now);
   // Whoever else holds that address must not become the secretariat with them.
   if (before.role === 'member' && after.role === 'secretariat')
     await endSharedAccess(db, id);
+  return { before, after };
+}
+
+export async function changeMember(db, id, edit, now) {
+  async function revise(before) {
+    const position = await findOffice(db, id, clubYear(db.club, now));
+    const changes = settleEdit(memberSchema, { ...before, position }, edit);
+    return changedMember(before, changes, clubToday(db.club, now));
+  }
+  await reviseMember(db, id, revise, now);
+  if (edit.kind) await setKindAssumed(db, id, false);
 }

@@ -6,13 +6,15 @@ import {
   text,
   wholeNumber,
 } from '../../common/schemas/fields.js';
+import { kinds } from '../../common/schemas/members.js';
 import { clubCode } from '../../common/schemas/signIn.js';
 import { languages } from '../../common/words.js';
 import { provisionClub } from '../actions/clubs.js';
 import { runCommand } from './command.js';
 
 const USAGE = `npm run club:create -- --code C --name N --timezone Asia/Tokyo \\
-  --fiscal-start 7 --language en|ja --admin-name A --admin-email E`;
+  --fiscal-start 7 --language en|ja --admin-name A --admin-email E \\
+  [--admin-kind member|honorary|staff]`;
 
 const schema = record({
   code: clubCode().required(REQUIRED),
@@ -22,6 +24,7 @@ const schema = record({
   language: choice(languages).required(REQUIRED),
   'admin-name': text().required(REQUIRED),
   'admin-email': email().required(REQUIRED),
+  'admin-kind': choice(kinds),
 });
 
 await runCommand(USAGE, schema, async (database, options) => {
@@ -29,11 +32,12 @@ await runCommand(USAGE, schema, async (database, options) => {
     'fiscal-start': fiscalYearStartMonth,
     'admin-name': adminName,
     'admin-email': adminEmail,
+    'admin-kind': adminKind,
     ...rest
   } = options;
   const { club } = await provisionClub(
     database,
-    { ...rest, fiscalYearStartMonth, adminName, adminEmail },
+    { ...rest, fiscalYearStartMonth, adminName, adminEmail, adminKind },
     new Date(),
   );
   return `Created ${club.name}. Sign in with the club code ${club.code} and ${adminEmail}.`;

@@ -1,4 +1,4 @@
-import { isMemberBetween } from './audience.js';
+import { isMemberBetween, kindBetween } from './audience.js';
 import { inPeriod, jsonRow, jsonRows } from './fragments.js';
 
 const IS_COUNTED = `
@@ -65,17 +65,20 @@ const MARKS = `(
 export const findReportCounts = (db, period, { withMarks } = {}) =>
   db.one(
     `with counts as (
-       select r.member_id, e.id as event_id, bool_or(r.exempt) as exempt,
-         bool_or(r.honorary) as honorary, ${COUNTS}
+       select r.member_id, e.id as event_id, r.exempt, r.honorary, ${COUNTS}
        ${fromRecords('true')}
-       group by grouping sets ((r.member_id), (e.id, r.exempt, r.honorary))
+       group by r.exempt, r.honorary, grouping sets (r.member_id, e.id)
      )
      select ${jsonRows(`
        select m.id as "memberId", m.name, m.kana, m.active,
          coalesce(c.exempt, m.exempt_from_attendance) as exempt,
-         coalesce(c.present, 0) as present, coalesce(c.absent, 0) as absent,
-         coalesce(c.excused, 0) as excused, coalesce(c."madeUp", 0) as "madeUp"
-       from members m left join counts c on c.member_id = m.id
+         coalesce(c.honorary, ${kindBetween('m', '$from::date', '$to::date')} = 'honorary') as honorary,
+         coalesce(c.groups, '[]') as groups
+       from members m left join (
+         select member_id, bool_or(exempt) as exempt, bool_or(honorary) as honorary,
+           json_agg(counts) as groups
+         from counts where event_id is null group by member_id
+       ) c on c.member_id = m.id
        where m.club_id = $club
          and (c.member_id is not null or ${isMemberBetween('m', '$from::date', '$to::date')})
        order by m.sort_key, m.id`)} as members,

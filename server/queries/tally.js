@@ -12,7 +12,7 @@ const listOf = (columns, condition) => `coalesce(array_to_json(
 const onlyWith = (reader, verb, text) =>
   may(reader, verb) ? text : 'null::text';
 
-const REPLY = 'via, comment, guests, "answeredAt"';
+const REPLY = 'via, comment, guests, "answeredAt", active';
 
 /**
  * The audience of an event by answer, in one pass over it. "No reply" is
@@ -23,17 +23,20 @@ export const tallyOf = (event, reader) => `(
   select json_build_object(
     'attending', ${listOf(REPLY, `answer = 'attend'`)},
     'absent', ${listOf(REPLY, `answer = 'absent'`)},
-    'noReply', ${listOf('via, comment, phone, spared', 'answer is null')},
+    'noReply', ${listOf('via, comment, phone, spared, active', 'answer is null')},
     'unreached', ${listOf('phone, reason', 'reason is not null')},
     'guests', coalesce(sum(guests), 0),
     'headCount', count(*) filter (where answer = 'attend') + coalesce(sum(guests), 0),
     'nextReminderAt', (
       select min(run_at) from reminder_jobs where event_id = ${event}.id and state = 'queued'))
   from (
-    select m.id as "memberId", m.name, m.phone, r.answer, r.via, r.guests,
+    select m.id as "memberId", m.name, m.active, r.answer, r.via, r.guests,
+      case when m.active then m.phone end as phone,
       ${onlyWith(reader, 'comments.read', 'r.comment')} as comment,
-      r.answered_at as "answeredAt", ${whyUnreached('m', 'failure')} as reason,
+      r.answered_at as "answeredAt",
+      case when m.active then ${whyUnreached('m', 'failure')} end as reason,
       case when r.answer is not null then null
+        when not m.active then 'deactivated'
         when ${isWithheld(event, 'm')} then 'notInvited'
         else ${onlyWith(reader, 'exemptions.read', whySpared(event, 'm'))} end as spared
     from members m

@@ -1,5 +1,6 @@
 import { MAIL_HELD_SINCE } from './deliveries.js';
 import { jsonRows } from './fragments.js';
+import { KIND_TO_CONFIRM, UNDATED_LEAVERS } from './memberships.js';
 import { WITHHELD_INVITATIONS } from './withheldInvitations.js';
 
 /** What waits for the secretariat. */
@@ -8,6 +9,7 @@ export const findTodo = (db, now) =>
     `select count(*) as "pendingMakeups", min(k.date) as "oldestMakeupOn",
        exists (select from members where club_id = $club offset 1) as "hasMembers",
        exists (select from events where club_id = $club and starts_at > $now) as "hasComingEvents",
+       ${KIND_TO_CONFIRM} as "kindToConfirm", ${UNDATED_LEAVERS} as "undatedLeavers",
        ${MAIL_HELD_SINCE} as "mailHeldSince",
        ${jsonRows(`
          select e.id, e.title, e.starts_at as "startsAt" from events e

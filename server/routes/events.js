@@ -1,8 +1,8 @@
+import { withDoubleCheck } from '../../common/schemas/doubles.js';
 import {
   eventChangesSchema,
   eventSchema,
   scopeSchema,
-  withDoubleCheck,
 } from '../../common/schemas/events.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { seriesSchema } from '../../common/schemas/series.js';

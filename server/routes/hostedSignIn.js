@@ -19,6 +19,7 @@ import {
 } from '../actions/signIn.js';
 import { newAttempt, visitKey } from '../rules/attempts.js';
 import { foldContact, isEmail } from '../rules/contacts.js';
+import { accountChoices } from '../views/signIn.js';
 import { page, redirect } from './responders.js';
 
 const contactForm = {
@@ -44,7 +45,10 @@ const codeForm = {
 const whoForm = {
   path: '/auth/member',
   template: 'signInWho',
-  facts: (call, { attempt }) => openProof(call, attempt),
+  async facts(call, { attempt }) {
+    const { accounts } = await openProof(call, attempt);
+    return { attempt, accounts: accountChoices(call.db.club, accounts) };
+  },
 };
 
 // The form on which a member can put each of these right.

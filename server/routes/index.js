@@ -12,6 +12,7 @@ import leaves from './leaves.js';
 import makeups from './makeups.js';
 import me from './me.js';
 import members from './members.js';
+import memberships from './memberships.js';
 import messages from './messages.js';
 import outcomes from './outcomes.js';
 import polls from './polls.js';
@@ -41,6 +42,7 @@ export const routes = [
   leaves,
   makeups,
   members,
+  memberships,
   messages,
   outcomes,
   polls,

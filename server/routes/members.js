@@ -1,7 +1,9 @@
 import { withWas } from '../../common/edits.js';
+import { withDoubleCheck } from '../../common/schemas/doubles.js';
 import { memberSchema } from '../../common/schemas/members.js';
 import { yearSchema } from '../../common/schemas/year.js';
 import { addMember, changeMember } from '../actions/members.js';
+import { readNamesakes } from '../actions/namesakes.js';
 import { whole } from '../queries/fragments.js';
 import { findMember, listMembers } from '../queries/members.js';
 import { clubYear } from '../rules/years.js';
@@ -22,9 +24,15 @@ export default [
       findMember(db, member, params.id, clubYear(db.club, now, query.year)),
   },
   {
+    route: 'GET /namesakes',
+    access: 'club.use',
+    handle: async ({ db, member, now }) =>
+      whole(await readNamesakes(db, member, now)),
+  },
+  {
     route: 'POST /members',
     access: 'members.manage',
-    body: memberSchema,
+    body: withDoubleCheck(memberSchema),
     status: 201,
     async handle({ db, member, body, now }) {
       const { id } = await addMember(db, body, now);

@@ -5,6 +5,7 @@ import {
 } from '../../common/schemas/spreadsheets.js';
 import { dateOf } from '../../common/time.js';
 import { wordsFor } from '../../common/words.js';
+import { toldApart } from '../actions/namesakes.js';
 import { importRoster } from '../actions/rosterImport.js';
 import { findEvent } from '../queries/events.js';
 import { listMembers } from '../queries/members.js';
@@ -54,7 +55,7 @@ export default [
           date: dateOf(event.startsAt),
         }),
         format,
-        sheets: [replySheet(words, event)],
+        sheets: [replySheet(words, event, await toldApart(db, member, now))],
       });
     },
   },

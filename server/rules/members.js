@@ -3,7 +3,7 @@ import { standingOf } from '../../common/membership.js';
 import { memberSchema } from '../../common/schemas/members.js';
 import { changedPeriods, firstPeriods } from './membership.js';
 
-const withPeriods = (member, periods) => ({
+export const withPeriods = (member, periods) => ({
   ...member,
   ...standingOf(periods),
   periods,

@@ -23,41 +23,70 @@ export const ownRates = months => ({
   months: months.map(month => ({ ...month, rate: rateOf(month) })),
 });
 
-const memberRates = member => ({
-  ...member,
-  rate: rateOf(member),
-  // Not read off the rate, where one absence in 2,000 rounds to 100.
-  perfect:
-    member.present + member.absent > 0 && member.absent === member.madeUp,
-});
-
-/** `groups` are a meeting's counts, apart for its exempt and its honorary members. */
-function meetingRates({ groups, ...meeting }, { exemptCountWhenPresent }) {
+/** What goes into the club's rate, of counts in `groups` by `exempt` and `honorary`. */
+function clubShare(groups, { exemptCountWhenPresent }) {
   const rated = groups.filter(group => !group.honorary);
   const obliged = addCounts(rated.filter(group => !group.exempt));
   const exempt = addCounts(rated.filter(group => group.exempt));
   const attended =
     obliged.present + (exemptCountWhenPresent ? exempt.present : 0);
-  const credited = attended + obliged.madeUp;
-  const counted = attended + obliged.absent;
+  return {
+    attended,
+    credited: attended + obliged.madeUp,
+    counted: attended + obliged.absent,
+  };
+}
+
+function meetingsIn(groups) {
+  const { present, absent, excused } = addCounts(groups);
+  return present + absent + excused;
+}
+
+function memberRates({ groups, ...member }, club) {
+  const counts = addCounts(groups);
+  return {
+    ...member,
+    ...counts,
+    ...clubShare(groups, club),
+    timesExempt: meetingsIn(groups.filter(group => group.exempt)),
+    timesHonorary: meetingsIn(groups.filter(group => group.honorary)),
+    rate: rateOf(counts),
+    // Not read off the rate, where one absence in 2,000 rounds to 100.
+    perfect:
+      counts.present + counts.absent > 0 && counts.absent === counts.madeUp,
+  };
+}
+
+function meetingRates({ groups, ...meeting }, club) {
+  const share = clubShare(groups, club);
   return {
     ...meeting,
     ...addCounts(groups),
+    ...share,
+    rateOnTheDay: percent(share.attended, share.counted),
+    rate: percent(share.credited, share.counted),
+  };
+}
+
+/** The club's figures over these rows of a report, whether members or meetings. */
+export function clubRates(rows) {
+  const [attended, credited, counted] = ['attended', 'credited', 'counted'].map(
+    key => sum(rows, key),
+  );
+  return {
     attended,
     credited,
     counted,
-    rateOnTheDay: percent(attended, counted),
-    rate: percent(credited, counted),
+    clubRate: percent(credited, counted),
+    clubRateOnTheDay: percent(attended, counted),
   };
 }
 
 export function reportRates({ members, meetings }, club) {
   const rated = meetings.map(meeting => meetingRates(meeting, club));
-  const counted = sum(rated, 'counted');
   return {
-    clubRate: percent(sum(rated, 'credited'), counted),
-    clubRateOnTheDay: percent(sum(rated, 'attended'), counted),
-    members: members.map(memberRates),
+    ...clubRates(rated),
+    members: members.map(member => memberRates(member, club)),
     meetings: rated,
   };
 }

@@ -2,13 +2,13 @@ const COLUMNS = ['name', 'answer', 'guests', 'comment', 'arrived'];
 const GROUPS = ['attending', 'absent', 'noReply'];
 
 /** An event's replies for the door: who is coming first, and a column to tick. */
-export function replySheet({ t, format }, { title, startsAt, tally, can }) {
+export function replySheet({ t, format }, { title, startsAt, tally, can }, tellApart) {
   const columns = COLUMNS.filter(
     column => column !== 'comment' || can.includes('comments.read'),
   );
   const rowsOf = group => {
     const answer = t(`tally.${group}`);
-    return tally[group].map(({ name, guests, comment, spared }) => {
+    return tellApart(tally[group]).map(({ name, guests, comment, spared }) => {
       const cells = {
         name,
         answer:

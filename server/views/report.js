@@ -1,9 +1,20 @@
 import { describePeriod } from '../../common/periods.js';
+import { exceptionsOf } from '../../common/report.js';
 import { dateOf } from '../../common/time.js';
 import { wordsFor } from '../../common/words.js';
 
 const COUNTS = ['present', 'absent', 'madeUp', 'excused'];
-const MEMBER_COLUMNS = ['name', 'kana', ...COUNTS, 'rate', 'exempt', 'perfect'];
+const MEMBER_COLUMNS = [
+  'name',
+  'kana',
+  ...COUNTS,
+  'rate',
+  'exempt',
+  'perfect',
+  'honorary',
+  'clubCounted',
+  'clubCredited',
+];
 const MEETING_COLUMNS = [
   'date',
   'title',
@@ -25,15 +36,27 @@ const tableOf = (say, columns, lines) => [
   ...lines.map(line => columns.map(column => line[column] ?? null)),
 ];
 
-function memberRows(say, { members, clubRate }) {
-  const yes = say('yes');
+const shareOf = ({ counted, credited }) => ({
+  clubCounted: counted,
+  clubCredited: credited,
+});
+
+function memberRows(say, report) {
+  const exceptionCells = member =>
+    exceptionsOf(member).map(exception => [
+      exception.reason,
+      say(exception.throughout ? 'yes' : 'atSome', exception),
+    ]);
   return tableOf(say, MEMBER_COLUMNS, [
-    ...members.map(member => ({
+    ...report.members.map(member => ({
       ...member,
-      exempt: member.exempt ? yes : null,
-      perfect: member.perfect ? yes : null,
+      exempt: null,
+      honorary: null,
+      ...Object.fromEntries(exceptionCells(member)),
+      perfect: member.perfect ? say('yes') : null,
+      ...shareOf(member),
     })),
-    { name: say('clubRate'), rate: clubRate },
+    { name: say('clubRate'), rate: report.clubRate, ...shareOf(report) },
   ]);
 }
 

@@ -10,9 +10,10 @@ const FIELDS = [
 
 /** The roster, under headings that the import reads back. It ignores the last. */
 export function rosterSheet({ t }, club, members) {
-  const standingOf = ({ active, role, exemptFromAttendance }) =>
+  const standingOf = ({ active, kind, role, exemptFromAttendance }) =>
     [
       !active && t('spreadsheets.deactivated'),
+      kind !== 'member' && t(`members.kind.${kind}`),
       role === 'secretariat' && t('members.role.secretariat'),
       exemptFromAttendance && t('members.exempt'),
     ]

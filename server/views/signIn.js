@@ -1,4 +1,6 @@
+import { tellApart } from '../../common/namesakes.js';
 import { wordsFor } from '../../common/words.js';
+import { namesakesAmong } from '../rules/namesakes.js';
 import { render } from './render.js';
 
 export function codeMail({ club, member, code, minutes }) {
@@ -20,3 +22,7 @@ export const codeSms = ({ club, member, code, minutes }) => ({
     minutes,
   }),
 });
+
+/** Those who share an address may share a name too. */
+export const accountChoices = ({ language }, accounts) =>
+  tellApart(wordsFor(language).t, namesakesAmong(accounts), accounts);

@@ -1,14 +1,5 @@
 import { foldName } from '../../../common/folding.js';
-
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
+import { groupBy } from '../groups.js';
 
 const byAddress = people => groupBy(people, ({ email }) => email ?? null);
 

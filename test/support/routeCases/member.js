@@ -7,6 +7,7 @@ export default {
   'GET /home': bare,
   'GET /club': bare,
   'GET /messages': bare,
+  'GET /namesakes': bare,
   'PATCH /me': () => ({
     json: {
       language: 'ja',

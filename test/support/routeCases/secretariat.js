@@ -18,6 +18,16 @@ const MEMBER = {
   leftOn: null,
   rejoinedOn: null,
 };
+const correction = ({ spareMember }) => ({
+  params: [spareMember],
+  json: {
+    periods: [
+      { kind: 'honorary', from: '2020-07-01', to: null, endUnknown: false },
+    ],
+    amendSheets: true,
+    was: { amendSheets: false },
+  },
+});
 const POLL_DETAILS = {
   title: 'Outing',
   description: 'By coach',
@@ -76,11 +86,15 @@ export default {
     },
   }),
 
-  'POST /members': () => ({ json: MEMBER }),
+  'POST /members': () => ({ json: { ...MEMBER, refuseDoubles: false } }),
   'PATCH /members/:id': ({ spareMember }) => ({
     params: [spareMember],
     json: { ...MEMBER, was: { position: null } },
   }),
+  'PATCH /members/:id/periods': correction,
+  'POST /members/:id/periods/preview': correction,
+  'POST /members/:id/never-member': on('spareMember'),
+  'POST /members/:id/never-member/preview': on('spareMember'),
   'GET /members/:id/attendance': ({ member }) => ({
     params: [member],
     query: YEAR,

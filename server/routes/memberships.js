@@ -1,0 +1,63 @@
+import { withWas } from '../../common/edits.js';
+import { correctionSchema } from '../../common/schemas/membership.js';
+import { correctPeriods, markNeverMember } from '../actions/memberships.js';
+import { readYearRates } from '../actions/rates.js';
+import { findMember } from '../queries/members.js';
+import { clubYear } from '../rules/years.js';
+
+const correcting = ({ db, params, body, now }) =>
+  correctPeriods(db, params.id, body, now);
+
+const marking = ({ db, params, now }) => markNeverMember(db, params.id, now);
+
+const doing = action => async call => {
+  const { db, member, params, now } = call;
+  await action(call);
+  return findMember(db, member, params.id, clubYear(db.club, now));
+};
+
+/** The closed meetings that it would change, and their years' rates before and after. */
+const previewing = action => async call => {
+  const [meetings, after] = await call.db.rehearse(async db => {
+    const changed = await action({ ...call, db });
+    return [changed, await readYearRates(db, changed)];
+  });
+  const before = await readYearRates(call.db, meetings);
+  return {
+    meetings,
+    years: before.map(({ rate, ...year }, i) => ({
+      ...year,
+      before: rate,
+      after: after[i].rate,
+    })),
+  };
+};
+
+const PREVIEW = { transaction: false, noHistory: 'It saves nothing' };
+
+export default [
+  {
+    route: 'PATCH /members/:id/periods',
+    access: 'members.manage',
+    body: withWas(correctionSchema),
+    handle: doing(correcting),
+  },
+  {
+    route: 'POST /members/:id/periods/preview',
+    access: 'members.manage',
+    body: withWas(correctionSchema),
+    ...PREVIEW,
+    handle: previewing(correcting),
+  },
+  {
+    route: 'POST /members/:id/never-member',
+    access: 'members.manage',
+    handle: doing(marking),
+  },
+  {
+    route: 'POST /members/:id/never-member/preview',
+    access: 'members.manage',
+    ...PREVIEW,
+    handle: previewing(marking),
+  },
+];

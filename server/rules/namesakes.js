@@ -1,0 +1,41 @@
+import { foldName } from '../../common/folding.js';
+import { groupBy } from './groups.js';
+
+/** What can tell people apart, the most familiar first. */
+const traits = [
+  { by: 'detail', of: ({ kana }) => kana },
+  { by: 'joined', of: ({ joinedOn }) => joinedOn?.slice(0, 4) },
+  { by: 'detail', of: ({ position }) => position },
+  { by: 'detail', of: ({ committees }) => committees?.[0]?.name },
+  { by: 'detail', of: ({ email }) => email },
+  { by: 'detail', of: ({ phone }) => phone },
+  { by: 'joined', of: ({ joinedOn }) => joinedOn },
+];
+
+const allDiffer = values =>
+  new Set(values.map(value => foldName(value ?? ''))).size === values.length;
+
+/** By a trait that they all have, else by one that only one lacks, else by number. */
+function marksOf(people) {
+  const telling = traits
+    .map(({ by, of }) => ({ by, values: people.map(of) }))
+    .filter(({ values }) => allDiffer(values));
+  const numbers = { by: 'number', values: people.map((_, i) => `${i + 1}`) };
+  const { by, values } =
+    telling.find(trait => trait.values.every(Boolean)) ?? telling[0] ?? numbers;
+  return people
+    .map(({ id }, i) => ({ memberId: id, by, value: values[i] }))
+    .filter(({ value }) => value);
+}
+
+export const areNamesakes = (one, other) =>
+  foldName(one.name) === foldName(other.name);
+
+/**
+ * What tells apart those who share a name, as `{memberId, by, value}`. It uses only
+ * the facts that it is given, so give it the people as their reader may see them.
+ */
+export const namesakesAmong = people =>
+  [...groupBy(people, ({ name }) => foldName(name)).values()]
+    .filter(group => group.length > 1)
+    .flatMap(marksOf);
