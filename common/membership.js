@@ -33,3 +33,6 @@ export const statedPeriods = periods =>
 
 /** Whether a person, or a period of theirs, is of a kind that attends meetings. */
 export const attends = ({ kind }) => kind !== 'staff';
+
+export const everAttended = person =>
+  (person.periods ?? [person]).some(attends);

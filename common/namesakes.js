@@ -5,7 +5,8 @@ export function tellApart(t, namesakes, people) {
     const mark = marks.get(person.memberId ?? person.id);
     if (!mark) return person;
     const detail = t(`members.namesake.${mark.by}`, { value: mark.value });
-    const name = t('members.namesake.name', { name: person.name, detail });
-    return { ...person, name };
+    const { ownName = person.name } = person;
+    const name = t('members.namesake.name', { name: ownName, detail });
+    return { ...person, ownName, name };
   });
 }

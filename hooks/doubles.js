@@ -6,6 +6,18 @@ import { useWords } from './words.js';
 const NAMED = 3;
 
 /**
+ * Creates a thing, unless the server refuses it with `code` as a likely double. Then
+ * `decide(values)` resolves to the write to make instead, or to nothing for none.
+ */
+export const createUnlessDouble = (create, body, code, decide) =>
+  create({ ...body, refuseDoubles: true }).catch(async error => {
+    if (error.code !== code) throw error;
+    const write = await decide(error.values);
+    if (!write) throw backedOut();
+    return write();
+  });
+
+/**
  * `createOnce(create, body, dates)` asks first if the calendar already has such
  * events on the same days. Of a series' `dates`, those days can be left out.
  */
@@ -39,10 +51,8 @@ export function useCreateOnce() {
   }
 
   return (create, body, dates = []) =>
-    create({ ...body, refuseDoubles: true }).catch(async error => {
-      if (error.code !== 'alreadyPlanned') throw error;
-      const chosen = await askAbout(error.values.events, body, dates);
-      if (!chosen) throw backedOut();
-      return create(chosen);
+    createUnlessDouble(create, body, 'alreadyPlanned', async ({ events }) => {
+      const chosen = await askAbout(events, body, dates);
+      return chosen && (() => create(chosen));
     });
 }

@@ -9,11 +9,23 @@ export const useLeaves = memberId =>
     select: itemsOf,
   });
 
-export const useAddLeave = memberId =>
-  useMutation({
-    mutationFn: period => createLeave(memberId, period),
-    meta: { done: 'general.saved' },
+/** Once `add` has been refused for the leaves that it `overlaps`, it adds regardless. */
+export function useAddLeave(memberId) {
+  const mutation = useMutation({
+    mutationFn: leave => createLeave(memberId, leave),
+    meta: { done: 'general.saved', quiet: true },
   });
+  const { error, mutateAsync } = mutation;
+  const overlaps = error?.code === 'alreadyOnLeave' && error.values.leaves;
+  return {
+    add: {
+      ...mutation,
+      mutateAsync: period =>
+        mutateAsync({ ...period, refuseDoubles: !overlaps }),
+    },
+    overlaps,
+  };
+}
 
 export const useRemoveLeave = () =>
   useMutation({ mutationFn: deleteLeave, meta: { done: 'general.deleted' } });

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { tellApart } from '../common/namesakes.js';
 import {
   createMember,
   editMember,
@@ -7,9 +8,13 @@ import {
   getMembers,
 } from '../services/members.js';
 import { createOrEdit } from '../utils/forms.js';
+import { asReturn, describePerson } from '../utils/membership.js';
+import { useAsk } from './dialog.js';
+import { createUnlessDouble } from './doubles.js';
 import { useListed } from './listed.js';
 import { itemsOf, useRead } from './read.js';
 import { useNameSearch } from './search.js';
+import { useWords } from './words.js';
 
 export const useMembers = () =>
   useRead({ queryKey: ['members'], queryFn: getMembers, select: itemsOf });
@@ -39,8 +44,50 @@ export const useMember = id =>
     enabled: Boolean(id),
   });
 
+/** Adds a member. If the name is known it asks first, and offers to take a former one back. */
+function useAddOnce() {
+  const words = useWords();
+  const { t } = words;
+  const ask = useAsk();
+
+  const askAbout = (known, facts) =>
+    ask({
+      title: t('members.doubleTitle'),
+      message: known.map(person => describePerson(words, person)).join('\n\n'),
+      choices: [
+        ...known
+          .filter(({ active }) => !active)
+          .map(({ id, name }) => ({
+            value: () => editMember(id, asReturn(facts)),
+            label: t('members.takeBack', { name }),
+          })),
+        {
+          value: () => createMember(facts),
+          label: t('members.addAnother'),
+          look: 'warning',
+        },
+      ],
+    });
+
+  return facts =>
+    createUnlessDouble(
+      createMember,
+      facts,
+      'alreadyListed',
+      ({ members, namesakes }) =>
+        askAbout(tellApart(t, namesakes, members), facts),
+    );
+}
+
 export const useSaveMember = id =>
   useMutation({
-    mutationFn: createOrEdit(id, createMember, editMember),
+    mutationFn: createOrEdit(id, useAddOnce(), editMember),
+    meta: { done: 'general.saved' },
+  });
+
+/** Records a leaving or a return, given its date. */
+export const useSetActive = (id, active) =>
+  useMutation({
+    mutationFn: facts => editMember(id, { ...facts, active }),
     meta: { done: 'general.saved' },
   });

@@ -1,8 +1,13 @@
 import { useMemo, useState } from 'react';
 import { foldName } from '../common/folding.js';
+import { useToldApart } from './namesakes.js';
 
-/** `[found, search]`: the people whose name or kana holds what was searched for. */
-export function useNameSearch(people) {
+/**
+ * `[found, search]`: the people whose name or kana holds what was searched for,
+ * with namesakes told apart.
+ */
+export function useNameSearch(listed) {
+  const people = useToldApart(listed);
   const [typed, search] = useState('');
   const keys = useMemo(
     () =>

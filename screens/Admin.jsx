@@ -1,4 +1,9 @@
-import { FirstSteps, Menu, Todo } from '../components/Admin/index.js';
+import {
+  FirstAccount,
+  FirstSteps,
+  Menu,
+  Todo,
+} from '../components/Admin/index.js';
 import { Loaded, MailHeld, Screen } from '../components/global/index.js';
 import { useTodo } from '../hooks/attendance.js';
 import { useMailHeldSince } from '../hooks/office.js';
@@ -12,6 +17,7 @@ function Admin() {
         {data => (
           <>
             <MailHeld since={mailHeldSince} />
+            {data.kindToConfirm && <FirstAccount person={data.kindToConfirm} />}
             <FirstSteps todo={data} />
             <Todo todo={data} />
           </>

@@ -11,10 +11,12 @@ import {
 import { DemoBanner } from '../components/MyPage/index.js';
 import { LatestNotices } from '../components/Notices/index.js';
 import { NotificationsBanner } from '../components/Notifications/index.js';
+import { useCan } from '../hooks/account.js';
 import { useHome } from '../hooks/home.js';
 
 function Home() {
   const query = useHome();
+  const attends = useCan('meetings.attend');
   return (
     <Screen query={query}>
       {/* Always there: it is the way to another club, and to signing out. */}
@@ -35,7 +37,7 @@ function Home() {
                 ({ id }) => id !== home.nextMeeting?.id,
               )}
             />
-            <RateCard rate={home.rate} months={home.months} />
+            {attends && <RateCard rate={home.rate} months={home.months} />}
             <Shortcuts />
             <LatestNotices notices={home.announcements} />
             <DemoBanner />

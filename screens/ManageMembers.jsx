@@ -48,10 +48,11 @@ function ManageMembers({ navigation }) {
           <Empty title={t('members.noneDeactivated')} />
         )
       }
-      renderItem={({ id, name, position, email }) => (
+      renderItem={({ id, name, kind, position, email }) => (
         <MemberRow
           id={id}
           name={name}
+          kind={kind}
           subtitle={email ? position : t('members.noEmail')}
           action={
             <IconButton

@@ -19,7 +19,7 @@ function MemberDetail({ route }) {
           <Profile member={member} />
           <Contact member={member} />
           <Seats committees={member.committees} />
-          {canManage && <ManageMember id={id} />}
+          {canManage && <ManageMember member={member} />}
         </>
       )}
     </Screen>

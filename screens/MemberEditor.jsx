@@ -8,7 +8,7 @@ import { Activation, MemberFields } from '../components/MemberEditor/index.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useMember, useSaveMember } from '../hooks/members.js';
 
-const schema = memberSchema.omit(['active']);
+const schema = memberSchema.omit(['active', 'leftOn', 'rejoinedOn']);
 
 function MemberEditor({ route, navigation }) {
   const id = route.params?.id;
@@ -16,6 +16,7 @@ function MemberEditor({ route, navigation }) {
   const save = useSaveMember(id);
   const blank = {
     name: '',
+    kind: 'member',
     role: 'member',
     exemptFromAttendance: false,
     joinedOn: today,
@@ -32,7 +33,7 @@ function MemberEditor({ route, navigation }) {
           mutation={save}
           onSaved={() => navigation.goBack()}
         >
-          <MemberFields />
+          <MemberFields member={member} />
           <SubmitButton />
           {member && <Activation member={member} />}
         </Form>

@@ -22,12 +22,12 @@ function Members() {
         <>
           <SearchBox onSearch={search} />
           <CommitteeFilter filter={filter} />
-          {found && <RosterSummary count={found.length} />}
+          {found && <RosterSummary people={found} />}
         </>
       }
       empty={<NobodyFound />}
-      renderItem={({ id, name, position }) => (
-        <MemberRow id={id} name={name} subtitle={position} />
+      renderItem={({ id, name, kind, position }) => (
+        <MemberRow id={id} name={name} kind={kind} subtitle={position} />
       )}
     />
   );

@@ -12,7 +12,7 @@ import {
   DemoBanner,
 } from '../components/MyPage/index.js';
 import { NotificationSettings } from '../components/Notifications/index.js';
-import { useClub, useMe } from '../hooks/account.js';
+import { useCan, useClub, useMe } from '../hooks/account.js';
 import { useOwnHistory, useUsualPeriods } from '../hooks/attendance.js';
 import { useWords } from '../hooks/words.js';
 
@@ -20,6 +20,7 @@ function MyPage() {
   const { t } = useWords();
   const club = useClub();
   const me = useMe();
+  const attends = useCan('meetings.attend');
 
   const history = useOwnHistory(useUsualPeriods().thisYear);
   return (
@@ -30,7 +31,7 @@ function MyPage() {
           {t('signIn.clubCodeIs', { code: club.code })}
         </HeroLine>
       </Hero>
-      <OwnAttendance />
+      {attends && <OwnAttendance />}
       <NotificationSettings />
       <CalendarFeed />
       <Panel padded icon="language-outline" title={t('general.language')}>

@@ -4,6 +4,7 @@ import {
   ListScreen,
   MemberRow,
 } from '../components/global/index.js';
+import { useToldApart } from '../hooks/namesakes.js';
 import { useYetToRead } from '../hooks/notices.js';
 import { useWords } from '../hooks/words.js';
 
@@ -13,6 +14,7 @@ function NoticeUnread({ route }) {
   return (
     <ListScreen
       query={members}
+      items={useToldApart(members.data)}
       keyOf={member => member.memberId}
       header={
         members.data?.length > 0 && <Banner text={t('notices.yetToReadHint')} />

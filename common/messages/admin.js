@@ -1,6 +1,14 @@
 export default {
   en: {
     firstSteps: 'First steps',
+    attends: {
+      title: 'Before you start',
+      you: 'Do you attend meetings as a member?',
+      other: 'Does %{name} attend meetings as a member?',
+      hint: 'Office staff keep the records just the same, but are not invited, and are in no sheet or rate.',
+      yes: 'Yes, as a member',
+      no: 'No, office staff',
+    },
     done: 'Done',
     step: {
       members: 'Add your members',
@@ -28,6 +36,14 @@ export default {
   },
   ja: {
     firstSteps: 'はじめに',
+    attends: {
+      title: '最初の確認',
+      you: 'あなたは会員として例会に出席しますか？',
+      other: '%{name}さんは会員として例会に出席しますか？',
+      hint: '事務局職員も同じように管理できますが、例会の案内は届かず、出席簿や出席率には含まれません。',
+      yes: 'はい、会員です',
+      no: 'いいえ、事務局職員です',
+    },
     done: '済み',
     step: {
       members: '会員を登録する',

@@ -7,6 +7,7 @@ export default {
     namesOf: '%{label}: ',
     nameSeparator: ', ',
     joined: 'Joined on %{date}',
+    started: 'Started on %{date}',
     committees: 'Committees',
     contact: 'Contact',
     call: 'Call',
@@ -68,6 +69,9 @@ export default {
     deactivateMessage:
       'They are signed out and get no more messages. Their history is kept.',
     reactivate: 'Make active again',
+    doubleTitle: 'This name is already on the roster',
+    takeBack: 'Take %{name} back, with these details',
+    addAnother: 'Add as a different person',
   },
   ja: {
     detail: '会員情報',
@@ -77,6 +81,7 @@ export default {
     namesOf: '%{label}：',
     nameSeparator: '、',
     joined: '%{date}入会',
+    started: '%{date}着任',
     committees: '所属委員会',
     contact: '連絡先',
     call: '電話をかける',
@@ -103,7 +108,7 @@ export default {
     emailHint: 'ログインに使うアドレスです。',
     phone: '電話番号',
     joinedOn: '入会日',
-    kindLabel: '種別',
+    kindLabel: '区分',
     kind: { member: '正会員', honorary: '名誉会員', staff: '事務局職員' },
     kindHint: {
       member: '例会の案内が届き、クラブの出席率に含まれます。',
@@ -134,5 +139,8 @@ export default {
     deactivateMessage:
       'ログアウトされ、連絡は届かなくなります。これまでの記録は残ります。',
     reactivate: '在籍に戻す',
+    doubleTitle: '同じお名前の方がすでに登録されています',
+    takeBack: 'この内容で%{name}さんを再入会にする',
+    addAnother: '別の方として追加する',
   },
 };

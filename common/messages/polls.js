@@ -29,6 +29,7 @@ export default {
     },
     markHint: 'Mark each date, then save. Tap a mark again to clear it.',
     notAsked: 'Only this committee’s members can answer.',
+    membersOnly: 'Only those who are members when it closes are asked.',
     markOne: 'Mark at least one date',
     saveAnswers: 'Save my answers',
     answersSaved: 'Your answers are saved',
@@ -88,6 +89,7 @@ export default {
     markHint:
       '候補日ごとに ○ △ × を選んで保存してください。もう一度押すと取り消せます。',
     notAsked: '回答できるのは、この委員会の委員だけです。',
+    membersOnly: '回答できるのは、締切日に在籍している会員だけです。',
     markOne: '1つ以上の候補日に ○ △ × を付けてください',
     saveAnswers: '回答を保存',
     answersSaved: '回答を受け付けました',

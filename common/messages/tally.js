@@ -38,6 +38,7 @@ export default {
       exempt: 'Exempt, so not reminded',
       onLeave: 'On leave, so not reminded',
       muted: 'Has turned reminders off',
+      deactivated: 'Has left the club',
     },
     withheld: {
       notInvited: 'Not invited yet',
@@ -113,6 +114,7 @@ export default {
       exempt: '出席免除（再案内なし）',
       onLeave: '休会中（再案内なし）',
       muted: '再案内を止めています',
+      deactivated: '退会済み',
     },
     withheld: {
       notInvited: '未案内',

@@ -2,22 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
 import { DateStamp, FirstFew, Panel, Row, Stamp } from '../global/index.js';
 import { WithheldRow } from '../Invitations/index.js';
+import UndatedLeavers from './UndatedLeavers.jsx';
 
-/** Invitations to send, make-ups to review and meetings to close, if there are any. */
+/** What waits for the secretariat, if anything does. */
 function Todo({ todo }) {
   const {
     pendingMakeups,
     oldestMakeupOn,
     meetingsToClose,
     withheldInvitations = [],
+    undatedLeavers = [],
   } = todo;
   const { t, format } = useWords();
   const navigation = useNavigation();
-  if (
-    pendingMakeups + meetingsToClose.length + withheldInvitations.length ===
-    0
-  )
-    return null;
+  const lists = [withheldInvitations, meetingsToClose, undatedLeavers];
+  if (pendingMakeups + lists.flat().length === 0) return null;
 
   return (
     <Panel icon="flag-outline" title={t('attendance.todo.title')}>
@@ -50,6 +49,7 @@ function Todo({ todo }) {
           />
         )}
       </FirstFew>
+      {undatedLeavers.length > 0 && <UndatedLeavers people={undatedLeavers} />}
     </Panel>
   );
 }

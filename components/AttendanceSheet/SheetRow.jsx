@@ -16,6 +16,7 @@ function SheetRow({ eventId, row }) {
     t(`attendance.sheet.reply.${answer ?? 'none'}`),
     onLeave && t('leaves.onLeave'),
     exempt && t('attendance.exempt'),
+    row.honorary && t('members.kind.honorary'),
   ];
 
   return (

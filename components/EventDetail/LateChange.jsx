@@ -8,7 +8,8 @@ function LateChange({ event }) {
   const { t } = useWords();
   const open = useTakesReplies(event);
   const over = useHasPassed(event.endsAt);
-  if (open || over || event.status !== 'scheduled') return null;
+  if (!event.inAudience || open || over || event.status !== 'scheduled')
+    return null;
 
   return (
     <Panel padded>

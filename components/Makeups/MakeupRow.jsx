@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useDistinctName } from '../../hooks/namesakes.js';
 import { useWords } from '../../hooks/words.js';
 import { Pill, Text } from '../global/index.js';
 import Outcome from './Outcome.jsx';
@@ -12,14 +13,18 @@ const looks = {
 /** A make-up and what became of it. `named` leads with the member; children are its buttons. */
 function MakeupRow({ makeup, named, children }) {
   const { t, format } = useWords();
-  const { memberName, visitedClub, date, meetingType, note, status } = makeup;
+  const { visitedClub, date, meetingType, note, status } = makeup;
+  const name = useDistinctName({
+    id: makeup.memberId,
+    name: makeup.memberName,
+  });
   const { tone, icon } = looks[status];
 
   return (
     <View className="gap-2 border-b border-line bg-white p-4">
       <View className="flex-row flex-wrap items-center gap-2">
         <Text size="lead" bold className="shrink grow basis-label">
-          {named ? memberName : visitedClub}
+          {named ? name : visitedClub}
         </Text>
         <Pill tone={tone} icon={icon} label={t(`makeups.status.${status}`)} />
       </View>

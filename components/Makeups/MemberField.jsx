@@ -1,5 +1,8 @@
+import { useMemo } from 'react';
+import { everAttended } from '../../common/membership.js';
 import { useFormField } from '../../hooks/forms.js';
 import { useMembers } from '../../hooks/members.js';
+import { useToldApart } from '../../hooks/namesakes.js';
 import { useNameSearch } from '../../hooks/search.js';
 import { useWords } from '../../hooks/words.js';
 import { Choices, Field, Loaded, Panel, SearchBox } from '../global/index.js';
@@ -11,8 +14,11 @@ function MemberField() {
   const { t } = useWords();
   const { value, setValue, error } = useFormField('memberId');
   const query = useMembers();
-  const [found = [], search] = useNameSearch(query.data);
-  const offered = found.slice(0, OFFERED);
+  const members = useToldApart(
+    useMemo(() => query.data?.filter(everAttended), [query.data]),
+  );
+  const [found = [], search] = useNameSearch(members);
+  const offered = [value, ...found.slice(0, OFFERED).map(({ id }) => id)];
   const label = t('makeups.member');
 
   return (
@@ -24,11 +30,11 @@ function MemberField() {
       >
         <SearchBox onSearch={search} />
         <Loaded query={query}>
-          {members => (
+          {() => (
             <Choices
               label={label}
               options={members
-                .filter(one => one.id === value || offered.includes(one))
+                .filter(({ id }) => offered.includes(id))
                 .map(({ id, name }) => ({ value: id, label: name }))}
               value={value}
               onChange={setValue}

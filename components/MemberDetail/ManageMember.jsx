@@ -1,22 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
+import { attends, everAttended } from '../../common/membership.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Panel, Row, Stamp } from '../global/index.js';
 import Leaves from './Leaves.jsx';
+import Periods from './Periods.jsx';
 
 /** What the secretariat knows of a member, and can change. */
-function ManageMember({ id }) {
+function ManageMember({ member }) {
+  const { id } = member;
   const { t } = useWords();
   const navigation = useNavigation();
   return (
     <>
-      <Panel>
-        <Row
-          leading={<Stamp icon="bar-chart-outline" />}
-          title={t('attendance.report.memberTitle')}
-          onPress={() => navigation.navigate('MemberAttendance', { id })}
-        />
-      </Panel>
-      <Leaves memberId={id} />
+      {everAttended(member) && (
+        <Panel>
+          <Row
+            leading={<Stamp icon="bar-chart-outline" />}
+            title={t('attendance.report.memberTitle')}
+            onPress={() => navigation.navigate('MemberAttendance', { id })}
+          />
+        </Panel>
+      )}
+      <Periods member={member} />
+      {attends(member) && <Leaves memberId={id} />}
       <Button
         look="outline"
         label={t('members.edit')}

@@ -1,26 +1,24 @@
-import { useSaveMember } from '../../hooks/members.js';
+import { useState } from 'react';
 import { useWords } from '../../hooks/words.js';
-import { Button, ConfirmButton } from '../global/index.js';
+import { Button } from '../global/index.js';
+import Leaving from './Leaving.jsx';
+import Rejoining from './Rejoining.jsx';
 
 function Activation({ member }) {
   const { t } = useWords();
-  const save = useSaveMember(member.id);
+  // As they were when it was pressed, so that a fresher read never swaps the question.
+  const [asked, setAsked] = useState(null);
+  const Question = asked?.active ? Leaving : Rejoining;
 
-  return member.active ? (
-    <ConfirmButton
-      label={t('members.deactivate')}
-      question={t('members.deactivateQuestion', { name: member.name })}
-      message={t('members.deactivateMessage')}
-      busy={save.isPending}
-      onConfirm={() => save.mutate({ active: false })}
-    />
-  ) : (
-    <Button
-      look="outline"
-      label={t('members.reactivate')}
-      busy={save.isPending}
-      onPress={() => save.mutate({ active: true })}
-    />
+  return (
+    <>
+      <Button
+        look={member.active ? 'warning' : 'outline'}
+        label={t(member.active ? 'members.deactivate' : 'members.reactivate')}
+        onPress={() => setAsked(member)}
+      />
+      {asked && <Question member={asked} onClose={() => setAsked(null)} />}
+    </>
   );
 }
 

@@ -1,16 +1,20 @@
 import { roles } from '../../common/schemas/members.js';
+import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
 import {
+  Banner,
   ChoiceField,
   DateField,
   Panel,
   TextField,
   ToggleField,
 } from '../global/index.js';
+import KindField from './KindField.jsx';
 
-function MemberFields() {
+function MemberFields({ member }) {
   const { t } = useWords();
+  const { value: kind } = useFormField('kind');
   return (
     <>
       <Panel padded icon="person-outline" title={t('members.profile')}>
@@ -31,6 +35,10 @@ function MemberFields() {
         <TextField name="phone" label={t('members.phone')} inputMode="tel" />
       </Panel>
       <Panel padded icon="ribbon-outline" title={t('members.membership')}>
+        {(!member || member.active) && <KindField />}
+        {member && kind !== member.kind && (
+          <Banner text={t('members.kindFromToday')} />
+        )}
         <DateField name="joinedOn" label={t('members.joinedOn')} />
         <ChoiceField
           name="role"
@@ -38,11 +46,13 @@ function MemberFields() {
           hint={t('members.roleHint')}
           options={optionsOf(t, 'members.role', roles)}
         />
-        <ToggleField
-          name="exemptFromAttendance"
-          label={t('members.exempt')}
-          hint={t('members.exemptHint')}
-        />
+        {kind === 'member' && (
+          <ToggleField
+            name="exemptFromAttendance"
+            label={t('members.exempt')}
+            hint={t('members.exemptHint')}
+          />
+        )}
       </Panel>
     </>
   );

@@ -3,14 +3,24 @@ import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import { Icon, Tappable, Text } from '../global/index.js';
 
-/** How many members are listed, and the way to the committees. */
-function RosterSummary({ count }) {
+const UNCOUNTED = ['honorary', 'staff'];
+
+/** How many of each kind are listed, and the way to the committees. */
+function RosterSummary({ people }) {
   const { t } = useWords();
   const navigation = useNavigation();
+  const numberOf = wanted =>
+    people.filter(({ kind = 'member' }) => kind === wanted).length;
+  const counts = [
+    t('members.count', { count: numberOf('member') }),
+    ...UNCOUNTED.filter(numberOf).map(kind =>
+      t(`members.countOf.${kind}`, { number: numberOf(kind) }),
+    ),
+  ];
   return (
     <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
-      <Text aria-live="polite" color="muted">
-        {t('members.count', { count })}
+      <Text aria-live="polite" color="muted" className="shrink">
+        {counts.join(' · ')}
       </Text>
       <Tappable
         role="button"

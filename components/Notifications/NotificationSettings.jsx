@@ -1,5 +1,5 @@
 import { mailPreferences } from '../../common/schemas/me.js';
-import { usePreferences } from '../../hooks/account.js';
+import { useCan, usePreferences } from '../../hooks/account.js';
 import { useNotificationPermission } from '../../hooks/notifications.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
@@ -10,27 +10,29 @@ function NotificationSettings() {
   const { t } = useWords();
   const [preferences, save] = usePreferences();
   const permission = useNotificationPermission();
+  const attends = useCan('meetings.attend');
 
   return (
     <Panel padded icon="notifications-outline" title={t('notifications.title')}>
       <NotificationsBanner />
-      <Toggle
-        label={t('notifications.reminders')}
-        hint={t('notifications.remindersHint')}
-        value={!preferences.muteReminders}
-        onChange={wanted => save({ muteReminders: !wanted })}
-      />
+      {attends && (
+        <Toggle
+          label={t('notifications.reminders')}
+          hint={t('notifications.remindersHint')}
+          value={!preferences.muteReminders}
+          onChange={wanted => save({ muteReminders: !wanted })}
+        />
+      )}
       <Toggle
         label={t('notifications.notices')}
         hint={t('notifications.noticesHint')}
         value={!preferences.muteAnnouncements}
         onChange={wanted => save({ muteAnnouncements: !wanted })}
       />
-      <Text color="muted">{t('notifications.alwaysSent')}</Text>
+      {attends && <Text color="muted">{t('notifications.alwaysSent')}</Text>}
       <LabelledChoices
         label={t('notifications.byMail')}
         hint={t(`notifications.mailHint.${preferences.mailPreference}`)}
-
         options={optionsOf(t, 'notifications.mail', mailPreferences)}
         value={preferences.mailPreference}
         onChange={mailPreference => save({ mailPreference })}

@@ -2,6 +2,7 @@ import {
   answersSchema,
   firstAnswersSchema,
 } from '../../common/schemas/polls.js';
+import { useCan } from '../../hooks/account.js';
 import { useAnswerPoll, usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
 import { markOn, withMark } from '../../utils/polls.js';
@@ -13,6 +14,7 @@ function Ballot({ poll }) {
   const { t } = useWords();
   const answer = useAnswerPoll(poll.id);
   const status = usePollStatus(poll);
+  const attends = useCan('meetings.attend');
   const canAnswer = status === 'open' && poll.inAudience;
 
   return (
@@ -25,7 +27,13 @@ function Ballot({ poll }) {
       {({ values, errors, dirty, setFieldValue, isSubmitting, submitForm }) => (
         <>
           {status === 'open' && !canAnswer && (
-            <Banner text={t('polls.notAsked')} />
+            <Banner
+              text={t(
+                attends && poll.committeeId
+                  ? 'polls.notAsked'
+                  : 'polls.membersOnly',
+              )}
+            />
           )}
           {canAnswer && (
             <Text color="muted" className="px-1">

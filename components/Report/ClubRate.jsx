@@ -19,6 +19,11 @@ function ClubRate({ report }) {
           <HeroLine icon="calendar-outline">
             {describePeriod(words, report)}
           </HeroLine>
+          {report.counted > 0 && (
+            <HeroLine icon="people-outline">
+              {t('attendance.report.clubSum', report)}
+            </HeroLine>
+          )}
           {report.clubRate !== null && (
             <HeroLine icon="swap-horizontal-outline">
               {t('attendance.report.beforeMakeups', {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { exceptionsOf } from '../../common/report.js';
 import { useWords } from '../../hooks/words.js';
 import FiguresRow from './FiguresRow.jsx';
 
@@ -6,8 +7,17 @@ function MemberFigures({ member, period }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const { memberId: id, present, absent, madeUp, excused } = member;
+  const exceptions = exceptionsOf(member).map(exception => {
+    const reason = t(`attendance.report.columns.${exception.reason}`);
+    return exception.throughout
+      ? reason
+      : t('attendance.report.inPart', { ...exception, reason });
+  });
   const notes = [
-    member.exempt && t('attendance.exempt'),
+    ...exceptions,
+    exceptions.length > 0 &&
+      member.counted > 0 &&
+      t('attendance.report.clubShare', member),
     !member.active && t('attendance.report.inactive'),
   ];
   return (

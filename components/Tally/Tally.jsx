@@ -47,7 +47,11 @@ function Tally({ event }) {
               key={entry.memberId}
               entry={entry}
               today={today}
-              onPress={open ? enterReplyFor(entry) : undefined}
+              onPress={
+                open && entry.active !== false
+                  ? enterReplyFor(entry)
+                  : undefined
+              }
             />
           )}
         </SearchableRows>

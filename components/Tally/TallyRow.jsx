@@ -7,6 +7,7 @@ function TallyRow({ entry, today, onPress }) {
   const { t, format } = useWords();
   const { name, via, comment, guests, answeredAt, phone, spared } = entry;
   const notInvited = spared === 'notInvited';
+  const note = entry.active === false ? 'deactivated' : spared;
   const briefly = time =>
     dateOf(time) === today ? format.time(time) : format.day(time);
   return (
@@ -27,8 +28,8 @@ function TallyRow({ entry, today, onPress }) {
       onPress={onPress}
     >
       {comment && <Text>{t('tally.quote', { comment })}</Text>}
-      {spared && !notInvited && (
-        <Text color="muted">{t(`tally.spared.${spared}`)}</Text>
+      {note && !notInvited && (
+        <Text color="muted">{t(`tally.spared.${note}`)}</Text>
       )}
     </Row>
   );

@@ -1,3 +1,4 @@
+import { useToldApart } from '../../hooks/namesakes.js';
 import { useWords } from '../../hooks/words.js';
 import Text from './Text.jsx';
 
@@ -6,11 +7,12 @@ const unbroken = ({ name }) => name.replace(/\s/g, '\u00a0');
 /** Names run together as one paragraph, which stays light however many there are. */
 function NameList({ label, members }) {
   const { t } = useWords();
-  if (members.length === 0) return null;
+  const people = useToldApart(members);
+  if (people.length === 0) return null;
   return (
     <Text>
       {label && <Text color="muted">{t('members.namesOf', { label })}</Text>}
-      {members.map(unbroken).join(t('members.nameSeparator'))}
+      {people.map(unbroken).join(t('members.nameSeparator'))}
     </Text>
   );
 }

@@ -15,7 +15,7 @@ function ReplyPill({ event }) {
     event.status === 'cancelled'
       ? 'cancelled'
       : (event.myResponse?.answer ?? 'none');
-  if (state === 'none' && !event.inAudience) return null;
+  if (state !== 'cancelled' && !event.inAudience) return null;
   return <Pill label={t(`events.state.${state}`)} {...looks[state]} />;
 }
 

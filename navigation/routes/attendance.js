@@ -1,6 +1,16 @@
 export default [
-  { name: 'Makeups', path: 'makeups', title: 'makeups.title' },
-  { name: 'NewMakeup', path: 'makeups/new', title: 'makeups.new' },
+  {
+    name: 'Makeups',
+    path: 'makeups',
+    title: 'makeups.title',
+    verb: 'meetings.attend',
+  },
+  {
+    name: 'NewMakeup',
+    path: 'makeups/new',
+    title: 'makeups.new',
+    verb: 'meetings.attend',
+  },
   {
     name: 'MakeupApprovals',
     path: 'makeups/approvals',

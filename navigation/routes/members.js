@@ -21,6 +21,13 @@ export default [
     verb: 'members.manage',
   },
   {
+    name: 'EditPeriods',
+    path: 'members/:id/periods',
+    screen: 'PeriodsEditor',
+    title: 'membership.correct',
+    verb: 'members.manage',
+  },
+  {
     name: 'RosterImport',
     path: 'members/import',
     title: 'roster.title',

@@ -20,6 +20,7 @@ import { clubToday } from '../rules/clubTime.js';
 import { creditState, windowOf } from '../rules/credits.js';
 import { pick } from '../rules/history/entries.js';
 import { recreditMembers } from './credits.js';
+import { refuseStaff } from './memberships.js';
 
 const ALREADY = {
   pending: 'makeupPending',
@@ -98,6 +99,7 @@ export async function addMakeup(db, member, facts, now) {
   const schemaOn = facts.memberId ? entrySchemaOn : applicationSchemaOn;
   accept(schemaOn(clubToday(db.club, now)), facts);
   const memberId = facts.memberId ?? member.id;
+  await refuseStaff(db, memberId, { from: facts.date, to: facts.date });
   const makeup = { ...facts, memberId };
   const { id } = await insertMakeup(db, makeup, now);
   await record(db, makeup, {

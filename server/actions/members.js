@@ -15,17 +15,17 @@ import { clubToday } from '../rules/clubTime.js';
 import { exposedSecretariat } from '../rules/contacts.js';
 import { settleEdit } from '../rules/edits.js';
 import { changedMember, newMember, recordedFacts } from '../rules/members.js';
-import { areNamesakes } from '../rules/namesakes.js';
+import { areNamesakes, namesakesAmong } from '../rules/namesakes.js';
 import { clubYear } from '../rules/years.js';
 import { changeSeats, OFFICERS } from './seats.js';
 
 /** The roster, held against other changes until the transaction ends. */
-async function lockRoster(db) {
+export async function lockRoster(db) {
   await lockClub(db);
   return listStoredMembers(db);
 }
 
-function guardSecretariat(roster) {
+export function guardSecretariat(roster) {
   if (!roster.some(({ active, role }) => active && role === 'secretariat')) {
     throw new Refusal('lastSecretariat');
   }
@@ -86,7 +86,9 @@ export async function saveMembers(db, changes, now) {
 
 function requireNoNamesake(roster, member) {
   const members = roster.filter(other => areNamesakes(other, member));
-  if (members.length > 0) throw new Refusal('alreadyListed', { members });
+  if (members.length === 0) return;
+  const namesakes = namesakesAmong(members);
+  throw new Refusal('alreadyListed', { members, namesakes });
 }
 
 export async function addMember(db, { refuseDoubles, ...facts }, now) {

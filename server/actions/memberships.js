@@ -9,6 +9,7 @@ import {
 } from '../queries/memberships.js';
 import { clubToday } from '../rules/clubTime.js';
 import { settleEdit } from '../rules/edits.js';
+import { amendmentEntries, periodEntries } from '../rules/history/periods.js';
 import { withPeriods } from '../rules/members.js';
 import {
   asStaffThroughout,
@@ -31,30 +32,13 @@ async function replacePeriods(db, id, revise, now) {
     now,
   );
   if (after.kind !== before.kind) await setKindAssumed(db, id, false);
-  await writeHistory(db, [
-    {
-      action: 'membership.correct',
-      memberId: id,
-      before: { periods: statedPeriods(before.periods) },
-      after: { periods: statedPeriods(after.periods) },
-    },
-  ]);
+  await writeHistory(db, periodEntries({ before, after }));
 }
 
 async function amendSheetsOf(db, memberId) {
   const meetings = await amendRecords(db, memberId);
   await recreditMembers(db, [memberId]);
-  await writeHistory(
-    db,
-    meetings.map(({ id, title, startsAt, result, change }) => ({
-      memberId,
-      eventId: id,
-      about: { title, startsAt },
-      ...(change === 'removed'
-        ? { action: 'membership.unlist', before: { result } }
-        : { action: 'membership.recount', after: { kind: change } }),
-    })),
-  );
+  await writeHistory(db, amendmentEntries(memberId, meetings));
   return meetings;
 }
 

@@ -1,3 +1,4 @@
+import { withDoubleCheck } from '../../common/schemas/doubles.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { addLeave, removeLeave } from '../actions/leaves.js';
 import { whole } from '../queries/fragments.js';
@@ -17,7 +18,7 @@ export default [
   {
     route: 'POST /members/:id/leaves',
     access: 'members.manage',
-    body: periodSchema,
+    body: withDoubleCheck(periodSchema),
     status: 201,
     handle: ({ db, params, body }) => addLeave(db, params.id, body),
   },

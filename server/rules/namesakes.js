@@ -38,4 +38,5 @@ export const areNamesakes = (one, other) =>
 export const namesakesAmong = people =>
   [...groupBy(people, ({ name }) => foldName(name)).values()]
     .filter(group => group.length > 1)
+    .map(group => group.sort((one, other) => one.id.localeCompare(other.id)))
     .flatMap(marksOf);

@@ -2,7 +2,11 @@ const COLUMNS = ['name', 'answer', 'guests', 'comment', 'arrived'];
 const GROUPS = ['attending', 'absent', 'noReply'];
 
 /** An event's replies for the door: who is coming first, and a column to tick. */
-export function replySheet({ t, format }, { title, startsAt, tally, can }, tellApart) {
+export function replySheet(
+  { t, format },
+  { title, startsAt, tally, can },
+  tellApart,
+) {
   const columns = COLUMNS.filter(
     column => column !== 'comment' || can.includes('comments.read'),
   );

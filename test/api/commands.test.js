@@ -10,14 +10,14 @@ import {
 test('club:create makes a club that holds only its secretariat', () =>
   withRelease(async release => {
     const create = options => createClubByCommand(release.databaseUrl, options);
-    await create();
+    await create({ 'admin-kind': 'staff' });
     const secretary = await signInByMail(
       release,
       'sakura',
       'secretary@example.org',
     );
     expect((await secretary.get('/members')).items).toMatchObject([
-      { role: 'secretariat' },
+      { role: 'secretariat', kind: 'staff' },
     ]);
 
     await expect(create()).rejects.toThrow('That club code is taken');

@@ -1,13 +1,7 @@
 import { saveReply } from '../../server/actions/replies.js';
 import { expect, test } from '../support/fixtures.js';
-import { whileHolding } from '../support/holding.js';
+import { waitingStatements, whileHolding } from '../support/holding.js';
 import { currentKinds } from '../support/inbox.js';
-
-const waitingStatements = database =>
-  database.run(
-    `select from pg_stat_activity
-     where datname = current_database() and wait_event_type = 'Lock'`,
-  );
 
 test('an early reply is refused while its event is being cancelled', async ({
   server: { database },

@@ -77,7 +77,16 @@ const cases = {
   },
   ManageMembers: { shows: 'Aiko' },
   NewMember: { shows: 'Position' },
-  EditMember: { of: 'member', shows: 'Deactivate' },
+  EditMember: {
+    of: 'member',
+    shows: 'Deactivate',
+    steps: [[press('Deactivate'), 'Last day with the club']],
+  },
+  EditPeriods: {
+    of: 'member',
+    shows: 'Period 1',
+    steps: [[press('Never a member'), 'Make office staff']],
+  },
   RosterImport: {
     shows: 'Choose a file',
     steps: [

@@ -74,6 +74,7 @@ test('a deactivated member leaves the roster, and returns through Admin', async 
   await page.getByRole('radio', { name: 'Deactivated' }).click();
   await button(page, 'Edit Aiko').click();
   await button(page, 'Make active again').click();
+  await button(page.getByRole('dialog'), 'Make active again').click();
   await expect(button(page, 'Deactivate')).toBeVisible();
   await button(page, 'Back').click();
   await expect(text(page, 'No deactivated member')).toBeVisible();

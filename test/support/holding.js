@@ -17,3 +17,9 @@ export const whileHolding = (database, table, work) =>
       expect.poll(held, { intervals: [20] }).toBeGreaterThan(0),
     );
   });
+
+export const waitingStatements = database =>
+  database.run(
+    `select from pg_stat_activity
+     where datname = current_database() and wait_event_type = 'Lock'`,
+  );

@@ -8,6 +8,7 @@ import makeup from './makeup.js';
 import member from './member.js';
 import notice from './notice.js';
 import office from './office.js';
+import period from './period.js';
 import poll from './poll.js';
 import reply from './reply.js';
 import roster from './roster.js';
@@ -31,6 +32,7 @@ const nouns = {
   member,
   notice,
   office,
+  period,
   poll,
   reply,
   roster,

@@ -13,11 +13,7 @@ export default {
       phone: 'Phone',
       kind: {
         label: 'Kind of membership',
-        values: {
-          member: 'Member',
-          honorary: 'Honorary member',
-          staff: 'Office staff',
-        },
+        values: members.en.kind,
       },
       role: { label: 'Role', values: members.en.role },
       duties: {
@@ -46,7 +42,7 @@ export default {
       phone: '電話番号',
       kind: {
         label: '区分',
-        values: { member: '正会員', honorary: '名誉会員', staff: '事務局職員' },
+        values: members.ja.kind,
       },
       role: { label: '権限', values: members.ja.role },
       duties: {

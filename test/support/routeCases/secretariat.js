@@ -102,7 +102,7 @@ export default {
   'GET /members/:id/leaves': on('member'),
   'POST /members/:id/leaves': ({ member }) => ({
     params: [member],
-    json: YEAR,
+    json: { ...YEAR, refuseDoubles: false },
   }),
   'DELETE /members/:id/leaves/:leaveId': on('member', 'leave'),
   'GET /members/export': () => ({ query: { format: 'csv' } }),

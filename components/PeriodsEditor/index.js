@@ -1,0 +1,2 @@
+export { default as NeverMember } from './NeverMember.jsx';
+export { default as PeriodsForm } from './PeriodsForm.jsx';

@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import { tellApart } from '../common/namesakes.js';
+import { getNamesakes } from '../services/members.js';
+import { itemsOf, useRead } from './read.js';
+import { useWords } from './words.js';
+
+/** These people, with names that tell the club's namesakes apart. */
+export function useToldApart(people) {
+  const { t } = useWords();
+  const { data: namesakes } = useRead({
+    queryKey: ['namesakes'],
+    queryFn: getNamesakes,
+    select: itemsOf,
+  });
+  return useMemo(
+    () =>
+      people && namesakes?.length ? tellApart(t, namesakes, people) : people,
+    [t, namesakes, people],
+  );
+}
+
+export const useDistinctName = person => useToldApart([person])[0].name;

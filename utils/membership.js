@@ -1,0 +1,57 @@
+import { statedPeriods } from '../common/membership.js';
+import { describePeriod } from '../common/periods.js';
+
+const NAMED = 5;
+
+/** The days of one of `statedPeriods`. */
+export function describeDays(words, { from, to, endUnknown }) {
+  const since = key => words.t(key, { from: words.format.date(from) });
+  if (!to)
+    return since(endUnknown ? 'membership.untilUnknown' : 'membership.since');
+  return to < from
+    ? since('membership.withdrew')
+    : describePeriod(words, { from, to });
+}
+
+/** Enough about someone on the roster to know them by. */
+export const describePerson = (words, { name, email, phone, periods }) =>
+  [name, describeDays(words, statedPeriods(periods).at(-1)), email ?? phone]
+    .filter(Boolean)
+    .join('\n');
+
+/** What a preview says would become of closed sheets, and of the club's rates. */
+export function describeAmendment(words, { meetings, years }) {
+  const { t, format } = words;
+  if (meetings.length === 0) return t('membership.noSheetChanges');
+
+  const sheets = meetings.slice(0, NAMED).map(({ startsAt, result, change }) =>
+    t(`membership.change.${change}`, {
+      day: format.date(startsAt),
+      result: t(`attendance.result.${result}`),
+    }),
+  );
+  if (meetings.length > NAMED)
+    sheets.push(t('series.andMore', { count: meetings.length - NAMED }));
+  const rates = years.map(year =>
+    t('membership.rateChange', {
+      year: describePeriod(words, year),
+      before: format.rate(year.before),
+      after: format.rate(year.after),
+    }),
+  );
+  const heading = t('membership.sheetChanges', { count: meetings.length });
+  return [heading, ...sheets, '', ...rates].join('\n');
+}
+
+/** What was typed for a new member, as the return of a former one. A blank erases nothing. */
+export const asReturn = ({ joinedOn, ...facts }) => ({
+  ...Object.fromEntries(
+    Object.entries(facts).filter(([, value]) => value !== null),
+  ),
+  active: true,
+  rejoinedOn: joinedOn,
+});
+
+/** Someone's kind in words, unless it is the usual one. */
+export const unusualKind = (t, { kind = 'member' }) =>
+  kind !== 'member' && t(`members.kind.${kind}`);
