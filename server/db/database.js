@@ -13,6 +13,13 @@ const faults = new WeakMap();
 // deadlock, an abandoned transaction, or a primary that has become a standby.
 const PASSING_FAULT = /^(080|53|57|58|40P01|25P03|25006)/;
 
+const LOCK_NOT_AVAILABLE = '55P03';
+const FOREIGN_KEY_VIOLATION = '23503';
+
+// Well short of the second after which PostgreSQL ends a deadlock by failing someone.
+const GIVE_WAY_AFTER_MS = 100;
+const MOST_TIMES_GIVING_WAY = 80;
+
 const unavailable = cause =>
   Object.assign(new Refusal('unavailable'), { cause });
 
@@ -32,6 +39,7 @@ async function send(client, statement) {
 /**
  * Runs SQL with `$named` parameters. A club's handle binds `$club` and works in
  * the club's time zone: times come out with its offset, and `::date` is its date.
+ * `$readerLanguage` is its actor's, or else the club's.
  */
 class Handle {
   #pool;
@@ -107,6 +115,27 @@ class Handle {
     });
   }
 
+  /**
+   * Runs `work` within this transaction. Whenever it has to wait for a lock, it lets go
+   * of those it has taken and starts again, so it can be part of no deadlock.
+   */
+  async givingWay(work) {
+    const client = this.#client;
+    await send(
+      client,
+      `set local lock_timeout = ${GIVE_WAY_AFTER_MS}; savepoint unlocked`,
+    );
+    for (let times = 0; ; times += 1) {
+      try {
+        return await work();
+      } catch (error) {
+        if (error.code !== LOCK_NOT_AVAILABLE) throw error;
+        if (times === MOST_TIMES_GIVING_WAY) throw unavailable(error);
+        await send(client, 'rollback to unlocked');
+      }
+    }
+  }
+
   close() {
     return this.#pool.end();
   }
@@ -125,6 +154,8 @@ class Handle {
     const { name, text, parameters } = prepare(sql, { scoped: !!this.club });
     const values = parameters.map(key => {
       if (key === 'club') return this.club.id;
+      if (key === 'readerLanguage')
+        return this.actor?.member?.language ?? this.club.language;
       if (!Object.hasOwn(given, key))
         throw new TypeError(`No value for $${key}`);
       return given[key];
@@ -132,7 +163,15 @@ class Handle {
     return this.#withClient(client => send(client, { name, text, values }));
   }
 
-  async #withClient(work) {
+  /** Work that wrote about a row just as it was deleted is undone, and done once more without it. */
+  #withClient(work) {
+    return this.#attempt(work).catch(error => {
+      if (this.#client || error.code !== FOREIGN_KEY_VIOLATION) throw error;
+      return this.#attempt(work);
+    });
+  }
+
+  async #attempt(work) {
     const client =
       this.#client ??
       (await this.#pool.connect().catch(error => {

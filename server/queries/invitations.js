@@ -10,7 +10,7 @@ export const pairsOf = ({ table, row, key }) => `
   ${table} ${row} join members m on m.club_id = $club and ${row}.club_id = $club
   left join invitations i on i.${key} = ${row}.id and i.member_id = m.id`;
 
-const lacksInvitation = ({ isInviting, inAudience }) => `(
+export const lacksInvitation = ({ isInviting, inAudience }) => `(
   ${isInviting} and ${inAudience} and case i.state
     when 'sent' then i.email is distinct from m.email
     when 'withheld' then false

@@ -30,7 +30,7 @@ const SEAT_FIELDS = `
 const selectVisible = ({ isDemo }) => `
   select ${ROSTER_FIELDS}, ${isDemo ? '' : `${CONTACT_FIELDS},`} ${SEAT_FIELDS}
   from members m
-  where m.club_id = $club and (m.active or $keepsRoster)`;
+  where m.club_id = $club and (m.active or $keepsRoster and not m.erased)`;
 
 const seenBy =
   keepsRoster =>
@@ -61,10 +61,11 @@ export async function findMember(db, member, id, { day }) {
   );
 }
 
-/** Everyone as stored, for checking a change against the whole club. */
+/** The roster as stored, for checking a change against the whole club. */
 export async function listStoredMembers(db) {
   const rows = await db.many(
-    `select ${ROSTER_FIELDS}, ${CONTACT_FIELDS} from members m where m.club_id = $club`,
+    `select ${ROSTER_FIELDS}, ${CONTACT_FIELDS} from members m
+     where m.club_id = $club and not m.erased`,
   );
   return rows.map(seenBy(true));
 }

@@ -7,3 +7,8 @@ export const dumpRows = ({ database }, id = '') =>
      from pg_tables where schemaname = 'public' order by 1`,
     { id },
   );
+
+export const tablesMentioning = async (server, text) =>
+  (await dumpRows(server, text))
+    .filter(({ rows }) => rows.includes('<row>'))
+    .map(({ tablename }) => tablename);
