@@ -17,6 +17,11 @@ export default {
       other:
         '%{count} meetings in this period are not closed yet, so they are not counted.',
     },
+    unseen: {
+      one: 'The figures include 1 meeting of a committee that you are not on. It is not listed.',
+      other:
+        'The figures include %{count} meetings of committees that you are not on. They are not listed.',
+    },
     view: 'What to list',
     views: {
       members: 'Members',
@@ -76,6 +81,11 @@ export default {
       one: 'この期間に出欠が未確定の例会が1件あり、集計に含まれていません。',
       other:
         'この期間に出欠が未確定の例会が%{count}件あり、集計に含まれていません。',
+    },
+    unseen: {
+      one: '数字には、所属していない委員会の会合1回分が含まれます。一覧には表示されません。',
+      other:
+        '数字には、所属していない委員会の会合%{count}回分が含まれます。一覧には表示されません。',
     },
     view: '表示する一覧',
     views: { members: '会員別', meetings: '例会別', perfect: '皆出席' },

@@ -12,6 +12,7 @@ import {
   upsertEvents,
 } from '../queries/events.js';
 import { writeHistory } from '../queries/history.js';
+import { authorize, may } from '../rights.js';
 import { editedEvent, newEvent, settleEventEdit } from '../rules/events.js';
 import { changesAnything, followingEdits } from '../rules/following.js';
 import {
@@ -30,10 +31,11 @@ import {
 } from './eventMessages.js';
 
 /** Checks and writes events. One with no time for its invitation invites now. */
-async function saveEvents(db, drafts, now) {
+async function saveEvents(db, member, drafts, now) {
   drafts.forEach(draft => accept(eventSchema, draft));
   const [{ committeeId }] = drafts;
   if (committeeId) await holdCommittee(db, committeeId);
+  drafts.forEach(draft => authorize(member, 'events.manage', draft));
 
   const events = drafts.map(draft => ({
     ...draft,
@@ -56,7 +58,7 @@ async function createEvents(db, member, list, now) {
   const events = list.map(facts =>
     newEvent({ ...facts, createdBy: member.id }),
   );
-  await saveEvents(db, events, now);
+  await saveEvents(db, member, events, now);
   await inviteToEvents(db, events, now);
   return events;
 }
@@ -80,24 +82,41 @@ export async function createSeries(db, member, series, now) {
   return seriesId;
 }
 
-const lockRest = async (db, first, scope) =>
-  scope === 'following' ? lockFollowing(db, first) : [];
+// A preview's transaction begins after its route has checked the event.
+async function lockManaged(db, member, id) {
+  const event = await lockEvent(db, id);
+  authorize(member, 'events.manage', event);
+  return event;
+}
+
+/** A later meeting that is not this member's to manage is passed over. */
+async function lockRest(db, member, first, scope) {
+  const rest = scope === 'following' ? await lockFollowing(db, first) : [];
+  return rest.filter(later => may(member, 'events.manage', later));
+}
 
 /** Returns each meeting's `before` and `after`, changed or not. */
-export async function editEvent(db, id, { scope, ticks = [], ...body }, now) {
+export async function editEvent(
+  db,
+  member,
+  id,
+  { scope, ticks = [], ...body },
+  now,
+) {
   const { club } = db;
-  const first = await lockEvent(db, id);
+  const first = await lockManaged(db, member, id);
   if (first.status === 'cancelled') throw new Refusal('eventCancelled');
 
   const changes = settleEventEdit(first, body);
   const edit = { before: first, after: editedEvent(club, first, changes) };
   accept(eventSchema, edit.after);
-  const rest = await lockRest(db, first, scope);
+  const rest = await lockRest(db, member, first, scope);
   const following = followingEdits(club, edit, rest, ticks);
 
   const edits = [edit, ...following.filter(changesAnything)];
   const saved = await saveEvents(
     db,
+    member,
     edits.map(({ after }) => after),
     now,
   );
@@ -112,11 +131,11 @@ export async function editEvent(db, id, { scope, ticks = [], ...body }, now) {
 }
 
 /** Returns the `before` and `after` of each meeting that it cancels. */
-export async function cancelEvent(db, id, { scope }, now) {
-  const first = await lockEvent(db, id);
+export async function cancelEvent(db, member, id, { scope }, now) {
+  const first = await lockManaged(db, member, id);
   if (first.status === 'held') throw new Refusal('eventHeld');
 
-  const edits = [first, ...(await lockRest(db, first, scope))]
+  const edits = [first, ...(await lockRest(db, member, first, scope))]
     .filter(({ status }) => status === 'scheduled')
     .map(before => ({ before, after: { ...before, status: 'cancelled' } }));
   const cancelled = edits.map(({ after }) => after);

@@ -2,6 +2,7 @@ import { sheetSchema } from '../../common/schemas/attendance.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { closeSheet, readSheet } from '../actions/attendance.js';
 import { readHistory } from '../actions/rates.js';
+import { attendanceFor, ownAttendanceFor } from '../actions/reportReaders.js';
 import { findTodo } from '../queries/todo.js';
 
 export default [
@@ -23,15 +24,19 @@ export default [
     route: 'GET /me/attendance',
     access: 'club.use',
     query: periodSchema.partial(),
-    handle: ({ db, member, query, now }) =>
-      readHistory(db, member.id, query, now),
+    async handle({ db, member, query, now }) {
+      const attendance = await readHistory(db, member.id, query, now);
+      return ownAttendanceFor(db, member, attendance, now);
+    },
   },
   {
     route: 'GET /members/:id/attendance',
     access: 'reports.read',
     query: periodSchema.partial(),
-    handle: ({ db, params, query, now }) =>
-      readHistory(db, params.id, query, now),
+    async handle({ db, member, params, query, now }) {
+      const attendance = await readHistory(db, params.id, query, now);
+      return attendanceFor(db, member, attendance, now);
+    },
   },
   {
     route: 'GET /todo',

@@ -15,12 +15,13 @@ import {
 } from '../actions/events.js';
 import { findEvent, listEvents, listSeries } from '../queries/events.js';
 import { whole } from '../queries/fragments.js';
+import { theDraft, theEvent } from './subjects.js';
 
 /** Does something to the path's event, and answers with the event as it then stands. */
 const doing =
   action =>
   async ({ db, member, params, body: { digest, ...body }, now }) => {
-    const edits = await action(db, params.id, body, now);
+    const edits = await action(db, member, params.id, body, now);
     if (digest) await holdToPreview(db, edits, digest, now);
     return findEvent(db, member, params.id, now);
   };
@@ -28,9 +29,9 @@ const doing =
 /** Does the very same, answers with what came of it, and keeps none of it. */
 const previewing =
   action =>
-  ({ db: outside, params, body: { digest, ...body }, now }) =>
+  ({ db: outside, member, params, body: { digest, ...body }, now }) =>
     outside.rehearse(async db =>
-      previewOf(db, await action(db, params.id, body, now), now),
+      previewOf(db, await action(db, member, params.id, body, now), now),
     );
 
 export default [
@@ -50,6 +51,7 @@ export default [
   {
     route: 'POST /events',
     access: 'events.manage',
+    on: theDraft,
     body: withDoubleCheck(eventSchema),
     status: 201,
     async handle({ db, member, body, now }) {
@@ -60,12 +62,14 @@ export default [
   {
     route: 'PATCH /events/:id',
     access: 'events.manage',
+    on: theEvent,
     body: eventChangesSchema,
     handle: doing(editEvent),
   },
   {
     route: 'POST /events/:id/preview',
     access: 'events.manage',
+    on: theEvent,
     noHistory: 'A preview saves nothing',
     body: eventChangesSchema,
     transaction: false,
@@ -74,12 +78,14 @@ export default [
   {
     route: 'POST /events/:id/cancel',
     access: 'events.manage',
+    on: theEvent,
     body: scopeSchema,
     handle: doing(cancelEvent),
   },
   {
     route: 'POST /events/:id/cancel/preview',
     access: 'events.manage',
+    on: theEvent,
     noHistory: 'A preview saves nothing',
     body: scopeSchema,
     transaction: false,
@@ -88,6 +94,7 @@ export default [
   {
     route: 'POST /event-series',
     access: 'events.manage',
+    on: theDraft,
     body: withDoubleCheck(seriesSchema),
     status: 201,
     async handle({ db, member, body, now }) {

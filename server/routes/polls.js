@@ -15,6 +15,7 @@ import {
 } from '../actions/polls.js';
 import { paged } from '../queries/fragments.js';
 import { findPoll, listPolls } from '../queries/polls.js';
+import { theDraft, thePoll } from './subjects.js';
 
 /** Does something to the path's poll, and answers with the poll as it then stands. */
 const changing =
@@ -43,6 +44,7 @@ export default [
   {
     route: 'POST /polls',
     access: 'polls.manage',
+    on: theDraft,
     body: pollSchema,
     status: 201,
     async handle({ db, member, body, now }) {
@@ -53,12 +55,14 @@ export default [
   {
     route: 'PATCH /polls/:id',
     access: 'polls.manage',
+    on: thePoll,
     body: withWas(pollDetailsSchema.partial()),
     handle: changing(editPoll),
   },
   {
     route: 'DELETE /polls/:id',
     access: 'polls.manage',
+    on: thePoll,
     handle: ({ db, member, params, now }) =>
       withdrawPoll(db, member, params.id, now),
   },
@@ -72,6 +76,7 @@ export default [
   {
     route: 'POST /polls/:id/fix',
     access: 'polls.manage',
+    on: thePoll,
     body: fixSchema,
     handle: changing(fixPoll),
   },

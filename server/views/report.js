@@ -60,13 +60,17 @@ function memberRows(say, report) {
   ]);
 }
 
-const meetingRows = (say, { meetings, clubRate, clubRateOnTheDay }) =>
+const meetingRows = (
+  say,
+  { meetings, meetingsUnseen: count, clubRate, clubRateOnTheDay },
+) =>
   tableOf(say, MEETING_COLUMNS, [
     ...meetings.map(meeting => ({
       ...meeting,
       date: dateOf(meeting.startsAt),
       rateAfter: meeting.rate,
     })),
+    ...(count > 0 ? [{ title: say('unseen', { count }) }] : []),
     { date: say('total'), rateOnTheDay: clubRateOnTheDay, rateAfter: clubRate },
   ]);
 

@@ -1,0 +1,70 @@
+import { hold, onDay, YEAR_REPORT } from '../support/attendance.js';
+import { forCommittee } from '../support/chairs.js';
+import { addCommittee } from '../support/committees.js';
+import { expect, test } from '../support/fixtures.js';
+
+test('a reader’s figures are the secretariat’s, but name no meeting of another committee', async ({
+  club,
+}) => {
+  const { secretary } = club;
+  const reader = await club.addMember('Rin', { duties: ['reports'] });
+  const ben = await club.addMember('Ben');
+  const nominations = await addCommittee(club, 'Nominations', [ben]);
+  const facts = forCommittee(nominations, {
+    title: 'Choosing a president',
+    countsForAttendance: true,
+  });
+  const lunch = await hold(club, '2027-03-23', { present: [reader] });
+  const unseen = await hold(club, '2027-03-30', { present: [ben] }, facts);
+  const unclosed = await club.addMeeting(onDay('2027-04-01'));
+  await club.addMeeting({ ...onDay('2027-04-02'), ...facts });
+  const secret = new RegExp(`${unseen.id}|${unseen.title}|2027-03-30`);
+
+  for (const path of [YEAR_REPORT, `/members/${ben.id}/attendance`]) {
+    const { meetings, unclosedIds, ...figures } = await secretary.get(path);
+    const seen = await reader.get(path);
+    expect([meetings.length, figures.meetingsUnseen]).toEqual([2, 0]);
+    expect(seen).toMatchObject({
+      ...figures,
+      meetings: [{ id: lunch.id }],
+      meetingsUnseen: 1,
+    });
+    expect(JSON.stringify(seen)).not.toMatch(secret);
+  }
+  expect((await reader.get(YEAR_REPORT)).unclosedIds).toEqual([unclosed.id]);
+  const file = `${YEAR_REPORT}&format=csv`;
+  expect(await secretary.get(file)).toMatch(secret);
+  expect(await reader.get(file)).not.toMatch(secret);
+  expect(await reader.get(file)).toContain('The figures include 1 meeting');
+
+  await secretary.patch(`/committees/${nominations.id}`, { members: [] });
+  expect((await ben.get('/me/attendance')).meetings).toMatchObject([
+    { title: unseen.title, result: 'present', unseen: true },
+    { id: lunch.id },
+  ]);
+});
+
+test('the door is a helper’s on each of the club’s days that an event touches', async ({
+  server: { clock },
+  club,
+}) => {
+  const helper = await club.addMember('Dai', { duties: ['door'] });
+  const events = [
+    await club.addMeeting({ endsAt: '2027-04-14T00:00' }),
+    await club.addMeeting({ endsAt: '2027-04-14T00:30' }),
+  ];
+
+  for (const [time, ...expected] of [
+    ['2027-04-12T23:59', false, false],
+    ['2027-04-13T00:00', true, true],
+    ['2027-04-14T00:00', false, true],
+    ['2027-04-15T00:00', false, false],
+  ]) {
+    clock.set(`${time}:00+09:00`);
+    for (const [i, { id }] of events.entries()) {
+      const { can, tally } = await helper.get(`/events/${id}`);
+      expect(can.includes('door.keep'), time).toBe(expected[i]);
+      expect(tally).toBeUndefined();
+    }
+  }
+});

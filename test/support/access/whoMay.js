@@ -1,0 +1,51 @@
+// Written from the manual, and never from server/rights.js. A case in
+// routeCases/member.js is for every caller, and one in routeCases/secretariat.js for the
+// secretariat alone, unless its route is named here.
+
+export const SECRETARIAT = ['secretary', 'clerk'];
+const CHAIRS = ['chair', 'viceChair'];
+const STAFF = ['staff', 'clerk'];
+
+/** The cases that make something make it for Aiko's committee. */
+const alsoFor = {
+  'POST /events': CHAIRS,
+  'POST /event-series': CHAIRS,
+  'POST /polls': CHAIRS,
+  'GET /events/:id/export': ['reader'],
+  'GET /members/:id/attendance': ['reader'],
+  'GET /reports/attendance': ['reader'],
+};
+
+/** What chairs may do to their own committee's things. */
+const FOR_ITS_CHAIRS = [
+  'PATCH /events/:id',
+  'POST /events/:id/preview',
+  'POST /events/:id/cancel',
+  'POST /events/:id/cancel/preview',
+  'POST /events/:id/remind',
+  'GET /events/:id/export',
+  'PATCH /polls/:id',
+  'DELETE /polls/:id',
+  'POST /polls/:id/fix',
+];
+
+const notForStaff = {
+  'PUT /events/:id/response': [404, 'notFound'],
+  'PUT /polls/:id/answers': [404, 'notFound'],
+  'POST /makeups': [403, 'notForStaff'],
+};
+
+/**
+ * The `[status, code]` that refuses a kind of caller a case, or nothing if it succeeds.
+ * The things in the case are those of the `owner`: the `club`, or Aiko's `committee`.
+ */
+export function refusalFor(kind, { access, route }, owner) {
+  if (access === 'member')
+    return STAFF.includes(kind) ? notForStaff[route] : undefined;
+  const allowed = [
+    ...SECRETARIAT,
+    ...(alsoFor[route] ?? []),
+    ...(owner === 'committee' && FOR_ITS_CHAIRS.includes(route) ? CHAIRS : []),
+  ];
+  return allowed.includes(kind) ? undefined : [403, 'secretariatOnly'];
+}
