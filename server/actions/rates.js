@@ -26,7 +26,7 @@ export async function readReport(db, period, options) {
 }
 
 /** The club's `rate` in each fiscal year of these meetings, which come oldest first. */
-export async function readYearRates(db, meetings) {
+async function readYearRates(db, meetings) {
   if (meetings.length === 0) return [];
   const month = db.club.fiscalYearStartMonth;
   const names = meetings.map(({ startsAt }) =>
@@ -45,4 +45,22 @@ export async function readYearRates(db, meetings) {
       ),
     ).clubRate,
   }));
+}
+
+/**
+ * Rehearses `work`, which answers with the closed `meetings` that it changed, and adds
+ * the club's rate in their `years`, before and after.
+ */
+export async function rehearseAmendment(outside, work) {
+  const [outcome, after] = await outside.rehearse(async db => {
+    const done = await work(db);
+    return [done, await readYearRates(db, done.meetings)];
+  });
+  const before = await readYearRates(outside, outcome.meetings);
+  const years = before.map(({ rate, ...year }, i) => ({
+    ...year,
+    before: rate,
+    after: after[i].rate,
+  }));
+  return { ...outcome, years };
 }

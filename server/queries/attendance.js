@@ -7,12 +7,13 @@ import {
 } from './audience.js';
 import { jsonRows } from './fragments.js';
 import { isOnLeave } from './leaves.js';
+import { nameOf } from './names.js';
 
 const DAY = dayOfEvent('e');
 
 // Once a meeting is held its records are the sheet, whatever becomes of the roster.
 const PEOPLE = jsonRows(`
-  select m.id as "memberId", m.name, m.kana, reply.answer, away."onLeave",
+  select m.id as "memberId", ${nameOf('m')} as name, m.kana, reply.answer, away."onLeave",
     coalesce(r.exempt, m.exempt_from_attendance) as exempt,
     coalesce(r.honorary, coalesce(${kindBetween('m', DAY, DAY)}, ${latestKind('m')}) = 'honorary')
       as honorary,

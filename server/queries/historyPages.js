@@ -1,4 +1,5 @@
 import { jsonRows, PAGE_SIZE } from './fragments.js';
+import { nameOf } from './names.js';
 
 const FIRST_PARTS = 3;
 
@@ -13,7 +14,10 @@ const idsIn = entry => `array[${entry}.actor_id, ${entry}.member_id] || array(
 const namedIn = entry =>
   jsonRows(`
     with wanted as (select ${idsIn(entry)} as ids)
-    select id, name from members, wanted where club_id = $club and id = any(ids)
+    select id, ${nameOf('m')} as name from members m, wanted where club_id = $club and id = any(ids)
+    union all
+    select member_id, before ->> 'name' from history, wanted
+    where club_id = $club and member_id = any(ids) and action = 'member.delete' and before ? 'name'
     union all
     select id, name from committees, wanted where club_id = $club and id = any(ids)
     union all

@@ -17,7 +17,7 @@ export const insertLeave = (db, memberId, period) =>
   db.one(
     `insert into leaves (club_id, member_id, from_date, to_date)
      select $club, m.id, $from, $to from members m
-     where m.club_id = $club and m.id = $memberId
+     where m.club_id = $club and m.id = $memberId and not m.erased
      returning ${LEAVE_FIELDS}`,
     { ...period, memberId },
   );

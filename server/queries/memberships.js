@@ -9,7 +9,7 @@ import { jsonRow, jsonRows } from './fragments.js';
 /** Those who left on a day that nobody has given. */
 export const UNDATED_LEAVERS = jsonRows(`
   select m.id as "memberId", m.name from members m
-  where m.club_id = $club
+  where m.club_id = $club and not m.erased
     and m.id in (select member_id from memberships where club_id = $club and end_unknown)
   order by m.sort_key, m.id`);
 

@@ -1,6 +1,7 @@
 import { marks } from '../../common/schemas/polls.js';
 import { inPollAudience } from './audience.js';
 import { jsonRow, jsonRows } from './fragments.js';
+import { nameOf } from './names.js';
 
 // These fragments need `polls p`, and those of one date `poll_candidates d` too.
 // As on an event's tally, only those in the audience count.
@@ -19,11 +20,11 @@ export const COUNTS = jsonRow(`
   ${FROM_MARKS}`);
 
 export const MARKS = jsonRows(
-  `select m.id as "memberId", m.name, a.mark ${FROM_MARKS} order by m.sort_key, m.id`,
+  `select m.id as "memberId", ${nameOf('m')} as name, a.mark ${FROM_MARKS} order by m.sort_key, m.id`,
 );
 
 export const NOT_ANSWERED = jsonRows(`
-  select m.id as "memberId", m.name from members m
+  select m.id as "memberId", ${nameOf('m')} as name from members m
   where ${IN_AUDIENCE} and not ${hasAnswered('m.id')}
   order by m.sort_key, m.id`);
 

@@ -1,5 +1,6 @@
 import { isMemberBetween, kindBetween } from './audience.js';
 import { inPeriod, jsonRow, jsonRows } from './fragments.js';
+import { nameOf } from './names.js';
 
 const IS_COUNTED = `
   e.club_id = $club and e.status = 'held' and e.counts_for_attendance`;
@@ -37,7 +38,7 @@ export const OWN_MONTHS = monthsOf('$viewerId');
 /** One member's counts by month, and the meetings behind them, newest first. */
 export const findHistory = (db, memberId, period) =>
   db.one(
-    `select m.name, ${monthsOf('$memberId')} as months,
+    `select ${nameOf('m')} as name, ${monthsOf('$memberId')} as months,
        ${jsonRows(`
          select e.id, e.title, e.starts_at as "startsAt", r.result,
            ${jsonRow(`select k.visited_club as "visitedClub", k.date ${ITS_MAKEUP}`)} as makeup
@@ -70,7 +71,7 @@ export const findReportCounts = (db, period, { withMarks } = {}) =>
        group by r.exempt, r.honorary, grouping sets (r.member_id, e.id)
      )
      select ${jsonRows(`
-       select m.id as "memberId", m.name, m.kana, m.active,
+       select m.id as "memberId", ${nameOf('m')} as name, m.kana, m.active,
          coalesce(c.exempt, m.exempt_from_attendance) as exempt,
          coalesce(c.honorary, ${kindBetween('m', '$from::date', '$to::date')} = 'honorary') as honorary,
          coalesce(c.groups, '[]') as groups

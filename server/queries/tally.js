@@ -1,6 +1,7 @@
 import { may } from '../rights.js';
 import { inEventAudience, whySpared } from './audience.js';
 import { isWithheld } from './invited.js';
+import { nameOf } from './names.js';
 import { whyUnreached } from './reach.js';
 
 /** These columns of the seats that meet a condition, as a JSON list. */
@@ -30,7 +31,7 @@ export const tallyOf = (event, reader) => `(
     'nextReminderAt', (
       select min(run_at) from reminder_jobs where event_id = ${event}.id and state = 'queued'))
   from (
-    select m.id as "memberId", m.name, m.active, r.answer, r.via, r.guests,
+    select m.id as "memberId", ${nameOf('m')} as name, m.active, r.answer, r.via, r.guests,
       case when m.active then m.phone end as phone,
       ${onlyWith(reader, 'comments.read', 'r.comment')} as comment,
       r.answered_at as "answeredAt",

@@ -1,7 +1,7 @@
 import { withWas } from '../../common/edits.js';
 import { correctionSchema } from '../../common/schemas/membership.js';
 import { correctPeriods, markNeverMember } from '../actions/memberships.js';
-import { readYearRates } from '../actions/rates.js';
+import { rehearseAmendment } from '../actions/rates.js';
 import { findMember } from '../queries/members.js';
 import { clubYear } from '../rules/years.js';
 
@@ -16,22 +16,10 @@ const doing = action => async call => {
   return findMember(db, member, params.id, clubYear(db.club, now));
 };
 
-/** The closed meetings that it would change, and their years' rates before and after. */
-const previewing = action => async call => {
-  const [meetings, after] = await call.db.rehearse(async db => {
-    const changed = await action({ ...call, db });
-    return [changed, await readYearRates(db, changed)];
-  });
-  const before = await readYearRates(call.db, meetings);
-  return {
-    meetings,
-    years: before.map(({ rate, ...year }, i) => ({
-      ...year,
-      before: rate,
-      after: after[i].rate,
-    })),
-  };
-};
+const previewing = action => call =>
+  rehearseAmendment(call.db, async db => ({
+    meetings: await action({ ...call, db }),
+  }));
 
 const PREVIEW = { transaction: false, noHistory: 'It saves nothing' };
 

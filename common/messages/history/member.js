@@ -5,6 +5,9 @@ export default {
     did: {
       add: '%{actor} added %{member} to the roster.',
       change: '%{actor} changed the details of %{member}.',
+      merge: '%{actor} merged the duplicate %{name} into %{member}.',
+      delete: '%{actor} deleted %{name} from the roster.',
+      erase: '%{actor} erased the personal details of a former member.',
     },
     fields: {
       name: 'Name',
@@ -34,6 +37,9 @@ export default {
     did: {
       add: '%{actor}が%{member}を名簿に追加しました。',
       change: '%{actor}が%{member}の会員情報を変更しました。',
+      merge: '%{actor}が、重複していた登録%{name}を%{member}に統合しました。',
+      delete: '%{actor}が%{name}を名簿から削除しました。',
+      erase: '%{actor}が、退会した方の個人情報を消去しました。',
     },
     fields: {
       name: '氏名',
