@@ -71,7 +71,10 @@ async function stage(club, { meetings, visits }) {
     );
   }
   for (const { day, verbs } of visits) {
-    const { id } = await aiko.post('/makeups', aVisit(dateOf(day)));
+    const visit = aVisit(dateOf(day), {
+      visitedClub: `Club ${makeupIds.length}`,
+    });
+    const { id } = await aiko.post('/makeups', visit);
     makeupIds.push(id);
     chains.push(
       verbs.map(

@@ -49,7 +49,9 @@ test('a key is its sender’s own, and another key makes another thing', async (
 
   const made = [
     await aiko.post('/makeups', visit, headers),
-    await aiko.post('/makeups', visit, { 'Idempotency-Key': 'another' }),
+    await aiko.post('/makeups', aVisit('2027-04-02'), {
+      'Idempotency-Key': 'another',
+    }),
     await club.secretary.post('/makeups', visit, headers),
   ];
 

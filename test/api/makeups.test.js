@@ -194,7 +194,10 @@ test('a long list comes in pages, with none lost or doubled', async ({
 }) => {
   await Promise.all(
     Array.from({ length: 53 }, (_, i) =>
-      aiko.post('/makeups', aVisit(`2027-04-0${1 + (i % 3)}`)),
+      aiko.post(
+        '/makeups',
+        aVisit(`2027-04-0${1 + (i % 3)}`, { visitedClub: `Club ${i}` }),
+      ),
     ),
   );
   const first = await aiko.get('/makeups');
