@@ -122,6 +122,7 @@ export default [
   {
     route: 'POST /auth/login',
     access: 'public',
+    noHistory: 'Signing in changes no record',
     page: true,
     query: nextFormSchema,
     body: contactFormSchema,
@@ -143,6 +144,7 @@ export default [
   {
     route: 'POST /auth/code',
     access: 'public',
+    noHistory: 'Signing in changes no record',
     page: true,
     query: nextFormSchema,
     body: codeFormSchema,
@@ -158,6 +160,7 @@ export default [
   {
     route: 'POST /auth/member',
     access: 'public',
+    noHistory: 'Signing in changes no record',
     page: true,
     query: nextFormSchema,
     body: whoFormSchema,

@@ -6,6 +6,7 @@ import committees from './committees.js';
 import documents from './documents.js';
 import events from './events.js';
 import health from './health.js';
+import history from './history.js';
 import hostedSignIn from './hostedSignIn.js';
 import invitations from './invitations.js';
 import leaves from './leaves.js';
@@ -37,6 +38,7 @@ export const routes = [
   committees,
   documents,
   health,
+  history,
   hostedSignIn,
   invitations,
   leaves,

@@ -137,6 +137,7 @@ export async function addFullClub(server, code = 'sakura') {
     spareNotice: await addNotice(club),
     document: await addDocument(club, { title }),
     spareDocument: await addDocument(club),
+    historyEntry: (await club.secretary.get('/history')).items[0],
   });
   const invitation = (await inboxOf(umi)).find(
     ({ eventId }) => eventId === event.id,

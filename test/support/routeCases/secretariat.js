@@ -72,6 +72,14 @@ const cancelling = ({ spareEvent }) => ({
 
 export default {
   'GET /todo': bare,
+  'GET /history': ({ event, member, historyEntry }) => ({
+    query: {
+      eventId: event,
+      memberId: member,
+      partOf: historyEntry,
+      after: historyEntry,
+    },
+  }),
   'PATCH /club': () => ({
     json: {
       name: 'New name',
@@ -161,7 +169,7 @@ export default {
   'GET /events/:id/attendance': on('heldEvent'),
   'PUT /events/:id/attendance': ({ heldEvent, member }) => ({
     params: [heldEvent],
-    json: { records: [{ memberId: member, result: 'absent', exempt: false }] },
+    json: { records: [{ memberId: member, result: 'excused', exempt: false }] },
   }),
   'GET /reports/attendance': () => ({ query: { ...YEAR, format: 'csv' } }),
 
