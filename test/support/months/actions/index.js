@@ -3,6 +3,7 @@ import edits from './edits.js';
 import events from './events.js';
 import mail from './mail.js';
 import members from './members.js';
+import membership from './membership.js';
 import polls from './polls.js';
 import replies from './replies.js';
 import time from './time.js';
@@ -15,6 +16,7 @@ export default {
   ...replies,
   ...polls,
   ...members,
+  ...membership,
   ...committees,
   ...mail,
 };

@@ -109,7 +109,7 @@ export default {
     says: ({ person }) => `${person.name} leaves the club`,
     async run(model, { secretary }, { person }) {
       await endAccess(model, secretary, person, { active: false });
-      Object.assign(person.periods.at(-1), { to: clubDate(model.now) });
+      for (const period of person.periods) period.to ??= clubDate(model.now);
     },
   },
 
@@ -120,7 +120,8 @@ export default {
     async run(model, { secretary }, { person }) {
       await secretary.patch(`/members/${person.id}`, { active: true });
       Object.assign(person, { active: true });
-      person.periods.push({ from: clubDate(model.now), to: null });
+      if (person.kind !== 'staff')
+        person.periods.push({ from: clubDate(model.now), to: null });
     },
   },
 };
