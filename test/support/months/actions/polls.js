@@ -2,12 +2,19 @@ import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { fixDate, marking } from '../../polls.js';
 import { anAudience, nameOfAudience, oneOf } from '../commands.js';
-import { anEvent, anOccasion, hearersOf, isOpen } from '../model.js';
+import { anEvent, anOccasion, hearersOf, hearsOf, isOpen } from '../model.js';
 import { clubTime, DAY, HOUR, hoursAhead, MINUTE } from '../time.js';
 
 const aMark = fc.constantFrom('yes', 'maybe', 'no');
 
 const anUnfixedPoll = oneOf(({ polls }) => polls.filter(({ ended }) => !ended));
+
+// Someone who has since left its committee can no longer open it.
+const aVoter = oneOf((model, { poll }) =>
+  hearersOf(model, poll).filter(person =>
+    hearsOf(model, { ...poll, deadlineAt: model.now }, person),
+  ),
+);
 
 export default {
   createPoll: {
@@ -36,7 +43,7 @@ export default {
     weight: 3,
     given: {
       poll: oneOf(({ polls }) => polls),
-      person: oneOf((model, { poll }) => hearersOf(model, poll)),
+      person: aVoter,
       marks: fc.tuple(aMark, fc.option(aMark)),
     },
     says: ({ poll, person, marks }) =>
