@@ -19,10 +19,16 @@ export const useMemberships = () => useSelector(selectMemberships);
 export const useCan = verb =>
   useSelector(state => selectVerbs(state).includes(verb));
 
-/** Those of these screens, or ways to them, whose `verb` the member has or that need none. */
+/**
+ * Those of these screens, or ways to them, that need no `verb` or one that the member
+ * has, `unless` they also have this other.
+ */
 export function useAllowed(items) {
   const verbs = useSelector(selectVerbs);
-  return items.filter(({ verb }) => !verb || verbs.includes(verb));
+  return items.filter(
+    ({ verb, unless }) =>
+      (!verb || verbs.includes(verb)) && !verbs.includes(unless),
+  );
 }
 
 export const useEnterClub = () =>

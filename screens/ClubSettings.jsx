@@ -1,5 +1,6 @@
 import { clubSettingsSchema } from '../common/schemas/club.js';
 import {
+  ChairFields,
   ClubFields,
   OfficeFields,
   RuleFields,
@@ -23,6 +24,7 @@ function ClubSettings({ navigation }) {
           <ClubFields club={club} />
           <OfficeFields />
           <RuleFields />
+          <ChairFields />
           <SaveSettings />
         </Form>
       )}

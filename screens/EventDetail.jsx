@@ -9,6 +9,7 @@ import {
 import { Screen } from '../components/global/index.js';
 import { Tally } from '../components/Tally/index.js';
 import { useLiveEvent } from '../hooks/events.js';
+import { allows } from '../utils/rights.js';
 
 function EventDetail({ route }) {
   return (
@@ -16,15 +17,12 @@ function EventDetail({ route }) {
       {event => (
         <>
           <EventReply key={event.id} event={event} />
-          {event.tally ? (
-            <Manage event={event} />
-          ) : (
-            <LateChange event={event} />
-          )}
-          {event.tally && <Tally event={event} />}
+          {!allows(event, 'replies.enter') && <LateChange event={event} />}
+          {allows(event, 'events.manage') && <Manage event={event} />}
+          {allows(event, 'tallies.read') && <Tally event={event} />}
           <Agenda text={event.agenda} />
           <EventDocuments event={event} />
-          {event.tally && event.status === 'scheduled' && (
+          {allows(event, 'events.manage') && event.status === 'scheduled' && (
             <CancelEvent event={event} />
           )}
         </>

@@ -14,6 +14,7 @@ import {
 import { EditPreview } from '../components/SeriesPreview/index.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useEvent, useSaveEvent } from '../hooks/events.js';
+import { useFirstAudience } from '../hooks/rights.js';
 import { useWords } from '../hooks/words.js';
 import { blankEvent, eventToForm } from '../utils/eventForm.js';
 import { optionsOf } from '../utils/options.js';
@@ -24,15 +25,18 @@ function EventEditor({ route, navigation }) {
   const { id, date } = route.params ?? {};
   const { t } = useWords();
   const today = useToday();
+  const committeeId = useFirstAudience('events.manage');
   const query = useEvent(id);
   const { save, shown } = useSaveEvent(query.data);
 
   return (
-    <EditorScreen id={id} query={query}>
+    <EditorScreen id={id} query={query} verb="events.manage">
       {event => (
         <Form
           schema={schema}
-          initialValues={event ? eventToForm(event) : blankEvent(today, date)}
+          initialValues={
+            event ? eventToForm(event) : blankEvent(today, committeeId, date)
+          }
           editing={Boolean(event)}
           always={['scope']}
           correctable={schema}

@@ -1,5 +1,9 @@
 import { describePeriod } from '../common/periods.js';
-import { Counts, MeetingResults } from '../components/Attendance/index.js';
+import {
+  Counts,
+  MeetingResults,
+  UnseenMeetings,
+} from '../components/Attendance/index.js';
 import { Hero, Panel, Screen, Text } from '../components/global/index.js';
 import { useMemberHistory } from '../hooks/attendance.js';
 import { useWords } from '../hooks/words.js';
@@ -21,6 +25,7 @@ function MemberAttendance({ route }) {
             </Text>
             <Counts counts={history} color="mist" />
           </Hero>
+          <UnseenMeetings count={history.meetingsUnseen} />
           <Panel>
             <MeetingResults
               meetings={history.meetings}

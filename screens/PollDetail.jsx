@@ -5,12 +5,11 @@ import {
   NotAnswered,
   PollCard,
 } from '../components/PollDetail/index.js';
-import { useCan } from '../hooks/account.js';
 import { useMailHeldSince } from '../hooks/office.js';
 import { useLivePoll } from '../hooks/polls.js';
+import { allows } from '../utils/rights.js';
 
 function PollDetail({ route }) {
-  const canManage = useCan('polls.manage');
   const mailHeldSince = useMailHeldSince();
   return (
     <Screen query={useLivePoll(route.params.id)}>
@@ -20,7 +19,7 @@ function PollDetail({ route }) {
           <PollCard poll={poll} />
           <Ballot key={poll.id} poll={poll} />
           <NotAnswered members={poll.notAnswered} />
-          {canManage && <ManagePoll poll={poll} />}
+          {allows(poll, 'polls.manage') && <ManagePoll poll={poll} />}
         </>
       )}
     </Screen>

@@ -8,6 +8,7 @@ import {
 import { CandidateFields, PollFields } from '../components/PollEditor/index.js';
 import { useToday } from '../hooks/clubTime.js';
 import { usePoll, useSavePoll } from '../hooks/polls.js';
+import { useFirstAudience } from '../hooks/rights.js';
 import { useWords } from '../hooks/words.js';
 import { blankPoll, pollToForm } from '../utils/pollForm.js';
 
@@ -15,14 +16,17 @@ function PollEditor({ route, navigation }) {
   const id = route.params?.id;
   const { t } = useWords();
   const today = useToday();
+  const committeeId = useFirstAudience('polls.manage');
   const save = useSavePoll(id);
 
   return (
-    <EditorScreen id={id} query={usePoll(id)}>
+    <EditorScreen id={id} query={usePoll(id)} verb="polls.manage">
       {poll => (
         <Form
           schema={poll ? pollDetailsSchema : pollSchema}
-          initialValues={poll ? pollToForm(poll) : blankPoll(today)}
+          initialValues={
+            poll ? pollToForm(poll) : blankPoll(today, committeeId)
+          }
           editing={Boolean(poll)}
           correctable={pollDetailsSchema}
           mutation={save}

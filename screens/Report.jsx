@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { UnseenMeetings } from '../components/Attendance/index.js';
 import { ListScreen } from '../components/global/index.js';
 import {
   ClubRate,
@@ -34,7 +35,8 @@ function Report({ route, navigation }) {
       header={
         <>
           <PeriodChoice period={period} onChange={navigation.setParams} />
-          <Unclosed period={period} />
+          <Unclosed ids={query.data?.unclosedIds} />
+          <UnseenMeetings count={query.data?.meetingsUnseen} />
           {query.data && <ClubRate report={query.data} />}
           <ViewChoice
             lists={lists}

@@ -9,18 +9,20 @@ import {
 import { useClub } from '../hooks/account.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useCreateSeries } from '../hooks/events.js';
+import { useFirstAudience } from '../hooks/rights.js';
 import { blankSeries } from '../utils/eventForm.js';
 
 function SeriesEditor({ navigation }) {
   const today = useToday();
   const club = useClub();
+  const committeeId = useFirstAudience('events.manage');
   const create = useCreateSeries();
 
   return (
     <Screen>
       <Form
         schema={seriesSchema}
-        initialValues={blankSeries(today, club)}
+        initialValues={blankSeries(today, committeeId, club)}
         mutation={create}
         onSaved={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
       >

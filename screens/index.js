@@ -10,6 +10,7 @@ export { default as DocumentCategory } from './DocumentCategory.jsx';
 export { default as DocumentDetail } from './DocumentDetail.jsx';
 export { default as DocumentUpload } from './DocumentUpload.jsx';
 export { default as Documents } from './Documents.jsx';
+export { default as Duties } from './Duties.jsx';
 export { default as EventDetail } from './EventDetail.jsx';
 export { default as EventEditor } from './EventEditor.jsx';
 export { default as Home } from './Home.jsx';

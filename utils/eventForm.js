@@ -3,18 +3,18 @@ import { DEFAULT_REMINDERS } from '../common/schemas/events.js';
 import { DEFAULT_INVITE_DAYS } from '../common/schemas/series.js';
 import { fiscalYearOf, shiftDate, wallClockOf } from '../common/time.js';
 
-const blankBasics = {
-  type: 'regular_meeting',
-  committeeId: null,
+const blankBasics = committeeId => ({
+  type: committeeId ? 'committee' : 'regular_meeting',
+  committeeId,
   title: '',
   place: '',
   agenda: '',
-  countsForAttendance: true,
+  countsForAttendance: !committeeId,
   reminderOffsetsHours: DEFAULT_REMINDERS,
-};
+});
 
-export const blankEvent = (today, date = shiftDate(today, 7)) => ({
-  ...blankBasics,
+export const blankEvent = (today, committeeId, date = shiftDate(today, 7)) => ({
+  ...blankBasics(committeeId),
   scope: 'one',
   startsAt: `${date}T12:30`,
   endsAt: `${date}T13:30`,
@@ -22,8 +22,8 @@ export const blankEvent = (today, date = shiftDate(today, 7)) => ({
   inviteAt: '',
 });
 
-export const blankSeries = (today, { fiscalYearStartMonth }) => ({
-  ...blankBasics,
+export const blankSeries = (today, committeeId, { fiscalYearStartMonth }) => ({
+  ...blankBasics(committeeId),
   weekday: 2,
   everyWeeks: 1,
   weeksOfMonth: null,
@@ -39,7 +39,7 @@ export const blankSeries = (today, { fiscalYearStartMonth }) => ({
 export const eventToForm = event => ({
   scope: 'one',
   ...Object.fromEntries(
-    Object.entries(blankBasics).map(([name, blank]) => [
+    Object.entries(blankBasics(null)).map(([name, blank]) => [
       name,
       event[name] ?? blank,
     ]),

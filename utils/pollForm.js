@@ -9,12 +9,12 @@ export const candidateAfter = ({ key, startsAt }) => ({
   startsAt: isDateTime(startsAt) ? shiftWallClock(startsAt, DAY_MINUTES) : '',
 });
 
-export function blankPoll(today) {
+export function blankPoll(today, committeeId) {
   const first = { key: 0, startsAt: `${shiftDate(today, 14)}T18:30` };
   return {
     title: '',
     description: '',
-    committeeId: null,
+    committeeId,
     closesAt: `${shiftDate(today, 7)}T17:00`,
     candidates: [first, candidateAfter(first)],
   };

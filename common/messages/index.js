@@ -7,6 +7,7 @@ import committees from './committees.js';
 import crash from './crash.js';
 import delivery from './delivery.js';
 import documents from './documents.js';
+import duties from './duties.js';
 import events from './events.js';
 import fields from './fields.js';
 import following from './following.js';
@@ -40,6 +41,7 @@ const topics = {
   crash,
   delivery,
   documents,
+  duties,
   events,
   fields,
   following,

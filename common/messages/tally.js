@@ -31,6 +31,7 @@ export default {
       'It goes at once. Members who are exempt, on leave or have turned reminders off are left out.',
     remindNow: 'Remind now',
     reminded: {
+      zero: 'Nobody needed a reminder',
       one: 'Reminding 1 member',
       other: 'Reminding %{count} members',
     },
@@ -107,6 +108,7 @@ export default {
       'すぐに送信します。出席免除・休会中の会員と、再案内を止めている会員には送りません。',
     remindNow: '今すぐ送る',
     reminded: {
+      zero: '再案内の対象者はいませんでした',
       one: '1名に再案内を送ります',
       other: '%{count}名に再案内を送ります',
     },

@@ -16,13 +16,17 @@ function MeetingResults({ meetings, few }) {
 
   return (
     <FirstFew items={meetings} few={few}>
-      {({ id, title, startsAt, result, makeup }) => (
+      {({ id, title, startsAt, result, makeup, unseen }) => (
         <Row
           key={id}
           title={format.fullDay(startsAt)}
           subtitle={title}
           badge={<ResultPill result={makeup ? 'madeUp' : result} />}
-          onPress={() => navigation.navigate('EventDetail', { id })}
+          onPress={
+            unseen
+              ? undefined
+              : () => navigation.navigate('EventDetail', { id })
+          }
         >
           {makeup && (
             <Text>

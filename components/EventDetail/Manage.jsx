@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
+import { allows } from '../../utils/rights.js';
 import { Button } from '../global/index.js';
 
-/** What the secretariat does most with an event. */
+/** What is done most with an event by those who run it. */
 function Manage({ event }) {
   const { t } = useWords();
   const navigation = useNavigation();
@@ -12,13 +13,17 @@ function Manage({ event }) {
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <Button
-        label={t(
-          status === 'held' ? 'events.seeAttendance' : 'events.takeAttendance',
-        )}
-        onPress={() => navigation.navigate('Sheet', { id })}
-        className="shrink grow basis-label"
-      />
+      {allows(event, 'attendance.record') && (
+        <Button
+          label={t(
+            status === 'held'
+              ? 'events.seeAttendance'
+              : 'events.takeAttendance',
+          )}
+          onPress={() => navigation.navigate('Sheet', { id })}
+          className="shrink grow basis-label"
+        />
+      )}
       <Button
         look="outline"
         label={t('events.edit')}

@@ -1,6 +1,7 @@
 import { useFormikContext } from 'formik';
 import { eventTypes } from '../../common/schemas/events.js';
 import { useCommittees } from '../../hooks/committees.js';
+import { useAudienceOptions, useCanClubWide } from '../../hooks/rights.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
 import {
@@ -11,36 +12,45 @@ import {
   ToggleField,
 } from '../global/index.js';
 
+/** A chair's events are all of one type and count for nothing, so they are asked neither. */
 function EventBasics() {
   const { t } = useWords();
   const { values, setValues } = useFormikContext();
   const committees = useCommittees();
+  const clubWide = useCanClubWide('events.manage');
+  const options = useAudienceOptions('events.manage').filter(
+    ({ value }) => value,
+  );
 
   return (
     <Panel padded icon="create-outline" title={t('events.what')}>
-      <ChoiceField
-        name="type"
-        label={t('events.typeLabel')}
-        options={optionsOf(t, 'events.type', eventTypes)}
-        onChange={type =>
-          setValues({
-            ...values,
-            type,
-            committeeId: null,
-            countsForAttendance: type === 'regular_meeting',
-          })
-        }
-      />
+      {clubWide && (
+        <ChoiceField
+          name="type"
+          label={t('events.typeLabel')}
+          options={optionsOf(t, 'events.type', eventTypes)}
+          onChange={type =>
+            setValues({
+              ...values,
+              type,
+              committeeId: null,
+              countsForAttendance: type === 'regular_meeting',
+            })
+          }
+        />
+      )}
       {values.type === 'committee' && (
         <Loaded query={committees}>
-          {all => (
+          {() => (
             <ChoiceField
               name="committeeId"
               label={t('events.committee')}
               hint={t(
-                all.length > 0 ? 'events.committeeHint' : 'events.noCommittees',
+                options.length > 0
+                  ? 'events.committeeHint'
+                  : 'events.noCommittees',
               )}
-              options={all.map(({ id, name }) => ({ value: id, label: name }))}
+              options={options}
             />
           )}
         </Loaded>
@@ -48,7 +58,9 @@ function EventBasics() {
       <TextField name="title" label={t('events.title')} />
       <TextField name="place" label={t('events.place')} />
       <TextField name="agenda" label={t('events.agenda')} multiline />
-      <ToggleField name="countsForAttendance" label={t('events.counts')} />
+      {clubWide && (
+        <ToggleField name="countsForAttendance" label={t('events.counts')} />
+      )}
     </Panel>
   );
 }

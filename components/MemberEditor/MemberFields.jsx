@@ -10,6 +10,7 @@ import {
   TextField,
   ToggleField,
 } from '../global/index.js';
+import DutyFields from './DutyFields.jsx';
 import KindField from './KindField.jsx';
 
 function MemberFields({ member }) {
@@ -53,6 +54,7 @@ function MemberFields({ member }) {
             hint={t('members.exemptHint')}
           />
         )}
+        <DutyFields />
       </Panel>
     </>
   );

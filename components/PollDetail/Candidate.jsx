@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { marks } from '../../common/schemas/polls.js';
-import { useCan } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
 import { markSigns } from '../../utils/polls.js';
 import { CountChoices, Text } from '../global/index.js';
@@ -9,7 +8,6 @@ import Standing from './Standing.jsx';
 
 function Candidate({ poll, status, candidate, mark, disabled, onMark }) {
   const { t, format } = useWords();
-  const canManage = useCan('polls.manage');
   const time = format.dayTime(candidate.startsAt);
 
   return (
@@ -35,7 +33,7 @@ function Candidate({ poll, status, candidate, mark, disabled, onMark }) {
         disabled={disabled}
         onChange={tapped => onMark(tapped === mark ? null : tapped)}
       />
-      {canManage && <CandidateTools poll={poll} candidate={candidate} />}
+      <CandidateTools poll={poll} candidate={candidate} />
     </View>
   );
 }

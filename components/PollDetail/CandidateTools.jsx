@@ -4,15 +4,17 @@ import { marks } from '../../common/schemas/polls.js';
 import { useHasPassed } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
 import { markSigns } from '../../utils/polls.js';
+import { allows } from '../../utils/rights.js';
 import { Button, NameList } from '../global/index.js';
 import FixDate from './FixDate.jsx';
 
-/** What the secretariat can do with a date: see who marked it, and fix it. */
+/** For those who may: who marked a date, and fixing it. */
 function CandidateTools({ poll, candidate }) {
   const { t } = useWords();
   const [showsNames, setShowsNames] = useState(false);
   const passed = useHasPassed(candidate.startsAt);
-  const canFix = poll.status !== 'fixed' && !passed;
+  const canFix =
+    allows(poll, 'polls.manage') && poll.status !== 'fixed' && !passed;
   const hasNames = candidate.marks?.length > 0;
   if (!canFix && !hasNames) return null;
 

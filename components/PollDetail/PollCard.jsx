@@ -23,7 +23,7 @@ function PollCard({ poll }) {
       <HeroLine icon="people-outline">
         {t('polls.turnout', poll.turnout)}
       </HeroLine>
-      {poll.eventId && (
+      {poll.event && (
         <Button
           look="amber"
           icon="calendar-outline"

@@ -1,10 +1,10 @@
-import { useCommitteeOptions } from '../../hooks/committees.js';
+import { useAudienceOptions } from '../../hooks/rights.js';
 import { useWords } from '../../hooks/words.js';
 import { ChoiceField, DateField, Panel, TextField } from '../global/index.js';
 
 function PollFields({ sent }) {
   const { t } = useWords();
-  const audiences = useCommitteeOptions();
+  const audiences = useAudienceOptions('polls.manage');
 
   return (
     <Panel padded icon="create-outline" title={t('events.what')}>

@@ -1,9 +1,11 @@
+import { useCanClubWide } from '../../hooks/rights.js';
 import { useWords } from '../../hooks/words.js';
-import { Banner, Dialog, Problem } from '../global/index.js';
+import { Banner, Dialog, Problem, Text } from '../global/index.js';
 
 /** The frame of a preview, which opens with what will be sent to how many. */
 function PreviewDialog({ title, shown, messages, children }) {
   const { t } = useWords();
+  const clubWide = useCanClubWide('events.manage');
   const sent = messages.map(({ kind, members, events }) =>
     t(`following.sends.${kind}`, {
       members: t('following.members', { count: members }),
@@ -18,6 +20,7 @@ function PreviewDialog({ title, shown, messages, children }) {
         icon="mail-outline"
         text={sent.join('\n') || t('following.sendsNothing')}
       />
+      {!clubWide && <Text color="muted">{t('duties.leftAlone')}</Text>}
       {children}
     </Dialog>
   );

@@ -4,6 +4,7 @@ import { useToday } from '../../hooks/clubTime.js';
 import { useTakesReplies } from '../../hooks/events.js';
 import { useMailHeldSince } from '../../hooks/office.js';
 import { useWords } from '../../hooks/words.js';
+import { allows } from '../../utils/rights.js';
 import { MailHeld, Panel, Text } from '../global/index.js';
 import { WithheldOffer } from '../Invitations/index.js';
 import ReplyExport from './ReplyExport.jsx';
@@ -21,6 +22,7 @@ function Tally({ event }) {
   const { tally } = event;
   const today = useToday();
   const open = useTakesReplies(event);
+  const offers = verb => open && allows(event, verb);
   const mailHeldSince = useMailHeldSince();
   // Chosen once, so that a reply coming in never swaps the list under a finger.
   const [group, setGroup] = useState(
@@ -37,9 +39,11 @@ function Tally({ event }) {
         <View className="gap-2.5 p-3">
           <TallyCounts tally={tally} group={group} onChoose={setGroup} />
           <Text bold>{t('tally.headCount', tally)}</Text>
-          {open && <WithheldOffer event={event} />}
-          {open && <Reminding event={event} />}
-          {open && <Text color="muted">{t('tally.phonedHint')}</Text>}
+          {offers('members.manage') && <WithheldOffer event={event} />}
+          {offers('events.manage') && <Reminding event={event} />}
+          {offers('replies.enter') && (
+            <Text color="muted">{t('tally.phonedHint')}</Text>
+          )}
         </View>
         <SearchableRows key={group} entries={tally[group]}>
           {entry => (
@@ -48,7 +52,7 @@ function Tally({ event }) {
               entry={entry}
               today={today}
               onPress={
-                open && entry.active !== false
+                offers('replies.enter') && entry.active !== false
                   ? enterReplyFor(entry)
                   : undefined
               }
@@ -56,7 +60,7 @@ function Tally({ event }) {
           )}
         </SearchableRows>
       </Panel>
-      <Unreached event={event} />
+      {allows(event, 'events.manage') && <Unreached event={event} />}
       <ReplyExport event={event} />
       {phoned && (
         <PhonedReply

@@ -25,4 +25,12 @@ export default [
     icon: 'briefcase',
     verb: 'club.manage',
   },
+  {
+    name: 'Duties',
+    path: 'duties',
+    title: 'duties.title',
+    icon: 'briefcase',
+    verb: 'tallies.read',
+    unless: 'club.manage',
+  },
 ];

@@ -20,12 +20,14 @@ const pickRoster = page =>
 
 // For each route: words that it `shows` once loaded, what its path's id is `of`,
 // and `steps` to its dialogs and other states, each with the words that follow.
+// It is opened `by` the secretary, unless it names the member.
 const cases = {
   Home: { shows: 'Latest notices' },
   Calendar: { shows: 'Next: ', steps: [[press('Next: '), 'April lunch']] },
   Notices: { shows: 'Unread' },
   Members: { shows: 'Youth' },
   Admin: { shows: 'Review 1 make-up' },
+  Duties: { by: 'member', shows: 'April lunch' },
   MyPage: {
     shows: '100.0%',
     steps: [
@@ -119,7 +121,7 @@ const cases = {
 /** Something for every screen to show. */
 async function fill(club) {
   const { secretary } = club;
-  const member = await club.addMember('Aiko');
+  const member = await club.addMember('Aiko', { duties: ['reports'] });
   await secretary.patch(`/members/${secretary.id}`, { joinedOn: '2015-07-01' });
   await secretary.post('/members', { name: 'Shiro', phone: '090-0000-0001' });
   await secretary.post('/makeups', aVisit('2027-04-01'));
@@ -153,9 +155,13 @@ test('axe finds nothing on any route, or in its dialogs', async ({
   );
 
   const things = await fill(club);
-  const page = await open(club.secretary);
+  const pages = {
+    secretary: await open(club.secretary),
+    member: await open(things.member),
+  };
   for (const { name, path } of routes) {
-    const { of, shows, steps = [] } = cases[name];
+    const { by = 'secretary', of, shows, steps = [] } = cases[name];
+    const page = pages[by];
     await test.step(name, async () => {
       const address = path.replace(/:[^/]+/, () => things[of].id);
       await page.goto(`${server.url}/app/${address}`);

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWords } from '../../hooks/words.js';
+import { DateStamp, FirstFew, Row } from '../global/index.js';
+
+/** The way to each event's replies. */
+function ComingEvents({ events }) {
+  const { t, format } = useWords();
+  const navigation = useNavigation();
+  return (
+    <FirstFew items={events} few={3}>
+      {({ id, title, startsAt }) => (
+        <Row
+          key={id}
+          leading={<DateStamp date={startsAt} />}
+          title={title}
+          subtitle={t('duties.seeReplies', { time: format.time(startsAt) })}
+          onPress={() => navigation.navigate('EventDetail', { id })}
+        />
+      )}
+    </FirstFew>
+  );
+}
+
+export default ComingEvents;

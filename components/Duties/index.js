@@ -1,0 +1,2 @@
+export { default as OwnCommittee } from './OwnCommittee.jsx';
+export { default as Reports } from './Reports.jsx';
