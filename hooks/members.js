@@ -75,7 +75,7 @@ function useAddOnce() {
       facts,
       'alreadyListed',
       ({ members, namesakes }) =>
-        askAbout(tellApart(t, namesakes, members), facts),
+        askAbout(tellApart(words, namesakes, members), facts),
     );
 }
 

@@ -6,7 +6,7 @@ import { useWords } from './words.js';
 
 /** These people, with names that tell the club's namesakes apart. */
 export function useToldApart(people) {
-  const { t } = useWords();
+  const words = useWords();
   const { data: namesakes } = useRead({
     queryKey: ['namesakes'],
     queryFn: getNamesakes,
@@ -14,8 +14,10 @@ export function useToldApart(people) {
   });
   return useMemo(
     () =>
-      people && namesakes?.length ? tellApart(t, namesakes, people) : people,
-    [t, namesakes, people],
+      people && namesakes?.length
+        ? tellApart(words, namesakes, people)
+        : people,
+    [words, namesakes, people],
   );
 }
 

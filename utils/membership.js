@@ -1,4 +1,3 @@
-import { statedPeriods } from '../common/membership.js';
 import { describePeriod } from '../common/periods.js';
 
 const NAMED = 5;
@@ -14,10 +13,16 @@ export function describeDays(words, { from, to, endUnknown }) {
 }
 
 /** Enough about someone on the roster to know them by. */
-export const describePerson = (words, { name, email, phone, periods }) =>
-  [name, describeDays(words, statedPeriods(periods).at(-1)), email ?? phone]
+export function describePerson(
+  words,
+  { name, active, joinedOn, leftOn, email, phone },
+) {
+  const days = { from: joinedOn, to: leftOn, endUnknown: !active };
+  const standing = words.t(active ? 'members.active' : 'members.deactivated');
+  return [`${name} · ${standing}`, describeDays(words, days), email ?? phone]
     .filter(Boolean)
     .join('\n');
+}
 
 /** What a preview says would become of closed sheets, and of the club's rates. */
 export function describeAmendment(words, { meetings, years }) {

@@ -48,13 +48,15 @@ export default {
     kindFromToday:
       'This starts today. For earlier days, use “Correct dates and kinds” on their page.',
     countOf: {
-      honorary: '%{number} honorary',
-      staff: '%{number} office staff',
+      member: { one: '1 member', other: '%{count} members' },
+      honorary: { one: '1 honorary', other: '%{count} honorary' },
+      staff: { one: '1 office staff', other: '%{count} office staff' },
     },
     namesake: {
       name: '%{name} (%{detail})',
       detail: '%{value}',
-      joined: 'joined %{value}',
+      joinedIn: 'joined %{value}',
+      joinedOn: 'joined %{value}',
       number: 'no. %{value}',
     },
     roleLabel: 'Role',
@@ -118,13 +120,15 @@ export default {
     kindFromToday:
       '本日からの変更です。さかのぼるには、会員情報の「在籍期間を訂正」をお使いください。',
     countOf: {
-      honorary: '名誉会員%{number}名',
-      staff: '事務局職員%{number}名',
+      member: { one: '会員1名', other: '会員%{count}名' },
+      honorary: { one: '名誉会員1名', other: '名誉会員%{count}名' },
+      staff: { one: '事務局職員1名', other: '事務局職員%{count}名' },
     },
     namesake: {
       name: '%{name}（%{detail}）',
       detail: '%{value}',
-      joined: '%{value} 入会',
+      joinedIn: '%{value}年入会',
+      joinedOn: '%{value}入会',
       number: '%{value}',
     },
     roleLabel: '権限',

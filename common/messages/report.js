@@ -99,7 +99,7 @@ export default {
     yes: '○',
     atSome: '%{of}回中%{times}回',
     inPart: '%{reason}（%{of}回中%{times}回）',
-    clubShare: 'クラブ出席率への算入：%{counted}回中%{credited}回出席',
+    clubShare: 'クラブ集計：%{counted}回中%{credited}回出席',
     clubSum: '延べ%{counted}名中%{credited}名',
     inactive: '退会',
     columns: {

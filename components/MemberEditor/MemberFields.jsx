@@ -16,6 +16,7 @@ import KindField from './KindField.jsx';
 function MemberFields({ member }) {
   const { t } = useWords();
   const { value: kind } = useFormField('kind');
+  const changesKind = member && kind !== member.kind;
   return (
     <>
       <Panel padded icon="person-outline" title={t('members.profile')}>
@@ -36,10 +37,8 @@ function MemberFields({ member }) {
         <TextField name="phone" label={t('members.phone')} inputMode="tel" />
       </Panel>
       <Panel padded icon="ribbon-outline" title={t('members.membership')}>
-        {(!member || member.active) && <KindField />}
-        {member && kind !== member.kind && (
-          <Banner text={t('members.kindFromToday')} />
-        )}
+        {(member?.active !== false || changesKind) && <KindField />}
+        {changesKind && <Banner text={t('members.kindFromToday')} />}
         <DateField name="joinedOn" label={t('members.joinedOn')} />
         <ChoiceField
           name="role"
@@ -47,7 +46,7 @@ function MemberFields({ member }) {
           hint={t('members.roleHint')}
           options={optionsOf(t, 'members.role', roles)}
         />
-        {kind === 'member' && (
+        {kind !== 'staff' && (
           <ToggleField
             name="exemptFromAttendance"
             label={t('members.exempt')}

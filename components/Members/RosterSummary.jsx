@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { kinds } from '../../common/schemas/members.js';
 import { useWords } from '../../hooks/words.js';
 import { Icon, Tappable, Text } from '../global/index.js';
-
-const UNCOUNTED = ['honorary', 'staff'];
 
 /** How many of each kind are listed, and the way to the committees. */
 function RosterSummary({ people }) {
@@ -11,12 +10,9 @@ function RosterSummary({ people }) {
   const navigation = useNavigation();
   const numberOf = wanted =>
     people.filter(({ kind = 'member' }) => kind === wanted).length;
-  const counts = [
-    t('members.count', { count: numberOf('member') }),
-    ...UNCOUNTED.filter(numberOf).map(kind =>
-      t(`members.countOf.${kind}`, { number: numberOf(kind) }),
-    ),
-  ];
+  const counts = kinds
+    .filter(kind => kind === 'member' || numberOf(kind) > 0)
+    .map(kind => t(`members.countOf.${kind}`, { count: numberOf(kind) }));
   return (
     <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
       <Text aria-live="polite" color="muted" className="shrink">

@@ -23,7 +23,7 @@ function MemberFigures({ member, period }) {
   return (
     <FiguresRow
       title={member.name}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      subtitle={notes.filter(Boolean).join('\n')}
       figures={{ present, absent, madeUp, excused }}
       rateColumn="rate"
       rate={member.rate}

@@ -10,7 +10,7 @@ const WIDTH_FOR_FOUR = 350;
 /** As many to a line as leave their labels whole. */
 function shareOfLine(count, { width, fontScale }) {
   if (fontScale > 1.15) return 'min-w-[50%]';
-  if (count > 4) return 'min-w-[33.3%]';
+  if (count === 3 || count > 4) return 'min-w-[33.3%]';
   return width < WIDTH_FOR_FOUR ? 'min-w-[50%]' : 'min-w-[25%]';
 }
 

@@ -4,12 +4,12 @@ import { groupBy } from './groups.js';
 /** What can tell people apart, the most familiar first. */
 const traits = [
   { by: 'detail', of: ({ kana }) => kana },
-  { by: 'joined', of: ({ joinedOn }) => joinedOn?.slice(0, 4) },
+  { by: 'joinedIn', of: ({ joinedOn }) => joinedOn.slice(0, 4) },
   { by: 'detail', of: ({ position }) => position },
   { by: 'detail', of: ({ committees }) => committees?.[0]?.name },
   { by: 'detail', of: ({ email }) => email },
   { by: 'detail', of: ({ phone }) => phone },
-  { by: 'joined', of: ({ joinedOn }) => joinedOn },
+  { by: 'joinedOn', of: ({ joinedOn }) => joinedOn },
 ];
 
 const allDiffer = values =>

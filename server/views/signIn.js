@@ -25,4 +25,4 @@ export const codeSms = ({ club, member, code, minutes }) => ({
 
 /** Those who share an address may share a name too. */
 export const accountChoices = ({ language }, accounts) =>
-  tellApart(wordsFor(language).t, namesakesAmong(accounts), accounts);
+  tellApart(wordsFor(language), namesakesAmong(accounts), accounts);

@@ -27,8 +27,8 @@ test('namesakes are told apart by the most familiar thing that differs, in files
     'detail rin2@example.org',
     'detail あずま はじめ',
     'detail ひがし はじめ',
-    'joined 2015',
-    'joined 2021',
+    'joinedIn 2015',
+    'joinedIn 2021',
     'number 1',
     'number 2',
   ]);
