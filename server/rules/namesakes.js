@@ -7,8 +7,9 @@ const traits = [
   { by: 'joinedIn', of: ({ joinedOn }) => joinedOn.slice(0, 4) },
   { by: 'detail', of: ({ position }) => position },
   { by: 'detail', of: ({ committees }) => committees?.[0]?.name },
-  { by: 'detail', of: ({ email }) => email },
-  { by: 'detail', of: ({ phone }) => phone },
+  // Not even for the secretariat if hidden, since their lists are printed for others.
+  { by: 'detail', of: ({ email, hideEmail }) => (hideEmail ? null : email) },
+  { by: 'detail', of: ({ phone, hidePhone }) => (hidePhone ? null : phone) },
   { by: 'joinedOn', of: ({ joinedOn }) => joinedOn },
 ];
 

@@ -24,5 +24,7 @@ export const codeSms = ({ club, member, code, minutes }) => ({
 });
 
 /** Those who share an address may share a name too. */
-export const accountChoices = ({ language }, accounts) =>
-  tellApart(wordsFor(language), namesakesAmong(accounts), accounts);
+export function accountChoices({ language }, accounts) {
+  const people = accounts.map(({ email, phone, ...person }) => person);
+  return tellApart(wordsFor(language), namesakesAmong(people), people);
+}
