@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { APP_PATH, APP_SCHEME } from './common/addresses.js';
 import { palette } from './common/palette.js';
+import { RELEASE } from './common/release.js';
 import { FONT_FAMILY } from './constants/theme.js';
 
 const fonts = [
@@ -26,7 +27,7 @@ const firebasePlugins = [
 export default {
   name: 'Tsudoi',
   slug: 'tsudoi',
-  version: '1.0.0',
+  version: RELEASE,
   scheme: APP_SCHEME,
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',

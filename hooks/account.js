@@ -7,7 +7,7 @@ import {
   selectVerbs,
 } from '../redux/clubsSlice.js';
 import { languageChosen } from '../redux/preferencesSlice.js';
-import { savePreferences } from '../services/me.js';
+import { savePreferences } from '../services/account.js';
 import { enterClub, startSignIn } from '../services/signIn.js';
 import { signOut } from '../services/signOut.js';
 

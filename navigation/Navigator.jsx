@@ -5,11 +5,7 @@ import { useSelector } from 'react-redux';
 import { palette } from '../common/palette.js';
 import { useWords } from '../hooks/words.js';
 import { platform } from '../platform/current.js';
-import {
-  readerOf,
-  selectCurrentCode,
-  selectMember,
-} from '../redux/clubsSlice.js';
+import { selectCurrentCode, selectMember } from '../redux/clubsSlice.js';
 import { selectOtherReaderId } from '../redux/mailLinkSlice.js';
 import { queryClientFor } from '../services/queryClients.js';
 import EntranceStack from './EntranceStack.jsx';
@@ -27,7 +23,7 @@ const documentTitle = {
 
 const selectOpenCode = state =>
   selectMember(state) ? selectCurrentCode(state) : null;
-const selectReader = state => readerOf(selectMember(state));
+const selectReader = state => selectMember(state)?.id;
 
 function Navigator() {
   const clubCode = useSelector(selectOpenCode);

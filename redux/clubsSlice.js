@@ -80,5 +80,6 @@ export const selectMemberships = createSelector(selectAccounts, accounts =>
   Object.values(accounts).filter(({ club, member }) => member && !club.isDemo),
 );
 
-/** Who is reading. What was read is theirs only while this stays the same. */
-export const readerOf = member => member && `${member.id} ${member.can}`;
+/** What a member has read is theirs to keep only while this stays the same. */
+export const rightsOf = ({ can, canClubWide, chairOf }) =>
+  JSON.stringify([can, canClubWide, chairOf]);

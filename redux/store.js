@@ -9,8 +9,14 @@ import {
   persistStore,
   REHYDRATE,
 } from 'redux-persist';
+import { RELEASE } from '../common/release.js';
 import { clubsSlice } from './clubsSlice.js';
 import { mailLinkSlice } from './mailLinkSlice.js';
+import {
+  dropOtherReleases,
+  migrateSettings,
+  SETTINGS_VERSION,
+} from './migrations.js';
 import { openedMessageSlice } from './openedMessageSlice.js';
 import { preferencesSlice } from './preferencesSlice.js';
 import { savedReadsSlice } from './savedReadsSlice.js';
@@ -22,12 +28,20 @@ const stored = { version: 1, storage: AsyncStorage, timeout: 0 };
 const settings = {
   ...stored,
   key: 'tsudoi',
+  version: SETTINGS_VERSION,
+  migrate: migrateSettings,
   whitelist: [clubsSlice.name, preferencesSlice.name],
 };
 
 // A row of their own, written between taps: they are large, and may be lost.
 const savedReads = persistReducer(
-  { ...stored, key: 'tsudoi.reads', throttle: 1000 },
+  {
+    ...stored,
+    key: 'tsudoi.reads',
+    throttle: 1000,
+    version: RELEASE,
+    migrate: dropOtherReleases,
+  },
   savedReadsSlice.reducer,
 );
 

@@ -3,7 +3,6 @@ import { platform } from '../platform/current.js';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
 import { ApiError } from './ApiError.js';
-import { forgetClub } from './forgetClub.js';
 import { checkOnline } from './network.js';
 import { bearerOf } from './tokens.js';
 
@@ -12,9 +11,12 @@ const TIMEOUT_MS = 15_000;
 /** One request and its answer. With a `clubCode` of null, it is not signed in. */
 export const apiClient = axios.create({ timeout: TIMEOUT_MS });
 
-// A slow 401 may be about a token that a new sign-in has since replaced.
-const usedCurrentToken = async ({ clubCode, headers }) =>
-  clubCode && headers.getAuthorization() === (await bearerOf(clubCode));
+let hearAnswer = () => {};
+
+/** `listener` gets each of the server's answers, before whoever asked for it. */
+export function watchAnswers(listener) {
+  hearAnswer = listener;
+}
 
 apiClient.interceptors.request.use(async config => {
   const { clubCode = selectCurrentCode(store.getState()) } = config;
@@ -25,12 +27,14 @@ apiClient.interceptors.request.use(async config => {
 });
 
 apiClient.interceptors.response.use(
-  response => response.data,
+  async response => {
+    await hearAnswer(response);
+    return response.data;
+  },
   async error => {
     if (!axios.isAxiosError(error)) throw error;
     const { status, data } = error.response ?? {};
-    if (status === 401 && (await usedCurrentToken(error.config)))
-      await forgetClub(error.config.clubCode);
+    if (error.response) await hearAnswer(error.response);
     throw new ApiError({ ...data, status }, error);
   },
 );

@@ -1,6 +1,6 @@
 import {
   accountsAdopted,
-  readerOf,
+  rightsOf,
   selectAccounts,
   signedOut,
 } from '../redux/clubsSlice.js';
@@ -10,18 +10,23 @@ import {
   restored,
   store,
 } from '../redux/store.js';
-import { dropReads } from './queryClients.js';
+import { dropReads, renewReads } from './queryClients.js';
 
 /** Follows another tab's sign-ins and sign-outs. Each tab keeps to its own club. */
 export async function adoptAccounts() {
   await restored;
   const theirs = selectAccounts(await readStoredSettings());
-  const ended = Object.values(selectAccounts(store.getState()))
-    .filter(
-      ({ club, member }) =>
-        member && readerOf(member) !== readerOf(theirs[club.code]?.member),
-    )
-    .map(({ club }) => club.code);
+  const changedIn = read =>
+    Object.values(selectAccounts(store.getState()))
+      .filter(({ club, member }) => {
+        const other = theirs[club.code]?.member ?? {};
+        return member && read(member) !== read(other);
+      })
+      .map(({ club }) => club.code);
+  const ended = changedIn(({ id }) => id);
+  changedIn(rightsOf)
+    .filter(code => !ended.includes(code))
+    .forEach(renewReads);
 
   // Not written back, or two tabs would answer each other for ever.
   persistor.pause();

@@ -64,6 +64,13 @@ export function queryClientFor(clubCode) {
 export const refreshReads = clubCode =>
   caches.get(clubCode)?.client.invalidateQueries();
 
+/** After a change of rights: the screen in front is read again, and all else forgotten. */
+export function renewReads(clubCode) {
+  caches.get(clubCode)?.client.resetQueries({ type: 'inactive' });
+  store.dispatch(clubReadsDropped(clubCode));
+  refreshReads(clubCode);
+}
+
 /** Forgets what was read of a club, in memory and on the device. */
 export function dropReads(clubCode) {
   const cache = caches.get(clubCode);

@@ -20,14 +20,14 @@ const HAND_OFFS_KEPT = 5;
 const REOPEN_MS = 60 * 60_000;
 
 async function openSession(proof) {
-  const { token, member, club, now } = await http.post(
+  const { token, now, ...account } = await http.post(
     '/auth/session',
     proof,
     anonymously,
   );
-  await saveToken(club.code, token);
+  await saveToken(account.club.code, token);
   store.dispatch(
-    signedIn({ club, member, clock: readClock(now), signedInAt: now }),
+    signedIn({ ...account, clock: readClock(now), signedInAt: now }),
   );
 }
 

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { platform } from '../platform/current.js';
 import { persistor, SETTINGS_KEY } from '../redux/store.js';
+import { followAccounts } from './account.js';
 import { tagCrashReports } from './crashes.js';
 import { catchUp, openMessage, showMessage } from './messages.js';
 import { watchNetwork } from './network.js';
@@ -19,6 +20,7 @@ async function exchangeNews() {
 export function startServices() {
   const { page, pushGateway, watchWakeUps } = platform;
   tagCrashReports();
+  followAccounts();
   exchangeNews();
 
   pushGateway?.onReceive(showMessage);

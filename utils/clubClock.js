@@ -10,6 +10,9 @@ export const readClock = now => ({
     Math.trunc((Date.parse(now) - Date.now()) / SKEW_STEP_MS) * SKEW_STEP_MS,
 });
 
+export const isOutOfStep = ({ skewMs }, serverTime) =>
+  Math.abs(Date.parse(serverTime) - Date.now() - skewMs) > 3 * SKEW_STEP_MS;
+
 /** The time at the club now, written as the server writes it. */
 export function timeOn({ offset, skewMs }) {
   const offsetMs = -Date.parse(`1970-01-01T00:00:00${offset}`);

@@ -6,7 +6,6 @@ import { ownRates } from '../rules/rates.js';
 
 const ofKind = (kind, items) => items.map(item => ({ kind, ...item }));
 
-/** Home also carries the account and the club's clock, so a launch is one request. */
 export async function readHome(db, member, instant) {
   const { club } = db;
   const now = clubTime(club, instant);

@@ -5,10 +5,9 @@ import { lockClub } from '../queries/clubs.js';
 import { insertSession, touchSession } from '../queries/sessions.js';
 import { listContacts } from '../queries/signInAttempts.js';
 import { listSessions, takeGrant } from '../queries/unscoped/sessions.js';
-import { withRights } from '../rights.js';
-import { clubTime } from '../rules/clubTime.js';
 import { accountsOf, isEmail } from '../rules/contacts.js';
 import { DEMO_TOKEN, hashOf, newSecret } from '../rules/secrets.js';
+import { accountOf } from '../views/account.js';
 import { refund, spend } from './rateLimits.js';
 
 /**
@@ -83,5 +82,5 @@ export async function openSession(call, proof) {
     throw new Refusal('signInFailed');
   const token = proof.clubCode ? DEMO_TOKEN : await redeemGrant(call, proof);
   const { member, club } = await authenticate(call, token, now);
-  return { token, member: withRights(member), club, now: clubTime(club, now) };
+  return { token, ...accountOf(member, club, now) };
 }

@@ -15,7 +15,10 @@ export function createApp(parts) {
 
   if (parts.origins.length > 0) {
     app.use(
-      cors({ origin: parts.origins, exposedHeaders: ['Content-Disposition'] }),
+      cors({
+        origin: parts.origins,
+        exposedHeaders: ['Account-Stamp', 'Content-Disposition', 'Date'],
+      }),
     );
   }
   app.use(APP_PATH, pageHeaders(parts), browserApp(parts.appDir));

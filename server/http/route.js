@@ -7,6 +7,7 @@ import { authenticate } from '../actions/sessions.js';
 import { authorize, may, refusalOf, verbs, verbsOf } from '../rights.js';
 import { readClubTime } from '../rules/clubTime.js';
 import { networkOf } from '../rules/network.js';
+import { accountStamp } from '../views/account.js';
 import { bodyReader } from './bodies.js';
 import { pageHeaders } from './headers.js';
 
@@ -34,6 +35,9 @@ const ACCESS = ['public', ...verbs];
 async function admit({ access, on }, writes, req, parts, now) {
   const [, token] = /^Bearer (.+)$/i.exec(req.headers.authorization) ?? [];
   const { id, club, member } = await authenticate(parts, token, now);
+  // Before any refusal, which may be the first sign that the account has changed.
+  req.res.setHeader('Account-Stamp', accountStamp(member, club, now));
+  req.res.setHeader('Date', now.toUTCString());
   if (writes && club.isDemo) throw new Refusal('demo');
   if (!(on ? verbsOf(member).includes(access) : may(member, access)))
     throw refusalOf(access);

@@ -3,12 +3,18 @@ import { readHome } from '../actions/home.js';
 import { savePreferences } from '../queries/me.js';
 import { deleteDevice, saveDevice } from '../queries/sessions.js';
 import { withRights } from '../rights.js';
+import { accountOf } from '../views/account.js';
 
 export default [
   {
     route: 'GET /home',
     access: 'club.use',
     handle: ({ db, member, now }) => readHome(db, member, now),
+  },
+  {
+    route: 'GET /me',
+    access: 'club.use',
+    handle: ({ db, member, now }) => accountOf(member, db.club, now),
   },
   {
     route: 'PATCH /me',

@@ -3,10 +3,10 @@ import { readClock } from '../../utils/clubClock.js';
 
 /** A browser's storage as signing in leaves it. */
 export async function signedInStorage(caller) {
-  const { club, member, now } = await caller.get('/home');
+  const { club, member, stamp, now } = await caller.get('/me');
   const clubs = clubsSlice.reducer(
     undefined,
-    signedIn({ club, member, clock: readClock(now), signedInAt: now }),
+    signedIn({ club, member, stamp, clock: readClock(now), signedInAt: now }),
   );
   const localStorage = [
     { name: `token.${club.code}`, value: caller.token },

@@ -5,6 +5,7 @@ const IN_YEAR = { query: { year: 2026 } };
 export default {
   'POST /auth/signout': bare,
   'GET /home': bare,
+  'GET /me': bare,
   'GET /club': bare,
   'GET /messages': bare,
   'GET /namesakes': bare,

@@ -1,0 +1,56 @@
+import {
+  accountUpdated,
+  rightsOf,
+  selectAccounts,
+} from '../redux/clubsSlice.js';
+import { store } from '../redux/store.js';
+import { isOutOfStep, readClock } from '../utils/clubClock.js';
+import { watchAnswers } from './apiClient.js';
+import { forgetClub } from './forgetClub.js';
+import { editPreferences, getAccount } from './me.js';
+import { refreshReads, renewReads } from './queryClients.js';
+import { bearerOf } from './tokens.js';
+
+const accountAt = code => selectAccounts(store.getState())[code];
+
+const refreshing = new Set();
+
+async function refreshAccount(code) {
+  const { now, ...account } = await getAccount(code);
+  const before = accountAt(code);
+  // Someone else may have signed in meanwhile.
+  if (before.member?.id !== account.member.id) return;
+  store.dispatch(accountUpdated({ ...account, code, clock: readClock(now) }));
+  if (rightsOf(before.member) !== rightsOf(account.member)) renewReads(code);
+  else if (before.stamp !== account.stamp) refreshReads(code);
+}
+
+function refreshIfChanged(code, { 'account-stamp': stamp, date }) {
+  const account = accountAt(code);
+  if (!stamp || !account?.member || refreshing.has(code)) return;
+  if (stamp === account.stamp && !isOutOfStep(account.clock, date)) return;
+  refreshing.add(code);
+  refreshAccount(code)
+    // The next answer tries again.
+    .catch(() => {})
+    .finally(() => refreshing.delete(code));
+}
+
+/** Every answer says whether its account still stands, and whether it has changed. */
+export const followAccounts = () =>
+  watchAnswers(async ({ status, headers, config }) => {
+    const { clubCode } = config;
+    if (!clubCode) return;
+    refreshIfChanged(clubCode, headers);
+    // A slow 401 may be about a token that a new sign-in has since replaced.
+    if (
+      status === 401 &&
+      config.headers.getAuthorization() === (await bearerOf(clubCode))
+    )
+      await forgetClub(clubCode);
+  });
+
+export async function savePreferences(code, preferences) {
+  const member = await editPreferences(code, preferences);
+  store.dispatch(accountUpdated({ code, member }));
+}
