@@ -43,9 +43,14 @@ const byKey = (field, items) =>
 
 const areLists = (field, values) => keyOf(field) && values.every(Array.isArray);
 
-/** The order of a list's items makes no difference. */
+/** The order of a list's items makes no difference, at any depth. */
 export function isSame(field, one, other) {
   if (one === other) return true;
+  if (field?.fields && one && other) {
+    return Object.entries(field.fields).every(([name, inner]) =>
+      isSame(inner, one[name], other[name]),
+    );
+  }
   if (!areLists(field, [one, other]))
     return equal(plain(field, one), plain(field, other));
 

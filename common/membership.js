@@ -36,3 +36,6 @@ export const attends = ({ kind }) => kind !== 'staff';
 
 export const everAttended = person =>
   (person.periods ?? [person]).some(attends);
+
+export const isSecretary = ({ active, role }) =>
+  active && role === 'secretariat';

@@ -13,3 +13,6 @@ export const isWithin = ({ from, to }, date) => from <= date && date <= to;
 
 export const describePeriod = ({ t, format }, { from, to }) =>
   t('formats.span', { start: format.date(from), end: format.date(to) });
+
+export const describeMonths = ({ t, format }, { from, to }) =>
+  t('formats.span', { start: format.month(from), end: format.month(to) });

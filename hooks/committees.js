@@ -1,21 +1,36 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { backedOut } from '../services/ApiError.js';
 import {
   createCommittee,
   deleteCommittee,
   editCommittee,
   getCommittee,
   getCommittees,
+  previewRetirement,
+  restoreCommittee,
+  retireCommittee,
 } from '../services/committees.js';
 import { createOrEdit } from '../utils/forms.js';
+import { describeRetirement } from '../utils/seats.js';
+import { useConfirm } from './dialog.js';
+import { createUnlessDouble } from './doubles.js';
 import { useListed } from './listed.js';
 import { itemsOf, useRead } from './read.js';
 import { useWords } from './words.js';
+import { keyInYear } from './years.js';
 
-export const useCommittees = () =>
+export const useCommittees = year =>
   useRead({
-    queryKey: ['committees'],
-    queryFn: getCommittees,
+    queryKey: keyInYear(['committees'], year),
+    queryFn: () => getCommittees({ year }),
+    select: itemsOf,
+  });
+
+export const useRetiredCommittees = () =>
+  useRead({
+    queryKey: ['committees', 'retired'],
+    queryFn: () => getCommittees({ status: 'retired' }),
     select: itemsOf,
   });
 
@@ -37,17 +52,62 @@ export function useCommitteeFilter() {
   return { options, committeeId: exists ? chosen : null, choose };
 }
 
-export const useCommittee = id =>
+export const useCommittee = (id, year) =>
   useRead({
-    ...useListed(['committees'], id),
-    queryKey: ['committee', id],
-    queryFn: () => getCommittee(id),
+    ...useListed(keyInYear(['committees'], year), id),
+    queryKey: keyInYear(['committee', id], year),
+    queryFn: () => getCommittee(id, year),
     enabled: Boolean(id),
   });
 
-export const useSaveCommittee = id =>
+/** Asks first if the club has another committee of that name. */
+export function useSaveCommittee(id, year) {
+  const { t } = useWords();
+  const confirm = useConfirm();
+  const save = fields =>
+    createOrEdit(id, createCommittee, editCommittee)({ ...fields, year });
+
+  return useMutation({
+    mutationFn: fields =>
+      createUnlessDouble(save, fields, 'committeeExists', async double => {
+        const agreed = await confirm({
+          title: t('errors.committeeExists', double),
+          message: t(
+            double.retired
+              ? 'committees.doubleRetired'
+              : 'committees.doubleMessage',
+          ),
+          action: t('committees.keepBoth'),
+          look: 'warning',
+        });
+        return agreed && (() => save(fields));
+      }),
+    meta: { done: 'general.saved' },
+  });
+}
+
+/** Says first what will happen. */
+export function useRetireCommittee({ id, name }) {
+  const words = useWords();
+  const confirm = useConfirm();
+
+  return useMutation({
+    async mutationFn(when) {
+      const agreed = await confirm({
+        title: words.t('committees.retireQuestion', { name }),
+        message: describeRetirement(words, await previewRetirement(id, when)),
+        action: words.t('committees.retire'),
+      });
+      if (!agreed) throw backedOut();
+      return retireCommittee(id, when);
+    },
+    meta: { done: 'general.saved' },
+  });
+}
+
+export const useRestoreCommittee = () =>
   useMutation({
-    mutationFn: createOrEdit(id, createCommittee, editCommittee),
+    mutationFn: restoreCommittee,
     meta: { done: 'general.saved' },
   });
 

@@ -1,12 +1,13 @@
-import { CommitteeCard } from '../components/Committees/index.js';
-import { Empty, ListScreen, MemberRow } from '../components/global/index.js';
+import { CommitteeCard, SeatRow } from '../components/Committees/index.js';
+import { Empty, ListScreen } from '../components/global/index.js';
 import { useCommittee } from '../hooks/committees.js';
 import { useWords } from '../hooks/words.js';
 import { isGone } from '../utils/failures.js';
 
 function CommitteeDetail({ route }) {
   const { t } = useWords();
-  const query = useCommittee(route.params.id);
+  const { id, year } = route.params;
+  const query = useCommittee(id, year);
   const committee = isGone(query) ? undefined : query.data;
 
   return (
@@ -14,14 +15,10 @@ function CommitteeDetail({ route }) {
       query={query}
       items={committee?.members}
       keyOf={({ memberId }) => memberId}
-      header={committee && <CommitteeCard committee={committee} />}
+      header={committee && <CommitteeCard committee={committee} year={year} />}
       empty={<Empty icon="people-outline" title={t('committees.nobody')} />}
-      renderItem={({ memberId, name, role }) => (
-        <MemberRow
-          id={memberId}
-          name={name}
-          subtitle={t(`committees.role.${role}`)}
-        />
+      renderItem={seat => (
+        <SeatRow seat={seat} role={t(`committees.role.${seat.role}`)} />
       )}
     />
   );

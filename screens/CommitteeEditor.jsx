@@ -6,9 +6,9 @@ import { useCommittee, useSaveCommittee } from '../hooks/committees.js';
 const BLANK = { name: '', members: [] };
 
 function CommitteeEditor({ route, navigation }) {
-  const id = route.params?.id;
-  const query = useCommittee(id);
-  const save = useSaveCommittee(id);
+  const { id, year } = route.params ?? {};
+  const query = useCommittee(id, year);
+  const save = useSaveCommittee(id, year);
   const committee = id ? query.data : BLANK;
 
   return committee ? (
@@ -20,7 +20,7 @@ function CommitteeEditor({ route, navigation }) {
       mutation={save}
       onSaved={() => navigation.goBack()}
     >
-      <CommitteeFields committee={committee} />
+      <CommitteeFields committee={committee} year={year} />
     </Form>
   ) : (
     <Screen>

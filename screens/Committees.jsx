@@ -1,4 +1,11 @@
-import { CommitteeRow } from '../components/Committees/index.js';
+import { useState } from 'react';
+import {
+  CommitteeRow,
+  ManageYears,
+  Officers,
+  RetiredCommittees,
+  YearChoice,
+} from '../components/Committees/index.js';
 import { Button, Empty, ListScreen } from '../components/global/index.js';
 import { useCan } from '../hooks/account.js';
 import { useCommittees } from '../hooks/committees.js';
@@ -6,11 +13,20 @@ import { useWords } from '../hooks/words.js';
 
 function Committees({ navigation }) {
   const { t } = useWords();
+  const [year, setYear] = useState();
   const canManage = useCan('committees.manage');
+  const managesThisYear = canManage && !year;
 
   return (
     <ListScreen
-      query={useCommittees()}
+      query={useCommittees(year)}
+      header={
+        <>
+          {canManage && <ManageYears />}
+          <YearChoice year={year} onChange={setYear} />
+          <Officers year={year} />
+        </>
+      }
       empty={
         <Empty
           icon="git-network-outline"
@@ -18,9 +34,12 @@ function Committees({ navigation }) {
           hint={t('committees.noneHint')}
         />
       }
-      renderItem={committee => <CommitteeRow committee={committee} />}
+      renderItem={committee => (
+        <CommitteeRow committee={committee} year={year} />
+      )}
+      after={managesThisYear && <RetiredCommittees />}
       footer={
-        canManage && (
+        managesThisYear && (
           <Button
             icon="add"
             label={t('committees.new')}

@@ -43,7 +43,7 @@ function EventEditor({ route, navigation }) {
           mutation={save}
           onSaved={saved => navigation.popTo('EventDetail', { id: saved.id })}
         >
-          <EventBasics />
+          <EventBasics event={event} />
           <Panel padded icon="time-outline" title={t('events.when')}>
             <EventTimes invited={Boolean(event?.invitedAt)} />
             <ReminderChoice />

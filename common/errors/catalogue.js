@@ -7,6 +7,7 @@ import members from './members.js';
 import polls from './polls.js';
 import roster from './roster.js';
 import signIn from './signIn.js';
+import years from './years.js';
 
 /** Every refusal by its code: the HTTP status, and its words in each language. */
 export const catalogue = {
@@ -19,4 +20,5 @@ export const catalogue = {
   ...polls,
   ...roster,
   ...signIn,
+  ...years,
 };

@@ -1,6 +1,6 @@
 export default {
   en: {
-    title: 'Committees',
+    title: 'Officers and committees',
     detail: 'Committee',
     new: 'New committee',
     edit: 'Edit committee',
@@ -16,10 +16,32 @@ export default {
     tick: 'Tick its members (%{count} ticked)',
     roleOf: 'Role of %{name}',
     deleteQuestion: 'Delete %{name}?',
-    deleteMessage: 'Its members stay in the club. This cannot be undone.',
+    deleteMessage:
+      'It goes from every year, past ones too, and this cannot be undone. To keep its past, retire it instead.',
+    doubleMessage: 'Two committees with one name look alike in every list.',
+    doubleRetired:
+      'It is retired. You can bring it back with its past, from the end of the list of committees.',
+    keepBoth: 'Keep both',
+    retired: 'Retired committees',
+    retiredOn: 'Retired from %{date}',
+    retire: 'Retire',
+    retireWhen: 'When does %{name} end?',
+    atYearEnd: 'At the end of this year',
+    today: 'Today',
+    retireQuestion: 'Retire %{name}?',
+    will: {
+      retire:
+        'From %{date} it is no longer listed or offered. Its past years, events and papers stay, and you can bring it back.',
+      dropSeats: 'The seats prepared for next year are dropped.',
+      keepComing:
+        'These stay for its last members, and nobody is told. Cancel any that will not take place:',
+      leaveNothing: 'It has no events or open polls from then on.',
+    },
+    restore: 'Bring back',
+    keep: 'Keep it going',
   },
   ja: {
-    title: '委員会一覧',
+    title: '役員・委員会',
     detail: '委員会',
     new: '委員会を追加',
     edit: '委員会を編集',
@@ -35,6 +57,28 @@ export default {
     tick: '委員を選んでください（%{count}名選択中）',
     roleOf: '%{name}さんの役割',
     deleteQuestion: '「%{name}」を削除しますか？',
-    deleteMessage: '所属していた会員は名簿に残ります。元には戻せません。',
+    deleteMessage:
+      '過去の年度からも消え、元には戻せません。記録を残す場合は「廃止」をお使いください。',
+    doubleMessage: '同じ名前の委員会が2つあると、一覧で見分けがつきません。',
+    doubleRetired:
+      'この委員会は廃止されています。委員会一覧の最後から、記録ごと復活できます。',
+    keepBoth: '別の委員会として保存',
+    retired: '廃止した委員会',
+    retiredOn: '%{date}付で廃止',
+    retire: '廃止',
+    retireWhen: '「%{name}」をいつ廃止しますか？',
+    atYearEnd: '今年度限りで廃止',
+    today: '本日付で廃止',
+    retireQuestion: '「%{name}」を廃止しますか？',
+    will: {
+      retire:
+        '%{date}から一覧や選択肢に表示されなくなります。過去の年度の委員・予定・資料は残り、あとで復活もできます。',
+      dropSeats: '次年度用に準備した委員は取り消されます。',
+      keepComing:
+        '次の予定・日程調整は、最後の委員を対象にそのまま残ります。通知は送りません。行わないものは個別に中止してください。',
+      leaveNothing: 'それ以降の予定や日程調整はありません。',
+    },
+    restore: '復活させる',
+    keep: '廃止を取りやめる',
   },
 };

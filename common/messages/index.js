@@ -14,6 +14,7 @@ import following from './following.js';
 import formats from './formats.js';
 import forms from './forms.js';
 import general from './general.js';
+import handover from './handover.js';
 import history from './history/index.js';
 import home from './home.js';
 import leaves from './leaves.js';
@@ -30,6 +31,7 @@ import series from './series.js';
 import signIn from './signIn.js';
 import spreadsheets from './spreadsheets.js';
 import tally from './tally.js';
+import years from './years.js';
 
 // Each topic keeps its English and Japanese side by side.
 const topics = {
@@ -48,6 +50,7 @@ const topics = {
   formats,
   forms,
   general,
+  handover,
   history,
   home,
   leaves,
@@ -64,6 +67,7 @@ const topics = {
   signIn,
   spreadsheets,
   tally,
+  years,
 };
 
 const pick = (entries, language) =>

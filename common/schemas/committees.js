@@ -1,6 +1,7 @@
 import { limits } from '../limits.js';
 import {
   choice,
+  flag,
   id,
   list,
   record,
@@ -23,3 +24,9 @@ export const committeeSchema = yearSchema.shape({
     { max: limits.rosterRows, uniqueBy: ({ memberId }) => memberId },
   ),
 });
+
+export const committeeListSchema = yearSchema.shape({
+  status: choice(['standing', 'retired']).default('standing'),
+});
+
+export const retirementSchema = record({ atYearEnd: flag() });

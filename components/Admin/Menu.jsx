@@ -1,8 +1,10 @@
+import { useMe } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
 import { Panel, Tiles } from '../global/index.js';
 
 function Menu({ pendingMakeups }) {
   const { t } = useWords();
+  const me = useMe();
   return (
     <>
       <Panel icon="calendar-outline" title={t('admin.meetings')}>
@@ -61,6 +63,11 @@ function Menu({ pendingMakeups }) {
               screen: 'Committees',
             },
             {
+              icon: 'ribbon-outline',
+              label: t('years.prepare'),
+              screen: 'NextYear',
+            },
+            {
               icon: 'download-outline',
               label: t('admin.import'),
               screen: 'RosterImport',
@@ -69,6 +76,12 @@ function Menu({ pendingMakeups }) {
               icon: 'settings-outline',
               label: t('admin.settings'),
               screen: 'ClubSettings',
+            },
+            {
+              icon: 'key-outline',
+              label: t('handover.tile'),
+              screen: 'Handover',
+              params: { id: me.id },
             },
           ]}
         />

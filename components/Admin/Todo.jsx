@@ -12,11 +12,13 @@ function Todo({ todo }) {
     meetingsToClose,
     withheldInvitations = [],
     undatedLeavers = [],
+    yearToPrepareFrom,
   } = todo;
   const { t, format } = useWords();
   const navigation = useNavigation();
   const lists = [withheldInvitations, meetingsToClose, undatedLeavers];
-  if (pendingMakeups + lists.flat().length === 0) return null;
+  if (pendingMakeups + lists.flat().length === 0 && !yearToPrepareFrom)
+    return null;
 
   return (
     <Panel icon="flag-outline" title={t('attendance.todo.title')}>
@@ -50,6 +52,14 @@ function Todo({ todo }) {
         )}
       </FirstFew>
       {undatedLeavers.length > 0 && <UndatedLeavers people={undatedLeavers} />}
+      {yearToPrepareFrom && (
+        <Row
+          leading={<DateStamp date={yearToPrepareFrom} />}
+          title={t('years.prepare')}
+          subtitle={t('years.todo', { date: format.date(yearToPrepareFrom) })}
+          onPress={() => navigation.navigate('NextYear')}
+        />
+      )}
     </Panel>
   );
 }

@@ -5,11 +5,10 @@ import { useClub } from '../../hooks/account.js';
 import { useOwnHistory } from '../../hooks/attendance.js';
 import { useToday } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
-import { Loaded, Panel, Text } from '../global/index.js';
+import { Loaded, Panel, Text, YearStepper } from '../global/index.js';
 import Counts from './Counts.jsx';
 import MeetingResults from './MeetingResults.jsx';
 import MonthChart from './MonthChart.jsx';
-import YearStepper from './YearStepper.jsx';
 
 /** The member's own rate, months and meetings, one fiscal year at a time. */
 function OwnAttendance() {

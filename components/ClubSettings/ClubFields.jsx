@@ -2,6 +2,7 @@ import { languages } from '../../common/words.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
 import { ChoiceField, Field, Panel, Text, TextField } from '../global/index.js';
+import PreparedYear from './PreparedYear.jsx';
 
 const MONTHS = Array.from({ length: 12 }, (_, i) => i + 1);
 
@@ -32,6 +33,7 @@ function ClubFields({ club }) {
           label: format.shortMonth(aDayIn(value)),
         }))}
       />
+      <PreparedYear club={club} />
     </Panel>
   );
 }

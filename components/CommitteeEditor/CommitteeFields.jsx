@@ -1,10 +1,14 @@
+import { attends } from '../../common/membership.js';
 import { useFormField } from '../../hooks/forms.js';
 import { useRoster } from '../../hooks/members.js';
 import { useWords } from '../../hooks/words.js';
+import { useSeatsApart, useYear } from '../../hooks/years.js';
 import {
+  Banner,
   ListScreen,
   NobodyFound,
   Panel,
+  PreparedHint,
   SearchBox,
   SubmitButton,
   Text,
@@ -12,29 +16,23 @@ import {
 } from '../global/index.js';
 import SeatChoice from './SeatChoice.jsx';
 
-/** Goes by the saved seats, so that a row stays where it is when it is ticked. */
+/** Goes by the saved seats, so that a row stays where it is when it is ticked. Staff take none. */
 function seatedFirst(people, seats) {
   const places = new Map(seats.map(({ memberId }, i) => [memberId, i]));
   const placeOf = ({ id }) => places.get(id) ?? seats.length;
-  return [...people].sort((a, b) => placeOf(a) - placeOf(b));
+  return people
+    .filter(person => attends(person) || places.has(person.id))
+    .sort((a, b) => placeOf(a) - placeOf(b));
 }
 
-const roleIn = (seats, id) => seats.find(seat => seat.memberId === id)?.role;
-
 /** The committee's name, over the whole roster to tick its members in. */
-function CommitteeFields({ committee }) {
+function CommitteeFields({ committee, year }) {
   const { t } = useWords();
+  const { label } = useYear(year);
   const { query, found = [], search } = useRoster();
   const { value: seats } = useFormField('members', {
     label: t('general.tabs.members'),
-    show: (these, others) =>
-      query.data
-        ?.filter(({ id }) => roleIn(these, id) !== roleIn(others, id))
-        .map(({ id, name }) => {
-          const role = roleIn(these, id);
-          const value = t(role ? `committees.role.${role}` : 'forms.removed');
-          return t('forms.item', { name, value });
-        }),
+    show: useSeatsApart(),
   });
 
   return (
@@ -43,6 +41,11 @@ function CommitteeFields({ committee }) {
       items={seatedFirst(found, committee.members)}
       header={
         <>
+          {year ? (
+            <Banner icon="calendar-outline" text={label} />
+          ) : (
+            <PreparedHint from={committee.nextSeatsOn} />
+          )}
           <Panel padded>
             <TextField name="name" label={t('committees.name')} />
             {committee.id && (

@@ -3,7 +3,7 @@ import { committeeRoles } from '../../common/schemas/committees.js';
 import { useWords } from '../../hooks/words.js';
 import { NameList, Row, Text } from '../global/index.js';
 
-function CommitteeRow({ committee: { id, name, members } }) {
+function CommitteeRow({ committee: { id, name, members }, year }) {
   const { t } = useWords();
   const navigation = useNavigation();
   return (
@@ -14,7 +14,7 @@ function CommitteeRow({ committee: { id, name, members } }) {
         </Text>
       }
       subtitle={members.length === 0 && t('committees.nobody')}
-      onPress={() => navigation.navigate('CommitteeDetail', { id })}
+      onPress={() => navigation.navigate('CommitteeDetail', { id, year })}
     >
       {committeeRoles.map(role => (
         <NameList

@@ -13,7 +13,7 @@ import {
 } from '../global/index.js';
 
 /** A chair's events are all of one type and count for nothing, so they are asked neither. */
-function EventBasics() {
+function EventBasics({ event }) {
   const { t } = useWords();
   const { values, setValues } = useFormikContext();
   const committees = useCommittees();
@@ -21,6 +21,12 @@ function EventBasics() {
   const options = useAudienceOptions('events.manage').filter(
     ({ value }) => value,
   );
+  // A retired committee is offered only for the events that it already has.
+  if (
+    event?.committeeId &&
+    !options.some(({ value }) => value === event.committeeId)
+  )
+    options.push({ value: event.committeeId, label: event.committeeName });
 
   return (
     <Panel padded icon="create-outline" title={t('events.what')}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { attends, everAttended } from '../../common/membership.js';
+import { attends, everAttended, isSecretary } from '../../common/membership.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Panel, Row, Stamp } from '../global/index.js';
 import Leaves from './Leaves.jsx';
@@ -28,6 +28,13 @@ function ManageMember({ member }) {
         label={t('members.edit')}
         onPress={() => navigation.navigate('EditMember', { id })}
       />
+      {isSecretary(member) && (
+        <Button
+          look="outline"
+          label={t('handover.title')}
+          onPress={() => navigation.navigate('Handover', { id })}
+        />
+      )}
     </>
   );
 }

@@ -11,7 +11,9 @@ import {
   ToggleField,
 } from '../global/index.js';
 import DutyFields from './DutyFields.jsx';
+import EmailAgain from './EmailAgain.jsx';
 import KindField from './KindField.jsx';
+import OfficeHint from './OfficeHint.jsx';
 
 function MemberFields({ member }) {
   const { t } = useWords();
@@ -27,6 +29,7 @@ function MemberFields({ member }) {
           hint={t('members.kanaHint')}
         />
         <TextField name="position" label={t('members.position')} />
+        <OfficeHint member={member} />
         <TextField
           name="email"
           label={t('members.email')}
@@ -34,6 +37,7 @@ function MemberFields({ member }) {
           inputMode="email"
           autoCapitalize="none"
         />
+        {member && <EmailAgain member={member} />}
         <TextField name="phone" label={t('members.phone')} inputMode="tel" />
       </Panel>
       <Panel padded icon="ribbon-outline" title={t('members.membership')}>

@@ -11,7 +11,7 @@ const STAY_PUT = { disabled: true };
 /**
  * A screen that is one long list of rows on a white card. `items` default to the
  * query's data, and a paged query reads on as the end comes near, or by a button
- * if that fails.
+ * if that fails. `after` follows the last row, while `footer` stays in view.
  */
 function ListScreen({
   query,
@@ -20,6 +20,7 @@ function ListScreen({
   keyOf = item => item.id,
   header,
   empty,
+  after,
   footer,
   wide,
 }) {
@@ -58,10 +59,11 @@ function ListScreen({
           </View>
         }
         ListFooterComponent={
-          <View className={`pb-3 ${column}`}>
+          <View className={`pb-3 ${after ? 'gap-3 pt-3' : ''} ${column}`}>
             {query.hasNextPage && (
               <ShowMore busy={query.isFetchingNextPage} onPress={readOn} />
             )}
+            {after}
           </View>
         }
         onEndReached={readOn}

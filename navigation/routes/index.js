@@ -4,6 +4,7 @@ import events from './events.js';
 import members from './members.js';
 import notices from './notices.js';
 import polls from './polls.js';
+import years from './years.js';
 
 /**
  * Every screen above the tabs: its `name`, its `path`, the message key of its
@@ -17,4 +18,5 @@ export const stackRoutes = [
   members,
   notices,
   polls,
+  years,
 ].flat();

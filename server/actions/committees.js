@@ -6,11 +6,13 @@ import {
   findCommittee,
   insertCommittees,
   isCommitteeUsed,
+  listCommitteeNames,
   updateCommittee,
 } from '../queries/committees.js';
 import { writeHistory } from '../queries/history.js';
 import { settleEdit } from '../rules/edits.js';
 import { pick } from '../rules/history/entries.js';
+import { committeeKey } from '../rules/roster/committees.js';
 import { changeSeats } from './seats.js';
 
 // Each change locks the club, to take turns with a roster import.
@@ -29,8 +31,16 @@ export async function saveNewCommittees(db, list) {
   return committees;
 }
 
+async function requireNewName(db, { id, name }, { today }) {
+  const double = (await listCommitteeNames(db, today)).find(
+    other => other.id !== id && committeeKey(other.name) === committeeKey(name),
+  );
+  if (double) throw new Refusal('committeeExists', double);
+}
+
 export async function addCommittee(db, { members = [], ...facts }, year) {
   await lockClub(db);
+  if (facts.refuseDoubles) await requireNewName(db, facts, year);
   const [committee] = await saveNewCommittees(db, [facts]);
   await changeSeats(db, year, [{ committeeId: committee.id, seats: members }]);
   return committee;
@@ -40,6 +50,9 @@ export async function changeCommittee(db, id, edit, year) {
   await lockClub(db);
   const before = await findCommittee(db, id, year);
   const { members, ...changes } = settleEdit(committeeSchema, before, edit);
+  if (members && before.retired) throw new Refusal('committeeRetired');
+  if (edit.refuseDoubles && edit.name)
+    await requireNewName(db, { ...edit, id }, year);
   await updateCommittee(db, id, changes);
   const after = pick({ ...before, ...changes }, ['name', 'sortOrder']);
   await writeHistory(db, [

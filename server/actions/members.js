@@ -1,4 +1,5 @@
 import { phoneDigits } from '../../common/folding.js';
+import { isSecretary } from '../../common/membership.js';
 import { Refusal } from '../../common/Refusal.js';
 import { memberSchema } from '../../common/schemas/members.js';
 import { lockClub } from '../queries/clubs.js';
@@ -26,7 +27,7 @@ export async function lockRoster(db) {
 }
 
 export function guardSecretariat(roster) {
-  if (!roster.some(({ active, role }) => active && role === 'secretariat')) {
+  if (!roster.some(isSecretary)) {
     throw new Refusal('lastSecretariat');
   }
   if (exposedSecretariat(roster)) {

@@ -10,21 +10,28 @@ import { clubYear } from '../rules/years.js';
 import { importPreview } from '../views/importPreview.js';
 import { saveNewCommittees } from './committees.js';
 import { saveMembers } from './members.js';
+import { bringBack } from './retirement.js';
 import { changeSeats } from './seats.js';
 
-/** Seats people on committees by name. Those that the club lacks are added last. */
+/** Seats people on committees by name. Those that the club lacks are added last, or brought back. */
 async function addSeats(db, entries, now) {
   const names = [...new Set(entries.flatMap(({ seats }) => seats))];
-  const known = await listCommitteeNames(db);
+  const year = clubYear(db.club, now);
+  const known = await listCommitteeNames(db, year.today);
   const named = (committees, wanted) =>
     committees.find(({ name }) => name === wanted);
   const added = await saveNewCommittees(
     db,
     names.filter(name => !named(known, name)).map(name => ({ name })),
   );
+  await bringBack(
+    db,
+    names.flatMap(name => named(known, name) ?? []),
+    year.today,
+  );
   await changeSeats(
     db,
-    clubYear(db.club, now),
+    year,
     names.map(name => ({
       committeeId: named([...known, ...added], name).id,
       seats: entries
@@ -63,9 +70,8 @@ export async function importRoster(
   now,
 ) {
   const today = clubToday(clubDb.club, now);
-  const committeeNames = (await listCommitteeNames(clubDb)).map(
-    ({ name }) => name,
-  );
+  const committees = await listCommitteeNames(clubDb, today);
+  const committeeNames = committees.map(({ name }) => name);
   const { people, ...reading } = await readRosterInChild(bytes, {
     ...options,
     committeeNames,
@@ -84,7 +90,9 @@ export async function importRoster(
     if (saved) await save(db, entries, now);
     const newCommittees = [
       ...new Set(entries.flatMap(({ seats }) => seats)),
-    ].filter(name => !committeeNames.includes(name));
+    ].filter(
+      name => !committees.some(known => known.name === name && !known.retired),
+    );
     return importPreview({
       ...reading,
       entries,

@@ -8,9 +8,9 @@ import { editedLineup } from '../rules/seats.js';
 /** The club's officers are a lineup like a committee's, whose roles are their offices. */
 export const OFFICERS = null;
 
-async function seatsOn(db, day) {
+async function standingOn(db, day) {
   const lineups = await listLineups(db, day);
-  return new Map(lineups.map(({ committeeId, seats }) => [committeeId, seats]));
+  return new Map(lineups.map(lineup => [lineup.committeeId, lineup]));
 }
 
 async function replaceLineups(db, lineups, period) {
@@ -21,38 +21,66 @@ async function replaceLineups(db, lineups, period) {
     throw new Refusal('notFound');
 }
 
-/** A change starts today, but a committee's first seats also stand for the past. */
-const saveFromToday = (db, { day }, edited, standing) =>
-  replaceLineups(
-    db,
-    edited
-      .filter(({ moves }) => moves.length > 0)
-      .map(({ committeeId, seats }) => {
-        const isFirst = committeeId !== OFFICERS && !standing.has(committeeId);
-        return { committeeId, seats, startsOn: isFirst ? '-infinity' : day };
-      }),
-    { from: day, to: day },
-  );
+const hasMoves = ({ moves }) => moves.length > 0;
+
+/** Dates a lineup from a day, unless it is a committee's first: that stands for the past too. */
+const startingOn =
+  day =>
+  ({ committeeId, seats, standing }) => {
+    const isFirst = committeeId !== OFFICERS && !standing;
+    return { committeeId, seats, startsOn: isFirst ? '-infinity' : day };
+  };
+
+async function correctPast(db, { from, to }, edited) {
+  const changed = edited.filter(hasMoves);
+  const next = shiftDate(to, 1);
+  const following = await standingOn(db, next);
+  // The years after it must not carry on from the correction.
+  const pinned = changed
+    .filter(
+      ({ committeeId }) =>
+        committeeId === OFFICERS || following.has(committeeId),
+    )
+    .map(({ committeeId }) => ({
+      committeeId,
+      seats: following.get(committeeId)?.seats ?? [],
+      startsOn: next,
+    }));
+  await replaceLineups(db, [...changed.map(startingOn(from)), ...pinned], {
+    from,
+    to: next,
+  });
+}
+
+const changeFromToday = (db, { today }, edited) =>
+  replaceLineups(db, edited.filter(hasMoves).map(startingOn(today)), {
+    from: today,
+    to: today,
+  });
 
 /** Saved even if unchanged: that is what prepares a year. */
-async function saveWholeYear(db, { from, to, tense }, edited) {
-  const lineups = edited.map(({ committeeId, seats }) => ({
-    committeeId,
-    seats,
-    startsOn: from,
-  }));
-  if (tense === 'future') return replaceLineups(db, lineups, { from, to });
-
-  // The years after a past one must not carry on from its correction.
-  const next = shiftDate(to, 1);
-  const following = await seatsOn(db, next);
-  const pinned = edited.map(({ committeeId }) => ({
-    committeeId,
-    seats: following.get(committeeId) ?? [],
-    startsOn: next,
-  }));
-  return replaceLineups(db, [...lineups, ...pinned], { from, to: next });
+async function prepare(db, { from, to, today, isNext }, edited) {
+  // After a change of the fiscal month, next year's seats may be dated before it begins.
+  const early = edited.filter(
+    ({ standing }) => isNext && standing?.startsOn < from,
+  );
+  await deleteLineups(
+    db,
+    early.map(({ committeeId }) => committeeId),
+    { from: shiftDate(today, 1), to },
+  );
+  await replaceLineups(
+    db,
+    edited.map(({ committeeId, seats }) => ({
+      committeeId,
+      seats,
+      startsOn: from,
+    })),
+    { from, to },
+  );
 }
+
+const SAVE = { past: correctPast, present: changeFromToday, future: prepare };
 
 /**
  * Changes seats in a `clubYear`, under the club's lock. Each edit is a `committeeId`
@@ -60,15 +88,15 @@ async function saveWholeYear(db, { from, to, tense }, edited) {
  * the edit `keepsOthers`; a null role then vacates a seat.
  */
 export async function changeSeats(db, year, edits) {
-  const standing = await seatsOn(db, year.day);
-  const edited = edits.map(edit => ({
-    committeeId: edit.committeeId,
-    ...editedLineup(standing.get(edit.committeeId) ?? [], edit, year),
-  }));
-  const save = year.tense === 'present' ? saveFromToday : saveWholeYear;
-  await save(db, year, edited, standing);
+  const lineups = await standingOn(db, year.day);
+  const edited = edits.map(({ committeeId, ...edit }) => {
+    const standing = lineups.get(committeeId);
+    const outcome = editedLineup(standing?.seats ?? [], edit, year);
+    return { committeeId, standing, ...outcome };
+  });
+  await SAVE[year.tense](db, year, edited);
 
-  const committees = await listCommitteeNames(db);
+  const committees = await listCommitteeNames(db, year.today);
   await writeHistory(
     db,
     edited.flatMap(({ committeeId, moves }) => {

@@ -50,6 +50,7 @@ export const isSeated = (committeeId, memberId, date) => `exists (
 /** The ids of the committees that someone is chair or vice-chair of, as an array. */
 export const chairedOn = (member, date) => `array(
   select led.committee_id from seats seat join lineups led on led.id = seat.lineup_id
+  join committees run on run.id = led.committee_id and not run.retired @> ${date}
   where seat.member_id = ${member}.id and seat.role in ('chair', 'vice')
     and led.id = ${lineupOn('led.committee_id', date)}
   order by 1)`;

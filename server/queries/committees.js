@@ -1,25 +1,29 @@
 import { lineupOn } from './audience.js';
-import { jsonRows } from './fragments.js';
-import { isListed } from './seats.js';
+import { holdersIn, isRetiredIn, nextSeatsOn } from './seats.js';
+
+const RETIRED_ON =
+  '(select lower(days) from unnest(k.retired) days where upper_inf(days))';
 
 const SELECT_COMMITTEES = `
-  select k.id, k.name, k.sort_order as "sortOrder", ${jsonRows(`
-    select m.id as "memberId", m.name, seat.role
-    from seats seat join members m on m.id = seat.member_id
-    where seat.lineup_id = ${lineupOn('k.id', '$day')} and ${isListed('m')}
-    order by array_position(array['chair', 'vice', 'member'], seat.role), m.sort_key`)} as members
+  select k.id, k.name, k.sort_order as "sortOrder",
+    ${isRetiredIn('k')} as retired, ${RETIRED_ON} as "retiredOn",
+    ${nextSeatsOn('k.id', '$today')} as "nextSeatsOn",
+    ${holdersIn(lineupOn('k.id', '$day'))} as members
   from committees k where k.club_id = $club`;
 
-/** The committees, with their members in a `clubYear`. */
+/** The committees, `retired` or not, with their members in a `clubYear`. */
 export const listCommittees = (db, year) =>
   db.many(`${SELECT_COMMITTEES} order by k.sort_order, k.name`, year);
 
 export const findCommittee = (db, id, year) =>
   db.one(`${SELECT_COMMITTEES} and k.id = $id`, { ...year, id });
 
-export const listCommitteeNames = db =>
+/** Those that are `retired` today come last. */
+export const listCommitteeNames = (db, today) =>
   db.many(
-    'select id, name from committees where club_id = $club order by sort_order, id',
+    `select k.id, k.name, k.retired @> $today::date as retired, ${RETIRED_ON} as "retiredOn"
+     from committees k where k.club_id = $club order by retired, k.sort_order, k.id`,
+    { today },
   );
 
 /** Keeps a committee from being deleted until the transaction ends. */

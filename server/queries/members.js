@@ -3,6 +3,7 @@ import { standingOf } from '../../common/membership.js';
 import { may } from '../rights.js';
 import { lineupsOn } from './audience.js';
 import { jsonRows } from './fragments.js';
+import { isRetiredIn } from './seats.js';
 
 export const languageOf = (member, club) =>
   `coalesce(${member}.language, ${club}.language)`;
@@ -23,7 +24,7 @@ const FROM_SEATS = `
 const SEAT_FIELDS = `
   (select seat.role ${FROM_SEATS} and k.id is null) as position,
   ${jsonRows(`
-    select k.id, k.name, seat.role ${FROM_SEATS} and k.id is not null
+    select k.id, k.name, seat.role ${FROM_SEATS} and not ${isRetiredIn('k')}
     order by k.sort_order, k.name`)} as committees`;
 
 // The demo's visitor is never sent a contact field.
@@ -41,21 +42,21 @@ const seenBy =
   });
 
 /** The roster as this member may see it, with the seats and offices of a `clubYear`. */
-export async function listMembers(db, member, { day }) {
+export async function listMembers(db, member, year) {
   const keepsRoster = may(member, 'members.manage');
   const rows = await db.many(
     `${selectVisible(db.club)} order by m.sort_key, m.id`,
-    { keepsRoster, day },
+    { ...year, keepsRoster },
   );
   return rows.map(seenBy(keepsRoster));
 }
 
-export async function findMember(db, member, id, { day }) {
+export async function findMember(db, member, id, year) {
   const keepsRoster = may(member, 'members.manage');
   return seenBy(keepsRoster)(
     await db.one(`${selectVisible(db.club)} and m.id = $id`, {
+      ...year,
       keepsRoster,
-      day,
       id,
     }),
   );

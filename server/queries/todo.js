@@ -2,6 +2,7 @@ import { MAIL_HELD_SINCE } from './deliveries.js';
 import { jsonRows } from './fragments.js';
 import { KIND_TO_CONFIRM, UNDATED_LEAVERS } from './memberships.js';
 import { WITHHELD_INVITATIONS } from './withheldInvitations.js';
+import { YEAR_TO_PREPARE_FROM } from './years.js';
 
 /** What waits for the secretariat. */
 export const findTodo = (db, now) =>
@@ -11,6 +12,7 @@ export const findTodo = (db, now) =>
        exists (select from events where club_id = $club and starts_at > $now) as "hasComingEvents",
        ${KIND_TO_CONFIRM} as "kindToConfirm", ${UNDATED_LEAVERS} as "undatedLeavers",
        ${MAIL_HELD_SINCE} as "mailHeldSince",
+       ${YEAR_TO_PREPARE_FROM} as "yearToPrepareFrom",
        ${jsonRows(`
          select e.id, e.title, e.starts_at as "startsAt" from events e
          where e.club_id = $club and e.status = 'scheduled'

@@ -13,6 +13,7 @@ import {
   createSeries,
   editEvent,
 } from '../actions/events.js';
+import { refuseRetired } from '../actions/retirement.js';
 import { findEvent, listEvents, listSeries } from '../queries/events.js';
 import { whole } from '../queries/fragments.js';
 import { theDraft, theEvent } from './subjects.js';
@@ -55,6 +56,7 @@ export default [
     body: withDoubleCheck(eventSchema),
     status: 201,
     async handle({ db, member, body, now }) {
+      await refuseRetired(db, body, now);
       const { id } = await createEvent(db, member, body, now);
       return findEvent(db, member, id, now);
     },
@@ -98,6 +100,7 @@ export default [
     body: withDoubleCheck(seriesSchema),
     status: 201,
     async handle({ db, member, body, now }) {
+      await refuseRetired(db, body, now);
       const id = await createSeries(db, member, body, now);
       return { id, events: await listSeries(db, member, id, now) };
     },

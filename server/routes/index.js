@@ -5,6 +5,7 @@ import club from './club.js';
 import committees from './committees.js';
 import documents from './documents.js';
 import events from './events.js';
+import handover from './handover.js';
 import health from './health.js';
 import history from './history.js';
 import hostedSignIn from './hostedSignIn.js';
@@ -20,6 +21,7 @@ import polls from './polls.js';
 import replies from './replies.js';
 import replyPage from './replyPage.js';
 import reports from './reports.js';
+import seats from './seats.js';
 import sessions from './sessions.js';
 import spreadsheets from './spreadsheets.js';
 
@@ -37,6 +39,7 @@ export const routes = [
   club,
   committees,
   documents,
+  handover,
   health,
   history,
   hostedSignIn,
@@ -50,5 +53,6 @@ export const routes = [
   polls,
   replyPage,
   reports,
+  seats,
   sessions,
 ].flat();

@@ -13,6 +13,7 @@ import {
   fixPoll,
   withdrawPoll,
 } from '../actions/polls.js';
+import { refuseRetired } from '../actions/retirement.js';
 import { paged } from '../queries/fragments.js';
 import { findPoll, listPolls } from '../queries/polls.js';
 import { theDraft, thePoll } from './subjects.js';
@@ -48,6 +49,7 @@ export default [
     body: pollSchema,
     status: 201,
     async handle({ db, member, body, now }) {
+      await refuseRetired(db, body, now);
       const poll = await createPoll(db, body, now);
       return findPoll(db, member, poll.id, now);
     },

@@ -12,5 +12,6 @@ export function clubYear(club, now, name) {
   const year = name ?? present;
   const { from, to } = fiscalYearNamed(year, month);
   const tense = ['past', 'present', 'future'][Math.sign(year - present) + 1];
-  return { year, tense, from, to, day: tense === 'present' ? today : to };
+  const day = tense === 'present' ? today : to;
+  return { year, tense, isNext: year === present + 1, from, to, day, today };
 }

@@ -100,6 +100,20 @@ const cases = {
   CommitteeDetail: { of: 'committee', shows: 'Aiko' },
   NewCommittee: { shows: 'Aiko' },
   EditCommittee: { of: 'committee', shows: 'Vice-chair' },
+  NextYear: {
+    shows: 'Youth',
+    steps: [[press('Add an office'), 'More than one person']],
+  },
+  ThisYear: { shows: 'Youth', steps: [[press('Members Aiko'), 'Untick all']] },
+  Handover: {
+    of: 'secretary',
+    shows: 'Aiko',
+    steps: [
+      [press('Aiko', 'checkbox'), 'Predecessor'],
+      [press('Stays', 'radio'), 'Own e-mail'],
+      [press('See what'), 'Hand over to Aiko'],
+    ],
+  },
   NoticeDetail: { of: 'notice', shows: 'Read by' },
   NewNotice: { shows: 'Send now' },
   CorrectNotice: { of: 'notice', shows: 'bulletin.pdf' },
@@ -132,6 +146,7 @@ async function fill(club) {
   await member.put(`/polls/${poll.id}/answers`, marking(poll, 'yes'));
   const document = await addDocument(club);
   return {
+    secretary,
     member,
     event,
     poll,

@@ -111,6 +111,7 @@ export async function addFullClub(server, code = 'sakura') {
   const ids = idsOf({
     member: ben,
     spareMember: await post('/members', { name: 'Chie' }),
+    spareSecretary: await club.addMember('Fumi', { role: 'secretariat' }),
     leave: await post(`/members/${ben.id}/leaves`, {
       from: '2027-06-01',
       to: '2027-06-30',

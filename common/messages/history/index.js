@@ -13,8 +13,10 @@ import poll from './poll.js';
 import reply from './reply.js';
 import roster from './roster.js';
 import seat from './seat.js';
+import secretariat from './secretariat.js';
 import series from './series.js';
 import sheet from './sheet.js';
+import year from './year.js';
 
 // The action `noun.verb` is told by `did[verb]` in the noun's file. Its blanks are
 // `actor`, `member`, `event`, and any key of the entry's `about`, `after` or `before`.
@@ -37,8 +39,10 @@ const nouns = {
   reply,
   roster,
   seat,
+  secretariat,
   series,
   sheet,
+  year,
 };
 
 const inLanguage = language => ({

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { arriveAt } from './club.js';
 import { checkAnswers } from './invariants.js';
+import { standingCommittees } from './model.js';
 import { SECOND } from './time.js';
 
 /**
@@ -28,7 +29,7 @@ export const oneOf = list =>
   });
 
 /** A committee, or null for the whole club. */
-export const anAudience = oneOf(({ committees }) => [null, ...committees]);
+export const anAudience = oneOf(model => [null, ...standingCommittees(model)]);
 
 export const nameOfAudience = committee => committee?.name ?? 'the club';
 

@@ -50,15 +50,24 @@ export const aPerson = member => ({
   periods: [{ from: member.joinedOn, to: null }],
 });
 
-const seatsOn = ({ lineups }, date) =>
+export const standingCommittees = ({ committees }) =>
+  committees.filter(({ retired }) => !retired);
+
+export const seatsOn = ({ lineups }, date) =>
   lineups.findLast(({ from }) => from <= date).seats;
+
+/** These seats stand from a date until any that are prepared for a later one. */
+export function setSeats({ lineups }, from, seats) {
+  lineups.push({ from, seats });
+  lineups.sort((a, b) => a.from.localeCompare(b.from));
+}
 
 /** Gives or takes a seat from today on, and returns those now seated. */
 export function toggleSeat({ now }, committee, person) {
   const from = clubDate(now);
   const seats = new Set(seatsOn(committee, from));
   if (!seats.delete(person)) seats.add(person);
-  committee.lineups.push({ from, seats });
+  setSeats(committee, from, seats);
   return seats;
 }
 

@@ -31,7 +31,10 @@ export default {
 
   'GET /members': () => IN_YEAR,
   'GET /members/:id': ({ member }) => ({ params: [member], ...IN_YEAR }),
-  'GET /committees': () => IN_YEAR,
+  'GET /officers': () => IN_YEAR,
+  'GET /committees': () => ({
+    query: { ...IN_YEAR.query, status: 'standing' },
+  }),
   'GET /committees/:id': ({ committee }) => ({
     params: [committee],
     ...IN_YEAR,

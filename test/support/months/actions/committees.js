@@ -1,16 +1,16 @@
 import { seatsFor } from '../../committees.js';
 import { oneOf } from '../commands.js';
-import { activePeople, toggleSeat } from '../model.js';
+import { activePeople, standingCommittees, toggleSeat } from '../model.js';
 
 export default {
   changeSeat: {
     weight: 4,
     given: {
-      committee: oneOf(({ committees }) => committees),
+      committee: oneOf(standingCommittees),
       person: oneOf(activePeople),
     },
-    says: ({ committee: { name, lineups }, person }) =>
-      `${person.name} ${lineups.at(-1).seats.has(person) ? 'gives up the' : 'takes a'} seat on ${name}`,
+    says: ({ committee, person }) =>
+      `${person.name} takes or gives up a seat on ${committee.name}`,
     run(model, { secretary }, { committee, person }) {
       const seats = [...toggleSeat(model, committee, person)];
       return secretary.patch(`/committees/${committee.id}`, {

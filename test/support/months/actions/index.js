@@ -7,6 +7,7 @@ import membership from './membership.js';
 import polls from './polls.js';
 import replies from './replies.js';
 import time from './time.js';
+import years from './years.js';
 
 /** Everything that can happen in a month, by name. `../commands.js` has their shape. */
 export default {
@@ -18,5 +19,6 @@ export default {
   ...members,
   ...membership,
   ...committees,
+  ...years,
   ...mail,
 };

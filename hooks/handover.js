@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+import { backedOut } from '../services/ApiError.js';
+import { handOver, previewHandover } from '../services/handover.js';
+import { signOut } from '../services/signOut.js';
+import { useClub, useMe } from './account.js';
+import { useConfirm } from './dialog.js';
+import { useWords } from './words.js';
+
+function describe(t, { predecessor, successor }) {
+  const will = (what, who) => t(`handover.will.${what}`, who);
+  const stay = predecessor.email ? 'stay' : 'stayUnreached';
+  return [
+    successor.hasNamesake && will('addNamesake', successor),
+    will('takeOver', successor),
+    successor.formerEmail && will('dropAddress', successor),
+    will(predecessor.active ? stay : 'leave', predecessor),
+    will('signOut', predecessor),
+    will('keepApart', predecessor),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** Says first what will happen. This device is signed out if it was either party's. */
+export function useHandOver(id) {
+  const { t } = useWords();
+  const confirm = useConfirm();
+  const club = useClub();
+  const me = useMe();
+
+  return useMutation({
+    async mutationFn(terms) {
+      const preview = await previewHandover(id, terms);
+      const agreed = await confirm({
+        title: t('handover.question', preview.successor),
+        message: describe(t, preview),
+        action: t('handover.action'),
+      });
+      if (!agreed) throw backedOut();
+      await handOver(id, terms);
+      if ([id, terms.successorId].includes(me.id)) await signOut(club);
+    },
+    meta: { done: 'handover.done' },
+  });
+}
