@@ -1,4 +1,5 @@
 import { Screen } from '../components/global/index.js';
+import { HistoryLink } from '../components/History/index.js';
 import {
   Contact,
   ManageMember,
@@ -20,6 +21,7 @@ function MemberDetail({ route }) {
           <Contact member={member} />
           <Seats committees={member.committees} />
           {canManage && <ManageMember member={member} />}
+          <HistoryLink screen="MemberHistory" params={{ memberId: id }} />
         </>
       )}
     </Screen>

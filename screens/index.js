@@ -14,6 +14,7 @@ export { default as Duties } from './Duties.jsx';
 export { default as EventDetail } from './EventDetail.jsx';
 export { default as EventEditor } from './EventEditor.jsx';
 export { default as Handover } from './Handover.jsx';
+export { default as History } from './History.jsx';
 export { default as Home } from './Home.jsx';
 export { default as MakeupApprovals } from './MakeupApprovals.jsx';
 export { default as MakeupEntry } from './MakeupEntry.jsx';

@@ -1,6 +1,7 @@
 import account from './account.js';
 import attendance from './attendance.js';
 import events from './events.js';
+import history from './history.js';
 import members from './members.js';
 import notices from './notices.js';
 import polls from './polls.js';
@@ -15,6 +16,7 @@ export const stackRoutes = [
   account,
   attendance,
   events,
+  history,
   members,
   notices,
   polls,

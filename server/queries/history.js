@@ -3,10 +3,12 @@ import { isDeepStrictEqual } from 'node:util';
 const EXCERPT_LENGTH = 260;
 const CONTEXT = 30;
 
-function sharedLength(text, other, indexOf) {
+const fromStart = (text, n) => text.charCodeAt(n);
+const fromEnd = (text, n) => text.charCodeAt(text.length - 1 - n);
+
+function sharedLength(text, other, codeAt) {
   let n = 0;
-  while (n < text.length && text.at(indexOf(n)) === other?.at(indexOf(n)))
-    n += 1;
+  while (other && codeAt(text, n) === codeAt(other, n)) n += 1;
   return n;
 }
 
@@ -14,11 +16,8 @@ function sharedLength(text, other, indexOf) {
 function excerpt(text, other) {
   if (typeof text !== 'string') return text;
   if (Math.max(text.length, other?.length ?? 0) <= EXCERPT_LENGTH) return text;
-  const from = sharedLength(text, other, n => n);
-  const to = Math.max(
-    from,
-    text.length - sharedLength(text, other, n => -n - 1),
-  );
+  const from = sharedLength(text, other, fromStart);
+  const to = Math.max(from, text.length - sharedLength(text, other, fromEnd));
   const start = Math.max(0, from - CONTEXT);
   const end = Math.min(to + CONTEXT, start + EXCERPT_LENGTH);
   // PostgreSQL refuses half of a character.

@@ -77,6 +77,10 @@ const cases = {
       [press('Add leave'), 'Last day'],
     ],
   },
+  History: { shows: 'sent the notice' },
+  HistoryParts: { of: 'entry', shows: 'on the committee' },
+  MemberHistory: { of: 'member', shows: 'to the roster' },
+  EventHistory: { of: 'held', shows: 'closed “Meeting of' },
   ManageMembers: { shows: 'Aiko' },
   NewMember: { shows: 'Position' },
   EditMember: {
@@ -153,6 +157,7 @@ async function fill(club) {
     document,
     category: { id: document.category },
     committee: await addCommittee(club, 'Youth', [member]),
+    entry: (await secretary.get('/history')).items[0],
     held: await hold(club, '2027-03-30', { present: [secretary] }),
     notice: await addNotice(club, { attachmentIds: [document.id] }),
   };
