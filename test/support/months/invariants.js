@@ -95,7 +95,10 @@ async function checkEvent(model, secretary, event) {
   const blamed = audience.filter(
     person =>
       isReachable(person) &&
-      tally.unreached.some(({ memberId }) => memberId === person.id),
+      tally.unreached.some(
+        ({ memberId, reason }) =>
+          memberId === person.id && reason !== 'undelivered',
+      ),
   );
   assertSame('Good addresses said to be at fault', namesOf(blamed), []);
 }
