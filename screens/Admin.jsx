@@ -5,7 +5,6 @@ import {
   Todo,
 } from '../components/Admin/index.js';
 import { Loaded, MailHeld, Screen } from '../components/global/index.js';
-import { HistoryLink } from '../components/History/index.js';
 import { useTodo } from '../hooks/attendance.js';
 import { useMailHeldSince } from '../hooks/office.js';
 
@@ -25,7 +24,6 @@ function Admin() {
         )}
       </Loaded>
       <Menu pendingMakeups={todo.data?.pendingMakeups} />
-      <HistoryLink screen="History" />
     </Screen>
   );
 }

@@ -32,7 +32,8 @@ export function describeEntry(words, entry) {
     typeof fields[name] === 'string'
       ? { name, label: fields[name] }
       : { name, ...fields[name] };
-  const show = (name, value) => describeValue(reading, fieldOf(name), value);
+  const show = (name, value, manner) =>
+    describeValue({ ...reading, ...manner }, fieldOf(name), value);
 
   function fillBlank(_, name) {
     if (name === 'actor')
@@ -73,7 +74,10 @@ export function describeEntry(words, entry) {
     facts: (isChange ? [] : untold)
       .filter(field => isWorthListing(field, side[field.name]))
       .map(({ name, label }) =>
-        t('history.fact', { label, value: show(name, side[name]) }),
+        t('history.fact', {
+          label,
+          value: show(name, side[name], { alone: true }),
+        }),
       ),
   };
 }

@@ -1,25 +1,25 @@
 import { isDate, isDateTime } from '../common/schemas/fields.js';
 
-// A value is worded by a `reading`: the `words`, and what the entry has `named`.
+// A value is worded by a `reading`: the `words`, what the entry has `named`, and
+// whether it stands `alone`, where it needs no quotes.
 
-const nameIn = ({ named }, wanted) =>
-  named.find(({ id }) => id === wanted)?.name;
+const findIn = ({ named }, wanted) => named.find(({ id }) => id === wanted);
 
 export function personIn(reading, id) {
-  const name = nameIn(reading, id);
-  return reading.words.t(name ? 'history.person' : 'history.deletedPerson', {
-    name,
-  });
+  const { t } = reading.words;
+  const person = findIn(reading, id);
+  if (!person) return t('history.deletedPerson');
+  return t(person.erased ? 'history.erasedPerson' : 'history.person', person);
 }
 
 function describeItem(reading, { name, values, count }, value) {
   const { t, format } = reading.words;
-  const quoted = text => t('history.quoted', { text });
+  const quoted = text => (reading.alone ? text : t('history.quoted', { text }));
 
   if (/memberIds?$/i.test(name)) return personIn(reading, value);
   if (/Ids?$/.test(name)) {
-    const found = nameIn(reading, value);
-    return found ? quoted(found) : t('history.deletedThing');
+    const found = findIn(reading, value);
+    return found ? quoted(found.name) : t('history.deletedThing');
   }
   if (name.endsWith('At') && isDateTime(value))
     return format.fullDayTime(value);

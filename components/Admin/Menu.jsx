@@ -73,6 +73,11 @@ function Menu({ pendingMakeups }) {
               screen: 'RosterImport',
             },
             {
+              icon: 'time-outline',
+              label: t('history.title'),
+              screen: 'History',
+            },
+            {
               icon: 'settings-outline',
               label: t('admin.settings'),
               screen: 'ClubSettings',

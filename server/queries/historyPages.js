@@ -14,16 +14,16 @@ const idsIn = entry => `array[${entry}.actor_id, ${entry}.member_id] || array(
 const namedIn = entry =>
   jsonRows(`
     with wanted as (select ${idsIn(entry)} as ids)
-    select id, ${nameOf('m')} as name from members m, wanted where club_id = $club and id = any(ids)
+    select id, ${nameOf('m')} as name, erased from members m, wanted where club_id = $club and id = any(ids)
     union all
-    select member_id, before ->> 'name' from history, wanted
+    select member_id, before ->> 'name', false from history, wanted
     where club_id = $club and member_id = any(ids) and action = 'member.delete' and before ? 'name'
     union all
-    select id, name from committees, wanted where club_id = $club and id = any(ids)
+    select id, name, false from committees, wanted where club_id = $club and id = any(ids)
     union all
-    select id, title from documents, wanted where club_id = $club and id = any(ids)
+    select id, title, false from documents, wanted where club_id = $club and id = any(ids)
     union all
-    select id, title from events, wanted where club_id = $club and id = any(ids)`);
+    select id, title, false from events, wanted where club_id = $club and id = any(ids)`);
 
 const fieldsOf = entry => `
   ${entry}.id, ${entry}.at, ${entry}.actor_id as "actorId", ${entry}.action,
