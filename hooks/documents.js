@@ -1,16 +1,22 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { describeAudience } from '../common/audienceWords.js';
+import { backedOut } from '../services/ApiError.js';
 import {
   deleteDocument,
+  editDocument,
   getDocument,
   getDocumentCategories,
   getDocuments,
+  previewDocumentEdit,
   openDocument,
   pickDocument,
   uploadDocument,
 } from '../services/documents.js';
 import { isKept } from '../services/files.js';
+import { useConfirm } from './dialog.js';
 import { itemsOf, usePages, useRead } from './read.js';
+import { useWords } from './words.js';
 
 export const useDocumentCategories = () =>
   useRead({
@@ -66,10 +72,43 @@ export function useUploading(send, done) {
 
 export const useUploadDocument = () =>
   useUploading(
-    ({ files: [file], ...fields }, onProgress) =>
-      uploadDocument(file, fields, onProgress),
+    ({ files: [file], place, ...fields }, onProgress) =>
+      uploadDocument(file, { ...fields, ...place }, onProgress),
     'documents.uploaded',
   );
+
+/** A move first says who can open the document now, and who will then. */
+export function useEditDocument(id) {
+  const words = useWords();
+  const { t } = words;
+  const confirm = useConfirm();
+
+  const readers = (when, audience) =>
+    t(`documents.move.${when}`, {
+      name: describeAudience(words, 'documents', audience),
+      people: t('documents.move.people', { count: audience.members }),
+    });
+  const agreesTo = ({ before, after }) =>
+    confirm({
+      title: t('documents.move.question'),
+      message: [
+        readers('before', before),
+        readers('after', after),
+        t('documents.move.message'),
+      ].join('\n\n'),
+      action: t('documents.move.confirm'),
+      look: 'solid',
+    });
+
+  return useMutation({
+    async mutationFn(edit) {
+      if (edit.place && !(await agreesTo(await previewDocumentEdit(id, edit))))
+        throw backedOut();
+      return editDocument(id, edit);
+    },
+    meta: { done: 'general.saved' },
+  });
+}
 
 export const useDeleteDocument = () =>
   useMutation({

@@ -1,16 +1,27 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { describeAudience } from '../common/audienceWords.js';
+import { canKeepFiles } from '../common/schemas/announcements.js';
+import { kindOfAudience } from '../common/schemas/audience.js';
 import {
   getNotice,
   getNotices,
+  getReach,
   getYetToRead,
   markRead,
   saveNotice,
   withdrawNotice,
 } from '../services/notices.js';
+import { UNCHOSEN } from '../utils/audienceForm.js';
 import { useClub } from './account.js';
+import { useAudienceWords } from './audience.js';
+import { useAsk } from './dialog.js';
 import { useUploading } from './documents.js';
 import { itemsOf, useOnline, usePages, useRead } from './read.js';
+import { useWords } from './words.js';
+
+// Replies come in while a notice is being written.
+const REACH_REFRESH_MS = 10_000;
 
 export const useNotices = () =>
   usePages({ queryKey: ['notices'], getPage: getNotices });
@@ -45,14 +56,80 @@ export const useYetToRead = id =>
     select: itemsOf,
   });
 
+/**
+ * Whom a draft goes `to`, or else a sent `notice`: the kind of `audience`, its `name`
+ * and, once that is known, its `count`.
+ */
+export function useRecipients(to, notice) {
+  const words = useWords();
+  const nameOf = useAudienceWords('notices', to);
+  const { data: reach } = useRead({
+    queryKey: ['reach', to],
+    queryFn: () => getReach(to),
+    enabled: !notice && to.eventId !== UNCHOSEN,
+    refetchInterval: REACH_REFRESH_MS,
+  });
+  return notice
+    ? {
+        audience: notice.audience,
+        name: describeAudience(words, 'notices', notice),
+        count: notice.readership.members,
+      }
+    : { audience: kindOfAudience(to), name: nameOf(to), count: reach?.members };
+}
+
+const sentTo = to =>
+  kindOfAudience(to) === 'club' ? 'notices.toClub.sent' : 'notices.toSome.sent';
+
 export const useSaveNotice = id =>
   useUploading(
     (notice, onProgress) => saveNotice({ id, ...notice }, onProgress),
-    notice => (id || notice.id ? 'general.saved' : 'notices.sent'),
+    notice => (id || notice.id ? 'general.saved' : sentTo(notice.to)),
   );
 
-export const useWithdrawNotice = () =>
+export const useWithdrawNotice = id =>
   useMutation({
-    mutationFn: withdrawNotice,
+    mutationFn: choice => withdrawNotice(id, choice),
     meta: { done: 'notices.withdrawn' },
   });
+
+/**
+ * `askToKeep(deed, notice, files)` resolves to whether files that are leaving a notice
+ * stay in Documents, or to undefined if the member backs out.
+ */
+export function useKeepQuestion() {
+  const words = useWords();
+  const { t } = words;
+  const ask = useAsk();
+
+  return (deed, notice, files) => {
+    const count = files.length;
+    const keep = { value: true, label: t(`notices.${deed}.keep`, { count }) };
+    const drop = {
+      value: false,
+      label: t(`notices.${deed}.drop`, { count }),
+      look: 'absent',
+    };
+    const canKeep = canKeepFiles(notice);
+    return ask({
+      title: t(`notices.${deed}.question`),
+      message: [
+        t(`notices.${deed}.message`),
+        files
+          .map(({ title, category }) =>
+            t('notices.listedUnder', {
+              title,
+              category: t(`documents.categories.${category}`),
+            }),
+          )
+          .join('\n'),
+        canKeep
+          ? t('notices.keptFor', {
+              name: describeAudience(words, 'documents', notice),
+            })
+          : t('errors.nowhereToKeep'),
+      ].join('\n\n'),
+      choices: canKeep ? [keep, drop] : [drop],
+    });
+  };
+}

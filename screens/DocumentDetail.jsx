@@ -1,14 +1,12 @@
-import { DocumentHero } from '../components/Documents/index.js';
-import { Button, ConfirmButton, Screen } from '../components/global/index.js';
-import { useCan } from '../hooks/account.js';
-import { useDeleteDocument, useDocument } from '../hooks/documents.js';
+import { DocumentHero, ManageDocument } from '../components/Documents/index.js';
+import { Button, Screen } from '../components/global/index.js';
+import { useDocument } from '../hooks/documents.js';
 import { useWords } from '../hooks/words.js';
+import { allows } from '../utils/rights.js';
 
 function DocumentDetail({ route, navigation }) {
   const { id } = route.params;
   const { t } = useWords();
-  const canManage = useCan('documents.manage');
-  const remove = useDeleteDocument();
 
   return (
     <Screen query={useDocument(id)}>
@@ -24,17 +22,7 @@ function DocumentDetail({ route, navigation }) {
               }
             />
           )}
-          {canManage && (
-            <ConfirmButton
-              label={t('general.delete')}
-              question={t('documents.deleteQuestion')}
-              message={t('documents.deleteMessage')}
-              busy={remove.isPending}
-              onConfirm={() =>
-                remove.mutate(id, { onSuccess: () => navigation.goBack() })
-              }
-            />
-          )}
+          {allows(document, 'documents.manage') && <ManageDocument id={id} />}
         </>
       )}
     </Screen>

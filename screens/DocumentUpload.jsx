@@ -1,30 +1,28 @@
-import {
-  DocumentFields,
-  UploadProgress,
-} from '../components/Documents/index.js';
+import { UploadFields, UploadProgress } from '../components/Documents/index.js';
 import { Form, Screen, SubmitButton } from '../components/global/index.js';
+import { useStartingAudience } from '../hooks/audience.js';
 import { useUploadDocument } from '../hooks/documents.js';
 import { useWords } from '../hooks/words.js';
-import { blankDocument, documentFormSchema } from '../utils/documentForm.js';
+import { blankDocument, uploadFormSchema } from '../utils/documentForm.js';
 
-function DocumentUpload({ route, navigation }) {
-  const eventId = route.params?.eventId;
+function DocumentUpload({ navigation }) {
+  const place = useStartingAudience('documents.manage');
   const { t } = useWords();
   const upload = useUploadDocument();
 
   return (
     <Screen>
       <Form
-        schema={documentFormSchema}
-        initialValues={blankDocument(eventId)}
+        schema={uploadFormSchema}
+        initialValues={blankDocument(place)}
         mutation={upload}
-        onSaved={() =>
+        onSaved={({ eventId }) =>
           eventId
             ? navigation.popTo('EventDetail', { id: eventId })
             : navigation.popTo('Documents')
         }
       >
-        <DocumentFields forEvent={Boolean(eventId)} />
+        <UploadFields />
         <UploadProgress progress={upload.progress} />
         <SubmitButton
           icon="cloud-upload-outline"

@@ -9,6 +9,7 @@ import {
 import {
   Account,
   CalendarFeed,
+  ContactSharing,
   DemoBanner,
 } from '../components/MyPage/index.js';
 import { NotificationSettings } from '../components/Notifications/index.js';
@@ -33,6 +34,7 @@ function MyPage() {
       </Hero>
       {attends && <OwnAttendance />}
       <NotificationSettings />
+      <ContactSharing />
       <CalendarFeed />
       <Panel padded icon="language-outline" title={t('general.language')}>
         <LanguageChoice />

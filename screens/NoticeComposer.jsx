@@ -4,33 +4,45 @@ import {
   Form,
   SubmitButton,
 } from '../components/global/index.js';
-import { NoticeFields, SendButton } from '../components/Notices/index.js';
+import {
+  NoticeFields,
+  Recipients,
+  SendButton,
+} from '../components/Notices/index.js';
+import { useStartingAudience } from '../hooks/audience.js';
 import { useNotice, useSaveNotice } from '../hooks/notices.js';
-import { noticeFormSchema, noticeToForm } from '../utils/noticeForm.js';
+import {
+  blankNotice,
+  correctionFormSchema,
+  noticeFormSchema,
+  noticeToForm,
+} from '../utils/noticeForm.js';
 
 function NoticeComposer({ route, navigation }) {
   const id = route.params?.id;
+  const to = useStartingAudience('notices.manage');
   const save = useSaveNotice(id);
 
   return (
-    <EditorScreen id={id} query={useNotice(id)}>
+    <EditorScreen id={id} query={useNotice(id)} verb="notices.manage">
       {notice => (
         <Form
-          schema={noticeFormSchema}
-          initialValues={noticeToForm(notice)}
+          schema={notice ? correctionFormSchema : noticeFormSchema}
+          initialValues={notice ? noticeToForm(notice) : blankNotice(to)}
           editing={Boolean(notice)}
-          correctable={noticeFormSchema}
+          correctable={correctionFormSchema}
           mutation={save}
           onSaved={saved => navigation.popTo('NoticeDetail', { id: saved.id })}
         >
           {({ values }) => (
             <>
-              <NoticeFields correcting={Boolean(notice)} />
+              <Recipients notice={notice} />
+              <NoticeFields notice={notice} />
               <UploadProgress progress={save.progress} />
               {notice && !values.notifyAgain ? (
                 <SubmitButton />
               ) : (
-                <SendButton />
+                <SendButton notice={notice} />
               )}
             </>
           )}

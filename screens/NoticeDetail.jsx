@@ -4,6 +4,7 @@ import { ManageNotice, NoticeText } from '../components/Notices/index.js';
 import { useOpenedNotice } from '../hooks/notices.js';
 import { useMailHeldSince } from '../hooks/office.js';
 import { useWords } from '../hooks/words.js';
+import { allows } from '../utils/rights.js';
 
 function NoticeDetail({ route }) {
   const { t } = useWords();
@@ -18,7 +19,7 @@ function NoticeDetail({ route }) {
             title={t('notices.attachments')}
             documents={notice.attachments}
           />
-          {notice.readership && <ManageNotice notice={notice} />}
+          {allows(notice, 'notices.manage') && <ManageNotice notice={notice} />}
         </>
       )}
     </Screen>

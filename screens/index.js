@@ -8,6 +8,7 @@ export { default as CommitteeEditor } from './CommitteeEditor.jsx';
 export { default as Committees } from './Committees.jsx';
 export { default as DocumentCategory } from './DocumentCategory.jsx';
 export { default as DocumentDetail } from './DocumentDetail.jsx';
+export { default as DocumentEditor } from './DocumentEditor.jsx';
 export { default as DocumentUpload } from './DocumentUpload.jsx';
 export { default as Documents } from './Documents.jsx';
 export { default as Duties } from './Duties.jsx';

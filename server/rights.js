@@ -15,6 +15,7 @@ const grants = [
       'comments.read',
       'committees.manage',
       'committees.seeAll',
+      'contacts.seeAll',
       'door.keep',
       'documents.manage',
       'events.manage',

@@ -7,9 +7,12 @@ export const getNotices = after =>
   http.get('/announcements', { params: { after } });
 export const getNotice = id => http.get(`/announcements/${id}`);
 export const getYetToRead = id => http.get(`/announcements/${id}/unread`);
+export const getReach = params =>
+  http.get('/announcement-audience', { params });
 export const markRead = id =>
   http.post(`/announcements/${id}/read`, undefined, repeatable);
-export const withdrawNotice = id => http.delete(`/announcements/${id}`);
+export const withdrawNotice = (id, params) =>
+  http.delete(`/announcements/${id}`, { params });
 
 // A second try reuses the files that arrived, each by its place on the device.
 const arrived = new Map();
@@ -45,8 +48,8 @@ async function withAttachmentIds({ files, category, ...words }, onProgress) {
 }
 
 /** Uploads the new files one by one, then sends the notice, or with an `id` corrects it. */
-export async function saveNotice({ id, was, ...fields }, onProgress) {
-  const notice = await withAttachmentIds(fields, onProgress);
+export async function saveNotice({ id, was, to, ...fields }, onProgress) {
+  const notice = await withAttachmentIds({ ...to, ...fields }, onProgress);
   return id
     ? http.patch(`/announcements/${id}`, {
         ...notice,

@@ -21,7 +21,7 @@ export default {
   },
   committeeInUse: {
     status: 409,
-    en: 'This committee has events or polls, so it cannot be deleted. Retire it instead',
-    ja: 'この委員会には予定または日程調整があるため、削除できません。「廃止」をお使いください',
+    en: 'This committee has events, polls, notices or documents, so it cannot be deleted. Retire it instead',
+    ja: 'この委員会には予定・日程調整・お知らせ・資料のいずれかがあるため、削除できません。「廃止」をお使いください',
   },
 };

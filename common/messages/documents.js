@@ -30,9 +30,20 @@ export default {
     remove: 'Remove %{name}',
     title: 'Title',
     category: 'Category',
-    forClub:
-      'Every member can open it. To notify them too, attach it to a notice instead.',
-    forEvent: 'Everyone who can see the event can open it.',
+    nobodyTold:
+      'Nobody is notified. To tell them, attach it to a notice instead.',
+    edit: 'Rename or refile',
+    editHint:
+      'A change shows wherever the document is listed or attached. Nobody is notified.',
+    move: {
+      question: 'Change who can open it?',
+      before: 'Now: %{name} (%{people})',
+      after: 'After this: %{name} (%{people})',
+      people: { one: '1 person', other: '%{count} people' },
+      message:
+        'Besides the secretariat, nobody else will find it, even on a notice. Copies already downloaded cannot be taken back.',
+      confirm: 'Refile it',
+    },
     upload: 'Upload',
     uploading: 'Uploading %{name}',
     uploaded: 'Uploaded',
@@ -62,9 +73,20 @@ export default {
     remove: '%{name}を外す',
     title: '資料名',
     category: '分類',
-    forClub:
-      '全会員が閲覧できます。通知もしたいときは、お知らせに添付してください。',
-    forEvent: 'この予定を見られる会員が閲覧できます。',
+    nobodyTold:
+      '通知はされません。通知もしたいときは、お知らせに添付してください。',
+    edit: '資料名・分類・公開範囲の変更',
+    editHint:
+      '変更は、一覧にも添付先の予定やお知らせにも反映されます。通知はされません。',
+    move: {
+      question: '公開範囲を変更しますか？',
+      before: '現在：%{name}（%{people}）',
+      after: '変更後：%{name}（%{people}）',
+      people: { one: '1名', other: '%{count}名' },
+      message:
+        '事務局を除き、範囲外の会員には、お知らせの添付ファイルとしても表示されなくなります。ダウンロード済みのものは取り消せません。',
+      confirm: '公開範囲を変更',
+    },
     upload: 'アップロード',
     uploading: '%{name}をアップロード中',
     uploaded: 'アップロードしました',

@@ -1,6 +1,7 @@
 import { catalogue } from '../errors/catalogue.js';
 import admin from './admin.js';
 import attendance from './attendance.js';
+import audience from './audience.js';
 import calendar from './calendar.js';
 import club from './club.js';
 import committees from './committees.js';
@@ -37,6 +38,7 @@ import years from './years.js';
 const topics = {
   admin,
   attendance,
+  audience,
   calendar,
   club,
   committees,

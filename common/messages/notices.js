@@ -16,17 +16,54 @@ export default {
     attachHint: 'Up to %{max} files of %{size} each.',
     fileUnder: 'Also list in Documents, under',
     send: 'Send now',
-    sendQuestion: 'Send to every member?',
-    sendMessage: 'Everyone is notified at once.',
-    sendConfirm: 'Send to everyone',
-    sent: 'Sent to every member',
+    to: 'To: %{name}',
+    toAttenders: 'Send a notice to the attenders',
+    audienceHint: {
+      committee:
+        'Only they and the secretariat can read it. Someone who joins later finds it in the app.',
+      event:
+        'Those who have answered Attend or, once attendance is closed, those who came. Someone who answers later finds it in the app. The secretariat can read it too.',
+    },
+    reaches: {
+      zero: 'It reaches nobody at present.',
+      one: 'It reaches 1 person.',
+      other: 'It reaches %{count} people.',
+    },
+    toClub: {
+      question: 'Send to every member?',
+      confirm: 'Send to everyone',
+      sent: 'Sent to every member',
+    },
+    toSome: {
+      question: 'Send to these people only?',
+      confirm: 'Send to them',
+      sent: 'Sent',
+    },
     correct: 'Correct notice',
     notifyAgain: 'Notify everyone again',
     notifyAgainHint: 'For a change that matters. It becomes unread again.',
     withdraw: 'Withdraw notice',
-    withdrawQuestion: 'Withdraw this notice?',
-    withdrawMessage:
-      'It leaves the app, with the files uploaded for it. Mail and notifications that have already gone cannot be taken back.',
+    withdrawal: {
+      question: 'Withdraw this notice?',
+      message:
+        'It leaves the app. Mail and notifications that have already gone cannot be taken back.',
+      keep: {
+        one: 'Withdraw, and keep the file',
+        other: 'Withdraw, and keep the files',
+      },
+      drop: {
+        one: 'Withdraw, and delete the file',
+        other: 'Withdraw, and delete the files',
+      },
+    },
+    takeOff: {
+      question: 'Take this file off the notice?',
+      message: 'Nothing changes until you save the correction.',
+      keep: 'Take it off, and keep it',
+      drop: 'Take it off, and delete it',
+    },
+    listedUnder: '“%{title}” is in Documents, under %{category}.',
+    keptFor: 'Who can open what you keep: %{name}',
     withdrawn: 'Withdrawn',
     readership: 'Who has read it',
     readBy: 'Read by %{read} of %{members}',
@@ -53,17 +90,55 @@ export default {
     attachHint: '%{max}件まで、1件あたり%{size}までです。',
     fileUnder: '「週報・資料」での分類',
     send: '今すぐ送信',
-    sendQuestion: '全会員に送信しますか？',
-    sendMessage: '全会員にすぐ通知されます。',
-    sendConfirm: '全会員に送信',
-    sent: '全会員に送信しました',
+    to: '宛先：%{name}',
+    toAttenders: '出席者にお知らせを送る',
+    audienceHint: {
+      committee:
+        '委員会のメンバーと事務局だけが読めます。あとから加わった方もアプリで読めます。',
+      event:
+        '「出席」と回答した方（出席簿の確定後は、実際に出席した方）に届きます。あとから回答した方と事務局も、アプリで読めます。',
+    },
+    reaches: {
+      zero: '現在、該当する方はいません。',
+      one: '1名に届きます。',
+      other: '%{count}名に届きます。',
+    },
+    toClub: {
+      question: '全会員に送信しますか？',
+      confirm: '全会員に送信',
+      sent: '全会員に送信しました',
+    },
+    toSome: {
+      question: 'この宛先だけに送信しますか？',
+      confirm: 'この宛先に送信',
+      sent: '送信しました',
+    },
     correct: 'お知らせを訂正',
-    notifyAgain: '全会員にもう一度通知する',
+    notifyAgain: '宛先の全員にもう一度通知する',
     notifyAgainHint: '大切な訂正のときに選びます。全員が未読に戻ります。',
     withdraw: 'お知らせを取り下げる',
-    withdrawQuestion: 'このお知らせを取り下げますか？',
-    withdrawMessage:
-      'お知らせと、そのために追加したファイルがアプリから消えます。送信済みのメールや通知は取り消せません。',
+    withdrawal: {
+      question: 'このお知らせを取り下げますか？',
+      message:
+        'お知らせがアプリから消えます。送信済みのメールや通知は取り消せません。',
+      keep: {
+        one: 'ファイルを残して取り下げる',
+        other: 'ファイルを残して取り下げる',
+      },
+      drop: {
+        one: 'ファイルも削除して取り下げる',
+        other: 'ファイルも削除して取り下げる',
+      },
+    },
+    takeOff: {
+      question: 'このファイルをお知らせから外しますか？',
+      message: '訂正を保存するまでは、何も変わりません。',
+      keep: '外して「週報・資料」に残す',
+      drop: '外して削除する',
+    },
+    listedUnder:
+      '「%{title}」は、「週報・資料」の「%{category}」に掲載中です。',
+    keptFor: '残した場合の公開範囲：%{name}',
     withdrawn: '取り下げました',
     readership: '既読の状況',
     readBy: '%{members}名中%{read}名が既読',

@@ -86,6 +86,15 @@ export const choice = choices =>
 
 export const flag = () => typed(value => typeof value === 'boolean');
 
+const WRITTEN_FLAGS = new Map([
+  ['true', true],
+  ['false', false],
+]);
+
+/** A flag in a form or an address, which hold only text. */
+export const writtenFlag = () =>
+  flag().transform(value => WRITTEN_FLAGS.get(value) ?? value);
+
 /** Digits as text count too, since forms and addresses hold nothing else. */
 export function wholeNumber(min, max) {
   const message = problem('wholeNumber', { min, max });

@@ -8,6 +8,8 @@ export const preferencesSchema = record({
   mailPreference: choice(mailPreferences),
   muteReminders: flag(),
   muteAnnouncements: flag(),
+  hidePhone: flag(),
+  hideEmail: flag(),
 });
 
 export const deviceSchema = record({

@@ -1,4 +1,4 @@
-import { choice, flag, longText, record, rule, text } from './fields.js';
+import { choice, longText, record, rule, text, writtenFlag } from './fields.js';
 
 export const spreadsheetFormats = ['xlsx', 'csv'];
 
@@ -34,16 +34,9 @@ export const encodings = [
 
 export const dateOrders = ['mdy', 'dmy', 'ymd'];
 
-const WRITTEN_FLAGS = new Map([
-  ['true', true],
-  ['false', false],
-]);
-
 /** The text fields of a multipart request. `columns` is like "ignored,name,email". */
 export const importSchema = record({
-  commit: flag()
-    .transform(value => WRITTEN_FLAGS.get(value) ?? value)
-    .default(false),
+  commit: writtenFlag().default(false),
   columns: longText().test(
     rule({ code: 'fields.choice', choices: rosterFields.join(', ') }, value =>
       value.split(',').every(field => rosterFields.includes(field)),

@@ -1,3 +1,4 @@
+import { describeAudience } from '../../common/audienceWords.js';
 import { useDocumentFile } from '../../hooks/documents.js';
 import { useWords } from '../../hooks/words.js';
 import { formatSize } from '../../utils/files.js';
@@ -5,7 +6,8 @@ import { Button, Hero, HeroLine } from '../global/index.js';
 import KeptPill from './KeptPill.jsx';
 
 function DocumentHero({ document }) {
-  const { t, format } = useWords();
+  const words = useWords();
+  const { t, format } = words;
   const { kept, opening, open } = useDocumentFile(document);
   return (
     <Hero
@@ -18,6 +20,9 @@ function DocumentHero({ document }) {
       </HeroLine>
       <HeroLine icon="calendar-outline">
         {format.fullDay(document.uploadedAt)}
+      </HeroLine>
+      <HeroLine icon="people-outline">
+        {describeAudience(words, 'documents', document)}
       </HeroLine>
       <Button
         look="amber"

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { limits } from '../../common/limits.js';
-import { useCan } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
+import { allows } from '../../utils/rights.js';
 import { Button, Text } from '../global/index.js';
 import DocumentPanel from './DocumentPanel.jsx';
 
-function EventDocuments({ event: { id, documents } }) {
+function EventDocuments({ event }) {
+  const { id, documents } = event;
   const { t } = useWords();
   const navigation = useNavigation();
-  const canManage = useCan('documents.manage');
 
   const attach =
     documents.length < limits.attachments ? (
@@ -28,7 +28,7 @@ function EventDocuments({ event: { id, documents } }) {
     <DocumentPanel
       title={t('documents.ofEvent')}
       documents={documents}
-      action={canManage && attach}
+      action={allows(event, 'documents.manage') && attach}
     />
   );
 }

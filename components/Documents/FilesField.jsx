@@ -6,16 +6,25 @@ import { useWords } from '../../hooks/words.js';
 import { formatSize } from '../../utils/files.js';
 import { Button, Field, IconButton, Text } from '../global/index.js';
 
+const keyOf = file => file.id ?? file.uri;
+
 /**
  * A form's `files`, `max` at most. They stay on the device until the form is sent.
  * `suggest(file, values)` gives other values that a newly picked file fills in.
+ * `beforeRemoving(file)` resolves to those that taking one off does, or to nothing to keep it.
  */
-function FilesField({ label, hint, addLabel, max, suggest }) {
+function FilesField({
+  label,
+  hint,
+  addLabel,
+  max,
+  suggest,
+  beforeRemoving = () => ({}),
+}) {
   const { t } = useWords();
   const { setValues } = useFormikContext();
   const {
     value: files,
-    setValue,
     error,
     locked,
   } = useFormField('files', {
@@ -29,12 +38,21 @@ function FilesField({ label, hint, addLabel, max, suggest }) {
       files: [...values.files, file],
     })),
   );
+  const remove = async file => {
+    const others = await beforeRemoving(file);
+    if (!others) return;
+    setValues(values => ({
+      ...values,
+      ...others,
+      files: values.files.filter(other => keyOf(other) !== keyOf(file)),
+    }));
+  };
 
   return (
     <Field label={label} hint={hint} error={error}>
       {files.map(file => (
         <View
-          key={file.id ?? file.uri}
+          key={keyOf(file)}
           className="flex-row items-center gap-2 rounded-control bg-page py-2 pl-4 pr-1"
         >
           <View className="flex-1">
@@ -47,7 +65,7 @@ function FilesField({ label, hint, addLabel, max, suggest }) {
             icon="close"
             label={t('documents.remove', { name: file.name })}
             disabled={locked}
-            onPress={() => setValue(files.filter(other => other !== file))}
+            onPress={() => remove(file)}
           />
         </View>
       ))}

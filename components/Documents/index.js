@@ -6,5 +6,7 @@ export { default as DocumentPanel } from './DocumentPanel.jsx';
 export { default as DocumentRow } from './DocumentRow.jsx';
 export { default as EventDocuments } from './EventDocuments.jsx';
 export { default as FilesField } from './FilesField.jsx';
+export { default as ManageDocument } from './ManageDocument.jsx';
 export { default as NoDocuments } from './NoDocuments.jsx';
+export { default as UploadFields } from './UploadFields.jsx';
 export { default as UploadProgress } from './UploadProgress.jsx';

@@ -2,12 +2,15 @@ import { useClub } from '../../hooks/account.js';
 import { useOpenLink } from '../../hooks/links.js';
 import { useWords } from '../../hooks/words.js';
 import { callLink, mailLink } from '../../common/contactLinks.js';
-import { Empty, Panel, Row, Stamp } from '../global/index.js';
+import { Empty, Panel, Pill, Row, Stamp } from '../global/index.js';
 
-function Contact({ member: { phone, email } }) {
+function Contact({ member: { phone, email, hidePhone, hideEmail } }) {
   const { t } = useWords();
   const { isDemo } = useClub();
   const open = useOpenLink('members.noApp');
+  const hidden = (
+    <Pill icon="eye-off-outline" label={t('members.hiddenFromOthers')} />
+  );
 
   return (
     <Panel icon="chatbubbles-outline" title={t('members.contact')}>
@@ -16,6 +19,7 @@ function Contact({ member: { phone, email } }) {
           leading={<Stamp icon="call-outline" />}
           title={t('members.call')}
           subtitle={phone}
+          badge={hidePhone && hidden}
           onPress={() => open(callLink(phone))}
         />
       )}
@@ -24,6 +28,7 @@ function Contact({ member: { phone, email } }) {
           leading={<Stamp icon="mail-outline" />}
           title={t('members.write')}
           subtitle={email}
+          badge={hideEmail && hidden}
           onPress={() => open(mailLink(email))}
         />
       )}

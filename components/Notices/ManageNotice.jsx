@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWithdrawNotice } from '../../hooks/notices.js';
 import { useWords } from '../../hooks/words.js';
-import { Button, ConfirmButton, Panel, Row } from '../global/index.js';
+import { Button, Panel, Row } from '../global/index.js';
+import WithdrawNotice from './WithdrawNotice.jsx';
 
-/** What the secretariat knows of a notice, and can do to it. */
-function ManageNotice({ notice: { id, readership } }) {
+/** What those who manage a notice know of it, and can do to it. */
+function ManageNotice({ notice }) {
+  const { id, readership } = notice;
   const { members, unread } = readership;
   const { t } = useWords();
   const navigation = useNavigation();
-  const withdraw = useWithdrawNotice();
 
   return (
     <>
@@ -28,15 +28,7 @@ function ManageNotice({ notice: { id, readership } }) {
         label={t('notices.correct')}
         onPress={() => navigation.navigate('CorrectNotice', { id })}
       />
-      <ConfirmButton
-        label={t('notices.withdraw')}
-        question={t('notices.withdrawQuestion')}
-        message={t('notices.withdrawMessage')}
-        busy={withdraw.isPending}
-        onConfirm={() =>
-          withdraw.mutate(id, { onSuccess: () => navigation.goBack() })
-        }
-      />
+      <WithdrawNotice notice={notice} />
     </>
   );
 }

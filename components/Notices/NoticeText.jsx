@@ -1,16 +1,26 @@
+import { describeAudience } from '../../common/audienceWords.js';
 import { useWords } from '../../hooks/words.js';
 import { Hero, HeroLine, Panel, Text } from '../global/index.js';
 
-function NoticeText({
-  notice: { title, body, sentAt, senderName, correctedAt },
-}) {
-  const { t, format } = useWords();
+function NoticeText({ notice }) {
+  const { title, body, sentAt, senderName, correctedAt, audience } = notice;
+  const words = useWords();
+  const { t, format } = words;
   return (
     <>
       <Hero eyebrow={format.fullDay(sentAt)} title={title}>
-        <HeroLine icon="person-outline">
-          {t('notices.from', { name: senderName })}
-        </HeroLine>
+        {senderName && (
+          <HeroLine icon="person-outline">
+            {t('notices.from', { name: senderName })}
+          </HeroLine>
+        )}
+        {audience !== 'club' && (
+          <HeroLine icon="people-outline">
+            {t('notices.to', {
+              name: describeAudience(words, 'notices', notice),
+            })}
+          </HeroLine>
+        )}
         {correctedAt && (
           <HeroLine icon="create-outline">
             {t('notices.correctedAt', { time: format.dayTime(correctedAt) })}

@@ -7,6 +7,7 @@ import { useWords } from '../../hooks/words.js';
 import { allows } from '../../utils/rights.js';
 import { MailHeld, Panel, Text } from '../global/index.js';
 import { WithheldOffer } from '../Invitations/index.js';
+import { WriteToAttenders } from '../Notices/index.js';
 import ReplyExport from './ReplyExport.jsx';
 import SearchableRows from './SearchableRows.jsx';
 import PhonedReply from './PhonedReply.jsx';
@@ -61,6 +62,7 @@ function Tally({ event }) {
         </SearchableRows>
       </Panel>
       {allows(event, 'events.manage') && <Unreached event={event} />}
+      {allows(event, 'notices.manage') && <WriteToAttenders event={event} />}
       <ReplyExport event={event} />
       {phoned && (
         <PhonedReply

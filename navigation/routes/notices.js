@@ -30,6 +30,13 @@ export default [
   },
   { name: 'DocumentDetail', path: 'documents/:id', title: 'documents.detail' },
   {
+    name: 'EditDocument',
+    path: 'documents/:id/edit',
+    screen: 'DocumentEditor',
+    title: 'documents.edit',
+    verb: 'documents.manage',
+  },
+  {
     name: 'DocumentUpload',
     path: 'documents/new',
     title: 'documents.add',

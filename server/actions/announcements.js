@@ -1,72 +1,102 @@
-import { Refusal } from '../../common/Refusal.js';
 import {
   announcementSchema,
+  contentSchema,
   correctionSchema,
 } from '../../common/schemas/announcements.js';
+import { kindOfAudience } from '../../common/schemas/audience.js';
 import {
+  countAudience,
   deleteAnnouncement,
-  deleteAttachments,
   deleteReads,
   insertAnnouncement,
-  insertAttachments,
   lockAnnouncement,
   updateAnnouncement,
 } from '../queries/announcements.js';
+import {
+  deleteAttachments,
+  insertAttachments,
+} from '../queries/attachments.js';
 import { writeHistory } from '../queries/history.js';
-import { tellMembers } from '../queries/messages.js';
+import { tellOfNotice } from '../queries/messages.js';
 import { settleEdit } from '../rules/edits.js';
 import { pick } from '../rules/history/entries.js';
+import { checkAttachable, releaseFiles } from './attachments.js';
+import { holdAudience } from './audiences.js';
 
-const factsOf = notice => pick(notice, Object.keys(announcementSchema.fields));
+const factsOf = (notice, schema) => pick(notice, Object.keys(schema.fields));
 
-async function attach(db, id, documentIds = []) {
-  const attached = await insertAttachments(db, id, documentIds);
-  if (attached < documentIds.length) throw new Refusal('notFound');
+const subjectOf = ({ eventId, title }) => ({ eventId, about: { title } });
+
+async function addressed(db, draft) {
+  await holdAudience(db, draft);
+  return { ...draft, audience: kindOfAudience(draft) };
 }
 
-const tellEveryone = (db, announcementId, now) =>
-  tellMembers(db, { kind: 'announcement', announcementId }, now);
+export const readReach = async (db, draft, now) =>
+  countAudience(db, await addressed(db, draft), now);
 
-export async function sendAnnouncement(db, member, facts, now) {
+export async function sendAnnouncement(db, member, draft, now) {
+  const { attachmentIds = [], ...notice } = await addressed(db, draft);
+  await checkAttachable(db, member, { ids: attachmentIds }, now);
   const { id } = await insertAnnouncement(
     db,
-    { ...facts, sentBy: member.id },
+    { ...notice, sentBy: member.id },
     now,
   );
-  await attach(db, id, facts.attachmentIds);
-  await tellEveryone(db, id, now);
+  await insertAttachments(db, id, attachmentIds);
+  await tellOfNotice(db, id, now);
   await writeHistory(db, [
     {
       action: 'notice.send',
-      about: pick(facts, ['title']),
-      after: factsOf(facts),
+      ...subjectOf(notice),
+      after: factsOf(draft, announcementSchema),
     },
   ]);
   return id;
 }
 
-/** A correction is quiet, unless `notifyAgain` makes it unread news for everyone. */
-export async function correctAnnouncement(db, id, edit, now) {
+/** A correction is quiet, unless `notifyAgain` makes it unread news for its audience. */
+export async function correctAnnouncement(db, member, id, edit, now) {
   const before = await lockAnnouncement(db, id);
   const changes = settleEdit(correctionSchema, before, edit);
+  const after = factsOf({ ...before, ...changes }, contentSchema);
+  const subject = subjectOf({ ...before, ...after });
   await updateAnnouncement(db, id, changes, now);
+  await writeHistory(db, [
+    { action: 'notice.correct', ...subject, before, after },
+  ]);
+
   if (changes.attachmentIds) {
+    // The settled list may also hold what someone else attached.
+    const ids = edit.attachmentIds.filter(one =>
+      after.attachmentIds.includes(one),
+    );
+    await checkAttachable(
+      db,
+      member,
+      { ids, attached: before.attachmentIds },
+      now,
+    );
     await deleteAttachments(db, id);
-    await attach(db, id, changes.attachmentIds);
+    await insertAttachments(db, id, after.attachmentIds);
+    await releaseFiles(db, member, before, changes.keepFileIds);
   }
-  const after = factsOf({ ...before, ...changes });
-  const about = pick(after, ['title']);
-  await writeHistory(db, [{ action: 'notice.correct', about, before, after }]);
   if (changes.notifyAgain) {
     await deleteReads(db, id);
-    await tellEveryone(db, id, now);
-    await writeHistory(db, [{ action: 'notice.sendAgain', about }]);
+    await tellOfNotice(db, id, now);
+    await writeHistory(db, [{ action: 'notice.sendAgain', ...subject }]);
   }
 }
 
-export async function removeAnnouncement(db, id) {
-  const { title, body } = await deleteAnnouncement(db, id);
+export async function removeAnnouncement(db, member, id, { keepFiles }) {
+  const notice = await lockAnnouncement(db, id);
+  await deleteAnnouncement(db, id);
   await writeHistory(db, [
-    { action: 'notice.delete', about: { title }, before: { title, body } },
+    {
+      action: 'notice.delete',
+      ...subjectOf(notice),
+      before: pick(notice, ['title', 'body', 'committeeId', 'eventId']),
+    },
   ]);
+  await releaseFiles(db, member, notice, keepFiles ? notice.attachmentIds : []);
 }

@@ -1,65 +1,87 @@
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
-import { categories, fileFactsSchema } from '../../common/schemas/documents.js';
+import {
+  categories,
+  documentChangesSchema,
+  fileFactsSchema,
+  placeOf,
+} from '../../common/schemas/documents.js';
 import {
   countEventDocuments,
   deleteDocument,
+  eachWithVerbs,
+  findReaders,
   insertDocument,
   listLatestByCategory,
+  lockDocument,
   readSlice,
+  updateDocument,
 } from '../queries/documents.js';
-import { lockEvent } from '../queries/events.js';
 import { writeHistory } from '../queries/history.js';
-import { pick } from '../rules/history/entries.js';
+import { withVerbs } from '../rights.js';
+import { settleEdit } from '../rules/edits.js';
+import { documentEntry } from '../rules/history/documents.js';
+import { holdAudience } from './audiences.js';
 
 // pg reads a slice as hex text of twice its size. From 128 KB, V8 treats that as a
 // large object, and many downloads at once take far more memory.
 const SLICE_BYTES = 60 * 1024;
 const LATEST_SHOWN = 4;
 
-const factsOf = document => pick(document, ['title', 'category', 'fileName']);
-
-const subjectOf = ({ eventId, title }) => ({ eventId, about: { title } });
-
-async function checkRoomOnEvent(db, eventId) {
-  await lockEvent(db, eventId);
-  if ((await countEventDocuments(db, eventId)) >= limits.attachments) {
+/** Follows a write that may have added to an event, which the caller has locked. */
+export async function refuseCrowdedEvent(db, { eventId }) {
+  if (eventId && (await countEventDocuments(db, eventId)) > limits.attachments)
     throw new Refusal('tooManyDocuments', { max: limits.attachments });
-  }
 }
 
-export async function addDocument(db, { purpose, ...facts }, file, now) {
+export async function addDocument(db, member, facts, file, now) {
   const fileFacts = accept(fileFactsSchema, {
     fileName: facts.fileName ?? file.originalname,
     mimeType: file.mimetype,
   });
-  if (facts.eventId) await checkRoomOnEvent(db, facts.eventId);
-  const forNotice = purpose === 'notice';
-  const document = await insertDocument(
+  await holdAudience(db, facts);
+  const after = await insertDocument(
     db,
-    { ...facts, ...fileFacts, forNotice, bytes: file.buffer },
+    {
+      ...facts,
+      ...fileFacts,
+      forNotice: facts.purpose === 'notice',
+      uploadedBy: member.id,
+      bytes: file.buffer,
+    },
     now,
   );
-  await writeHistory(db, [
-    {
-      action: 'document.add',
-      ...subjectOf(document),
-      after: factsOf(document),
-    },
-  ]);
-  return document;
+  await refuseCrowdedEvent(db, after);
+  await writeHistory(db, [documentEntry('document.add', { after })]);
+  return withVerbs(member, after);
 }
 
+export async function changeDocument(db, member, id, edit, now) {
+  if (edit.place) await holdAudience(db, edit.place);
+  const before = await lockDocument(db, member, id, now);
+  const stored = { ...before, place: placeOf(before) };
+  const after = await updateDocument(
+    db,
+    id,
+    settleEdit(documentChangesSchema, stored, edit),
+  );
+  await refuseCrowdedEvent(db, after);
+  await writeHistory(db, [documentEntry('document.change', { before, after })]);
+  return withVerbs(member, after);
+}
+
+/** Whom a document is for `before` and `after` a change, which is not kept. */
+export const previewChange = (outside, member, id, edit, now) =>
+  outside.rehearse(async db => {
+    const before = await findReaders(db, id, now);
+    await changeDocument(db, member, id, edit, now);
+    return { before, after: await findReaders(db, id, now) };
+  });
+
 export async function removeDocument(db, id) {
-  const document = await deleteDocument(db, id);
-  await writeHistory(db, [
-    {
-      action: 'document.delete',
-      ...subjectOf(document),
-      before: factsOf(document),
-    },
-  ]);
+  const before = await deleteDocument(db, id);
+  await writeHistory(db, [documentEntry('document.delete', { before })]);
 }
 
 /** Each category's newest few documents, and whether it has `more`. */
@@ -73,7 +95,7 @@ export async function readCategories(db, member, now) {
   );
   return rows.map(({ category, latest }) => ({
     category,
-    latest: latest.slice(0, LATEST_SHOWN),
+    latest: eachWithVerbs(member, latest.slice(0, LATEST_SHOWN)),
     more: latest.length > LATEST_SHOWN,
   }));
 }

@@ -15,7 +15,7 @@ import {
   listMakeups,
   saveDecision,
 } from '../queries/makeups.js';
-import { tellMembers } from '../queries/messages.js';
+import { tellOfDecision } from '../queries/messages.js';
 import { clubToday } from '../rules/clubTime.js';
 import { creditState, windowOf } from '../rules/credits.js';
 import { pick } from '../rules/history/entries.js';
@@ -72,7 +72,7 @@ export async function decideMakeup(db, reviewer, id, decision, now) {
     reviewedAt: now,
   });
   await recreditMembers(db, [memberId]);
-  await tellMembers(db, { kind: 'makeup', makeupId: id, memberId }, now);
+  await tellOfDecision(db, id, now);
   await record(db, before, {
     action: decision.status === 'approved' ? 'makeup.approve' : 'makeup.reject',
     before,

@@ -1,6 +1,15 @@
-import { may } from '../rights.js';
-import { hearsFromClub, viewer } from './audience.js';
-import { ATTACHMENTS } from './documents.js';
+import { may, verbsOf, withVerbs } from '../rights.js';
+import { listAttachmentIds } from './attachments.js';
+import {
+  attends,
+  audienceNames,
+  committeeOf,
+  hearsOfNotice,
+  viewer,
+  viewerHearsOfNotice,
+  viewerSeesNotice,
+} from './audience.js';
+import { ATTACHMENTS, eachWithVerbs } from './documents.js';
 import { jsonRow, jsonRows, PAGE_SIZE } from './fragments.js';
 
 // A look-up by key for each row: "not exists" may be planned as a scan of years of reads.
@@ -8,124 +17,146 @@ const isUnreadBy = memberId => `(
   select r.read_at from announcement_reads r
   where r.announcement_id = a.id and r.member_id = ${memberId}) is null`;
 
+// The secretariat can open every notice, but need not read those that are for others.
+const IS_UNREAD = `(${isUnreadBy('$viewerId')} and ${viewerHearsOfNotice('a')})`;
+
 const SUMMARY_FIELDS = `
   a.id, a.title, a.sent_at as "sentAt", a.corrected_at as "correctedAt",
-  ${isUnreadBy('$viewerId')} as unread`;
+  ${IS_UNREAD} as unread, a.audience, ${audienceNames('a')}`;
 
-const newest = (fields, count, condition = '') => `
-  select ${fields} from announcements a where a.club_id = $club ${condition}
-  order by a.sent_at desc, a.id desc limit ${count}`;
+// Every road to a notice starts here, so that none can skip this check.
+const selectVisible = fields => `
+  select ${fields} from announcements a where a.club_id = $club and ${viewerSeesNotice('a')}`;
 
-export const LATEST_ANNOUNCEMENTS = jsonRows(newest(SUMMARY_FIELDS, 3));
+const NEWEST_FIRST = 'order by a.sent_at desc, a.id desc';
+
+export const LATEST_ANNOUNCEMENTS = jsonRows(
+  `${selectVisible(SUMMARY_FIELDS)} ${NEWEST_FIRST} limit 3`,
+);
 
 /** The tab's badge. It looks back 60 days, so a new member is not met by the archive. */
 export const UNREAD_COUNT = `(
-  select count(*) filter (
-    where a.sent_at > $now::timestamptz - interval '60 days' and ${isUnreadBy('$viewerId')})
-  from (${newest('a.id, a.sent_at', 100)}) a)`;
+  select count(*) filter (where ${IS_UNREAD}) from (
+    select * from announcements a
+    where a.club_id = $club and a.sent_at > $now::timestamptz - interval '60 days'
+    ${NEWEST_FIRST} limit 100) a)`;
+
+const FROM_AUDIENCE = `from members m where ${hearsOfNotice('a', 'm')}`;
 
 const READERSHIP = jsonRow(`
   select count(*) as members, count(*) filter (where ${isUnreadBy('m.id')}) as unread
-  from members m where ${hearsFromClub('m')}`);
+  ${FROM_AUDIENCE}`);
 
-const findSent = (db, id) =>
-  db.one(
-    'select id, sent_at as "sentAt" from announcements where club_id = $club and id = $id',
-    { id },
-  );
+const findSent = (db, member, id, now) =>
+  db.one(`${selectVisible('a.id, a.sent_at as "sentAt"')} and a.id = $id`, {
+    ...viewer(member),
+    id,
+    now,
+  });
 
-export async function listAnnouncements(db, member, { after }) {
-  const last = after && (await findSent(db, after));
+export async function listAnnouncements(db, member, { after }, now) {
+  const last = after && (await findSent(db, member, after, now));
   return db.many(
-    newest(
-      SUMMARY_FIELDS,
-      PAGE_SIZE + 1,
-      last ? 'and (a.sent_at, a.id) < ($sentAt, $id)' : '',
-    ),
-    { ...last, ...viewer(member) },
+    `${selectVisible(SUMMARY_FIELDS)} ${last ? 'and (a.sent_at, a.id) < ($sentAt, $id)' : ''}
+     ${NEWEST_FIRST} limit ${PAGE_SIZE + 1}`,
+    { ...last, ...viewer(member), now },
   );
 }
 
-/** An announcement as this member may see it. Only the secretariat gets `readership`. */
+/** An announcement as this member may see it. Only those who manage it get `readership`. */
 export async function findAnnouncement(db, member, id, now) {
-  const found = await db.one(
-    `select ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy", sender.name as "senderName",
-       ${ATTACHMENTS} as attachments
-       ${may(member, 'notices.manage') ? `, ${READERSHIP} as readership` : ''}
-     from announcements a join members sender on sender.id = a.sent_by
-     where a.club_id = $club and a.id = $id`,
+  const managesAny = verbsOf(member).includes('notices.manage');
+  const { attachments, readership, ...notice } = await db.one(
+    `${selectVisible(`
+       ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy",
+       (select sender.name from members sender where sender.id = a.sent_by) as "senderName",
+       ${committeeOf('a')} as "committeeId", a.event_id as "eventId",
+       ${ATTACHMENTS} as attachments ${managesAny ? `, ${READERSHIP} as readership` : ''}`)}
+     and a.id = $id`,
     { ...viewer(member), id, now },
   );
-  return { ...found, attachmentIds: found.attachments.map(file => file.id) };
+  return {
+    ...withVerbs(member, notice),
+    attachments: eachWithVerbs(member, attachments),
+    attachmentIds: attachments.map(file => file.id),
+    ...(may(member, 'notices.manage', notice) && { readership }),
+  };
 }
 
-export async function listYetToRead(db, id) {
-  await findSent(db, id);
+export async function listYetToRead(db, member, id, now) {
+  await findSent(db, member, id, now);
   return db.many(
     `select m.id as "memberId", m.name, m.kana
-     from announcements a join members m on ${hearsFromClub('m')}
+     from announcements a join members m on ${hearsOfNotice('a', 'm')}
      where a.club_id = $club and a.id = $id and ${isUnreadBy('m.id')}
      order by m.sort_key, m.id`,
-    { id },
+    { id, now },
   );
 }
 
-export const insertAnnouncement = (db, { title, body, sentBy }, now) =>
+/** How many `members` a notice would reach if it were sent now. */
+export const countAudience = (db, draft, now) =>
   db.one(
-    `insert into announcements (club_id, title, body, sent_by, sent_at)
-     values ($club, $title, $body, $sentBy, $now) returning id`,
-    { title, body, sentBy, now },
+    `select (select count(*) ${FROM_AUDIENCE}) as members
+     from (values (null::uuid, $audience::text, $committeeId::uuid, $eventId::uuid))
+       as a (id, audience, committee_id, event_id)`,
+    { ...draft, now },
   );
 
+export const insertAnnouncement = (db, notice, now) =>
+  db.one(
+    `insert into announcements (club_id, title, body, audience, committee_id, event_id,
+       sent_by, sent_at)
+     values ($club, $title, $body, $audience, $committeeId, $eventId, $sentBy, $now)
+     returning id`,
+    { ...notice, now },
+  );
+
+/** An announcement as stored. Its event is held too, and first, as deleting that does. */
 export async function lockAnnouncement(db, id) {
-  const words = await db.one(
-    'select title, body from announcements where club_id = $club and id = $id for no key update',
+  await db.run(
+    `select from events e join announcements a on a.event_id = e.id
+     where a.club_id = $club and a.id = $id for no key update of e`,
+    { id },
+  );
+  const notice = await db.one(
+    `select title, body, audience, committee_id as "committeeId", event_id as "eventId"
+     from announcements where club_id = $club and id = $id for no key update`,
     { id },
   );
   // A statement that waited for the lock would still see the files from before it.
-  const files = await db.many(
-    `select document_id as id from announcement_attachments
-     where club_id = $club and announcement_id = $id order by position`,
-    { id },
-  );
-  return { ...words, attachmentIds: files.map(file => file.id) };
+  return { ...notice, attachmentIds: await listAttachmentIds(db, id) };
 }
 
 export const updateAnnouncement = (db, id, { title, body }, now) =>
-  db.one(
+  db.run(
     `update announcements
      set title = coalesce($title, title), body = coalesce($body, body), corrected_at = $now
-     where club_id = $club and id = $id returning id`,
+     where club_id = $club and id = $id`,
     { id, title, body, now },
   );
 
 export const deleteAnnouncement = (db, id) =>
-  db.one(
-    'delete from announcements where club_id = $club and id = $id returning title, body',
-    { id },
-  );
+  db.run('delete from announcements where club_id = $club and id = $id', {
+    id,
+  });
 
-/** Attaches those of the documents that the club has, and says how many that was. */
-export const insertAttachments = (db, id, documentIds) =>
+/** Lets the attenders of events that are about to be deleted keep their notices. */
+export const keepNoticesOf = (db, eventIds) =>
   db.run(
-    `insert into announcement_attachments (club_id, announcement_id, document_id, position)
-     select d.club_id, $id, d.id, array_position($documentIds::uuid[], d.id)
-     from documents d where d.club_id = $club and d.id = any($documentIds)
-     for key share`,
-    { id, documentIds },
-  );
-
-export const deleteAttachments = (db, id) =>
-  db.run(
-    'delete from announcement_attachments where club_id = $club and announcement_id = $id',
-    { id },
+    `insert into announcement_attenders (club_id, announcement_id, member_id)
+     select a.club_id, a.id, m.id
+     from announcements a join events e on e.id = a.event_id
+     join members m on m.club_id = $club and ${attends('e', 'm')}
+     where a.club_id = $club and e.id = any($eventIds)`,
+    { eventIds },
   );
 
 /** The first reading is the one that is kept. */
 export const insertRead = (db, member, id, now) =>
   db.one(
     `with found as (
-       select id from announcements where club_id = $club and id = $id for key share
+       ${selectVisible('a.id')} and a.id = $id for key share
      ), marked as (
        insert into announcement_reads (club_id, announcement_id, member_id, read_at)
        select $club, id, $viewerId, $now from found on conflict do nothing

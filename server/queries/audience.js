@@ -1,4 +1,5 @@
 import { may } from '../rights.js';
+import { jsonRow } from './fragments.js';
 import { isOnLeave } from './leaves.js';
 
 // The one answer to "who, on this date?". An `event`, `poll` or `member` is the alias
@@ -84,6 +85,35 @@ export const hearsOfPoll = (poll, member) =>
 export const hearsFromClub = member =>
   `(${member}.club_id = $club and ${member}.active)`;
 
+/** Whether someone is coming to an event or, once it is held, was there. */
+export const attends = (event, member) => `case when ${event}.status = 'held'
+  then (select result = 'present' from attendance_records
+        where event_id = ${event}.id and member_id = ${member}.id)
+  else (select answer = 'attend' from responses
+        where event_id = ${event}.id and member_id = ${member}.id)
+    and ${inEventAudience(event, member)} end is true`;
+
+/** A notice follows its committee or its event's attenders, as they are today. */
+export const hearsOfNotice = (notice, member) => `(
+  ${hearsFromClub(member)} and case ${notice}.audience
+    when 'club' then true
+    when 'committee' then ${isSeated(`${notice}.committee_id`, `${member}.id`, TODAY)}
+    else coalesce(
+      (select ${attends('attended', member)} from events attended
+       where attended.id = ${notice}.event_id),
+      (select true from announcement_attenders
+       where announcement_id = ${notice}.id and member_id = ${member}.id),
+      false) end)`;
+
+/** The committee that a notice or a document belongs to, by itself or by its event. */
+export const committeeOf = thing =>
+  `coalesce(${thing}.committee_id, (select committee_id from events where id = ${thing}.event_id))`;
+
+/** The fields that name a notice's or a document's committee or event. */
+export const audienceNames = thing => `
+  (select name from committees where id = ${thing}.committee_id) as "committeeName",
+  ${jsonRow(`select title, starts_at as "startsAt" from events where id = ${thing}.event_id`)} as event`;
+
 export const hasReplied = (event, member) => `exists (
   select from responses given
   where given.event_id = ${event}.id and given.member_id = ${member}.id)`;
@@ -110,13 +140,21 @@ export const viewerIs = (inAudience, thing) => `exists (
   where viewer.id = $viewerId and ${inAudience(thing, 'viewer')})`;
 
 /** A committee's things are seen by those on it today, and by those they are to be for. */
-export const viewerSees = (committeeId, date = TODAY) => `(
-  $seesAllCommittees or ${committeeId} is null
-  or ${isSeated(committeeId, '$viewerId', TODAY)}
-  or ${date} > ${TODAY} and ${isSeated(committeeId, '$viewerId', date)})`;
+export const sees = (committeeId, memberId, date) => `(
+  ${committeeId} is null or ${isSeated(committeeId, memberId, TODAY)}
+  or ${date} > ${TODAY} and ${isSeated(committeeId, memberId, date)})`;
+
+export const viewerSees = (committeeId, date = TODAY) =>
+  `($seesAllCommittees or ${sees(committeeId, '$viewerId', date)})`;
 
 export const viewerSeesEvent = event =>
   viewerSees(`${event}.committee_id`, dayOfEvent(event));
 
 export const viewerSeesPoll = poll =>
   viewerSees(`${poll}.committee_id`, dayOfPoll(poll));
+
+export const viewerHearsOfNotice = notice =>
+  `(${notice}.audience = 'club' or ${viewerIs(hearsOfNotice, notice)})`;
+
+export const viewerSeesNotice = notice =>
+  `($seesAllCommittees or ${notice}.sent_by = $viewerId or ${viewerHearsOfNotice(notice)})`;

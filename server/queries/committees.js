@@ -63,6 +63,10 @@ export const isCommitteeUsed = async (db, id) =>
     `select from events where club_id = $club and committee_id = $id
      union all
      select from polls where club_id = $club and committee_id = $id
+     union all
+     select from announcements where club_id = $club and committee_id = $id
+     union all
+     select from documents where club_id = $club and committee_id = $id
      limit 1`,
     { id },
   )) > 0;

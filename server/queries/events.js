@@ -7,7 +7,7 @@ import {
   viewerIs,
   viewerSeesEvent,
 } from './audience.js';
-import { EVENT_DOCUMENTS } from './documents.js';
+import { eachWithVerbs, EVENT_DOCUMENTS } from './documents.js';
 import { inPeriod, jsonRow, jsonRows } from './fragments.js';
 import { acceptsReplies, RESPONSE_FIELDS } from './responses.js';
 import { tallyOf } from './tally.js';
@@ -83,6 +83,7 @@ export async function findEvent(db, member, id, now) {
   );
   return {
     ...withVerbs(member, event),
+    documents: eachWithVerbs(member, event.documents),
     ...(may(member, 'tallies.read', event) && { tally }),
   };
 }

@@ -7,6 +7,7 @@ export const ownFields = (member, club) => `
   ${languageOf(member, club)} as language, ${member}.mail_preference as "mailPreference",
   ${member}.mute_reminders as "muteReminders",
   ${member}.mute_announcements as "muteAnnouncements",
+  ${member}.hide_phone as "hidePhone", ${member}.hide_email as "hideEmail",
   ${member}.role, ${member}.duties, ${latestKind(member)} as kind,
   case when ${club}.chairs_manage
     then ${chairedOn(member, `($now::timestamptz at time zone ${club}.timezone)::date`)}
@@ -15,7 +16,14 @@ export const ownFields = (member, club) => `
 export const savePreferences = (
   db,
   memberId,
-  { language, mailPreference, muteReminders, muteAnnouncements },
+  {
+    language,
+    mailPreference,
+    muteReminders,
+    muteAnnouncements,
+    hidePhone,
+    hideEmail,
+  },
   now,
 ) =>
   db.one(
@@ -23,7 +31,9 @@ export const savePreferences = (
        language = coalesce($language, m.language),
        mail_preference = coalesce($mailPreference, m.mail_preference),
        mute_reminders = coalesce($muteReminders, m.mute_reminders),
-       mute_announcements = coalesce($muteAnnouncements, m.mute_announcements)
+       mute_announcements = coalesce($muteAnnouncements, m.mute_announcements),
+       hide_phone = coalesce($hidePhone, m.hide_phone),
+       hide_email = coalesce($hideEmail, m.hide_email)
      from clubs c
      where c.id = $club and m.club_id = c.id and m.id = $memberId
      returning ${ownFields('m', 'c')}`,
@@ -32,6 +42,8 @@ export const savePreferences = (
       mailPreference,
       muteReminders,
       muteAnnouncements,
+      hidePhone,
+      hideEmail,
       memberId,
       now,
     },

@@ -1,7 +1,8 @@
 import { foldName } from '../../common/folding.js';
 import { standingOf } from '../../common/membership.js';
 import { may } from '../rights.js';
-import { lineupsOn } from './audience.js';
+import { lineupsOn, viewer } from './audience.js';
+import { contactFor, seesHidden } from './contacts.js';
 import { jsonRows } from './fragments.js';
 import { isRetiredIn } from './seats.js';
 
@@ -14,7 +15,10 @@ const ROSTER_FIELDS = `
     select kind, from_date as "from", to_date as "to", end_unknown as "endUnknown"
     from memberships where member_id = m.id order by from_date`)} as periods`;
 
-const CONTACT_FIELDS = 'm.phone, m.email';
+const contactFields = reader => `
+  ${contactFor(reader, 'm', 'phone')} as phone, ${contactFor(reader, 'm', 'email')} as email,
+  ${seesHidden(reader, 'm')} and m.hide_phone as "hidePhone",
+  ${seesHidden(reader, 'm')} and m.hide_email as "hideEmail"`;
 
 const FROM_SEATS = `
   from seats seat join lineups l on l.id = seat.lineup_id
@@ -28,8 +32,8 @@ const SEAT_FIELDS = `
     order by k.sort_order, k.name`)} as committees`;
 
 // The demo's visitor is never sent a contact field.
-const selectVisible = ({ isDemo }) => `
-  select ${ROSTER_FIELDS}, ${isDemo ? '' : `${CONTACT_FIELDS},`} ${SEAT_FIELDS}
+const selectVisible = ({ isDemo }, reader) => `
+  select ${ROSTER_FIELDS}, ${isDemo ? '' : `${contactFields(reader)},`} ${SEAT_FIELDS}
   from members m
   where m.club_id = $club and (m.active or $keepsRoster and not m.erased)`;
 
@@ -45,8 +49,8 @@ const seenBy =
 export async function listMembers(db, member, year) {
   const keepsRoster = may(member, 'members.manage');
   const rows = await db.many(
-    `${selectVisible(db.club)} order by m.sort_key, m.id`,
-    { ...year, keepsRoster },
+    `${selectVisible(db.club, member)} order by m.sort_key, m.id`,
+    { ...year, ...viewer(member), keepsRoster },
   );
   return rows.map(seenBy(keepsRoster));
 }
@@ -54,8 +58,9 @@ export async function listMembers(db, member, year) {
 export async function findMember(db, member, id, year) {
   const keepsRoster = may(member, 'members.manage');
   return seenBy(keepsRoster)(
-    await db.one(`${selectVisible(db.club)} and m.id = $id`, {
+    await db.one(`${selectVisible(db.club, member)} and m.id = $id`, {
       ...year,
+      ...viewer(member),
       keepsRoster,
       id,
     }),
@@ -65,7 +70,7 @@ export async function findMember(db, member, id, year) {
 /** The roster as stored, for checking a change against the whole club. */
 export async function listStoredMembers(db) {
   const rows = await db.many(
-    `select ${ROSTER_FIELDS}, ${CONTACT_FIELDS} from members m
+    `select ${ROSTER_FIELDS}, m.phone, m.email from members m
      where m.club_id = $club and not m.erased`,
   );
   return rows.map(seenBy(true));

@@ -1,4 +1,10 @@
-import { hearsOfEvent, hearsOfPoll, whySpared } from './audience.js';
+import {
+  audienceNames,
+  hearsOfEvent,
+  hearsOfNotice,
+  hearsOfPoll,
+  whySpared,
+} from './audience.js';
 import { jsonRows } from './fragments.js';
 import { acceptsAnswers } from './polls.js';
 import { acceptsReplies } from './responses.js';
@@ -95,9 +101,10 @@ export const KINDS = {
       select from poll_answers where poll_id = g.poll_id and member_id = m.id)`,
   },
   announcement: {
-    isShown: 'true',
+    isShown: `(select ${hearsOfNotice('a', 'm')} from announcements a where a.id = g.announcement_id)`,
     subject: cut => `
-      select a.title, ${cut('a.body')} as text,
+      select a.title, ${cut('a.body')} as text, a.audience, ${audienceNames('a')},
+        (select name from members where id = a.sent_by) as "senderName",
         a.corrected_at is not null and g.created_at > a.sent_at as corrected,
         (select count(*) from announcement_attachments where announcement_id = a.id) as files
       from announcements a where a.id = g.announcement_id`,

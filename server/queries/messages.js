@@ -1,4 +1,9 @@
-import { hasReplied, hearsFromClub, hearsOfEvent } from './audience.js';
+import {
+  hasReplied,
+  hearsFromClub,
+  hearsOfEvent,
+  hearsOfNotice,
+} from './audience.js';
 import { holdsInvitation } from './invited.js';
 import { KINDS } from './messageKinds.js';
 import { isDueReminder } from './reminders.js';
@@ -97,13 +102,22 @@ export const tellCancelled = (db, eventIds, now) =>
     { eventIds, now },
   );
 
-/** Tells every active member of an announcement, or one `memberId` of a make-up decision. */
-export const tellMembers = (db, message, now) =>
+export const tellOfNotice = (db, id, now) =>
   db.run(
     `with recipients as (
-       select id as member_id, $announcementId::uuid as announcement_id, $makeupId::uuid as makeup_id
-       from members m
-       where ${hearsFromClub('m')} and ($memberId::uuid is null or id = $memberId)
-     ) ${tellRecipients(message.kind, ['announcement_id', 'makeup_id'])}`,
-    { announcementId: null, makeupId: null, memberId: null, ...message, now },
+       select m.id as member_id, a.id as announcement_id
+       from announcements a join members m on ${hearsOfNotice('a', 'm')}
+       where a.club_id = $club and a.id = $id
+     ) ${tellRecipients('announcement', ['announcement_id'])}`,
+    { id, now },
+  );
+
+export const tellOfDecision = (db, makeupId, now) =>
+  db.run(
+    `with recipients as (
+       select m.id as member_id, k.id as makeup_id
+       from makeups k join members m on m.id = k.member_id
+       where k.id = $makeupId and ${hearsFromClub('m')}
+     ) ${tellRecipients('makeup', ['makeup_id'])}`,
+    { makeupId, now },
   );

@@ -1,5 +1,6 @@
 import { may } from '../rights.js';
 import { inEventAudience, whySpared } from './audience.js';
+import { contactFor } from './contacts.js';
 import { isWithheld } from './invited.js';
 import { nameOf } from './names.js';
 import { whyUnreached } from './reach.js';
@@ -32,7 +33,7 @@ export const tallyOf = (event, reader) => `(
       select min(run_at) from reminder_jobs where event_id = ${event}.id and state = 'queued'))
   from (
     select m.id as "memberId", ${nameOf('m')} as name, m.active, r.answer, r.via, r.guests,
-      case when m.active then m.phone end as phone,
+      case when m.active then ${contactFor(reader, 'm', 'phone')} end as phone,
       ${onlyWith(reader, 'comments.read', 'r.comment')} as comment,
       r.answered_at as "answeredAt",
       case when m.active then ${whyUnreached('m', 'failure')} end as reason,

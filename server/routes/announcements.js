@@ -2,10 +2,13 @@ import { withWas } from '../../common/edits.js';
 import {
   announcementSchema,
   correctionSchema,
+  withdrawalSchema,
 } from '../../common/schemas/announcements.js';
+import { audienceSchema } from '../../common/schemas/audience.js';
 import { pageSchema } from '../../common/schemas/page.js';
 import {
   correctAnnouncement,
+  readReach,
   removeAnnouncement,
   sendAnnouncement,
 } from '../actions/announcements.js';
@@ -16,14 +19,15 @@ import {
   listYetToRead,
 } from '../queries/announcements.js';
 import { paged, whole } from '../queries/fragments.js';
+import { theAudience, theNotice } from './subjects.js';
 
 export default [
   {
     route: 'GET /announcements',
     access: 'club.use',
     query: pageSchema,
-    handle: async ({ db, member, query }) =>
-      paged(await listAnnouncements(db, member, query)),
+    handle: async ({ db, member, query, now }) =>
+      paged(await listAnnouncements(db, member, query, now)),
   },
   {
     route: 'GET /announcements/:id',
@@ -43,11 +47,21 @@ export default [
   {
     route: 'GET /announcements/:id/unread',
     access: 'notices.manage',
-    handle: async ({ db, params }) => whole(await listYetToRead(db, params.id)),
+    on: theNotice,
+    handle: async ({ db, member, params, now }) =>
+      whole(await listYetToRead(db, member, params.id, now)),
+  },
+  {
+    route: 'GET /announcement-audience',
+    access: 'notices.manage',
+    on: call => theAudience(call, call.query),
+    query: audienceSchema,
+    handle: ({ db, query, now }) => readReach(db, query, now),
   },
   {
     route: 'POST /announcements',
     access: 'notices.manage',
+    on: theAudience,
     body: announcementSchema,
     status: 201,
     async handle({ db, member, body, now }) {
@@ -58,15 +72,19 @@ export default [
   {
     route: 'PATCH /announcements/:id',
     access: 'notices.manage',
+    on: theNotice,
     body: withWas(correctionSchema),
     async handle({ db, member, params, body, now }) {
-      await correctAnnouncement(db, params.id, body, now);
+      await correctAnnouncement(db, member, params.id, body, now);
       return findAnnouncement(db, member, params.id, now);
     },
   },
   {
     route: 'DELETE /announcements/:id',
     access: 'notices.manage',
-    handle: ({ db, params }) => removeAnnouncement(db, params.id),
+    on: theNotice,
+    query: withdrawalSchema,
+    handle: ({ db, member, params, query }) =>
+      removeAnnouncement(db, member, params.id, query),
   },
 ];

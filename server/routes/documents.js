@@ -1,17 +1,22 @@
 import { pipeline } from 'node:stream/promises';
+import { withWas } from '../../common/edits.js';
 import { limits } from '../../common/limits.js';
 import {
+  documentChangesSchema,
   documentPageSchema,
   documentSchema,
 } from '../../common/schemas/documents.js';
 import {
   addDocument,
+  changeDocument,
+  previewChange,
   readCategories,
   removeDocument,
   slicesOf,
 } from '../actions/documents.js';
 import { findDocument, listDocuments } from '../queries/documents.js';
 import { paged, whole } from '../queries/fragments.js';
+import { theDocument, theMove, theUpload } from './subjects.js';
 
 /** Answers with a file that a browser saves and never runs. */
 const attachment = (document, slices) => async res => {
@@ -56,14 +61,35 @@ export default [
   {
     route: 'POST /documents',
     access: 'documents.manage',
+    on: theUpload,
     upload: { bytes: limits.uploadBytes },
     body: documentSchema,
     status: 201,
-    handle: ({ db, body, file, now }) => addDocument(db, body, file, now),
+    handle: ({ db, member, body, file, now }) =>
+      addDocument(db, member, body, file, now),
+  },
+  {
+    route: 'PATCH /documents/:id',
+    access: 'documents.manage',
+    on: theMove,
+    body: withWas(documentChangesSchema),
+    handle: ({ db, member, params, body, now }) =>
+      changeDocument(db, member, params.id, body, now),
+  },
+  {
+    route: 'POST /documents/:id/preview',
+    access: 'documents.manage',
+    on: theMove,
+    noHistory: 'A preview saves nothing',
+    body: withWas(documentChangesSchema),
+    transaction: false,
+    handle: ({ db, member, params, body, now }) =>
+      previewChange(db, member, params.id, body, now),
   },
   {
     route: 'DELETE /documents/:id',
     access: 'documents.manage',
+    on: theDocument,
     handle: ({ db, params }) => removeDocument(db, params.id),
   },
 ];

@@ -87,7 +87,7 @@ export function asMail(message, club, publicUrl) {
       t(replyToken ? 'delivery.replyFooter' : 'delivery.footer', {
         club: club.name,
       }),
-      t('office.answerMail'),
+      ...(club.replyTo ? [t('office.answerMail')] : []),
     ].join('\n'),
     office: officeContactsOf(club).map(
       ({ kind, text }) => `${t(`office.${kind}`)}: ${text}`,

@@ -10,12 +10,21 @@ const FIELDS = [
 
 /** The roster, under headings that the import reads back. It ignores the last. */
 export function rosterSheet({ t }, club, members) {
-  const standingOf = ({ active, kind, role, exemptFromAttendance }) =>
+  const standingOf = ({
+    active,
+    kind,
+    role,
+    exemptFromAttendance,
+    hidePhone,
+    hideEmail,
+  }) =>
     [
       !active && t('spreadsheets.deactivated'),
       kind !== 'member' && t(`members.kind.${kind}`),
       role === 'secretariat' && t('members.role.secretariat'),
       exemptFromAttendance && t('members.exempt'),
+      hidePhone && t('spreadsheets.phoneHidden'),
+      hideEmail && t('spreadsheets.emailHidden'),
     ]
       .filter(Boolean)
       .join('; ');

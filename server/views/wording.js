@@ -1,3 +1,5 @@
+import { describeAudience } from '../../common/audienceWords.js';
+
 /**
  * @typedef {object} Wording What a message says, whichever road it takes.
  * @property {string} headline
@@ -80,13 +82,20 @@ function ofWithdrawal({ pollId, subject: was }, { t, format }) {
   };
 }
 
-function ofAnnouncement({ announcementId, subject: notice }, { t }) {
-  const { title, text, corrected, files } = notice;
+function ofAnnouncement({ announcementId, subject: notice }, words) {
+  const { t } = words;
+  const { title, text, corrected, files, audience, senderName } = notice;
   return {
     headline: corrected ? t('delivery.headline.corrected', { title }) : title,
     summary: [text],
     lead: files > 0 ? [t('delivery.lead.files', { count: files })] : [],
-    facts: [],
+    facts:
+      audience === 'club'
+        ? []
+        : labelled(t, {
+            sender: senderName,
+            audience: describeAudience(words, 'notices', notice),
+          }),
     text,
     path: `notices/${announcementId}`,
   };

@@ -17,16 +17,22 @@ const giveToCommittee = ({ database }, club) =>
     `with moved as (
        update events set committee_id = $committee, type = 'committee', counts_for_attendance = false
        where committee_id is null
+     ), readdressed as (
+       update announcements set committee_id = $committee, audience = 'committee'
+       where audience = 'club'
+     ), refiled as (
+       update documents set committee_id = $committee where event_id is null
      )
      update polls set committee_id = $committee where committee_id is null`,
     club.ids,
   );
 
-/** For each of the club's events and polls, one of a committee that Aiko is not on. */
+/** For each of the club's things, one of a committee that Aiko is not on. */
 const unseenIdsOf = ({ ids, hiddenIds }) => ({
   ...Object.fromEntries(
     Object.keys(ids).flatMap(name => {
-      const [noun] = /event|poll/.exec(name.toLowerCase()) ?? [];
+      const [noun] =
+        /event|poll|notice|document/.exec(name.toLowerCase()) ?? [];
       return noun ? [[name, hiddenIds[noun]]] : [];
     }),
   ),

@@ -66,28 +66,42 @@ test('a failed send shows members no file, and trying again makes one notice', a
   );
 });
 
-test('the secretariat corrects a notice, swaps its file, and withdraws it', async ({
+test('the secretariat corrects a notice, swaps its files, and withdraws it', async ({
   club,
   open,
 }) => {
   const wrong = await addDocument(club, { purpose: 'notice' });
-  const { id } = await addNotice(club, { attachmentIds: [wrong.id] });
+  const earlier = await addDocument(club, {
+    title: 'March',
+    name: 'march.pdf',
+    purpose: 'notice',
+  });
+  const { id } = await addNotice(club, {
+    attachmentIds: [wrong.id, earlier.id],
+  });
   const page = await open(club.secretary, `notices/${id}`);
   await button(page, 'Correct notice').click();
   await field(page, 'Message').fill('Please pay by 20 April.');
   await button(page, 'Remove bulletin.pdf').click();
+  await button(page, 'Take it off, and delete it').click();
+  await button(page, 'Remove march.pdf').click();
+  await button(page, 'Take it off, and keep it').click();
   await pickWith(page, 'Attach a file', 'Amounts.pdf');
   await button(page, 'Save').click();
   await expect(text(page, 'Corrected Mon 5 Apr, 09:00')).toBeVisible();
   await expect(text(page, 'Please pay by 20 April.')).toBeVisible();
   expect((await club.secretary.get('/documents')).items).toMatchObject([
-    { title: 'Amounts' },
+    { title: 'Amounts', category: 'newsletter' },
+    { title: 'March' },
   ]);
 
   await button(page, 'Withdraw notice').click();
-  await button(page.getByRole('dialog'), 'Withdraw notice').click();
+  await button(page, 'Withdraw, and delete the file').click();
   await openTab(page, 'Notices');
   await expect(text(page, 'No notices yet')).toBeVisible();
+  expect((await club.secretary.get('/documents')).items).toMatchObject([
+    { title: 'March' },
+  ]);
 });
 
 test('offline, a notice is not sent and keeps its words and files', async ({

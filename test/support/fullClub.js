@@ -76,6 +76,7 @@ async function addHiddenThings(club, ben, meeting) {
   return {
     event,
     document,
+    notice: await addNotice(club, { title, committeeId }),
     poll,
     candidate: poll.candidates[0],
     makeup,

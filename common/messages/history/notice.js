@@ -6,7 +6,13 @@ export default {
       sendAgain: '%{actor} sent the notice %{title} again.',
       delete: '%{actor} withdrew the notice %{title}.',
     },
-    fields: { title: 'Title', body: 'Text', attachmentIds: 'Attachments' },
+    fields: {
+      title: 'Title',
+      body: 'Text',
+      attachmentIds: 'Attachments',
+      committeeId: 'To the members of',
+      eventId: 'To the attenders of',
+    },
   },
   ja: {
     did: {
@@ -15,6 +21,12 @@ export default {
       sendAgain: '%{actor}がお知らせ%{title}をもう一度通知しました。',
       delete: '%{actor}がお知らせ%{title}を取り下げました。',
     },
-    fields: { title: '件名', body: '本文', attachmentIds: '添付ファイル' },
+    fields: {
+      title: '件名',
+      body: '本文',
+      attachmentIds: '添付ファイル',
+      committeeId: '宛先の委員会',
+      eventId: '宛先（予定の出席者）',
+    },
   },
 };

@@ -11,6 +11,7 @@ const alsoFor = {
   'POST /events': CHAIRS,
   'POST /event-series': CHAIRS,
   'POST /polls': CHAIRS,
+  'GET /announcement-audience': CHAIRS,
   'GET /events/:id/export': ['reader'],
   'GET /members/:id/attendance': ['reader'],
   'GET /reports/attendance': ['reader'],
@@ -27,6 +28,14 @@ const FOR_ITS_CHAIRS = [
   'PATCH /polls/:id',
   'DELETE /polls/:id',
   'POST /polls/:id/fix',
+  'POST /announcements',
+  'PATCH /announcements/:id',
+  'DELETE /announcements/:id',
+  'GET /announcements/:id/unread',
+  'POST /documents',
+  'PATCH /documents/:id',
+  'POST /documents/:id/preview',
+  'DELETE /documents/:id',
 ];
 
 const notForStaff = {

@@ -15,6 +15,8 @@ export default {
       mailPreference: 'always',
       muteReminders: false,
       muteAnnouncements: false,
+      hidePhone: false,
+      hideEmail: false,
     },
   }),
   'GET /me/attendance': () => ({ query: YEAR }),

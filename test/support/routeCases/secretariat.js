@@ -237,28 +237,58 @@ export default {
     json: { candidateId: candidateToFix },
   }),
 
-  'POST /announcements': ({ document }) => ({
-    json: aNotice({ attachmentIds: [document] }),
+  'POST /announcements': ({ document, event }) => ({
+    json: aNotice({
+      attachmentIds: [document],
+      committeeId: null,
+      eventId: event,
+    }),
+  }),
+  'GET /announcement-audience': ({ committee }) => ({
+    query: { committeeId: committee, eventId: '' },
   }),
   'PATCH /announcements/:id': ({ notice, document }) => ({
     params: [notice],
     json: aNotice({
       attachmentIds: [document],
+      keepFileIds: [],
       notifyAgain: false,
       was: { attachmentIds: [] },
     }),
   }),
-  'DELETE /announcements/:id': on('spareNotice'),
+  'DELETE /announcements/:id': ({ spareNotice }) => ({
+    params: [spareNotice],
+    query: { keepFiles: true },
+  }),
   'GET /announcements/:id/unread': on('notice'),
   'POST /documents': ({ event }) => ({
     multipart: {
       title: 'Menu',
       category: 'material',
       fileName: 'menu.pdf',
+      committeeId: '',
       eventId: event,
       purpose: 'notice',
     },
     file: { name: 'menu.pdf', type: 'application/pdf', content: '%PDF-1.4' },
+  }),
+  'PATCH /documents/:id': ({ document, event }) => ({
+    params: [document],
+    json: {
+      title: 'Menu',
+      category: 'newsletter',
+      place: { eventId: event },
+      was: {},
+    },
+  }),
+  'POST /documents/:id/preview': ({ document, committee }) => ({
+    params: [document],
+    json: {
+      title: 'Menu',
+      category: 'other',
+      place: { committeeId: committee },
+      was: {},
+    },
   }),
   'DELETE /documents/:id': on('spareDocument'),
 };

@@ -1,0 +1,48 @@
+export default {
+  en: {
+    change: 'Change',
+    changeOf: 'Change: %{label}',
+    whichEvent: 'Which event',
+    noEvents: 'No events this month',
+    chooseEvent: 'Choose an event',
+    notBoth: 'Give a committee or an event, not both',
+    notices: {
+      label: 'To',
+      club: 'Whole club',
+      committee: 'Members of %{name}',
+      event: 'Attenders of %{title}, %{day}',
+      someEvent: 'An event’s attenders',
+    },
+    documents: {
+      label: 'Who can open it',
+      club: 'Whole club',
+      committee: 'Members of %{name}',
+      event: 'Everyone who can see %{title}, %{day}',
+      someEvent: 'Attach it to an event',
+      notice: 'Readers of its notice',
+    },
+  },
+  ja: {
+    change: '変更',
+    changeOf: '%{label}を変更',
+    whichEvent: '対象の予定',
+    noEvents: 'この月の予定はありません',
+    chooseEvent: '予定を選んでください',
+    notBoth: '委員会と予定は、どちらか一方だけ指定してください',
+    notices: {
+      label: '宛先',
+      club: '全会員',
+      committee: '%{name}のメンバー',
+      event: '%{day}「%{title}」の出席者',
+      someEvent: '予定の出席者',
+    },
+    documents: {
+      label: '公開範囲',
+      club: '全会員',
+      committee: '%{name}のメンバー',
+      event: '%{day}「%{title}」を見られる会員',
+      someEvent: '予定に添付する',
+      notice: '添付先のお知らせを読める会員',
+    },
+  },
+};

@@ -1,0 +1,1 @@
+export { default as AudienceField } from './AudienceField.jsx';

@@ -1,0 +1,60 @@
+import { viewer } from './audience.js';
+import {
+  DOCUMENT_FIELDS,
+  DOCUMENT_ROWS,
+  IS_PUBLISHED,
+  IS_VISIBLE,
+} from './documents.js';
+
+export async function listAttachmentIds(db, id) {
+  const files = await db.many(
+    `select document_id as id from announcement_attachments
+     where club_id = $club and announcement_id = $id order by position`,
+    { id },
+  );
+  return files.map(file => file.id);
+}
+
+/** Those of these documents that a member can see, or has uploaded and left `unsent`. */
+export const holdAttachable = (db, member, ids, now) =>
+  db.many(
+    `select ${DOCUMENT_FIELDS}, not ${IS_PUBLISHED} as unsent from ${DOCUMENT_ROWS}
+     where d.club_id = $club and d.id = any($ids)
+       and case when ${IS_PUBLISHED} then ${IS_VISIBLE}
+         else $seesAllCommittees or d.uploaded_by = $viewerId end
+     for key share of d`,
+    { ...viewer(member), ids, now },
+  );
+
+export const insertAttachments = (db, id, documentIds) =>
+  db.run(
+    `insert into announcement_attachments (club_id, announcement_id, document_id, position)
+     select d.club_id, $id, d.id, array_position($documentIds::uuid[], d.id)
+     from documents d where d.club_id = $club and d.id = any($documentIds)
+     for key share`,
+    { id, documentIds },
+  );
+
+export const deleteAttachments = (db, id) =>
+  db.run(
+    'delete from announcement_attachments where club_id = $club and announcement_id = $id',
+    { id },
+  );
+
+const IS_LOOSE = `d.club_id = $club and d.id = any($ids) and not ${IS_PUBLISHED}`;
+
+/** Those of these files that are filed nowhere, and that no notice carries. */
+export const listLooseFiles = (db, ids) =>
+  db.many(`select ${DOCUMENT_FIELDS} from documents d where ${IS_LOOSE}`, {
+    ids,
+  });
+
+/** Files them in a place. One whose upload named a place stays in that. */
+export const fileLooseFiles = (db, ids, place) =>
+  db.many(
+    `update documents d set for_notice = false,
+       committee_id = case when event_id is null then coalesce(committee_id, $committeeId) end,
+       event_id = case when committee_id is null then coalesce(event_id, $eventId) end
+     where ${IS_LOOSE} returning ${DOCUMENT_FIELDS}`,
+    { ...place, ids },
+  );
