@@ -7,6 +7,7 @@ import {
   ImportStart,
   Lines,
   People,
+  SeatsHint,
   Source,
   Verdict,
 } from '../components/RosterImport/index.js';
@@ -52,6 +53,7 @@ function RosterImport() {
         onAdjust={adjust}
       />
       <Lines kind="problems" lines={preview.problems} />
+      <SeatsHint rows={preview.rows} />
       <People preview={preview} />
       <Lines kind="skipped" lines={preview.skipped} />
       <Columns columns={preview.columns} onAdjust={adjust} />

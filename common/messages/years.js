@@ -19,7 +19,7 @@ export default {
     keepsDay:
       'The officers and committees already prepared still take over on %{date}. To move that day, save “Prepare next year” again afterwards.',
     lastsUntil:
-      'Next year is already prepared, so this change lasts only until %{date}.',
+      'Next year is already prepared, so a change of office or seat here lasts only until %{date}.',
     seeNext: 'Open next year',
     nobody: 'Nobody',
     addOffice: 'Add an office',
@@ -53,7 +53,8 @@ export default {
     next: '次年度',
     keepsDay:
       '準備済みの役員・委員会は、予定どおり%{date}に切り替わります。日付も変える場合は、このあと「次年度の準備」を保存し直してください。',
-    lastsUntil: '次年度は準備済みのため、この変更が有効なのは%{date}までです。',
+    lastsUntil:
+      '次年度は準備済みのため、ここでの役職・委員の変更が有効なのは%{date}までです。',
     seeNext: '次年度を開く',
     nobody: '未定',
     addOffice: '役職を追加',

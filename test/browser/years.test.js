@@ -1,4 +1,5 @@
 import { button, field, text } from '../support/browser.js';
+import { pickWith } from '../support/browserFiles.js';
 import { expect, test } from '../support/fixtures.js';
 import { addYouth, NEW_YEAR, seat, seatsIn } from '../support/years.js';
 
@@ -63,11 +64,16 @@ test('next year’s form asks about another’s edit, and this year’s forms sa
   });
   expect((await seatsIn(ben)).Jubilee).toBe('');
 
-  const hint = 'this change lasts only until 30 Jun 2027';
+  const hint = 'lasts only until 30 Jun 2027';
   await page.goto(`${ben.url}/app/committees/${id}/edit`);
   await expect(text(page, hint)).toBeVisible();
   await page.goto(`${ben.url}/app/members/${chie.id}/edit`);
   await field(page, 'Position').fill('Archivist');
+  await expect(text(page, hint)).toBeVisible();
+  await field(page, 'Position').fill('');
+  await page.goto(`${ben.url}/app/members/import`);
+  const roster = Buffer.from('Name,Committee\nChie,Youth');
+  await pickWith(page, 'Choose a file', 'roster.csv', roster);
   await expect(text(page, hint)).toBeVisible();
 });
 
