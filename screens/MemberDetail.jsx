@@ -6,6 +6,7 @@ import {
   Profile,
   Seats,
 } from '../components/MemberDetail/index.js';
+import { RemovalPanel } from '../components/MemberRemoval/index.js';
 import { useCan } from '../hooks/account.js';
 import { useMember } from '../hooks/members.js';
 
@@ -22,6 +23,7 @@ function MemberDetail({ route }) {
           <Seats committees={member.committees} />
           {canManage && <ManageMember member={member} />}
           <HistoryLink screen="MemberHistory" params={{ memberId: id }} />
+          {canManage && <RemovalPanel member={member} />}
         </>
       )}
     </Screen>

@@ -5,6 +5,7 @@ import events from './events.js';
 import general from './general.js';
 import members from './members.js';
 import polls from './polls.js';
+import removal from './removal.js';
 import roster from './roster.js';
 import signIn from './signIn.js';
 import years from './years.js';
@@ -18,6 +19,7 @@ export const catalogue = {
   ...general,
   ...members,
   ...polls,
+  ...removal,
   ...roster,
   ...signIn,
   ...years,

@@ -22,11 +22,13 @@ import leaves from './leaves.js';
 import makeups from './makeups.js';
 import members from './members.js';
 import membership from './membership.js';
+import merging from './merging.js';
 import myPage from './myPage.js';
 import notices from './notices.js';
 import notifications from './notifications.js';
 import office from './office.js';
 import polls from './polls.js';
+import removal from './removal.js';
 import roster from './roster.js';
 import series from './series.js';
 import signIn from './signIn.js';
@@ -59,11 +61,13 @@ const topics = {
   makeups,
   members,
   membership,
+  merging,
   myPage,
   notices,
   notifications,
   office,
   polls,
+  removal,
   roster,
   series,
   signIn,

@@ -28,6 +28,12 @@ export default [
     verb: 'members.manage',
   },
   {
+    name: 'MergeMember',
+    path: 'members/:id/merge',
+    title: 'merging.label',
+    verb: 'members.manage',
+  },
+  {
     name: 'RosterImport',
     path: 'members/import',
     title: 'roster.title',

@@ -1,4 +1,5 @@
 import { jsonRow, PAGE_SIZE } from './fragments.js';
+import { nameOf } from './names.js';
 
 /** With `$ownerId`, only that member's. */
 const SELECT_MAKEUPS = `
@@ -6,7 +7,7 @@ const SELECT_MAKEUPS = `
     k.meeting_type as "meetingType", k.note, k.status, k.reviewed_by as "reviewedBy",
     k.reviewed_at as "reviewedAt", k.reject_reason as "rejectReason",
     k.credited_event_id as "creditedEventId",
-    (select m.name from members m where m.id = k.member_id) as "memberName",
+    (select ${nameOf('m')} from members m where m.id = k.member_id) as "memberName",
     ${jsonRow(`
       select e.title, e.starts_at as "startsAt" from events e
       where e.id = k.credited_event_id`)} as "creditedEvent"
@@ -31,7 +32,7 @@ export const insertMakeup = (db, makeup, now) =>
     `insert into makeups
        (club_id, member_id, visited_club, date, meeting_type, note, created_at)
      select $club, m.id, $visitedClub, $date, $meetingType, $note, $now
-     from members m where m.club_id = $club and m.id = $memberId
+     from members m where m.club_id = $club and m.id = $memberId and not m.erased
      returning id`,
     { meetingType: null, note: null, ...makeup, now },
   );

@@ -18,6 +18,7 @@ import memberships from './memberships.js';
 import messages from './messages.js';
 import outcomes from './outcomes.js';
 import polls from './polls.js';
+import removal from './removal.js';
 import replies from './replies.js';
 import replyPage from './replyPage.js';
 import reports from './reports.js';
@@ -51,6 +52,7 @@ export const routes = [
   messages,
   outcomes,
   polls,
+  removal,
   replyPage,
   reports,
   seats,

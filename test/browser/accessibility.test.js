@@ -81,6 +81,11 @@ const cases = {
   HistoryParts: { of: 'entry', shows: 'on the committee' },
   MemberHistory: { of: 'member', shows: 'to the roster' },
   EventHistory: { of: 'held', shows: 'closed “Meeting of' },
+  MergeMember: {
+    of: 'member',
+    shows: 'Choose the other entry',
+    steps: [[press('Shiro'), 'This cannot be undone']],
+  },
   ManageMembers: { shows: 'Aiko' },
   NewMember: { shows: 'Position' },
   EditMember: {

@@ -113,6 +113,9 @@ export async function addFullClub(server, code = 'sakura') {
     member: ben,
     spareMember: await post('/members', { name: 'Chie' }),
     spareSecretary: await club.addMember('Fumi', { role: 'secretariat' }),
+    duplicate: await post('/members', { name: 'Benjamin' }),
+    memberToDelete: await post('/members', { name: 'Slip' }),
+    memberToErase: await post('/members', { name: 'Goro', active: false }),
     leave: await post(`/members/${ben.id}/leaves`, {
       from: '2027-06-01',
       to: '2027-06-30',

@@ -6,6 +6,8 @@ import { clubDate, FIRST_MORNING } from './time.js';
 export const emptyModel = () => ({
   now: FIRST_MORNING,
   people: [],
+  /** How many people have been merged away or deleted. */
+  removed: 0,
   committees: [],
   events: [],
   polls: [],

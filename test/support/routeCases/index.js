@@ -1,5 +1,6 @@
 import forMembers from './member.js';
 import forAnyone from './public.js';
+import removal from './removal.js';
 import forSecretariat from './secretariat.js';
 
 const casesOf = (access, builders) =>
@@ -17,6 +18,7 @@ export const routeCases = [
   ...casesOf('public', forAnyone),
   ...casesOf('member', forMembers),
   ...casesOf('secretariat', forSecretariat),
+  ...casesOf('secretariat', removal),
 ];
 
 const asText = value =>

@@ -5,6 +5,7 @@ import mail from './mail.js';
 import members from './members.js';
 import membership from './membership.js';
 import polls from './polls.js';
+import removal from './removal.js';
 import replies from './replies.js';
 import time from './time.js';
 import years from './years.js';
@@ -20,5 +21,6 @@ export default {
   ...membership,
   ...committees,
   ...years,
+  ...removal,
   ...mail,
 };

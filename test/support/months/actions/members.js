@@ -22,7 +22,9 @@ const ADDRESSES = [
 
 const addressesFor = name => ADDRESSES.map(at => at(name.toLowerCase()));
 
-const aNewName = oneOf(({ people }) => [`Joiner${people.length + 1}`]);
+const aNewName = oneOf(({ people, removed }) => [
+  `Joiner${people.length + removed + 1}`,
+]);
 
 const aMember = test =>
   oneOf(({ people }) =>

@@ -1,0 +1,2 @@
+export { default as MergeDialog } from './MergeDialog.jsx';
+export { default as RemovalPanel } from './RemovalPanel.jsx';

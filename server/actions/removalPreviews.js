@@ -1,0 +1,86 @@
+import {
+  countHoldings,
+  findProspects,
+  listCoveredMeetings,
+  listSeatsHeld,
+  listSheetsOf,
+} from '../queries/holdings.js';
+import { foldContact } from '../rules/contacts.js';
+import { readHistory, rehearseAmendment } from './rates.js';
+import { deleteMember, eraseMember, mergeMembers } from './removal.js';
+
+// Each does the real thing and keeps none of it, so it is refused for the same reasons.
+
+async function figuresOf(db, id, now) {
+  const { rate } = await readHistory(db, id, {}, now);
+  return {
+    rate,
+    holdings: await countHoldings(db, id),
+    ...(await findProspects(db, id, now)),
+  };
+}
+
+const marked = (change, meetings) =>
+  meetings.map(meeting => ({ ...meeting, change }));
+
+const without = (meetings, ...others) =>
+  meetings.filter(({ id }) => !others.flat().some(other => other.id === id));
+
+/** The kept person `before` and `after`, the `duplicate`, and the closed `meetings` that change. */
+export const previewMerge = (outside, actor, pair, now) =>
+  rehearseAmendment(outside, async db => {
+    const { id, duplicateId } = pair;
+    const own = await figuresOf(db, id, now);
+    const holdings = await countHoldings(db, duplicateId);
+    const shared = await listSheetsOf(db, [id, duplicateId]);
+    const wasCovered = await listCoveredMeetings(db, [id, duplicateId]);
+
+    const { before, duplicate, after } = await mergeMembers(
+      db,
+      actor,
+      pair,
+      now,
+    );
+
+    const covered = await listCoveredMeetings(db, [id]);
+    const seats = await listSeatsHeld(db, id);
+    return {
+      before: { ...before, ...own },
+      duplicate: { ...duplicate, holdings },
+      after: { ...after, seats, ...(await figuresOf(db, id, now)) },
+      meetings: [
+        ...marked('merged', shared),
+        ...marked('covered', without(covered, wasCovered, shared)),
+        ...marked('uncovered', without(wasCovered, covered, shared)),
+      ].sort((a, b) => a.startsAt.localeCompare(b.startsAt)),
+    };
+  });
+
+export const previewDeletion = (outside, actor, id) =>
+  rehearseAmendment(outside, async db => {
+    const preview = {
+      holdings: await countHoldings(db, id),
+      seats: await listSeatsHeld(db, id),
+      meetings: marked('removed', await listSheetsOf(db, [id])),
+    };
+    await deleteMember(db, actor, id);
+    return preview;
+  });
+
+const contactsOf = ({ email, phone }) =>
+  [email, phone].filter(Boolean).map(foldContact);
+
+/** `sharedWith` names those who have one of the same contacts, and keep it. */
+export const previewErasure = (outside, id) =>
+  outside.rehearse(async db => {
+    const holdings = await countHoldings(db, id);
+    const { person, others } = await eraseMember(db, id);
+    const { name, officeEmail: email, officePhone: phone } = db.club;
+    const erased = contactsOf(person);
+    const sharedWith = [{ name, email, phone }, ...others]
+      .filter(other =>
+        contactsOf(other).some(contact => erased.includes(contact)),
+      )
+      .map(other => other.name);
+    return { holdings, sharedWith };
+  });

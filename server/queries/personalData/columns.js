@@ -1,0 +1,102 @@
+import { idAlone, namelessHistory, noCodes } from './erasing.js';
+import {
+  allLeave,
+  allSeats,
+  betterRecord,
+  laterReply,
+  oneForEach,
+  oneInvitation,
+  renumbered,
+  unsentNews,
+} from './merging.js';
+import { drop, move, set, unset } from './steps.js';
+
+// All that the database holds about a person. A test fails for a column that is missing.
+
+const STAYS = [];
+const GOES_WITH_THEM = [];
+
+const ACCESS = { merge: GOES_WITH_THEM, erase: [drop()] };
+const AUTHORSHIP = { merge: [move()], erase: STAYS, delete: [unset] };
+const IDS_IN_JSON = { merge: renumbered, erase: STAYS };
+
+/**
+ * The steps that `merge` and `erase` take for each column that refers to a member.
+ * Deleting takes those of `erase`, then any of `delete`, and leaves the rest to cascade.
+ */
+export const REFERENCES = {
+  // Their periods are united by `rules/merging.js`.
+  'memberships.member_id': { merge: GOES_WITH_THEM, erase: STAYS },
+  'seats.member_id': { merge: allSeats, erase: STAYS },
+  'leaves.member_id': { merge: allLeave, erase: STAYS },
+
+  'attendance_records.member_id': { merge: betterRecord, erase: STAYS },
+  'responses.member_id': { merge: laterReply, erase: [set('comment = null')] },
+  'makeups.member_id': {
+    merge: [move({ set: ['credited_event_id = null'] })],
+    erase: [
+      drop(`status <> 'approved'`),
+      set(`visited_club = '—', meeting_type = null, note = null`),
+    ],
+  },
+  'poll_answers.member_id': { merge: oneForEach('candidate_id'), erase: STAYS },
+  'announcement_reads.member_id': {
+    merge: oneForEach('announcement_id'),
+    erase: [drop()],
+  },
+
+  'events.created_by': AUTHORSHIP,
+  'announcements.sent_by': AUTHORSHIP,
+  'makeups.reviewed_by': AUTHORSHIP,
+
+  'invitations.member_id': {
+    merge: oneInvitation,
+    erase: [set('email = null')],
+  },
+  'messages.member_id': { merge: unsentNews, erase: [drop()] },
+  'mail_failures.member_id': { merge: oneForEach('club_id'), erase: [drop()] },
+
+  'sessions.member_id': ACCESS,
+  'sessions.subject': { merge: GOES_WITH_THEM, erase: GOES_WITH_THEM },
+  'devices.member_id': ACCESS,
+  'reply_tokens.member_id': ACCESS,
+  'sign_in_attempts.granted_to': ACCESS,
+  'sign_in_attempts.member_ids': { merge: GOES_WITH_THEM, erase: noCodes },
+  'idempotency_keys.member_id': ACCESS,
+  'idempotency_keys.result': { merge: idAlone, erase: idAlone },
+
+  'history.member_id': { merge: [move()], erase: namelessHistory },
+  'history.actor_id': { merge: [move()], erase: STAYS },
+  'history.about': IDS_IN_JSON,
+  'history.before': IDS_IN_JSON,
+  'history.after': IDS_IN_JSON,
+};
+
+/** What erasing puts in each column of the person's own row. */
+export const ERASED_COLUMNS = {
+  erased: 'true',
+  name: '$erasedName',
+  // The last character there is, so that they come after everyone.
+  sort_key: 'chr(1114111)',
+  kana: 'null',
+  phone: 'null',
+  email: 'null',
+  role: `'member'`,
+  duties: 'default',
+  language: 'null',
+  mail_preference: 'default',
+  mute_reminders: 'default',
+  mute_announcements: 'default',
+  auth_subject: 'default',
+  calendar_feed_hash: 'null',
+  feed_by_shared_contact: 'default',
+  kind_assumed: 'default',
+};
+
+/** A sheet of their days may still be open, and must close as it would have. */
+export const UNERASED_COLUMNS = [
+  'id',
+  'club_id',
+  'active',
+  'exempt_from_attendance',
+];
