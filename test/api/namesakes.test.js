@@ -39,6 +39,21 @@ test('namesakes are told apart by the most familiar thing that differs, in files
     );
 });
 
+test('a hidden contact tells nobody apart, even for the secretariat', async ({
+  club,
+}) => {
+  const reader = await club.addMember('Aiko');
+  for (const n of [1, 2]) {
+    const rin = await club.addMember(`Rin${n}`, {
+      name: 'Rin',
+      phone: `090-${n}`,
+    });
+    await rin.patch('/me', { hideEmail: true, hidePhone: true });
+  }
+  for (const caller of [reader, club.secretary])
+    expect(await marksFor(caller)).toEqual(['number 1', 'number 2']);
+});
+
 test('a member or a leave that exists is refused only to a caller who asks for that', async ({
   club,
 }) => {
