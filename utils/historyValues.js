@@ -9,7 +9,7 @@ export function personIn(reading, id) {
   const { t } = reading.words;
   const person = findIn(reading, id);
   if (!person) return t('history.deletedPerson');
-  return t(person.erased ? 'history.erasedPerson' : 'history.person', person);
+  return person.erased ? person.name : t('history.person', person);
 }
 
 function describeItem(reading, { name, values, count }, value) {

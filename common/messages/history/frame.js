@@ -12,7 +12,6 @@ export default {
     operator: 'the server’s operator',
     person: '%{name}',
     deletedPerson: 'a person since deleted',
-    erasedPerson: 'an erased former member',
     deletedThing: 'one since deleted',
     erased: '(erased)',
     unknown: '%{actor} made a change that needs a newer app to show.',
@@ -38,7 +37,6 @@ export default {
     operator: 'サーバー管理者',
     person: '%{name}さん',
     deletedPerson: '削除済みの会員',
-    erasedPerson: '消去済みの元会員',
     deletedThing: '削除済みのもの',
     erased: '（消去済み）',
     unknown:
