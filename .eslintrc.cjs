@@ -5,6 +5,7 @@ const appLayers = [
   'components',
   'hooks',
   'services',
+  'api',
   'redux',
   'platform',
   'utils',

@@ -5,7 +5,7 @@ import {
   getOwnHistory,
   getReport,
   getTodo,
-} from '../services/attendance.js';
+} from '../api/attendance.js';
 import { useClub } from './account.js';
 import { useToday } from './clubTime.js';
 import { useRead } from './read.js';

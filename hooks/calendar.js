@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { shiftDate } from '../common/time.js';
-import { endFeed, getFeed, issueFeed } from '../services/calendarFeed.js';
+import { endFeed, getFeed, issueFeed } from '../api/calendarFeed.js';
 import { useEvents } from './events.js';
 import { useRead } from './read.js';
 

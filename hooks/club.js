@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { getClubSettings, saveClubSettings } from '../services/club.js';
+import { getClubSettings, saveClubSettings } from '../api/club.js';
 import { useRead } from './read.js';
 
 export const useClubSettings = () =>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { backedOut } from '../services/ApiError.js';
+import { backedOut } from '../api/ApiError.js';
 import {
   createCommittee,
   deleteCommittee,
@@ -10,7 +10,7 @@ import {
   previewRetirement,
   restoreCommittee,
   retireCommittee,
-} from '../services/committees.js';
+} from '../api/committees.js';
 import { createOrEdit } from '../utils/forms.js';
 import { describeRetirement } from '../utils/seats.js';
 import { useConfirm } from './dialog.js';

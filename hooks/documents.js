@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { describeAudience } from '../common/audienceWords.js';
-import { backedOut } from '../services/ApiError.js';
+import { backedOut } from '../api/ApiError.js';
 import {
   deleteDocument,
   editDocument,
@@ -9,6 +9,8 @@ import {
   getDocumentCategories,
   getDocuments,
   previewDocumentEdit,
+} from '../api/documents.js';
+import {
   openDocument,
   pickDocument,
   uploadDocument,

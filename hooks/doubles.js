@@ -1,5 +1,5 @@
 import { dateOf } from '../common/time.js';
-import { backedOut } from '../services/ApiError.js';
+import { backedOut } from '../api/ApiError.js';
 import { useAsk } from './dialog.js';
 import { useWords } from './words.js';
 

@@ -10,7 +10,7 @@ import {
   getEvents,
   previewCancellation,
   previewEdit,
-} from '../services/events.js';
+} from '../api/events.js';
 import { withShownInvitation } from '../utils/eventForm.js';
 import { createOrEdit } from '../utils/forms.js';
 import { useHasPassed } from './clubTime.js';

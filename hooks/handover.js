@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { backedOut } from '../services/ApiError.js';
-import { handOver, previewHandover } from '../services/handover.js';
+import { backedOut } from '../api/ApiError.js';
+import { handOver, previewHandover } from '../api/handover.js';
 import { signOut } from '../services/signOut.js';
 import { useClub, useMe } from './account.js';
 import { useConfirm } from './dialog.js';

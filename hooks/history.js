@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { getChanges } from '../services/history.js';
+import { getChanges } from '../api/history.js';
 import { useToldApart } from './namesakes.js';
 import { usePages } from './read.js';
 

@@ -1,4 +1,4 @@
-import { getHome } from '../services/me.js';
+import { getHome } from '../api/me.js';
 import { useRead } from './read.js';
 
 export const useHome = select =>

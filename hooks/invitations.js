@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { showSuccess } from '../services/feedback.js';
-import { sendWithheld } from '../services/invitations.js';
+import { sendWithheld } from '../api/invitations.js';
 import { useConfirm } from './dialog.js';
 import { useWords } from './words.js';
 

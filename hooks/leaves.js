@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { createLeave, deleteLeave, getLeaves } from '../services/leaves.js';
+import { createLeave, deleteLeave, getLeaves } from '../api/leaves.js';
 import { itemsOf, useRead } from './read.js';
 
 export const useLeaves = memberId =>

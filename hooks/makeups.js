@@ -7,7 +7,7 @@ import {
   getPreview,
   rejectMakeup,
   reopenMakeup,
-} from '../services/makeups.js';
+} from '../api/makeups.js';
 import { usePages, useRead } from './read.js';
 
 /** The member's own, or with `{scope: 'club', status}` everyone's. */

@@ -6,7 +6,7 @@ import {
   editMember,
   getMember,
   getMembers,
-} from '../services/members.js';
+} from '../api/members.js';
 import { createOrEdit } from '../utils/forms.js';
 import { asReturn, describePerson } from '../utils/membership.js';
 import { useAsk } from './dialog.js';

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { backedOut } from '../services/ApiError.js';
+import { backedOut } from '../api/ApiError.js';
 import {
   correctPeriods,
   markNeverMember,
   previewNeverMember,
   previewPeriods,
-} from '../services/members.js';
+} from '../api/members.js';
 import { describeAmendment } from '../utils/membership.js';
 import { useAsk, useConfirm } from './dialog.js';
 import { useWords } from './words.js';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { tellApart } from '../common/namesakes.js';
-import { getNamesakes } from '../services/members.js';
+import { getNamesakes } from '../api/members.js';
 import { itemsOf, useRead } from './read.js';
 import { useWords } from './words.js';
 

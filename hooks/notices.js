@@ -9,9 +9,9 @@ import {
   getReach,
   getYetToRead,
   markRead,
-  saveNotice,
   withdrawNotice,
-} from '../services/notices.js';
+} from '../api/notices.js';
+import { saveNotice } from '../services/notices.js';
 import { UNCHOSEN } from '../utils/audienceForm.js';
 import { useClub } from './account.js';
 import { useAudienceWords } from './audience.js';

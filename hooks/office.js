@@ -1,5 +1,5 @@
-import { getTodo } from '../services/attendance.js';
-import { getClubSettings } from '../services/club.js';
+import { getTodo } from '../api/attendance.js';
+import { getClubSettings } from '../api/club.js';
 import { useCan, useClub, useMe } from './account.js';
 import { useRead } from './read.js';
 

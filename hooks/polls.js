@@ -8,7 +8,7 @@ import {
   fixPoll,
   getPoll,
   getPolls,
-} from '../services/polls.js';
+} from '../api/polls.js';
 import { createOrEdit } from '../utils/forms.js';
 import { useHasPassed } from './clubTime.js';
 import { useListed } from './listed.js';

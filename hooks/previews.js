@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { backedOut } from '../services/ApiError.js';
-import { previewEdit } from '../services/events.js';
+import { backedOut } from '../api/ApiError.js';
+import { previewEdit } from '../api/events.js';
 
 /**
  * `write(id, body)` calls `save`. For "this and following" it first makes what

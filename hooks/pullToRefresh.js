@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { checkOnline } from '../services/network.js';
+import { checkOnline } from '../api/network.js';
 
 /** Spins only for a pull, not for reads that the app starts by itself. */
 export function usePullToRefresh(query) {

@@ -7,7 +7,7 @@ import {
   previewDeletion,
   previewErasure,
   previewMerge,
-} from '../services/removal.js';
+} from '../api/removal.js';
 import { likelyFirst } from '../utils/merging.js';
 import { useMembers } from './members.js';
 import { useNameSearch } from './search.js';

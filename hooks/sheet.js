@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { selectTicks, ticked, ticksDropped } from '../redux/ticksSlice.js';
-import { getSheet, saveSheet } from '../services/attendance.js';
+import { getSheet, saveSheet } from '../api/attendance.js';
 import { useRead } from './read.js';
 
 const useSheetKey = eventId => ({

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { showSuccess, showToast } from '../services/feedback.js';
-import { enterReply, remindNow } from '../services/tally.js';
+import { enterReply, remindNow } from '../api/tally.js';
 import { describeReply } from '../utils/replies.js';
 import { useWords } from './words.js';
 

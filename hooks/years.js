@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { describeMonths } from '../common/periods.js';
 import { fiscalYearNamed, nameOfFiscalYear } from '../common/time.js';
-import { editSeats, getOfficers } from '../services/committees.js';
+import { editSeats, getOfficers } from '../api/committees.js';
 import { seatsApart } from '../utils/seats.js';
 import { useClub } from './account.js';
 import { useToday } from './clubTime.js';

@@ -5,11 +5,11 @@ import {
 } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
 import { isOutOfStep, readClock } from '../utils/clubClock.js';
-import { watchAnswers } from './apiClient.js';
+import { watchAnswers } from '../api/client.js';
 import { forgetClub } from './forgetClub.js';
-import { editPreferences, getAccount } from './me.js';
+import { editPreferences, getAccount } from '../api/me.js';
 import { refreshReads, renewReads } from './queryClients.js';
-import { bearerOf } from './tokens.js';
+import { bearerOf } from '../api/tokens.js';
 
 const accountAt = code => selectAccounts(store.getState())[code];
 

@@ -2,18 +2,14 @@ import { Platform } from 'react-native';
 import { platform } from '../platform/current.js';
 import { selectMemberships } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
-import { http } from './http.js';
+import { deleteDevice, saveDevice } from '../api/messages.js';
 
 async function register({ club, member }) {
   const pushToken = await platform.pushGateway.register(member.id);
-  await http.put(
-    '/devices',
-    { pushToken, platform: Platform.OS },
-    { clubCode: club.code },
-  );
+  await saveDevice(club.code, { pushToken, platform: Platform.OS });
 }
 
-const withdraw = ({ club }) => http.delete('/devices', { clubCode: club.code });
+const withdraw = ({ club }) => deleteDevice(club.code);
 
 /**
  * Tells every club whether it can push to this device. With notifications denied

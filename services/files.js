@@ -4,12 +4,12 @@ import { Refusal } from '../common/Refusal.js';
 import { platform } from '../platform/current.js';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
-import { apiClient } from './apiClient.js';
-import { ApiError } from './ApiError.js';
+import { apiClient } from '../api/client.js';
+import { ApiError } from '../api/ApiError.js';
 import { forgetClub } from './forgetClub.js';
-import { http } from './http.js';
-import { checkOnline } from './network.js';
-import { bearerOf } from './tokens.js';
+import { http } from '../api/http.js';
+import { checkOnline } from '../api/network.js';
+import { bearerOf } from '../api/tokens.js';
 
 // Enough for 20 MB over a poor mobile connection.
 const UPLOAD_TIMEOUT_MS = 600_000;

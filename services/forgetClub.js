@@ -2,7 +2,7 @@ import { platform } from '../platform/current.js';
 import { signedOut } from '../redux/clubsSlice.js';
 import { persistor, store } from '../redux/store.js';
 import { dropReads } from './queryClients.js';
-import { removeToken } from './tokens.js';
+import { removeToken } from '../api/tokens.js';
 
 /** Leaves nothing of a club on this device but its code, its name and any unsent reply. */
 export async function forgetClub(clubCode) {

@@ -8,7 +8,7 @@ import {
 } from '../redux/clubsSlice.js';
 import { messageOpened } from '../redux/openedMessageSlice.js';
 import { persistor, restored, store } from '../redux/store.js';
-import { http } from './http.js';
+import { getMessages } from '../api/messages.js';
 import { canNotify, notify } from './notifications.js';
 import { refreshReads } from './queryClients.js';
 
@@ -39,7 +39,7 @@ export async function showMessage(message) {
 }
 
 async function catchUpOn({ club }) {
-  const { items } = await http.get('/messages', { clubCode: club.code });
+  const { items } = await getMessages(club.code);
   const news = items.filter(isNews);
   news.splice(MOST_AT_ONCE).forEach(old => store.dispatch(messageSeen(old)));
   await Promise.all(news.reverse().map(showMessage));

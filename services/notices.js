@@ -1,18 +1,7 @@
 import { titleFor } from '../utils/files.js';
-import { ApiError } from './ApiError.js';
+import { ApiError } from '../api/ApiError.js';
 import { uploadDocument } from './documents.js';
-import { http, repeatable } from './http.js';
-
-export const getNotices = after =>
-  http.get('/announcements', { params: { after } });
-export const getNotice = id => http.get(`/announcements/${id}`);
-export const getYetToRead = id => http.get(`/announcements/${id}/unread`);
-export const getReach = params =>
-  http.get('/announcement-audience', { params });
-export const markRead = id =>
-  http.post(`/announcements/${id}/read`, undefined, repeatable);
-export const withdrawNotice = (id, params) =>
-  http.delete(`/announcements/${id}`, { params });
+import { correctNotice, sendNotice } from '../api/notices.js';
 
 // A second try reuses the files that arrived, each by its place on the device.
 const arrived = new Map();
@@ -51,9 +40,9 @@ async function withAttachmentIds({ files, category, ...words }, onProgress) {
 export async function saveNotice({ id, was, to, ...fields }, onProgress) {
   const notice = await withAttachmentIds({ ...to, ...fields }, onProgress);
   return id
-    ? http.patch(`/announcements/${id}`, {
+    ? correctNotice(id, {
         ...notice,
         was: await withAttachmentIds(was, onProgress),
       })
-    : http.post('/announcements', notice);
+    : sendNotice(notice);
 }

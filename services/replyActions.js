@@ -4,7 +4,7 @@ import { restored } from '../redux/store.js';
 import { describeFailure } from '../utils/failures.js';
 import { describeReply } from '../utils/replies.js';
 import { currentWords } from './feedback.js';
-import { anonymously, http } from './http.js';
+import { replyByToken } from '../api/messages.js';
 import { notify } from './notifications.js';
 import { refreshReads } from './queryClients.js';
 
@@ -19,21 +19,15 @@ const isRefusal = ({ status, code }) =>
 
 /** Resolves to `{saved}` or `{refusal}`, or to nothing without a definite answer. */
 const post = ({ message, answer, tappedAt }) =>
-  http
-    .post(
-      '/reply',
-      {
-        token: message.replyToken,
-        answer,
-        // The phone's clock may have been put back since.
-        tappedMsAgo: Math.max(0, Date.now() - tappedAt),
-      },
-      anonymously,
-    )
-    .then(
-      saved => ({ saved }),
-      error => (isRefusal(error) ? { refusal: error } : undefined),
-    );
+  replyByToken({
+    token: message.replyToken,
+    answer,
+    // The phone's clock may have been put back since.
+    tappedMsAgo: Math.max(0, Date.now() - tappedAt),
+  }).then(
+    saved => ({ saved }),
+    error => (isRefusal(error) ? { refusal: error } : undefined),
+  );
 
 function describeOutcome({ saved, refusal } = {}) {
   const { t } = currentWords();

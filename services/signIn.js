@@ -10,9 +10,9 @@ import { mailLinkOpened } from '../redux/mailLinkSlice.js';
 import { restored, store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { showFailure } from './feedback.js';
-import { anonymously, http } from './http.js';
+import { createSession, loginAddress, lookUpClub } from '../api/session.js';
 import { secretList } from './secretList.js';
-import { saveToken } from './tokens.js';
+import { saveToken } from '../api/tokens.js';
 
 // Several, since a member may start another sign-in and then finish the earlier page.
 const handOffs = secretList('signIn.handOffs');
@@ -20,11 +20,7 @@ const HAND_OFFS_KEPT = 5;
 const REOPEN_MS = 60 * 60_000;
 
 async function openSession(proof) {
-  const { token, now, ...account } = await http.post(
-    '/auth/session',
-    proof,
-    anonymously,
-  );
+  const { token, now, ...account } = await createSession(proof);
   await saveToken(account.club.code, token);
   store.dispatch(
     signedIn({ ...account, clock: readClock(now), signedInAt: now }),
@@ -32,10 +28,7 @@ async function openSession(proof) {
 }
 
 export async function enterClub({ code }) {
-  const club = await http.get('/clubs/lookup', {
-    ...anonymously,
-    params: { code },
-  });
+  const club = await lookUpClub(code);
   if (club.isDemo) await openSession({ clubCode: club.code });
   else store.dispatch(clubChosen(club));
 }
@@ -115,7 +108,7 @@ async function handOffFor(clubCode) {
 }
 
 export async function startSignIn(clubCode) {
-  const { hostedLogin, apiUrl } = platform;
+  const { hostedLogin } = platform;
   const handOff = await handOffFor(clubCode);
   const params = {
     club: clubCode,
@@ -123,11 +116,7 @@ export async function startSignIn(clubCode) {
     code_challenge: await challengeFor(handOff.verifier),
     state: handOff.state,
   };
-  await finishSignIn(
-    await hostedLogin.open(
-      http.getUri({ baseURL: apiUrl, url: '/auth/login', params }),
-    ),
-  );
+  await finishSignIn(await hostedLogin.open(loginAddress(params)));
 }
 
 export const watchSignIns = () =>

@@ -1,22 +1,17 @@
 import { platform } from '../platform/current.js';
 import { forgetClub } from './forgetClub.js';
-import { anonymously, http } from './http.js';
+import { endSession } from '../api/session.js';
 import { secretList } from './secretList.js';
-import { readToken } from './tokens.js';
+import { readToken } from '../api/tokens.js';
 
 const tokensToEnd = secretList('signOut.tokens');
 
 /** Resolves to the token once the server no longer honours it. */
 const endToken = token =>
-  http
-    .post('/auth/signout', undefined, {
-      ...anonymously,
-      headers: { Authorization: `Bearer ${token}` },
-    })
-    .then(
-      () => token,
-      ({ status }) => status === 401 && token,
-    );
+  endSession(token).then(
+    () => token,
+    ({ status }) => status === 401 && token,
+  );
 
 /** Tells the server of each sign-out that it has not heard of. */
 export async function reportSignOuts() {

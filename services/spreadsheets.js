@@ -1,5 +1,5 @@
 import { downloadFresh, upload } from './files.js';
-import { repeatable, savesNothing } from './http.js';
+import { repeatable, savesNothing } from '../api/http.js';
 
 export const downloadSpreadsheet = ({ path, name, format }) =>
   downloadFresh(

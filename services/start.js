@@ -4,7 +4,7 @@ import { persistor, SETTINGS_KEY } from '../redux/store.js';
 import { followAccounts } from './account.js';
 import { tagCrashReports } from './crashes.js';
 import { catchUp, openMessage, showMessage } from './messages.js';
-import { watchNetwork } from './network.js';
+import { watchNetwork } from '../api/network.js';
 import { adoptAccounts } from './otherTabs.js';
 import { retryReplyActions, takeReplyAction } from './replyActions.js';
 import { enterLinkedClub, watchSignIns } from './signIn.js';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { describePeriod } from '../../common/periods.js';
 import { useWords } from '../../hooks/words.js';
-import { reportPath } from '../../services/attendance.js';
+import { reportPath } from '../../api/attendance.js';
 import { ExportButtons, Hero, HeroLine } from '../global/index.js';
 
 /** The club's rate, with the report's downloads beside it on a wide window. */

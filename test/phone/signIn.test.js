@@ -107,7 +107,7 @@ test('signing out offline clears the device at once, and tells the server later'
 
 test('a call with no answer fails after 15 seconds', async () => {
   wake();
-  const { http } = jest.requireActual('../../services/http.js');
+  const { http } = jest.requireActual('../../api/http.js');
   const failed = jest.fn();
   phone.network = 'silent';
   jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
-import { apiClient } from './apiClient.js';
+import { apiClient } from './client.js';
 import { ApiError } from './ApiError.js';
 
 // The member has already waited, so following up is brief.

@@ -1,4 +1,4 @@
-import { apiClient } from './apiClient.js';
+import { apiClient } from './client.js';
 import { sendOnce, sendUntilAnswered } from './lostAnswers.js';
 
 export const anonymously = { clubCode: null, send: apiClient };

@@ -1,0 +1,17 @@
+import { platform } from '../platform/current.js';
+import { anonymously, http } from './http.js';
+
+export const lookUpClub = code =>
+  http.get('/clubs/lookup', { ...anonymously, params: { code } });
+
+export const loginAddress = params =>
+  http.getUri({ baseURL: platform.apiUrl, url: '/auth/login', params });
+
+export const createSession = proof =>
+  http.post('/auth/session', proof, anonymously);
+
+export const endSession = token =>
+  http.post('/auth/signout', undefined, {
+    ...anonymously,
+    headers: { Authorization: `Bearer ${token}` },
+  });
