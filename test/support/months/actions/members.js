@@ -20,7 +20,8 @@ const ADDRESSES = [
   () => null,
 ];
 
-const addressesFor = name => ADDRESSES.map(at => at(name.toLowerCase()));
+const addressesFor = name =>
+  ADDRESSES.map(at => at(name.split(' ')[0].toLowerCase()));
 
 const aNewName = oneOf(({ people, removed }) => [
   `Joiner${people.length + removed + 1}`,

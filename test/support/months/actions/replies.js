@@ -13,9 +13,17 @@ const aReply = {
   answer: anAnswer,
 };
 
-const aLink = oneOf(model =>
-  model.links.filter(({ event }) => isAhead(model, event)),
-);
+const linksAhead = model =>
+  model.links.filter(({ event }) => isAhead(model, event));
+
+// A delayed answer shows most when there is another that it must not undo.
+const aContestedLink = oneOf(model => {
+  const links = linksAhead(model);
+  const answered = links.filter(({ event, person }) =>
+    event.answers.has(person),
+  );
+  return answered.length > 0 ? answered : links;
+});
 
 const byLink = ({ link, answer }, road) =>
   `${link.person.name} answers ${answer} to ${link.event.name} by ${link.ended ? 'an old' : 'a'} ${road}`;
@@ -65,7 +73,7 @@ export default {
 
   replyByMail: {
     weight: 5,
-    given: { link: aLink, answer: anAnswer },
+    given: { link: oneOf(linksAhead), answer: anAnswer },
     says: facts => byLink(facts, 'mailed link'),
     async run(model, { server }, { link, answer }) {
       const form = new URLSearchParams({ answer });
@@ -77,7 +85,7 @@ export default {
   replyByNotification: {
     weight: 6,
     given: {
-      link: aLink,
+      link: aContestedLink,
       answer: anAnswer,
       // Between steps, so that no two answers are given at the same instant.
       secondsAgo: fc.constantFrom(0, 12, 3602, 86_402),
