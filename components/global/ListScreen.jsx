@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
 import { isGone } from '../../utils/failures.js';
 import Frame from './Frame.jsx';
+import ListCell from './ListCell.jsx';
 import Loaded from './Loaded.jsx';
 import ShowMore from './ShowMore.jsx';
 
@@ -45,7 +46,7 @@ function ListScreen({
     <Frame query={query} footer={footer}>
       <FlashList
         data={rows}
-
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         renderItem={renderRow}
         ListHeaderComponent={
