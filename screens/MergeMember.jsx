@@ -10,7 +10,7 @@ import {
 import { MergeDialog } from '../components/MemberRemoval/index.js';
 import { useDuplicateSearch, useRemoval } from '../hooks/removal.js';
 import { useWords } from '../hooks/words.js';
-import { describeEntry } from '../utils/merging.js';
+import { describePerson } from '../utils/merging.js';
 
 function MergeMember({ route, navigation }) {
   const words = useWords();
@@ -39,7 +39,7 @@ function MergeMember({ route, navigation }) {
           <Row
             leading={<Avatar name={duplicate.name} />}
             title={duplicate.name}
-            subtitle={describeEntry(words, duplicate)}
+            subtitle={describePerson(words, duplicate)}
             onPress={() => merge.consider({ kept: member, duplicate })}
           />
         )}

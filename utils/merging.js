@@ -4,6 +4,10 @@ import { mergedDetails } from '../common/schemas/removal.js';
 import { describeAmendment, describeDays } from './membership.js';
 import { counted, describeSeats, listOf, point } from './removal.js';
 
+export const agreeOn = (field, one, other) =>
+  Boolean(one[field] && other[field]) &&
+  foldName(one[field]) === foldName(other[field]);
+
 function describeHoldings(t, { before, duplicate, after }) {
   const held = [
     ...counted(t, after.holdings, [
@@ -29,7 +33,7 @@ function describeHoldings(t, { before, duplicate, after }) {
 
 const describeDetails = (t, { before, duplicate }) =>
   mergedDetails
-    .filter(field => duplicate[field] && duplicate[field] !== before[field])
+    .filter(field => duplicate[field] && !agreeOn(field, before, duplicate))
     .map(field =>
       t(before[field] ? 'merging.dropped' : 'merging.filled', {
         label: t(`members.${field}`),
@@ -87,7 +91,7 @@ export function describeMerge(words, preview) {
 }
 
 /** What tells one entry for a person from another. */
-export const describeEntry = (
+export const describePerson = (
   { t, format },
   { email, phone, joinedOn, active },
 ) =>
@@ -102,12 +106,7 @@ export const describeEntry = (
 /** Those who share more of a member's details come first. */
 export function likelyFirst(member, others) {
   const shared = other =>
-    mergedDetails.filter(
-      field =>
-        member[field] &&
-        other[field] &&
-        foldName(member[field]) === foldName(other[field]),
-    ).length;
+    mergedDetails.filter(field => agreeOn(field, member, other)).length;
   const likeness = new Map(others.map(other => [other, shared(other)]));
   return [...others].sort((a, b) => likeness.get(b) - likeness.get(a));
 }

@@ -22,7 +22,7 @@ export default {
       other:
         '%{count} make-ups repeat a visit. To do will list them, so that you can have each count once.',
     },
-    ownRate: 'Their own rate this year: %{before} → %{after}',
+    ownRate: 'Their own rate this year:\n%{before} → %{after}',
     filled: '%{label} is filled in: %{value}',
     dropped: '%{label} stays %{kept}, and %{value} is dropped.',
     period: '%{kind}: %{days}',
@@ -63,7 +63,7 @@ export default {
       other:
         '同じ訪問のメークアップが%{count}件重なります。「未処理」に表示されますので、統合後にご確認ください。',
     },
-    ownRate: 'ご本人の今年度の出席率：%{before} → %{after}',
+    ownRate: 'ご本人の今年度の出席率\n%{before} → %{after}',
     filled: '%{label}を引き継ぎます：%{value}',
     dropped: '%{label}は「%{kept}」のままで、「%{value}」は残りません。',
     period: '%{kind}：%{days}',

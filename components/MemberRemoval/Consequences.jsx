@@ -29,7 +29,11 @@ function Consequences({ removal, describe, action }) {
         .map(({ icon, lines }) => (
           <View key={icon} className="flex-row gap-3 border-t border-page pt-3">
             <Icon name={icon} color="muted" />
-            <Text className="flex-1">{lines.join('\n')}</Text>
+            <View className="flex-1 gap-1.5">
+              {lines.map(line => (
+                <Text key={line}>{line}</Text>
+              ))}
+            </View>
           </View>
         ))}
       <Banner icon="warning-outline" text={t('removal.final')} />

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
-import { foldName } from '../../common/folding.js';
 import { useWords } from '../../hooks/words.js';
-import { describeEntry, describeMerge } from '../../utils/merging.js';
+import { agreeOn, describePerson, describeMerge } from '../../utils/merging.js';
 import { Banner, Button, Dialog, Text } from '../global/index.js';
 import Consequences from './Consequences.jsx';
 
@@ -32,7 +31,7 @@ function MergeDialog({ merge }) {
           <Text bold size="lead">
             {person.name}
           </Text>
-          <Text color="muted">{describeEntry(words, person)}</Text>
+          <Text color="muted">{describePerson(words, person)}</Text>
         </View>
       ))}
       <Button
@@ -42,7 +41,7 @@ function MergeDialog({ merge }) {
         disabled={merge.isSaving}
         onPress={() => merge.consider({ kept: duplicate, duplicate: kept })}
       />
-      {foldName(kept.name) !== foldName(duplicate.name) && (
+      {!agreeOn('name', kept, duplicate) && (
         <Banner text={t('merging.namesDiffer')} />
       )}
       <Consequences
