@@ -1,6 +1,7 @@
 import attendance from './attendance.js';
 import delivery from './delivery.js';
 import documents from './documents.js';
+import door from './door.js';
 import events from './events.js';
 import general from './general.js';
 import members from './members.js';
@@ -15,6 +16,7 @@ export const catalogue = {
   ...attendance,
   ...delivery,
   ...documents,
+  ...door,
   ...events,
   ...general,
   ...members,

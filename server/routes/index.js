@@ -4,6 +4,7 @@ import calendarFeed from './calendarFeed.js';
 import club from './club.js';
 import committees from './committees.js';
 import documents from './documents.js';
+import door from './door.js';
 import events from './events.js';
 import handover from './handover.js';
 import health from './health.js';
@@ -40,6 +41,7 @@ export const routes = [
   club,
   committees,
   documents,
+  door,
   handover,
   health,
   history,

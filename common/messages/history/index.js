@@ -1,3 +1,4 @@
+import arrival from './arrival.js';
 import club from './club.js';
 import committee from './committee.js';
 import document from './document.js';
@@ -16,6 +17,7 @@ import seat from './seat.js';
 import secretariat from './secretariat.js';
 import series from './series.js';
 import sheet from './sheet.js';
+import visitor from './visitor.js';
 import year from './year.js';
 
 // The action `noun.verb` is told by `did[verb]` in the noun's file. Its blanks are
@@ -25,6 +27,7 @@ import year from './year.js';
 // label, or `{label, values?, count?, none?}` to word its codes, numbers and null.
 // Names that end in At, On, Id or Ids are shown as times, dates and names.
 const nouns = {
+  arrival,
   club,
   committee,
   document,
@@ -42,6 +45,7 @@ const nouns = {
   secretariat,
   series,
   sheet,
+  visitor,
   year,
 };
 

@@ -2,6 +2,7 @@ import { idAlone, namelessHistory, noCodes } from './erasing.js';
 import {
   allLeave,
   allSeats,
+  anyArrival,
   betterRecord,
   laterReply,
   oneForEach,
@@ -31,6 +32,7 @@ export const REFERENCES = {
   'leaves.member_id': { merge: allLeave, erase: STAYS },
 
   'attendance_records.member_id': { merge: betterRecord, erase: STAYS },
+  'arrivals.member_id': { merge: anyArrival, erase: STAYS },
   'responses.member_id': { merge: laterReply, erase: [set('comment = null')] },
   'makeups.member_id': {
     merge: [move({ set: ['credited_event_id = null'] })],
@@ -48,6 +50,7 @@ export const REFERENCES = {
   'events.created_by': AUTHORSHIP,
   'announcements.sent_by': AUTHORSHIP,
   'makeups.reviewed_by': AUTHORSHIP,
+  'arrivals.tapped_by': AUTHORSHIP,
 
   'invitations.member_id': {
     merge: oneInvitation,

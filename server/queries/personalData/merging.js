@@ -24,6 +24,12 @@ export const laterReply = [
   move(),
 ];
 
+/** Under either name, they came. */
+export const anyArrival = [
+  dropWorse({ same: row => `${row}.event_id`, rank: row => `${row}.arrived` }),
+  move(),
+];
+
 export const oneForEach = key => [
   dropWorse({ same: row => `${row}.${key}` }),
   move(),

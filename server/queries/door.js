@@ -1,0 +1,27 @@
+import { arrivalFields } from './arrivals.js';
+import { inEventAudience } from './audience.js';
+import { isExpected } from './expected.js';
+import { jsonRows } from './fragments.js';
+import { nameOf } from './names.js';
+import { visitorsOf } from './visitors.js';
+
+// Helpers read this too, so it holds no comment, leave or exemption.
+const PEOPLE = jsonRows(`
+  select m.id as "memberId", ${nameOf('m')} as name, m.kana, reply.answer,
+    coalesce(reply.guests, 0) as guests, ${isExpected('e', 'm', 'reply')} as expected,
+    ${arrivalFields('a')}
+  from members m
+  left join responses reply on reply.event_id = e.id and reply.member_id = m.id
+  left join arrivals a on a.event_id = e.id and a.member_id = m.id
+  where ${inEventAudience('e', 'm')}
+  order by m.sort_key, m.id`);
+
+export async function findDoor(db, id, now) {
+  const { people, visitors, ...event } = await db.one(
+    `select e.id, e.title, e.status, e.starts_at as "startsAt",
+       ${PEOPLE} as people, ${visitorsOf('e')} as visitors
+     from events e where e.club_id = $club and e.id = $id`,
+    { id, now },
+  );
+  return { event, people, visitors };
+}
