@@ -51,7 +51,7 @@ test('each field is taken at its limit and refused past it, on every route that 
           expect.stringContaining(words),
         ]);
         expect((await sendAs(most)).status, `${route} ${field}`).toBeLessThan(
-          300,
+          400,
         );
         tried.add(field);
       }

@@ -8,6 +8,8 @@ import { expect, test } from '../support/fixtures.js';
  */
 async function fingerOver(target, { hasTouch }) {
   const page = target.page();
+  // A timer from before the clock stopped could not be cleared, and would lift the next shield.
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);

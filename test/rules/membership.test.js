@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import { follows, standingOf } from '../../common/membership.js';
@@ -81,20 +82,16 @@ test('whatever is changed, periods stay in order and only the last can be open',
         try {
           periods = changedPeriods(periods, step, today);
         } catch (error) {
-          expect(error.code).toBe('invalid');
+          assert.equal(error.code, 'invalid');
           return;
         }
         const standing = standingOf(periods);
-        expect(standing.active).toBe(step.active ?? active);
-        expect(standing.leftOn > today).toBe(false);
+        assert.equal(standing.active, step.active ?? active);
+        assert(!(standing.leftOn > today));
         periods.slice(1).forEach((period, at) => {
           const earlier = periods[at];
-          expect(earlier.from < period.from && earlier.to < period.from).toBe(
-            true,
-          );
-          expect(follows(earlier, period) && earlier.kind === period.kind).toBe(
-            false,
-          );
+          assert(earlier.from < period.from && earlier.to < period.from);
+          assert(!follows(earlier, period) || earlier.kind !== period.kind);
         });
       });
     }),
