@@ -1,4 +1,4 @@
-import { http } from './http.js';
+import { http, savesNothing } from './http.js';
 
 export const getMakeups = filter => http.get('/makeups', { params: filter });
 export const getPreview = visit =>
@@ -9,3 +9,7 @@ export const approveMakeup = id => http.post(`/makeups/${id}/approve`);
 export const rejectMakeup = (id, rejection) =>
   http.post(`/makeups/${id}/reject`, rejection);
 export const reopenMakeup = id => http.post(`/makeups/${id}/reopen`);
+export const settleDouble = (id, settlement) =>
+  http.post(`/makeups/${id}/settle`, settlement);
+export const previewSettlement = id =>
+  http.post(`/makeups/${id}/settle/preview`, {}, savesNothing);

@@ -1,14 +1,20 @@
 import { useMutation } from '@tanstack/react-query';
+import { backedOut } from '../api/ApiError.js';
 import {
   approveMakeup,
   createMakeup,
   deleteMakeup,
   getMakeups,
   getPreview,
+  previewSettlement,
   rejectMakeup,
   reopenMakeup,
+  settleDouble,
 } from '../api/makeups.js';
+import { describeSettling } from '../utils/undoing.js';
+import { useAsk } from './dialog.js';
 import { usePages, useRead } from './read.js';
+import { useWords } from './words.js';
 
 /** The member's own, or with `{scope: 'club', status}` everyone's. */
 export const useMakeups = (filter = {}) =>
@@ -43,3 +49,27 @@ export const useRejectMakeup = id =>
 
 export const useReopenMakeup = id =>
   useChange(() => reopenMakeup(id), 'makeups.reopenDone');
+
+/** Says what counting a doubled visit once would change, and does that or leaves it be. */
+export function useSettleDouble(double) {
+  const words = useWords();
+  const { t } = words;
+  const ask = useAsk();
+  const once = { value: false, label: t('makeups.double.countOnce') };
+  const both = {
+    value: true,
+    label: t('makeups.double.keep'),
+    look: 'outline',
+  };
+
+  return useChange(async () => {
+    const preview = await previewSettlement(double.id);
+    const keep = await ask({
+      title: t('makeups.double.question', double),
+      message: describeSettling(words, double, preview).join('\n\n'),
+      choices: double.status === 'approved' ? [once, both] : [once],
+    });
+    if (keep === undefined) throw backedOut();
+    return settleDouble(double.id, { keep });
+  }, 'general.saved');
+}

@@ -4,15 +4,15 @@ import { backedOut } from '../api/ApiError.js';
 import { previewEdit } from '../api/events.js';
 
 /**
- * `write(id, body)` calls `save`. For "this and following" it first makes what
- * `look` answers `shown`, and waits for its `agree(more)` or `back()`. If saving
+ * `write(id, body)` calls `save`. For "this and following", or `always`, it first makes
+ * what `look` answers `shown`, and waits for its `agree(more)` or `back()`. If saving
  * would by then do anything else, it starts over with a new preview.
  */
-export function usePreviewed(look, save) {
+export function usePreviewed(look, save, { always } = {}) {
   const [shown, setShown] = useState(null);
 
   async function write(id, body, outdated = false) {
-    if (body.scope !== 'following') return save(id, body);
+    if (!always && body.scope !== 'following') return save(id, body);
 
     const preview = await look(id, body);
     const agreed = await new Promise((resolve, reject) => {

@@ -1,10 +1,10 @@
 import { EventDocuments } from '../components/Documents/index.js';
 import {
   Agenda,
-  CancelEvent,
   EventReply,
   LateChange,
   Manage,
+  WaysOut,
 } from '../components/EventDetail/index.js';
 import { Screen } from '../components/global/index.js';
 import { Tally } from '../components/Tally/index.js';
@@ -22,9 +22,7 @@ function EventDetail({ route }) {
           {allows(event, 'tallies.read') && <Tally event={event} />}
           <Agenda text={event.agenda} />
           <EventDocuments event={event} />
-          {allows(event, 'events.manage') && event.status === 'scheduled' && (
-            <CancelEvent event={event} />
-          )}
+          {allows(event, 'events.manage') && <WaysOut event={event} />}
         </>
       )}
     </Screen>

@@ -24,6 +24,15 @@ export function describePerson(
     .join('\n');
 }
 
+export const describeRateChanges = (words, years) =>
+  years.map(year =>
+    words.t('membership.rateChange', {
+      year: describePeriod(words, year),
+      before: words.format.rate(year.before),
+      after: words.format.rate(year.after),
+    }),
+  );
+
 /** What a preview says would become of closed sheets, and of the club's rates. */
 export function describeAmendment(words, { meetings, years }) {
   const { t, format } = words;
@@ -37,13 +46,7 @@ export function describeAmendment(words, { meetings, years }) {
   );
   if (meetings.length > NAMED)
     sheets.push(t('series.andMore', { count: meetings.length - NAMED }));
-  const rates = years.map(year =>
-    t('membership.rateChange', {
-      year: describePeriod(words, year),
-      before: format.rate(year.before),
-      after: format.rate(year.after),
-    }),
-  );
+  const rates = describeRateChanges(words, years);
   const heading = t('membership.sheetChanges', { count: meetings.length });
   return [heading, ...sheets, '', ...rates].join('\n');
 }

@@ -24,4 +24,19 @@ export default {
     en: 'This make-up is already waiting for a decision',
     ja: 'このメークアップはすでに承認待ちです',
   },
+  visitPending: {
+    status: 409,
+    en: 'The visit to %{club} on that date is already entered, and is waiting for a decision. One visit counts once',
+    ja: '同じ日の「%{club}」への訪問は、すでに申請済み（承認待ち）です。同じ訪問は1回分だけ認められます',
+  },
+  visitApproved: {
+    status: 409,
+    en: 'The visit to %{club} on that date has already been approved. One visit counts once',
+    ja: '同じ日の「%{club}」への訪問は、すでに承認済みです。同じ訪問は1回分だけ認められます',
+  },
+  doubleSettled: {
+    status: 409,
+    en: 'This make-up is not a double, or has been settled already',
+    ja: 'このメークアップは重複していないか、すでに整理済みです',
+  },
 };

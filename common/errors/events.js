@@ -29,4 +29,34 @@ export default {
     en: 'This meeting has been held, so it cannot be cancelled',
     ja: '開催済みのため中止できません',
   },
+  eventNotCancelled: {
+    status: 409,
+    en: 'This event is not cancelled. It may have been restored already',
+    ja: 'この予定は中止になっていません。すでに中止が取り消された可能性があります',
+  },
+  eventNotHeld: {
+    status: 409,
+    en: 'This meeting is not closed. It may have been reopened already',
+    ja: 'この予定の出欠は確定されていません。すでに確定が取り消された可能性があります',
+  },
+  reopenToMove: {
+    status: 409,
+    en: 'A meeting that has been held cannot move into the future. Reopen it first, on its page',
+    ja: '開催済みの予定は、先の日時には変更できません。予定の画面で、出欠の確定を取り消してから変更してください',
+  },
+  reopenToDelete: {
+    status: 409,
+    en: 'A meeting that has been held cannot be deleted. Reopen it first',
+    ja: '開催済みの予定は削除できません。先に出欠の確定を取り消してください',
+  },
+  cancelToDelete: {
+    status: 409,
+    en: 'Members have been told of this event. Cancel it first, and then you can delete it',
+    ja: 'この予定は会員に案内済みです。中止にしてから削除してください',
+  },
+  cancelLaterToDelete: {
+    status: 409,
+    en: 'Members have been told of %{meetings} of the later meetings. Cancel those first, and then you can delete them',
+    ja: '以降の%{meetings}回分は会員に案内済みです。その回を中止にしてから削除してください',
+  },
 };

@@ -6,6 +6,7 @@ export default {
       reminder: 'Reminder – %{title}',
       change: 'Changed – %{title}',
       cancellation: 'Cancelled – %{title}',
+      restoration: 'Back on – %{title}',
       withdrawal: 'Invitation withdrawn – %{title}',
       pollWithdrawal: 'No answer needed – %{title}',
       corrected: 'Corrected – %{title}',
@@ -23,6 +24,8 @@ export default {
       change:
         'The time, place or reply deadline has changed. These are the new details.',
       cancellation: 'This event has been cancelled.',
+      restoration:
+        'This event was cancelled, but will now take place after all.',
       withdrawal:
         'The list of those invited has changed, and you are no longer expected at this event.',
       pollWithdrawal:
@@ -43,6 +46,10 @@ export default {
       cancellation: {
         one: '1 later meeting is cancelled too.',
         other: '%{count} later meetings are cancelled too.',
+      },
+      restoration: {
+        one: '1 later meeting is back on too.',
+        other: '%{count} later meetings are back on too.',
       },
     },
     facts: {
@@ -86,6 +93,7 @@ export default {
       reminder: '出欠ご回答のお願い：%{title}',
       change: '変更のお知らせ：%{title}',
       cancellation: '中止のお知らせ：%{title}',
+      restoration: '開催のお知らせ（中止の取り消し）：%{title}',
       withdrawal: 'ご案内の取り消し：%{title}',
       pollWithdrawal: 'ご回答不要のお知らせ：%{title}',
       corrected: '訂正：%{title}',
@@ -102,6 +110,8 @@ export default {
       change:
         '日時・会場・回答期限のいずれかに変更がありました。変更後の内容は下記のとおりです。',
       cancellation: '下記の予定は中止となりました。',
+      restoration:
+        '中止としておりましたが、下記のとおり開催することになりました。',
       withdrawal:
         '対象者の変更に伴い、この予定のご案内を取り消させていただきます。ご出席、ご回答の必要はございません。',
       pollWithdrawal:
@@ -122,6 +132,10 @@ export default {
       cancellation: {
         one: '以降の1回分も中止となりました。',
         other: '以降の%{count}回分も中止となりました。',
+      },
+      restoration: {
+        one: '以降の1回分も開催いたします。',
+        other: '以降の%{count}回分も開催いたします。',
       },
     },
     facts: {

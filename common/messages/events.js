@@ -70,7 +70,8 @@ export default {
     seeAttendance: 'See or correct attendance',
     cancel: 'Cancel event',
     cancelQuestion: 'Cancel this event?',
-    cancelMessage: 'Everyone who was invited is told. This cannot be undone.',
+    cancelMessage:
+      'Everyone who was invited is told. Afterwards you can restore it, or delete it.',
     cancelDone: 'Cancelled',
   },
   ja: {
@@ -142,7 +143,8 @@ export default {
     seeAttendance: '出欠を確認・訂正',
     cancel: '中止にする',
     cancelQuestion: 'この予定を中止しますか？',
-    cancelMessage: '案内済みの会員に中止をお知らせします。元には戻せません。',
+    cancelMessage:
+      '案内済みの会員に中止をお知らせします。あとから開催に戻すことも、削除することもできます。',
     cancelDone: '中止にしました',
   },
 };

@@ -14,10 +14,7 @@ export default {
       one: 'Cancel 1 meeting?',
       other: 'Cancel %{count} meetings?',
     },
-    cancelMessage: {
-      one: 'This cannot be undone.',
-      other: 'They run from %{from} to %{to}. This cannot be undone.',
-    },
+    cancelMessage: 'A cancelled meeting can be restored, or deleted.',
     cancelAll: { one: 'Cancel 1 meeting', other: 'Cancel %{count} meetings' },
     members: { one: '1 member', other: '%{count} members' },
     meetings: { one: '1 meeting', other: 'each of %{count} meetings' },
@@ -25,6 +22,7 @@ export default {
       change: 'One notice of the change goes to %{members}.',
       cancellation:
         'One notice goes to %{members}: those who were invited or have replied.',
+      restoration: 'One notice that it is back on goes to %{members}.',
       invitation: 'An invitation to %{meetings} goes to %{members} now.',
       withdrawal:
         'The invitation to %{meetings} is withdrawn from %{members}, with a notice.',
@@ -85,10 +83,8 @@ export default {
       one: '1回分を中止しますか？',
       other: '%{count}回分を中止しますか？',
     },
-    cancelMessage: {
-      one: '元には戻せません。',
-      other: '%{from}から%{to}までを中止します。元には戻せません。',
-    },
+    cancelMessage:
+      '中止した回は、あとから開催に戻すことも、削除することもできます。',
     cancelAll: { one: '1回分を中止', other: '%{count}回分を中止' },
     members: { one: '1名', other: '%{count}名' },
     meetings: { one: '1回分', other: '%{count}回分' },
@@ -96,6 +92,7 @@ export default {
       change: '%{members}に、変更のお知らせを1通ずつ送ります。',
       cancellation:
         '案内済み・回答済みの%{members}に、中止のお知らせを1通ずつ送ります。',
+      restoration: '%{members}に、開催のお知らせを1通ずつ送ります。',
       invitation: '%{members}に、%{meetings}の案内をすぐに送ります。',
       withdrawal:
         '対象から外れる%{members}に、%{meetings}の案内の取り消しをお知らせします。',

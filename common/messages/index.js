@@ -34,6 +34,7 @@ import series from './series.js';
 import signIn from './signIn.js';
 import spreadsheets from './spreadsheets.js';
 import tally from './tally.js';
+import undoing from './undoing.js';
 import years from './years.js';
 
 // Each topic keeps its English and Japanese side by side.
@@ -73,6 +74,7 @@ const topics = {
   signIn,
   spreadsheets,
   tally,
+  undoing,
   years,
 };
 

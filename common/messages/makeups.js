@@ -19,8 +19,16 @@ export default {
     meetingTypeHint: 'Such as a conference or a service project.',
     note: 'Note (optional)',
     wouldCover: 'Once approved, this covers the absence on %{day}.',
-    nothingToCover:
-      'There is no absence for this to cover now. It counts for a meeting missed within %{period}.',
+    alsoCovered:
+      'The make-up that covers it now moves on, so %{day} is covered too.',
+    alreadyCovered: {
+      approved:
+        'This adds nothing now: the absence on %{day} is already covered by another make-up.',
+      pending:
+        'This adds nothing now: an application that is waiting will already cover the absence on %{day}.',
+    },
+    nothingToCover: 'There is no absence for this to cover now.',
+    countsWithin: 'It counts for a meeting missed within %{period}.',
     inFuture: 'The date cannot be in the future',
     tooOld:
       'The date can be at most %{days} days back. For an older visit, ask the secretariat',
@@ -52,6 +60,19 @@ export default {
     searchForOthers: 'Search to find the others.',
     chooseMember: 'Choose a member',
     approveNow: 'Approve it now',
+    double: {
+      todo: 'One visit entered twice: %{name}',
+      question: 'Count %{name}’s visit once?',
+      entries: 'Both are dated %{day}:\n1. %{first}\n2. %{second}',
+      entry: '%{club} (%{status})',
+      rejectsSecond:
+        'Counting it once rejects the second as a double. No message is sent.',
+      uncovers: 'The absence on %{day} is then no longer covered.',
+      noRateChange: 'No rate changes.',
+      countOnce: 'Count it once',
+      keep: 'Keep both as they are',
+      reason: 'The same visit was entered twice. The other entry stands.',
+    },
   },
   ja: {
     title: 'メークアップ',
@@ -73,8 +94,16 @@ export default {
     meetingTypeHint: '地区大会、奉仕活動なども入力できます。',
     note: '備考（任意）',
     wouldCover: '承認されると、%{day}の欠席に充当されます。',
-    nothingToCover:
-      '今のところ充当できる欠席はありません。%{period}の例会の欠席が対象です。',
+    alsoCovered:
+      'その欠席に充当中のメークアップは振り替えられ、%{day}の欠席も出席扱いになります。',
+    alreadyCovered: {
+      approved:
+        '%{day}の欠席には別のメークアップが充当済みのため、今のところ出席率は変わりません。',
+      pending:
+        '%{day}の欠席には承認待ちの申請が充当される見込みのため、この申請で出席率は変わりません。',
+    },
+    nothingToCover: '今のところ充当できる欠席はありません。',
+    countsWithin: '%{period}の例会の欠席が対象です。',
     inFuture: '今日以前の日付を入力してください',
     tooOld:
       '申請できるのは%{days}日前までです。それより前の分は事務局へご連絡ください',
@@ -105,5 +134,18 @@ export default {
     searchForOthers: 'ほかの会員は検索してください。',
     chooseMember: '会員を選んでください',
     approveNow: 'そのまま承認する',
+    double: {
+      todo: 'メークアップの重複：%{name}さん',
+      question: '%{name}さんの訪問を1回分にしますか？',
+      entries: 'どちらも%{day}の訪問です。\n1. %{first}\n2. %{second}',
+      entry: '%{club}（%{status}）',
+      rejectsSecond:
+        '1回分にすると、2件目は重複として不承認になります。会員には通知しません。',
+      uncovers: '%{day}の欠席への充当がなくなります。',
+      noRateChange: '出席率は変わりません。',
+      countOnce: '1回分にする',
+      keep: '両方ともこのまま残す',
+      reason: '同じ訪問が重複して登録されていたため（もう1件はそのままです）',
+    },
   },
 };

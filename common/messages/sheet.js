@@ -7,6 +7,8 @@ export default {
         'Tap members as they arrive. You can close the meeting once it has started.',
       scheduled:
         'Tap a member to tick or untick. Ticks stay on this device until you close the meeting.',
+      reopened:
+        'This meeting was reopened, with its ticks as they were. Close it again when they are right.',
       held: 'To correct it, tap a member and save.',
       cancelled: 'A cancelled event has no attendance to record.',
     },
@@ -44,6 +46,8 @@ export default {
       early: '来場した会員を押してください。開始時刻になると確定できます。',
       scheduled:
         '会員を押すと出欠が切り替わります。確定するまで、入力はこの端末に残ります。',
+      reopened:
+        '確定を取り消した出席簿です。前回の入力が残っていますので、確認のうえ改めて確定してください。',
       held: '訂正するには、会員を押してから保存してください。',
       cancelled: '中止した予定の出欠は記録できません。',
     },

@@ -58,3 +58,6 @@ export const previewSchema = makeupSchema.pick(['date', 'memberId']);
 export const rejectionSchema = record({
   reason: longText().required({ code: 'makeups.reasonRequired' }),
 });
+
+/** A double is rejected, unless it is to `keep` its credit. */
+export const settlementSchema = record({ keep: flag() });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
 import { DateStamp, FirstFew, Panel, Row, Stamp } from '../global/index.js';
 import { WithheldRow } from '../Invitations/index.js';
+import DoubledMakeup from './DoubledMakeup.jsx';
 import UndatedLeavers from './UndatedLeavers.jsx';
 
 /** What waits for the secretariat, if anything does. */
@@ -10,13 +11,19 @@ function Todo({ todo }) {
     pendingMakeups,
     oldestMakeupOn,
     meetingsToClose,
+    doubledMakeups,
     withheldInvitations = [],
     undatedLeavers = [],
     yearToPrepareFrom,
   } = todo;
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const lists = [withheldInvitations, meetingsToClose, undatedLeavers];
+  const lists = [
+    withheldInvitations,
+    meetingsToClose,
+    doubledMakeups,
+    undatedLeavers,
+  ];
   if (pendingMakeups + lists.flat().length === 0 && !yearToPrepareFrom)
     return null;
 
@@ -50,6 +57,9 @@ function Todo({ todo }) {
             onPress={() => navigation.navigate('Sheet', { id })}
           />
         )}
+      </FirstFew>
+      <FirstFew items={doubledMakeups} few={3}>
+        {double => <DoubledMakeup key={double.id} double={double} />}
       </FirstFew>
       {undatedLeavers.length > 0 && <UndatedLeavers people={undatedLeavers} />}
       {yearToPrepareFrom && (

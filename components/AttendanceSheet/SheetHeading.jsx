@@ -9,7 +9,8 @@ function SheetHeading({ event, leftOut }) {
   const { t, format } = useWords();
   const started = useHasPassed(event.startsAt);
   const { status } = event;
-  const stage = status === 'scheduled' && !started ? 'early' : status;
+  const unclosed = event.reopened ? 'reopened' : !started && 'early';
+  const stage = (status === 'scheduled' && unclosed) || status;
 
   return (
     <>

@@ -4,7 +4,7 @@ import { useCancelEvent } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
 import { Button } from '../global/index.js';
-import { CancelPreview } from '../SeriesPreview/index.js';
+import { StatusPreview } from '../SeriesPreview/index.js';
 
 function CancelEvent({ event }) {
   const { t } = useWords();
@@ -31,7 +31,15 @@ function CancelEvent({ event }) {
         busy={cancel.isPending}
         onPress={() => askAndCancel()}
       />
-      {shown && <CancelPreview shown={shown} />}
+      {shown && (
+        <StatusPreview
+          shown={shown}
+          question="following.cancelQuestion"
+          lines={[t('following.cancelMessage')]}
+          action="following.cancelAll"
+          look="absent"
+        />
+      )}
     </>
   );
 }

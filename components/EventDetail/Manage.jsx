@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import { allows } from '../../utils/rights.js';
 import { Button } from '../global/index.js';
+import UndoButton from './UndoButton.jsx';
 
 /** What is done most with an event by those who run it. */
 function Manage({ event }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const { id, status } = event;
-  if (status === 'cancelled') return null;
+  if (status === 'cancelled')
+    return <UndoButton event={event} verb="restore" />;
 
   return (
     <View className="flex-row flex-wrap gap-2.5">

@@ -10,16 +10,22 @@ function CreditPreview({ date, memberId }) {
   const { data } = useCreditPreview({ date, memberId });
   if (!data) return null;
 
-  return data.covers ? (
+  const { covers, alsoCovered, alreadyCovered, window } = data;
+  const about = (key, absence) =>
+    absence && t(`makeups.${key}`, { day: format.day(absence.date) });
+  const period = describePeriod(words, window);
+  const lines = covers
+    ? [about('wouldCover', covers), about('alsoCovered', alsoCovered)]
+    : [
+        about(`alreadyCovered.${alreadyCovered?.by}`, alreadyCovered) ??
+          t('makeups.nothingToCover'),
+        t('makeups.countsWithin', { period }),
+      ];
+
+  return (
     <Banner
-      icon="checkmark-circle-outline"
-      text={t('makeups.wouldCover', { day: format.day(data.covers.date) })}
-    />
-  ) : (
-    <Banner
-      text={t('makeups.nothingToCover', {
-        period: describePeriod(words, data.window),
-      })}
+      icon={covers ? 'checkmark-circle-outline' : undefined}
+      text={lines.filter(Boolean).join('\n')}
     />
   );
 }

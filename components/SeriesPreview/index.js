@@ -1,2 +1,2 @@
-export { default as CancelPreview } from './CancelPreview.jsx';
 export { default as EditPreview } from './EditPreview.jsx';
+export { default as StatusPreview } from './StatusPreview.jsx';

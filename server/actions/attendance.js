@@ -1,10 +1,11 @@
 import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
-import { findSheet, saveRecords } from '../queries/attendance.js';
+import { findSheet, markReopened, saveRecords } from '../queries/attendance.js';
 import { lockClub } from '../queries/clubs.js';
 import { lockEvent } from '../queries/events.js';
 import { writeHistory } from '../queries/history.js';
 import { sheetClosed, sheetCorrected } from '../rules/history/attendance.js';
+import { eventReopened } from '../rules/history/events.js';
 import { recreditMembers } from './credits.js';
 
 export async function readSheet(db, eventId, now) {
@@ -42,13 +43,31 @@ export async function closeSheet(db, eventId, given, now) {
   const sheet = await findSheet(db, eventId, now);
   const records = recordsToWrite(sheet, given);
   await saveRecords(db, eventId, records);
-  const entriesOf = status === 'held' ? sheetCorrected : sheetClosed;
-  await writeHistory(db, entriesOf(sheet, records));
+  const held = status === 'held';
+  await writeHistory(db, [
+    ...(held ? [] : sheetClosed(sheet, records)),
+    ...(held || sheet.reopened ? sheetCorrected(sheet, records) : []),
+  ]);
   // Credit moves only for those who gain an absence, or may have lost one.
   await recreditMembers(
     db,
     records
-      .filter(({ result }) => result === 'absent' || status === 'held')
+      .filter(({ result }) => result === 'absent' || held)
       .map(({ memberId }) => memberId),
   );
+}
+
+/** Takes a meeting out of the rates, and says how many `makeups` stop covering it. */
+export async function reopenMeeting(db, eventId, now) {
+  const before = await lockEvent(db, eventId);
+  if (before.status !== 'held') throw new Refusal('eventNotHeld');
+
+  await lockClub(db);
+  const { memberIds } = await markReopened(db, eventId, now);
+  await recreditMembers(db, memberIds);
+  const after = { ...before, status: 'scheduled' };
+  await writeHistory(db, [eventReopened({ before, after })]);
+
+  const { id, title, startsAt } = after;
+  return { meetings: [{ id, title, startsAt }], makeups: memberIds.length };
 }

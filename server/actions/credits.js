@@ -4,7 +4,7 @@ import {
   listLedgers,
   saveCredits,
 } from '../queries/credits.js';
-import { creditMakeups, windowOf } from '../rules/credits.js';
+import { creditMakeups, gainFrom, windowOf } from '../rules/credits.js';
 
 function changedCredits(ledger, club) {
   const credits = creditMakeups(ledger, club);
@@ -29,16 +29,11 @@ export async function recreditMembers(db, memberIds) {
 
 export const recreditClub = db => recreditMembers(db, null);
 
-/** The absence that one more make-up, on this date, would cover. */
+/** What one more make-up, on this date, would add. */
 export async function previewCredit(db, memberId, date) {
-  const { makeups, absences } = await findHopedLedger(db, memberId);
-  const hoped = { date };
-  const credits = creditMakeups(
-    { makeups: [...makeups, hoped], absences },
-    db.club,
-  );
+  const ledger = await findHopedLedger(db, memberId);
   return {
-    covers: credits.get(hoped) ?? null,
+    ...gainFrom({ date }, ledger, db.club),
     window: windowOf(date, db.club),
   };
 }

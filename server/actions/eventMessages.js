@@ -1,5 +1,6 @@
 import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
+import { takeBackCancellations } from '../queries/dropping.js';
 import { lockEvent } from '../queries/events.js';
 import { writeHistory } from '../queries/history.js';
 import {
@@ -12,6 +13,7 @@ import {
   remindUnanswered,
   tellCancelled,
   tellChanged,
+  tellRestored,
 } from '../queries/messages.js';
 import {
   planReminders,
@@ -58,6 +60,14 @@ export async function tellOfCancellation(db, events, now) {
   // The scheduler passes over cancelled events, and may not have seen the last drop.
   await withdrawFromDropped(db, EVENTS, idsOf(stillAhead(events, now)), now);
   await tellCancelled(db, idsOf(events), now);
+}
+
+export async function tellOfRestoration(db, events, now) {
+  const unaware = await takeBackCancellations(db, idsOf(events), now);
+  await withdrawFromDropped(db, EVENTS, idsOf(stillAhead(events, now)), now);
+  // First, since whoever is invited now needs no other word.
+  await inviteToEvents(db, events, now);
+  await tellRestored(db, idsOf(events), idsOf(unaware), now);
 }
 
 /** Sends all that an event is due to. If someone holds it, that waits for the next turn. */

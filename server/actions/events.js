@@ -5,30 +5,26 @@ import { eventSchema } from '../../common/schemas/events.js';
 import { dateOf } from '../../common/time.js';
 import { lockClub } from '../queries/clubs.js';
 import { holdCommittee } from '../queries/committees.js';
-import {
-  listDoubles,
-  lockEvent,
-  lockFollowing,
-  upsertEvents,
-} from '../queries/events.js';
+import { listDoubles, upsertEvents } from '../queries/events.js';
 import { writeHistory } from '../queries/history.js';
-import { authorize, may } from '../rights.js';
-import { editedEvent, newEvent, settleEventEdit } from '../rules/events.js';
+import { authorize } from '../rights.js';
+import {
+  editedEvent,
+  movesHeldAhead,
+  newEvent,
+  settleEventEdit,
+} from '../rules/events.js';
 import { changesAnything, followingEdits } from '../rules/following.js';
 import {
   eventAdded,
-  eventCancelled,
   eventChanged,
   seriesAdded,
   underSeries,
 } from '../rules/history/events.js';
 import { seriesTimes } from '../rules/series.js';
 import { recreditClub } from './credits.js';
-import {
-  tellOfCancellation,
-  tellOfEdits,
-  inviteToEvents,
-} from './eventMessages.js';
+import { lockManaged, lockRest } from './eventLocks.js';
+import { inviteToEvents, tellOfEdits } from './eventMessages.js';
 
 /** Checks and writes events. One with no time for its invitation invites now. */
 async function saveEvents(db, member, drafts, now) {
@@ -82,19 +78,6 @@ export async function createSeries(db, member, series, now) {
   return seriesId;
 }
 
-// A preview's transaction begins after its route has checked the event.
-async function lockManaged(db, member, id) {
-  const event = await lockEvent(db, id);
-  authorize(member, 'events.manage', event);
-  return event;
-}
-
-/** A later meeting that is not this member's to manage is passed over. */
-async function lockRest(db, member, first, scope) {
-  const rest = scope === 'following' ? await lockFollowing(db, first) : [];
-  return rest.filter(later => may(member, 'events.manage', later));
-}
-
 /** Returns each meeting's `before` and `after`, changed or not. */
 export async function editEvent(
   db,
@@ -110,7 +93,8 @@ export async function editEvent(
   const changes = settleEventEdit(first, body);
   const edit = { before: first, after: editedEvent(club, first, changes) };
   accept(eventSchema, edit.after);
-  const rest = await lockRest(db, member, first, scope);
+  if (movesHeldAhead(edit, now)) throw new Refusal('reopenToMove');
+  const rest = await lockRest(db, member, first, scope, ['scheduled']);
   const following = followingEdits(club, edit, rest, ticks);
 
   const edits = [edit, ...following.filter(changesAnything)];
@@ -128,19 +112,4 @@ export async function editEvent(
   );
   await writeHistory(db, underSeries('series.change', edits, eventChanged));
   return [edit, ...following];
-}
-
-/** Returns the `before` and `after` of each meeting that it cancels. */
-export async function cancelEvent(db, member, id, { scope }, now) {
-  const first = await lockManaged(db, member, id);
-  if (first.status === 'held') throw new Refusal('eventHeld');
-
-  const edits = [first, ...(await lockRest(db, member, first, scope))]
-    .filter(({ status }) => status === 'scheduled')
-    .map(before => ({ before, after: { ...before, status: 'cancelled' } }));
-  const cancelled = edits.map(({ after }) => after);
-  await upsertEvents(db, cancelled, now);
-  await tellOfCancellation(db, cancelled, now);
-  await writeHistory(db, underSeries('series.cancel', edits, eventCancelled));
-  return edits;
 }

@@ -4,8 +4,9 @@ import {
   applicationSchemaOn,
   entrySchemaOn,
 } from '../../common/schemas/makeups.js';
+import { wordsFor } from '../../common/words.js';
 import { lockClub } from '../queries/clubs.js';
-import { listUnclosedDates } from '../queries/credits.js';
+import { listCovered, listUnclosedDates } from '../queries/credits.js';
 import { paged } from '../queries/fragments.js';
 import { writeHistory } from '../queries/history.js';
 import {
@@ -16,17 +17,21 @@ import {
   saveDecision,
 } from '../queries/makeups.js';
 import { tellOfDecision } from '../queries/messages.js';
+import { findLanguage, keepDouble } from '../queries/visits.js';
 import { clubToday } from '../rules/clubTime.js';
 import { creditState, windowOf } from '../rules/credits.js';
 import { pick } from '../rules/history/entries.js';
 import { recreditMembers } from './credits.js';
 import { refuseStaff } from './memberships.js';
+import { listUnsettledDoubles, refuseRepeat } from './visits.js';
 
 const ALREADY = {
   pending: 'makeupPending',
   approved: 'makeupApproved',
   rejected: 'makeupRejected',
 };
+
+const STANDING = ['pending', 'approved'];
 
 const FACTS = ['visitedClub', 'meetingType', 'note'];
 
@@ -45,7 +50,7 @@ async function withCreditStates(db, makeups, now) {
   });
 }
 
-async function readMakeup(db, id, now) {
+export async function readMakeup(db, id, now) {
   const [makeup] = await withCreditStates(db, [await findMakeup(db, id)], now);
   return makeup;
 }
@@ -66,6 +71,8 @@ export async function decideMakeup(db, reviewer, id, decision, now) {
   const before = await lockMakeup(db, id);
   const { status, memberId } = before;
   if (status !== 'pending') throw new Refusal(ALREADY[status]);
+  if (decision.status === 'approved')
+    await refuseRepeat(db, before, ['approved']);
   await saveDecision(db, id, {
     ...decision,
     reviewedBy: reviewer.id,
@@ -85,6 +92,7 @@ export async function reopenMakeup(db, id, now) {
   const before = await lockMakeup(db, id);
   const { status, memberId } = before;
   if (status === 'pending') throw new Refusal(ALREADY[status]);
+  if (status === 'rejected') await refuseRepeat(db, before, STANDING);
   await saveDecision(db, id, { status: 'pending' });
   await recreditMembers(db, [memberId]);
   await record(db, before, {
@@ -101,6 +109,8 @@ export async function addMakeup(db, member, facts, now) {
   const memberId = facts.memberId ?? member.id;
   await refuseStaff(db, memberId, { from: facts.date, to: facts.date });
   const makeup = { ...facts, memberId };
+  await lockClub(db);
+  await refuseRepeat(db, makeup, STANDING);
   const { id } = await insertMakeup(db, makeup, now);
   await record(db, makeup, {
     action: memberId === member.id ? 'makeup.apply' : 'makeup.enter',
@@ -120,4 +130,35 @@ export async function withdrawMakeup(db, member, id) {
     action: 'makeup.withdraw',
     before: pick(makeup, FACTS),
   });
+}
+
+/** Returns the meetings that are then no longer covered. The visit stands, so no message goes. */
+async function rejectDouble(db, reviewer, { id, memberId }, now) {
+  const { language } = await findLanguage(db, memberId);
+  const covered = await listCovered(db, memberId);
+  await saveDecision(db, id, {
+    status: 'rejected',
+    reason: wordsFor(language).t('makeups.double.reason'),
+    reviewedBy: reviewer.id,
+    reviewedAt: now,
+  });
+  await recreditMembers(db, [memberId]);
+  const still = await listCovered(db, memberId);
+  return covered.filter(meeting => !still.some(one => one.id === meeting.id));
+}
+
+/** Takes a double off the to-do list, and returns the meetings that lose their cover. */
+export async function settleDouble(db, reviewer, id, { keep }, now) {
+  const makeup = await lockMakeup(db, id);
+  const doubles = await listUnsettledDoubles(db);
+  if (!doubles.some(double => double.id === id))
+    throw new Refusal('doubleSettled');
+  if (keep && makeup.status === 'pending') throw new Refusal('makeupPending');
+
+  await record(db, makeup, {
+    action: keep ? 'makeup.keepDouble' : 'makeup.rejectDouble',
+  });
+  if (!keep) return rejectDouble(db, reviewer, makeup, now);
+  await keepDouble(db, id);
+  return [];
 }

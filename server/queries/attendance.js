@@ -11,7 +11,12 @@ import { nameOf } from './names.js';
 
 const DAY = dayOfEvent('e');
 
+// One that has since been put off is another meeting, to which nobody has come yet.
+const IS_REOPENED = `(e.status <> 'held' and e.starts_at <= e.reopened_at) is true`;
+
 // Once a meeting is held its records are the sheet, whatever becomes of the roster.
+const HAS_RECORDS = `(e.status = 'held' or ${IS_REOPENED})`;
+
 const PEOPLE = jsonRows(`
   select m.id as "memberId", ${nameOf('m')} as name, m.kana, reply.answer, away."onLeave",
     coalesce(r.exempt, m.exempt_from_attendance) as exempt,
@@ -23,11 +28,11 @@ const PEOPLE = jsonRows(`
       else 'absent' end) as result,
     case
       when r.result is not null then 'listed'
-      when ${inEventAudience('e', 'm')} then case e.status when 'held' then 'later' else 'listed' end
+      when ${inEventAudience('e', 'm')} then case when ${HAS_RECORDS} then 'later' else 'listed' end
       when ${joinsAudienceLater('e', 'm')} then 'later'
       else 'outside' end as standing
   from members m
-  left join attendance_records r on r.event_id = e.id and r.member_id = m.id
+  left join attendance_records r on r.event_id = e.id and r.member_id = m.id and ${HAS_RECORDS}
   left join responses reply on reply.event_id = e.id and reply.member_id = m.id
   cross join lateral (select ${isOnLeave('m.id', DAY)} as "onLeave") away
   where m.club_id = $club
@@ -40,24 +45,37 @@ const PEOPLE = jsonRows(`
  */
 export const findSheet = (db, id, now) =>
   db.one(
-    `select e.id, e.title, e.status, e.starts_at as "startsAt",
+    `select e.id, e.title, e.status, e.starts_at as "startsAt", ${IS_REOPENED} as reopened,
        e.counts_for_attendance as "countsForAttendance", ${PEOPLE} as people
      from events e where e.club_id = $club and e.id = $id`,
     { id, now },
   );
 
-/** Writes these records, and makes the meeting held. */
+/** Writes these records, and makes the meeting held. If it was not, they are all that it has. */
 export const saveRecords = (db, eventId, records) =>
   db.run(
-    `with held as (
+    `with given as (
+       select * from json_to_recordset($records)
+         as given ("memberId" uuid, result text, exempt boolean, honorary boolean)
+     ), closed as (
        update events set status = 'held', invite_at = null
-       where club_id = $club and id = $eventId
+       where club_id = $club and id = $eventId and status <> 'held' returning id
+     ), outdated as (
+       delete from attendance_records
+       where event_id = (table closed) and member_id not in (select "memberId" from given)
      )
      insert into attendance_records (club_id, event_id, member_id, result, exempt, honorary)
-     select $club, $eventId, "memberId", result, exempt, honorary
-     from json_to_recordset($records)
-       as given ("memberId" uuid, result text, exempt boolean, honorary boolean)
+     select $club, $eventId, "memberId", result, exempt, honorary from given
      on conflict (event_id, member_id) do update set
-       result = excluded.result, exempt = excluded.exempt`,
+       result = excluded.result, exempt = excluded.exempt, honorary = excluded.honorary`,
     { eventId, records: JSON.stringify(records) },
+  );
+
+/** Makes a held meeting scheduled again, and returns the `memberIds` whose make-ups covered it. */
+export const markReopened = (db, eventId, now) =>
+  db.one(
+    `update events set status = 'scheduled', reopened_at = $now
+     where club_id = $club and id = $eventId
+     returning array(select member_id from makeups where credited_event_id = $eventId) as "memberIds"`,
+    { eventId, now },
   );

@@ -6,7 +6,7 @@ const CAN_BE_MADE_UP = `
 
 const SELECT_LEDGERS = `
   select ${jsonRows(`
-    select k.id, k.date, k.credited_event_id as "creditedEventId" from makeups k
+    select k.id, k.date, k.status, k.credited_event_id as "creditedEventId" from makeups k
     where k.member_id = m.id and k.status = any($statuses)
     order by k.created_at, k.id`)} as makeups,
   ${jsonRows(`
@@ -42,6 +42,15 @@ export const saveCredits = (db, credits) =>
      from json_to_recordset($credits) as given (id uuid, "eventId" uuid)
      where k.club_id = $club and k.id = given.id`,
     { credits: JSON.stringify(credits) },
+  );
+
+/** The meetings that a member's make-ups cover, oldest first. */
+export const listCovered = (db, memberId) =>
+  db.many(
+    `select e.id, e.title, e.starts_at as "startsAt"
+     from makeups k join events e on e.id = k.credited_event_id
+     where k.club_id = $club and k.member_id = $memberId order by e.starts_at`,
+    { memberId },
   );
 
 /** The dates of past meetings whose absences are not known yet. */

@@ -25,8 +25,11 @@ const AWAITS_EDITOR = `(e.revision = 0 and e.invite_at is not null
 
 const DETAIL_FIELDS = `
   e.agenda, e.reminder_offsets_hours as "reminderOffsetsHours",
-  coalesce(e.invited_at, e.invite_at) as "inviteAt", e.invited_at as "invitedAt",
-  e.created_by as "createdBy", ${AWAITS_EDITOR} as "invitesOnSave"`;
+  coalesce(e.invited_at, case e.status when 'scheduled' then e.invite_at end) as "inviteAt",
+  e.invited_at as "invitedAt", e.created_by as "createdBy", ${AWAITS_EDITOR} as "invitesOnSave"`;
+
+const STORED_FIELDS = `
+  ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, e.revision, e.updated_at as "updatedAt"`;
 
 // Every day that it touches, as one that runs past midnight has two.
 const IS_TODAY = `(${dayOfEvent('e')} <= ${TODAY} and e.ends_at > ${TODAY})`;
@@ -100,19 +103,19 @@ export const lockVisibleEvent = (db, member, id, now) =>
 /** An event as stored, held against other changes until the transaction ends. */
 export const lockEvent = (db, id) =>
   db.one(
-    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, e.revision from events e
+    `select ${STORED_FIELDS} from events e
      where e.club_id = $club and e.id = $id for no key update`,
     { id },
   );
 
-/** The meetings still to be held that follow an event in its series. */
-export const lockFollowing = (db, { seriesId, startsAt }) =>
+/** The meetings with these `statuses` that follow an event in its series. */
+export const lockFollowing = (db, { seriesId, startsAt }, statuses) =>
   db.many(
-    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, e.revision from events e
+    `select ${STORED_FIELDS} from events e
      where e.club_id = $club and e.series_id = $seriesId
-       and e.starts_at > $startsAt and e.status = 'scheduled'
+       and e.starts_at > $startsAt and e.status = any($statuses)
      order by e.starts_at for no key update`,
-    { seriesId, startsAt },
+    { seriesId, startsAt, statuses },
   );
 
 /**
@@ -156,12 +159,20 @@ export const upsertEvents = (db, events, now) =>
     { events: JSON.stringify(events), now },
   );
 
+/** Cancels or restores events, and returns when each one's unsent invitation was to go. */
+export const setStatus = (db, ids, status, now) =>
+  db.many(
+    `update events set status = $status, revision = revision + 1, updated_at = $now
+     where club_id = $club and id = any($ids) returning id, invite_at as "inviteAt"`,
+    { ids, status, now },
+  );
+
 /** The messages about these events that were written at this very moment, by kind. */
 export const countNewMessages = (db, eventIds, now) =>
   db.many(
-    `select kind, count(distinct member_id) as members, count(distinct event_id) as events
-     from messages
-     where club_id = $club and event_id = any($eventIds) and created_at = $now
+    `select kind, count(distinct member_id) as members, count(distinct event.id) as events
+     from messages, coalesce(event_id, (deleted_event ->> 'id')::uuid) as event (id)
+     where club_id = $club and event.id = any($eventIds) and created_at = $now
      group by kind order by kind`,
     { eventIds, now },
   );

@@ -40,7 +40,8 @@ export const insertMakeup = (db, makeup, now) =>
 export const saveDecision = (db, id, decision) =>
   db.run(
     `update makeups set status = $status, reject_reason = $reason,
-       reviewed_by = $reviewedBy, reviewed_at = $reviewedAt, credited_event_id = null
+       reviewed_by = $reviewedBy, reviewed_at = $reviewedAt,
+       credited_event_id = null, kept_double = false
      where club_id = $club and id = $id`,
     { reason: null, reviewedBy: null, reviewedAt: null, ...decision, id },
   );

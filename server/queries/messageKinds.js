@@ -18,13 +18,18 @@ export const MESSAGE_ROWS = `
   messages g
   join clubs c on c.id = g.club_id
   join members m on m.id = g.member_id
-  left join events e on e.id = g.event_id
+  left join lateral (
+    select * from events where id = g.event_id
+    union all
+    select * from jsonb_populate_record(null::events, g.deleted_event)
+    where g.deleted_event is not null) e on true
   left join polls p on p.id = g.poll_id
   left join makeups k on k.id = g.makeup_id
   left join responses r on r.event_id = g.event_id and r.member_id = g.member_id`;
 
 const subjectId = message =>
-  `coalesce(${message}.event_id, ${message}.poll_id, ${message}.announcement_id)`;
+  `coalesce(${message}.event_id, ${message}.poll_id, ${message}.announcement_id,
+     (${message}.deleted_event ->> 'id')::uuid)`;
 
 /** Whether the member has a `newer` message about the same thing. */
 const followedBy = condition => `exists (
@@ -53,6 +58,13 @@ const ofEvent = {
       g.later_events as "laterEvents", ${jsonRows(SELECT_EARLIER)} as earlier`,
 };
 
+const ofComingEvent = {
+  ...ofEvent,
+  takesReply: true,
+  stands: `e.status = 'scheduled' and e.ends_at > $now`,
+  isNews: 'r.answer is null or r.answered_at <= g.created_at',
+};
+
 const AWAITS_REPLY = `r.answer is null and not ${followedBy('true')}`;
 
 /**
@@ -77,13 +89,15 @@ export const KINDS = {
       and not ${followedBy(`newer.kind = 'invitation'`)}`,
     isNews: AWAITS_REPLY,
   },
-  change: {
+  change: ofComingEvent,
+  restoration: ofComingEvent,
+  cancellation: {
     ...ofEvent,
-    takesReply: true,
-    stands: `e.status = 'scheduled' and e.ends_at > $now`,
-    isNews: 'r.answer is null or r.answered_at <= g.created_at',
+    // A deleted event's committee may be gone too.
+    isShown: `g.event_id is null or ${ofEvent.isShown}`,
+    stands: `e.status = 'cancelled' and e.ends_at > $now`,
+    isNews: 'true',
   },
-  cancellation: { ...ofEvent, stands: 'e.ends_at > $now', isNews: 'true' },
   withdrawal: {
     isShown: 'true',
     subject: () => SELECT_EARLIER,

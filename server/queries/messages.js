@@ -54,7 +54,8 @@ const whoKnowsOf = status => `
 
 /** The first of a JSON list of meetings, as the columns that make a message about it. */
 export const firstMeetingOf = list =>
-  `jsonb_to_record(${list} -> 0) as meeting (event_id uuid, later_events int, earlier jsonb)`;
+  `jsonb_to_record(${list} -> 0)
+     as meeting (event_id uuid, deleted_event jsonb, later_events int, earlier jsonb)`;
 
 /** Ends that `with`. Each member in `rows` gets one message, about their first meeting. */
 const tellEachOnce = (kind, rows) => `
@@ -100,6 +101,18 @@ export const tellCancelled = (db, eventIds, now) =>
   db.run(
     `with ${whoKnowsOf('cancelled')}, ${tellEachOnce('cancellation', 'told')}`,
     { eventIds, now },
+  );
+
+/** It spares the `unawareIds`, who never heard of the cancellation, and those invited just now. */
+export const tellRestored = (db, eventIds, unawareIds, now) =>
+  db.run(
+    `with ${whoKnowsOf('scheduled')}, misled as (
+       select * from told where member_id <> all($unawareIds) and not exists (
+         select from messages g
+         where g.event_id = told.event_id and g.member_id = told.member_id
+           and g.kind = 'invitation' and g.created_at = $now)
+     ), ${tellEachOnce('restoration', 'misled')}`,
+    { eventIds, unawareIds, now },
   );
 
 export const tellOfNotice = (db, id, now) =>

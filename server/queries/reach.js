@@ -7,6 +7,12 @@ export const noteCatchUp = (db, sessionId, now) =>
     { sessionId, now },
   );
 
+/** Whether a phone may have fetched this message by itself. */
+export const mayHaveCaughtUp = message => `exists (
+  select from sessions s
+  where s.club_id = $club and s.member_id = ${message}.member_id
+    and s.caught_up_at >= ${message}.created_at - interval '1 day')`;
+
 // A browser is told nothing while it is closed, and a deleted app never signs out.
 const hasPhoneApp = member => `exists (
   select from sessions s left join devices d on d.session_id = s.id and d.platform <> 'web'

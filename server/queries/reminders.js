@@ -11,7 +11,8 @@ export const takeDueInvitations = (db, eventIds, now) =>
   db.run(
     `update events e set invite_at = null,
        invited_at = case when ${acceptsReplies('e')} then $now::timestamptz end
-     where e.club_id = $club and e.id = any($eventIds) and e.invite_at <= $now`,
+     where e.club_id = $club and e.id = any($eventIds)
+       and e.invite_at <= $now and e.status = 'scheduled'`,
     { eventIds, now },
   );
 
@@ -37,7 +38,7 @@ export const planReminders = (db, eventIds, now) =>
      from planned
      on conflict (event_id, offset_hours) do update
        set run_at = excluded.run_at, state = excluded.state
-       where excluded.run_at <> job.run_at and (job.state <> 'sent'
+       where job.state = 'skipped' or excluded.run_at <> job.run_at and (job.state = 'queued'
          or excluded.run_at >= job.run_at + make_interval(hours => job.offset_hours))`,
     { eventIds, now },
   );
@@ -51,7 +52,7 @@ export const skipReminders = (db, eventIds) =>
 
 /** The ids of events, in any club, whose invitation or reminder is due at `$now`. */
 export const DUE_EVENT_IDS = `array(
-  select id from events where invite_at <= $now
+  select id from events where invite_at <= $now and status = 'scheduled'
   union all
   select event_id from reminder_jobs where state = 'queued' and run_at <= $now)`;
 

@@ -1,7 +1,9 @@
 import { sheetSchema } from '../../common/schemas/attendance.js';
 import { periodSchema } from '../../common/schemas/period.js';
-import { closeSheet, readSheet } from '../actions/attendance.js';
-import { readHistory } from '../actions/rates.js';
+import { closeSheet, readSheet, reopenMeeting } from '../actions/attendance.js';
+import { readHistory, rehearseAmendment } from '../actions/rates.js';
+import { listUnsettledDoubles } from '../actions/visits.js';
+import { findEvent } from '../queries/events.js';
 import { attendanceFor, ownAttendanceFor } from '../actions/reportReaders.js';
 import { findTodo } from '../queries/todo.js';
 
@@ -19,6 +21,22 @@ export default [
       await closeSheet(db, params.id, body.records, now);
       return readSheet(db, params.id, now);
     },
+  },
+  {
+    route: 'POST /events/:id/reopen',
+    access: 'attendance.record',
+    async handle({ db, member, params, now }) {
+      await reopenMeeting(db, params.id, now);
+      return findEvent(db, member, params.id, now);
+    },
+  },
+  {
+    route: 'POST /events/:id/reopen/preview',
+    access: 'attendance.record',
+    noHistory: 'A preview saves nothing',
+    transaction: false,
+    handle: ({ db: outside, params, now }) =>
+      rehearseAmendment(outside, db => reopenMeeting(db, params.id, now)),
   },
   {
     route: 'GET /me/attendance',
@@ -41,6 +59,9 @@ export default [
   {
     route: 'GET /todo',
     access: 'club.manage',
-    handle: ({ db, now }) => findTodo(db, now),
+    handle: async ({ db, now }) => ({
+      ...(await findTodo(db, now)),
+      doubledMakeups: await listUnsettledDoubles(db),
+    }),
   },
 ];

@@ -7,33 +7,41 @@ import {
 import { periodSchema } from '../../common/schemas/period.js';
 import { seriesSchema } from '../../common/schemas/series.js';
 import { holdToPreview, previewOf } from '../actions/eventPreviews.js';
+import { createEvent, createSeries, editEvent } from '../actions/events.js';
 import {
   cancelEvent,
-  createEvent,
-  createSeries,
-  editEvent,
-} from '../actions/events.js';
+  deleteEvent,
+  restoreEvent,
+} from '../actions/eventStatus.js';
 import { refuseRetired } from '../actions/retirement.js';
 import { findEvent, listEvents, listSeries } from '../queries/events.js';
 import { whole } from '../queries/fragments.js';
 import { theDraft, theEvent } from './subjects.js';
 
+async function act(action, { db, member, params, now }, { digest, ...input }) {
+  const edits = await action(db, member, params.id, input, now);
+  if (digest) await holdToPreview(db, edits, digest, now);
+}
+
 /** Does something to the path's event, and answers with the event as it then stands. */
-const doing =
-  action =>
-  async ({ db, member, params, body: { digest, ...body }, now }) => {
-    const edits = await action(db, member, params.id, body, now);
-    if (digest) await holdToPreview(db, edits, digest, now);
-    return findEvent(db, member, params.id, now);
-  };
+const doing = action => async call => {
+  const { db, member, params, body, now } = call;
+  await act(action, call, body);
+  return findEvent(db, member, params.id, now);
+};
+
+const MANAGED = { access: 'events.manage', on: theEvent };
 
 /** Does the very same, answers with what came of it, and keeps none of it. */
-const previewing =
-  action =>
-  ({ db: outside, member, params, body: { digest, ...body }, now }) =>
+const previewing = action => ({
+  ...MANAGED,
+  noHistory: 'A preview saves nothing',
+  transaction: false,
+  handle: ({ db: outside, member, params, body: { digest, ...body }, now }) =>
     outside.rehearse(async db =>
       previewOf(db, await action(db, member, params.id, body, now), now),
-    );
+    ),
+});
 
 export default [
   {
@@ -63,35 +71,47 @@ export default [
   },
   {
     route: 'PATCH /events/:id',
-    access: 'events.manage',
-    on: theEvent,
+    ...MANAGED,
     body: eventChangesSchema,
     handle: doing(editEvent),
   },
   {
     route: 'POST /events/:id/preview',
-    access: 'events.manage',
-    on: theEvent,
-    noHistory: 'A preview saves nothing',
     body: eventChangesSchema,
-    transaction: false,
-    handle: previewing(editEvent),
+    ...previewing(editEvent),
   },
   {
     route: 'POST /events/:id/cancel',
-    access: 'events.manage',
-    on: theEvent,
+    ...MANAGED,
     body: scopeSchema,
     handle: doing(cancelEvent),
   },
   {
     route: 'POST /events/:id/cancel/preview',
-    access: 'events.manage',
-    on: theEvent,
-    noHistory: 'A preview saves nothing',
     body: scopeSchema,
-    transaction: false,
-    handle: previewing(cancelEvent),
+    ...previewing(cancelEvent),
+  },
+  {
+    route: 'POST /events/:id/restore',
+    ...MANAGED,
+    body: scopeSchema,
+    handle: doing(restoreEvent),
+  },
+  {
+    route: 'POST /events/:id/restore/preview',
+    body: scopeSchema,
+    ...previewing(restoreEvent),
+  },
+  {
+    route: 'DELETE /events/:id',
+    ...MANAGED,
+    query: scopeSchema,
+    handle: call => act(deleteEvent, call, call.query),
+  },
+  {
+    route: 'POST /events/:id/delete/preview',
+    body: scopeSchema,
+    ...previewing(deleteEvent),
   },
   {
     route: 'POST /event-series',

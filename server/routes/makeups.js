@@ -3,15 +3,19 @@ import {
   makeupSchema,
   previewSchema,
   rejectionSchema,
+  settlementSchema,
 } from '../../common/schemas/makeups.js';
 import { previewCredit } from '../actions/credits.js';
 import {
   addMakeup,
   decideMakeup,
+  readMakeup,
   readMakeups,
   reopenMakeup,
+  settleDouble,
   withdrawMakeup,
 } from '../actions/makeups.js';
+import { rehearseAmendment } from '../actions/rates.js';
 import { authorize } from '../rights.js';
 
 export default [
@@ -67,5 +71,24 @@ export default [
     route: 'POST /makeups/:id/reopen',
     access: 'makeups.review',
     handle: ({ db, params, now }) => reopenMakeup(db, params.id, now),
+  },
+  {
+    route: 'POST /makeups/:id/settle',
+    access: 'makeups.review',
+    body: settlementSchema,
+    async handle({ db, member, params, body, now }) {
+      await settleDouble(db, member, params.id, body, now);
+      return readMakeup(db, params.id, now);
+    },
+  },
+  {
+    route: 'POST /makeups/:id/settle/preview',
+    access: 'makeups.review',
+    noHistory: 'A preview saves nothing',
+    transaction: false,
+    handle: ({ db: outside, member, params, now }) =>
+      rehearseAmendment(outside, async db => ({
+        meetings: await settleDouble(db, member, params.id, {}, now),
+      })),
   },
 ];

@@ -18,6 +18,11 @@ const within =
 const byDate = (a, b) => Date.parse(a.date) - Date.parse(b.date);
 const distance = (a, b) => Math.abs(byDate(a, b));
 
+const nearestOf = (absences, makeup, club) =>
+  absences
+    .filter(within(windowOf(makeup.date, club)))
+    .sort((a, b) => distance(a, makeup) - distance(b, makeup))[0];
+
 /**
  * Which of one member's absences each of their make-ups covers, as a Map from
  * make-up to absence. Both have a `date`. Give `makeups` in order of creation and
@@ -27,15 +32,39 @@ export function creditMakeups({ makeups, absences }, club) {
   const credits = new Map();
   const open = [...absences];
   for (const makeup of makeups.toSorted(byDate)) {
-    const [nearest] = open
-      .filter(within(windowOf(makeup.date, club)))
-      .sort((a, b) => distance(a, makeup) - distance(b, makeup));
+    const nearest = nearestOf(open, makeup, club);
     if (nearest) {
       credits.set(makeup, nearest);
       open.splice(open.indexOf(nearest), 1);
     }
   }
   return credits;
+}
+
+/**
+ * What one more make-up would add to a ledger. It `covers` an absence only if one more
+ * is then covered in all. If it takes another make-up's, that one moves to `alsoCovered`.
+ * If it adds nothing, `alreadyCovered` is the absence that it is nearest to.
+ */
+export function gainFrom(hoped, { makeups, absences }, club) {
+  const before = [...creditMakeups({ makeups, absences }, club)];
+  const coverOf = new Map(before.map(([makeup, absence]) => [absence, makeup]));
+  const after = creditMakeups({ makeups: [...makeups, hoped], absences }, club);
+  const gained = [...after.values()].find(absence => !coverOf.has(absence));
+  const nothing = { covers: null, alsoCovered: null, alreadyCovered: null };
+
+  if (gained) {
+    const covers = after.get(hoped);
+    return {
+      ...nothing,
+      covers,
+      alsoCovered: gained === covers ? null : gained,
+    };
+  }
+  const nearest = nearestOf(absences, hoped, club);
+  if (!nearest) return nothing;
+  const by = coverOf.get(nearest).status;
+  return { ...nothing, alreadyCovered: { ...nearest, by } };
 }
 
 /**

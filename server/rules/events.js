@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { movedTo, plannedInviteAt } from '../../common/eventTimes.js';
 import { Refusal } from '../../common/Refusal.js';
 import { DEFAULT_REMINDERS, eventSchema } from '../../common/schemas/events.js';
-import { isAfter, wallClockMinutes } from '../../common/time.js';
+import { dateOf, isAfter, wallClockMinutes } from '../../common/time.js';
 import { clubTime, readClubTime } from './clubTime.js';
 import { settleEdit } from './edits.js';
 
@@ -22,6 +22,22 @@ export const newEvent = facts => ({
 export const needsChangeNotice = (before, after) =>
   before.place !== after.place ||
   TIMES.some(field => Date.parse(before[field]) !== Date.parse(after[field]));
+
+/** Whether an edit would have members present at a meeting that is still to come. */
+export const movesHeldAhead = ({ before, after }, now) =>
+  before.status === 'held' &&
+  Date.parse(after.startsAt) !== Date.parse(before.startsAt) &&
+  isAfter(after.startsAt, now);
+
+/** What whoever restores an event should know. `doubles` may have taken its place. */
+export const restoringEffects = (event, doubles, now) => ({
+  invitesAt:
+    event.inviteAt && isAfter(event.inviteAt, now) ? event.inviteAt : null,
+  deadlinePassed: isAfter(now, event.deadlineAt) && isAfter(event.endsAt, now),
+  doubles: doubles
+    .filter(({ startsAt }) => dateOf(startsAt) === dateOf(event.startsAt))
+    .map(({ title }) => title),
+});
 
 /**
  * An event's wall-clock times with the club's offsets, still in their order.

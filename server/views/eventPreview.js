@@ -32,6 +32,7 @@ export function eventPreview(edits, messages) {
     after: shown(edit.after),
     changed: changedDetails(edit),
     own: edit.own ?? [],
+    effects: edit.effects,
   }));
   const revisions = edits.map(({ before }) => before.revision);
   const said = JSON.stringify([meetings, messages, revisions]);

@@ -43,7 +43,8 @@ function ofEvent({ kind, eventId, subject: event }, words) {
   const place = (event.place || notes.place) && details.place;
   const deadline = (event.open || notes.deadline) && details.deadline;
   const answer =
-    (kind === 'change' || (event.open && event.answer)) &&
+    (['change', 'restoration'].includes(kind) ||
+      (event.open && event.answer)) &&
     t(`events.state.${event.answer ?? 'none'}`);
   // They replied early, or have a new address.
   const lead =
@@ -65,7 +66,7 @@ function ofEvent({ kind, eventId, subject: event }, words) {
     lead: present([lead, laterToo]),
     facts: labelled(t, { when, place, deadline, answer }, notes),
     text: kind === 'cancellation' ? null : event.text,
-    path: `events/${eventId}`,
+    path: eventId ? `events/${eventId}` : '',
   };
 }
 
@@ -137,6 +138,7 @@ const byKind = {
   reminder: ofEvent,
   change: ofEvent,
   cancellation: ofEvent,
+  restoration: ofEvent,
   withdrawal: ofWithdrawal,
   announcement: ofAnnouncement,
   poll: ofPoll,

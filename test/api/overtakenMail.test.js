@@ -1,13 +1,12 @@
 import { expect, test } from '../support/fixtures.js';
-import { nextMail } from '../support/mail.js';
+import { holdMail, nextMail } from '../support/mail.js';
 import { aPoll } from '../support/polls.js';
 
 const subjectsOf = mail => mail.map(({ subject }) => subject).sort();
 
 /** Holds what is in the outbox for 30 hours, and hands over what then comes. */
 async function afterQuota(server) {
-  server.mailbox.refuse('data', '550 5.4.5 Daily quota exceeded');
-  await server.runJobs();
+  await holdMail(server);
   server.mailbox.accept();
   server.clock.advance({ hours: 30 });
   return nextMail(server);

@@ -35,6 +35,20 @@ export const makeUp = (club, member, date) =>
     aVisit(date, { memberId: member.id, approve: true }),
   );
 
+/** A make-up's visit entered a second time, as 1.0.0 allowed. */
+export async function addDouble({ database }, club, makeup, more) {
+  const { visitedClub, date, memberId } = makeup;
+  const double = await club.secretary.post('/makeups', {
+    ...aVisit(date, { visitedClub: 'Elsewhere', memberId, approve: true }),
+    ...more,
+  });
+  await database.run(
+    'update makeups set visited_club = $visitedClub where id = $id',
+    { id: double.id, visitedClub },
+  );
+  return double;
+}
+
 export const rateOf = async member => (await member.get('/home')).rate;
 
 /** The test clock's fiscal year. */

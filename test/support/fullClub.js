@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { APP_REDIRECT } from '../../common/addresses.js';
-import { aVisit, hold } from './attendance.js';
+import { addDouble, aVisit, hold, makeUp } from './attendance.js';
 import { addCommittee } from './committees.js';
 import { addDocument, addNotice } from './documents.js';
 import { turnOnFeed } from './feed.js';
@@ -107,7 +107,9 @@ export async function addFullClub(server, code = 'sakura') {
   const poll = await post('/polls', aPoll({ title }));
   const pollToFix = await post('/polls', aPoll());
   await ben.put(`/polls/${poll.id}/answers`, marking(poll, 'no'));
-  const apply = () => aiko.post('/makeups', aVisit('2027-04-01'));
+  const apply = day => aiko.post('/makeups', aVisit(`2027-03-${day}`));
+  const cancelled = async () =>
+    post(`/events/${(await club.addMeeting()).id}/cancel`);
 
   const ids = idsOf({
     member: ben,
@@ -126,10 +128,18 @@ export async function addFullClub(server, code = 'sakura') {
     eventToEdit: await club.addMeeting(),
     spareEvent: await club.addMeeting(),
     heldEvent: await hold(club, '2027-03-30', { present: [aiko] }),
-    makeup: await apply(),
-    makeupToReject: await apply(),
-    approvedMakeup: await post(`/makeups/${(await apply()).id}/approve`),
-    spareMakeup: await apply(),
+    eventToRestore: await cancelled(),
+    eventToDelete: await cancelled(),
+    eventToReopen: await hold(club, '2027-03-23', { present: [aiko] }),
+    makeup: await apply(26),
+    makeupToReject: await apply(27),
+    approvedMakeup: await post(`/makeups/${(await apply(28)).id}/approve`),
+    spareMakeup: await apply(29),
+    doubledMakeup: await addDouble(
+      server,
+      club,
+      await makeUp(club, umi, '2027-04-01'),
+    ),
     poll,
     candidate: poll.candidates[0],
     pollToFix,

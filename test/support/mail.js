@@ -27,3 +27,21 @@ export const heldSince = async club =>
 
 export const addMembers = (club, names) =>
   Promise.all(names.map(name => club.addMember(name)));
+
+/** The next mail, each as its reader and its subject without the club's name. */
+export const nextLetters = async server =>
+  (await nextMail(server)).map(
+    mail => `${readersOf([mail])}: ${mail.subject.replace(/^.*?: /, '')}`,
+  );
+
+/** Lets the outbox find that the mail account is over its quota. */
+export function holdMail(server) {
+  server.mailbox.refuse('data', '550 5.4.5 Daily quota exceeded');
+  return server.runJobs();
+}
+
+export function lettersAfterHold(server) {
+  server.mailbox.accept();
+  server.clock.advance({ minutes: 15 });
+  return nextLetters(server);
+}

@@ -7,6 +7,9 @@ export default {
       addInSeries: '%{actor} created %{event} as part of a series.',
       change: '%{actor} changed %{event}.',
       cancel: '%{actor} cancelled %{event}.',
+      restore: '%{actor} restored %{event}.',
+      reopen: '%{actor} reopened %{event}.',
+      delete: '%{actor} deleted %{event}.',
       remind: {
         one: '%{actor} sent 1 member a reminder of %{event}.',
         other: '%{actor} sent %{count} members a reminder of %{event}.',
@@ -47,6 +50,9 @@ export default {
       addInSeries: '%{actor}が一括作成で%{event}を作成しました。',
       change: '%{actor}が%{event}を変更しました。',
       cancel: '%{actor}が%{event}を中止しました。',
+      restore: '%{actor}が%{event}の中止を取り消しました。',
+      reopen: '%{actor}が%{event}の出欠の確定を取り消しました。',
+      delete: '%{actor}が%{event}を削除しました。',
       remind: {
         one: '%{actor}が%{event}の再案内を1名に送りました。',
         other: '%{actor}が%{event}の再案内を%{count}名に送りました。',

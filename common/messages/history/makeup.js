@@ -15,6 +15,10 @@ export default {
         '%{actor} rejected the make-up of %{member} at %{visitedClub} on %{visitedOn}.',
       reopen:
         '%{actor} took back the decision on the make-up of %{member} at %{visitedClub} on %{visitedOn}.',
+      rejectDouble:
+        '%{actor} rejected the make-up of %{member} at %{visitedClub} on %{visitedOn} as a double.',
+      keepDouble:
+        '%{actor} let the doubled make-up of %{member} at %{visitedClub} on %{visitedOn} keep its credit.',
     },
     fields: {
       meetingType: 'Kind of meeting',
@@ -37,6 +41,10 @@ export default {
         '%{actor}が%{member}のメークアップ（%{visitedOn}%{visitedClub}）を不承認にしました。',
       reopen:
         '%{actor}が%{member}のメークアップ（%{visitedOn}%{visitedClub}）を承認待ちに戻しました。',
+      rejectDouble:
+        '%{actor}が%{member}のメークアップ（%{visitedOn}%{visitedClub}）を重複のため不承認にしました。',
+      keepDouble:
+        '%{actor}が%{member}の重複したメークアップ（%{visitedOn}%{visitedClub}）をそのまま残しました。',
     },
     fields: {
       meetingType: '会合の種類',

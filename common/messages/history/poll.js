@@ -5,6 +5,8 @@ export default {
       change: '%{actor} changed the poll %{title}.',
       delete: '%{actor} deleted the poll %{title}.',
       fix: '%{actor} fixed the poll %{title} for %{startsAt}.',
+      unfix:
+        '%{actor} left the poll %{title} with no date, by deleting its event.',
       invite: {
         one: '%{actor} invited 1 imported member to the poll %{title}.',
         other:
@@ -25,6 +27,8 @@ export default {
       change: '%{actor}が日程調整%{title}を変更しました。',
       delete: '%{actor}が日程調整%{title}を削除しました。',
       fix: '%{actor}が日程調整%{title}を%{startsAt}に決定しました。',
+      unfix:
+        '%{actor}が予定を削除したため、日程調整%{title}は未決定に戻りました。',
       invite: {
         one: '%{actor}が日程調整%{title}の案内を未案内の1名に送りました。',
         other:

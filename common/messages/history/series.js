@@ -12,6 +12,10 @@ export default {
         '%{actor} changed %{count} meetings of %{title}, from %{firstOn} to %{lastOn}.',
       cancel:
         '%{actor} cancelled %{count} meetings of %{title}, from %{firstOn} to %{lastOn}.',
+      restore:
+        '%{actor} restored %{count} meetings of %{title}, from %{firstOn} to %{lastOn}.',
+      delete:
+        '%{actor} deleted %{count} meetings of %{title}, from %{firstOn} to %{lastOn}.',
     },
     fields: event.en.fields,
   },
@@ -26,6 +30,10 @@ export default {
         '%{actor}が%{firstOn}から%{lastOn}までの%{title}%{count}回分を変更しました。',
       cancel:
         '%{actor}が%{firstOn}から%{lastOn}までの%{title}%{count}回分を中止しました。',
+      restore:
+        '%{actor}が%{firstOn}から%{lastOn}までの%{title}%{count}回分の中止を取り消しました。',
+      delete:
+        '%{actor}が%{firstOn}から%{lastOn}までの%{title}%{count}回分を削除しました。',
     },
     fields: event.ja.fields,
   },

@@ -26,11 +26,23 @@ export const eventChanged = ({ before, after }) => ({
   after: factsOf(after),
 });
 
-export const eventCancelled = ({ before, after }) => ({
-  action: 'event.cancel',
-  eventId: after.id,
-  before: pick(before, ['status']),
-  after: pick(after, ['status']),
+const statusChanged =
+  action =>
+  ({ before, after }) => ({
+    action,
+    eventId: after.id,
+    before: pick(before, ['status']),
+    after: pick(after, ['status']),
+  });
+
+export const eventCancelled = statusChanged('event.cancel');
+export const eventRestored = statusChanged('event.restore');
+export const eventReopened = statusChanged('event.reopen');
+
+export const eventDeleted = ({ before }) => ({
+  action: 'event.delete',
+  eventId: before.id,
+  before: factsOf(before),
 });
 
 const aboutSeries = meetings => ({

@@ -11,6 +11,7 @@ const KIND_BY_HEADLINE = {
   reminder: 'reminder',
   change: 'change',
   cancellation: 'cancellation',
+  restoration: 'restoration',
   withdrawal: 'withdrawal',
   pollWithdrawal: 'withdrawal',
 };
@@ -26,7 +27,9 @@ const headlineIn = (subject, { title }) =>
  */
 export function readLetter(model, mail) {
   const { to, subject, text } = mail;
-  const named = occasionsOf(model).filter(one => headlineIn(subject, one));
+  const named = [...occasionsOf(model), ...model.deleted].filter(one =>
+    headlineIn(subject, one),
+  );
   const linked = named.filter(({ id }) => text.includes(id));
   assert(named.length > 0, `${to} got "${subject}", which means nothing`);
   return {

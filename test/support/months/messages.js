@@ -22,6 +22,7 @@ const STANDS = {
     !event.answers.has(person),
   change: (model, event, person) =>
     isComing(model, event) && hearsOf(model, event, person),
+  restoration: (...about) => STANDS.change(...about),
   cancellation: (model, event, person) =>
     event.ended && isAhead(model, event) && hearsOf(model, event, person),
   withdrawal: (model, occasion, person) =>

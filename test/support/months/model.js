@@ -10,6 +10,8 @@ export const emptyModel = () => ({
   removed: 0,
   committees: [],
   events: [],
+  /** Events that are gone, of which mail may still come. */
+  deleted: [],
   polls: [],
   /** Messages that have a cause and have not arrived. */
   owed: [],

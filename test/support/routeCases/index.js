@@ -2,6 +2,7 @@ import forMembers from './member.js';
 import forAnyone from './public.js';
 import removal from './removal.js';
 import forSecretariat from './secretariat.js';
+import waysBack from './waysBack.js';
 
 const casesOf = (access, builders) =>
   Object.entries(builders).map(([route, build]) => ({
@@ -19,6 +20,7 @@ export const routeCases = [
   ...casesOf('member', forMembers),
   ...casesOf('secretariat', forSecretariat),
   ...casesOf('secretariat', removal),
+  ...casesOf('secretariat', waysBack),
 ];
 
 const asText = value =>

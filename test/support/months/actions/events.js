@@ -7,6 +7,9 @@ import { clubDate, clubTime, DAY, HOUR, hoursAhead } from '../time.js';
 
 const MEETINGS = 3;
 
+const nextName = ({ events, deleted }) =>
+  `Event ${events.length + deleted.length + 1}`;
+
 export const typeFor = committee => ({
   type: committee ? 'committee' : 'regular_meeting',
   committeeId: committee?.id ?? null,
@@ -44,7 +47,7 @@ export default {
     says: ({ committee, invitesIn, openFor }) =>
       `A new event for ${nameOfAudience(committee)} invites in ${invitesIn} h, and is open for ${openFor} h`,
     async run(model, { secretary }, { committee, invitesIn, openFor }) {
-      const title = `Event ${model.events.length + 1}`;
+      const title = nextName(model);
       const inviteAt = invitesIn ? hoursAhead(model, invitesIn) : model.now;
       const deadlineAt = hoursAhead(model, invitesIn + openFor);
       const startsAt = deadlineAt + DAY;
@@ -95,7 +98,7 @@ export default {
           anEvent({
             ...shared,
             id,
-            name: `Event ${model.events.length + 1}`,
+            name: nextName(model),
             seriesId: series.id,
             committee,
             inviteAt: startsAt - inviteDaysBefore * DAY,
@@ -129,7 +132,8 @@ export default {
     async run(model, { secretary }, { event, scope }) {
       await secretary.post(`/events/${event.id}/cancel`, { scope });
       const meetings = meetingsOf(model, { event, scope });
-      for (const meeting of meetings) meeting.ended = true;
+      for (const meeting of meetings)
+        Object.assign(meeting, { ended: true, cancelledAt: model.now });
       tell(model, 'cancellation', meetings);
     },
   },

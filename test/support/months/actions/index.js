@@ -8,6 +8,7 @@ import polls from './polls.js';
 import removal from './removal.js';
 import replies from './replies.js';
 import time from './time.js';
+import waysBack from './waysBack.js';
 import years from './years.js';
 
 /** Everything that can happen in a month, by name. `../commands.js` has their shape. */
@@ -15,6 +16,7 @@ export default {
   ...time,
   ...events,
   ...edits,
+  ...waysBack,
   ...replies,
   ...polls,
   ...members,

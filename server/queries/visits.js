@@ -1,0 +1,42 @@
+import { languageOf } from './members.js';
+
+const VISIT_FIELDS = `
+  k.id, k.member_id as "memberId", k.visited_club as "visitedClub", k.date, k.status`;
+
+/** A member's other make-ups on a make-up's date that have these `statuses`, approved first. */
+export const listOthersThatDay = (db, { id, memberId, date }, statuses) =>
+  db.many(
+    `select ${VISIT_FIELDS} from makeups k
+     where k.club_id = $club and k.member_id = $memberId and k.date = $date
+       and k.status = any($statuses) and k.id is distinct from $id
+     order by k.status`,
+    { id, memberId, date, statuses },
+  );
+
+/**
+ * The pending and approved make-ups of the days on which a member has several. On
+ * each, the one with the best claim to the credit comes first.
+ */
+export const listSharingDays = db =>
+  db.many(
+    `select ${VISIT_FIELDS}, m.name, k.kept_double as kept
+     from (select distinct member_id, date from makeups where club_id = $club and shares_day) shared
+     join makeups k using (member_id, date)
+     join members m on m.club_id = $club and m.id = k.member_id
+     where k.status <> 'rejected' and not m.erased
+     order by k.date desc, m.sort_key, k.status, k.created_at, k.id`,
+  );
+
+export const keepDouble = (db, id) =>
+  db.run(
+    'update makeups set kept_double = true where club_id = $club and id = $id',
+    { id },
+  );
+
+export const findLanguage = (db, memberId) =>
+  db.one(
+    `select ${languageOf('m', 'c')} as language
+     from members m join clubs c on c.id = m.club_id
+     where m.club_id = $club and m.id = $memberId`,
+    { memberId },
+  );
