@@ -14,7 +14,7 @@ export default {
     write: 'Send an e-mail',
     noApp: 'No app on this device can do that',
     noContact: 'No phone number or e-mail address is listed',
-    hiddenFromOthers: 'Hidden from other members',
+    hiddenFromOthers: 'Hidden from members',
     contactHidden: 'Contact details are hidden in the demo',
     noEmail: 'No e-mail address',
     export: 'Export the roster',

@@ -15,7 +15,11 @@ function ManageNotice({ notice }) {
       <Panel icon="eye-outline" title={t('notices.readership')}>
         <Row
           title={t('notices.readBy', { read: members - unread, members })}
-          subtitle={t(unread > 0 ? 'notices.seeUnread' : 'notices.allRead')}
+          subtitle={
+            members > 0
+              ? t(unread > 0 ? 'notices.seeUnread' : 'notices.allRead')
+              : t('notices.reaches', { count: 0 })
+          }
           onPress={
             unread > 0
               ? () => navigation.navigate('NoticeUnread', { id })

@@ -18,28 +18,33 @@ const isUnreadBy = memberId => `(
   where r.announcement_id = a.id and r.member_id = ${memberId}) is null`;
 
 // The secretariat can open every notice, but need not read those that are for others.
-const IS_UNREAD = `(${isUnreadBy('$viewerId')} and ${viewerHearsOfNotice('a')})`;
+const IS_UNREAD = `(for_viewer and ${isUnreadBy('$viewerId')})`;
 
 const SUMMARY_FIELDS = `
   a.id, a.title, a.sent_at as "sentAt", a.corrected_at as "correctedAt",
   ${IS_UNREAD} as unread, a.audience, ${audienceNames('a')}`;
 
 // Every road to a notice starts here, so that none can skip this check.
+// "offset 0" keeps `for_viewer` from being planned again wherever it is used.
 const selectVisible = fields => `
-  select ${fields} from announcements a where a.club_id = $club and ${viewerSeesNotice('a')}`;
+  select ${fields}
+  from announcements a, lateral (select ${viewerHearsOfNotice('a')} as for_viewer offset 0) once
+  where a.club_id = $club and ${viewerSeesNotice('a', 'for_viewer')}`;
 
 const NEWEST_FIRST = 'order by a.sent_at desc, a.id desc';
 
-export const LATEST_ANNOUNCEMENTS = jsonRows(
-  `${selectVisible(SUMMARY_FIELDS)} ${NEWEST_FIRST} limit 3`,
-);
+// The badge looks back 60 days, so a new member is not met by the archive.
+const IS_FRESH = `a.sent_at > (select $now::timestamptz - interval '60 days')`;
 
-/** The tab's badge. It looks back 60 days, so a new member is not met by the archive. */
-export const UNREAD_COUNT = `(
-  select count(*) filter (where ${IS_UNREAD}) from (
-    select * from announcements a
-    where a.club_id = $club and a.sent_at > $now::timestamptz - interval '60 days'
-    ${NEWEST_FIRST} limit 100) a)`;
+/** Home's three, and the tab's badge. `recent` is worked out only as far as they read it. */
+export const SELECT_LATEST_NOTICES = `
+  with recent as (
+    ${selectVisible('id, title, sent_at, corrected_at, audience, committee_id, event_id, for_viewer')}
+    ${NEWEST_FIRST} limit 100)
+  select ${jsonRows(`select ${SUMMARY_FIELDS} from recent a limit 3`)} as announcements,
+    count(*) filter (where ${IS_FRESH} and ${IS_UNREAD}) as "unreadCount"
+  from (table recent limit (
+    select count(*) from announcements a where a.club_id = $club and ${IS_FRESH})) a`;
 
 const FROM_AUDIENCE = `from members m where ${hearsOfNotice('a', 'm')}`;
 
@@ -156,7 +161,7 @@ export const keepNoticesOf = (db, eventIds) =>
 export const insertRead = (db, member, id, now) =>
   db.one(
     `with found as (
-       ${selectVisible('a.id')} and a.id = $id for key share
+       ${selectVisible('a.id')} and a.id = $id for key share of a
      ), marked as (
        insert into announcement_reads (club_id, announcement_id, member_id, read_at)
        select $club, id, $viewerId, $now from found on conflict do nothing

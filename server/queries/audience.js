@@ -134,10 +134,13 @@ export const viewer = member => ({
   seesAllCommittees: may(member, 'committees.seeAll'),
 });
 
-/** Whether `inEventAudience` or `inPollAudience` holds for the viewer. */
-export const viewerIs = (inAudience, thing) => `exists (
-  select from members viewer
-  where viewer.id = $viewerId and ${inAudience(thing, 'viewer')})`;
+/** Whether a test such as `inEventAudience` holds for the viewer, whose row need not be read. */
+export const viewerIs = (inAudience, thing) => `(
+  select ${inAudience(thing, 'viewer')}
+  from (select $viewerId::uuid as id, $club::uuid as club_id, true as active) viewer)`;
+
+// As a bare parameter, it makes a plan for the secretariat look worth making on every call.
+const SEES_ALL = '(select $seesAllCommittees::boolean)';
 
 /** A committee's things are seen by those on it today, and by those they are to be for. */
 export const sees = (committeeId, memberId, date) => `(
@@ -145,7 +148,7 @@ export const sees = (committeeId, memberId, date) => `(
   or ${date} > ${TODAY} and ${isSeated(committeeId, memberId, date)})`;
 
 export const viewerSees = (committeeId, date = TODAY) =>
-  `($seesAllCommittees or ${sees(committeeId, '$viewerId', date)})`;
+  `(${SEES_ALL} or ${sees(committeeId, '$viewerId', date)})`;
 
 export const viewerSeesEvent = event =>
   viewerSees(`${event}.committee_id`, dayOfEvent(event));
@@ -156,5 +159,5 @@ export const viewerSeesPoll = poll =>
 export const viewerHearsOfNotice = notice =>
   `(${notice}.audience = 'club' or ${viewerIs(hearsOfNotice, notice)})`;
 
-export const viewerSeesNotice = notice =>
-  `($seesAllCommittees or ${notice}.sent_by = $viewerId or ${viewerHearsOfNotice(notice)})`;
+export const viewerSeesNotice = (notice, hears = viewerHearsOfNotice(notice)) =>
+  `(${SEES_ALL} or ${notice}.sent_by = $viewerId or ${hears})`;

@@ -14,24 +14,26 @@ import { jsonRows, PAGE_SIZE } from './fragments.js';
 
 const FROM_CARRIERS = `
   from announcement_attachments carried
-  join announcements carrier on carrier.id = carried.announcement_id
+  left join announcements carrier on carrier.id = carried.announcement_id
   where carried.document_id = d.id`;
 
+const HAS_PLACE = 'coalesce(d.committee_id, d.event_id) is not null';
+
 // A file that is filed nowhere is a committee's only if all of its notices are.
-const OWNER = `case when d.for_notice and coalesce(d.committee_id, d.event_id) is null
-  then (select (array_agg(id))[1]
-        from (select distinct ${committeeOf('carrier')} as id ${FROM_CARRIERS}) owners
-        having count(*) = 1)
-  else ${committeeOf('d')} end`;
+const OWNER = `case when ${HAS_PLACE} then ${committeeOf('d')} when d.for_notice then (
+  select (array_agg(id))[1]
+  from (select distinct ${committeeOf('carrier')} as id ${FROM_CARRIERS}) owners
+  having count(*) = 1) end`;
 
 const AUDIENCE = `case when d.for_notice then 'notice' when d.event_id is not null then 'event'
   when d.committee_id is not null then 'committee' else 'club' end as audience`;
 
-export const DOCUMENT_FIELDS = `
+const OWN_FIELDS = `
   d.id, d.category, d.title, d.id as "fileKey", d.file_name as "fileName",
   d.mime_type as "mimeType", octet_length(d.bytes) as "sizeBytes",
-  d.uploaded_at as "uploadedAt", d.event_id as "eventId", ${OWNER} as "committeeId",
-  ${AUDIENCE}, ${audienceNames('d')}`;
+  d.uploaded_at as "uploadedAt", d.event_id as "eventId", ${AUDIENCE}`;
+
+export const DOCUMENT_FIELDS = `${OWN_FIELDS}, ${OWNER} as "committeeId", ${audienceNames('d')}`;
 
 const NEWEST_FIRST = 'order by d.uploaded_at desc, d.id desc';
 
@@ -47,19 +49,24 @@ export const DOCUMENT_ROWS =
 const ITS_COMMITTEE = 'coalesce(d.committee_id, its_event.committee_id)';
 const ITS_DAY = dayOfEvent('its_event');
 
-/** A notice shows its own files to its readers, and a filed document to nobody new. */
-export const IS_VISIBLE = `(${viewerSees(ITS_COMMITTEE, ITS_DAY)}
-  and ${isFiledOrCarried(viewerSeesNotice('carrier'))})`;
+/** A notice shows its own files to its readers, and a document with a place to nobody new. */
+const isOpenTo = (seesPlace, seesCarrier) =>
+  `(${seesPlace} and ${isFiledOrCarried(`(${HAS_PLACE} or ${seesCarrier})`)})`;
 
-// Every road to a document starts here, so that none can skip these checks.
+export const IS_VISIBLE = isOpenTo(
+  viewerSees(ITS_COMMITTEE, ITS_DAY),
+  viewerSeesNotice('carrier'),
+);
+
+// Every road to a document starts here or at its event, so that none can skip these checks.
 const selectVisible = (join = '') => `
   select ${DOCUMENT_FIELDS} from ${DOCUMENT_ROWS} ${join}
   where d.club_id = $club and ${IS_VISIBLE}`;
 
-/** The documents of the event `e`. */
-export const EVENT_DOCUMENTS = jsonRows(
-  `${selectVisible()} and d.event_id = e.id order by d.uploaded_at, d.id`,
-);
+/** The documents of the event `e`, for someone who can see it. */
+export const EVENT_DOCUMENTS = jsonRows(`
+  select ${OWN_FIELDS}, e.committee_id as "committeeId" from documents d
+  where d.event_id = e.id and ${IS_PUBLISHED} order by d.uploaded_at, d.id`);
 
 /** The documents of the announcement `a`. */
 export const ATTACHMENTS = jsonRows(`
@@ -111,8 +118,9 @@ export const findReaders = (db, id, now) =>
   db.one(
     `select ${AUDIENCE}, ${audienceNames('d')}, (
        select count(*) from members m
-       where ${hearsFromClub('m')} and ${sees(ITS_COMMITTEE, 'm.id', ITS_DAY)}
-         and ${isFiledOrCarried(hearsOfNotice('carrier', 'm'))}) as members
+       where ${hearsFromClub('m')}
+         and ${isOpenTo(sees(ITS_COMMITTEE, 'm.id', ITS_DAY), hearsOfNotice('carrier', 'm'))}
+     ) as members
      from ${DOCUMENT_ROWS} where d.club_id = $club and d.id = $id`,
     { id, now },
   );

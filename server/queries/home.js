@@ -1,5 +1,5 @@
 import { may } from '../rights.js';
-import { LATEST_ANNOUNCEMENTS, UNREAD_COUNT } from './announcements.js';
+import { SELECT_LATEST_NOTICES } from './announcements.js';
 import { viewer } from './audience.js';
 import { MAIL_HELD_SINCE } from './deliveries.js';
 import { NEXT_MEETING, UNANSWERED_EVENTS } from './events.js';
@@ -23,9 +23,8 @@ const home = (moreFields = '') => `
   with coming as materialized (select ${NEXT_MEETING} as meeting)
   select meeting as "nextMeeting", ${cancelledBefore('meeting')} as "cancelledMeetings",
     ${UNANSWERED_EVENTS} as events, ${UNANSWERED_POLLS} as polls,
-    ${LATEST_ANNOUNCEMENTS} as announcements,
-    ${UNREAD_COUNT} as "unreadCount", ${OWN_MONTHS} as months ${moreFields}
-  from coming`;
+    notices.*, ${OWN_MONTHS} as months ${moreFields}
+  from coming, (${SELECT_LATEST_NOTICES}) notices`;
 
 const HOME = home();
 const SECRETARIAT_HOME = home(`, ${MAIL_HELD_SINCE} as "mailHeldSince"`);

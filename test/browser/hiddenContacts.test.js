@@ -16,7 +16,7 @@ test('a member hides her phone, and the secretariat sees that it is hidden', asy
 
   const desk = await open(club.secretary, `members/${aiko.id}`);
   await expect(desk.getByRole('button', { name: aiko.phone })).toContainText(
-    'Hidden from other members',
+    'Hidden from members',
   );
 
   await desk.goto(`${aiko.url}/app/me`);
