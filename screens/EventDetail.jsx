@@ -7,6 +7,7 @@ import {
   WaysOut,
 } from '../components/EventDetail/index.js';
 import { Screen } from '../components/global/index.js';
+import { HistoryLink } from '../components/History/index.js';
 import { Tally } from '../components/Tally/index.js';
 import { useLiveEvent } from '../hooks/events.js';
 import { allows } from '../utils/rights.js';
@@ -22,6 +23,7 @@ function EventDetail({ route }) {
           {allows(event, 'tallies.read') && <Tally event={event} />}
           <Agenda text={event.agenda} />
           <EventDocuments event={event} />
+          <HistoryLink screen="EventHistory" params={{ eventId: event.id }} />
           {allows(event, 'events.manage') && <WaysOut event={event} />}
         </>
       )}

@@ -33,7 +33,10 @@ export default {
         label: 'Attendance',
         values: { true: 'Counted in rates', false: 'Not counted in rates' },
       },
-      reminderOffsetsHours: { label: 'Reminders', count: events.en.hours },
+      reminderOffsetsHours: {
+        label: 'Reminders before the deadline',
+        count: events.en.hours,
+      },
       status: {
         label: 'Status',
         values: {
