@@ -113,6 +113,26 @@ test('a notice to attenders follows their answers, and then who came', async ({
   expect(await readersOf(notice, people)).toEqual(['Chie']);
 });
 
+test('attenders keep a notice when its event is deleted, and nobody gains it', async ({
+  club,
+}) => {
+  const { secretary } = club;
+  const people = await addPeople(club);
+  const event = await club.addMeeting();
+  await answer(people[0], event, 'attend');
+  await secretary.post(`/events/${event.id}/cancel`, {});
+  const notice = await addNoticeWithFile(club, { eventId: event.id });
+  await secretary.delete(`/events/${event.id}`);
+
+  expect(
+    await secretary.tries.delete(`/announcements/${notice.id}?keepFiles=true`),
+  ).toMatchObject({
+    status: 409,
+    body: { code: 'nowhereToKeep' },
+  });
+  expect(await readersOf(notice, people)).toEqual(['Aiko']);
+});
+
 test('a committee with a notice or a paper is not deleted', async ({
   club,
 }) => {

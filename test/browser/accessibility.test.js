@@ -130,6 +130,7 @@ const cases = {
   Documents: { shows: 'April bulletin' },
   DocumentCategory: { of: 'category', shows: 'April bulletin' },
   DocumentDetail: { of: 'document', shows: 'bulletin.pdf' },
+  EditDocument: { of: 'document', shows: 'Who can open it' },
   DocumentUpload: { shows: 'Choose a file' },
   Polls: { shows: 'Open polls' },
   PollDetail: {

@@ -27,16 +27,19 @@ const headlineIn = (subject, { title }) =>
  */
 export function readLetter(model, mail) {
   const { to, subject, text } = mail;
-  const named = [...occasionsOf(model), ...model.deleted].filter(one =>
-    headlineIn(subject, one),
-  );
+  const notice = model.notices.find(({ id }) => text.includes(id));
+  const named = notice
+    ? [notice]
+    : [...occasionsOf(model), ...model.deleted].filter(one =>
+        headlineIn(subject, one),
+      );
   const linked = named.filter(({ id }) => text.includes(id));
   assert(named.length > 0, `${to} got "${subject}", which means nothing`);
   return {
     to,
     subject,
     about: linked.length > 0 ? linked : named,
-    kind: KIND_BY_HEADLINE[headlineIn(subject, named[0])],
+    kind: notice ? 'notice' : KIND_BY_HEADLINE[headlineIn(subject, named[0])],
     person: model.people.find(({ name }) =>
       text.startsWith(t('delivery.greeting', { name })),
     ),

@@ -7,6 +7,7 @@ import {
   isReachable,
   occasionsOf,
 } from './model.js';
+import { isFor } from './notices.js';
 import { HOUR } from './time.js';
 
 // The model's account of who is owed what. Each cause enters one debt for each
@@ -29,6 +30,7 @@ const STANDS = {
     person.active &&
     isAhead(model, occasion) &&
     !hearsOf(model, occasion, person),
+  notice: isFor,
 };
 
 export const stands = (model, { kind, person }, occasion) =>
@@ -73,6 +75,11 @@ export function tell(model, kind, events) {
       owe(model, kind, person, among('asked'), among('reached'));
   }
 }
+
+export const tellOfNotice = (model, notice) =>
+  model.people
+    .filter(person => isFor(model, notice, person))
+    .forEach(person => owe(model, 'notice', person, [notice]));
 
 /** Returns how many it reminds. */
 export function remind(model, event) {

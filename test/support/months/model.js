@@ -13,6 +13,7 @@ export const emptyModel = () => ({
   /** Events that are gone, of which mail may still come. */
   deleted: [],
   polls: [],
+  notices: [],
   /** Messages that have a cause and have not arrived. */
   owed: [],
   /** Each reply link that has come by mail, as `{url, person, event, ended}`. */

@@ -4,6 +4,7 @@ import events from './events.js';
 import mail from './mail.js';
 import members from './members.js';
 import membership from './membership.js';
+import notices from './notices.js';
 import polls from './polls.js';
 import removal from './removal.js';
 import replies from './replies.js';
@@ -19,6 +20,7 @@ export default {
   ...waysBack,
   ...replies,
   ...polls,
+  ...notices,
   ...members,
   ...membership,
   ...committees,

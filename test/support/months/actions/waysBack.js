@@ -1,6 +1,7 @@
 import { oneOf } from '../commands.js';
 import { debtsOf, tell } from '../messages.js';
 import { isAhead, isOpen } from '../model.js';
+import { attendersOf } from '../notices.js';
 import { nameOfMeetings, someMeetings } from './events.js';
 
 const isOwed = (model, kind, person, event) =>
@@ -63,7 +64,10 @@ export default {
     says: ({ event }) => `Delete ${event.name}`,
     async run(model, { secretary }, { event }) {
       await secretary.delete(`/events/${event.id}`);
-      Object.assign(event, { ended: true });
+      Object.assign(event, {
+        ended: true,
+        lastAttenders: attendersOf(model, event),
+      });
       model.deleted.push(
         ...model.events.splice(model.events.indexOf(event), 1),
       );
