@@ -26,7 +26,8 @@ export async function saveReply(db, { tappedMsAgo = 0, ...reply }, now) {
     now,
   );
   if (status === 'cancelled') throw new Refusal('eventCancelled');
-  if (!open) throw new Refusal('deadlinePassed');
+  if (!open)
+    throw new Refusal(reply.enteredBy ? 'meetingClosed' : 'deadlinePassed');
   if (!response) return findResponse(db, reply);
   const guestsCleared =
     reply.answer === 'absent' && (reply.guests ?? earlierGuests);
@@ -52,10 +53,14 @@ export function editReply(db, { was, ...reply }, now) {
   });
 }
 
-/** A reply made for someone else. Unlike their own, it leaves history. */
+/** A reply made for someone else. Unlike their own, it has no deadline and leaves history. */
 export async function enterReply(db, reply, now) {
   const before = await lockResponse(db, reply);
-  const after = await editReply(db, { ...reply, via: 'secretariat' }, now);
+  const after = await editReply(
+    db,
+    { ...reply, via: 'secretariat', enteredBy: db.actor.member.id },
+    now,
+  );
   await writeHistory(db, replyEntered(reply, before, after));
   return after;
 }

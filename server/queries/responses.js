@@ -3,7 +3,8 @@ import { jsonRow } from './fragments.js';
 import { holdsInvitation } from './invited.js';
 
 export const RESPONSE_FIELDS = `
-  r.event_id as "eventId", r.answer, r.comment, r.guests, r.via, r.answered_at as "answeredAt"`;
+  r.event_id as "eventId", r.answer, r.comment, r.guests, r.via, r.late,
+  r.answered_at as "answeredAt"`;
 
 export const acceptsReplies = event =>
   `(${event}.status = 'scheduled' and ${event}.deadline_at >= $now)`;
@@ -17,22 +18,28 @@ const LOCKED_IF_UNINVITED = `
  * Saves a reply if the event takes it and no newer one stands. Returns the
  * event's `status` and `open`, the `response` if it was written, and an absent
  * member's `earlierGuests`. A comment or guests left undefined stay as they were.
+ * One `enteredBy` the secretariat, under the event's lock, is taken after the deadline
+ * too. It is then `late`, unless it only confirms the answer and guests.
  */
 export const upsertResponse = (db, reply, now) =>
   db.one(
     `with target as (
        select coalesce(locked.status, e.status) as status,
-         coalesce(${acceptsReplies('locked')}, ${acceptsReplies('e')}) as open
+         coalesce(${acceptsReplies('locked')}, ${acceptsReplies('e')})
+           or $enteredBy::uuid is not null and e.status = 'scheduled' as open,
+         $enteredBy is not null and e.deadline_at < $now as late
        from events e join members m on ${hearsOfEvent('e', 'm')}
        left join lateral (${LOCKED_IF_UNINVITED}) locked on true
        where e.club_id = $club and e.id = $eventId and m.id = $memberId
      ), saved as (
        insert into responses as r
-         (club_id, event_id, member_id, answer, comment, guests, via, answered_at)
-       select $club, $eventId, $memberId, $answer, $comment, coalesce($guests, 0), $via, $answeredAt
+         (club_id, event_id, member_id, answer, comment, guests, via, answered_at, late, entered_by)
+       select $club, $eventId, $memberId, $answer, $comment, coalesce($guests, 0), $via, $answeredAt,
+         late, $enteredBy
        from target where open
        on conflict (event_id, member_id) do update set
-         answer = $answer, via = $via, answered_at = $answeredAt,
+         answer = $answer, via = $via, answered_at = $answeredAt, entered_by = $enteredBy,
+         late = excluded.late and (r.late or r.answer <> $answer or r.guests <> $guests) is true,
          guests = coalesce($guests, r.guests),
          comment = case when $keepsComment then r.comment else $comment end
        where r.answered_at <= $answeredAt
@@ -46,7 +53,13 @@ export const upsertResponse = (db, reply, now) =>
        (select guests from responses
         where $answer = 'absent' and event_id = $eventId and member_id = $memberId) as "earlierGuests"
      from target`,
-    { comment: null, ...reply, keepsComment: reply.comment === undefined, now },
+    {
+      comment: null,
+      enteredBy: null,
+      ...reply,
+      keepsComment: reply.comment === undefined,
+      now,
+    },
   );
 
 const SELECT_RESPONSE = `

@@ -50,6 +50,7 @@ export const REFERENCES = {
   'events.created_by': AUTHORSHIP,
   'announcements.sent_by': AUTHORSHIP,
   'makeups.reviewed_by': AUTHORSHIP,
+  'responses.entered_by': AUTHORSHIP,
   'arrivals.tapped_by': AUTHORSHIP,
 
   'invitations.member_id': {
@@ -102,4 +103,5 @@ export const UNERASED_COLUMNS = [
   'club_id',
   'active',
   'exempt_from_attendance',
+  'usually_absent',
 ];

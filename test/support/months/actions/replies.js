@@ -32,7 +32,7 @@ const byLink = ({ link, answer }, road) =>
 function record(model, { status }, reply) {
   const { event, person, answer, ended, givenAt = model.now } = reply;
   let expected = 'saved';
-  if (!isOpen(model, event)) expected = 409;
+  if (reply.phoned ? event.ended : !isOpen(model, event)) expected = 409;
   if (ended || !hearsOf(model, event, person)) expected = 404;
   const outcome = status < 400 ? 'saved' : status;
   assert(
@@ -67,7 +67,8 @@ export default {
     async run(model, { secretary }, reply) {
       const { event, person, answer } = reply;
       const path = `/events/${event.id}/responses/${person.id}`;
-      record(model, await secretary.tries.put(path, { answer }), reply);
+      const result = await secretary.tries.put(path, { answer });
+      record(model, result, { ...reply, phoned: true });
     },
   },
 
