@@ -8,6 +8,7 @@ import {
 import { foldContact } from '../rules/contacts.js';
 import { readHistory, rehearseAmendment } from './rates.js';
 import { deleteMember, eraseMember, mergeMembers } from './removal.js';
+import { listUnsettledDoubles } from './visits.js';
 
 // Each does the real thing and keeps none of it, so it is refused for the same reasons.
 
@@ -44,10 +45,13 @@ export const previewMerge = (outside, actor, pair, now) =>
 
     const covered = await listCoveredMeetings(db, [id]);
     const seats = await listSeatsHeld(db, id);
+    const doubles = (await listUnsettledDoubles(db)).filter(
+      ({ memberId }) => memberId === id,
+    ).length;
     return {
       before: { ...before, ...own },
       duplicate: { ...duplicate, holdings },
-      after: { ...after, seats, ...(await figuresOf(db, id, now)) },
+      after: { ...after, seats, doubles, ...(await figuresOf(db, id, now)) },
       meetings: [
         ...marked('merged', shared),
         ...marked('covered', without(covered, wasCovered, shared)),

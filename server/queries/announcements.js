@@ -11,7 +11,7 @@ import {
 } from './audience.js';
 import { ATTACHMENTS, eachWithVerbs } from './documents.js';
 import { jsonRow, jsonRows, PAGE_SIZE } from './fragments.js';
-import { nameOf } from './names.js';
+import { senderNameOf } from './names.js';
 
 // A look-up by key for each row: "not exists" may be planned as a scan of years of reads.
 const isUnreadBy = memberId => `(
@@ -75,7 +75,7 @@ export async function findAnnouncement(db, member, id, now) {
   const { attachments, readership, ...notice } = await db.one(
     `${selectVisible(`
        ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy",
-       (select ${nameOf('sender')} from members sender where sender.id = a.sent_by) as "senderName",
+       ${senderNameOf('a')} as "senderName",
        ${committeeOf('a')} as "committeeId", a.event_id as "eventId",
        ${ATTACHMENTS} as attachments ${managesAny ? `, ${READERSHIP} as readership` : ''}`)}
      and a.id = $id`,

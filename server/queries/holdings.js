@@ -6,11 +6,15 @@ import { rankOfRecord } from './personalData/merging.js';
 const count = (table, { by = 'member_id', where = 'true' } = {}) =>
   `(select count(*) from ${table} where club_id = $club and ${by} = m.id and ${where})`;
 
+const AWAITS_ITS_SHEET = `arrived and not exists (
+  select from attendance_records where event_id = a.event_id and member_id = m.id)`;
+
 /** How much the club has of someone's, and what they made for it. */
 export const countHoldings = (db, id) =>
   db.one(
     `select ${count('attendance_records')} as records,
-       ${count('attendance_records', { where: `result = 'present'` })} as presences,
+       ${count('attendance_records', { where: `result = 'present'` })}
+         + ${count('arrivals a', { where: AWAITS_ITS_SHEET })} as presences,
        ${count('responses')} as replies,
        ${count('responses', { where: 'comment is not null' })} as comments,
        ${count('makeups')} as makeups,

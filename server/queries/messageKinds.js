@@ -6,6 +6,7 @@ import {
   whySpared,
 } from './audience.js';
 import { jsonRows } from './fragments.js';
+import { senderNameOf } from './names.js';
 import { acceptsAnswers } from './polls.js';
 import { acceptsReplies } from './responses.js';
 
@@ -118,7 +119,7 @@ export const KINDS = {
     isShown: `(select ${hearsOfNotice('a', 'm')} from announcements a where a.id = g.announcement_id)`,
     subject: cut => `
       select a.title, ${cut('a.body')} as text, a.audience, ${audienceNames('a')},
-        (select name from members where id = a.sent_by) as "senderName",
+        ${senderNameOf('a')} as "senderName",
         a.corrected_at is not null and g.created_at > a.sent_at as corrected,
         (select count(*) from announcement_attachments where announcement_id = a.id) as files
       from announcements a where a.id = g.announcement_id`,

@@ -37,7 +37,7 @@ test('a merge keeps the better records and later replies, credits afresh, and do
   ];
   // It covers 30 March, when Aiko was present.
   await makeUp(club, twin, '2027-03-29');
-  await makeUp(club, aiko, '2027-02-10');
+  for (const person of [aiko, twin]) await makeUp(club, person, '2027-02-10');
   const [first, second] = [await club.addMeeting(), await club.addMeeting()];
   await reply(aiko, first, 'absent');
   await reply(twin, second, 'attend');
@@ -71,6 +71,7 @@ test('a merge keeps the better records and later replies, credits afresh, and do
   expect((await aiko.get('/makeups')).items).toMatchObject([
     { creditedEventId: held[3].id },
     { date: '2027-02-10' },
+    { date: '2027-02-10' },
   ]);
   expect([
     await rateOf(aiko),
@@ -80,7 +81,11 @@ test('a merge keeps the better records and later replies, credits afresh, and do
     meetings: { length: 5 },
     years: [{ before: clubRate, after: 75 }],
     before: { rate: 40 },
-    after: { rate: 75, holdings: { records: 5, replies: 2, makeups: 2 } },
+    after: {
+      rate: 75,
+      doubles: 1,
+      holdings: { records: 5, replies: 2, makeups: 3 },
+    },
   });
   expect(outcomeOf(await secretary.tries.post(...mergeOf(aiko, twin)))).toEqual(
     [404, 'notFound'],
@@ -125,6 +130,7 @@ test('the kept person gets the duplicate’s days, details, seats, marks, leave 
     await secretary.post(`/members/${id}/leaves`, { from, to });
   const notice = await addNotice({ secretary: twin });
   await twin.post(`/announcements/${notice.id}/read`);
+  await twin.patch('/me', { hidePhone: true });
   const historyOf = async ({ id }) =>
     (await secretary.get(`/history?memberId=${id}`)).items.map(
       entry => entry.id,
@@ -136,6 +142,7 @@ test('the kept person gets the duplicate’s days, details, seats, marks, leave 
     email: aiko.email,
     kana: 'あいこ',
     phone: '090-5550-0101',
+    hidePhone: true,
     joinedOn: '2015-07-01',
     position: 'Treasurer / Auditor',
     committees: [{ role: 'vice' }],

@@ -4,6 +4,7 @@ import {
   allSeats,
   anyArrival,
   betterRecord,
+  hiddenByEither,
   laterReply,
   oneForEach,
   oneInvitation,
@@ -26,7 +27,8 @@ const IDS_IN_JSON = { merge: renumbered, erase: STAYS };
  * Deleting takes those of `erase`, then any of `delete`, and leaves the rest to cascade.
  */
 export const REFERENCES = {
-  // Their periods are united by `rules/merging.js`.
+  // What the secretariat edits of these two is merged by `rules/merging.js`.
+  'members.id': { merge: hiddenByEither, erase: STAYS },
   'memberships.member_id': { merge: GOES_WITH_THEM, erase: STAYS },
   'seats.member_id': { merge: allSeats, erase: STAYS },
   'leaves.member_id': { merge: allLeave, erase: STAYS },
@@ -46,9 +48,14 @@ export const REFERENCES = {
     merge: oneForEach('announcement_id'),
     erase: [drop()],
   },
+  'announcement_attenders.member_id': {
+    merge: oneForEach('announcement_id'),
+    erase: [drop()],
+  },
 
   'events.created_by': AUTHORSHIP,
   'announcements.sent_by': AUTHORSHIP,
+  'documents.uploaded_by': AUTHORSHIP,
   'makeups.reviewed_by': AUTHORSHIP,
   'responses.entered_by': AUTHORSHIP,
   'arrivals.tapped_by': AUTHORSHIP,
@@ -85,6 +92,8 @@ export const ERASED_COLUMNS = {
   kana: 'null',
   phone: 'null',
   email: 'null',
+  hide_phone: 'default',
+  hide_email: 'default',
   role: `'member'`,
   duties: 'default',
   language: 'null',

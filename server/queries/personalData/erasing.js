@@ -18,13 +18,23 @@ const impersonal = (facts, keys) => `case when ${facts} is not null then (
   where key = any('{${keys}}') or key similar to '%(At|On|Id|Ids)'
     or jsonb_typeof(value) in ('boolean', 'number')) end`;
 
-/** A record of theirs that was deleted left its name behind, and no way to erase it. */
+const OFFICE_TRACES = `
+  from unnest(array['officeEmail', 'officePhone']) key
+  where array[before ->> key, after ->> key] && $traces`;
+
 export const namelessHistory = [
+  // A deleted duplicate left its name in one entry, which nothing else can erase.
   () => `
     update history set about = ${impersonal('about', [...CODES, ...THINGS])},
       before = ${impersonal('before', CODES)}, after = ${impersonal('after', CODES)}
     where club_id = $club and (member_id = $memberId
       or $erasing and action = 'member.delete' and before ->> 'name' = any($traces))`,
+  // Their own contact may once have served as the office's.
+  () => `
+    update history set (before, after) = (
+      select before - array_agg(key), after - array_agg(key) ${OFFICE_TRACES})
+    where club_id = $club and $erasing and action = 'club.change'
+      and exists (select ${OFFICE_TRACES})`,
 ];
 
 /** The key stays used, or a late repeat of its request could add the person again. */

@@ -8,6 +8,16 @@ const placeAmong = (values, value) =>
 
 const KEPT_ADDRESS = '(select email from members where id = $memberId)';
 
+/** A contact that either of them hid stays hidden. */
+export const hiddenByEither = [
+  () => `
+    update members kept
+    set hide_phone = kept.hide_phone or other.hide_phone,
+      hide_email = kept.hide_email or other.hide_email
+    from members other
+    where kept.club_id = $club and kept.id = $memberId and other.id = $duplicateId`,
+];
+
 export const rankOfRecord = row =>
   placeAmong(['absent', 'excused', 'present'], `${row}.result`);
 
