@@ -3,6 +3,7 @@ import {
   EventBasics,
   EventTimes,
   ReminderChoice,
+  SilenceChoice,
 } from '../components/EventEditor/index.js';
 import {
   ChoiceField,
@@ -47,6 +48,7 @@ function EventEditor({ route, navigation }) {
           <Panel padded icon="time-outline" title={t('events.when')}>
             <EventTimes invited={Boolean(event?.invitedAt)} />
             <ReminderChoice />
+            <SilenceChoice />
           </Panel>
           {event?.seriesId && (
             <Panel padded>

@@ -10,6 +10,7 @@ const blankBasics = committeeId => ({
   place: '',
   agenda: '',
   countsForAttendance: !committeeId,
+  expectSilent: false,
   reminderOffsetsHours: DEFAULT_REMINDERS,
 });
 

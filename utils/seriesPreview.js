@@ -33,6 +33,7 @@ export function detailWording({ t, format }, committees) {
           ? 'following.counted'
           : 'following.notCounted',
       ),
+    silence: event => t(`events.silence.${event.expectSilent}`),
     reminders: event =>
       event.reminderOffsetsHours
         .map(hours => reminderInWords(t, hours))

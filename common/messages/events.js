@@ -61,6 +61,11 @@ export default {
       'This deadline has passed, so members cannot reply and no invitation goes.',
     reminders: 'Remind before the deadline',
     remindersHint: 'Only members who have not replied are reminded.',
+    expectSilent: 'Expect members unless they say otherwise',
+    expectSilentHint:
+      'For clubs where only absentees call. The head count includes those who have not replied.',
+    withoutReply: 'Without a reply',
+    silence: { true: 'Expected', false: 'Not expected' },
     hours: { one: '1 hour', other: '%{count} hours' },
     days: { one: '1 day', other: '%{count} days' },
     endsTooEarly: 'The end must be after the start',
@@ -134,6 +139,11 @@ export default {
       '回答期限が過去のため、案内は送られず、会員は回答できません。',
     reminders: '回答期限前の再案内',
     remindersHint: '未回答の会員にだけ送ります。',
+    expectSilent: '欠席の連絡がなければ出席見込みとする',
+    expectSilentHint:
+      '欠席する方だけが連絡するクラブ向けです。未回答の会員も食数に含めます。',
+    withoutReply: '未回答の会員',
+    silence: { true: '出席見込みに含める', false: '出席見込みに含めない' },
     hours: { one: '1時間前', other: '%{count}時間前' },
     days: { one: '1日前', other: '%{count}日前' },
     endsTooEarly: '終了は開始より後にしてください',

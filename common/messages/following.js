@@ -44,6 +44,7 @@ export default {
       type: 'Change the type to %{value}',
       counts: 'Change attendance to %{value}',
       reminders: 'Use the same reminders',
+      silence: 'Treat those who do not reply the same way',
     },
     now: 'Now: %{value}',
     detail: {
@@ -56,6 +57,7 @@ export default {
       type: 'Type',
       counts: 'Attendance',
       reminders: 'Reminders',
+      silence: 'Without a reply',
     },
     chooseWhich: 'Tick what should change',
     daysAhead: {
@@ -114,6 +116,7 @@ export default {
       type: '種類を「%{value}」にする',
       counts: '出席率の%{value}にする',
       reminders: '再案内をそろえる',
+      silence: '未回答の会員の扱いをそろえる',
     },
     now: '現在：%{value}',
     detail: {
@@ -126,6 +129,7 @@ export default {
       type: '種類',
       counts: '出席率',
       reminders: '再案内',
+      silence: '未回答の会員',
     },
     chooseWhich: '変更する回を選んでください',
     daysAhead: {

@@ -31,6 +31,7 @@ export const meetingDetails = [
   'type',
   'counts',
   'reminders',
+  'silence',
 ];
 
 // Dropping a committee in silence would show its event to the whole club.
@@ -61,6 +62,7 @@ const fields = {
   agenda: longText(),
   committeeId: id(),
   countsForAttendance: flag(),
+  expectSilent: flag(),
   reminderOffsetsHours: list(wholeNumber(1, limits.reminderHours), {
     max: limits.reminders,
   }),

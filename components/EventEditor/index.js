@@ -1,3 +1,4 @@
 export { default as EventBasics } from './EventBasics.jsx';
 export { default as EventTimes } from './EventTimes.jsx';
 export { default as ReminderChoice } from './ReminderChoice.jsx';
+export { default as SilenceChoice } from './SilenceChoice.jsx';

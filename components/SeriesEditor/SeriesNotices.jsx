@@ -1,5 +1,5 @@
 import { useWords } from '../../hooks/words.js';
-import { ReminderChoice } from '../EventEditor/index.js';
+import { ReminderChoice, SilenceChoice } from '../EventEditor/index.js';
 import { Panel, TextField } from '../global/index.js';
 
 function SeriesNotices() {
@@ -18,6 +18,7 @@ function SeriesNotices() {
         inputMode="numeric"
       />
       <ReminderChoice />
+      <SilenceChoice />
     </Panel>
   );
 }

@@ -17,7 +17,7 @@ const SUMMARY_FIELDS = `
   e.ends_at as "endsAt", e.deadline_at as "deadlineAt",
   e.committee_id as "committeeId", e.series_id as "seriesId",
   (select p.id from polls p where p.event_id = e.id) as "pollId",
-  e.counts_for_attendance as "countsForAttendance"`;
+  e.counts_for_attendance as "countsForAttendance", e.expect_silent as "expectSilent"`;
 
 // A poll's new event holds its invitation only until it is first saved.
 const AWAITS_EDITOR = `(e.revision = 0 and e.invite_at is not null
@@ -136,22 +136,23 @@ export const listDoubles = (db, { title, type, committeeId, seriesId }, days) =>
 export const upsertEvents = (db, events, now) =>
   db.run(
     `insert into events as old (id, club_id, series_id, type, committee_id, title, place,
-       agenda, starts_at, ends_at, deadline_at, invite_at, invited_at,
+       agenda, starts_at, ends_at, deadline_at, invite_at, invited_at, expect_silent,
        counts_for_attendance, reminder_offsets_hours, status, created_by, updated_at)
      select id, $club, "seriesId", type, "committeeId",
        title, place, agenda, "startsAt", "endsAt", "deadlineAt",
        case when "invitedAt" is null and status = 'scheduled' then "inviteAt" end, "invitedAt",
-       "countsForAttendance", "reminderOffsetsHours", status, "createdBy", $now
+       "expectSilent", "countsForAttendance", "reminderOffsetsHours", status, "createdBy", $now
      from json_to_recordset($events) as given (id uuid, "seriesId" uuid, type text,
        "committeeId" uuid, title text, place text, agenda text, "startsAt" timestamptz,
        "endsAt" timestamptz, "deadlineAt" timestamptz, "inviteAt" timestamptz,
-       "invitedAt" timestamptz, "countsForAttendance" boolean,
+       "invitedAt" timestamptz, "expectSilent" boolean, "countsForAttendance" boolean,
        "reminderOffsetsHours" int[], status text, "createdBy" uuid)
      on conflict (id) do update set
        type = excluded.type, committee_id = excluded.committee_id, title = excluded.title,
        place = excluded.place, agenda = excluded.agenda, starts_at = excluded.starts_at,
        ends_at = excluded.ends_at, deadline_at = excluded.deadline_at,
        invite_at = excluded.invite_at, status = excluded.status,
+       expect_silent = excluded.expect_silent,
        counts_for_attendance = excluded.counts_for_attendance,
        reminder_offsets_hours = excluded.reminder_offsets_hours,
        revision = old.revision + 1, updated_at = $now

@@ -14,6 +14,7 @@ export const newEvent = facts => ({
   id: randomUUID(),
   status: 'scheduled',
   countsForAttendance: facts.type === 'regular_meeting',
+  expectSilent: false,
   reminderOffsetsHours: DEFAULT_REMINDERS,
   ...facts,
 });

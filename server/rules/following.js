@@ -26,6 +26,7 @@ const FIELDS = {
   type: ['type', 'committeeId'],
   counts: ['countsForAttendance'],
   reminders: ['reminderOffsetsHours'],
+  silence: ['expectSilent'],
 };
 
 const ALWAYS_OFFERED = ['day', 'time', 'place'];

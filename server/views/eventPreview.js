@@ -21,6 +21,7 @@ const shown = event => ({
   deadlineAt: event.deadlineAt,
   inviteAt: event.invitedAt ?? event.inviteAt,
   countsForAttendance: event.countsForAttendance,
+  expectSilent: event.expectSilent,
   reminderOffsetsHours: event.reminderOffsetsHours,
 });
 

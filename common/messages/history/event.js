@@ -37,6 +37,10 @@ export default {
         label: 'Reminders before the deadline',
         count: events.en.hours,
       },
+      expectSilent: {
+        label: events.en.withoutReply,
+        values: events.en.silence,
+      },
       status: {
         label: 'Status',
         values: {
@@ -82,6 +86,10 @@ export default {
       reminderOffsetsHours: {
         label: events.ja.reminders,
         count: events.ja.hours,
+      },
+      expectSilent: {
+        label: events.ja.withoutReply,
+        values: events.ja.silence,
       },
       status: {
         label: '状態',
