@@ -49,8 +49,8 @@ export const mergeMembers = (db, actor, { id, duplicateId }, now) =>
       },
     ]);
     await saveMembers(db, [{ before, after }], now);
-    await endAccess(db, [duplicateId]);
     await mergeRows(db, after, duplicate);
+    await endAccess(db, [duplicateId]);
     await recreditMembers(db, [id]);
     return { before, duplicate, after };
   });

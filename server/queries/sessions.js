@@ -34,13 +34,22 @@ const END_CODES = `
   set member_ids = array(select unnest(member_ids) except select unnest($memberIds::uuid[]))
   where club_id = $club and member_ids && $memberIds`;
 
-/** Ends members' tokens, devices, codes, reply links and feeds for good. */
+/**
+ * Ends members' tokens, devices, codes, reply links and feeds for good. An invitation
+ * whose link has ended counts as sent to no address, so it goes again. One that is
+ * locked is passed over: it is being withdrawn, or followed by a message with a link.
+ */
 export const endAccess = (db, memberIds) =>
   db.run(
     `with tokens as (
        delete from sessions where club_id = $club and member_id = any($memberIds)
      ), codes as (${END_CODES}), links as (
        delete from reply_tokens where club_id = $club and member_id = any($memberIds)
+       returning event_id, member_id
+     ), unsent as (
+       update invitations set email = null where (event_id, member_id) in (
+         select event_id, member_id from invitations i join links using (event_id, member_id)
+         for no key update of i skip locked)
      )
      update members set calendar_feed_hash = null
      where club_id = $club and id = any($memberIds)`,

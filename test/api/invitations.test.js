@@ -103,6 +103,26 @@ test('a new address gets one invitation, with the answer given and a link that w
   expect(await server.nobody.get(replyLinkIn(mail))).toContain('For Aiko');
 });
 
+test('a slip that ends her link, and is put right at once, brings her another', async ({
+  server,
+  club,
+}) => {
+  const { id, email } = await club.addMember('Aiko');
+  await club.addMeeting();
+  await nextMail(server);
+
+  for (const changes of [
+    [{ email: 'slip@example.org' }, { email }],
+    [{ active: false }, { active: true }],
+  ]) {
+    for (const change of changes)
+      await club.secretary.patch(`/members/${id}`, change);
+    const mail = [...(await nextMail(server)), ...(await nextMail(server))];
+    expect(mail).toMatchObject([{ to: email }]);
+    expect(await server.nobody.get(replyLinkIn(mail[0]))).toContain('For Aiko');
+  }
+});
+
 test('whoever is dropped is told once, and invited again on their return', async ({
   server,
   club,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { importRoster } from '../../rosters.js';
 import { anAudience, nameOfAudience, oneOf } from '../commands.js';
+import { endLinks } from '../links.js';
 import {
   aPerson,
   DEAD_DOMAIN,
@@ -36,7 +37,7 @@ const aMember = test =>
 async function endAccess(model, secretary, person, change) {
   await secretary.patch(`/members/${person.id}`, change);
   Object.assign(person, change);
-  for (const link of model.links) if (link.person === person) link.ended = true;
+  endLinks(model, person);
 }
 
 export default {

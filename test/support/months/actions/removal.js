@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { shiftDate } from '../../../../common/time.js';
 import { merge } from '../../removal.js';
 import { oneOf } from '../commands.js';
+import { endLinks } from '../links.js';
 import { mailResumesAt, writeOff } from '../messages.js';
 import { isReachable, occasionsOf } from '../model.js';
 import { clubDate } from '../time.js';
@@ -21,7 +22,7 @@ function remove(model, person) {
     removed: model.removed + 1,
   });
   writeOff(model, debt => debt.person === person);
-  for (const link of model.links) if (link.person === person) link.ended = true;
+  endLinks(model, person);
   for (const { seats } of lineupsOf(model)) seats.delete(person);
   for (const occasion of occasionsOf(model)) {
     occasion.lastAudience = others(occasion.lastAudience);

@@ -1,5 +1,6 @@
 import { seatsFor } from '../../committees.js';
 import { oneOf } from '../commands.js';
+import { endLinks } from '../links.js';
 import {
   activePeople,
   seatsOn,
@@ -69,9 +70,9 @@ export default {
       ),
     },
     says: ({ successor }) => `The secretary hands over to ${successor.name}`,
-    async run({ people, links }, club, { successor }) {
+    async run(model, club, { successor }) {
       const { id, post } = club.secretary;
-      const predecessor = people.find(person => person.id === id);
+      const predecessor = model.people.find(person => person.id === id);
       const ownEmail = `${predecessor.name.toLowerCase().replace(' ', '.')}@own.example.org`;
       await post(`/members/${id}/handover`, {
         successorId: successor.id,
@@ -83,8 +84,7 @@ export default {
         email: predecessor.email,
       });
       Object.assign(predecessor, { role: 'member', email: ownEmail });
-      for (const link of links)
-        if ([predecessor, successor].includes(link.person)) link.ended = true;
+      for (const person of [predecessor, successor]) endLinks(model, person);
       Object.assign(club, { secretary: await club.signIn(successor) });
     },
   },
