@@ -9,6 +9,8 @@ export const MAIL_CONNECTIONS = 3;
 export const MAIL_TIMEOUT_MS = 30_000;
 
 const HANG_UP_MS = 250;
+// Short of the first retry, when another server may need the account's connections.
+const IDLE_MS = 3000;
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
@@ -22,6 +24,7 @@ export function createMailer({
   smtpConnections = MAIL_CONNECTIONS,
   mailPerMinute,
 }) {
+  const pace = createPace(mailPerMinute);
   const transport = nodemailer.createTransport(
     {
       url: smtpUrl,
@@ -32,14 +35,13 @@ export function createMailer({
       requireTLS: !LOOPBACK.test(new URL(smtpUrl).hostname),
       connectionTimeout: 5000,
       greetingTimeout: 10_000,
-      idleTimeout: 30_000,
+      idleTimeout: IDLE_MS + pace.gapMs,
       socketTimeout: 40_000,
     },
     // The header keeps out-of-office answers away.
     { headers: { 'Auto-Submitted': 'auto-generated' } },
   );
   const [{ address }] = addressparser(mailFrom);
-  const pace = createPace(mailPerMinute);
   let checked;
 
   return {

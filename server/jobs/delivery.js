@@ -18,6 +18,7 @@ const atMost = (ms, work) =>
 export async function deliverMessages(parts, signal) {
   const { connections, pace } = parts.channels.mail;
   const inHand = new Set();
+  let ended = 0;
   let faults = 0;
 
   function start(due) {
@@ -32,13 +33,17 @@ export async function deliverMessages(parts, signal) {
           'delivery failed',
         ),
       )
-      .finally(() => inHand.delete(sending));
+      .finally(() => {
+        inHand.delete(sending);
+        ended += 1;
+      });
     inHand.add(sending);
     return sending;
   }
 
   /** Returns early at a fault, which may have changed how the rest should go. */
-  async function startDue(faultsBefore) {
+  async function startDue() {
+    const faultsBefore = faults;
     for await (const due of dueMessages(parts)) {
       const sending = start(due);
       const aloneMs = due.wary ? ALONE_MS : pace.gapMs;
@@ -51,9 +56,10 @@ export async function deliverMessages(parts, signal) {
 
   try {
     while (!signal.aborted) {
-      const faultsBefore = faults;
-      await startDue(faultsBefore);
-      if (inHand.size === 0 && faults === faultsBefore) return;
+      const endedBefore = ended;
+      await startDue();
+      // An outcome recorded during that look may have made something else due.
+      if (inHand.size === 0 && ended === endedBefore) return;
       // A slow recipient must not keep whatever falls due meanwhile waiting.
       await atMost(POLL_MS, Promise.all(inHand));
     }
