@@ -6,6 +6,10 @@ import { nextCodeTry } from '../rules/retries.js';
 import { senderOf } from '../views/messages.js';
 import { codeMail } from '../views/signIn.js';
 import { holdMail, resumeMail } from './mailFaults.js';
+import { allowForLostCodes } from './rateLimits.js';
+
+// The faults that are not of one address.
+const OUTAGES = ['account', 'unclear'];
 
 /**
  * Mails sign-in codes ahead of the outbox, and retries each while it lives. They
@@ -15,6 +19,7 @@ export function createCodeMailer({ database, mail, clock, log }) {
   const inHand = new Set();
   let waiting = [];
   let pausedUntil = 0;
+  const logFailure = error => log.error({ err: error }, 'delivery failed');
 
   /** Returns the fault, if there was one. */
   async function post({ facts }) {
@@ -44,7 +49,7 @@ export function createCodeMailer({ database, mail, clock, log }) {
 
     const now = clock.now();
     const dueAt = nextCodeTry(code.askedAt, now);
-    if (fault.kind !== 'recipient') waiting.push({ ...code, dueAt });
+    if (fault.kind !== 'recipient') waiting.push({ ...code, dueAt, fault });
     if (fault.kind === 'account') {
       pausedUntil = dueAt;
       await holdMail(database, now);
@@ -53,15 +58,23 @@ export function createCodeMailer({ database, mail, clock, log }) {
 
   function start(code) {
     const sending = attempt(code)
-      .catch(error => log.error({ err: error }, 'delivery failed'))
+      .catch(logFailure)
       .finally(() => inHand.delete(sending));
     inHand.add(sending);
     return sending;
   }
 
-  function takeDue(now) {
-    waiting = waiting.filter(
-      ({ askedAt, facts }) => now < addMinutes(askedAt, facts.minutes),
+  async function giveUp(codes) {
+    waiting = waiting.filter(code => !codes.includes(code));
+    if (codes.some(({ fault }) => OUTAGES.includes(fault.kind)))
+      await allowForLostCodes(database, clock.now()).catch(logFailure);
+  }
+
+  async function takeDue(now) {
+    await giveUp(
+      waiting.filter(
+        ({ askedAt, facts }) => now >= addMinutes(askedAt, facts.minutes),
+      ),
     );
     const index = waiting.findIndex(({ dueAt }) => dueAt <= now);
     return index >= 0 && now >= pausedUntil && waiting.splice(index, 1)[0];
@@ -77,12 +90,15 @@ export function createCodeMailer({ database, mail, clock, log }) {
     async retry(signal) {
       await Promise.all(inHand);
       while (!signal.aborted) {
-        const code = takeDue(clock.now());
+        const code = await takeDue(clock.now());
         if (!code) return;
         await start(code);
       }
     },
 
-    close: () => Promise.all(inHand),
+    async close() {
+      await Promise.all(inHand);
+      await giveUp(waiting);
+    },
   };
 }

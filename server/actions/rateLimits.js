@@ -1,5 +1,10 @@
 import { Refusal } from '../../common/Refusal.js';
-import { countHit, uncountHit } from '../queries/unscoped/rateCounts.js';
+import {
+  countHit,
+  isWindowOpen,
+  keepWindowOpen,
+  uncountHit,
+} from '../queries/unscoped/rateCounts.js';
 import { hashOf } from '../rules/secrets.js';
 
 // Those by IP leave room for 200 members behind one hotel's Wi-Fi.
@@ -10,13 +15,38 @@ const allowances = {
   guessesByIp: { most: 1000, minutes: 15, refusal: 'tooManyRequests' },
   failedGrantsByIp: { most: 100, minutes: 15, refusal: 'tooManyRequests' },
   unknownTokensByIp: { most: 100, minutes: 15, refusal: 'tooManyRequests' },
-  codesByContactAndIp: { most: 5, minutes: 60, refusal: 'tooManyCodes' },
+  codesByContactAndIp: {
+    most: 5,
+    mostAfterOutage: 15,
+    minutes: 60,
+    refusal: 'tooManyCodes',
+  },
   codesByContact: { most: 30, minutes: 60, refusal: 'tooManyCodes' },
 };
 
+const OUTAGE = hashOf('outage');
+
+/**
+ * Codes that never came must not lock their member out. Every address gets more
+ * for an hour, since giving back only hers would show that it is known.
+ */
+export const allowForLostCodes = (database, now) =>
+  keepWindowOpen(database, {
+    keyHash: OUTAGE,
+    minutes: allowances.codesByContactAndIp.minutes,
+    now,
+  });
+
+async function mostOf(database, { most, mostAfterOutage }, now) {
+  return mostAfterOutage && (await isWindowOpen(database, OUTAGE, now))
+    ? mostAfterOutage
+    : most;
+}
+
 /** Spends one of `who`'s allowance. Counts are in PostgreSQL, for all servers. */
 export async function spend(database, allowance, who, now) {
-  const { most, minutes, refusal } = allowances[allowance];
+  const { minutes, refusal } = allowances[allowance];
+  const most = await mostOf(database, allowances[allowance], now);
   const keyHash = hashOf(`${allowance} ${who}`);
   const hit = await countHit(database, { keyHash, most, minutes, now });
   if (!hit) throw new Refusal(refusal);

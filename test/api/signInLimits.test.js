@@ -1,5 +1,9 @@
 import { test as base, expect } from '../support/fixtures.js';
-import { codeAfter, openHostedLogin } from '../support/hostedLogin.js';
+import {
+  codeAfter,
+  openHostedLogin,
+  signInByMail,
+} from '../support/hostedLogin.js';
 import { startTestServer } from '../support/server.js';
 import { askForCode } from '../support/signInSteps.js';
 
@@ -90,6 +94,45 @@ test('asking too often while mail is down still gets her in, which gives one cod
   await visit.submit({ code });
   expect((await visit.redeem()).status).toBe(200);
   expect(await countTaken(server, contact)).toBe(1);
+});
+
+test('codes that an outage outlasts lock nobody out, and every address gets more alike', async ({
+  server: { clock },
+  proxied,
+  club,
+}) => {
+  const contacts = [club.secretary.email, 'stranger@example.org'];
+  const takenFrom = network =>
+    Promise.all(contacts.map(one => countTaken(proxied, one, network)));
+  proxied.mailbox.refuse('connection', '421 4.3.2 Down');
+  expect(await takenFrom(1)).toEqual([5, 5]);
+  await proxied.runJobs();
+  expect(await takenFrom(1)).toEqual([0, 0]);
+
+  clock.advance({ minutes: 11 });
+  await proxied.runJobs();
+  proxied.mailbox.accept();
+  const taken = [];
+  for (const network of '1112223') taken.push(await takenFrom(network));
+  expect(taken).toEqual([7, 3, 0, 7, 7, 1, 0].map(count => [count, count]));
+  await proxied.runJobs();
+  expect(proxied.mailbox.received).toHaveLength(25);
+
+  clock.advance({ minutes: 61 });
+  expect(await takenFrom(1)).toEqual([5, 5]);
+});
+
+test('she gets in after the restart that mends the mail account, and loses her codes', async ({
+  server,
+  club,
+  databaseUrl,
+}) => {
+  const { id, email } = club.secretary;
+  const broken = await startTestServer(databaseUrl, { clock: server.clock });
+  broken.mailbox.refuse('login', '535 5.7.8 Wrong password');
+  const taken = await countTaken(broken, email).finally(broken.stop);
+  expect(taken).toBe(5);
+  expect(await signInByMail(server, club.code, email)).toMatchObject({ id });
 });
 
 test('a code of the last hour gives nothing back to this one', async ({

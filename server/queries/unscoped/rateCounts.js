@@ -19,3 +19,18 @@ export const uncountHit = (database, hit) =>
      where key_hash = decode($key, 'hex') and resets_at = $resetsAt`,
     hit,
   );
+
+/** Opens a window that counts nothing, or makes it last this long from now. */
+export const keepWindowOpen = (database, window) =>
+  database.run(
+    `insert into rate_counts (key_hash, hits, resets_at)
+     values ($keyHash, 0, $now::timestamptz + make_interval(mins => $minutes))
+     on conflict (key_hash) do update set resets_at = excluded.resets_at`,
+    window,
+  );
+
+export const isWindowOpen = async (database, keyHash, now) =>
+  (await database.run(
+    'select from rate_counts where key_hash = $keyHash and resets_at > $now',
+    { keyHash, now },
+  )) > 0;
