@@ -17,10 +17,9 @@ const handOffSchema = record({
   state: text(500),
 });
 
-/** A refused form comes back with its `problem`, and any `contact` that got no code. */
+/** A refused form comes back with its `problem`. */
 export const firstPageSchema = handOffSchema.shape({
   attempt: text(),
-  contact: text(500),
   problem: text(),
 });
 

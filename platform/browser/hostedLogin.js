@@ -22,7 +22,7 @@ export async function watchReturns(handle) {
   // The address stays until then, so that a reload tries again.
   if (await handle(href)) {
     const state = new URL(href).searchParams.get('state');
-    document.cookie = `${signedInCookie(state)}; Path=/auth; SameSite=Lax`;
+    document.cookie = `${signedInCookie(state)}=yes; Path=/auth; SameSite=Lax`;
   }
   window.history.replaceState(
     null,

@@ -1,3 +1,4 @@
+import { parse } from 'node:querystring';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
 import { isId } from '../../common/schemas/fields.js';
@@ -103,7 +104,11 @@ export function mountRoute(app, route, parts) {
   app[method.toLowerCase()](path, headers, async (req, res) => {
     res.locals.route = route;
     const caller = isPublic
-      ? { ...parts, ip: networkOf(req.ip), cookies: req.headers.cookie ?? '' }
+      ? {
+          ...parts,
+          ip: networkOf(req.ip),
+          cookies: parse(req.headers.cookie, '; '),
+        }
       : await admit(route, writes, req, parts, parts.clock.now());
     if (readBody) await readBody(req, res);
 

@@ -20,14 +20,20 @@ import {
 import { newAttempt, visitKey } from '../rules/attempts.js';
 import { foldContact, isEmail } from '../rules/contacts.js';
 import { accountChoices } from '../views/signIn.js';
-import { page, redirect } from './responders.js';
+import { page, redirect, withBriefCookie } from './responders.js';
+
+// A refused address comes back in a cookie, since a URL is kept in histories and logs.
+const typedCookie = attempt => `typed.${attempt}`;
 
 const contactForm = {
   path: '/auth/login',
   template: 'signInContact',
   facts: async (call, { attempt, contact }) => ({
     takesPhone: Boolean(call.channels.sms),
-    contact: contact ?? (attempt && (await findVisit(call, attempt))?.contact),
+    contact:
+      contact ??
+      call.cookies[typedCookie(attempt)] ??
+      (attempt && (await findVisit(call, attempt))?.contact),
   }),
 };
 
@@ -66,8 +72,13 @@ const formFor = new Map([
  */
 async function show(call, form, state, status) {
   const { query, db, handOff } = call;
-  if (query.next === 'redirect')
-    return redirect(form.path, { ...handOff, ...state });
+  if (query.next === 'redirect') {
+    const { contact, ...fields } = state;
+    const onward = redirect(form.path, { ...handOff, ...fields });
+    return contact
+      ? withBriefCookie(onward, typedCookie(state.attempt), contact)
+      : onward;
+  }
 
   const { club } = db;
   const problem =
@@ -100,7 +111,7 @@ const step = handle => async given => {
     state: input.state ?? '',
   };
   const club = await openHandOff(given, handOff);
-  if (given.cookies.includes(signedInCookie(handOff.state)))
+  if (signedInCookie(handOff.state) in given.cookies)
     return redirect(new URL(`${APP_PATH}/`, handOff.redirect_uri).href);
 
   const call = { ...given, handOff, db: given.database.forClub(club) };

@@ -20,6 +20,18 @@ export function redirect(address, fields = {}) {
   return res => res.redirect(303, query.size ? `${address}?${query}` : address);
 }
 
+/** Has the browser send a value back to this request's path, for ten minutes. */
+export const withBriefCookie = (respond, name, value) => res =>
+  respond(
+    res.cookie(name, value, {
+      path: res.req.path,
+      maxAge: 600_000,
+      httpOnly: true,
+      sameSite: 'lax',
+      secure: res.req.secure,
+    }),
+  );
+
 const writers = { csv: writeCsv, xlsx: writeXlsxInChild };
 
 /**

@@ -80,6 +80,7 @@ test('Back and reload post nothing at any step, and lead Home once signed in', a
   await page.keyboard.press('Enter');
   await expectToStay('Enter the whole address');
   await expect(page.getByLabel('E-mail address')).toHaveValue('aiko');
+  expect(page.url()).not.toContain('aiko');
   await page.getByLabel('E-mail address').fill(email);
   const code = await askForCode(page, server);
   await expectToStay(email);
