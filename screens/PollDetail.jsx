@@ -18,7 +18,7 @@ function PollDetail({ route }) {
           <MailHeld since={mailHeldSince} />
           <PollCard poll={poll} />
           <Ballot key={poll.id} poll={poll} />
-          <NotAnswered members={poll.notAnswered} />
+          <NotAnswered poll={poll} />
           {allows(poll, 'polls.manage') && <ManagePoll poll={poll} />}
         </>
       )}

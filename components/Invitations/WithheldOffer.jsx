@@ -2,11 +2,17 @@ import { useOfferInvitation } from '../../hooks/invitations.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Text } from '../global/index.js';
 
-/** On a tally, a way to invite those whom an import added since the invitation went. */
-function WithheldOffer({ event: { id, title, tally } }) {
+/** A way to invite to an `event` or a `poll` those whom an import has added since. */
+function WithheldOffer({ event, poll }) {
   const { t } = useWords();
-  const members = tally.noReply.filter(({ spared }) => spared === 'notInvited');
-  const { offer, busy } = useOfferInvitation({ eventId: id, title, members });
+  const silent = event ? event.tally.noReply : poll.notAnswered;
+  const members = silent.filter(({ spared }) => spared === 'notInvited');
+  const { offer, busy } = useOfferInvitation({
+    eventId: event?.id,
+    pollId: poll?.id,
+    title: (event ?? poll).title,
+    members,
+  });
   const count = members.length;
   if (count === 0) return null;
   return (

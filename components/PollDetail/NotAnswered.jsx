@@ -1,8 +1,13 @@
+import { usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
+import { allows } from '../../utils/rights.js';
 import { NameList, Panel } from '../global/index.js';
+import { WithheldOffer } from '../Invitations/index.js';
 
-function NotAnswered({ members = [] }) {
+function NotAnswered({ poll }) {
   const { t } = useWords();
+  const open = usePollStatus(poll) === 'open';
+  const { notAnswered: members = [] } = poll;
   if (members.length === 0) return null;
   return (
     <Panel
@@ -10,7 +15,12 @@ function NotAnswered({ members = [] }) {
       icon="hourglass-outline"
       title={t('polls.notAnswered', { count: members.length })}
     >
-      <NameList members={members} />
+      <NameList members={members.filter(({ spared }) => !spared)} />
+      <NameList
+        label={t('tally.withheld.notInvited')}
+        members={members.filter(({ spared }) => spared)}
+      />
+      {open && allows(poll, 'members.manage') && <WithheldOffer poll={poll} />}
     </Panel>
   );
 }

@@ -4,7 +4,7 @@ export const holdsInvitation = (event, member) => `exists (
   select from invitations held
   where held.event_id = ${event}.id and held.member_id = ${member}.id and held.state = 'sent')`;
 
-/** Whether the member's invitation waits for the secretariat's word. */
-export const isWithheld = (event, member) => `${member}.id in (
+/** Whether the member's invitation to an event or poll waits for the secretariat's word. */
+export const isWithheld = (subject, member) => `${member}.id in (
   select member_id from invitations
-  where club_id = $club and state = 'withheld' and event_id = ${event}.id)`;
+  where club_id = $club and state = 'withheld' and ${subject}.id in (event_id, poll_id))`;

@@ -1,6 +1,7 @@
 import { marks } from '../../common/schemas/polls.js';
 import { inPollAudience } from './audience.js';
 import { jsonRow, jsonRows } from './fragments.js';
+import { isWithheld } from './invited.js';
 import { nameOf } from './names.js';
 
 // These fragments need `polls p`, and those of one date `poll_candidates d` too.
@@ -24,7 +25,9 @@ export const MARKS = jsonRows(
 );
 
 export const NOT_ANSWERED = jsonRows(`
-  select m.id as "memberId", ${nameOf('m')} as name from members m
+  select m.id as "memberId", ${nameOf('m')} as name,
+    case when ${isWithheld('p', 'm')} then 'notInvited' end as spared
+  from members m
   where ${IN_AUDIENCE} and not ${hasAnswered('m.id')}
   order by m.sort_key, m.id`);
 

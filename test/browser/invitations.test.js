@@ -4,7 +4,7 @@ import { nextHeadlines } from '../support/invitations.js';
 import { aPoll } from '../support/polls.js';
 import { importRoster } from '../support/rosters.js';
 
-test('the tally and To do offer to invite those whom an import added', async ({
+test('the tally, a poll and To do offer to invite those whom an import added', async ({
   server,
   club,
   open,
@@ -12,6 +12,7 @@ test('the tally and To do offer to invite those whom an import added', async ({
   const { secretary } = club;
   const { id } = await club.addMeeting();
   await secretary.post('/polls', aPoll());
+  const outing = await secretary.post('/polls', aPoll({ title: 'Outing' }));
   await importRoster(secretary, 'Name,Email\nAiko,aiko@example.org');
   await nextHeadlines(server);
 
@@ -24,6 +25,13 @@ test('the tally and To do offer to invite those whom an import added', async ({
   await expect(text(tally, 'Inviting 1 member')).toBeVisible();
   await expect(text(tally, 'Not invited yet')).toBeHidden();
   expect(await nextHeadlines(server)).toEqual(['aiko: April lunch']);
+
+  const poll = await open(secretary, `polls/${outing.id}`);
+  await expect(text(poll, 'Not invited yet: Aiko')).toBeVisible();
+  await button(poll, 'Invite 1 member').click();
+  await button(poll, 'Invite now').click();
+  await expect(text(poll, 'Not invited yet')).toBeHidden();
+  expect(await nextHeadlines(server)).toEqual(['aiko: Date poll – Outing']);
 
   const admin = await open(secretary, 'admin');
   await text(admin, 'Invite to Spring dinner').click();
