@@ -8,12 +8,19 @@ import { showToast } from '../services/feedback.js';
 import { describeReply } from '../utils/replies.js';
 import { useWords } from './words.js';
 
+/** A reply that was sent again finds the guests gone, and so says nothing of them. */
+const withClearedGuests = (saved, shown) =>
+  saved.answer === 'absent' && shown?.guests
+    ? { guestsCleared: shown.guests, ...saved }
+    : saved;
+
 export function useReply({ id, myResponse: shown }) {
   const { t } = useWords();
   const client = useQueryClient();
   return useMutation({
     mutationKey: ['reply', id],
-    mutationFn: reply => sendReply(id, reply),
+    mutationFn: async reply =>
+      withClearedGuests(await sendReply(id, reply), shown),
     // Two quick taps reach the server in their order.
     scope: { id },
     onMutate: ({ answer = shown?.answer }) => ({ expected: answer }),

@@ -123,6 +123,18 @@ test('a reply whose answer is lost is reported as saved', async ({
   await expect(text(page, 'Could not save')).toBeHidden();
 });
 
+test('Absent says what became of the guests, even if its answer is lost', async ({
+  meeting: { aiko, path, enter },
+  open,
+}) => {
+  await enter({ answer: 'attend', guests: 2 });
+  const page = await open(aiko, path);
+  const answer = await holdAnswer(page, `/${path}/response`);
+  await button(page, 'Absent').click();
+  await answer.drop();
+  await says(page, 'Answering Absent removed 2 guests');
+});
+
 test('a phoned reply undoes nothing that the member has said meanwhile', async ({
   club,
   meeting: { aiko, path, stands },
