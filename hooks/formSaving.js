@@ -17,7 +17,7 @@ import { useKeptDraft } from './keptDrafts.js';
  * - `seen`: the thing as its user last saw it saved;
  * - `unsure`: fields sent without an answer, which could only clash with themselves;
  * - `doubt`: a try of unknown outcome, which is settled before anything else goes;
- * - `made`: what such a try turned out to have created.
+ * - `made`: what such a try turned out to have created or sent.
  */
 export function useFormSaving({
   schema,
@@ -26,6 +26,7 @@ export function useFormSaving({
   editing,
   always = [],
   correctable,
+  sends = () => false,
   keepsDraft,
 }) {
   const client = useQueryClient();
@@ -47,7 +48,8 @@ export function useFormSaving({
     client.invalidateQueries();
     const readSince = changedNames(schema, seen, draft.seen);
     draft.seen = { ...values, ...pick(draft.seen, readSince) };
-    if (!editing) draft.made ??= { result, agreed: false };
+    const sent = sends(values);
+    if (sent || !editing) draft.made ??= { result, sent, agreed: false };
   }
 
   function bodyOf(values) {
@@ -126,6 +128,7 @@ export function useFormSaving({
   const aboutFirstTry = () => ({
     title: 'forms.firstTryTitle',
     unsaved: changed,
+    sent: draft.made.sent,
     canCorrect: changed.every(name => correctable?.fields[name]),
     correct() {
       dismiss();

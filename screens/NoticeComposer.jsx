@@ -22,6 +22,7 @@ function NoticeComposer({ route, navigation }) {
   const id = route.params?.id;
   const to = useStartingAudience('notices.manage');
   const save = useSaveNotice(id);
+  const sends = ({ notifyAgain }) => !id || notifyAgain;
 
   return (
     <EditorScreen id={id} query={useNotice(id)} verb="notices.manage">
@@ -31,6 +32,7 @@ function NoticeComposer({ route, navigation }) {
           initialValues={notice ? noticeToForm(notice) : blankNotice(to)}
           editing={Boolean(notice)}
           correctable={correctionFormSchema}
+          sends={sends}
           mutation={save}
           onSaved={saved => navigation.popTo('NoticeDetail', { id: saved.id })}
         >
@@ -39,10 +41,10 @@ function NoticeComposer({ route, navigation }) {
               <Recipients notice={notice} />
               <NoticeFields notice={notice} />
               <UploadProgress progress={save.progress} />
-              {notice && !values.notifyAgain ? (
-                <SubmitButton />
-              ) : (
+              {sends(values) ? (
                 <SendButton notice={notice} />
+              ) : (
+                <SubmitButton />
               )}
             </>
           )}

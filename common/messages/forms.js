@@ -9,6 +9,8 @@ export default {
     saveChoice: 'Save my choice',
     firstTryTitle: 'Your first try did go through',
     firstTryMessage: 'What you changed after it is not saved:',
+    quietCorrection:
+      'It has been sent without these changes. A correction notifies nobody again.',
     saveCorrection: 'Save as a correction',
     noCorrection:
       'It cannot be changed from here. Look at what was saved, and edit or remove it there.',
@@ -59,6 +61,8 @@ export default {
     saveChoice: '選んだ内容で保存',
     firstTryTitle: '先ほどの送信は完了していました',
     firstTryMessage: 'その後に変更した次の内容は、まだ保存されていません。',
+    quietCorrection:
+      '変更する前の内容で、すでに送信されています。訂正を保存しても、あらためて通知はされません。',
     saveCorrection: '訂正として保存',
     noCorrection:
       'この画面からは変更できません。保存された内容を確認し、必要に応じて編集または削除してください。',

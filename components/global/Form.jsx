@@ -24,6 +24,8 @@ const LOCKED = {
  *   and those named in `always`. A clash with another's edit is put to the user.
  * - `correctable`: the schema of what can be changed in a new thing. If an
  *   unanswered try proves to have made it, the mutation gets an edit with its `id`.
+ * - `sends(values)`: whether saving these tells people. If an unanswered try proves
+ *   to have, its user hears that a correction will not.
  * - `onSaved` leaves the form, so it is locked while it saves. A form that stays
  *   keeps what is typed meanwhile, as a change still to save.
  * - `inDialog`: the children show the form's `question`.

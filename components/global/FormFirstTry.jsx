@@ -5,8 +5,8 @@ import Button from './Button.jsx';
 import Field from './Field.jsx';
 import Text from './Text.jsx';
 
-/** An unanswered try did make the thing, but without the `unsaved` fields' changes. */
-function FormFirstTry({ unsaved, canCorrect, correct, accept }) {
+/** An unanswered try did make or send the thing, but without the `unsaved` fields' changes. */
+function FormFirstTry({ unsaved, sent, canCorrect, correct, accept }) {
   const { t } = useWords();
   const { values, initialValues } = useFormikContext();
   const wordingOf = useFieldWording();
@@ -23,7 +23,10 @@ function FormFirstTry({ unsaved, canCorrect, correct, accept }) {
         );
       })}
       {canCorrect ? (
-        <Button label={t('forms.saveCorrection')} onPress={correct} />
+        <>
+          {sent && <Text>{t('forms.quietCorrection')}</Text>}
+          <Button label={t('forms.saveCorrection')} onPress={correct} />
+        </>
       ) : (
         <>
           <Text>{t('forms.noCorrection')}</Text>

@@ -1,6 +1,7 @@
 import { holdAnswer, saveUnanswered } from '../support/badLine.js';
 import { button, field, openTab, text } from '../support/browser.js';
 import { compose, send } from '../support/browserNotices.js';
+import { addNotice } from '../support/documents.js';
 import { expect, test } from '../support/fixtures.js';
 
 const QUESTION = 'Leave while this is being saved?';
@@ -53,4 +54,23 @@ test('a notice that fails after it was left is still there, and then goes once',
   expect((await club.secretary.get('/documents')).items).toHaveLength(1);
   expect(await server.database.run('select from documents')).toBe(1);
   expect((await club.secretary.get('/announcements')).items).toHaveLength(1);
+});
+
+test('a correction that did notify again says so, before a later change is saved quietly', async ({
+  club,
+  open,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const { id } = await addNotice(club);
+  const page = await open(club.secretary, `notices/${id}/edit`);
+  await field(page, 'Title').fill('Hilside');
+  await page.getByRole('checkbox').click();
+  await saveUnanswered(page, `/announcements/${id}`, () => send(page));
+
+  await field(page, 'Title').fill('Hillside');
+  await send(page);
+  await expect(text(page, 'A correction notifies nobody again')).toBeVisible();
+  await button(page, 'Save as a correction').click();
+  await expect(page.getByRole('heading', { name: 'Hillside' })).toBeVisible();
+  expect((await aiko.get('/messages')).items).toHaveLength(2);
 });
