@@ -99,6 +99,8 @@ export default {
         uniteAnswers(occasion, kept, duplicate);
         uniteInvitations(occasion, kept, duplicate);
       }
+      for (const { lastAttenders } of model.deleted)
+        if (lastAttenders.includes(duplicate)) lastAttenders.push(kept);
       remove(model, duplicate);
     },
   },
