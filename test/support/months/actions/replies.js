@@ -16,14 +16,12 @@ const aReply = {
 const linksAhead = model =>
   model.links.filter(({ event }) => isAhead(model, event));
 
-// A delayed answer shows most when there is another that it must not undo.
-const aContestedLink = oneOf(model => {
-  const links = linksAhead(model);
-  const answered = links.filter(({ event, person }) =>
-    event.answers.has(person),
-  );
-  return answered.length > 0 ? answered : links;
-});
+const aWorkingLink = oneOf(model =>
+  model.links.filter(
+    ({ event, person, ended }) =>
+      !ended && isOpen(model, event) && hearsOf(model, event, person),
+  ),
+);
 
 const byLink = ({ link, answer }, road) =>
   `${link.person.name} answers ${answer} to ${link.event.name} by ${link.ended ? 'an old' : 'a'} ${road}`;
@@ -43,6 +41,20 @@ function record(model, { status }, reply) {
   const isLatest = givenAt > (event.answers.get(person)?.givenAt ?? 0);
   if (outcome === 'saved' && isLatest)
     event.answers.set(person, { answer, givenAt });
+}
+
+async function tapNotification(
+  model,
+  { server },
+  { link, answer, secondsAgo },
+) {
+  const tappedMsAgo = secondsAgo * SECOND;
+  const result = await server.nobody.tries.post('/reply', {
+    token: link.url.split('/').at(-1),
+    answer,
+    tappedMsAgo,
+  });
+  record(model, result, { ...link, answer, givenAt: model.now - tappedMsAgo });
 }
 
 export default {
@@ -86,22 +98,29 @@ export default {
   replyByNotification: {
     weight: 6,
     given: {
-      link: aContestedLink,
+      link: oneOf(linksAhead),
       answer: anAnswer,
       // Between steps, so that no two answers are given at the same instant.
       secondsAgo: fc.constantFrom(0, 12, 3602, 86_402),
     },
     says: facts =>
       `${byLink(facts, 'notification')}, tapped ${facts.secondsAgo} s ago`,
-    async run(model, { server }, { link, answer, secondsAgo }) {
-      const tappedMsAgo = secondsAgo * SECOND;
-      const result = await server.nobody.tries.post('/reply', {
-        token: link.url.split('/').at(-1),
-        answer,
-        tappedMsAgo,
+    run: tapNotification,
+  },
+
+  replyOutOfOrder: {
+    weight: 3,
+    given: { link: aWorkingLink, answer: anAnswer },
+    says: facts =>
+      `${byLink(facts, 'notification')}, and an earlier tap on the other arrives after it`,
+    async run(model, club, { link, answer }) {
+      const other = answer === 'attend' ? 'absent' : 'attend';
+      await tapNotification(model, club, { link, answer, secondsAgo: 0 });
+      await tapNotification(model, club, {
+        link,
+        answer: other,
+        secondsAgo: 2,
       });
-      const givenAt = model.now - tappedMsAgo;
-      record(model, result, { ...link, answer, givenAt });
     },
   },
 };
