@@ -51,6 +51,8 @@ function createWords(language, locale) {
           start: dayTime(start),
           end: dateOf(start) === dateOf(end) ? clockOf(end) : dayTime(end),
         }),
+      eventName: ({ title, number }) =>
+        number ? t('formats.numbered', { title, number }) : title,
       rate: rate => (rate === null ? '—' : `${rate.toFixed(1)}%`),
     },
   };

@@ -8,6 +8,7 @@ export default {
     weekday: 'EEE',
     dayTime: '%{day}, %{time}',
     span: '%{start}–%{end}',
+    numbered: '%{title} No. %{number}',
   },
   ja: {
     day: 'M月d日(E)',
@@ -18,5 +19,6 @@ export default {
     weekday: 'E',
     dayTime: '%{day} %{time}',
     span: '%{start}〜%{end}',
+    numbered: '第%{number}回 %{title}',
   },
 };

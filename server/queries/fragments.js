@@ -8,6 +8,10 @@ export const jsonRow = select =>
 export const jsonRows = select =>
   `(select coalesce(array_to_json(array_agg(found)), '[]') from (${select}) found)`;
 
+/** What it takes to name an event, and to lead to it. */
+export const eventLabel = event =>
+  `${event}.id, ${event}.title, ${event}.number, ${event}.starts_at as "startsAt"`;
+
 /** Whether an event starts on one of the club's days `$from` to `$to`. */
 export const inPeriod = event =>
   `${event}.starts_at >= $from::date and ${event}.starts_at < $to::date + 1`;
