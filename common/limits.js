@@ -17,4 +17,5 @@ export const limits = {
   fewestCandidates: 2,
   candidates: 10,
   makeupDaysBack: 60,
+  meals: 9999,
 };

@@ -20,6 +20,7 @@ export const theme = {
     lead: type(19, 26),
     title: type(24, 31),
     figure: type(32, 38),
+    display: type(48, 54),
   },
   spacing: Object.fromEntries(STEPS.map(step => [step, `${step * 4}px`])),
   extend: {

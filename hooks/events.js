@@ -40,7 +40,7 @@ export const useLiveEvent = id =>
   useEvent(id, {
     enabled: useIsFocused(),
     refetchInterval: ({ state: { data } }) =>
-      data?.tally && data.open ? TALLY_REFRESH_MS : false,
+      data?.tally && data.status === 'scheduled' ? TALLY_REFRESH_MS : false,
   });
 
 export function useSaveEvent(event) {

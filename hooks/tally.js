@@ -1,7 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 import { showSuccess, showToast } from '../services/feedback.js';
-import { enterReply, remindNow } from '../api/tally.js';
+import { enterReply, noteMeals, remindNow } from '../api/tally.js';
 import { describeReply } from '../utils/replies.js';
+import { everyoneIn, withReply } from '../utils/tally.js';
+import { useMe } from './account.js';
 import { useWords } from './words.js';
 
 export const useRemindNow = eventId =>
@@ -11,11 +15,46 @@ export const useRemindNow = eventId =>
       showSuccess('tally.reminded', { count: reminded }),
   });
 
-export function useEnterReply(eventId, { memberId, name }) {
+export function useEnterReply(eventId, entry) {
+  const { memberId, name, ownName = name, kana } = entry;
   const { t } = useWords();
+  const client = useQueryClient();
+  const enteredBy = useMe();
   return useMutation({
     mutationFn: reply => enterReply(eventId, memberId, reply),
-    onSuccess: saved =>
-      showToast('success', describeReply(t, saved, 'tally.entered', { name })),
+    // Two quick taps reach the server in their order.
+    scope: { id: `${eventId} ${memberId}` },
+    onSuccess(saved) {
+      // Written in at once, or the old answer would show until the next read.
+      const answered = { ...saved, memberId, name: ownName, kana, enteredBy };
+      client.setQueryData(
+        ['event', eventId],
+        event =>
+          event?.tally && { ...event, tally: withReply(event.tally, answered) },
+      );
+      showToast('success', describeReply(t, saved, 'tally.entered', { name }));
+    },
   });
+}
+
+export const useNoteMeals = eventId =>
+  useMutation({
+    mutationFn: edit => noteMeals(eventId, edit),
+    meta: { done: 'general.saved' },
+  });
+
+/** Everyone in a tally. Nobody changes place while the screen is in front. */
+export function useEveryone(tally) {
+  const inFront = useIsFocused();
+  const [places] = useState(() => new Map());
+  return useMemo(() => {
+    if (!inFront) places.clear();
+    const people = everyoneIn(tally);
+    people.forEach(({ memberId }) => {
+      if (!places.has(memberId)) places.set(memberId, places.size);
+    });
+    return people.sort(
+      (a, b) => places.get(a.memberId) - places.get(b.memberId),
+    );
+  }, [tally, inFront, places]);
 }

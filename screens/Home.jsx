@@ -2,6 +2,7 @@ import { RateCard } from '../components/Attendance/index.js';
 import { Loaded, MailHeld, Screen } from '../components/global/index.js';
 import {
   CancelledMeetings,
+  Desk,
   Greeting,
   NextMeeting,
   NoMeeting,
@@ -27,8 +28,14 @@ function Home() {
             <MailHeld since={home.mailHeldSince} />
             <NotificationsBanner />
             <CancelledMeetings events={home.cancelledMeetings} />
+            {home.deskMeetingId && (
+              <Desk key={home.deskMeetingId} meetingId={home.deskMeetingId} />
+            )}
             {home.nextMeeting ? (
-              <NextMeeting event={home.nextMeeting} />
+              <NextMeeting
+                event={home.nextMeeting}
+                isOnDesk={home.nextMeeting.id === home.deskMeetingId}
+              />
             ) : (
               <NoMeeting afterCancelling={home.cancelledMeetings?.length > 0} />
             )}

@@ -19,6 +19,7 @@ function MemberEditor({ route, navigation }) {
     kind: 'member',
     role: 'member',
     exemptFromAttendance: false,
+    usuallyAbsent: false,
     joinedOn: today,
   };
 

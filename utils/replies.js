@@ -5,3 +5,15 @@ export function describeReply(t, { answer, guestsCleared }, topic, values) {
     ? `${saved}\n${t('events.guestsCleared', { count: guestsCleared })}`
     : saved;
 }
+
+/** Whether the member is counted on at an event without having replied. */
+export const isAssumed = ({
+  expectedIfSilent,
+  inAudience,
+  myResponse,
+  status,
+}) =>
+  Boolean(expectedIfSilent) &&
+  inAudience &&
+  !myResponse &&
+  status === 'scheduled';

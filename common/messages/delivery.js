@@ -23,6 +23,10 @@ export default {
         'We have not had your reply yet. Please let us know whether you will attend.',
       change:
         'The time, place or reply deadline has changed. These are the new details.',
+      assumed: {
+        invitation: 'You are invited.',
+        reminder: 'If you cannot come, please let us know by the deadline.',
+      },
       cancellation: 'This event has been cancelled.',
       restoration:
         'This event was cancelled, but will now take place after all.',
@@ -109,6 +113,10 @@ export default {
         '出欠のご回答をまだいただいておりません。期限までにお知らせください。',
       change:
         '日時・会場・回答期限のいずれかに変更がありました。変更後の内容は下記のとおりです。',
+      assumed: {
+        invitation: '下記のとおり開催いたします。',
+        reminder: 'ご都合がつかない場合は、期限までにお知らせください。',
+      },
       cancellation: '下記の予定は中止となりました。',
       restoration:
         '中止としておりましたが、下記のとおり開催することになりました。',

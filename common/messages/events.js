@@ -13,6 +13,7 @@ export default {
       attend: 'Attending',
       absent: 'Absent',
       none: 'Not answered',
+      assumed: 'Expected',
       cancelled: 'Cancelled',
     },
     replied: {
@@ -30,6 +31,11 @@ export default {
     restoreGuests: {
       one: 'Put my guest back',
       other: 'Put my %{count} guests back',
+    },
+    expected: 'You are expected unless you tell us otherwise.',
+    notedLate: {
+      attend: 'The secretariat noted you as attending (%{time})',
+      absent: 'The secretariat noted you as absent (%{time})',
     },
     changeUnsaved: 'This change is not saved yet',
     replyBy: 'Reply by %{time}',
@@ -89,6 +95,7 @@ export default {
       attend: '出席',
       absent: '欠席',
       none: '未回答',
+      assumed: '出席見込み',
       cancelled: '中止',
     },
     replied: {
@@ -106,6 +113,11 @@ export default {
     restoreGuests: {
       one: '同伴ゲスト1名を元に戻す',
       other: '同伴ゲスト%{count}名を元に戻す',
+    },
+    expected: '欠席のご連絡がなければ、ご出席として準備いたします。',
+    notedLate: {
+      attend: '事務局が「出席」で承りました（%{time}）',
+      absent: '事務局が「欠席」で承りました（%{time}）',
     },
     changeUnsaved: 'この変更はまだ保存されていません',
     replyBy: '回答期限 %{time}',

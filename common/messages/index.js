@@ -7,6 +7,7 @@ import club from './club.js';
 import committees from './committees.js';
 import crash from './crash.js';
 import delivery from './delivery.js';
+import desk from './desk.js';
 import documents from './documents.js';
 import duties from './duties.js';
 import events from './events.js';
@@ -20,6 +21,7 @@ import history from './history/index.js';
 import home from './home.js';
 import leaves from './leaves.js';
 import makeups from './makeups.js';
+import meals from './meals.js';
 import members from './members.js';
 import membership from './membership.js';
 import merging from './merging.js';
@@ -47,6 +49,7 @@ const topics = {
   committees,
   crash,
   delivery,
+  desk,
   documents,
   duties,
   events,
@@ -60,6 +63,7 @@ const topics = {
   home,
   leaves,
   makeups,
+  meals,
   members,
   membership,
   merging,

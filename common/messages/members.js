@@ -65,6 +65,9 @@ export default {
     roleHint: 'The secretariat sees every reply and can change everything.',
     exempt: 'Exempt from attendance',
     exemptHint: 'Invited, but not reminded or counted in the club’s rate.',
+    usuallyAbsent: 'Usually absent',
+    usuallyAbsentHint:
+      'Where those who do not reply are expected, this member is not. Only the secretariat sees this.',
     secretariatEmail:
       'A secretariat account needs an e-mail address that no one else in the club has',
     deactivate: 'Deactivate',
@@ -138,6 +141,9 @@ export default {
     roleHint: '事務局は全員の回答を見られ、すべての内容を変更できます。',
     exempt: '出席免除',
     exemptHint: '案内は届きますが、再案内とクラブ出席率の対象外になります。',
+    usuallyAbsent: 'ふだんは欠席',
+    usuallyAbsentHint:
+      '未回答を出席と見込む予定でも、この方は人数に含めません。事務局だけに表示されます。',
     secretariatEmail:
       '事務局のアカウントには、ほかの会員と重ならないメールアドレスが必要です',
     deactivate: '退会にする',

@@ -13,6 +13,15 @@ export default {
       notification: 'From notification',
       secretariat: 'Entered by the secretariat',
     },
+    enteredBy: 'Entered by the secretariat (%{name})',
+    late: 'Late change',
+    lateAnswer: '%{answer} (late change)',
+    assumption: {
+      expected: 'Assumed to attend',
+      onLeave: 'On leave, so not counted',
+      usuallyAbsent: 'Usually absent, so not counted',
+    },
+    answerFor: '%{label}: %{name}',
     find: 'Find a name',
     phonedHint: 'Tap a name to enter a phoned reply.',
     entered: {
@@ -90,6 +99,15 @@ export default {
       notification: '通知から回答',
       secretariat: '事務局が入力',
     },
+    enteredBy: '事務局が入力（%{name}）',
+    late: '締切後の変更',
+    lateAnswer: '%{answer}（締切後の変更）',
+    assumption: {
+      expected: '出席見込み',
+      onLeave: '休会中のため人数外',
+      usuallyAbsent: 'ふだん欠席のため人数外',
+    },
+    answerFor: '%{label}：%{name}',
     find: '氏名で検索',
     phonedHint: '電話などで受けた回答は、氏名を押して入力できます。',
     entered: {

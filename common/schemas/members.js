@@ -25,6 +25,7 @@ export const memberSchema = record({
   kind: choice(kinds),
   active: flag(),
   exemptFromAttendance: flag(),
+  usuallyAbsent: flag(),
   joinedOn: date().nonNullable(REQUIRED),
   leftOn: date(),
   rejoinedOn: date(),

@@ -4,6 +4,7 @@ import { useTakesReplies } from '../../hooks/events.js';
 import { useReply } from '../../hooks/replies.js';
 import { useWords } from '../../hooks/words.js';
 import {
+  Deadline,
   Form,
   Hero,
   HeroLine,
@@ -54,11 +55,14 @@ function EventReply({ event }) {
               </HeroLine>
             )}
             {event.status !== 'cancelled' && (
-              <ReplyButtons
-                event={event}
-                reply={reply}
-                onAnswer={sender(submitForm)}
-              />
+              <>
+                <Deadline event={event} />
+                <ReplyButtons
+                  event={event}
+                  reply={reply}
+                  onAnswer={sender(submitForm)}
+                />
+              </>
             )}
           </Hero>
           {event.inAudience && (

@@ -1,4 +1,5 @@
 export { default as CancelledMeetings } from './CancelledMeetings.jsx';
+export { default as Desk } from './Desk.jsx';
 export { default as Greeting } from './Greeting.jsx';
 export { default as NextMeeting } from './NextMeeting.jsx';
 export { default as NoMeeting } from './NoMeeting.jsx';

@@ -51,11 +51,18 @@ function MemberFields({ member }) {
           options={optionsOf(t, 'members.role', roles)}
         />
         {kind !== 'staff' && (
-          <ToggleField
-            name="exemptFromAttendance"
-            label={t('members.exempt')}
-            hint={t('members.exemptHint')}
-          />
+          <>
+            <ToggleField
+              name="exemptFromAttendance"
+              label={t('members.exempt')}
+              hint={t('members.exemptHint')}
+            />
+            <ToggleField
+              name="usuallyAbsent"
+              label={t('members.usuallyAbsent')}
+              hint={t('members.usuallyAbsentHint')}
+            />
+          </>
         )}
         <DutyFields />
       </Panel>

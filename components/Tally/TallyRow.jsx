@@ -1,21 +1,24 @@
-import { dateOf } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
+import { briefTime } from '../../utils/tally.js';
 import { Avatar, Pill, Row, Text } from '../global/index.js';
 import CallButton from './CallButton.jsx';
 
-function TallyRow({ entry, today, onPress }) {
+function TallyRow({ entry, today, showsAnswer, onPress }) {
   const { t, format } = useWords();
   const { name, via, comment, guests, answeredAt, phone, spared } = entry;
+  const { answer = 'none', late, enteredBy, assumption } = entry;
   const notInvited = spared === 'notInvited';
   const note = entry.active === false ? 'deactivated' : spared;
-  const briefly = time =>
-    dateOf(time) === today ? format.time(time) : format.day(time);
+  const howAnswered = () =>
+    enteredBy ? t('tally.enteredBy', enteredBy) : t(`tally.via.${via}`);
   return (
     <Row
       leading={<Avatar name={name} />}
       title={name}
       subtitle={
-        via ? `${t(`tally.via.${via}`)} · ${briefly(answeredAt)}` : phone
+        via
+          ? `${howAnswered()} · ${briefTime(format, answeredAt, today)}`
+          : phone
       }
       badge={
         notInvited ? (
@@ -27,8 +30,11 @@ function TallyRow({ entry, today, onPress }) {
       action={phone && <CallButton name={name} phone={phone} />}
       onPress={onPress}
     >
+      {showsAnswer && <Text>{t(`events.state.${answer}`)}</Text>}
+      {late && <Text color="waitingDeep">{t('tally.late')}</Text>}
       {comment && <Text>{t('tally.quote', { comment })}</Text>}
-      {note && !notInvited && (
+      {assumption && <Text>{t(`tally.assumption.${assumption}`)}</Text>}
+      {note && !notInvited && note !== assumption && (
         <Text color="muted">{t(`tally.spared.${note}`)}</Text>
       )}
     </Row>

@@ -1,1 +1,2 @@
+export { default as SomeoneRang } from './SomeoneRang.jsx';
 export { default as Tally } from './Tally.jsx';

@@ -19,6 +19,7 @@ function Button({
   label,
   icon,
   look = 'solid',
+  small = false,
   busy = false,
   disabled = false,
   className = '',
@@ -30,12 +31,17 @@ function Button({
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`min-h-14 flex-row items-center justify-center gap-2 rounded-control border-2 px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`${small ? 'min-h-12' : 'min-h-14'} flex-row items-center justify-center gap-2 rounded-control border-2 px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
       {...props}
     >
       {busy && <ActivityIndicator color={palette[color]} aria-hidden />}
       {icon && !busy && <Icon name={icon} color={color} />}
-      <Text size="lead" bold color={color} className="shrink text-center">
+      <Text
+        size={small ? 'body' : 'lead'}
+        bold
+        color={color}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Tappable>

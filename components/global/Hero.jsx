@@ -16,9 +16,11 @@ function Hero({ eyebrow, badge, title, children }) {
         </Text>
         {badge}
       </View>
-      <Text role="heading" aria-level={2} size="title" bold color="white">
-        {title}
-      </Text>
+      {title && (
+        <Text role="heading" aria-level={2} size="title" bold color="white">
+          {title}
+        </Text>
+      )}
       {children}
     </View>
   );

@@ -4,28 +4,23 @@ import { useTakesReplies } from '../../hooks/events.js';
 import { useWords } from '../../hooks/words.js';
 import Button from './Button.jsx';
 import ClearedGuests from './ClearedGuests.jsx';
-import HeroLine from './HeroLine.jsx';
+import ReplyStanding from './ReplyStanding.jsx';
 
 const icons = { attend: 'checkmark-circle', absent: 'close-circle' };
 
-/** The deadline, with Attend and Absent, for a hero card. `reply` is their mutation. */
+/** Attend and Absent, for a hero card. `reply` is their mutation. */
 function ReplyButtons({
   event,
   reply,
   onAnswer = answer => reply.mutate({ answer }),
 }) {
-  const { t, format } = useWords();
+  const { t } = useWords();
   const open = useTakesReplies(event);
   const sending = reply.isPending && reply.variables.answer;
   const chosen = sending || event.myResponse?.answer;
 
   return (
     <>
-      <HeroLine icon={open ? 'time-outline' : 'lock-closed-outline'}>
-        {t(open ? 'events.replyBy' : 'events.repliesClosed', {
-          time: format.dayTime(event.deadlineAt),
-        })}
-      </HeroLine>
       {event.inAudience && (
         <View className="mt-1 flex-row flex-wrap gap-2.5">
           {answers.map(answer => {
@@ -47,6 +42,7 @@ function ReplyButtons({
           })}
         </View>
       )}
+      <ReplyStanding event={event} />
       {open && <ClearedGuests event={event} reply={reply} />}
     </>
   );

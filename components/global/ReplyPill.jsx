@@ -1,9 +1,11 @@
 import { useWords } from '../../hooks/words.js';
+import { isAssumed } from '../../utils/replies.js';
 import Pill from './Pill.jsx';
 
 const looks = {
   attend: { tone: 'good', icon: 'checkmark' },
   absent: { tone: 'bad', icon: 'close' },
+  assumed: { tone: 'good' },
   none: { tone: 'waiting' },
   cancelled: { tone: 'neutral', icon: 'ban' },
 };
@@ -11,10 +13,11 @@ const looks = {
 /** Where the member stands with an event. */
 function ReplyPill({ event }) {
   const { t } = useWords();
+  const silence = isAssumed(event) ? 'assumed' : 'none';
   const state =
     event.status === 'cancelled'
       ? 'cancelled'
-      : (event.myResponse?.answer ?? 'none');
+      : (event.myResponse?.answer ?? silence);
   if (state !== 'cancelled' && !event.inAudience) return null;
   return <Pill label={t(`events.state.${state}`)} {...looks[state]} />;
 }

@@ -7,6 +7,7 @@ const sizes = {
   lead: 'text-lead',
   title: 'text-title',
   figure: 'text-figure',
+  display: 'text-display',
 };
 
 const colors = {

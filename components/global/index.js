@@ -10,6 +10,7 @@ export { default as CountBadge } from './CountBadge.jsx';
 export { default as CountChoices } from './CountChoices.jsx';
 export { default as DateField } from './DateField.jsx';
 export { default as DateStamp } from './DateStamp.jsx';
+export { default as Deadline } from './Deadline.jsx';
 export { default as Dialog } from './Dialog.jsx';
 export { default as DialogForm } from './DialogForm.jsx';
 export { default as DialogProvider } from './DialogProvider.jsx';

@@ -8,6 +8,7 @@ import {
   viewerSeesEvent,
 } from './audience.js';
 import { eachWithVerbs, EVENT_DOCUMENTS } from './documents.js';
+import { isExpectedIfSilent } from './expected.js';
 import { inPeriod, jsonRow, jsonRows } from './fragments.js';
 import { acceptsReplies, RESPONSE_FIELDS } from './responses.js';
 import { tallyOf } from './tally.js';
@@ -41,6 +42,9 @@ const VIEWERS_RESPONSE =
 
 const VIEWER_FIELDS = `
   ${acceptsReplies('e')} as open, ${IS_FOR_VIEWER} as "inAudience",
+  e.expect_silent and (
+    select ${isExpectedIfSilent('e', 'viewer')} from members viewer
+    where viewer.id = $viewerId) as "expectedIfSilent",
   ${jsonRow(`select ${RESPONSE_FIELDS} ${VIEWERS_RESPONSE}`)} as "myResponse"`;
 
 const SELECT_UPCOMING = `

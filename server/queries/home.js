@@ -19,6 +19,13 @@ const cancelledBefore = meeting =>
       and e.starts_at < coalesce((${meeting} ->> 'startsAt')::timestamptz::date, 'infinity')
     order by e.starts_at limit ${CANCELLED_SHOWN}`);
 
+// Today's stays until it is closed, even after its end.
+const DESK_MEETING = `(
+  select id from events
+  where club_id = $club and type = 'regular_meeting' and status = 'scheduled'
+    and ends_at > date_trunc('day', $now)
+  order by ends_at limit 1)`;
+
 const home = (moreFields = '') => `
   with coming as materialized (select ${NEXT_MEETING} as meeting)
   select meeting as "nextMeeting", ${cancelledBefore('meeting')} as "cancelledMeetings",
@@ -27,7 +34,9 @@ const home = (moreFields = '') => `
   from coming, (${SELECT_LATEST_NOTICES}) notices`;
 
 const HOME = home();
-const SECRETARIAT_HOME = home(`, ${MAIL_HELD_SINCE} as "mailHeldSince"`);
+const SECRETARIAT_HOME = home(
+  `, ${MAIL_HELD_SINCE} as "mailHeldSince", ${DESK_MEETING} as "deskMeetingId"`,
+);
 
 /** Everything on Home, in one statement. `year` is the fiscal year's period. */
 export const findHome = (db, member, year, now) =>

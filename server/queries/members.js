@@ -11,6 +11,7 @@ export const languageOf = (member, club) =>
 
 const ROSTER_FIELDS = `
   m.id, m.name, m.kana, m.role, m.duties, m.exempt_from_attendance as "exemptFromAttendance",
+  m.usually_absent as "usuallyAbsent",
   ${jsonRows(`
     select kind, from_date as "from", to_date as "to", end_unknown as "endUnknown"
     from memberships where member_id = m.id order by from_date`)} as periods`;
@@ -39,10 +40,10 @@ const selectVisible = ({ isDemo }, reader) => `
 
 const seenBy =
   keepsRoster =>
-  ({ periods, duties, ...member }) => ({
+  ({ periods, duties, usuallyAbsent, ...member }) => ({
     ...member,
     ...standingOf(periods),
-    ...(keepsRoster && { periods, duties }),
+    ...(keepsRoster && { periods, duties, usuallyAbsent }),
   });
 
 /** The roster as this member may see it, with the seats and offices of a `clubYear`. */
@@ -82,7 +83,7 @@ export const upsertMembers = (db, members) =>
     `with given as (
        select * from json_to_recordset($members) as given (id uuid, name text, kana text,
          "sortKey" text, phone text, email text, role text, duties text[],
-         active boolean, "exemptFromAttendance" boolean, periods json)
+         active boolean, "exemptFromAttendance" boolean, "usuallyAbsent" boolean, periods json)
      ), periods as (
        select given.id, period.* from given, json_to_recordset(given.periods)
          as period (kind text, "from" date, "to" date, "endUnknown" boolean)
@@ -98,15 +99,16 @@ export const upsertMembers = (db, members) =>
        where old.club_id = $club
      )
      insert into members as old (id, club_id, name, kana, sort_key, phone, email,
-       role, duties, active, exempt_from_attendance)
+       role, duties, active, exempt_from_attendance, usually_absent)
      select id, $club, name, kana, "sortKey", phone, email,
-       role, duties, active, "exemptFromAttendance"
+       role, duties, active, "exemptFromAttendance", "usuallyAbsent"
      from given
      on conflict (id) do update set
        name = excluded.name, kana = excluded.kana, sort_key = excluded.sort_key,
        phone = excluded.phone, email = excluded.email, role = excluded.role,
        duties = excluded.duties, active = excluded.active,
-       exempt_from_attendance = excluded.exempt_from_attendance
+       exempt_from_attendance = excluded.exempt_from_attendance,
+       usually_absent = excluded.usually_absent
      where old.club_id = $club`,
     {
       members: JSON.stringify(

@@ -5,6 +5,7 @@ import {
   hearsOfPoll,
   whySpared,
 } from './audience.js';
+import { isExpectedIfSilent } from './expected.js';
 import { jsonRows } from './fragments.js';
 import { senderNameOf } from './names.js';
 import { acceptsAnswers } from './polls.js';
@@ -56,6 +57,7 @@ const ofEvent = {
   isShown: hearsOfEvent('e', 'm'),
   subject: cut => `
     select ${eventFacts('e')}, ${cut('e.agenda')} as text, r.answer,
+      ${isExpectedIfSilent('e', 'm')} as "expectedIfSilent",
       g.later_events as "laterEvents", ${jsonRows(SELECT_EARLIER)} as earlier`,
 };
 

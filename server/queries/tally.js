@@ -1,20 +1,25 @@
 import { may } from '../rights.js';
 import { inEventAudience, whySpared } from './audience.js';
 import { contactFor } from './contacts.js';
+import { assumptionAbout, isExpected } from './expected.js';
 import { isWithheld } from './invited.js';
+import { mealsOf } from './meals.js';
 import { nameOf } from './names.js';
 import { whyUnreached } from './reach.js';
 
 /** These columns of the seats that meet a condition, as a JSON list. */
 const listOf = (columns, condition) => `coalesce(array_to_json(
-  array_agg((select entry from (select "memberId", name, ${columns}) entry))
+  array_agg((select entry from (select "memberId", name, kana, ${columns}) entry))
     filter (where ${condition})), '[]')`;
 
 /** A text for a reader who has the verb, and null for any other. */
 const onlyWith = (reader, verb, text) =>
   may(reader, verb) ? text : 'null::text';
 
-const REPLY = 'via, comment, guests, "answeredAt", active';
+const REPLY = 'via, comment, guests, "answeredAt", late, "enteredBy", active';
+
+const HEAD_COUNT =
+  'count(*) filter (where expected) + coalesce(sum(guests), 0)';
 
 /**
  * The audience of an event by answer, in one pass over it. "No reply" is
@@ -25,14 +30,22 @@ export const tallyOf = (event, reader) => `(
   select json_build_object(
     'attending', ${listOf(REPLY, `answer = 'attend'`)},
     'absent', ${listOf(REPLY, `answer = 'absent'`)},
-    'noReply', ${listOf('via, comment, phone, spared, active', 'answer is null')},
+    'noReply', ${listOf('via, comment, phone, spared, assumption, active', 'answer is null')},
     'unreached', ${listOf('phone, reason', 'reason is not null')},
     'guests', coalesce(sum(guests), 0),
-    'headCount', count(*) filter (where answer = 'attend') + coalesce(sum(guests), 0),
+    'assumed', count(*) filter (where expected and answer is null),
+    'headCount', ${HEAD_COUNT},
+    'meals', ${mealsOf(event, HEAD_COUNT)},
     'nextReminderAt', (
       select min(run_at) from reminder_jobs where event_id = ${event}.id and state = 'queued'))
   from (
-    select m.id as "memberId", ${nameOf('m')} as name, m.active, r.answer, r.via, r.guests,
+    select m.id as "memberId", ${nameOf('m')} as name, m.kana, m.active,
+      r.answer, r.via, r.guests, r.late, ${isExpected(event, 'm', 'r')} as expected,
+      case when r.answer is null
+        then ${onlyWith(reader, 'members.manage', assumptionAbout(event, 'm'))} end as assumption,
+      case when r.entered_by is not null then (
+        select json_build_object('id', clerk.id, 'name', ${nameOf('clerk')})
+        from members clerk where clerk.id = r.entered_by) end as "enteredBy",
       case when m.active then ${contactFor(reader, 'm', 'phone')} end as phone,
       ${onlyWith(reader, 'comments.read', 'r.comment')} as comment,
       r.answered_at as "answeredAt",

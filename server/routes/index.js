@@ -14,6 +14,7 @@ import invitations from './invitations.js';
 import leaves from './leaves.js';
 import makeups from './makeups.js';
 import me from './me.js';
+import meals from './meals.js';
 import members from './members.js';
 import memberships from './memberships.js';
 import messages from './messages.js';
@@ -49,6 +50,7 @@ export const routes = [
   invitations,
   leaves,
   makeups,
+  meals,
   members,
   memberships,
   messages,

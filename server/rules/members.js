@@ -17,6 +17,7 @@ export const newMember = (facts, today) =>
       role: 'member',
       duties: [],
       exemptFromAttendance: false,
+      usuallyAbsent: false,
       ...facts,
     },
     firstPeriods(facts, today),

@@ -1,38 +1,59 @@
+import { describeOrder } from '../../common/mealWords.js';
+
 const COLUMNS = ['name', 'answer', 'guests', 'comment', 'arrived'];
-const GROUPS = ['attending', 'absent', 'noReply'];
+
+const isAssumed = ({ assumption }) => assumption === 'expected';
+
+function answerOf(t, group, entry) {
+  if (isAssumed(entry)) return t('meals.sheet.assumed');
+  if (entry.spared === 'notInvited') return t('tally.withheld.notInvited');
+  const answer = t(`tally.${group}`);
+  return entry.late ? t('tally.lateAnswer', { answer }) : answer;
+}
+
+/** A figure that the event makes no use of is left out. */
+function totalsOf({ t, format }, { expectSilent, tally }) {
+  const { headCount, meals } = tally;
+  const { visitors, extra, total, ordered, orderedAt } = meals;
+  return [
+    [t('tally.attending'), tally.attending.length],
+    expectSilent && [t('meals.sheet.assumed'), tally.assumed],
+    [t('spreadsheets.replyHeadings.guests'), tally.guests],
+    [t('spreadsheets.headCount'), headCount],
+    visitors > 0 && [t('meals.sheet.visitors'), visitors],
+    extra > 0 && [t('meals.extra'), extra],
+    (total > headCount || orderedAt) && [t('meals.title'), total],
+    orderedAt && [t('meals.ordered'), ordered],
+    orderedAt && [
+      t('meals.orderedAt', { time: format.dayTime(orderedAt) }),
+      describeOrder(t, meals),
+    ],
+  ].filter(Boolean);
+}
 
 /** An event's replies for the door: who is coming first, and a column to tick. */
-export function replySheet(
-  { t, format },
-  { title, startsAt, tally, can },
-  tellApart,
-) {
+export function replySheet(words, event, tellApart) {
+  const { t, format } = words;
+  const { title, startsAt, tally, can } = event;
   const columns = COLUMNS.filter(
     column => column !== 'comment' || can.includes('comments.read'),
   );
-  const rowsOf = group => {
-    const answer = t(`tally.${group}`);
-    return tellApart(tally[group]).map(({ name, guests, comment, spared }) => {
-      const cells = {
-        name,
-        answer:
-          spared === 'notInvited' ? t('tally.withheld.notInvited') : answer,
-        guests,
-        comment,
-      };
+  const rowsOf = (group, wanted = () => true) =>
+    tellApart(tally[group].filter(wanted)).map(entry => {
+      const cells = { ...entry, answer: answerOf(t, group, entry) };
       return columns.map(column => cells[column] || null);
     });
-  };
   return {
     name: t('spreadsheets.replies'),
     title: `${format.fullDay(startsAt)} ${title}`,
     rows: [
       columns.map(column => t(`spreadsheets.replyHeadings.${column}`)),
-      ...GROUPS.flatMap(rowsOf),
+      ...rowsOf('attending'),
+      ...rowsOf('noReply', isAssumed),
+      ...rowsOf('absent'),
+      ...rowsOf('noReply', entry => !isAssumed(entry)),
       [],
-      [t('tally.attending'), tally.attending.length],
-      [t('spreadsheets.replyHeadings.guests'), tally.guests],
-      [t('spreadsheets.headCount'), tally.headCount],
+      ...totalsOf(words, event),
     ],
   };
 }

@@ -34,6 +34,14 @@ function changeNotes(event, words) {
   );
 }
 
+const ASKS_FOR_REPLY = ['invitation', 'reminder'];
+
+function leadOf(kind, answer, isAssumed) {
+  // They replied early, or have a new address.
+  if (kind === 'invitation' && answer) return 'answered';
+  return isAssumed && ASKS_FOR_REPLY.includes(kind) ? `assumed.${kind}` : kind;
+}
+
 function ofEvent({ kind, eventId, subject: event }, words) {
   const { t } = words;
   const details = detailsOf(event, words);
@@ -46,11 +54,10 @@ function ofEvent({ kind, eventId, subject: event }, words) {
     (['change', 'restoration'].includes(kind) ||
       (event.open && event.answer)) &&
     t(`events.state.${event.answer ?? 'none'}`);
-  // They replied early, or have a new address.
-  const lead =
-    kind === 'invitation' && event.answer
-      ? t('delivery.lead.answered')
-      : t(`delivery.lead.${kind}`);
+  const isAssumed =
+    event.expectedIfSilent && !event.answer && kind !== 'cancellation';
+  const lead = t(`delivery.lead.${leadOf(kind, event.answer, isAssumed)}`);
+  const expected = isAssumed && t('events.expected');
   const laterToo =
     event.laterEvents > 0 &&
     t(`delivery.laterToo.${kind}`, { count: event.laterEvents });
@@ -60,10 +67,11 @@ function ofEvent({ kind, eventId, subject: event }, words) {
     summary: present([
       present([noted('when'), place && noted('place')]).join(' · '),
       laterToo,
+      expected,
       answer && t('delivery.yourAnswer', { answer }),
       deadline && t('events.replyBy', { time: noted('deadline') }),
     ]),
-    lead: present([lead, laterToo]),
+    lead: present([lead, laterToo, expected]),
     facts: labelled(t, { when, place, deadline, answer }, notes),
     text: kind === 'cancellation' ? null : event.text,
     path: eventId ? `events/${eventId}` : '',

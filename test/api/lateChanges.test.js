@@ -24,6 +24,12 @@ test('a call after the deadline reaches the head count, the door and the member'
   await note({ answer: 'attend', guests: 2 });
 
   expect((await secretary.get(path)).tally).toMatchObject({
+    attending: [
+      {
+        late: true,
+        enteredBy: { id: secretary.id, name: secretary.name },
+      },
+    ],
     headCount: 3,
   });
   expect((await secretary.get(doorOf(meeting))).people[0]).toMatchObject({

@@ -6,6 +6,7 @@ import event from './event.js';
 import frame from './frame.js';
 import leave from './leave.js';
 import makeup from './makeup.js';
+import meals from './meals.js';
 import member from './member.js';
 import notice from './notice.js';
 import office from './office.js';
@@ -34,6 +35,7 @@ const nouns = {
   event,
   leave,
   makeup,
+  meals,
   member,
   notice,
   office,

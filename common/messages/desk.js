@@ -1,0 +1,28 @@
+export default {
+  en: {
+    today: 'Today’s meeting',
+    ownAnswer: 'Your own answer',
+    someoneRang: 'Someone rang',
+    search: 'Name or reading',
+    hint: 'Tap a name for guests or a comment.',
+    lateBy: 'Late change, %{time}, by %{who}',
+    notedBy: 'Noted %{time}, by %{who}',
+    you: 'you',
+    other: '%{name}',
+    everyone: { one: '1 member', other: 'All %{count} members' },
+    counts: '%{attending} attending · %{absent} absent · %{noReply} no reply',
+  },
+  ja: {
+    today: '本日の例会',
+    ownAnswer: 'ご自身の出欠',
+    someoneRang: '電話での出欠連絡',
+    search: '氏名・ふりがな',
+    hint: 'ゲストやコメントは、氏名を押して入力します。',
+    lateBy: '締切後の変更 %{time} %{who}が入力',
+    notedBy: '%{time} %{who}が入力',
+    you: '自分',
+    other: '%{name}さん',
+    everyone: { one: '対象者1名の一覧', other: '全%{count}名の一覧' },
+    counts: '出席%{attending}名・欠席%{absent}名・未回答%{noReply}名',
+  },
+};

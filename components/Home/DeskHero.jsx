@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { useWords } from '../../hooks/words.js';
+import { MealCount, MealsButton } from '../Meals/index.js';
+import MeetingHero from './MeetingHero.jsx';
+
+function DeskHero({ event }) {
+  const { t } = useWords();
+  return (
+    <MeetingHero
+      event={event}
+      eyebrow={t(event.isToday ? 'desk.today' : 'home.nextMeeting')}
+    >
+      <View className="my-1 border-t border-slate pt-2">
+        <MealCount onDark event={event} />
+      </View>
+      <MealsButton look="onDark" event={event} />
+    </MeetingHero>
+  );
+}
+
+export default DeskHero;
