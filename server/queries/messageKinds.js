@@ -96,8 +96,9 @@ export const KINDS = {
   restoration: ofComingEvent,
   cancellation: {
     ...ofEvent,
-    // A deleted event's committee may be gone too.
-    isShown: `g.event_id is null or ${ofEvent.isShown}`,
+    // A deleted event's committee may be gone too. Someone who leaves the audience
+    // before this has gone still needs it, since no withdrawal follows.
+    isShown: `g.event_id is null or g.due_at is not null or ${ofEvent.isShown}`,
     stands: `e.status = 'cancelled' and e.ends_at > $now`,
     isNews: 'true',
   },

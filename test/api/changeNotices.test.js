@@ -1,5 +1,7 @@
+import { addCommittee } from '../support/committees.js';
 import { expect, test } from '../support/fixtures.js';
 import { inboxOf } from '../support/inbox.js';
+import { nextHeadlines } from '../support/invitations.js';
 import { nextMail } from '../support/mail.js';
 
 const asOneLine = part => part.replace(/(<[^>]+>|\s)+/g, ' ');
@@ -59,4 +61,24 @@ test('someone who hears only by catch-up misses no change when one replaces anot
   expect((await inboxOf(secretary))[0].body).toContain(
     '12:30–14:00 (was Tue 13 Apr, 12:30–13:30) · Annex (was Harbour Hotel)',
   );
+});
+
+test('a cancellation that is held still reaches someone who loses their seat meanwhile', async ({
+  server,
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const { id: committeeId } = await addCommittee(club, 'Youth', [aiko]);
+  const { id } = await club.addMeeting({ type: 'committee', committeeId });
+  await nextMail(server);
+  server.mailbox.refuse('data', '550 5.4.5 Quota exceeded');
+  await club.secretary.post(`/events/${id}/cancel`);
+  await server.runJobs();
+  await club.secretary.patch(`/committees/${committeeId}`, { members: [] });
+
+  server.mailbox.accept();
+  server.clock.advance({ minutes: 15 });
+  expect(await nextHeadlines(server)).toEqual([
+    'aiko: Cancelled – April lunch',
+  ]);
 });

@@ -25,7 +25,7 @@ const STANDS = {
     isComing(model, event) && hearsOf(model, event, person),
   restoration: (...about) => STANDS.change(...about),
   cancellation: (model, event, person) =>
-    event.ended && isAhead(model, event) && hearsOf(model, event, person),
+    event.ended && isAhead(model, event) && person.active,
   withdrawal: (model, occasion, person) =>
     person.active &&
     isAhead(model, occasion) &&
@@ -66,7 +66,10 @@ export const writeOff = (model, test) =>
  */
 export function tell(model, kind, events) {
   for (const person of model.people) {
-    const theirs = events.filter(event => STANDS[kind](model, event, person));
+    const theirs = events.filter(
+      event =>
+        hearsOf(model, event, person) && STANDS[kind](model, event, person),
+    );
     const among = those =>
       theirs.filter(
         event => event[those].has(person) || event.answers.has(person),
