@@ -1,0 +1,37 @@
+import { onDay, sheetOf } from '../support/attendance.js';
+import { expect, test } from '../support/fixtures.js';
+
+const NAMES = Array.from({ length: 59 }, (_, i) => `Member ${i + 10}`);
+
+/** The members whose rows this key reaches, in order, until it leaves the list. */
+async function walk(page, key) {
+  const reached = [];
+  for (;;) {
+    const focused = await page.evaluate(
+      () =>
+        document.activeElement.ariaLabel ?? document.activeElement.innerText,
+    );
+    const [name, another] = focused.match(/Member \d+/g) ?? [];
+    if (name && !another && name !== reached.at(-1)) reached.push(name);
+    const hasLeft = reached.length > 0 && (!name || another);
+    if (hasLeft || reached.length === NAMES.length) return reached;
+    await page.keyboard.press(key);
+  }
+}
+
+test('Tab goes through every row of a long list in order, and back', async ({
+  club,
+  open,
+}) => {
+  for (const name of NAMES)
+    await club.secretary.post('/members', { name, joinedOn: '2015-07-01' });
+  const meeting = await club.addMeeting(onDay('2027-03-30'));
+
+  for (const path of [sheetOf(meeting).slice(1), 'members']) {
+    const page = await open(club.secretary, path);
+    await page.getByText(NAMES[0]).waitFor();
+    await page.getByRole('searchbox').focus();
+    expect(await walk(page, 'Tab')).toEqual(NAMES);
+    expect(await walk(page, 'Shift+Tab')).toEqual(NAMES.toReversed());
+  }
+});
