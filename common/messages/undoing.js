@@ -13,7 +13,7 @@ export default {
         other: 'Restore %{count} meetings?',
       },
       action: { one: 'Restore', other: 'Restore %{count} meetings' },
-      stands: 'Replies stand, and reminders that are still to come will go.',
+      stands: 'Replies are kept, and coming reminders are sent as planned.',
       invitesAt: {
         one: 'The invitation goes on %{time}.',
         other: '%{count} invitations go as planned, the first on %{time}.',

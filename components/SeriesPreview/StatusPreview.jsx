@@ -17,7 +17,9 @@ function StatusPreview({ shown, question, lines, action, look }) {
       shown={shown}
       messages={messages}
     >
-      <Text>{[...describeRun(words, shown.preview), ...lines].join('\n')}</Text>
+      {[...describeRun(words, shown.preview), ...new Set(lines)].map(line => (
+        <Text key={line}>{line}</Text>
+      ))}
       <FirstFew items={meetings}>
         {meeting => <MeetingEntry key={meeting.id} meeting={meeting} />}
       </FirstFew>

@@ -136,7 +136,10 @@ export const listDoubles = (db, { title, type, committeeId, seriesId }, days) =>
     { title, type, committeeId, seriesId, days },
   );
 
-/** Writes whole events, new or changed, in one statement. */
+/**
+ * Writes whole events, new or changed, in one statement. A reopened one counts as
+ * reopened now, so that only a move into the future sets its ticks aside.
+ */
 export const upsertEvents = (db, events, now) =>
   db.run(
     `insert into events as old (id, club_id, series_id, type, committee_id, title, place,
@@ -159,6 +162,7 @@ export const upsertEvents = (db, events, now) =>
        expect_silent = excluded.expect_silent,
        counts_for_attendance = excluded.counts_for_attendance,
        reminder_offsets_hours = excluded.reminder_offsets_hours,
+       reopened_at = case when old.starts_at <= old.reopened_at then $now else old.reopened_at end,
        revision = old.revision + 1, updated_at = $now
      where old.club_id = $club`,
     { events: JSON.stringify(events), now },

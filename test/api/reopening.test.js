@@ -84,6 +84,9 @@ test('a held meeting moves into the future only once reopened, and nobody is pre
   );
 
   await secretary.post(`${path}/reopen`);
+  server.clock.advance({ days: 2 });
+  await secretary.patch(path, onDay('2027-04-06'));
+  expect((await resultsOn(club, meeting)).Aiko).toBe('present');
   await secretary.patch(path, onDay('2028-03-30'));
   expect((await resultsOn(club, meeting)).Aiko).toBe('absent');
   await secretary.patch(path, onDay('2027-03-30'));

@@ -95,6 +95,21 @@ test('a double keeps its credit until it is settled, and a pending one gains non
   expect([await rateOf(aiko), await doublesIn(club)]).toEqual([50, []]);
 });
 
+test('a merge that brings one visit together twice puts it on To do', async ({
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const twin = await club.addMember('Aiko Mori');
+  const visit = await makeUp(club, twin, '2027-04-01');
+  const { id } = await makeUp(club, aiko, '2027-04-01');
+  await club.secretary.post(`/members/${aiko.id}/merge`, {
+    duplicateId: twin.id,
+  });
+  expect(await doublesIn(club)).toMatchObject([
+    { id, memberId: aiko.id, original: { id: visit.id } },
+  ]);
+});
+
 test('the preview says when a visit adds nothing, though the nearest takes the credit', async ({
   club,
 }) => {
