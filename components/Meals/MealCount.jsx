@@ -22,14 +22,20 @@ function MealCount({ event: { tally, expectSilent }, onDark }) {
         </Text>
         {` ${t('meals.unit', { count: total })}`}
       </Text>
-      <Text color={detail}>
+      <Text
+        size="caption"
+        color={detail}
+        className="web:[word-break:auto-phrase]"
+      >
         {Object.entries(parts)
           .filter(([part, count]) => count > 0 || part === 'members')
           .map(([part, count]) => t(`meals.parts.${part}`, { count }))
           .join(t('forms.separator'))}
       </Text>
       {expectSilent && (
-        <Text color={detail}>{t('meals.assumed', { count: assumed })}</Text>
+        <Text size="caption" color={detail}>
+          {t('meals.assumed', { count: assumed })}
+        </Text>
       )}
       <Text bold color={orderedAt && ordered !== total ? warning : figure}>
         {describeOrder(t, meals)}
