@@ -4,9 +4,10 @@ import { handOver, previewHandover } from '../api/handover.js';
 import { signOut } from '../services/signOut.js';
 import { useClub, useMe } from './account.js';
 import { useConfirm } from './dialog.js';
+import { useTapsWarning } from './doorTaps.js';
 import { useWords } from './words.js';
 
-function describe(t, { predecessor, successor }) {
+function describe(t, { predecessor, successor }, warning) {
   const will = (what, who) => t(`handover.will.${what}`, who);
   const stay = predecessor.email ? 'stay' : 'stayUnreached';
   return [
@@ -16,6 +17,7 @@ function describe(t, { predecessor, successor }) {
     will(predecessor.active ? stay : 'leave', predecessor),
     will('signOut', predecessor),
     will('keepApart', predecessor),
+    warning,
   ]
     .filter(Boolean)
     .join('\n\n');
@@ -27,18 +29,20 @@ export function useHandOver(id) {
   const confirm = useConfirm();
   const club = useClub();
   const me = useMe();
+  const tapsWarning = useTapsWarning();
 
   return useMutation({
     async mutationFn(terms) {
       const preview = await previewHandover(id, terms);
+      const signsOut = [id, terms.successorId].includes(me.id);
       const agreed = await confirm({
         title: t('handover.question', preview.successor),
-        message: describe(t, preview),
+        message: describe(t, preview, signsOut && tapsWarning),
         action: t('handover.action'),
       });
       if (!agreed) throw backedOut();
       await handOver(id, terms);
-      if ([id, terms.successorId].includes(me.id)) await signOut(club);
+      if (signsOut) await signOut(club);
     },
     meta: { done: 'handover.done' },
   });

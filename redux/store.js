@@ -11,6 +11,7 @@ import {
 } from 'redux-persist';
 import { RELEASE } from '../common/release.js';
 import { clubsSlice } from './clubsSlice.js';
+import { doorSlice } from './doorSlice.js';
 import { mailLinkSlice } from './mailLinkSlice.js';
 import {
   dropOtherReleases,
@@ -56,6 +57,7 @@ export const store = configureStore({
     settings,
     combineSlices(
       clubsSlice,
+      doorSlice,
       mailLinkSlice,
       openedMessageSlice,
       preferencesSlice,

@@ -1,4 +1,5 @@
 import {
+  Banner,
   Brand,
   Button,
   Panel,
@@ -6,6 +7,7 @@ import {
   Text,
 } from '../components/global/index.js';
 import { useClub, useMe } from '../hooks/account.js';
+import { useTapsWarning } from '../hooks/doorTaps.js';
 import { useMailLink } from '../hooks/mailLink.js';
 import { useMember } from '../hooks/members.js';
 import { useWords } from '../hooks/words.js';
@@ -17,6 +19,7 @@ function OtherAccount() {
   const me = useMe();
   const { otherReaderId, changeAccount, keepAccount } = useMailLink();
   const { data: reader } = useMember(otherReaderId);
+  const tapsWarning = useTapsWarning();
 
   return (
     <Screen>
@@ -28,6 +31,7 @@ function OtherAccount() {
             : t('signIn.other.sentToAnother')}
         </Text>
         <Text>{t('signIn.other.warning', me)}</Text>
+        {tapsWarning && <Banner icon="warning-outline" text={tapsWarning} />}
         <Button
           icon="log-in-outline"
           label={t('signIn.other.change')}

@@ -11,6 +11,7 @@ export { default as DocumentDetail } from './DocumentDetail.jsx';
 export { default as DocumentEditor } from './DocumentEditor.jsx';
 export { default as DocumentUpload } from './DocumentUpload.jsx';
 export { default as Documents } from './Documents.jsx';
+export { default as Door } from './Door.jsx';
 export { default as Duties } from './Duties.jsx';
 export { default as EventDetail } from './EventDetail.jsx';
 export { default as EventEditor } from './EventEditor.jsx';

@@ -6,6 +6,7 @@ import {
 import { store } from '../redux/store.js';
 import { isOutOfStep, readClock } from '../utils/clubClock.js';
 import { watchAnswers } from '../api/client.js';
+import { dropRows } from './doorRows.js';
 import { forgetClub } from './forgetClub.js';
 import { editPreferences, getAccount } from '../api/me.js';
 import { refreshReads, renewReads } from './queryClients.js';
@@ -23,6 +24,8 @@ async function refreshAccount(code) {
   store.dispatch(accountUpdated({ ...account, code, clock: readClock(now) }));
   if (rightsOf(before.member) !== rightsOf(account.member)) renewReads(code);
   else if (before.stamp !== account.stamp) refreshReads(code);
+  if (!account.member.can.includes('door.keep'))
+    await dropRows(row => row.door && row.clubCode === code);
 }
 
 function refreshIfChanged(code, { 'account-stamp': stamp, date }) {

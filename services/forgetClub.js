@@ -1,6 +1,7 @@
 import { platform } from '../platform/current.js';
 import { signedOut } from '../redux/clubsSlice.js';
 import { persistor, store } from '../redux/store.js';
+import { dropRows } from './doorRows.js';
 import { dropReads } from './queryClients.js';
 import { removeToken } from '../api/tokens.js';
 
@@ -11,6 +12,7 @@ export async function forgetClub(clubCode) {
   await Promise.all([
     removeToken(clubCode),
     persistor.flush(),
+    dropRows(row => row.clubCode === clubCode),
     platform.notifications.dismissWhere(shown => shown.clubCode === clubCode),
     platform.files.forgetFiles(clubCode),
   ]);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { platform } from '../platform/current.js';
 import { restored } from '../redux/store.js';
-import { describeFailure } from '../utils/failures.js';
+import { describeFailure, isRefusal } from '../utils/failures.js';
 import { describeReply } from '../utils/replies.js';
 import { currentWords } from './feedback.js';
 import { replyByToken } from '../api/messages.js';
@@ -12,10 +12,6 @@ import { refreshReads } from './queryClients.js';
 const UNSENT = 'unsentReply.';
 
 const rowOf = ({ message }) => UNSENT + message.replyToken;
-
-// A status with no code of ours came from something in between, such as a proxy.
-const isRefusal = ({ status, code }) =>
-  [400, 404, 409].includes(status) && code !== 'unreachable';
 
 /** Resolves to `{saved}` or `{refusal}`, or to nothing without a definite answer. */
 const post = ({ message, answer, tappedAt }) =>

@@ -3,6 +3,8 @@ import { platform } from '../platform/current.js';
 import { persistor, SETTINGS_KEY } from '../redux/store.js';
 import { followAccounts } from './account.js';
 import { tagCrashReports } from './crashes.js';
+import { isDoorKey } from './doorRows.js';
+import { resumeTaps } from './doorTaps.js';
 import { catchUp, openMessage, showMessage } from './messages.js';
 import { watchNetwork } from '../api/network.js';
 import { adoptAccounts } from './otherTabs.js';
@@ -30,7 +32,8 @@ export function startServices() {
     onOpen: openMessage,
     onTurn: exchangeNews,
   });
-  page?.watchOtherTabs(SETTINGS_KEY, adoptAccounts);
+  page?.watchOtherTabs(key => key === SETTINGS_KEY, adoptAccounts);
+  page?.watchOtherTabs(isDoorKey, resumeTaps);
   onlineManager.subscribe(online => online && exchangeNews());
   focusManager.subscribe(inFront =>
     inFront ? exchangeNews() : persistor.flush(),
@@ -38,6 +41,7 @@ export function startServices() {
 
   return Promise.allSettled([
     watchNetwork(),
+    resumeTaps(),
     // A return from signing in puts the link back first.
     watchSignIns().then(enterLinkedClub),
   ]);

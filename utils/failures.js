@@ -18,5 +18,9 @@ export function describeFailure(
   );
 }
 
+// A status with no code of ours came from something in between, such as a proxy.
+export const isRefusal = ({ status, code }) =>
+  [400, 403, 404, 409].includes(status) && code !== 'unreachable';
+
 /** Whether the server now denies what a read once returned. */
 export const isGone = query => [403, 404].includes(query.error?.status);

@@ -1,8 +1,12 @@
+import door from './door.js';
 import report from './report.js';
 import sheet from './sheet.js';
+import visitors from './visitors.js';
 
 export default {
   en: {
+    door: door.en,
+    visitors: visitors.en,
     sheet: sheet.en,
     report: report.en,
     yours: 'Your attendance',
@@ -33,6 +37,8 @@ export default {
     },
   },
   ja: {
+    door: door.ja,
+    visitors: visitors.ja,
     sheet: sheet.ja,
     report: report.ja,
     yours: 'あなたの出席状況',

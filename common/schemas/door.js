@@ -1,12 +1,18 @@
-import { flag, id, record, REQUIRED, text } from './fields.js';
+import { flag, id, list, record, REQUIRED, text } from './fields.js';
 import { tokenReplySchema } from './responses.js';
 
-/** A device may name its tap with a `tapId`, and later say that another `undoes` it. */
+export const MOST_REPLACED = 50;
+
+/**
+ * A device may give its tap a `tapId`, and name its earlier ones that this `replaces`.
+ * One that `takesBack` changes nothing unless one of those stands.
+ */
 export const tapSchema = record({
   arrived: flag().required(REQUIRED),
   tappedMsAgo: tokenReplySchema.fields.tappedMsAgo,
   tapId: id(),
-  undoes: id(),
+  replaces: list(id().required(REQUIRED), { max: MOST_REPLACED }),
+  takesBack: flag(),
 });
 
 export const visitorSchema = record({

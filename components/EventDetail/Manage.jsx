@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import { allows } from '../../utils/rights.js';
+import { DoorButton } from '../Door/index.js';
 import { Button } from '../global/index.js';
 import UndoButton from './UndoButton.jsx';
 
@@ -15,8 +16,16 @@ function Manage({ event }) {
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
+      {allows(event, 'door.keep') && (
+        <DoorButton
+          eventId={id}
+          look={status === 'held' ? 'outline' : 'solid'}
+          className="w-full"
+        />
+      )}
       {allows(event, 'attendance.record') && (
         <Button
+          look={status === 'held' ? 'solid' : 'outline'}
           label={t(
             status === 'held'
               ? 'events.seeAttendance'

@@ -1,4 +1,5 @@
 import { useClub, useSignOut } from '../../hooks/account.js';
+import { useTapsWarning } from '../../hooks/doorTaps.js';
 import { useWords } from '../../hooks/words.js';
 import { chooseAnotherClub } from '../../services/clubSwitch.js';
 import { ConfirmButton, Icon, Row } from '../global/index.js';
@@ -8,6 +9,7 @@ function Account() {
   const { t } = useWords();
   const club = useClub();
   const signOut = useSignOut();
+  const warning = useTapsWarning();
   if (club.isDemo) return <YourClubs />;
 
   return (
@@ -23,7 +25,9 @@ function Account() {
         icon="log-out-outline"
         label={t('myPage.signOut')}
         question={t('myPage.signOutQuestion', { club: club.name })}
-        message={t('myPage.signOutMessage')}
+        message={[warning, t('myPage.signOutMessage')]
+          .filter(Boolean)
+          .join('\n\n')}
         onConfirm={signOut}
       />
     </>

@@ -11,7 +11,7 @@ import { useWords } from '../../hooks/words.js';
 import Banner from './Banner.jsx';
 
 /** Keeps a screen clear of the device's bars and keyboard, and says when it is offline. */
-function Frame({ query, footer, children }) {
+function Frame({ query, footer, tellsOffline = true, children }) {
   const { t } = useWords();
   const online = useOnline();
   const insets = useSafeAreaInsets();
@@ -35,7 +35,7 @@ function Frame({ query, footer, children }) {
         keyboardVerticalOffset={headerHeight}
         className="flex-1"
       >
-        {(!online || unreachable) && (
+        {tellsOffline && (!online || unreachable) && (
           <View className="w-full max-w-column self-center px-3 pt-2">
             <Banner icon="cloud-offline-outline" text={t('general.offline')} />
           </View>

@@ -24,6 +24,12 @@ export default [
     verb: 'makeups.review',
   },
   {
+    name: 'Door',
+    path: 'events/:id/door',
+    title: 'attendance.door.title',
+    verb: 'door.keep',
+  },
+  {
     name: 'Sheet',
     path: 'events/:id/attendance',
     screen: 'AttendanceSheet',

@@ -14,9 +14,12 @@ export function declareLanguage(language) {
 export const resetAddress = () =>
   window.history.replaceState(null, '', `${APP_PATH}/`);
 
-/** Calls back when another tab may have changed what is stored under `key`. */
-export function watchOtherTabs(key, onChange) {
-  window.addEventListener('storage', event => event.key === key && onChange());
+/** Calls back when another tab may have changed what is stored under a watched key. */
+export function watchOtherTabs(isWatched, onChange) {
+  window.addEventListener(
+    'storage',
+    ({ key }) => key && isWatched(key) && onChange(),
+  );
   // A page that Back brings out of the browser's cache has heard nothing meanwhile.
   window.addEventListener('pageshow', event => event.persisted && onChange());
 }

@@ -5,10 +5,9 @@ import { writeHistory } from '../queries/history.js';
 
 /**
  * Saves the actor's tap, `{eventId, memberId, arrived, via}`, and returns the arrival that
- * now stands. One that `undoes` a certain tap leaves any other alone. The event's lock
- * puts it wholly before a closing, or after it.
+ * now stands. The event's lock puts it wholly before a closing, or after it.
  */
-export async function saveTap(db, { tappedMsAgo = 0, undoes, ...tap }, now) {
+export async function saveTap(db, { tappedMsAgo = 0, ...tap }, now) {
   const { eventId, memberId } = tap;
   const { status } = await lockEvent(db, eventId);
   if (status === 'cancelled') throw new Refusal('eventCancelled');
@@ -21,10 +20,13 @@ export async function saveTap(db, { tappedMsAgo = 0, undoes, ...tap }, now) {
   );
   if (!listed) throw new Refusal('notOnSheet', { name });
   const isRepeat = tap.tapId && tap.tapId === tapId;
-  if (isRepeat || (undoes && undoes !== tapId)) return before;
+  // An age misses the time on the way, so it can put one device's taps out of order.
+  const isSequel = tap.replaces?.includes(tapId) ?? false;
+  if (isRepeat || (tap.takesBack && !isSequel)) return before;
 
   const after = await upsertArrival(db, {
     ...tap,
+    isSequel,
     tappedAt: new Date(now - tappedMsAgo),
     tappedBy: db.actor.member.id,
   });

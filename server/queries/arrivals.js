@@ -27,7 +27,7 @@ export const upsertArrival = (db, tap) =>
      values ($club, $eventId, $memberId, $arrived, $via, $tappedAt, $tappedBy, $tapId)
      on conflict (event_id, member_id) do update set
        arrived = $arrived, via = $via, tapped_at = $tappedAt, tapped_by = $tappedBy, tap_id = $tapId
-     where a.tapped_at <= $tappedAt
+     where a.tapped_at <= $tappedAt or $isSequel
      returning a.member_id as "memberId", ${arrivalFields('a')}`,
     { tapId: null, ...tap },
   );

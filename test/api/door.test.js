@@ -11,6 +11,7 @@ import {
 import { expect, test } from '../support/fixtures.js';
 import { storyOf } from '../support/history.js';
 import { waitingStatements, whileHolding } from '../support/holding.js';
+import { merge } from '../support/removal.js';
 
 const MINUTE = 60_000;
 
@@ -52,7 +53,8 @@ test('the later tap wins, and a tap taken back undoes nobody else’s', async ({
   const undo = more =>
     tap(club.secretary, meeting, aiko, { arrived: false, ...more });
   expect((await undo({ tappedMsAgo: 11 * MINUTE })).arrived).toBe(true);
-  expect((await undo({ undoes: randomUUID() })).arrived).toBe(true);
+  const slip = { replaces: [randomUUID()], takesBack: true };
+  expect((await undo(slip)).arrived).toBe(true);
   expect((await undo({ tappedMsAgo: 5 * MINUTE })).arrived).toBe(false);
   await tap(helper, meeting, aiko, { tappedMsAgo: 6 * MINUTE });
   expect(await whoArrived(club, meeting)).toEqual([]);
@@ -60,9 +62,26 @@ test('the later tap wins, and a tap taken back undoes nobody else’s', async ({
     /^Setsuko Jimu undid the arrival of Aiko/,
   );
 
-  const tapId = randomUUID();
+  const [tapId] = slip.replaces;
   expect((await tap(helper, meeting, aiko, { tapId })).arrived).toBe(true);
-  expect((await undo({ undoes: tapId })).arrived).toBe(false);
+  expect((await undo({ ...slip, tappedMsAgo: 2000 })).arrived).toBe(false);
+});
+
+test('an arrival follows a merge, and keeps its person from being deleted', async ({
+  server,
+  club,
+}) => {
+  const { helper, aiko, meeting } = await openDoor(server, club);
+  const double = await club.addMember('Aiko M');
+  await tap(helper, meeting, double);
+  await tap(helper, meeting, aiko, { arrived: false });
+  expect(
+    refusal(await club.secretary.tries.delete(`/members/${double.id}`)),
+  ).toEqual([409, 'memberHasRecord']);
+
+  await merge(club, aiko, double);
+  await club.secretary.delete(`/members/${helper.id}`);
+  expect(await whoArrived(club, meeting)).toEqual(['Aiko']);
 });
 
 test('a helper keeps the door on its day, for the events that they can see', async ({

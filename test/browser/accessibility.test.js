@@ -45,6 +45,15 @@ const cases = {
     steps: [[press('Reject'), 'The member will read this']],
   },
   MakeupEntry: { shows: 'Aiko' },
+  Door: {
+    of: 'event',
+    shows: 'Expected',
+    steps: [
+      [press('Aiko', 'checkbox'), '1 arrived'],
+      [press('Visitors'), 'Add a visitor'],
+      [press('Add a visitor'), 'Club (optional)'],
+    ],
+  },
   Sheet: {
     of: 'held',
     shows: 'Aiko',

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { APP_REDIRECT } from '../../common/addresses.js';
-import { addDouble, aVisit, hold, makeUp } from './attendance.js';
+import { addDouble, aVisit, hold, makeUp, onDay } from './attendance.js';
 import { addCommittee } from './committees.js';
 import { addDocument, addNotice } from './documents.js';
+import { tap, visitorsOf } from './door.js';
 import { turnOnFeed } from './feed.js';
 import { codeAfter } from './hostedLogin.js';
 import { inboxOf } from './inbox.js';
@@ -84,6 +85,22 @@ async function addHiddenThings(club, ben, meeting) {
   };
 }
 
+/** This morning's meeting, still open, which Ben and two visitors came to. */
+async function addDoor({ secretary, addMeeting }, ben) {
+  const todaysEvent = await addMeeting({
+    ...onDay('2027-04-05'),
+    startsAt: '2027-04-05T07:30',
+    endsAt: '2027-04-05T08:30',
+  });
+  await tap(secretary, todaysEvent, ben);
+  const addVisitor = name => secretary.post(visitorsOf(todaysEvent), { name });
+  return {
+    todaysEvent,
+    visitor: await addVisitor('Lena Voss'),
+    spareVisitor: await addVisitor('Omar Reed'),
+  };
+}
+
 const idsOf = things =>
   Object.fromEntries(
     Object.entries(things).map(([name, { id }]) => [name, id]),
@@ -128,6 +145,7 @@ export async function addFullClub(server, code = 'sakura') {
     eventToEdit: await club.addMeeting(),
     spareEvent: await club.addMeeting(),
     heldEvent: await hold(club, '2027-03-30', { present: [aiko] }),
+    ...(await addDoor(club, ben)),
     eventToRestore: await cancelled(),
     eventToDelete: await cancelled(),
     eventToReopen: await hold(club, '2027-03-23', { present: [aiko] }),

@@ -1,3 +1,4 @@
+import door from './door.js';
 import forMembers from './member.js';
 import forAnyone from './public.js';
 import removal from './removal.js';
@@ -19,6 +20,7 @@ export const routeCases = [
   ...casesOf('public', forAnyone),
   ...casesOf('member', forMembers),
   ...casesOf('secretariat', forSecretariat),
+  ...casesOf('secretariat', door),
   ...casesOf('secretariat', removal),
   ...casesOf('secretariat', waysBack),
 ];

@@ -1,0 +1,28 @@
+export default {
+  en: {
+    title: 'Visitors',
+    none: 'No visitors',
+    add: 'Add a visitor',
+    addAnyway: 'Add as another person',
+    edit: 'Edit visitor',
+    name: 'Name',
+    club: 'Club (optional)',
+    paid: 'Paid',
+    paidBy: 'Paid: %{name}',
+    remove: 'Remove %{name}',
+    removeQuestion: 'Remove %{name} from the visitors?',
+  },
+  ja: {
+    title: 'ビジター',
+    none: 'ビジターはいません',
+    add: 'ビジターを追加',
+    addAnyway: '別の方として追加',
+    edit: 'ビジターを編集',
+    name: '氏名',
+    club: '所属クラブ（任意）',
+    paid: '支払済',
+    paidBy: '支払済：%{name}さん',
+    remove: '%{name}さんを削除',
+    removeQuestion: '%{name}さんをビジターから削除しますか？',
+  },
+};

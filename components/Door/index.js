@@ -1,0 +1,4 @@
+export { default as DoorButton } from './DoorButton.jsx';
+export { default as DoorDuty } from './DoorDuty.jsx';
+export { default as OpenDoor } from './OpenDoor.jsx';
+export { default as RefusedTaps } from './RefusedTaps.jsx';

@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { arrivalOf, doorOf, tap, visitorsOf } from '../../door.js';
+import { oneOf } from '../commands.js';
+import { audienceOf, comingEvents } from '../model.js';
+import { SECOND } from '../time.js';
+
+export default {
+  tapAtDoor: {
+    weight: 2,
+    given: {
+      event: oneOf(comingEvents),
+      // Having replied, they already cannot be deleted.
+      person: oneOf((_, { event }) => [...event.answers.keys()]),
+      arrived: fc.boolean(),
+    },
+    says: ({ event, person, arrived }) =>
+      `${person.name} is tapped ${arrived ? 'in' : 'out'} at ${event.name}, and an older tap follows`,
+    async run(model, { secretary }, { event, person, arrived }) {
+      const { status } = await secretary.tries.put(arrivalOf(event, person), {
+        arrived,
+      });
+      const isListed = audienceOf(model, event).includes(person);
+      assert.equal(status, isListed ? 200 : 409);
+      if (!isListed) return;
+
+      const older = { arrived: !arrived, tappedMsAgo: 2 * SECOND };
+      await tap(secretary, event, person, older);
+      const { people } = await secretary.get(doorOf(event));
+      assert.equal(people.length, audienceOf(model, event).length);
+      assert.equal(
+        people.find(({ memberId }) => memberId === person.id).arrived,
+        arrived,
+      );
+    },
+  },
+
+  visitorByMistake: {
+    weight: 1,
+    given: { event: oneOf(comingEvents) },
+    says: ({ event }) =>
+      `A visitor to ${event.name} is added, pays and is removed`,
+    async run(model, { secretary }, { event }) {
+      const { id } = await secretary.post(visitorsOf(event), { name: 'Lena' });
+      const visitor = `${visitorsOf(event)}/${id}`;
+      assert((await secretary.patch(visitor, { paid: true })).paid);
+      await secretary.delete(visitor);
+      assert.deepEqual((await secretary.get(doorOf(event))).visitors, []);
+    },
+  },
+};
