@@ -22,7 +22,10 @@ const pickRoster = page =>
 // and `steps` to its dialogs and other states, each with the words that follow.
 // It is opened `by` the secretary, unless it names the member.
 const cases = {
-  Home: { shows: 'Latest notices' },
+  Home: {
+    shows: 'Someone rang',
+    steps: [[press('Order and extra meals'), 'Meals ordered']],
+  },
   Calendar: { shows: 'Next: ', steps: [[press('Next: '), 'April lunch']] },
   Notices: { shows: 'Unread' },
   Members: { shows: 'Youth' },

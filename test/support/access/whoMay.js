@@ -33,6 +33,7 @@ const FOR_ITS_CHAIRS = [
   'DELETE /events/:id',
   'POST /events/:id/delete/preview',
   'POST /events/:id/remind',
+  'PATCH /events/:id/meals',
   'GET /events/:id/export',
   'PATCH /polls/:id',
   'DELETE /polls/:id',

@@ -1,4 +1,5 @@
 import door from './door.js';
+import meals from './meals.js';
 import forMembers from './member.js';
 import forAnyone from './public.js';
 import removal from './removal.js';
@@ -21,6 +22,7 @@ export const routeCases = [
   ...casesOf('member', forMembers),
   ...casesOf('secretariat', forSecretariat),
   ...casesOf('secretariat', door),
+  ...casesOf('secretariat', meals),
   ...casesOf('secretariat', removal),
   ...casesOf('secretariat', waysBack),
 ];
