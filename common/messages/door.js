@@ -26,7 +26,12 @@ export default {
     notHere: 'Not here yet %{toCome}',
     updateNames: 'Update this list',
     everyoneHere: 'Nobody else is expected',
-    state: { expected: 'Expected', absent: 'Said absent', noReply: 'No reply' },
+    state: {
+      expected: 'Expected',
+      assumed: 'Assumed to attend',
+      absent: 'Said absent',
+      noReply: 'No reply',
+    },
     notSent: 'Not sent yet',
     undoQuestion: 'Undo the arrival of %{name}?',
     arrivedBy: {
@@ -89,7 +94,12 @@ export default {
     notHere: '未着 %{toCome}',
     updateNames: '一覧を更新',
     everyoneHere: '未着の出席予定者はいません',
-    state: { expected: '出席予定', absent: '欠席の連絡', noReply: '未回答' },
+    state: {
+      expected: '出席予定',
+      assumed: '出席見込み',
+      absent: '欠席の連絡',
+      noReply: '未回答',
+    },
     notSent: '未送信',
     undoQuestion: '%{name}さんの受付を取り消しますか？',
     arrivedBy: {

@@ -6,18 +6,20 @@ import { useWords } from '../../hooks/words.js';
 import { takeTap } from '../../services/doorTaps.js';
 import { Checkable, Icon, Text } from '../global/index.js';
 
+const COMING = { box: 'border-ink bg-white', name: 'ink', note: 'muted' };
 const AWAY = { box: 'border-dashed border-edge', name: 'ink', note: 'muted' };
 
 const looks = {
   arrived: { box: 'border-attend bg-attend', name: 'white', note: 'white' },
-  expected: { box: 'border-ink bg-white', name: 'ink', note: 'muted' },
+  expected: COMING,
+  assumed: COMING,
   absent: AWAY,
   noReply: AWAY,
 };
 
 function stateOf({ arrived, expected, answer }) {
   if (arrived) return 'arrived';
-  if (expected) return 'expected';
+  if (expected) return answer ? 'expected' : 'assumed';
   return answer ? 'absent' : 'noReply';
 }
 
