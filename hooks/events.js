@@ -5,7 +5,6 @@ import {
   cancelEvent,
   createEvent,
   createSeries,
-  editEvent,
   getEvent,
   getEvents,
   previewCancellation,
@@ -16,6 +15,7 @@ import { createOrEdit } from '../utils/forms.js';
 import { useHasPassed } from './clubTime.js';
 import { useCreateOnce } from './doubles.js';
 import { usePreviewed } from './previews.js';
+import { useEditMindingAnswers } from './questions.js';
 import { itemsOf, useRead } from './read.js';
 
 const TALLY_REFRESH_MS = 3000;
@@ -45,6 +45,7 @@ export const useLiveEvent = id =>
 
 export function useSaveEvent(event) {
   const createOnce = useCreateOnce();
+  const { editEvent, asked } = useEditMindingAnswers();
   const { write, shown } = usePreviewed(previewEdit, editEvent);
   const save = useMutation({
     mutationFn: createOrEdit(
@@ -54,7 +55,7 @@ export function useSaveEvent(event) {
     ),
     meta: { done: 'general.saved' },
   });
-  return { save, shown };
+  return { save, shown, asked };
 }
 
 export function useCreateSeries() {

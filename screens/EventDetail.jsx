@@ -1,6 +1,5 @@
 import { EventDocuments } from '../components/Documents/index.js';
 import {
-  Agenda,
   EventReply,
   LateChange,
   Manage,
@@ -21,7 +20,6 @@ function EventDetail({ route }) {
           {!allows(event, 'replies.enter') && <LateChange event={event} />}
           {allows(event, 'events.manage') && <Manage event={event} />}
           {allows(event, 'tallies.read') && <Tally event={event} />}
-          <Agenda text={event.agenda} />
           <EventDocuments event={event} />
           <HistoryLink screen="EventHistory" params={{ eventId: event.id }} />
           {allows(event, 'events.manage') && <WaysOut event={event} />}

@@ -12,6 +12,10 @@ import {
   Panel,
   SubmitButton,
 } from '../components/global/index.js';
+import {
+  AnswerEffects,
+  QuestionsField,
+} from '../components/QuestionEditor/index.js';
 import { EditPreview } from '../components/SeriesPreview/index.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useEvent, useSaveEvent } from '../hooks/events.js';
@@ -28,7 +32,7 @@ function EventEditor({ route, navigation }) {
   const today = useToday();
   const committeeId = useFirstAudience('events.manage');
   const query = useEvent(id);
-  const { save, shown } = useSaveEvent(query.data);
+  const { save, shown, asked } = useSaveEvent(query.data);
 
   return (
     <EditorScreen id={id} query={query} verb="events.manage">
@@ -50,6 +54,7 @@ function EventEditor({ route, navigation }) {
             <ReminderChoice />
             <SilenceChoice />
           </Panel>
+          <QuestionsField />
           {event?.seriesId && (
             <Panel padded>
               <ChoiceField
@@ -62,6 +67,7 @@ function EventEditor({ route, navigation }) {
           )}
           <SubmitButton />
           {shown && <EditPreview id={id} shown={shown} />}
+          {asked && <AnswerEffects asked={asked} />}
         </Form>
       )}
     </EditorScreen>

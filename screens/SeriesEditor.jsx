@@ -1,6 +1,7 @@
 import { seriesSchema } from '../common/schemas/series.js';
 import { EventBasics } from '../components/EventEditor/index.js';
 import { Form, Screen } from '../components/global/index.js';
+import { QuestionsField } from '../components/QuestionEditor/index.js';
 import {
   SeriesDates,
   SeriesNotices,
@@ -29,6 +30,7 @@ function SeriesEditor({ navigation }) {
         <EventBasics />
         <SeriesPattern />
         <SeriesNotices />
+        <QuestionsField />
         <SeriesDates />
       </Form>
     </Screen>

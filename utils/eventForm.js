@@ -1,5 +1,6 @@
 import { plannedInviteAt } from '../common/eventTimes.js';
 import { DEFAULT_REMINDERS } from '../common/schemas/events.js';
+import { questionList } from '../common/schemas/questions.js';
 import { DEFAULT_INVITE_DAYS } from '../common/schemas/series.js';
 import { fiscalYearOf, shiftDate, wallClockOf } from '../common/time.js';
 
@@ -9,6 +10,7 @@ const blankBasics = committeeId => ({
   title: '',
   place: '',
   agenda: '',
+  questions: [],
   countsForAttendance: !committeeId,
   expectSilent: false,
   reminderOffsetsHours: DEFAULT_REMINDERS,
@@ -45,6 +47,8 @@ export const eventToForm = event => ({
       event[name] ?? blank,
     ]),
   ),
+  // Without the places left, which change with every reply.
+  questions: questionList.cast(event.questions),
   startsAt: wallClockOf(event.startsAt),
   endsAt: wallClockOf(event.endsAt),
   deadlineAt: wallClockOf(event.deadlineAt),

@@ -1,9 +1,14 @@
 /** What a saved reply came to, in words. `topic` has a sentence for each answer. */
-export function describeReply(t, { answer, guestsCleared }, topic, values) {
-  const saved = t(`${topic}.${answer}`, values);
-  return guestsCleared
-    ? `${saved}\n${t('events.guestsCleared', { count: guestsCleared })}`
-    : saved;
+export function describeReply(t, saved, topic, values) {
+  const { answer, guestsCleared, placesLost = [], detailsMissing } = saved;
+  return [
+    t(`${topic}.${answer}`, values),
+    guestsCleared && t('events.guestsCleared', { count: guestsCleared }),
+    ...placesLost.map(label => t('questions.placeLost', { label })),
+    detailsMissing && t('questions.missingSaved'),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** Whether the member is counted on at an event without having replied. */

@@ -24,6 +24,7 @@ export function detailWording({ t, format }, committees) {
     place: event => event.place,
     title: event => event.title,
     agenda: event => event.agenda,
+    questions: event => event.questions.join('\n'),
     type: event =>
       committees.find(({ id }) => id === event.committeeId)?.name ??
       t(`events.type.${event.type}`),

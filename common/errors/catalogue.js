@@ -6,6 +6,7 @@ import events from './events.js';
 import general from './general.js';
 import members from './members.js';
 import polls from './polls.js';
+import questions from './questions.js';
 import removal from './removal.js';
 import roster from './roster.js';
 import signIn from './signIn.js';
@@ -21,6 +22,7 @@ export const catalogue = {
   ...general,
   ...members,
   ...polls,
+  ...questions,
   ...removal,
   ...roster,
   ...signIn,

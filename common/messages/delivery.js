@@ -85,6 +85,8 @@ export default {
         'Not saved yet. The comment was changed meanwhile to “%{comment}”. Press Send to replace it with yours',
       commentRemoved:
         'Not saved yet. The comment was removed meanwhile. Press Send to save yours',
+      changed:
+        'Not saved yet. This was changed meanwhile to “%{value}”. Press Send to replace it with yours',
       send: 'Send',
       thanks: 'Thank you. You can close this page.',
       late: 'If your plans have changed, please tell the secretariat.',
@@ -175,6 +177,8 @@ export default {
         'まだ保存されていません。コメントが先に「%{comment}」に変更されています。置き換える場合は、もう一度送信してください',
       commentRemoved:
         'まだ保存されていません。コメントが先に削除されています。この内容で保存する場合は、もう一度送信してください',
+      changed:
+        'まだ保存されていません。先に「%{value}」に変更されています。置き換える場合は、もう一度送信してください',
       send: '送信する',
       thanks: 'ご回答ありがとうございました。この画面は閉じていただけます。',
       late: 'ご予定が変わった場合は、事務局までご連絡ください。',

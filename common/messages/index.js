@@ -30,6 +30,7 @@ import notices from './notices.js';
 import notifications from './notifications.js';
 import office from './office.js';
 import polls from './polls.js';
+import questions from './questions.js';
 import removal from './removal.js';
 import roster from './roster.js';
 import series from './series.js';
@@ -72,6 +73,7 @@ const topics = {
   notifications,
   office,
   polls,
+  questions,
   removal,
   roster,
   series,

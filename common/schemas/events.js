@@ -15,6 +15,7 @@ import {
   text,
   wholeNumber,
 } from './fields.js';
+import { answerDecisions, questionList } from './questions.js';
 
 export const eventTypes = ['regular_meeting', 'event', 'committee'];
 export const scopes = ['one', 'following'];
@@ -28,6 +29,7 @@ export const meetingDetails = [
   'place',
   'title',
   'agenda',
+  'questions',
   'type',
   'counts',
   'reminders',
@@ -60,6 +62,7 @@ const fields = {
   inviteAt: dateTime(),
   place: text(),
   agenda: longText(),
+  questions: questionList,
   committeeId: id(),
   countsForAttendance: flag(),
   expectSilent: flag(),
@@ -87,6 +90,7 @@ const ticks = list(
 export const eventChangesSchema = withWas(record(fields).partial()).shape({
   ...scopeSchema.fields,
   ticks,
+  answerDecisions,
 });
 
 export const eventSchema = record({

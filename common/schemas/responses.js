@@ -1,6 +1,7 @@
 import { withWas } from '../edits.js';
 import { limits } from '../limits.js';
 import { choice, record, REQUIRED, text, wholeNumber } from './fields.js';
+import { answerList } from './questions.js';
 
 export const answers = ['attend', 'absent'];
 
@@ -10,6 +11,7 @@ export const responseSchema = record({
   answer: choice(answers).required(REQUIRED),
   comment: text(limits.comment),
   guests: wholeNumber(0, limits.guests),
+  answers: answerList,
 });
 
 export const noteSchema = responseSchema.omit(['answer']);
@@ -24,5 +26,6 @@ export const replyEditSchema = withWas(responseSchema).shape({
 export const tokenReplySchema = record({
   token: text().required(REQUIRED),
   answer: choice(answers).required(REQUIRED),
+  answers: answerList,
   tappedMsAgo: wholeNumber(0, TEN_YEARS_MS),
 });

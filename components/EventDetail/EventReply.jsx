@@ -11,6 +11,8 @@ import {
   ReplyButtons,
   ReplyPill,
 } from '../global/index.js';
+import { DetailsMissing } from '../Questions/index.js';
+import Agenda from './Agenda.jsx';
 import ReplyNote from './ReplyNote.jsx';
 
 /** The event's card, and the member's reply to it. */
@@ -32,7 +34,12 @@ function EventReply({ event }) {
     <Form
       editing
       schema={noteSchema}
-      initialValues={{ guests: 0, ...saved, comment: saved?.comment ?? '' }}
+      initialValues={{
+        guests: 0,
+        answers: [],
+        ...saved,
+        comment: saved?.comment ?? '',
+      }}
       mutation={{ mutateAsync }}
       guarded={open}
     >
@@ -54,6 +61,7 @@ function EventReply({ event }) {
                 {event.committeeName}
               </HeroLine>
             )}
+            <Agenda text={event.agenda} />
             {event.status !== 'cancelled' && (
               <>
                 <Deadline event={event} />
@@ -64,9 +72,15 @@ function EventReply({ event }) {
                 />
               </>
             )}
+            <DetailsMissing event={event} />
           </Hero>
           {event.inAudience && (
-            <ReplyNote saved={saved} open={open} onSave={sender(submitForm)} />
+            <ReplyNote
+              questions={event.questions}
+              saved={saved}
+              open={open}
+              onSave={sender(submitForm)}
+            />
           )}
         </>
       )}

@@ -1,4 +1,3 @@
-export { default as Agenda } from './Agenda.jsx';
 export { default as EventReply } from './EventReply.jsx';
 export { default as LateChange } from './LateChange.jsx';
 export { default as Manage } from './Manage.jsx';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
-import { DateStamp, Panel, Row, Stamp } from '../global/index.js';
+import { DateStamp, Panel, Pill, Row, Stamp } from '../global/index.js';
 
 function Unanswered({ items }) {
   const { t, format } = useWords();
@@ -9,24 +9,34 @@ function Unanswered({ items }) {
 
   return (
     <Panel icon="hourglass-outline" title={t('home.waiting')}>
-      {items.map(({ kind, id, title, startsAt, deadlineAt, closesAt }) =>
-        kind === 'poll' ? (
-          <Row
-            key={id}
-            leading={<Stamp caption={t('home.poll')} icon="options-outline" />}
-            title={title}
-            subtitle={t('home.closes', { time: format.dayTime(closesAt) })}
-            onPress={() => navigation.navigate('PollDetail', { id })}
-          />
-        ) : (
-          <Row
-            key={id}
-            leading={<DateStamp date={startsAt} />}
-            title={title}
-            subtitle={t('events.replyBy', { time: format.dayTime(deadlineAt) })}
-            onPress={() => navigation.navigate('EventDetail', { id })}
-          />
-        ),
+      {items.map(
+        ({ kind, id, title, startsAt, deadlineAt, closesAt, myResponse }) =>
+          kind === 'poll' ? (
+            <Row
+              key={id}
+              leading={
+                <Stamp caption={t('home.poll')} icon="options-outline" />
+              }
+              title={title}
+              subtitle={t('home.closes', { time: format.dayTime(closesAt) })}
+              onPress={() => navigation.navigate('PollDetail', { id })}
+            />
+          ) : (
+            <Row
+              key={id}
+              leading={<DateStamp date={startsAt} />}
+              title={title}
+              subtitle={t('events.replyBy', {
+                time: format.dayTime(deadlineAt),
+              })}
+              badge={
+                myResponse && (
+                  <Pill tone="waiting" label={t('questions.missing')} />
+                )
+              }
+              onPress={() => navigation.navigate('EventDetail', { id })}
+            />
+          ),
       )}
     </Panel>
   );

@@ -21,6 +21,7 @@ function CallerRow({ eventId, entry, today, onPress }) {
     });
   }
   const notes = [
+    entry.detailsMissing && t('questions.missing'),
     howAnswered(),
     assumption ? t(`tally.assumption.${assumption}`) : phone,
     guests > 0 && t('meals.parts.guests', { count: guests }),

@@ -5,9 +5,9 @@ import { DialogForm } from '../global/index.js';
 import PhonedFields from './PhonedFields.jsx';
 
 /** The secretariat enters a reply that a member gave some other way. */
-function PhonedReply({ eventId, entry, onClose }) {
+function PhonedReply({ eventId, questions, entry, onClose }) {
   const { t } = useWords();
-  const { name, answer, comment, guests } = entry;
+  const { name, answer, comment, guests, answers = [] } = entry;
   const save = useEnterReply(eventId, entry);
 
   return (
@@ -15,11 +15,16 @@ function PhonedReply({ eventId, entry, onClose }) {
       editing
       title={t('tally.replyFor', { name })}
       schema={responseSchema}
-      initialValues={{ answer, comment: comment ?? '', guests: guests ?? 0 }}
+      initialValues={{
+        answer,
+        comment: comment ?? '',
+        guests: guests ?? 0,
+        answers,
+      }}
       mutation={save}
       onClose={onClose}
     >
-      <PhonedFields />
+      <PhonedFields questions={questions} saved={entry} />
     </DialogForm>
   );
 }

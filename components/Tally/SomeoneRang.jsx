@@ -19,7 +19,7 @@ import PhonedReply from './PhonedReply.jsx';
 const ROWS_AT_ONCE = 4;
 
 /** A phoned reply, in a search and one tap. */
-function SomeoneRang({ event: { id, tally } }) {
+function SomeoneRang({ event: { id, questions, tally } }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const today = useToday();
@@ -60,6 +60,7 @@ function SomeoneRang({ event: { id, tally } }) {
       {phoned && (
         <PhonedReply
           eventId={id}
+          questions={questions}
           entry={phoned}
           onClose={() => setPhoned(null)}
         />

@@ -11,6 +11,7 @@ import { MailHeld, Panel, Text } from '../global/index.js';
 import { WithheldOffer } from '../Invitations/index.js';
 import { MealsPanel } from '../Meals/index.js';
 import { WriteToAttenders } from '../Notices/index.js';
+import { AnswerTotals } from '../Questions/index.js';
 import CallerRow from './CallerRow.jsx';
 import ReplyExport from './ReplyExport.jsx';
 import SearchableRows from './SearchableRows.jsx';
@@ -49,6 +50,7 @@ function Tally({ event }) {
       />
     ) : (
       <TallyRow
+        questions={event.questions}
         key={entry.memberId}
         showsAnswer={wasSearchedFor}
         entry={entry}
@@ -81,12 +83,14 @@ function Tally({ event }) {
         </SearchableRows>
       </Panel>
       <MealsPanel event={event} />
+      <AnswerTotals questions={tally.questions} people={tally.attending} />
       {allows(event, 'events.manage') && <Unreached event={event} />}
       {allows(event, 'notices.manage') && <WriteToAttenders event={event} />}
       <ReplyExport event={event} />
       {phoned && (
         <PhonedReply
           eventId={event.id}
+          questions={event.questions}
           entry={phoned}
           onClose={() => setPhoned(null)}
         />

@@ -1,9 +1,10 @@
 import { useWords } from '../../hooks/words.js';
 import { briefTime } from '../../utils/tally.js';
 import { Avatar, Pill, Row, Text } from '../global/index.js';
+import { AnswerLines } from '../Questions/index.js';
 import CallButton from './CallButton.jsx';
 
-function TallyRow({ entry, today, showsAnswer, onPress }) {
+function TallyRow({ entry, questions, today, showsAnswer, onPress }) {
   const { t, format } = useWords();
   const { name, via, comment, guests, answeredAt, phone, spared } = entry;
   const { answer = 'none', late, enteredBy, assumption } = entry;
@@ -32,6 +33,7 @@ function TallyRow({ entry, today, showsAnswer, onPress }) {
     >
       {showsAnswer && <Text>{t(`events.state.${answer}`)}</Text>}
       {late && <Text color="waitingDeep">{t('tally.late')}</Text>}
+      <AnswerLines questions={questions} reply={entry} />
       {comment && <Text>{t('tally.quote', { comment })}</Text>}
       {assumption && <Text>{t(`tally.assumption.${assumption}`)}</Text>}
       {note && !notInvited && note !== assumption && (

@@ -9,7 +9,7 @@ const toggled = (values, value) =>
     : [...values, value];
 
 /**
- * Chips for `options` of `{value, label}`, or with `stacked` a line for each.
+ * Chips for `options` of `{value, label, disabled?}`, or with `stacked` a line for each.
  * With `multiple`, `value` is a list.
  */
 function Choices({
@@ -36,11 +36,11 @@ function Choices({
             key={String(option.value)}
             role={multiple ? 'checkbox' : 'radio'}
             checked={chosen}
-            disabled={disabled}
+            disabled={disabled || option.disabled}
             onPress={() =>
               onChange(multiple ? toggled(value, option.value) : option.value)
             }
-            className={`min-h-12 min-w-12 max-w-full flex-row items-center gap-1.5 rounded-control border px-3 py-1.5 active:opacity-70 ${stacked ? '' : 'justify-center'} ${chosen ? 'border-ink bg-ink' : 'border-edge bg-white'}`}
+            className={`min-h-12 min-w-12 max-w-full flex-row items-center gap-1.5 rounded-control border px-3 py-1.5 active:opacity-70 ${stacked ? '' : 'justify-center'} ${chosen ? 'border-ink bg-ink' : 'border-edge bg-white'} ${option.disabled ? 'border-dashed opacity-70' : ''}`}
           >
             {chosen && <Icon name="checkmark" color="white" size={18} />}
             <Text

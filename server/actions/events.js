@@ -25,6 +25,7 @@ import { seriesTimes } from '../rules/series.js';
 import { recreditClub } from './credits.js';
 import { lockManaged, lockRest } from './eventLocks.js';
 import { inviteToEvents, tellOfEdits } from './eventMessages.js';
+import { reviseQuestions } from './questions.js';
 
 /** Checks and writes events. One with no time for its invitation invites now. */
 async function saveEvents(db, member, drafts, now) {
@@ -83,7 +84,7 @@ export async function editEvent(
   db,
   member,
   id,
-  { scope, ticks = [], ...body },
+  { scope, ticks = [], answerDecisions, ...body },
   now,
 ) {
   const { club } = db;
@@ -97,7 +98,11 @@ export async function editEvent(
   const rest = await lockRest(db, member, first, scope, ['scheduled']);
   const following = followingEdits(club, edit, rest, ticks);
 
-  const edits = [edit, ...following.filter(changesAnything)];
+  const { edits, history } = await reviseQuestions(
+    db,
+    [edit, ...following.filter(changesAnything)],
+    answerDecisions,
+  );
   const saved = await saveEvents(
     db,
     member,
@@ -110,6 +115,9 @@ export async function editEvent(
     edits.map(({ before }, i) => ({ before, after: saved[i] })),
     now,
   );
-  await writeHistory(db, underSeries('series.change', edits, eventChanged));
+  await writeHistory(db, [
+    ...underSeries('series.change', edits, eventChanged),
+    ...history,
+  ]);
   return [edit, ...following];
 }

@@ -1,5 +1,6 @@
 import { Refusal } from '../../common/Refusal.js';
 import { responseSchema } from '../../common/schemas/responses.js';
+import { findQuestions } from '../queries/answers.js';
 import { writeHistory } from '../queries/history.js';
 import {
   findResponse,
@@ -7,6 +8,7 @@ import {
   upsertResponse,
 } from '../queries/responses.js';
 import { findReplyToken } from '../queries/unscoped/replyTokens.js';
+import { settleAnswers } from '../rules/answers.js';
 import { settleEdit } from '../rules/edits.js';
 import { replyEntered } from '../rules/history/attendance.js';
 import { refuseUnknownToken } from './rateLimits.js';
@@ -34,23 +36,39 @@ export async function saveReply(db, { tappedMsAgo = 0, ...reply }, now) {
   return guestsCleared ? { ...response, guestsCleared } : response;
 }
 
-/** With `was`, saves a reply only if it undoes nobody else's change. */
-export function editReply(db, { was, ...reply }, now) {
-  const needsStored = !reply.answer || Object.keys(was ?? {}).length > 0;
-  if (!needsStored) return saveReply(db, reply, now);
-
-  return db.transaction(async tx => {
-    const stored = (await lockResponse(tx, reply)) ?? {};
-    const { answer = stored.answer } = reply;
-    if (!answer) throw new Refusal('notFound');
-    // Someone absent has no guests to disagree about.
-    const { guests, ...guestless } = stored;
-    settleEdit(responseSchema, answer === 'absent' ? guestless : stored, {
-      ...reply,
-      was,
-    });
-    return saveReply(tx, { ...reply, answer }, now);
+async function saveOverStored(db, { was, answers, ...reply }, now) {
+  const stored = (await lockResponse(db, reply)) ?? { answers: [] };
+  const { answer = stored.answer } = reply;
+  if (!answer) throw new Refusal('notFound');
+  // Someone absent has no guests to disagree about.
+  const { guests, ...guestless } = stored;
+  settleEdit(responseSchema, answer === 'absent' ? guestless : stored, {
+    ...reply,
+    was,
   });
+  if (answer === 'absent' || !(answers || stored.answers.length > 0))
+    return saveReply(db, { ...reply, answer }, now);
+
+  const questions = await findQuestions(db, reply);
+  const { placesLost, ...settled } = settleAnswers(questions, stored, {
+    answers,
+    was,
+  });
+  const saved = await saveReply(db, { ...reply, answer, ...settled }, now);
+  return saved.answer === answer ? { ...saved, placesLost } : saved;
+}
+
+/**
+ * Saves a reply whose answers have room and which, with `was`, undoes nobody else's
+ * change. One tap is one statement, unless it brings earlier answers back.
+ */
+export async function editReply(db, reply, now) {
+  const { answer, answers = [], was = {} } = reply;
+  if (answer && answers.length === 0 && Object.keys(was).length === 0) {
+    const stands = await saveReply(db, reply, now);
+    if (answer === 'absent' || stands.answer === answer) return stands;
+  }
+  return db.transaction(tx => saveOverStored(tx, reply, now));
 }
 
 /** A reply made for someone else. Unlike their own, it has no deadline and leaves history. */
@@ -61,7 +79,9 @@ export async function enterReply(db, reply, now) {
     { ...reply, via: 'secretariat', enteredBy: db.actor.member.id },
     now,
   );
-  await writeHistory(db, replyEntered(reply, before, after));
+  const hasAnswers = [before, after].some(side => side?.answers.length > 0);
+  const questions = hasAnswers ? await findQuestions(db, reply) : [];
+  await writeHistory(db, replyEntered({ ...reply, questions }, before, after));
   return after;
 }
 
@@ -75,7 +95,7 @@ export async function openReplyToken(call, token) {
 
 export async function replyByToken(call, { token, ...reply }) {
   const { db, eventId, memberId } = await openReplyToken(call, token);
-  return saveReply(
+  return editReply(
     db,
     { ...reply, eventId, memberId, via: 'notification' },
     call.now,

@@ -1,3 +1,4 @@
+import { givenAnswers, withAnswers, withTotals } from './answers.js';
 import { arrivalFields } from './arrivals.js';
 import { inEventAudience } from './audience.js';
 import { isExpected } from './expected.js';
@@ -17,11 +18,17 @@ const PEOPLE = jsonRows(`
   order by m.sort_key, m.id`);
 
 export async function findDoor(db, id, now) {
-  const { people, visitors, ...event } = await db.one(
+  const { people, visitors, questions, given, ...event } = await db.one(
     `select e.id, e.title, e.status, e.starts_at as "startsAt",
-       ${PEOPLE} as people, ${visitorsOf('e')} as visitors
+       ${PEOPLE} as people, ${visitorsOf('e')} as visitors,
+       e.questions, ${givenAnswers('e')} as given
      from events e where e.club_id = $club and e.id = $id`,
     { id, now },
   );
-  return { event, people, visitors };
+  return {
+    event,
+    people: withAnswers(people, questions, given),
+    visitors,
+    questions: withTotals(questions, given),
+  };
 }

@@ -1,5 +1,12 @@
 import { may, verbsOf, withVerbs } from '../rights.js';
 import {
+  givenAnswers,
+  lacksDetails,
+  withAnswers,
+  withPlaces,
+  withTotals,
+} from './answers.js';
+import {
   dayOfEvent,
   inEventAudience,
   TODAY,
@@ -25,7 +32,7 @@ const AWAITS_EDITOR = `(e.revision = 0 and e.invite_at is not null
   and exists (select from polls p where p.event_id = e.id))`;
 
 const DETAIL_FIELDS = `
-  e.agenda, e.reminder_offsets_hours as "reminderOffsetsHours",
+  e.agenda, e.questions, e.reminder_offsets_hours as "reminderOffsetsHours",
   coalesce(e.invited_at, case e.status when 'scheduled' then e.invite_at end) as "inviteAt",
   e.invited_at as "invitedAt", e.created_by as "createdBy", ${AWAITS_EDITOR} as "invitesOnSave"`;
 
@@ -48,7 +55,7 @@ const VIEWER_FIELDS = `
   ${jsonRow(`select ${RESPONSE_FIELDS} ${VIEWERS_RESPONSE}`)} as "myResponse"`;
 
 const SELECT_UPCOMING = `
-  select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS} from events e
+  select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS}, left(e.agenda, 200) as "agendaOpening" from events e
   where e.club_id = $club and e.status = 'scheduled' and e.ends_at > $now`;
 
 export const NEXT_MEETING = jsonRow(
@@ -57,7 +64,8 @@ export const NEXT_MEETING = jsonRow(
 
 export const UNANSWERED_EVENTS = jsonRows(`
   ${SELECT_UPCOMING} and e.invited_at is not null and ${acceptsReplies('e')}
-    and ${IS_FOR_VIEWER} and not exists (select ${VIEWERS_RESPONSE})
+    and ${IS_FOR_VIEWER} and not exists (
+      select ${VIEWERS_RESPONSE} and not ${lacksDetails('r', 'e.questions')})
   order by e.deadline_at`);
 
 export const listEvents = (db, member, { from, to }, now) =>
@@ -79,10 +87,10 @@ export const listSeries = (db, member, seriesId, now) =>
 /** An event as this member may see it, in one statement even with its tally. */
 export async function findEvent(db, member, id, now) {
   const readsTallies = verbsOf(member).includes('tallies.read');
-  const { tally, ...event } = await db.one(
+  const { tally, given, ...event } = await db.one(
     `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS}, ${IS_TODAY} as "isToday",
        (select k.name from committees k where k.id = e.committee_id) as "committeeName",
-       ${EVENT_DOCUMENTS} as documents
+       ${givenAnswers('e')} as given, ${EVENT_DOCUMENTS} as documents
        ${readsTallies ? `, ${tallyOf('e', member)} as tally` : ''}
      from events e
      where e.club_id = $club and e.id = $id and ${viewerSeesEvent('e')}`,
@@ -91,7 +99,14 @@ export async function findEvent(db, member, id, now) {
   return {
     ...withVerbs(member, event),
     documents: eachWithVerbs(member, event.documents),
-    ...(may(member, 'tallies.read', event) && { tally }),
+    questions: withPlaces(event.questions, given),
+    ...(may(member, 'tallies.read', event) && {
+      tally: {
+        ...tally,
+        attending: withAnswers(tally.attending, event.questions, given),
+        questions: withTotals(event.questions, given),
+      },
+    }),
   };
 }
 
@@ -143,21 +158,21 @@ export const listDoubles = (db, { title, type, committeeId, seriesId }, days) =>
 export const upsertEvents = (db, events, now) =>
   db.run(
     `insert into events as old (id, club_id, series_id, type, committee_id, title, place,
-       agenda, starts_at, ends_at, deadline_at, invite_at, invited_at, expect_silent,
+       agenda, questions, starts_at, ends_at, deadline_at, invite_at, invited_at, expect_silent,
        counts_for_attendance, reminder_offsets_hours, status, created_by, updated_at)
      select id, $club, "seriesId", type, "committeeId",
-       title, place, agenda, "startsAt", "endsAt", "deadlineAt",
+       title, place, agenda, questions, "startsAt", "endsAt", "deadlineAt",
        case when "invitedAt" is null and status = 'scheduled' then "inviteAt" end, "invitedAt",
        "expectSilent", "countsForAttendance", "reminderOffsetsHours", status, "createdBy", $now
      from json_to_recordset($events) as given (id uuid, "seriesId" uuid, type text,
-       "committeeId" uuid, title text, place text, agenda text, "startsAt" timestamptz,
-       "endsAt" timestamptz, "deadlineAt" timestamptz, "inviteAt" timestamptz,
+       "committeeId" uuid, title text, place text, agenda text, questions jsonb,
+       "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz, "inviteAt" timestamptz,
        "invitedAt" timestamptz, "expectSilent" boolean, "countsForAttendance" boolean,
        "reminderOffsetsHours" int[], status text, "createdBy" uuid)
      on conflict (id) do update set
        type = excluded.type, committee_id = excluded.committee_id, title = excluded.title,
        place = excluded.place, agenda = excluded.agenda, starts_at = excluded.starts_at,
-       ends_at = excluded.ends_at, deadline_at = excluded.deadline_at,
+       ends_at = excluded.ends_at, deadline_at = excluded.deadline_at, questions = excluded.questions,
        invite_at = excluded.invite_at, status = excluded.status,
        expect_silent = excluded.expect_silent,
        counts_for_attendance = excluded.counts_for_attendance,

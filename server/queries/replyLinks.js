@@ -1,3 +1,4 @@
+import { givenAnswers, withPlaces } from './answers.js';
 import { hearsOfEvent } from './audience.js';
 import { jsonRow } from './fragments.js';
 import { languageOf } from './members.js';
@@ -18,10 +19,11 @@ export async function ensureReplyToken(db, { eventId, memberId }) {
 }
 
 /** What the reply page shows, while the member is in the event's audience. */
-export const findInvitation = (db, { eventId, memberId }, now) =>
-  db.one(
+export async function findInvitation(db, { eventId, memberId }, now) {
+  const { event, given, ...invitation } = await db.one(
     `select m.name, ${languageOf('m', 'c')} as language, ${replyToOf('c')} as "replyTo",
-       ${jsonRow(`select e.status, ${eventFacts('e')}`)} as event,
+       ${jsonRow(`select e.status, e.agenda, e.questions, ${eventFacts('e')}`)} as event,
+       ${givenAnswers('e')} as given,
        ${jsonRow(`
          select ${RESPONSE_FIELDS} from responses r
          where r.event_id = e.id and r.member_id = m.id`)} as response
@@ -31,3 +33,6 @@ export const findInvitation = (db, { eventId, memberId }, now) =>
      where e.club_id = $club and e.id = $eventId and m.id = $memberId`,
     { eventId, memberId, now },
   );
+  const questions = withPlaces(event.questions, given);
+  return { ...invitation, event: { ...event, questions } };
+}

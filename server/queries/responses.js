@@ -1,10 +1,14 @@
+import { lacksDetails } from './answers.js';
 import { hearsOfEvent } from './audience.js';
 import { jsonRow } from './fragments.js';
 import { holdsInvitation } from './invited.js';
 
-export const RESPONSE_FIELDS = `
+const responseFields = questions => `
   r.event_id as "eventId", r.answer, r.comment, r.guests, r.via, r.late,
-  r.answered_at as "answeredAt"`;
+  r.answered_at as "answeredAt", r.answers,
+  ${lacksDetails('r', questions)} as "detailsMissing"`;
+
+export const RESPONSE_FIELDS = responseFields('e.questions');
 
 export const acceptsReplies = event =>
   `(${event}.status = 'scheduled' and ${event}.deadline_at >= $now)`;
@@ -17,14 +21,15 @@ const LOCKED_IF_UNINVITED = `
 /**
  * Saves a reply if the event takes it and no newer one stands. Returns the
  * event's `status` and `open`, the `response` if it was written, and an absent
- * member's `earlierGuests`. A comment or guests left undefined stay as they were.
+ * member's `earlierGuests`. A comment, guests or answers left undefined stay as they
+ * were, but answers that lay idle under Absent are not taken up again unless given.
  * One `enteredBy` the secretariat, under the event's lock, is taken after the deadline
- * too. It is then `late`, unless it only confirms the answer and guests.
+ * too. It is then `late`, unless it only confirms what stood.
  */
 export const upsertResponse = (db, reply, now) =>
   db.one(
     `with target as (
-       select coalesce(locked.status, e.status) as status,
+       select coalesce(locked.status, e.status) as status, e.questions,
          coalesce(${acceptsReplies('locked')}, ${acceptsReplies('e')})
            or $enteredBy::uuid is not null and e.status = 'scheduled' as open,
          $enteredBy is not null and e.deadline_at < $now as late
@@ -33,17 +38,20 @@ export const upsertResponse = (db, reply, now) =>
        where e.club_id = $club and e.id = $eventId and m.id = $memberId
      ), saved as (
        insert into responses as r
-         (club_id, event_id, member_id, answer, comment, guests, via, answered_at, late, entered_by)
-       select $club, $eventId, $memberId, $answer, $comment, coalesce($guests, 0), $via, $answeredAt,
+         (club_id, event_id, member_id, answer, answers, comment, guests, via, answered_at, late, entered_by)
+       select $club, $eventId, $memberId, $answer, coalesce($answers::jsonb, '[]'),
+         $comment, coalesce($guests, 0), $via, $answeredAt,
          late, $enteredBy
        from target where open
        on conflict (event_id, member_id) do update set
          answer = $answer, via = $via, answered_at = $answeredAt, entered_by = $enteredBy,
-         late = excluded.late and (r.late or r.answer <> $answer or r.guests <> $guests) is true,
-         guests = coalesce($guests, r.guests),
+         late = excluded.late and
+           (r.late or r.answer <> $answer or r.guests <> $guests or r.answers <> $answers) is true,
+         guests = coalesce($guests, r.guests), answers = coalesce($answers, r.answers),
          comment = case when $keepsComment then r.comment else $comment end
        where r.answered_at <= $answeredAt
-       returning ${RESPONSE_FIELDS}
+         and not (r.answer = 'absent' and $answer = 'attend' and r.answers <> '[]' and $answers is null)
+       returning ${responseFields('(select questions from target)')}
      ), token as (
        update reply_tokens set used_at = $now
        where $via = 'notification' and exists (select from saved)
@@ -57,23 +65,27 @@ export const upsertResponse = (db, reply, now) =>
       comment: null,
       enteredBy: null,
       ...reply,
+      answers: JSON.stringify(reply.answers),
       keepsComment: reply.comment === undefined,
       now,
     },
   );
 
 const SELECT_RESPONSE = `
-  select ${RESPONSE_FIELDS} from responses r
+  select ${RESPONSE_FIELDS} from responses r join events e on e.id = r.event_id
   where r.club_id = $club and r.event_id = $eventId and r.member_id = $memberId`;
 
 export const findResponse = (db, { eventId, memberId }) =>
   db.maybe(SELECT_RESPONSE, { eventId, memberId });
 
-/** The event goes first, as it does for a reply that this may have to wait for. */
+/**
+ * The event goes first, as it does for a reply that this may have to wait for.
+ * Its lock also makes those who want a limited place take turns.
+ */
 export async function lockResponse(db, { eventId, memberId }) {
   await db.run(
-    'select from events where club_id = $club and id = $eventId for share',
+    'select from events where club_id = $club and id = $eventId for no key update',
     { eventId },
   );
-  return db.maybe(`${SELECT_RESPONSE} for update`, { eventId, memberId });
+  return db.maybe(`${SELECT_RESPONSE} for update of r`, { eventId, memberId });
 }

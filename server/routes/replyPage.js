@@ -1,11 +1,15 @@
 import { mixed } from 'yup';
 import { limits } from '../../common/limits.js';
+import { answerLines } from '../../common/questions.js';
 import { Refusal } from '../../common/Refusal.js';
 import { check } from '../../common/schemas/check.js';
 import { record, wholeNumber } from '../../common/schemas/fields.js';
-import { answers, responseSchema } from '../../common/schemas/responses.js';
+import { responseSchema } from '../../common/schemas/responses.js';
+import { wordsFor } from '../../common/words.js';
 import { editReply, openReplyToken } from '../actions/replies.js';
 import { findInvitation } from '../queries/replyLinks.js';
+import { editIn, formSchema, readForm } from '../rules/replyForm.js';
+import { replyForm } from '../views/replyForm.js';
 import { page, redirect } from './responders.js';
 
 /** The link's event, and ways to show its page and to reply. */
@@ -18,38 +22,24 @@ async function openLink(call) {
       holder,
       call.now,
     );
-    const club = { ...db.club, replyTo };
-    const facts = { ...invitation, club, token, answers };
+    const { event, response } = invitation;
+    const factsWith = sent => ({
+      ...invitation,
+      ...call.query,
+      club: { ...db.club, replyTo },
+      token,
+      answered: answerLines(event.questions, response?.answers ?? []),
+      form: replyForm(wordsFor(language), invitation, sent),
+    });
     return {
-      event: invitation.event,
-      show: (more, status) =>
-        page('reply', language, { ...facts, ...more }, status),
+      event,
+      show: (status, sent) => page('reply', language, factsWith(sent), status),
       save: reply =>
         editReply(db, { ...reply, ...holder, via: 'notification' }, call.now),
     };
   } catch (error) {
     throw error.code === 'notFound' ? new Refusal('unknownLink') : error;
   }
-}
-
-// A browser sends each line break as two characters.
-const asTyped = () =>
-  mixed().transform(value =>
-    typeof value === 'string' ? value.replaceAll('\r\n', '\n').trim() : value,
-  );
-
-// Checked by the route instead, so that a refused form comes back as it was typed.
-const formSchema = record({
-  answer: mixed(),
-  comment: asTyped(),
-  shownComment: asTyped(),
-});
-
-/** A comment left as the page showed it is no change, so an old page undoes nothing. */
-function changesIn({ answer, comment }, shownComment) {
-  if ((comment ?? '') === (shownComment ?? '')) return { answer };
-  const was = shownComment === undefined ? {} : { comment: shownComment };
-  return { answer, comment, was };
 }
 
 export default [
@@ -61,7 +51,7 @@ export default [
       saved: mixed(),
       guestsCleared: wholeNumber(1, limits.guests),
     }),
-    handle: async call => (await openLink(call)).show(call.query),
+    handle: async call => (await openLink(call)).show(200),
   },
   {
     route: 'POST /r/:token',
@@ -70,22 +60,20 @@ export default [
     page: true,
     body: formSchema,
     async handle(call) {
-      const { body: typed, params } = call;
       const { event, show, save } = await openLink(call);
-      if (!event.open) return show({}, 409);
+      if (!event.open) return show(409);
 
-      const { value, problems } = check(responseSchema, typed);
-      if (problems) return show({ problems, typed }, 400);
+      const sent = readForm(call.body);
+      const { value, problems } = check(responseSchema, sent.typed);
+      if (problems) return show(400, { ...sent, problems });
 
       try {
-        const { guestsCleared } = await save(
-          changesIn(value, typed.shownComment),
-        );
-        return redirect(`/r/${params.token}`, { saved: 1, guestsCleared });
-      } catch (error) {
-        if (error.status !== 409) throw error;
+        const { guestsCleared } = await save(editIn(value, sent.shown));
+        return redirect(`/r/${call.params.token}`, { saved: 1, guestsCleared });
+      } catch (refusal) {
+        if (refusal.status !== 409) throw refusal;
         // The page is read again, to show what it was behind on.
-        return (await openLink(call)).show({ typed, isOvertaken: true }, 409);
+        return (await openLink(call)).show(409, { ...sent, refusal });
       }
     },
   },

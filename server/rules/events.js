@@ -6,6 +6,7 @@ import { DEFAULT_REMINDERS, eventSchema } from '../../common/schemas/events.js';
 import { dateOf, isAfter, wallClockMinutes } from '../../common/time.js';
 import { clubTime, readClubTime } from './clubTime.js';
 import { settleEdit } from './edits.js';
+import { withIds } from './questions.js';
 
 const TIMES = ['startsAt', 'endsAt', 'deadlineAt'];
 
@@ -17,6 +18,7 @@ export const newEvent = facts => ({
   expectSilent: false,
   reminderOffsetsHours: DEFAULT_REMINDERS,
   ...facts,
+  questions: withIds(facts.questions ?? []),
 });
 
 /** Whether members who were invited must hear of an edit. */

@@ -14,6 +14,7 @@ import {
 } from '../../common/time.js';
 import { readClubTime } from './clubTime.js';
 import { editedEvent, readTimes } from './events.js';
+import { askAlike } from './questions.js';
 
 // "This and following": a change goes to the later meetings that shared the old
 // value. The others keep their own, unless it is ticked.
@@ -23,6 +24,7 @@ const FIELDS = {
   place: ['place'],
   title: ['title'],
   agenda: ['agenda'],
+  questions: ['questions'],
   type: ['type', 'committeeId'],
   counts: ['countsForAttendance'],
   reminders: ['reminderOffsetsHours'],
@@ -48,6 +50,7 @@ const onDate = (event, date) =>
 
 /** Whether two meetings, each on its own date, are alike in a detail. */
 function areAlike(detail, a, b) {
+  if (detail === 'questions') return askAlike(a, b);
   if (detail in FIELDS) return sameIn(FIELDS[detail], a, b);
   if (detail === 'day') return weekdayOf(a) === weekdayOf(b);
   const times = [a, b].map(event => onDate(event, dateOf(a.startsAt)));

@@ -1,3 +1,4 @@
+import { outlineOf } from '../../common/questions.js';
 import { changedDetails } from '../rules/following.js';
 import { hashOf } from '../rules/secrets.js';
 
@@ -16,6 +17,7 @@ const shown = event => ({
   title: event.title,
   place: event.place,
   agenda: opening(event.agenda),
+  questions: event.questions.map(outlineOf),
   startsAt: event.startsAt,
   endsAt: event.endsAt,
   deadlineAt: event.deadlineAt,

@@ -1,6 +1,7 @@
 import { describeOrder } from '../../common/mealWords.js';
+import { answerCells, totalRows } from './answerColumns.js';
 
-const COLUMNS = ['name', 'answer', 'guests', 'comment', 'arrived'];
+const COLUMNS = ['name', 'answer', 'guests', 'questions', 'comment', 'arrived'];
 
 const isAssumed = ({ assumption }) => assumption === 'expected';
 
@@ -40,20 +41,29 @@ export function replySheet(words, event, tellApart) {
   );
   const rowsOf = (group, wanted = () => true) =>
     tellApart(tally[group].filter(wanted)).map(entry => {
-      const cells = { ...entry, answer: answerOf(t, group, entry) };
-      return columns.map(column => cells[column] || null);
+      const cells = {
+        ...entry,
+        answer: answerOf(t, group, entry),
+        questions: answerCells(t, tally.questions, entry),
+      };
+      return columns.flatMap(column => cells[column] || null);
     });
   return {
     name: t('spreadsheets.replies'),
     title: `${format.fullDay(startsAt)} ${title}`,
     rows: [
-      columns.map(column => t(`spreadsheets.replyHeadings.${column}`)),
+      columns.flatMap(column =>
+        column === 'questions'
+          ? tally.questions.map(({ label }) => label)
+          : t(`spreadsheets.replyHeadings.${column}`),
+      ),
       ...rowsOf('attending'),
       ...rowsOf('noReply', isAssumed),
       ...rowsOf('absent'),
       ...rowsOf('noReply', entry => !isAssumed(entry)),
       [],
       ...totalsOf(words, event),
+      ...totalRows(t, tally.questions),
     ],
   };
 }

@@ -21,6 +21,7 @@ for (const language of ['en', 'ja']) {
     const { id } = await club.addMeeting({
       title:
         'Joint evening meeting with the Harbour Club, and the Governor’s visit',
+      agenda: 'A speech of welcome\n'.repeat(30),
     });
     const link = replyLinkIn((await nextMail(server))[0]);
     const send = button(page, t('delivery.page.send'));

@@ -29,6 +29,7 @@ export default {
       inviteAt: { label: 'Invitation time', none: 'at once' },
       place: 'Place',
       agenda: 'Agenda',
+      questions: 'Questions',
       countsForAttendance: {
         label: 'Attendance',
         values: { true: 'Counted in rates', false: 'Not counted in rates' },
@@ -79,6 +80,7 @@ export default {
       inviteAt: { label: '案内を送る日時', none: '保存と同時' },
       place: '会場',
       agenda: 'プログラム',
+      questions: '質問',
       countsForAttendance: {
         label: '出席率の計算',
         values: { true: '対象', false: '対象外' },

@@ -35,7 +35,10 @@ export const REFERENCES = {
 
   'attendance_records.member_id': { merge: betterRecord, erase: STAYS },
   'arrivals.member_id': { merge: anyArrival, erase: STAYS },
-  'responses.member_id': { merge: laterReply, erase: [set('comment = null')] },
+  'responses.member_id': {
+    merge: laterReply,
+    erase: [set(`comment = null, answers = '[]'`)],
+  },
   'makeups.member_id': {
     merge: [move({ set: ['credited_event_id = null'] })],
     erase: [

@@ -1,17 +1,24 @@
+import { answerLines } from '../../../common/questions.js';
 import { results } from '../../../common/schemas/attendance.js';
 import { pick } from './entries.js';
 
 const REPLY = ['answer', 'guests'];
 const RECORD = ['result', 'exempt'];
 
+const factsOf = (reply, questions) => ({
+  ...pick(reply, REPLY),
+  answers:
+    reply.answers.length > 0 ? answerLines(questions, reply.answers) : null,
+});
+
 /** A comment is the member's own, so history says only that it was changed. */
-export function replyEntered({ eventId, memberId }, before, after) {
+export function replyEntered({ eventId, memberId, questions }, before, after) {
   const entry = {
     action: before ? 'reply.change' : 'reply.enter',
     eventId,
     memberId,
-    before: before && pick(before, REPLY),
-    after: pick(after, REPLY),
+    before: before && factsOf(before, questions),
+    after: factsOf(after, questions),
   };
   return (before?.comment ?? null) === after.comment
     ? [entry]

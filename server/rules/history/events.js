@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { outlineOf } from '../../../common/questions.js';
 import { eventSchema } from '../../../common/schemas/events.js';
 import { dateOf } from '../../../common/time.js';
 import { pick } from './entries.js';
@@ -8,6 +9,7 @@ const FIELDS = Object.keys(eventSchema.fields);
 
 const factsOf = event => ({
   ...pick(event, FIELDS),
+  questions: event.questions.length > 0 ? event.questions.map(outlineOf) : null,
   inviteAt: event.invitedAt ? null : (event.inviteAt ?? null),
 });
 
@@ -58,7 +60,7 @@ export const seriesAdded = meetings => [
     action: 'series.add',
     about: aboutSeries(meetings),
     after: pick(
-      meetings[0],
+      factsOf(meetings[0]),
       FIELDS.filter(field => !TIMES.includes(field)),
     ),
   },

@@ -6,6 +6,7 @@ import members from './members.js';
 import membership from './membership.js';
 import notices from './notices.js';
 import polls from './polls.js';
+import questions from './questions.js';
 import removal from './removal.js';
 import replies from './replies.js';
 import time from './time.js';
@@ -19,6 +20,7 @@ export default {
   ...edits,
   ...waysBack,
   ...replies,
+  ...questions,
   ...polls,
   ...notices,
   ...members,
