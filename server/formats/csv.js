@@ -56,5 +56,5 @@ export function readCsv(bytes, chosenEncoding) {
     errors: [error],
   } = Papa.parse(text, { delimiter: delimiterOf(text), transform: unguard });
   if (error) throw new Refusal('rosterQuote', { line: error.row + 1 });
-  return { encoding, sheets: [{ rows: data }] };
+  return { encoding, sheets: [{ rows: data, merges: [] }] };
 }

@@ -3,14 +3,15 @@ import readExcelFile from 'read-excel-file/universal';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
 import { dateOf } from '../../common/time.js';
+import { readMerges } from './xlsxMerges.js';
 
 /**
- * The same archive, stored flat. The reader would unzip without limit, while
+ * The archive's parts. The reader would unzip without limit, while
  * fflate stops each part at the size that it declares.
  */
 function unzipWithinLimit(bytes) {
   let total = 0;
-  const parts = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter({ size, originalSize }) {
       total += Math.max(size, originalSize);
       if (total <= limits.rosterUnzippedBytes) return true;
@@ -19,7 +20,6 @@ function unzipWithinLimit(bytes) {
       });
     },
   });
-  return zipSync(parts, { level: 0 });
 }
 
 const textOf = cell =>
@@ -27,11 +27,16 @@ const textOf = cell =>
 
 export async function readXlsx(bytes) {
   try {
-    const [first, ...others] = await readExcelFile(unzipWithinLimit(bytes));
+    const parts = unzipWithinLimit(bytes);
+    const [first, ...others] = await readExcelFile(
+      zipSync(parts, { level: 0 }),
+    );
+    const merges = readMerges(parts);
     return {
       sheets: [first, ...others].map(({ sheet, data }) => ({
         name: sheet,
         rows: data.map(row => row.map(textOf)),
+        merges: merges.get(sheet) ?? [],
       })),
     };
   } catch (error) {

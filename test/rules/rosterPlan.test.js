@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
-import { foldName } from '../../common/folding.js';
 import { newMember } from '../../server/rules/members.js';
 import { planImport } from '../../server/rules/roster/plan.js';
 
@@ -9,7 +8,6 @@ const TODAY = '2027-04-05';
 const rowsOf = people =>
   people.map((person, i) => ({
     line: i + 2,
-    key: foldName(person.name),
     committees: [],
     ...person,
   }));

@@ -1,5 +1,5 @@
-import { isJapanese, isPlaceholder } from './cells.js';
-import { areOffices, fieldOf, meritOf, mostly } from './headings.js';
+import { isJapanese, isPlaceholder, mostly } from '../tables/cells.js';
+import { areOffices, fieldOf, preferenceOf } from './headings.js';
 import { isSomeoneElse, meaningsOf } from './vocabulary.js';
 
 // A member may have these in any of several columns.
@@ -12,7 +12,7 @@ export const isName = ({ field }) =>
 export const columnsFor = (columns, field) =>
   columns
     .filter(column => column.field === field)
-    .sort((a, b) => meritOf(b) - meritOf(a));
+    .sort((a, b) => preferenceOf(b) - preferenceOf(a));
 
 /** "フリガナ" and "役職" straight after "会社名" are the company's. */
 function isNeighbours({ field, index, meanings, values }, columns) {
@@ -39,7 +39,7 @@ function isOutranked(column, columns) {
 }
 
 /** Beside "Surname" or "姓" alone, "Name" or "名前" is the given name. */
-function narrowed(column, columns, body) {
+function asGivenName(column, columns, body) {
   const halves = {
     name: ['familyName', 'givenName'],
     kana: ['familyKana', 'givenKana'],
@@ -60,7 +60,7 @@ function narrowed(column, columns, body) {
 }
 
 /** "氏名" merged over two columns of single words heads both halves of the name. */
-function halved(column, _, columns) {
+function asHalfOfName(column, _, columns) {
   const [first] = columnsFor(columns, 'name');
   const pair = first ? columns.slice(first.index, first.index + 2) : [];
   const isMerged =
@@ -97,6 +97,6 @@ export function readColumns({ width, headings, body }, chosen) {
   return columns
     .map(ignoring(isNeighbours))
     .map(ignoring(isOutranked))
-    .map(halved)
-    .map((column, _, all) => narrowed(column, all, body));
+    .map(asHalfOfName)
+    .map((column, _, all) => asGivenName(column, all, body));
 }

@@ -1,3 +1,5 @@
+import { mostly } from '../tables/cells.js';
+
 const OFFICE =
   /^(副|直前|次期)?(会長|幹事|会計|理事|監事|監査|書記|顧問|会員)|委員|^saa$|president|secretary|treasurer|chair|sergeant|member/i;
 const ADDRESS = /@/;
@@ -62,9 +64,6 @@ const RULES = [
   allows: new Set(`${needs} ${may} member aside`.split(/[ |]/)),
 }));
 
-export const mostly = (values, test) =>
-  values.filter(test).length * 2 > values.length;
-
 export const areOffices = values => mostly(values, value => OFFICE.test(value));
 
 /** The field that a heading's `meanings` name, given the column's filled cells. */
@@ -90,9 +89,9 @@ const PREFERENCE = {
   spare: -3,
 };
 
-/** Of two columns for one field, the one with the higher merit is read first. */
-export const meritOf = ({ field, meanings }) =>
+/** Of two columns for one field, the more preferred is read first. */
+export const preferenceOf = ({ field, meanings }) =>
   meanings.reduce(
-    (merit, meaning) => merit + (PREFERENCE[meaning] ?? 0),
+    (sum, meaning) => sum + (PREFERENCE[meaning] ?? 0),
     field === 'phone' && meanings.includes('mobile') ? 1 : 0,
   );

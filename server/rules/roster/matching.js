@@ -1,4 +1,4 @@
-import { foldName } from '../../../common/folding.js';
+import { nameKeyer } from '../../../common/names.js';
 import { groupBy } from '../groups.js';
 
 const byAddress = people => groupBy(people, ({ email }) => email ?? null);
@@ -45,8 +45,9 @@ function matchNamesakes(allRows, members) {
  * A row is a member's by name and e-mail, or by name alone where only one can be meant.
  */
 export function matchPeople(people, members) {
-  const namesakes = groupBy(members, ({ name }) => foldName(name));
-  return [...groupBy(people, ({ key }) => key)]
+  const keyOf = nameKeyer();
+  const namesakes = groupBy(members, ({ name }) => keyOf(name));
+  return [...groupBy(people, ({ name }) => keyOf(name))]
     .flatMap(([key, rows]) =>
       matchNamesakes(rows, namesakes.get(key) ?? []).map(match => ({
         ...match,

@@ -1,13 +1,12 @@
-import { foldName } from '../../../common/folding.js';
 import { check } from '../../../common/schemas/check.js';
 import { list, text } from '../../../common/schemas/fields.js';
 import { memberSchema } from '../../../common/schemas/members.js';
 import { dateOrders } from '../../../common/schemas/spreadsheets.js';
-import { excerpt, isGarbled, isJapanese } from './cells.js';
+import { excerpt, isGarbled, isJapanese } from '../tables/cells.js';
+import { dateReader } from '../tables/dates.js';
+import { remarkSpotter } from '../tables/remarks.js';
 import { columnsFor } from './columns.js';
 import { committeeReader } from './committees.js';
-import { dateReader } from './dates.js';
-import { furnitureOf } from './furniture.js';
 import { COMMITTEES_ON_A_ROW, limitRows, limitText } from './limits.js';
 import { textReader } from './texts.js';
 
@@ -50,13 +49,13 @@ function readPerson(texts, { readDate, readCommittees }) {
 
 function sortRows({ head, body }, columns) {
   const readTexts = textReader(columns);
-  const isFurniture = furnitureOf(head);
+  const isRemark = remarkSpotter(head);
   const rows = [];
   const skipped = [];
   for (const { line, cells } of body) {
     const texts = readTexts(cells);
     const words = cells.join(' ').trim();
-    if (Object.keys(texts).length > 0 && !isFurniture(cells, texts.name ?? ''))
+    if (Object.keys(texts).length > 0 && !isRemark(cells, texts.name ?? ''))
       rows.push({ line, cells, texts });
     // A template's numbered, empty rows are not worth a mention.
     else if (/\p{L}/u.test(words)) skipped.push({ line, text: excerpt(words) });
@@ -90,8 +89,7 @@ export function readPeople(table, columns, { committeeNames, ...options }) {
         : readPerson(texts, readers);
     found.dateQuestion ??= dateQuestion;
     found.problems.push(...problems.map(problem => ({ line, ...problem })));
-    if (problems.length === 0)
-      found.people.push({ line, key: foldName(facts.name), ...facts });
+    if (problems.length === 0) found.people.push({ line, ...facts });
   }
   return found;
 }

@@ -1,7 +1,7 @@
 import { foldName, foldTyped, phoneDigits } from '../../../common/folding.js';
 import { exposedSecretariat } from '../contacts.js';
 import { newMember } from '../members.js';
-import { isJapanese } from './cells.js';
+import { isJapanese } from '../tables/cells.js';
 import { matchPeople } from './matching.js';
 
 // What a file can change, and the form in which two spellings of it are the same.

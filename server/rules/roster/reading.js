@@ -1,4 +1,4 @@
-import { excerpt } from './cells.js';
+import { excerpt } from '../tables/cells.js';
 import { isName, readColumns } from './columns.js';
 import { limitCommittees } from './limits.js';
 import { readPeople } from './people.js';

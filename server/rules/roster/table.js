@@ -1,4 +1,4 @@
-import { tidy } from './cells.js';
+import { filledRows, widthOf } from '../tables/rows.js';
 import { fieldOf } from './headings.js';
 import { limitColumns, limitRows } from './limits.js';
 import { isSomeoneElse, meaningsOf } from './vocabulary.js';
@@ -53,29 +53,10 @@ function findHeadings(rows) {
     : { headings: stack(above, found), height: at + 1 };
 }
 
-function filledRows(rows) {
-  const filled = [];
-  rows.forEach((row, i) => {
-    const cells = row.map(tidy);
-    const width = cells.findLastIndex(Boolean) + 1;
-    if (width > 0)
-      filled.push({
-        line: i + 1,
-        cells: cells.slice(0, width),
-        span: row.length,
-      });
-    limitRows(filled.length - SPARE_ROWS);
-  });
-  return filled;
-}
-
 /** A sheet's `headings`, the `head` rows down to them, and the `body` rows below. */
 export function findTable({ name, rows }) {
-  const filled = filledRows(rows);
-  const width = filled.reduce(
-    (most, { cells }) => Math.max(most, cells.length),
-    0,
-  );
+  const filled = filledRows(rows, count => limitRows(count - SPARE_ROWS));
+  const width = widthOf(filled);
   limitColumns(width);
   const { headings = [], height = 0 } = width > 0 ? findHeadings(filled) : {};
   return {

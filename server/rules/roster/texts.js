@@ -4,9 +4,9 @@ import {
   firstNumber,
   isDitto,
   isPlaceholder,
-  joinName,
   oneLine,
-} from './cells.js';
+} from '../tables/cells.js';
+import { joinName } from '../tables/names.js';
 import { columnsFor, isName } from './columns.js';
 
 /** Gives each row in turn the text of its fields. What is blank is left out. */

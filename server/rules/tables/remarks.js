@@ -18,7 +18,7 @@ const REMARKS = [
 ];
 
 /** Tells the rows that are not people: totals, remarks, rules and each page's headings. */
-export function furnitureOf(head) {
+export function remarkSpotter(head) {
   const repeated = new Set(head.map(({ cells }) => cells.join()));
 
   return (cells, name) => {

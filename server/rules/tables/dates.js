@@ -25,7 +25,7 @@ const SEPARATORS = /[-‐‑–—―ー−/.,・ 年月日]+/;
 const iso = (year, month, day) =>
   `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 
-/** Nobody joined far in the future, so "98" is 1998 and "19" is 2019. */
+/** No record is dated far in the future, so "98" is 1998 and "19" is 2019. */
 function fullYear(year, today) {
   if (year.length !== 2) return year;
   const latest = Number(today.slice(0, 4)) + 1;

@@ -38,10 +38,5 @@ export function firstAddress(cell) {
 export const firstNumber = cell =>
   cell.split(/:::|\n/)[0].replace(/(?<=\d)[‐‑–—―ー−](?=\d)/g, '-');
 
-/** Family name first in Japanese, and last otherwise. */
-export function joinName({ family, given, middle, suffix }) {
-  const parts = isJapanese(`${family}${given}`)
-    ? [family, middle, given]
-    : [given, middle, family, suffix];
-  return parts.filter(Boolean).join(' ');
-}
+export const mostly = (values, test) =>
+  values.filter(test).length * 2 > values.length;
