@@ -4,15 +4,10 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { sendReply } from '../api/events.js';
+import { withClearedGuests } from '../common/guests.js';
 import { showToast } from '../services/feedback.js';
 import { describeReply } from '../utils/replies.js';
 import { useWords } from './words.js';
-
-/** A reply that was sent again finds the guests gone, and so says nothing of them. */
-const withClearedGuests = (saved, shown) =>
-  saved.answer === 'absent' && shown?.guests
-    ? { guestsCleared: shown.guests, ...saved }
-    : saved;
 
 export function useReply({ id, myResponse: shown }) {
   const { t } = useWords();

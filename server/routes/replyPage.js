@@ -1,10 +1,11 @@
 import { mixed } from 'yup';
+import { withClearedGuests } from '../../common/guests.js';
 import { limits } from '../../common/limits.js';
 import { answerLines } from '../../common/questions.js';
 import { Refusal } from '../../common/Refusal.js';
 import { check } from '../../common/schemas/check.js';
 import { record, wholeNumber } from '../../common/schemas/fields.js';
-import { responseSchema } from '../../common/schemas/responses.js';
+import { noteSchema, responseSchema } from '../../common/schemas/responses.js';
 import { wordsFor } from '../../common/words.js';
 import { editReply, openReplyToken } from '../actions/replies.js';
 import { findInvitation } from '../queries/replyLinks.js';
@@ -68,7 +69,10 @@ export default [
       if (problems) return show(400, { ...sent, problems });
 
       try {
-        const { guestsCleared } = await save(editIn(value, sent.shown));
+        const { guestsCleared } = withClearedGuests(
+          await save(editIn(value, sent.shown)),
+          check(noteSchema, { guests: sent.shown.guests }).value,
+        );
         return redirect(`/r/${call.params.token}`, { saved: 1, guestsCleared });
       } catch (refusal) {
         if (refusal.status !== 409) throw refusal;

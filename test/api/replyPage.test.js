@@ -80,10 +80,17 @@ test('the page says that Absent took the guests off', async ({
   link,
 }) => {
   await link.replyInApp({ answer: 'attend', guests: 2 });
-  const { headers } = await link.send({ answer: 'absent' });
-  expect(await server.nobody.get(headers.location)).toContain(
+  async function pageAfter(shown) {
+    const { headers } = await link.send({ answer: 'absent', ...shown });
+    return server.nobody.get(headers.location);
+  }
+  expect(await pageAfter()).toContain('removed 2 guests');
+  // The second of a double tap, whose page is the one that she sees.
+  expect(await pageAfter({ guests: 2, shownGuests: 2 })).toContain(
     'removed 2 guests',
   );
+  for (const shownGuests of [0, 'x'])
+    expect(await pageAfter({ shownGuests })).not.toContain('removed');
 });
 
 test('a refused comment comes back as it was typed', async ({ link }) => {
