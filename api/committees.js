@@ -1,4 +1,4 @@
-import { http, savesNothing } from './http.js';
+import { http } from './http.js';
 
 export const getCommittees = params => http.get('/committees', { params });
 export const getCommittee = (id, year) =>
@@ -8,7 +8,7 @@ export const editCommittee = (id, changes) =>
   http.patch(`/committees/${id}`, changes);
 export const deleteCommittee = id => http.delete(`/committees/${id}`);
 export const previewRetirement = (id, when) =>
-  http.post(`/committees/${id}/retire/preview`, when, savesNothing);
+  http.preview(`/committees/${id}/retire`, when);
 export const retireCommittee = (id, when) =>
   http.post(`/committees/${id}/retire`, when);
 export const restoreCommittee = id => http.post(`/committees/${id}/restore`);

@@ -1,6 +1,6 @@
-import { http, savesNothing } from './http.js';
+import { http } from './http.js';
 
 export const previewHandover = (id, terms) =>
-  http.post(`/members/${id}/handover/preview`, terms, savesNothing);
+  http.preview(`/members/${id}/handover`, terms);
 export const handOver = (id, terms) =>
   http.post(`/members/${id}/handover`, terms);

@@ -22,6 +22,9 @@ export const http = {
   put: (url, data, config) =>
     write({ method: 'PUT', url, data, ...repeatable, ...config }),
   post: (url, data, config) => write({ method: 'POST', url, data, ...config }),
+  /** What a write to this address would do. */
+  preview: (url, data) =>
+    write({ method: 'POST', url: `${url}/preview`, data, ...savesNothing }),
   patch: (url, data, config) =>
     write({ method: 'PATCH', url, data, ...config }),
   delete: (url, config) => write({ method: 'DELETE', url, ...config }),

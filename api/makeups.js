@@ -1,4 +1,4 @@
-import { http, savesNothing } from './http.js';
+import { http } from './http.js';
 
 export const getMakeups = filter => http.get('/makeups', { params: filter });
 export const getPreview = visit =>
@@ -12,4 +12,4 @@ export const reopenMakeup = id => http.post(`/makeups/${id}/reopen`);
 export const settleDouble = (id, settlement) =>
   http.post(`/makeups/${id}/settle`, settlement);
 export const previewSettlement = id =>
-  http.post(`/makeups/${id}/settle/preview`, {}, savesNothing);
+  http.preview(`/makeups/${id}/settle`);

@@ -1,4 +1,4 @@
-import { http, savesNothing } from './http.js';
+import { http } from './http.js';
 
 export const getMembers = () => http.get('/members');
 export const getMember = id => http.get(`/members/${id}`);
@@ -10,7 +10,7 @@ export const getNamesakes = () => http.get('/namesakes');
 export const correctPeriods = (id, edit) =>
   http.patch(`/members/${id}/periods`, edit);
 export const previewPeriods = (id, edit) =>
-  http.post(`/members/${id}/periods/preview`, edit, savesNothing);
+  http.preview(`/members/${id}/periods`, edit);
 export const markNeverMember = id => http.post(`/members/${id}/never-member`);
 export const previewNeverMember = id =>
-  http.post(`/members/${id}/never-member/preview`, undefined, savesNothing);
+  http.preview(`/members/${id}/never-member`);
