@@ -1,4 +1,5 @@
 import { foldName, foldTyped } from '../../common/folding.js';
+import { isSecretary } from '../../common/membership.js';
 import { Refusal } from '../../common/Refusal.js';
 import { email, record, REQUIRED, text } from '../../common/schemas/fields.js';
 import { clubCode } from '../../common/schemas/signIn.js';
@@ -46,7 +47,7 @@ await runCommand(USAGE, schema, async (database, options) => {
   if (!options.member) {
     if (options.email)
       throw new Error('Say whose address it is, with --member.');
-    const secretariat = members.filter(({ role }) => role === 'secretariat');
+    const secretariat = members.filter(isSecretary);
     return `The secretariat of ${club.name}:\n${listOf(secretariat)}`;
   }
 

@@ -1,4 +1,5 @@
 import { foldTyped, phoneDigits } from '../../common/folding.js';
+import { isSecretary } from '../../common/membership.js';
 
 export const isEmail = contact => contact.includes('@');
 
@@ -16,7 +17,7 @@ export function accountsOf(contact, members) {
   );
   const shared = holders.length > 1;
   return holders
-    .filter(({ active, role }) => active && !(shared && role === 'secretariat'))
+    .filter(member => member.active && !(shared && isSecretary(member)))
     .map(member => ({ ...member, shared }));
 }
 
@@ -29,8 +30,5 @@ export function exposedSecretariat(members) {
   members.forEach(({ email }) =>
     holders.set(email, (holders.get(email) ?? 0) + 1),
   );
-  return members.find(
-    ({ active, role, email }) =>
-      active && role === 'secretariat' && (!email || holders.get(email) > 1),
-  );
+  return members.filter(isSecretary).find(({ email }) => !email || holders.get(email) > 1);
 }
