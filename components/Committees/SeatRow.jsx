@@ -3,12 +3,12 @@ import { useDistinctName } from '../../hooks/namesakes.js';
 import { useWords } from '../../hooks/words.js';
 import { Avatar, MemberRow, Row } from '../global/index.js';
 
-/** A seat's holder. The page of one who has left opens only for the secretariat. */
+/** A seat's holder. The page of one who has left opens only for the secretariat, until it is erased. */
 function SeatRow({ seat, role }) {
   const { t } = useWords();
-  const { memberId, active = true } = seat;
+  const { memberId, active = true, erased } = seat;
   const name = useDistinctName(seat);
-  const opens = useCan('members.manage') || active;
+  const opens = (useCan('members.manage') && !erased) || active;
   const subtitle = active ? role : t('years.hasLeft', { role });
 
   return opens ? (

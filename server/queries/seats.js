@@ -9,10 +9,10 @@ import { nameOf } from './names.js';
 const isListed = member => `case when $tense = 'past'
   then ${belongsBetween(member, '$from::date', '$to::date')} else ${member}.active end`;
 
-/** Who is listed in a lineup: `{memberId, name, role, active}`, chairs first. */
+/** Who is listed in a lineup: `{memberId, name, role, active, erased}`, chairs first. */
 export const holdersIn = lineupId =>
   jsonRows(`
-    select m.id as "memberId", ${nameOf('m')} as name, seat.role, m.active
+    select m.id as "memberId", ${nameOf('m')} as name, seat.role, m.active, m.erased
     from seats seat join members m on m.id = seat.member_id
     where seat.lineup_id = ${lineupId} and ${isListed('m')}
     order by array_position(array['chair', 'vice', 'member'], seat.role), m.sort_key`);

@@ -1,5 +1,6 @@
 import { hold } from '../support/attendance.js';
 import { button, text } from '../support/browser.js';
+import { addCommittee } from '../support/committees.js';
 import { expect, test } from '../support/fixtures.js';
 import { reply } from '../support/removal.js';
 
@@ -36,6 +37,7 @@ test('a deletion that a reply overtakes says what to do instead, and erasing the
 }) => {
   const aiko = await club.addMember('Aiko');
   await club.addMember('Slip');
+  const youth = await addCommittee(club, 'Youth', [aiko]);
   const meeting = await club.addMeeting();
   const page = await open(club.secretary, 'members');
 
@@ -58,4 +60,8 @@ test('a deletion that a reply overtakes says what to do instead, and erasing the
   await expect(text(page, 'Comments on replies: 1')).toBeVisible();
   await press(page, 'Erase for good');
   await expect(text(page, '1 member')).toBeVisible();
+
+  await page.goto(`${aiko.url}/app/committees/${youth.id}?year=2025`);
+  await expect(text(page, 'Erased member')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Erased' })).toHaveCount(0);
 });
