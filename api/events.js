@@ -15,8 +15,7 @@ export const restoreEvent = (id, which) =>
 export const previewRestoration = (id, which) =>
   http.preview(`/events/${id}/restore`, which);
 export const reopenEvent = id => http.post(`/events/${id}/reopen`);
-export const previewReopening = id =>
-  http.preview(`/events/${id}/reopen`);
+export const previewReopening = id => http.preview(`/events/${id}/reopen`);
 export const deleteEvent = (id, which) =>
   http.delete(`/events/${id}`, { params: which });
 export const previewDeletion = (id, which) =>

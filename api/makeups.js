@@ -11,5 +11,4 @@ export const rejectMakeup = (id, rejection) =>
 export const reopenMakeup = id => http.post(`/makeups/${id}/reopen`);
 export const settleDouble = (id, settlement) =>
   http.post(`/makeups/${id}/settle`, settlement);
-export const previewSettlement = id =>
-  http.preview(`/makeups/${id}/settle`);
+export const previewSettlement = id => http.preview(`/makeups/${id}/settle`);

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { backedOut } from '../api/ApiError.js';
 import {
   createCommittee,
   deleteCommittee,
@@ -13,7 +12,7 @@ import {
 } from '../api/committees.js';
 import { createOrEdit } from '../utils/forms.js';
 import { describeRetirement } from '../utils/seats.js';
-import { useConfirm } from './dialog.js';
+import { useConfirm, useConfirmFirst } from './dialog.js';
 import { createUnlessDouble } from './doubles.js';
 import { useListed } from './listed.js';
 import { itemsOf, useRead } from './read.js';
@@ -89,16 +88,15 @@ export function useSaveCommittee(id, year) {
 /** Says first what will happen. */
 export function useRetireCommittee({ id, name }) {
   const words = useWords();
-  const confirm = useConfirm();
+  const confirm = useConfirmFirst();
 
   return useMutation({
     async mutationFn(when) {
-      const agreed = await confirm({
+      await confirm({
         title: words.t('committees.retireQuestion', { name }),
         message: describeRetirement(words, await previewRetirement(id, when)),
         action: words.t('committees.retire'),
       });
-      if (!agreed) throw backedOut();
       return retireCommittee(id, when);
     },
     meta: { done: 'general.saved' },

@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import { backedOut } from '../api/ApiError.js';
 
 export const DialogContext = createContext(null);
 
@@ -14,3 +15,14 @@ export function useConfirm() {
   return ({ action, look = 'absent', ...question }) =>
     ask({ ...question, choices: [{ value: true, label: action, look }] });
 }
+
+const orBackOut = put => async question => {
+  const answer = await put(question);
+  if (answer === undefined) throw backedOut();
+  return answer;
+};
+
+// The same two, for a question in the middle of a write. Backing out ends it, quietly.
+
+export const useAskFirst = () => orBackOut(useAsk());
+export const useConfirmFirst = () => orBackOut(useConfirm());

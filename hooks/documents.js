@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { describeAudience } from '../common/audienceWords.js';
-import { backedOut } from '../api/ApiError.js';
 import {
   deleteDocument,
   editDocument,
@@ -16,7 +15,7 @@ import {
   uploadDocument,
 } from '../services/documents.js';
 import { isKept } from '../services/files.js';
-import { useConfirm } from './dialog.js';
+import { useConfirmFirst } from './dialog.js';
 import { itemsOf, usePages, useRead } from './read.js';
 import { useWords } from './words.js';
 
@@ -83,14 +82,14 @@ export const useUploadDocument = () =>
 export function useEditDocument(id) {
   const words = useWords();
   const { t } = words;
-  const confirm = useConfirm();
+  const confirm = useConfirmFirst();
 
   const readers = (when, audience) =>
     t(`documents.move.${when}`, {
       name: describeAudience(words, 'documents', audience),
       people: t('documents.move.people', { count: audience.members }),
     });
-  const agreesTo = ({ before, after }) =>
+  const confirmMove = ({ before, after }) =>
     confirm({
       title: t('documents.move.question'),
       message: [
@@ -104,8 +103,7 @@ export function useEditDocument(id) {
 
   return useMutation({
     async mutationFn(edit) {
-      if (edit.place && !(await agreesTo(await previewDocumentEdit(id, edit))))
-        throw backedOut();
+      if (edit.place) await confirmMove(await previewDocumentEdit(id, edit));
       return editDocument(id, edit);
     },
     meta: { done: 'general.saved' },

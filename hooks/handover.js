@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { backedOut } from '../api/ApiError.js';
 import { handOver, previewHandover } from '../api/handover.js';
 import { signOut } from '../services/signOut.js';
 import { useClub, useMe } from './account.js';
-import { useConfirm } from './dialog.js';
+import { useConfirmFirst } from './dialog.js';
 import { useTapsWarning } from './doorTaps.js';
 import { useWords } from './words.js';
 
@@ -26,7 +25,7 @@ function describe(t, { predecessor, successor }, warning) {
 /** Says first what will happen. This device is signed out if it was either party's. */
 export function useHandOver(id) {
   const { t } = useWords();
-  const confirm = useConfirm();
+  const confirm = useConfirmFirst();
   const club = useClub();
   const me = useMe();
   const tapsWarning = useTapsWarning();
@@ -35,12 +34,11 @@ export function useHandOver(id) {
     async mutationFn(terms) {
       const preview = await previewHandover(id, terms);
       const signsOut = [id, terms.successorId].includes(me.id);
-      const agreed = await confirm({
+      await confirm({
         title: t('handover.question', preview.successor),
         message: describe(t, preview, signsOut && tapsWarning),
         action: t('handover.action'),
       });
-      if (!agreed) throw backedOut();
       await handOver(id, terms);
       if (signsOut) await signOut(club);
     },

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { backedOut } from '../api/ApiError.js';
 import {
   approveMakeup,
   createMakeup,
@@ -12,7 +11,7 @@ import {
   settleDouble,
 } from '../api/makeups.js';
 import { describeSettling } from '../utils/undoing.js';
-import { useAsk } from './dialog.js';
+import { useAskFirst } from './dialog.js';
 import { usePages, useRead } from './read.js';
 import { useWords } from './words.js';
 
@@ -54,7 +53,7 @@ export const useReopenMakeup = id =>
 export function useSettleDouble(double) {
   const words = useWords();
   const { t } = words;
-  const ask = useAsk();
+  const ask = useAskFirst();
   const once = { value: false, label: t('makeups.double.countOnce') };
   const both = {
     value: true,
@@ -69,7 +68,6 @@ export function useSettleDouble(double) {
       message: describeSettling(words, double, preview).join('\n\n'),
       choices: double.status === 'approved' ? [once, both] : [once],
     });
-    if (keep === undefined) throw backedOut();
     return settleDouble(double.id, { keep });
   }, 'general.saved');
 }

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { backedOut } from '../api/ApiError.js';
 import {
   correctPeriods,
   markNeverMember,
@@ -7,14 +6,14 @@ import {
   previewPeriods,
 } from '../api/members.js';
 import { describeAmendment } from '../utils/membership.js';
-import { useAsk, useConfirm } from './dialog.js';
+import { useAskFirst, useConfirmFirst } from './dialog.js';
 import { useWords } from './words.js';
 
 /** Saves periods. Where closed sheets disagree with them, it asks whether those follow. */
 export function useCorrectPeriods(id, periods) {
   const words = useWords();
   const { t } = words;
-  const ask = useAsk();
+  const ask = useAskFirst();
 
   async function correct(changes) {
     const edit = changes.periods ? changes : { periods, was: { periods } };
@@ -29,7 +28,6 @@ export function useCorrectPeriods(id, periods) {
           { value: false, label: t('membership.keepSheets') },
         ],
       }));
-    if (amendSheets === undefined) throw backedOut();
     return correctPeriods(id, { ...edit, amendSheets });
   }
   return useMutation({ mutationFn: correct, meta: { done: 'general.saved' } });
@@ -39,16 +37,15 @@ export function useCorrectPeriods(id, periods) {
 export function useMarkNeverMember({ id, name }) {
   const words = useWords();
   const { t } = words;
-  const confirm = useConfirm();
+  const confirm = useConfirmFirst();
 
   async function mark() {
     const effect = describeAmendment(words, await previewNeverMember(id));
-    const agreed = await confirm({
+    await confirm({
       title: t('membership.neverQuestion', { name }),
       message: `${t('membership.neverMessage')}\n\n${effect}`,
       action: t('membership.neverAction'),
     });
-    if (!agreed) throw backedOut();
     return markNeverMember(id);
   }
   return useMutation({ mutationFn: mark, meta: { done: 'general.saved' } });

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { backedOut } from '../api/ApiError.js';
 import {
   deleteEvent,
   previewDeletion,
@@ -9,7 +8,7 @@ import {
   restoreEvent,
 } from '../api/events.js';
 import { describeReopening } from '../utils/undoing.js';
-import { useConfirm } from './dialog.js';
+import { useConfirmFirst } from './dialog.js';
 import { usePreviewed } from './previews.js';
 import { useWords } from './words.js';
 
@@ -30,17 +29,16 @@ export function useUndoEvent(id, verb) {
 
 export function useReopenEvent(event) {
   const words = useWords();
-  const confirm = useConfirm();
+  const confirm = useConfirmFirst();
 
   async function reopen() {
     const preview = await previewReopening(event.id);
-    const agreed = await confirm({
+    await confirm({
       title: words.t('undoing.reopen.question'),
       message: describeReopening(words, event, preview).join('\n\n'),
       action: words.t('undoing.reopen.action'),
       look: 'solid',
     });
-    if (!agreed) throw backedOut();
     return reopenEvent(event.id);
   }
   return useMutation({

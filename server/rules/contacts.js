@@ -30,5 +30,7 @@ export function exposedSecretariat(members) {
   members.forEach(({ email }) =>
     holders.set(email, (holders.get(email) ?? 0) + 1),
   );
-  return members.filter(isSecretary).find(({ email }) => !email || holders.get(email) > 1);
+  return members
+    .filter(isSecretary)
+    .find(({ email }) => !email || holders.get(email) > 1);
 }
