@@ -47,23 +47,27 @@ const IS_FOR_VIEWER = viewerIs(inEventAudience, 'e');
 const VIEWERS_RESPONSE =
   'from responses r where r.event_id = e.id and r.member_id = $viewerId';
 
-const VIEWER_FIELDS = `
-  ${acceptsReplies('e')} as open, ${IS_FOR_VIEWER} as "inAudience",
-  e.expect_silent and (
-    select ${isExpectedIfSilent('e', 'viewer')} from members viewer
-    where viewer.id = $viewerId) as "expectedIfSilent",
+const REPLY_FIELDS = `
+  ${acceptsReplies('e')} as open,
   ${jsonRow(`select ${RESPONSE_FIELDS} ${VIEWERS_RESPONSE}`)} as "myResponse"`;
 
-const SELECT_UPCOMING = `
-  select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS}, left(e.agenda, 200) as "agendaOpening" from events e
+const VIEWER_FIELDS = `
+  ${REPLY_FIELDS}, ${IS_FOR_VIEWER} as "inAudience",
+  e.expect_silent and (
+    select ${isExpectedIfSilent('e', 'viewer')} from members viewer
+    where viewer.id = $viewerId) as "expectedIfSilent"`;
+
+const selectUpcoming = viewerFields => `
+  select ${SUMMARY_FIELDS}, ${viewerFields}, left(e.agenda, 200) as "agendaOpening" from events e
   where e.club_id = $club and e.status = 'scheduled' and e.ends_at > $now`;
 
 export const NEXT_MEETING = jsonRow(
-  `${SELECT_UPCOMING} and e.type = 'regular_meeting' order by e.ends_at limit 1`,
+  `${selectUpcoming(VIEWER_FIELDS)} and e.type = 'regular_meeting' order by e.ends_at limit 1`,
 );
 
 export const UNANSWERED_EVENTS = jsonRows(`
-  ${SELECT_UPCOMING} and e.invited_at is not null and ${acceptsReplies('e')}
+  ${selectUpcoming(`${REPLY_FIELDS}, true as "inAudience"`)}
+    and e.invited_at is not null and ${acceptsReplies('e')}
     and ${IS_FOR_VIEWER} and not exists (
       select ${VIEWERS_RESPONSE} and not ${lacksDetails('r', 'e.questions')})
   order by e.deadline_at`);

@@ -1,5 +1,6 @@
 import { givenAnswers, withPlaces } from './answers.js';
 import { hearsOfEvent } from './audience.js';
+import { isExpectedIfSilent } from './expected.js';
 import { jsonRow } from './fragments.js';
 import { languageOf } from './members.js';
 import { eventFacts } from './messageKinds.js';
@@ -23,7 +24,7 @@ export async function findInvitation(db, { eventId, memberId }, now) {
   const { event, given, ...invitation } = await db.one(
     `select m.name, ${languageOf('m', 'c')} as language, ${replyToOf('c')} as "replyTo",
        ${jsonRow(`select e.status, e.agenda, e.questions, ${eventFacts('e')}`)} as event,
-       ${givenAnswers('e')} as given,
+       ${givenAnswers('e')} as given, ${isExpectedIfSilent('e', 'm')} as "expectedIfSilent",
        ${jsonRow(`
          select ${RESPONSE_FIELDS} from responses r
          where r.event_id = e.id and r.member_id = m.id`)} as response

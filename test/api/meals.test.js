@@ -3,8 +3,9 @@ import { mark, onDay, sheetOf } from '../support/attendance.js';
 import { addChair, aGathering } from '../support/chairs.js';
 import { doorOf, visitorsOf } from '../support/door.js';
 import { expect, test } from '../support/fixtures.js';
-import { nextMail } from '../support/mail.js';
+import { nextMail, replyLinkIn } from '../support/mail.js';
 
+const TOLD = 'You are expected unless you tell us';
 const APRIL = { from: '2027-04-01', to: '2027-04-30' };
 
 /** Aiko comes with two guests and Ben does not. Of the silent, only the secretary counts. */
@@ -42,11 +43,11 @@ test('the silent are counted and told so, but have not replied and are not prese
     },
   });
   expect((await chie.get('/home')).nextMeeting.expectedIfSilent).toBe(false);
-  expect(
-    (await nextMail(server))
-      .filter(({ text }) => text.includes('unless you tell us'))
-      .map(({ to }) => to),
-  ).toEqual([secretary.email]);
+  const told = (await nextMail(server)).filter(({ text }) =>
+    text.includes(TOLD),
+  );
+  expect(told).toMatchObject([{ to: secretary.email }]);
+  expect(await server.nobody.get(replyLinkIn(told[0]))).toContain(TOLD);
   const { people } = await secretary.get(doorOf(meeting));
   expect(people.filter(({ expected }) => expected)).toMatchObject([
     { name: 'Aiko' },

@@ -2,6 +2,7 @@ import committees from './committees.js';
 import edits from './edits.js';
 import events from './events.js';
 import mail from './mail.js';
+import meals from './meals.js';
 import members from './members.js';
 import membership from './membership.js';
 import notices from './notices.js';
@@ -20,6 +21,7 @@ export default {
   ...edits,
   ...waysBack,
   ...replies,
+  ...meals,
   ...questions,
   ...polls,
   ...notices,

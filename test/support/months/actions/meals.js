@@ -1,0 +1,21 @@
+import assert from 'node:assert/strict';
+import fc from 'fast-check';
+import { oneOf } from '../commands.js';
+import { audienceOf, comingEvents } from '../model.js';
+
+export default {
+  addMeals: {
+    weight: 1,
+    given: { event: oneOf(comingEvents), extra: fc.nat(3) },
+    says: ({ event, extra }) => `${event.name} needs ${extra} extra meals`,
+    async run(model, { secretary }, { event, extra }) {
+      await secretary.patch(`/events/${event.id}/meals`, { extra });
+      const { tally } = await secretary.get(`/events/${event.id}`);
+      const attending = audienceOf(model, event).filter(
+        person => event.answers.get(person)?.answer === 'attend',
+      );
+      const { total, visitors } = tally.meals;
+      assert.equal(total - visitors, attending.length + extra);
+    },
+  },
+};
