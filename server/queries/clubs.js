@@ -1,10 +1,10 @@
-export const CLUB_FIELDS = `
-  c.id, c.code, c.name, c.timezone, c.language, c.is_demo as "isDemo",
-  c.fiscal_year_start_month as "fiscalYearStartMonth",
-  c.chairs_manage as "chairsManage",
-  c.makeup_window_days as "makeupWindowDays",
-  c.exempt_count_when_present as "exemptCountWhenPresent",
-  c.office_email as "officeEmail", c.office_phone as "officePhone"`;
+export const clubFields = club => `
+  ${club}.id, ${club}.code, ${club}.name, ${club}.timezone, ${club}.language,
+  ${club}.is_demo as "isDemo", ${club}.fiscal_year_start_month as "fiscalYearStartMonth",
+  ${club}.chairs_manage as "chairsManage",
+  ${club}.makeup_window_days as "makeupWindowDays",
+  ${club}.exempt_count_when_present as "exemptCountWhenPresent",
+  ${club}.office_email as "officeEmail", ${club}.office_phone as "officePhone"`;
 
 /**
  * Makes changes that must see the whole club take turns, until the transaction
@@ -12,7 +12,7 @@ export const CLUB_FIELDS = `
  */
 export const lockClub = db =>
   db.one(
-    `select ${CLUB_FIELDS} from clubs c where c.id = $club for no key update`,
+    `select ${clubFields('c')} from clubs c where c.id = $club for no key update`,
   );
 
 export const saveClubSettings = (db, settings) =>
@@ -23,6 +23,6 @@ export const saveClubSettings = (db, settings) =>
        makeup_window_days = $makeupWindowDays,
        exempt_count_when_present = $exemptCountWhenPresent,
        office_email = $officeEmail, office_phone = $officePhone
-     where c.id = $club returning ${CLUB_FIELDS}`,
+     where c.id = $club returning ${clubFields('c')}`,
     settings,
   );

@@ -1,9 +1,12 @@
-import { CLUB_FIELDS } from '../clubs.js';
+import { clubFields } from '../clubs.js';
 
 export const findClubByCode = (database, code) =>
-  database.maybe(`select ${CLUB_FIELDS} from clubs c where c.code = $code`, {
-    code,
-  });
+  database.maybe(
+    `select ${clubFields('c')} from clubs c where c.code = $code`,
+    {
+      code,
+    },
+  );
 
 export const isKnownTimezone = async (database, timezone) =>
   (await database.run('select from pg_timezone_names where name = $timezone', {
@@ -17,7 +20,7 @@ export const insertClub = (database, club, now) =>
        (code, name, timezone, language, fiscal_year_start_month, created_at)
      values ($code, $name, $timezone, $language, $fiscalYearStartMonth, $now)
      on conflict (code) do nothing
-     returning ${CLUB_FIELDS}`,
+     returning ${clubFields('c')}`,
     { ...club, now },
   );
 

@@ -1,4 +1,4 @@
-import { CLUB_FIELDS } from '../clubs.js';
+import { clubFields } from '../clubs.js';
 import { jsonRow } from '../fragments.js';
 import { replyToOf } from '../office.js';
 
@@ -16,7 +16,7 @@ const firstClubDue = condition =>
 const lease = (ids, paused) => `leased as (
     update messages set due_at = $until where id = any(array(${ids})) and due_at <= $now
     returning id, club_id, held, turned_away)
-  select ${jsonRow(`select ${CLUB_FIELDS}, ${replyToOf('c')} as "replyTo"`)} as club,
+  select ${jsonRow(`select ${clubFields('c')}, ${replyToOf('c')} as "replyTo"`)} as club,
     array_agg(leased.id) as ids, ${paused} as paused,
     array(select id from leased where turned_away) as "lastIds",
     bool_or(leased.held) or exists (select from mail_refusals) as wary

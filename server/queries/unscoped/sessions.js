@@ -1,4 +1,4 @@
-import { CLUB_FIELDS } from '../clubs.js';
+import { clubFields } from '../clubs.js';
 import { jsonRow } from '../fragments.js';
 import { ownFields } from '../me.js';
 
@@ -9,7 +9,7 @@ export const listSessions = (database, tokenHashes, now) =>
   database.many(
     `select given.place - 1 as index, s.id,
        not c.is_demo and s.last_used_at < $now::timestamptz - interval '10 minutes' as stale,
-       ${jsonRow(`select ${CLUB_FIELDS}`)} as club,
+       ${jsonRow(`select ${clubFields('c')}`)} as club,
        ${jsonRow(`select ${ownFields('m', 'c')}`)} as member
      from unnest($tokenHashes::bytea[]) with ordinality as given (token_hash, place)
      join sessions s using (token_hash)
@@ -32,7 +32,7 @@ export const takeGrant = (database, grantHash, now) =>
        delete from sign_in_attempts where id in (select id from visit) returning *
      )
      select a.contact, a.granted_to as "memberId", a.challenge_hash as "challengeHash",
-       a.hits, ${jsonRow(`select ${CLUB_FIELDS}`)} as club
+       a.hits, ${jsonRow(`select ${clubFields('c')}`)} as club
      from spent a join clubs c on c.id = a.club_id
      where a.grant_hash = $grantHash and a.granted_to = any(a.member_ids)`,
     { grantHash, now },
