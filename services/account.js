@@ -17,10 +17,11 @@ const accountAt = code => selectAccounts(store.getState())[code];
 const refreshing = new Set();
 
 async function refreshAccount(code) {
-  const { now, ...account } = await getAccount(code);
+  // Taken first: saved preferences come back with the new rights, and would hide the change.
   const before = accountAt(code);
+  const { now, ...account } = await getAccount(code);
   // Someone else may have signed in meanwhile.
-  if (before.member?.id !== account.member.id) return;
+  if (accountAt(code).member?.id !== account.member.id) return;
   store.dispatch(accountUpdated({ ...account, code, clock: readClock(now) }));
   if (rightsOf(before.member) !== rightsOf(account.member)) renewReads(code);
   else if (before.stamp !== account.stamp) refreshReads(code);

@@ -38,6 +38,24 @@ test('a secretary who is demoted loses the tally that is on her screen', async (
     .not.toContain('Setsuko');
 });
 
+test('what a secretary read leaves her device too when a saved preference tells of her demotion', async ({
+  club,
+  open,
+}) => {
+  const aiko = await club.addMember('Aiko', { role: 'secretariat' });
+  await club.addMember('Former', { active: false });
+  const page = await open(aiko, 'members');
+  const saved = expect.poll(() =>
+    page.evaluate(() => JSON.stringify(localStorage)),
+  );
+  await saved.toContain('Former');
+  await page.goto(`${aiko.url}/app/me`, { waitUntil: 'networkidle' });
+
+  await club.secretary.patch(`/members/${aiko.id}`, { role: 'member' });
+  await radio(page, 'Always').click();
+  await saved.not.toContain('Former');
+});
+
 test('the report follows a fiscal year that someone else has changed', async ({
   club,
   open,
@@ -49,6 +67,8 @@ test('the report follows a fiscal year that someone else has changed', async ({
   await radio(page, 'Last month').click();
   await expect(async () => {
     await radio(page, 'This fiscal year').click();
-    await expect(text(page, '1 Apr 2027–31 Mar 2028')).toBeVisible({ timeout: 1000 });
+    await expect(text(page, '1 Apr 2027–31 Mar 2028')).toBeVisible({
+      timeout: 1000,
+    });
   }).toPass();
 });
