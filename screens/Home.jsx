@@ -1,4 +1,5 @@
 import { RateCard } from '../components/Attendance/index.js';
+import { DoorDuty } from '../components/Door/index.js';
 import { Loaded, MailHeld, Screen } from '../components/global/index.js';
 import {
   CancelledMeetings,
@@ -26,6 +27,7 @@ function Home() {
         {home => (
           <>
             <MailHeld since={home.mailHeldSince} />
+            <DoorDuty doors={home.doors} />
             <NotificationsBanner />
             <CancelledMeetings events={home.cancelledMeetings} />
             {home.deskMeetingId && (

@@ -8,13 +8,9 @@ import { changeRows, dropRows } from './doorRows.js';
 
 const KEPT_MS = 2 * 86_400_000;
 
-const isFarOff = time => Math.abs(Date.now() - time) > KEPT_MS;
-
 /** A tap that was never saved stays until somebody has seen to it. */
-const isSpent = ({ door, outcome, tappedAt }) =>
-  door
-    ? isFarOff(Date.parse(door.event.startsAt))
-    : outcome && isFarOff(tappedAt);
+const isSpent = ({ door, readAt, outcome, tappedAt }) =>
+  (door || outcome) && Date.now() - (readAt ?? tappedAt) > KEPT_MS;
 
 /**
  * Brings the device's copy of a door up to date. Only the taps that were saved before
@@ -40,7 +36,7 @@ export async function refreshDoor(place, signal) {
   // A device with no room left still shows the door.
   await Promise.allSettled([
     changeRows({
-      put: door === before ? [] : [{ id, clubCode, door }],
+      put: door === before ? [] : [{ id, clubCode, door, readAt: Date.now() }],
       drop: saved,
     }),
     dropRows(row => row.id !== id && isSpent(row)),

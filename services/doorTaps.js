@@ -1,12 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { putArrival } from '../api/door.js';
 import { selectClock, selectCurrentCode } from '../redux/clubsSlice.js';
-import {
-  selectDoor,
-  selectRows,
-  selectTaps,
-  sendingStalled,
-} from '../redux/doorSlice.js';
+import { selectRows, selectTaps, sendingStalled } from '../redux/doorSlice.js';
 import { restored, store } from '../redux/store.js';
 import { timeOn } from '../utils/clubClock.js';
 import { following, isWaiting } from '../utils/door.js';
@@ -65,7 +60,8 @@ export function sendTaps() {
     });
 }
 
-export function takeTap(eventId, { memberId, name }, arrived) {
+export function takeTap(event, { memberId, name }, arrived) {
+  const { id: eventId, title, number } = event;
   const state = store.getState();
   const earlier = selectTaps(state).filter(
     tap => personOf(tap) === personOf({ eventId, memberId }),
@@ -74,7 +70,7 @@ export function takeTap(eventId, { memberId, name }, arrived) {
     id: randomUUID(),
     clubCode: selectCurrentCode(state),
     eventId,
-    title: selectDoor(state, eventId)?.event.title,
+    event: { title, number },
     memberId,
     name,
     arrived,

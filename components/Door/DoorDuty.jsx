@@ -17,10 +17,16 @@ function DoorDuty({ doors = [] }) {
         />
       )}
       <RefusedTaps />
-      {doors.map(({ id, title, startsAt }) => (
-        <Hero key={id} eyebrow={t('attendance.door.today')} title={title}>
-          <HeroLine icon="time-outline">{format.dayTime(startsAt)}</HeroLine>
-          <DoorButton eventId={id} look="amber" />
+      {doors.map(event => (
+        <Hero
+          key={event.id}
+          eyebrow={t('attendance.door.today')}
+          title={format.eventName(event)}
+        >
+          <HeroLine icon="time-outline">
+            {format.dayTime(event.startsAt)}
+          </HeroLine>
+          <DoorButton eventId={event.id} look="amber" />
         </Hero>
       ))}
     </>

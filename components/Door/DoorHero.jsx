@@ -7,7 +7,7 @@ import TapStatus from './TapStatus.jsx';
 
 function DoorHero({ event, wide, isCutOff }) {
   const { t, format } = useWords();
-  const { id, title, startsAt, status } = event;
+  const { id, startsAt, status } = event;
   const isOpen = status === 'scheduled';
 
   return (
@@ -16,7 +16,7 @@ function DoorHero({ event, wide, isCutOff }) {
     >
       <View className={`gap-1 ${wide ? 'flex-1' : ''}`}>
         <Text size="caption" bold color="amber" numberOfLines={2}>
-          {`${format.dayTime(startsAt)} · ${title}`}
+          {`${format.dayTime(startsAt)} · ${format.eventName(event)}`}
         </Text>
         {(wide || !isOpen) && (
           <Text role="heading" aria-level={2} size="title" bold color="white">

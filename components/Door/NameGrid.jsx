@@ -5,6 +5,7 @@ import { Empty, NobodyFound } from '../global/index.js';
 import NameTile from './NameTile.jsx';
 
 const TILE_WIDTH = 180;
+const SCREENFULS_DRAWN = 7;
 const TWO_COLUMNS_FROM = 300;
 
 const columnsIn = width =>
@@ -12,22 +13,19 @@ const columnsIn = width =>
 
 const keyOf = ({ memberId }) => memberId;
 
-/** Not a FlashList, whose reused cells leave the order in which Tab goes through them. */
 function NameGrid({ event, names, width, header, footer, isEveryoneHere }) {
   const { t } = useWords();
-  const { id, status } = event;
   const columns = columnsIn(width);
   const renderItem = useCallback(
     ({ item }) => (
       <NameTile
-        eventId={id}
+        event={event}
         memberId={item.memberId}
         name={item.name}
         columns={columns}
-        disabled={status !== 'scheduled'}
       />
     ),
-    [id, status, columns],
+    [event, columns],
   );
 
   return (
@@ -37,7 +35,7 @@ function NameGrid({ event, names, width, header, footer, isEveryoneHere }) {
       numColumns={columns}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      windowSize={9}
+      windowSize={SCREENFULS_DRAWN}
       ListHeaderComponent={<View className="gap-3 px-1 pb-1">{header}</View>}
       ListFooterComponent={<View className="px-1 py-2">{footer}</View>}
       ListEmptyComponent={

@@ -24,10 +24,10 @@ function stateOf({ arrived, expected, answer }) {
 }
 
 /** Listens to its own person alone, so a tap draws this tile and no other. */
-function NameTile({ eventId, memberId, name, columns, disabled }) {
+function NameTile({ event, memberId, name, columns }) {
   const { t, format } = useWords();
   const confirm = useConfirm();
-  const person = usePerson(eventId, memberId);
+  const person = usePerson(event.id, memberId);
   if (!person) return null;
 
   const { arrived, arrivedAt, arrivedVia, guests, waits } = person;
@@ -45,14 +45,14 @@ function NameTile({ eventId, memberId, name, columns, disabled }) {
 
   const press = async () => {
     if (!arrived || (await askToUndo()))
-      takeTap(eventId, { memberId, name }, !arrived);
+      takeTap(event, { memberId, name }, !arrived);
   };
 
   return (
     <View className="p-1" style={{ width: `${100 / columns}%` }}>
       <Checkable
         checked={arrived}
-        disabled={disabled}
+        disabled={event.status !== 'scheduled'}
         onPress={press}
         className={`min-h-16 grow justify-center rounded-control border-2 px-3 py-2 active:opacity-70 ${look.box}`}
       >

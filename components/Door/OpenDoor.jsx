@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDoorNames } from '../../hooks/door.js';
-import Frame from '../global/Frame.jsx';
-import { SearchBox } from '../global/index.js';
+import { Frame, SearchBox } from '../global/index.js';
 import DoorFooter from './DoorFooter.jsx';
 import DoorHero from './DoorHero.jsx';
 import DoorPanels from './DoorPanels.jsx';

@@ -11,7 +11,7 @@ const SHARE = 'shrink grow basis-label';
 /** Taps that one event refused for one reason: whose they are, and what to do. */
 function RefusedGroup({ taps }) {
   const { t, format } = useWords();
-  const [{ eventId, title, refusal, time }] = taps;
+  const [{ eventId, event, refusal, time }] = taps;
   const mayCorrect = useCan('attendance.record');
   const openSheet = useOpenSheet(eventId);
   const status = useFromDoor(eventId, door => door.event.status);
@@ -23,7 +23,7 @@ function RefusedGroup({ taps }) {
       <Problem
         text={t('attendance.door.refused.title', { count: taps.length })}
       />
-      <Text color="muted">{`${format.day(time)} · ${title}`}</Text>
+      <Text color="muted">{`${format.day(time)} · ${format.eventName(event)}`}</Text>
       <Text>
         {t(`attendance.door.refused.${mayCorrect ? ownAdvice : 'tell'}`, {
           reason: describeFailure(t, refusal),

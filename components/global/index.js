@@ -20,6 +20,7 @@ export { default as ExportButtons } from './ExportButtons.jsx';
 export { default as Field } from './Field.jsx';
 export { default as FirstFew } from './FirstFew.jsx';
 export { default as Form } from './Form.jsx';
+export { default as Frame } from './Frame.jsx';
 export { default as Hero } from './Hero.jsx';
 export { default as HeroLine } from './HeroLine.jsx';
 export { default as Icon } from './Icon.jsx';

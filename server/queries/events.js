@@ -72,6 +72,11 @@ export const UNANSWERED_EVENTS = jsonRows(`
       select ${VIEWERS_RESPONSE} and not ${lacksDetails('r', 'e.questions')})
   order by e.deadline_at`);
 
+export const TODAYS_DOORS = jsonRows(`
+  select ${SUMMARY_FIELDS} from events e
+  where e.club_id = $club and e.status = 'scheduled' and ${IS_TODAY} and ${viewerSeesEvent('e')}
+  order by e.starts_at, e.id`);
+
 export const listEvents = (db, member, { from, to }, now) =>
   db.many(
     `select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS} from events e

@@ -1,8 +1,8 @@
-import { may } from '../rights.js';
+import { may, verbsOf } from '../rights.js';
 import { SELECT_LATEST_NOTICES } from './announcements.js';
 import { viewer } from './audience.js';
 import { MAIL_HELD_SINCE } from './deliveries.js';
-import { NEXT_MEETING, UNANSWERED_EVENTS } from './events.js';
+import { NEXT_MEETING, TODAYS_DOORS, UNANSWERED_EVENTS } from './events.js';
 import { jsonRows } from './fragments.js';
 import { UNANSWERED_POLLS } from './polls.js';
 import { OWN_MONTHS } from './rates.js';
@@ -37,10 +37,16 @@ const HOME = home();
 const SECRETARIAT_HOME = home(
   `, ${MAIL_HELD_SINCE} as "mailHeldSince", ${DESK_MEETING} as "deskMeetingId"`,
 );
+const HELPERS_HOME = home(`, ${TODAYS_DOORS} as doors`);
+
+function homeFor(member) {
+  if (may(member, 'club.manage')) return SECRETARIAT_HOME;
+  return verbsOf(member).includes('door.keep') ? HELPERS_HOME : HOME;
+}
 
 /** Everything on Home, in one statement. `year` is the fiscal year's period. */
 export const findHome = (db, member, year, now) =>
-  db.one(may(member, 'club.manage') ? SECRETARIAT_HOME : HOME, {
+  db.one(homeFor(member), {
     ...viewer(member),
     ...year,
     now,

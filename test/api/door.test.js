@@ -96,6 +96,7 @@ test('a helper keeps the door on its day, for the events that they can see', asy
       await caller.tries.put(arrivalOf(event, member), { arrived: true }),
     );
 
+  expect((await helper.get('/home')).doors).toMatchObject([{ id: meeting.id }]);
   expect(await tries(aiko, meeting, aiko)).toEqual([403, 'secretariatOnly']);
   expect(await tries(helper, theirs, aiko)).toEqual([404, 'notFound']);
   expect(await tries(club.secretary, theirs, helper)).toEqual([
@@ -111,6 +112,7 @@ test('a helper keeps the door on its day, for the events that they can see', asy
   server.clock.set('2027-04-14T00:00:00+09:00');
   expect(await tries(helper, meeting, aiko)).toEqual([403, 'secretariatOnly']);
   expect((await helper.tries.get(doorOf(meeting))).status).toBe(403);
+  expect((await helper.get('/home')).doors).toEqual([]);
 });
 
 test('a tap that comes while the meeting is being closed is refused', async ({

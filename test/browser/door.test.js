@@ -10,9 +10,10 @@ test('two devices keep one door, with its visitors', async ({
   club,
   open,
 }) => {
-  const { helper, meeting, path } = await meetingDay(server, club);
-  const phone = await open(helper, path);
+  const { helper, meeting } = await meetingDay(server, club);
+  const phone = await open(helper);
   const tablet = await open(club.secretary, `events/${meeting.id}`, TABLET);
+  await button(phone, 'Open the door').click();
   await button(tablet, 'Open the door').click();
 
   await tile(phone, 'Aiko').dblclick({ delay: 60 });

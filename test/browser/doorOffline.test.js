@@ -85,7 +85,7 @@ test('a tap that closing overtook is kept and explained, until signing out', asy
   await expect(tile(page, 'Chie')).toBeDisabled();
   await expect(tile(page, 'Chie')).not.toBeChecked();
 
-  await page.reload();
+  await page.goto(`${server.url}/app/`);
   await expect(text(page, /Chie: arrived at 12:\d\d/)).toBeVisible();
   await page.goto(`${server.url}/app/me`);
   await button(page, 'Sign out').click();
