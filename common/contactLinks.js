@@ -1,10 +1,11 @@
-import { foldTyped } from './folding.js';
+import { phoneNumbersOf } from './phones.js';
 
-// Up to the first word, so that an extension or a second number is not dialled.
-const FIRST_NUMBER = /\+?\d[\d().‐‑–—―−ー-]*/;
-
-export const callLink = phone =>
-  `tel:${FIRST_NUMBER.exec(foldTyped(phone))[0].replace(/[^+\d]/g, '')}`;
+/** Each number in a phone field, as `{text, link}`. */
+export const callLinks = phone =>
+  phoneNumbersOf(phone).map(({ text, number, digits }) => ({
+    text,
+    link: `tel:${number.includes('+') ? '+' : ''}${digits}`,
+  }));
 
 export const mailLink = email =>
   `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
@@ -19,6 +20,6 @@ export const officeContactsOf = ({
   replyTo: email = officeEmail,
 }) =>
   [
-    phone && { kind: 'phone', text: phone, link: callLink(phone) },
+    ...callLinks(phone).map(call => ({ kind: 'phone', ...call })),
     email && { kind: 'email', text: email, link: mailLink(email) },
   ].filter(Boolean);

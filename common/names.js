@@ -1,3 +1,4 @@
+import { toHiragana, toKatakana } from 'wanakana';
 import { foldName } from './folding.js';
 
 // People's names are compared here and nowhere else.
@@ -6,8 +7,14 @@ const BETWEEN_WORDS = /[\s,，、.．・･=＝()（）‐-]+/;
 // Longer names are taken as they are written, which bounds the work for each.
 const MOST_WORDS = 6;
 const INITIAL = /^\p{Ll}(?=.)/u;
+const VOICING = /[\u3099\u309a]/g;
+// In Unicode, each comes just before its full-sized form.
+const SMALL_KANA = /[ぁぃぅぇぉっゃゅょゎ]/g;
 
-const wordsOf = name => name.split(BETWEEN_WORDS).map(foldName).filter(Boolean);
+function wordsOf(name) {
+  const words = name.split(BETWEEN_WORDS).map(foldName).filter(Boolean);
+  return words.length > 0 ? words : [foldName(name)];
+}
 
 /**
  * The words run together, starting from each in turn. Only a space shows where a name
@@ -86,6 +93,12 @@ export function nameFinder(people) {
   };
 }
 
+/** Those of these people whom a name may mean, the surest first. */
+export function mayBeNamed(people, name) {
+  const { same, alike } = nameFinder(people)(name);
+  return [...same, ...alike];
+}
+
 /** Gives a function from what was typed in a search box to the people whom it finds. */
 export function nameSearcher(people) {
   const entries = people.map(({ name, kana }) => {
@@ -93,17 +106,36 @@ export function nameSearcher(people) {
     return {
       wholes: names.map(words => words.join('')),
       turns: names.flatMap(turnsOf),
+      form: inAnyOrder(names[0]),
     };
   });
   return typed => {
     const words = wordsOf(typed);
     const wanted = turnsOf(words);
+    const shortForms = new Set(shortFormsOf(words));
     return people.filter((_, i) => {
-      const { wholes, turns } = entries[i];
+      const { wholes, turns, form } = entries[i];
       return (
+        shortForms.has(form) ||
         wanted.some(text => wholes.some(whole => whole.includes(text))) ||
         words.every(word => turns.some(turn => turn.startsWith(word)))
       );
     });
   };
+}
+
+/** Kana as a dictionary first files them: unvoiced, full-sized, and with ー as its vowel. */
+function asFiled(word) {
+  const plain = word
+    .normalize('NFD')
+    .replace(VOICING, '')
+    .replace(SMALL_KANA, kana => String.fromCharCode(kana.charCodeAt(0) + 1));
+  const options = { passRomaji: true };
+  return toHiragana(toKatakana(plain, options), options);
+}
+
+/** Compared by code point, these give alphabetical and 五十音 order, word by word. */
+export function sortKeyOf({ name, kana }) {
+  const words = wordsOf(kana ?? name);
+  return `${words.map(asFiled).join(' ')}\t${words.join(' ')}`;
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { foldName } from '../common/folding.js';
+import { nameSearcher } from '../common/names.js';
 import { useToldApart } from './namesakes.js';
 
 /**
@@ -9,16 +9,7 @@ import { useToldApart } from './namesakes.js';
 export function useNameSearch(listed) {
   const people = useToldApart(listed);
   const [typed, search] = useState('');
-  const keys = useMemo(
-    () =>
-      people?.map(
-        ({ name, kana }) => `${foldName(name)} ${foldName(kana ?? '')}`,
-      ),
-    [people],
-  );
-  const found = useMemo(() => {
-    const wanted = foldName(typed);
-    return people?.filter((_, i) => keys[i].includes(wanted));
-  }, [people, keys, typed]);
+  const find = useMemo(() => people && nameSearcher(people), [people]);
+  const found = useMemo(() => find?.(typed), [find, typed]);
   return [found, search];
 }

@@ -1,12 +1,16 @@
-import { foldName } from '../common/folding.js';
+import { foldTyped } from '../common/folding.js';
 import { statedPeriods } from '../common/membership.js';
+import { mayBeNamed } from '../common/names.js';
 import { mergedDetails } from '../common/schemas/removal.js';
 import { describeAmendment, describeDays } from './membership.js';
 import { counted, describeSeats, listOf, point } from './removal.js';
 
-export const agreeOn = (field, one, other) =>
-  Boolean(one[field] && other[field]) &&
-  foldName(one[field]) === foldName(other[field]);
+export function agreeOn(field, { [field]: one }, { [field]: other }) {
+  if (!one || !other) return false;
+  return ['name', 'kana'].includes(field)
+    ? mayBeNamed([{ name: one }], other).length > 0
+    : foldTyped(one) === foldTyped(other);
+}
 
 function describeHoldings(t, { before, duplicate, after }) {
   const held = [

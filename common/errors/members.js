@@ -1,8 +1,8 @@
 export default {
   alreadyListed: {
     status: 409,
-    en: 'Someone of this name is already on the roster',
-    ja: '同じお名前の方がすでに名簿に登録されています',
+    en: 'Someone of this name, or one like it, is already on the roster',
+    ja: '同じか、よく似たお名前の方がすでに名簿に登録されています',
   },
   alreadyOnLeave: {
     status: 409,

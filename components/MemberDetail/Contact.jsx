@@ -1,13 +1,14 @@
 import { useClub } from '../../hooks/account.js';
-import { useOpenLink } from '../../hooks/links.js';
+import { useCall, useOpenLink } from '../../hooks/links.js';
 import { useWords } from '../../hooks/words.js';
-import { callLink, mailLink } from '../../common/contactLinks.js';
+import { mailLink } from '../../common/contactLinks.js';
 import { Empty, Panel, Pill, Row, Stamp } from '../global/index.js';
 
-function Contact({ member: { phone, email, hidePhone, hideEmail } }) {
+function Contact({ member: { name, phone, email, hidePhone, hideEmail } }) {
   const { t } = useWords();
   const { isDemo } = useClub();
   const open = useOpenLink('members.noApp');
+  const call = useCall();
   const hidden = (
     <Pill icon="eye-off-outline" label={t('members.hiddenFromOthers')} />
   );
@@ -20,7 +21,7 @@ function Contact({ member: { phone, email, hidePhone, hideEmail } }) {
           title={t('members.call')}
           subtitle={phone}
           badge={hidePhone && hidden}
-          onPress={() => open(callLink(phone))}
+          onPress={() => call({ name, phone })}
         />
       )}
       {email && (

@@ -19,7 +19,7 @@ function OfficeContacts() {
     <View className="overflow-hidden rounded-control border-2 border-page">
       {contacts.map(({ kind, text, link }) => (
         <Row
-          key={kind}
+          key={text}
           leading={<Stamp icon={icons[kind]} />}
           title={t(`office.${kind}`)}
           subtitle={text}

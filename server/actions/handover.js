@@ -1,10 +1,10 @@
 import { isSecretary } from '../../common/membership.js';
+import { mayBeNamed } from '../../common/names.js';
 import { Refusal } from '../../common/Refusal.js';
 import { writeHistory } from '../queries/history.js';
 import { endAccess } from '../queries/sessions.js';
 import { clubToday } from '../rules/clubTime.js';
 import { changedMember, newMember } from '../rules/members.js';
-import { areNamesakes } from '../rules/namesakes.js';
 import { lockRoster, saveMembers } from './members.js';
 
 const problem = (field, name) =>
@@ -79,8 +79,7 @@ export async function handOver(db, id, terms, now) {
       name: incoming.name,
       email: incoming.email,
       formerEmail: successor?.email ?? null,
-      hasNamesake:
-        !successor && roster.some(other => areNamesakes(other, incoming)),
+      hasNamesake: !successor && mayBeNamed(roster, incoming.name).length > 0,
     },
   };
 }

@@ -1,5 +1,6 @@
-import { phoneDigits } from '../../common/folding.js';
 import { isSecretary } from '../../common/membership.js';
+import { mayBeNamed } from '../../common/names.js';
+import { phoneNumbersOf } from '../../common/phones.js';
 import { Refusal } from '../../common/Refusal.js';
 import { memberSchema } from '../../common/schemas/members.js';
 import { lockClub } from '../queries/clubs.js';
@@ -13,10 +14,10 @@ import {
   listPhoneUsers,
 } from '../queries/sessions.js';
 import { clubToday } from '../rules/clubTime.js';
-import { exposedSecretariat } from '../rules/contacts.js';
+import { contactsOf, exposedSecretariat } from '../rules/contacts.js';
 import { settleEdit } from '../rules/edits.js';
 import { changedMember, newMember, recordedFacts } from '../rules/members.js';
-import { areNamesakes, namesakesAmong } from '../rules/namesakes.js';
+import { namesakesAmong } from '../rules/namesakes.js';
 import { clubYear } from '../rules/years.js';
 import { changeSeats, OFFICERS } from './seats.js';
 
@@ -35,14 +36,16 @@ export function guardSecretariat(roster) {
   }
 }
 
-const hasNewPhone = ({ before, after }) =>
-  phoneDigits(before.phone ?? '') !== phoneDigits(after.phone ?? '');
+const lostPhoneNumber = ({ before, after }) =>
+  phoneNumbersOf(before.phone).some(
+    ({ digits }) => !contactsOf(after).includes(digits),
+  );
 
 /** That is their e-mail address, or their phone number if they had no other. */
 const lostMainAddress = ({ before, after }) =>
   before.email
     ? before.email !== after.email
-    : before.phone && hasNewPhone({ before, after });
+    : lostPhoneNumber({ before, after });
 
 /** Ends the access of members who were deactivated or lost their sign-in address. */
 async function endOutdatedAccess(db, changes) {
@@ -51,7 +54,7 @@ async function endOutdatedAccess(db, changes) {
   await endAccess(db, [
     ...idsWhere(({ after }) => !after.active),
     ...idsWhere(lostMainAddress),
-    ...(await listPhoneUsers(db, idsWhere(hasNewPhone))),
+    ...(await listPhoneUsers(db, idsWhere(lostPhoneNumber))),
   ]);
 }
 
@@ -86,7 +89,7 @@ export async function saveMembers(db, changes, now) {
 }
 
 function requireNoNamesake(roster, member) {
-  const members = roster.filter(other => areNamesakes(other, member));
+  const members = mayBeNamed(roster, member.name);
   if (members.length === 0) return;
   const namesakes = namesakesAmong(members);
   throw new Refusal('alreadyListed', { members, namesakes });

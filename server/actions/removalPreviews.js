@@ -5,7 +5,7 @@ import {
   listSeatsHeld,
   listSheetsOf,
 } from '../queries/holdings.js';
-import { foldContact } from '../rules/contacts.js';
+import { contactsOf } from '../rules/contacts.js';
 import { readHistory, rehearseAmendment } from './rates.js';
 import { deleteMember, eraseMember, mergeMembers } from './removal.js';
 import { listUnsettledDoubles } from './visits.js';
@@ -70,9 +70,6 @@ export const previewDeletion = (outside, actor, id) =>
     await deleteMember(db, actor, id);
     return preview;
   });
-
-const contactsOf = ({ email, phone }) =>
-  [email, phone].filter(Boolean).map(foldContact);
 
 /** `sharedWith` names those who have one of the same contacts, and keep it. */
 export const previewErasure = (outside, id) =>

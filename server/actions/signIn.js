@@ -74,7 +74,7 @@ export async function sendCode(call, { attempt, contact, codeChallenge }) {
     if (isEmail(contact)) channels.codeMail.send(facts);
     else
       channels.sms
-        .send(codeSms(facts))
+        .send(codeSms(facts, contact))
         .catch(error => log.error({ err: error }, 'sign-in code not sent'));
   }
 }

@@ -1,4 +1,4 @@
-import { foldTyped } from '../../common/folding.js';
+import { mayBeNamed } from '../../common/names.js';
 import { Refusal } from '../../common/Refusal.js';
 import { visitorSchema } from '../../common/schemas/door.js';
 import { lockEvent } from '../queries/events.js';
@@ -25,7 +25,7 @@ async function lockVisitors(db, member, eventId) {
 
 async function requireNewName(db, eventId, { name }) {
   const visitors = await listVisitors(db, eventId);
-  if (visitors.some(other => foldTyped(other.name) === foldTyped(name)))
+  if (mayBeNamed(visitors, name).length > 0)
     throw new Refusal('visitorListed', { name });
 }
 

@@ -1,4 +1,5 @@
-import { foldName, foldTyped } from '../../common/folding.js';
+import { foldTyped } from '../../common/folding.js';
+import { nameFinder } from '../../common/names.js';
 import { isSecretary } from '../../common/membership.js';
 import { Refusal } from '../../common/Refusal.js';
 import { email, record, REQUIRED, text } from '../../common/schemas/fields.js';
@@ -25,11 +26,14 @@ const listOf = members =>
     .join('\n');
 
 function onlyMatch(members, typed) {
+  const { same, alike } = nameFinder(members)(typed);
   const matches = members.filter(
-    member =>
-      member.email === foldTyped(typed) ||
-      foldName(member.name) === foldName(typed),
+    member => member.email === foldTyped(typed) || same.includes(member),
   );
+  if (matches.length === 0 && alike.length > 0)
+    throw new Error(
+      `Nobody has just that name. Did you mean:\n${listOf(alike)}`,
+    );
   if (matches.length === 0)
     throw new Error(`No active member has the name or address "${typed}".`);
   if (matches.length > 1)

@@ -1,5 +1,5 @@
-import { foldName } from '../../common/folding.js';
 import { standingOf } from '../../common/membership.js';
+import { sortKeyOf } from '../../common/names.js';
 import { may } from '../rights.js';
 import { lineupsOn, viewer } from './audience.js';
 import { contactFor, seesHidden } from './contacts.js';
@@ -114,7 +114,7 @@ export const upsertMembers = (db, members) =>
       members: JSON.stringify(
         members.map(member => ({
           ...member,
-          sortKey: foldName(member.kana ?? member.name),
+          sortKey: sortKeyOf(member),
         })),
       ),
     },

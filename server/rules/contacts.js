@@ -1,4 +1,5 @@
-import { foldTyped, phoneDigits } from '../../common/folding.js';
+import { foldTyped } from '../../common/folding.js';
+import { phoneNumbersOf } from '../../common/phones.js';
 import { isSecretary } from '../../common/membership.js';
 
 export const isEmail = contact => contact.includes('@');
@@ -6,14 +7,19 @@ export const isEmail = contact => contact.includes('@');
 /** An e-mail address or a phone number, in the one form that is compared. */
 export function foldContact(typed) {
   const contact = foldTyped(typed);
-  return isEmail(contact) ? contact : phoneDigits(contact);
+  return isEmail(contact) ? contact : (phoneNumbersOf(typed)[0]?.digits ?? '');
 }
+
+/** Someone's address and each of their numbers, in that form. */
+export const contactsOf = ({ email, phone }) => [
+  ...(email ? [email] : []),
+  ...phoneNumbersOf(phone).map(({ digits }) => digits),
+];
 
 /** Whom a contact may sign in as. A shared one never opens the secretariat. */
 export function accountsOf(contact, members) {
-  const holders = members.filter(
-    ({ email, phone }) =>
-      email === contact || (phone && phoneDigits(phone) === contact),
+  const holders = members.filter(member =>
+    contactsOf(member).includes(contact),
   );
   const shared = holders.length > 1;
   return holders

@@ -1,4 +1,5 @@
 import { foldName } from '../../common/folding.js';
+import { nameKeyer } from '../../common/names.js';
 import { groupBy } from './groups.js';
 
 /** What can tell people apart, the most familiar first. */
@@ -29,15 +30,14 @@ function marksOf(people) {
     .filter(({ value }) => value);
 }
 
-export const areNamesakes = (one, other) =>
-  foldName(one.name) === foldName(other.name);
-
 /**
  * What tells apart those who share a name, as `{memberId, by, value}`. It uses only
  * the facts that it is given, so give it the people as their reader may see them.
  */
-export const namesakesAmong = people =>
-  [...groupBy(people, ({ name }) => foldName(name)).values()]
+export function namesakesAmong(people) {
+  const keyOf = nameKeyer();
+  return [...groupBy(people, ({ name }) => keyOf(name)).values()]
     .filter(group => group.length > 1)
     .map(group => group.sort((one, other) => one.id.localeCompare(other.id)))
     .flatMap(marksOf);
+}

@@ -1,4 +1,5 @@
 import { tellApart } from '../../common/namesakes.js';
+import { phoneNumbersOf } from '../../common/phones.js';
 import { wordsFor } from '../../common/words.js';
 import { namesakesAmong } from '../rules/namesakes.js';
 import { render } from './render.js';
@@ -14,8 +15,9 @@ export function codeMail({ club, member, code, minutes }) {
   };
 }
 
-export const codeSms = ({ club, member, code, minutes }) => ({
-  to: member.phone,
+export const codeSms = ({ club, member, code, minutes }, contact) => ({
+  to: phoneNumbersOf(member.phone).find(({ digits }) => digits === contact)
+    .number,
   text: wordsFor(member.language).t('signIn.smsText', {
     club: club.name,
     code,

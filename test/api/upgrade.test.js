@@ -15,6 +15,8 @@ import {
 /** Where today's results are meant to differ. CHANGELOG.md explains each one. */
 const DELIBERATE = {
   answers: [
+    // Names are in 五十音 order.
+    /^clerk \/members body\.items in order .* is ".*,newAddress,leftWithNothing,/,
     // Being signed in no longer counts as being reached.
     /tally\.unreached\[(phoneOnly|ben)\] is new$/,
     // An audience or a report is of those who were members on its date.

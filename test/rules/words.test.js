@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { foldName } from '../../common/folding.js';
+import { nameSearcher } from '../../common/names.js';
 import { messages } from '../../common/messages/index.js';
 import { fiscalYearOf } from '../../common/time.js';
 import { wordsFor } from '../../common/words.js';
@@ -57,6 +57,6 @@ for (const [typed, name] of [
   ['架空太郎', '架空 太郎'],
 ]) {
   test(`searching ${typed} finds ${name}`, () => {
-    expect(foldName(name)).toContain(foldName(typed));
+    expect(nameSearcher([{ name }])(typed)).toEqual([{ name }]);
   });
 }
