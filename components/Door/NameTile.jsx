@@ -5,6 +5,7 @@ import { usePerson } from '../../hooks/door.js';
 import { useWords } from '../../hooks/words.js';
 import { takeTap } from '../../services/doorTaps.js';
 import { Checkable, Icon, Text } from '../global/index.js';
+import TileAnswers from './TileAnswers.jsx';
 
 const COMING = { box: 'border-ink bg-white', name: 'ink', note: 'muted' };
 const AWAY = { box: 'border-dashed border-edge', name: 'ink', note: 'muted' };
@@ -74,6 +75,9 @@ function NameTile({ event, memberId, name, columns }) {
           <Text size="caption" bold color={look.name}>
             {t('tally.guests', { count: guests })}
           </Text>
+        )}
+        {person.answers && (
+          <TileAnswers eventId={eventId} person={person} color={look.name} />
         )}
       </Checkable>
     </View>

@@ -29,7 +29,7 @@ function ChoiceList({ name }) {
             title={t('questions.editor.choice', { number: at + 1 })}
           />
           {limited && (
-            <View className="ml-6 mr-9">
+            <View className="ml-6 mr-20">
               <TextField
                 name={`${name}[${at}].limit`}
                 label={t('questions.editor.limit', { number: at + 1 })}

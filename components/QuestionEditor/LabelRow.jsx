@@ -13,7 +13,7 @@ function LabelRow({ list, at, title }) {
       <View className="flex-1">
         <TextField name={`${list}[${at}].label`} label={title} />
       </View>
-      <View className="-mr-3 mt-9 flex-row">
+      <View className="-mr-3 mt-8 flex-row">
         {at > 0 && (
           <IconButton
             icon="arrow-up"

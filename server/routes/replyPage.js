@@ -34,6 +34,7 @@ async function openLink(call) {
     });
     return {
       event,
+      response,
       show: (status, sent) => page('reply', language, factsWith(sent), status),
       save: reply =>
         editReply(db, { ...reply, ...holder, via: 'notification' }, call.now),
@@ -61,7 +62,7 @@ export default [
     page: true,
     body: formSchema,
     async handle(call) {
-      const { event, show, save } = await openLink(call);
+      const { event, response, show, save } = await openLink(call);
       if (!event.open) return show(409);
 
       const sent = readForm(call.body);
@@ -70,7 +71,7 @@ export default [
 
       try {
         const { guestsCleared } = withClearedGuests(
-          await save(editIn(value, sent.shown)),
+          await save(editIn(value, sent.shown, response)),
           check(noteSchema, { guests: sent.shown.guests }).value,
         );
         return redirect(`/r/${call.params.token}`, { saved: 1, guestsCleared });

@@ -56,8 +56,12 @@ export const readForm = form => ({
   },
 });
 
-/** A field left as the page showed it is no change, so an old page undoes nothing. */
-export function editIn(reply, shown) {
+/**
+ * A field left as the page showed it is no change, so an old page undoes nothing.
+ * Only the guests that a `saved` Absent took off come back with it.
+ */
+export function editIn(reply, onPage, saved) {
+  const shown = saved?.answer === 'absent' ? { ...onPage, guests: 0 } : onPage;
   const changed = Object.keys(noteSchema.fields).filter(
     name => !isSame(noteSchema.fields[name], reply[name], shown[name]),
   );

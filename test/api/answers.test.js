@@ -1,3 +1,4 @@
+import { editReply } from '../../server/actions/replies.js';
 import { aMeeting } from '../support/clubs.js';
 import { expect, test } from '../support/fixtures.js';
 import { storyOf } from '../support/history.js';
@@ -130,6 +131,28 @@ test('coming back from Absent restores the answers, but no place that was taken'
     },
   ]);
   expect(await totalsOf(club, event)).toMatchObject({ Bus: 2, Fish: 2 });
+});
+
+test('one tap is one statement, even beside earlier answers', async ({
+  server,
+  club,
+}) => {
+  const event = await club.addMeeting({ questions: OUTING });
+  await attend(club.secretary, event, 'Bus');
+  const db = server.database.forClub(club);
+  for (const answer of ['attend', 'absent']) {
+    const statements = [];
+    const one = (...statement) =>
+      statements.push(statement) && db.one(...statement);
+    const reply = {
+      eventId: event.id,
+      memberId: club.secretary.id,
+      answer,
+      via: 'app',
+    };
+    await editReply({ one }, reply, server.clock.now());
+    expect(statements).toHaveLength(1);
+  }
 });
 
 test('bad questions and answers are refused by field, and lose nothing', async ({

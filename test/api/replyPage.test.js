@@ -93,6 +93,27 @@ test('the page says that Absent took the guests off', async ({
     expect(await pageAfter({ shownGuests })).not.toContain('removed');
 });
 
+test('guests are sent by mail, and an old page changes them only knowingly', async ({
+  link,
+}) => {
+  await link.send({ answer: 'attend', guests: 2, shownGuests: 0 });
+  expect(await link.open()).toContain('<option selected>2<');
+
+  const older = { answer: 'attend', guests: 2, shownGuests: 2 };
+  await link.replyInApp({ answer: 'attend', guests: 4 });
+  await link.send(older);
+  expect(await link.send({ ...older, guests: 3 })).toMatchObject({
+    status: 409,
+    body: expect.stringMatching(/to “4”[^]*<option selected>3</),
+  });
+  expect((await link.send({ ...older, guests: 21 })).status).toBe(400);
+  expect((await link.saved()).guests).toBe(4);
+
+  await link.send({ ...older, answer: 'absent' });
+  await link.send(older);
+  expect((await link.saved()).guests).toBe(2);
+});
+
 test('a refused comment comes back as it was typed', async ({ link }) => {
   const comment = 'あ'.repeat(201);
   const { status, body } = await link.send({ answer: 'attend', comment });

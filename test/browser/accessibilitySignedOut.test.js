@@ -3,6 +3,7 @@ import { expectAccessible } from '../support/browserAxe.js';
 import { test } from '../support/fixtures.js';
 import { codeAfter } from '../support/hostedLogin.js';
 import { nextMail, replyLinkIn } from '../support/mail.js';
+import { OUTING } from '../support/questions.js';
 
 async function enter(page, label, value) {
   await page.getByLabel(label).fill(value);
@@ -39,7 +40,7 @@ test('axe finds nothing in an invitation or on its reply pages', async ({
   club,
   page,
 }) => {
-  await club.addMeeting();
+  await club.addMeeting({ agenda: 'A speech\n'.repeat(6), questions: OUTING });
   const [mail] = await nextMail(server);
   await page.setContent(mail.html);
   await expectAccessible(page, 'You are invited');

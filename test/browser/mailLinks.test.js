@@ -38,6 +38,7 @@ for (const language of ['en', 'ja']) {
 
     await page.goto(link);
     await expect(send).toBeInViewport(WHOLE);
+    await expect(field(page, t('events.guests'))).toBeInViewport(WHOLE);
     await expectRefusal(t('delivery.page.choose'));
     await radio(page, t('events.answer.absent')).check();
     await comment.fill('あ'.repeat(201));

@@ -91,7 +91,7 @@ test('one tap on Home leads to the questions, where a full or changed choice los
   );
 });
 
-test('a phoned reply takes the same answers, which show in the tally', async ({
+test('a phoned reply takes the same answers, which show in the tally and at the door', async ({
   club,
   open,
 }) => {
@@ -113,6 +113,13 @@ test('a phoned reply takes the same answers, which show in the tally', async ({
     }),
   ).toBeVisible();
   await expect(group(page, 'Children')).toHaveText('ChildrenTotal4');
+
+  const door = await open(club.secretary, `events/${event.id}/door`, {
+    viewport: { width: 1024, height: 768 },
+  });
+  await expect(
+    door.getByRole('checkbox', { name: /Aiko.*Menu: Meat/ }),
+  ).toBeVisible();
 });
 
 test.describe('the reply page, with no script', () => {
@@ -132,7 +139,7 @@ test.describe('the reply page, with no script', () => {
     const send = button(page, 'Send');
     await page.goto(link);
     await expect(text(page, '<b>Tides')).toBeInViewport();
-    await expect(send).toBeInViewport({ ratio: 1 });
+    await expect(send, 'Send comes after the questions').not.toBeInViewport();
     await radio(page, 'Attend').check();
     await radio(page, 'Fish').check();
     await radio(page, 'Bus (2 places left)').check();

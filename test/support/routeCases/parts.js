@@ -11,6 +11,7 @@ export const REPLY = {
   answer: 'attend',
   comment: 'A little late',
   guests: 1,
+  answers: [],
   was: {},
 };
 

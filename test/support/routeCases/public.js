@@ -1,3 +1,4 @@
+import { formSchema } from '../../../server/rules/replyForm.js';
 import { bare, on } from './parts.js';
 
 const contact = 'aiko@example.org';
@@ -24,7 +25,7 @@ export default {
     json: { ...granted, clubCode: null },
   }),
   'POST /reply': ({ replyToken }) => ({
-    json: { token: replyToken, answer: 'attend', tappedMsAgo: 0 },
+    json: { token: replyToken, answer: 'attend', answers: [], tappedMsAgo: 0 },
   }),
   'GET /r/:token': ({ replyToken }) => ({
     params: [replyToken],
@@ -33,6 +34,9 @@ export default {
   'POST /r/:token': ({ replyToken }) => ({
     params: [replyToken],
     form: {
+      ...Object.fromEntries(
+        Object.keys(formSchema.fields).map(name => [name, '']),
+      ),
       answer: 'absent',
       comment: 'In hospital',
       shownComment: 'In hospital',
