@@ -8,7 +8,7 @@ export function describeAudience(
     return t(`audience.${topic}.${audience}`, { name: committeeName });
   return event
     ? t(`audience.${topic}.event`, {
-        title: event.title,
+        title: format.eventName(event),
         day: format.day(event.startsAt),
       })
     : t(`audience.${topic}.someEvent`);

@@ -11,6 +11,7 @@ export const limits = {
   reminders: 5,
   reminderHours: 720,
   seriesMeetings: 400,
+  meetingNumber: 99_999,
   guests: 20,
   questions: 5,
   choices: 10,

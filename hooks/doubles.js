@@ -30,7 +30,10 @@ export function useCreateOnce() {
     const free = dates.filter(date => !taken.includes(date));
     const lines = doubles
       .slice(0, NAMED)
-      .map(({ startsAt, title }) => `${format.dayTime(startsAt)}  ${title}`);
+      .map(
+        event =>
+          `${format.dayTime(event.startsAt)}  ${format.eventName(event)}`,
+      );
     if (doubles.length > NAMED)
       lines.push(t('series.andMore', { count: doubles.length - NAMED }));
 

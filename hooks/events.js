@@ -12,6 +12,7 @@ import {
 } from '../api/events.js';
 import { withShownInvitation } from '../utils/eventForm.js';
 import { createOrEdit } from '../utils/forms.js';
+import { withoutHolidays } from '../utils/holidays.js';
 import { useHasPassed } from './clubTime.js';
 import { useCreateOnce } from './doubles.js';
 import { usePreviewed } from './previews.js';
@@ -58,11 +59,13 @@ export function useSaveEvent(event) {
   return { save, shown, asked };
 }
 
-export function useCreateSeries() {
+export function useCreateSeries(holidays) {
   const createOnce = useCreateOnce();
   return useMutation({
-    mutationFn: series =>
-      createOnce(createSeries, series, meetingDates(series)),
+    mutationFn(values) {
+      const series = withoutHolidays(values, holidays);
+      return createOnce(createSeries, series, meetingDates(series));
+    },
     meta: { done: 'series.created' },
   });
 }

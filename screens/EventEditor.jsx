@@ -1,6 +1,12 @@
-import { eventSchema, scopes, scopeSchema } from '../common/schemas/events.js';
+import {
+  eventChangesSchema,
+  eventSchema,
+  scopes,
+} from '../common/schemas/events.js';
+import { withNextNumber } from '../common/schemas/numbering.js';
 import {
   EventBasics,
+  EventNumber,
   EventTimes,
   ReminderChoice,
   SilenceChoice,
@@ -24,7 +30,8 @@ import { useWords } from '../hooks/words.js';
 import { blankEvent, eventToForm } from '../utils/eventForm.js';
 import { optionsOf } from '../utils/options.js';
 
-const schema = eventSchema.shape({ scope: scopeSchema.fields.scope });
+const { scope, renumber } = eventChangesSchema.fields;
+const schema = withNextNumber(eventSchema).shape({ scope, renumber });
 
 function EventEditor({ route, navigation }) {
   const { id, date } = route.params ?? {};
@@ -48,7 +55,9 @@ function EventEditor({ route, navigation }) {
           mutation={save}
           onSaved={saved => navigation.popTo('EventDetail', { id: saved.id })}
         >
-          <EventBasics event={event} />
+          <EventBasics event={event}>
+            <EventNumber editing={Boolean(event)} />
+          </EventBasics>
           <Panel padded icon="time-outline" title={t('events.when')}>
             <EventTimes invited={Boolean(event?.invitedAt)} />
             <ReminderChoice />

@@ -9,6 +9,7 @@ import {
 import {
   Decide,
   MakeupRow,
+  OpenSheet,
   Rejection,
   Reopen,
 } from '../components/Makeups/index.js';
@@ -20,6 +21,15 @@ function MakeupApprovals({ route, navigation }) {
   const { status = 'pending' } = route.params ?? {};
   const { t } = useWords();
   const [rejecting, setRejecting] = useState(null);
+
+  function buttonsFor(makeup) {
+    if (makeup.sourceEvent) return <OpenSheet event={makeup.sourceEvent} />;
+    return makeup.status === 'pending' ? (
+      <Decide key={makeup.id} makeup={makeup} onReject={setRejecting} />
+    ) : (
+      <Reopen key={makeup.id} makeup={makeup} />
+    );
+  }
 
   return (
     <>
@@ -42,11 +52,7 @@ function MakeupApprovals({ route, navigation }) {
         }
         renderItem={makeup => (
           <MakeupRow named makeup={makeup}>
-            {makeup.status === 'pending' ? (
-              <Decide key={makeup.id} makeup={makeup} onReject={setRejecting} />
-            ) : (
-              <Reopen key={makeup.id} makeup={makeup} />
-            )}
+            {buttonsFor(makeup)}
           </MakeupRow>
         )}
         footer={

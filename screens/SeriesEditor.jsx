@@ -1,6 +1,7 @@
+import { withNextNumber } from '../common/schemas/numbering.js';
 import { seriesSchema } from '../common/schemas/series.js';
 import { EventBasics } from '../components/EventEditor/index.js';
-import { Form, Screen } from '../components/global/index.js';
+import { Form, Loaded, Screen } from '../components/global/index.js';
 import { QuestionsField } from '../components/QuestionEditor/index.js';
 import {
   SeriesDates,
@@ -10,19 +11,25 @@ import {
 import { useClub } from '../hooks/account.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useCreateSeries } from '../hooks/events.js';
+import { useHolidays } from '../hooks/planning.js';
 import { useFirstAudience } from '../hooks/rights.js';
 import { blankSeries } from '../utils/eventForm.js';
+
+const schema = withNextNumber(seriesSchema).shape({
+  tickedHolidays: seriesSchema.fields.skipDates,
+});
 
 function SeriesEditor({ navigation }) {
   const today = useToday();
   const club = useClub();
   const committeeId = useFirstAudience('events.manage');
-  const create = useCreateSeries();
+  const holidays = useHolidays();
+  const create = useCreateSeries(holidays.data);
 
   return (
     <Screen>
       <Form
-        schema={seriesSchema}
+        schema={schema}
         initialValues={blankSeries(today, committeeId, club)}
         mutation={create}
         onSaved={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
@@ -31,7 +38,9 @@ function SeriesEditor({ navigation }) {
         <SeriesPattern />
         <SeriesNotices />
         <QuestionsField />
-        <SeriesDates />
+        <Loaded query={holidays}>
+          {data => <SeriesDates holidays={data} />}
+        </Loaded>
       </Form>
     </Screen>
   );

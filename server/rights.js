@@ -44,7 +44,9 @@ const grants = [
     to: ({ chairOf }) => chairOf.length > 0,
     verbs: ['events.manage'],
     on: (member, event) =>
-      ofTheirCommittee(member, event) && !event.countsForAttendance,
+      ofTheirCommittee(member, event) &&
+      !event.countsForAttendance &&
+      !event.countsAsMakeup,
   },
   {
     to: ({ duties }) => duties.includes('door'),

@@ -8,10 +8,12 @@ const blankBasics = committeeId => ({
   type: committeeId ? 'committee' : 'regular_meeting',
   committeeId,
   title: '',
+  number: '',
   place: '',
   agenda: '',
   questions: [],
   countsForAttendance: !committeeId,
+  countsAsMakeup: false,
   expectSilent: false,
   reminderOffsetsHours: DEFAULT_REMINDERS,
 });
@@ -19,6 +21,7 @@ const blankBasics = committeeId => ({
 export const blankEvent = (today, committeeId, date = shiftDate(today, 7)) => ({
   ...blankBasics(committeeId),
   scope: 'one',
+  takesNextNumber: true,
   startsAt: `${date}T12:30`,
   endsAt: `${date}T13:30`,
   deadlineAt: `${shiftDate(date, -1)}T12:00`,
@@ -37,10 +40,13 @@ export const blankSeries = (today, committeeId, { fiscalYearStartMonth }) => ({
   inviteDaysBefore: DEFAULT_INVITE_DAYS,
   deadlineHoursBefore: 24,
   skipDates: [],
+  tickedHolidays: [],
+  takesNextNumber: true,
 });
 
 export const eventToForm = event => ({
   scope: 'one',
+  renumber: true,
   ...Object.fromEntries(
     Object.entries(blankBasics(null)).map(([name, blank]) => [
       name,

@@ -47,7 +47,10 @@ export function describeEntry(words, entry) {
         : before?.[field];
     if (value === undefined) return t('history.erased');
     return name === 'event'
-      ? t('history.event', { ...value, date: format.date(value.startsAt) })
+      ? t('history.event', {
+          title: format.eventName(value),
+          date: format.date(value.startsAt),
+        })
       : show(field, value);
   }
 

@@ -53,7 +53,7 @@ export function describeRetirement(
   const coming = [
     ...polls.map(({ title }) => title),
     ...events.map(
-      ({ startsAt, title }) => `${format.dayTime(startsAt)}  ${title}`,
+      event => `${format.dayTime(event.startsAt)}  ${format.eventName(event)}`,
     ),
   ];
   const lines = [

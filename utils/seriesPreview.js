@@ -1,5 +1,6 @@
 import { meetingDetails } from '../common/schemas/events.js';
 import { daysBetween, wallClockMinutes } from '../common/time.js';
+import { countsOf } from './counting.js';
 import { reminderInWords } from './eventForm.js';
 
 /** Gives a detail of a meeting in words. */
@@ -23,17 +24,13 @@ export function detailWording({ t, format }, committees) {
       inviteAt ? format.dayTime(inviteAt) : t('following.onSaving'),
     place: event => event.place,
     title: event => event.title,
+    number: ({ number }) => number && t('numbering.value', { count: number }),
     agenda: event => event.agenda,
     questions: event => event.questions.join('\n'),
     type: event =>
       committees.find(({ id }) => id === event.committeeId)?.name ??
       t(`events.type.${event.type}`),
-    counts: event =>
-      t(
-        event.countsForAttendance
-          ? 'following.counted'
-          : 'following.notCounted',
-      ),
+    counts: event => t(`counting.as.${countsOf(event)}`),
     silence: event => t(`events.silence.${event.expectSilent}`),
     reminders: event =>
       event.reminderOffsetsHours
@@ -51,6 +48,7 @@ const leadOf = ({ inviteAt, startsAt }) =>
 /** The lines of a meeting's before and after. Its day and time make one. */
 export function linesOf({ before, after, changed }) {
   const lines = changed.map(detail => LINE_OF[detail] ?? detail);
+  if (before.number !== after.number) lines.push('number');
   const invitesOtherwise =
     before.inviteAt &&
     before.inviteAt !== after.inviteAt &&

@@ -62,6 +62,9 @@ export const describeReopening = (words, event, { makeups, years }) => [
         ...describeRateChanges(words, years),
       ])
     : []),
+  ...(event.countsAsMakeup
+    ? [words.t('counting.takenBack'), ...describeRateChanges(words, years)]
+    : []),
 ];
 
 export function describeSettling(words, double, { meetings, years }) {

@@ -24,6 +24,11 @@ export default {
     en: 'This make-up is already waiting for a decision',
     ja: 'このメークアップはすでに承認待ちです',
   },
+  makeupFromSheet: {
+    status: 409,
+    en: 'This make-up comes from attending the club’s own event. Only a correction of that attendance sheet changes it',
+    ja: 'このメークアップは当クラブの行事への出席によるものです。変更するには、その出席簿の訂正が必要です',
+  },
   visitPending: {
     status: 409,
     en: 'The visit to %{club} on that date is already entered, and is waiting for a decision. One visit counts once',

@@ -15,7 +15,7 @@ export default {
     reportHint: 'By member and by meeting',
     seeReplies: '%{time} · See the replies',
     leftAlone:
-      'Any later meeting that counts for attendance, or is no longer your committee’s, stays as it is.',
+      'Any later meeting that counts for attendance or as a make-up, or is no longer your committee’s, stays as it is.',
   },
   ja: {
     title: '担当',
@@ -33,6 +33,6 @@ export default {
     reportHint: '会員別・例会別の出席率',
     seeReplies: '%{time}・回答を確認',
     leftAlone:
-      '以降の回のうち、出席率の対象になるものや担当委員会以外のものは、そのまま残ります。',
+      '以降の回のうち、出席率やメークアップの対象になるものと、担当委員会以外のものは、そのまま残ります。',
   },
 };

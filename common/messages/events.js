@@ -54,7 +54,6 @@ export default {
     agenda: 'Agenda',
     restOfAgenda: 'Read the rest',
     foldAgenda: 'Show less',
-    counts: 'Counts for attendance',
     committee: 'Which committee',
     committeeHint: 'Only its members and the secretariat see this event.',
     noCommittees: 'There are no committees yet. Add one under Admin.',
@@ -138,7 +137,6 @@ export default {
     agenda: 'プログラム',
     restOfAgenda: '続きを読む',
     foldAgenda: '折りたたむ',
-    counts: '出席率の対象にする',
     committee: '対象の委員会',
     committeeHint: 'その委員会の委員と事務局だけに表示されます。',
     noCommittees:

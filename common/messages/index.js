@@ -5,6 +5,7 @@ import audience from './audience.js';
 import calendar from './calendar.js';
 import club from './club.js';
 import committees from './committees.js';
+import counting from './counting.js';
 import crash from './crash.js';
 import delivery from './delivery.js';
 import desk from './desk.js';
@@ -28,6 +29,7 @@ import merging from './merging.js';
 import myPage from './myPage.js';
 import notices from './notices.js';
 import notifications from './notifications.js';
+import numbering from './numbering.js';
 import office from './office.js';
 import polls from './polls.js';
 import questions from './questions.js';
@@ -48,6 +50,7 @@ const topics = {
   calendar,
   club,
   committees,
+  counting,
   crash,
   delivery,
   desk,
@@ -71,6 +74,7 @@ const topics = {
   myPage,
   notices,
   notifications,
+  numbering,
   office,
   polls,
   questions,

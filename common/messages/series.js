@@ -16,6 +16,10 @@ export default {
     deadlineHours: 'Close replies this many hours ahead',
     dates: 'Dates',
     untick: 'Untick holidays and other days off.',
+    holidaysOff:
+      'Public holidays start unticked. Tick any that you meet on, and untick other days off.',
+    holidaysKnown:
+      'Public holidays are known from %{from} to %{to}. Untick any others yourself.',
     noDates: 'No meeting falls in this period',
     tooMany: 'A series can have at most %{max} meetings',
     onePattern: 'Give either everyWeeks or weeksOfMonth, not both',
@@ -53,6 +57,10 @@ export default {
     deadlineHours: '回答期限（開始の何時間前）',
     dates: '開催日',
     untick: '祝日など開催しない日は、チェックを外してください。',
+    holidaysOff:
+      '祝日は、はじめからチェックを外してあります。開催する日にはチェックを入れ、休会の日は外してください。',
+    holidaysKnown:
+      '祝日がわかるのは%{from}から%{to}までです。それ以外の祝日は、ご自身でチェックを外してください。',
     noDates: 'この期間に開催日がありません',
     tooMany: '一度に作成できるのは%{max}回までです',
     onePattern: '繰り返しの方法は1つだけ選んでください',

@@ -36,6 +36,10 @@ export const meetingDetails = [
   'silence',
 ];
 
+/** Unless it says otherwise, a regular meeting does. */
+export const countsForAttendance = event =>
+  event.countsForAttendance ?? event.type === 'regular_meeting';
+
 // Dropping a committee in silence would show its event to the whole club.
 const committeeOfType = () =>
   id().when('type', ([type], field) =>
@@ -56,6 +60,11 @@ const against = (other, code, holds) =>
 const fields = {
   type: choice(eventTypes).required(REQUIRED),
   title: text().required(REQUIRED),
+  number: wholeNumber(1, limits.meetingNumber)
+    .transform(value =>
+      typeof value === 'string' && !value.trim() ? null : value,
+    )
+    .nullable(),
   startsAt: dateTime().required(REQUIRED),
   endsAt: dateTime().required(REQUIRED),
   deadlineAt: dateTime().required(REQUIRED),
@@ -65,6 +74,7 @@ const fields = {
   questions: questionList,
   committeeId: id(),
   countsForAttendance: flag(),
+  countsAsMakeup: flag(),
   expectSilent: flag(),
   reminderOffsetsHours: list(wholeNumber(1, limits.reminderHours), {
     max: limits.reminders,
@@ -90,12 +100,19 @@ const ticks = list(
 export const eventChangesSchema = withWas(record(fields).partial()).shape({
   ...scopeSchema.fields,
   ticks,
+  renumber: flag(),
   answerDecisions,
 });
 
 export const eventSchema = record({
   ...fields,
   committeeId: committeeOfType(),
+  countsAsMakeup: fields.countsAsMakeup.test(
+    rule(
+      { code: 'counting.notBoth' },
+      (on, { parent }) => !(on && countsForAttendance(parent)),
+    ),
+  ),
   endsAt: fields.endsAt.test(
     against('startsAt', 'events.endsTooEarly', isAfter),
   ),

@@ -48,11 +48,13 @@ function Todo({ todo }) {
         />
       )}
       <FirstFew items={meetingsToClose} few={3}>
-        {({ id, title, startsAt }) => (
+        {({ id, title, number, startsAt }) => (
           <Row
             key={id}
             leading={<DateStamp date={startsAt} />}
-            title={t('attendance.todo.close', { title })}
+            title={t('attendance.todo.close', {
+              title: format.eventName({ title, number }),
+            })}
             subtitle={format.dayTime(startsAt)}
             onPress={() => navigation.navigate('Sheet', { id })}
           />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
+import { placeOfMakeup } from '../../utils/makeups.js';
 import {
   FirstFew,
   NoMeetings,
@@ -16,11 +17,11 @@ function MeetingResults({ meetings, few }) {
 
   return (
     <FirstFew items={meetings} few={few}>
-      {({ id, title, startsAt, result, makeup, unseen }) => (
+      {({ id, title, number, startsAt, result, makeup, unseen }) => (
         <Row
           key={id}
           title={format.fullDay(startsAt)}
-          subtitle={title}
+          subtitle={format.eventName({ title, number })}
           badge={<ResultPill result={makeup ? 'madeUp' : result} />}
           onPress={
             unseen
@@ -31,7 +32,7 @@ function MeetingResults({ meetings, few }) {
           {makeup && (
             <Text>
               {t('attendance.madeUpAt', {
-                club: makeup.visitedClub,
+                club: placeOfMakeup(format, makeup),
                 day: format.day(makeup.date),
               })}
             </Text>

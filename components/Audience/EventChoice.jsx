@@ -24,9 +24,9 @@ function EventChoice({ verb, value, disabled, onChange }) {
   function draw(events) {
     const options = events
       .filter(({ committeeId }) => clubWide || chairOf.includes(committeeId))
-      .map(({ id, title, startsAt }) => ({
+      .map(({ id, title, number, startsAt }) => ({
         value: id,
-        label: `${format.day(startsAt)}  ${title}`,
+        label: `${format.day(startsAt)}  ${format.eventName({ title, number })}`,
       }));
     return options.length > 0 ? (
       <Choices

@@ -8,7 +8,7 @@ import Marker from './Marker.jsx';
 function EventRow({ event }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const { id, title, place, status, startsAt, endsAt } = event;
+  const { id, place, status, startsAt, endsAt } = event;
   const when =
     dateOf(startsAt) === dateOf(endsAt)
       ? t('formats.span', {
@@ -22,7 +22,7 @@ function EventRow({ event }) {
       leading={
         <Marker kind={markerOf(event)} hollow={status === 'cancelled'} />
       }
-      title={title}
+      title={format.eventName(event)}
       subtitle={when}
       badge={<ReplyPill event={event} />}
       onPress={() => navigation.navigate('EventDetail', { id })}

@@ -8,11 +8,11 @@ function ComingEvents({ events }) {
   const navigation = useNavigation();
   return (
     <FirstFew items={events} few={3}>
-      {({ id, title, startsAt }) => (
+      {({ id, title, number, startsAt }) => (
         <Row
           key={id}
           leading={<DateStamp date={startsAt} />}
-          title={title}
+          title={format.eventName({ title, number })}
           subtitle={t('duties.seeReplies', { time: format.time(startsAt) })}
           onPress={() => navigation.navigate('EventDetail', { id })}
         />

@@ -17,7 +17,12 @@ function CancelEvent({ event }) {
   async function askAndCancel() {
     const scope = await ask({
       title: t('events.cancelQuestion'),
-      message: t('events.cancelMessage'),
+      message: [
+        t('events.cancelMessage'),
+        event.number && t('numbering.givesUp'),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       choices: choices.map(choice => ({ ...choice, look: 'absent' })),
     });
     if (scope) cancel.mutate(scope);

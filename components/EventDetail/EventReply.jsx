@@ -48,13 +48,18 @@ function EventReply({ event }) {
           <Hero
             eyebrow={t(`events.type.${event.type}`)}
             badge={<ReplyPill event={event} />}
-            title={event.title}
+            title={format.eventName(event)}
           >
             <HeroLine icon="calendar-outline">
               {format.span(event.startsAt, event.endsAt)}
             </HeroLine>
             {event.place && (
               <HeroLine icon="location-outline">{event.place}</HeroLine>
+            )}
+            {event.countsAsMakeup && (
+              <HeroLine icon="swap-horizontal-outline">
+                {t('counting.as.makeup')}
+              </HeroLine>
             )}
             {event.committeeName && (
               <HeroLine icon="git-network-outline">

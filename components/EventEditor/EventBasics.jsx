@@ -4,16 +4,14 @@ import { useCommittees } from '../../hooks/committees.js';
 import { useAudienceOptions, useCanClubWide } from '../../hooks/rights.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
-import {
-  ChoiceField,
-  Loaded,
-  Panel,
-  TextField,
-  ToggleField,
-} from '../global/index.js';
+import { ChoiceField, Loaded, Panel, TextField } from '../global/index.js';
+import CountsChoice from './CountsChoice.jsx';
 
-/** A chair's events are all of one type and count for nothing, so they are asked neither. */
-function EventBasics({ event }) {
+/**
+ * A chair's events are all of one type and count for nothing, so they are asked neither.
+ * `children` follow the title.
+ */
+function EventBasics({ event, children }) {
   const { t } = useWords();
   const { values, setValues } = useFormikContext();
   const committees = useCommittees();
@@ -41,6 +39,8 @@ function EventBasics({ event }) {
               type,
               committeeId: null,
               countsForAttendance: type === 'regular_meeting',
+              countsAsMakeup:
+                type !== 'regular_meeting' && values.countsAsMakeup,
             })
           }
         />
@@ -62,11 +62,10 @@ function EventBasics({ event }) {
         </Loaded>
       )}
       <TextField name="title" label={t('events.title')} />
+      {children}
       <TextField name="place" label={t('events.place')} />
       <TextField name="agenda" label={t('events.agenda')} multiline />
-      {clubWide && (
-        <ToggleField name="countsForAttendance" label={t('events.counts')} />
-      )}
+      {clubWide && <CountsChoice />}
     </Panel>
   );
 }

@@ -10,7 +10,16 @@ function Unanswered({ items }) {
   return (
     <Panel icon="hourglass-outline" title={t('home.waiting')}>
       {items.map(
-        ({ kind, id, title, startsAt, deadlineAt, closesAt, myResponse }) =>
+        ({
+          kind,
+          id,
+          title,
+          number,
+          startsAt,
+          deadlineAt,
+          closesAt,
+          myResponse,
+        }) =>
           kind === 'poll' ? (
             <Row
               key={id}
@@ -25,7 +34,7 @@ function Unanswered({ items }) {
             <Row
               key={id}
               leading={<DateStamp date={startsAt} />}
-              title={title}
+              title={format.eventName({ title, number })}
               subtitle={t('events.replyBy', {
                 time: format.dayTime(deadlineAt),
               })}

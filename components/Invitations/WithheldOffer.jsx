@@ -4,13 +4,13 @@ import { Button, Text } from '../global/index.js';
 
 /** A way to invite to an `event` or a `poll` those whom an import has added since. */
 function WithheldOffer({ event, poll }) {
-  const { t } = useWords();
+  const { t, format } = useWords();
   const silent = event ? event.tally.noReply : poll.notAnswered;
   const members = silent.filter(({ spared }) => spared === 'notInvited');
   const { offer, busy } = useOfferInvitation({
     eventId: event?.id,
     pollId: poll?.id,
-    title: (event ?? poll).title,
+    title: event ? format.eventName(event) : poll.title,
     members,
   });
   const count = members.length;

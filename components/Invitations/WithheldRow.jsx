@@ -4,9 +4,10 @@ import { DateStamp, Row, Stamp } from '../global/index.js';
 
 /** An event or poll that imported members have yet to be invited to. */
 function WithheldRow({ invitation }) {
-  const { t } = useWords();
-  const { title, startsAt, members } = invitation;
-  const { offer, busy } = useOfferInvitation(invitation);
+  const { t, format } = useWords();
+  const { startsAt, members } = invitation;
+  const title = format.eventName(invitation);
+  const { offer, busy } = useOfferInvitation({ ...invitation, title });
   return (
     <Row
       leading={

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useDistinctName } from '../../hooks/namesakes.js';
 import { useWords } from '../../hooks/words.js';
+import { placeOfMakeup } from '../../utils/makeups.js';
 import { Pill, Text } from '../global/index.js';
 import Outcome from './Outcome.jsx';
 
@@ -13,7 +14,9 @@ const looks = {
 /** A make-up and what became of it. `named` leads with the member; children are its buttons. */
 function MakeupRow({ makeup, named, children }) {
   const { t, format } = useWords();
-  const { visitedClub, date, meetingType, note, status } = makeup;
+  const { date, meetingType, note, status, sourceEvent } = makeup;
+  const place = placeOfMakeup(format, makeup);
+  const kind = sourceEvent ? t('counting.ownEvent') : meetingType;
   const name = useDistinctName({
     id: makeup.memberId,
     name: makeup.memberName,
@@ -24,14 +27,14 @@ function MakeupRow({ makeup, named, children }) {
     <View className="gap-2 border-b border-line bg-white p-4">
       <View className="flex-row flex-wrap items-center gap-2">
         <Text size="lead" bold className="shrink grow basis-label">
-          {named ? name : visitedClub}
+          {named ? name : place}
         </Text>
         <Pill tone={tone} icon={icon} label={t(`makeups.status.${status}`)} />
       </View>
       <View>
-        {named && <Text>{visitedClub}</Text>}
+        {named && <Text>{place}</Text>}
         <Text color="muted">
-          {[format.fullDay(date), meetingType].filter(Boolean).join(' · ')}
+          {[format.fullDay(date), kind].filter(Boolean).join(' · ')}
         </Text>
         {note && <Text color="muted">{note}</Text>}
       </View>

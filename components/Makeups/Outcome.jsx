@@ -18,7 +18,7 @@ function Outcome({ makeup: { rejectReason, creditedEvent, credit, window } }) {
     return (
       <Text color="attendDeep">
         {t('makeups.credit.credited', {
-          title: creditedEvent.title,
+          title: format.eventName(creditedEvent),
           day: format.day(creditedEvent.startsAt),
         })}
       </Text>

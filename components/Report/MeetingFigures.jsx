@@ -12,7 +12,7 @@ function MeetingFigures({ meeting }) {
   return (
     <FiguresRow
       title={format.fullDay(startsAt)}
-      subtitle={`${format.time(startsAt)} · ${meeting.title}`}
+      subtitle={`${format.time(startsAt)} · ${format.eventName(meeting)}`}
       figures={{ attended: `${attended} / ${counted}`, rateOnTheDay }}
       rateColumn="rateAfter"
       rate={meeting.rate}

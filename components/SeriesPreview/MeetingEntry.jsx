@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import { Text } from '../global/index.js';
 
-/** One meeting in a preview, under the date and title that it has now. */
+/** One meeting in a preview, under the date and name that it has now. */
 function MeetingEntry({ meeting: { before }, children }) {
   const { format } = useWords();
   const day = format.fullDay(before.startsAt);
@@ -14,7 +14,7 @@ function MeetingEntry({ meeting: { before }, children }) {
     >
       <View className="flex-row flex-wrap gap-x-2.5">
         <Text bold>{day}</Text>
-        <Text color="muted">{before.title}</Text>
+        <Text color="muted">{format.eventName(before)}</Text>
       </View>
       {children}
     </View>

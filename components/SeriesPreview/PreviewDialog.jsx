@@ -6,6 +6,7 @@ import { Banner, Dialog, Problem, Text } from '../global/index.js';
 function PreviewDialog({ title, shown, messages, children }) {
   const { t } = useWords();
   const clubWide = useCanClubWide('events.manage');
+  const { renumbered } = shown.preview;
   const sent = messages.map(({ kind, members, events }) =>
     t(`following.sends.${kind}`, {
       members: t('following.members', { count: members }),
@@ -20,6 +21,9 @@ function PreviewDialog({ title, shown, messages, children }) {
         icon="mail-outline"
         text={sent.join('\n') || t('following.sendsNothing')}
       />
+      {renumbered > 0 && (
+        <Text>{t('numbering.renumbered', { count: renumbered })}</Text>
+      )}
       {!clubWide && <Text color="muted">{t('duties.leftAlone')}</Text>}
       {children}
     </Dialog>

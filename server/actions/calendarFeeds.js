@@ -1,3 +1,4 @@
+import { wordsFor } from '../../common/words.js';
 import { writeICalendar } from '../formats/iCalendar.js';
 import { listFeedEvents, saveFeedHash } from '../queries/calendarFeeds.js';
 import { findFeedOwner } from '../queries/unscoped/calendarFeeds.js';
@@ -17,5 +18,5 @@ export async function readFeed(call, token) {
   if (!owner) return refuseUnknownToken(call);
   const { club, member } = owner;
   const events = await listFeedEvents(database.forClub(club), member, now);
-  return writeICalendar(club, events);
+  return writeICalendar(club, events, wordsFor(member.language));
 }

@@ -5,6 +5,7 @@ import {
   saveCredits,
 } from '../queries/credits.js';
 import { creditMakeups, gainFrom, windowOf } from '../rules/credits.js';
+import { followSheets } from './sheetMakeups.js';
 
 function changedCredits(ledger, club) {
   const credits = creditMakeups(ledger, club);
@@ -16,11 +17,13 @@ function changedCredits(ledger, club) {
 /**
  * Works out afresh which meetings these members' make-ups cover. Call it after
  * the change, in the same transaction. The lock makes callers take turns, so the
- * last of them sees what all the others did.
+ * last of them sees what all the others did. It first gives and takes back the
+ * make-ups of the club's own events, whoever's they are.
  */
 export async function recreditMembers(db, memberIds) {
   const club = await lockClub(db);
-  const ledgers = await listLedgers(db, memberIds);
+  const others = await followSheets(db);
+  const ledgers = await listLedgers(db, memberIds && [...memberIds, ...others]);
   await saveCredits(
     db,
     ledgers.flatMap(ledger => changedCredits(ledger, club)),

@@ -14,11 +14,13 @@ import { restoringEffects } from '../rules/events.js';
 import {
   eventCancelled,
   eventDeleted,
+  eventRenumbered,
   eventRestored,
   underSeries,
 } from '../rules/history/events.js';
 import { lockManaged, lockRest } from './eventLocks.js';
 import { tellOfCancellation, tellOfRestoration } from './eventMessages.js';
+import { renumberForStatus, withRenumbered } from './numbering.js';
 
 // Each action here returns the `before` and `after` of every meeting that it touches,
 // with any `effects` that a preview should mention.
@@ -44,10 +46,20 @@ export async function cancelEvent(db, member, id, { scope }, now) {
   const rest = await lockRest(db, member, first, scope, ['scheduled']);
   const events = [first, ...rest].filter(isScheduled);
 
+  const renumbered = await renumberForStatus(
+    db,
+    member,
+    events,
+    'cancelled',
+    now,
+  );
   await callOff(db, events, now);
   const edits = events.map(event => becoming('cancelled', event));
-  await writeHistory(db, underSeries('series.cancel', edits, eventCancelled));
-  return edits;
+  await writeHistory(db, [
+    ...underSeries('series.cancel', edits, eventCancelled),
+    ...renumbered.map(eventRenumbered),
+  ]);
+  return withRenumbered(edits, renumbered);
 }
 
 export async function restoreEvent(db, member, id, { scope }, now) {
@@ -61,6 +73,13 @@ export async function restoreEvent(db, member, id, { scope }, now) {
 
   const days = events.map(({ startsAt }) => dateOf(startsAt));
   const doubles = await listDoubles(db, first, days);
+  const renumbered = await renumberForStatus(
+    db,
+    member,
+    events,
+    'scheduled',
+    now,
+  );
   const restored = await setStatus(db, idsOf(events), 'scheduled', now);
   await tellOfRestoration(db, events, now);
 
@@ -72,8 +91,11 @@ export async function restoreEvent(db, member, id, { scope }, now) {
       restoringEffects(planned, doubles, now),
     );
   });
-  await writeHistory(db, underSeries('series.restore', edits, eventRestored));
-  return edits;
+  await writeHistory(db, [
+    ...underSeries('series.restore', edits, eventRestored),
+    ...renumbered.map(eventRenumbered),
+  ]);
+  return withRenumbered(edits, renumbered);
 }
 
 export async function deleteEvent(db, member, id, { scope }, now) {
@@ -90,6 +112,13 @@ export async function deleteEvent(db, member, id, { scope }, now) {
   if (expected.length > 0)
     throw new Refusal('cancelLaterToDelete', { meetings: expected.length });
 
+  const renumbered = await renumberForStatus(
+    db,
+    member,
+    events,
+    'deleted',
+    now,
+  );
   // Somebody may have replied from the calendar, ahead of any invitation.
   await callOff(db, events.filter(isScheduled), now);
   await keepMessagesOf(db, ids);
@@ -103,7 +132,8 @@ export async function deleteEvent(db, member, id, { scope }, now) {
   await writeHistory(db, [
     ...underSeries('series.delete', edits, eventDeleted),
     ...polls.map(about => ({ action: 'poll.unfix', about })),
+    ...renumbered.map(eventRenumbered),
   ]);
   await deleteEvents(db, ids);
-  return edits;
+  return withRenumbered(edits, renumbered);
 }

@@ -18,6 +18,7 @@ import { changesAnything, followingEdits } from '../rules/following.js';
 import {
   eventAdded,
   eventChanged,
+  eventRenumbered,
   seriesAdded,
   underSeries,
 } from '../rules/history/events.js';
@@ -25,6 +26,7 @@ import { seriesTimes } from '../rules/series.js';
 import { recreditClub } from './credits.js';
 import { lockManaged, lockRest } from './eventLocks.js';
 import { inviteToEvents, tellOfEdits } from './eventMessages.js';
+import { numberNew, renumberForEdits, withRenumbered } from './numbering.js';
 import { reviseQuestions } from './questions.js';
 
 /** Checks and writes events. One with no time for its invitation invites now. */
@@ -50,19 +52,25 @@ async function requireNoDoubles(db, list) {
   if (events.length > 0) throw new Refusal('alreadyPlanned', { events });
 }
 
-async function createEvents(db, member, list, now) {
-  if (list[0].refuseDoubles) await requireNoDoubles(db, list);
-  const events = list.map(facts =>
+/** `entriesOf(events)` is what the history says of them. */
+async function createEvents(db, member, list, entriesOf, now) {
+  const drafts = list.map(facts =>
     newEvent({ ...facts, createdBy: member.id }),
   );
+  const { events, renumbered } = await numberNew(db, member, drafts, now);
+  if (list[0].refuseDoubles) await requireNoDoubles(db, list);
   await saveEvents(db, member, events, now);
   await inviteToEvents(db, events, now);
+  await writeHistory(db, [
+    ...entriesOf(events),
+    ...renumbered.map(eventRenumbered),
+  ]);
   return events;
 }
 
 export async function createEvent(db, member, facts, now) {
-  const [event] = await createEvents(db, member, [facts], now);
-  await writeHistory(db, [eventAdded(event)]);
+  const entriesOf = events => events.map(eventAdded);
+  const [event] = await createEvents(db, member, [facts], entriesOf, now);
   return event;
 }
 
@@ -74,8 +82,7 @@ export async function createSeries(db, member, series, now) {
     ...times,
     seriesId,
   }));
-  const events = await createEvents(db, member, meetings, now);
-  await writeHistory(db, seriesAdded(events));
+  await createEvents(db, member, meetings, seriesAdded, now);
   return seriesId;
 }
 
@@ -84,14 +91,14 @@ export async function editEvent(
   db,
   member,
   id,
-  { scope, ticks = [], answerDecisions, ...body },
+  { scope, ticks = [], renumber = true, answerDecisions, ...body },
   now,
 ) {
   const { club } = db;
   const first = await lockManaged(db, member, id);
   if (first.status === 'cancelled') throw new Refusal('eventCancelled');
 
-  const changes = settleEventEdit(first, body);
+  const { number, ...changes } = settleEventEdit(first, body);
   const edit = { before: first, after: editedEvent(club, first, changes) };
   accept(eventSchema, edit.after);
   if (movesHeldAhead(edit, now)) throw new Refusal('reopenToMove');
@@ -103,6 +110,9 @@ export async function editEvent(
     [edit, ...following.filter(changesAnything)],
     answerDecisions,
   );
+  const all = [edit, ...following];
+  const wish = { number, renumber };
+  const renumbered = await renumberForEdits(db, member, all, wish, now);
   const saved = await saveEvents(
     db,
     member,
@@ -118,6 +128,7 @@ export async function editEvent(
   await writeHistory(db, [
     ...underSeries('series.change', edits, eventChanged),
     ...history,
+    ...renumbered.map(eventRenumbered),
   ]);
-  return [edit, ...following];
+  return withRenumbered(all, renumbered);
 }

@@ -60,10 +60,15 @@ export async function readMakeups(db, filter, now) {
   return paged(await withCreditStates(db, await listMakeups(db, filter), now));
 }
 
-/** Locks the club and not the row, which crediting writes to under that lock. */
+/**
+ * A make-up that may be changed by hand. Locks the club and not the row, which
+ * crediting writes to under that lock.
+ */
 async function lockMakeup(db, id, ownerId) {
   await lockClub(db);
-  return findMakeup(db, id, ownerId);
+  const makeup = await findMakeup(db, id, ownerId);
+  if (makeup.sourceEvent) throw new Refusal('makeupFromSheet');
+  return makeup;
 }
 
 /** `decision` is `{status, reason?}`. */

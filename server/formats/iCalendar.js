@@ -18,7 +18,7 @@ const spanOf = (club, { startsAt, endsAt }) =>
     : { start: startsAt, end: endsAt };
 
 /** Events as an iCalendar file. Times are in UTC, which every calendar app reads alike. */
-export const writeICalendar = (club, events) =>
+export const writeICalendar = (club, events, { format }) =>
   new ICalCalendar({
     // The library escapes an event's text, but not the calendar's name.
     name: escape(printable(club.name)),
@@ -29,7 +29,7 @@ export const writeICalendar = (club, events) =>
       sequence: event.revision,
       stamp: event.updatedAt,
       ...spanOf(club, event),
-      summary: printable(event.title),
+      summary: printable(format.eventName(event)),
       location: printable(event.place),
       status:
         event.status === 'cancelled'

@@ -112,7 +112,7 @@ export const committeeOf = thing =>
 /** The fields that name a notice's or a document's committee or event. */
 export const audienceNames = thing => `
   (select name from committees where id = ${thing}.committee_id) as "committeeName",
-  ${jsonRow(`select title, starts_at as "startsAt" from events where id = ${thing}.event_id`)} as event`;
+  ${jsonRow(`select title, number, starts_at as "startsAt" from events where id = ${thing}.event_id`)} as event`;
 
 export const hasReplied = (event, member) => `exists (
   select from responses given

@@ -20,7 +20,7 @@ export const saveFeedHash = (db, sessionId, tokenHash) =>
 /** The past year's events and every future one that the member may see. */
 export const listFeedEvents = (db, member, now) =>
   db.many(
-    `select e.id, e.title, e.place, e.status, e.revision,
+    `select e.id, e.title, e.number, e.place, e.status, e.revision,
        e.starts_at as "startsAt", e.ends_at as "endsAt", e.updated_at as "updatedAt"
      from events e
      where e.club_id = $club and ${viewerSeesEvent('e')}

@@ -1,4 +1,4 @@
-import { jsonRows } from './fragments.js';
+import { eventLabel, jsonRows } from './fragments.js';
 
 /** Whether an absence from `events e` is one that a make-up can cover. */
 const CAN_BE_MADE_UP = `
@@ -47,7 +47,7 @@ export const saveCredits = (db, credits) =>
 /** The meetings that a member's make-ups cover, oldest first. */
 export const listCovered = (db, memberId) =>
   db.many(
-    `select e.id, e.title, e.starts_at as "startsAt"
+    `select ${eventLabel('e')}
      from makeups k join events e on e.id = k.credited_event_id
      where k.club_id = $club and k.member_id = $memberId order by e.starts_at`,
     { memberId },

@@ -19,7 +19,7 @@ const PEOPLE = jsonRows(`
 
 export async function findDoor(db, id, now) {
   const { people, visitors, questions, given, ...event } = await db.one(
-    `select e.id, e.title, e.status, e.starts_at as "startsAt",
+    `select e.id, e.title, e.number, e.status, e.starts_at as "startsAt",
        ${PEOPLE} as people, ${visitorsOf('e')} as visitors,
        e.questions, ${givenAnswers('e')} as given
      from events e where e.club_id = $club and e.id = $id`,

@@ -16,16 +16,17 @@ import {
 } from './audience.js';
 import { eachWithVerbs, EVENT_DOCUMENTS } from './documents.js';
 import { isExpectedIfSilent } from './expected.js';
-import { inPeriod, jsonRow, jsonRows } from './fragments.js';
+import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
 import { acceptsReplies, RESPONSE_FIELDS } from './responses.js';
 import { tallyOf } from './tally.js';
 
 const SUMMARY_FIELDS = `
-  e.id, e.type, e.title, e.place, e.status, e.starts_at as "startsAt",
+  e.id, e.type, e.title, e.number, e.place, e.status, e.starts_at as "startsAt",
   e.ends_at as "endsAt", e.deadline_at as "deadlineAt",
   e.committee_id as "committeeId", e.series_id as "seriesId",
   (select p.id from polls p where p.event_id = e.id) as "pollId",
-  e.counts_for_attendance as "countsForAttendance", e.expect_silent as "expectSilent"`;
+  e.counts_for_attendance as "countsForAttendance", e.counts_as_makeup as "countsAsMakeup",
+  e.expect_silent as "expectSilent"`;
 
 // A poll's new event holds its invitation only until it is first saved.
 const AWAITS_EDITOR = `(e.revision = 0 and e.invite_at is not null
@@ -152,7 +153,7 @@ export const lockFollowing = (db, { seriesId, startsAt }, statuses) =>
  */
 export const listDoubles = (db, { title, type, committeeId, seriesId }, days) =>
   db.many(
-    `select id, title, starts_at as "startsAt" from events
+    `select ${eventLabel('events')} from events
      where club_id = $club and status <> 'cancelled' and starts_at::date = any($days)
        and committee_id is not distinct from $committeeId
        and (lower(title) = lower($title) or $seriesId::uuid is not null and type = $type)
@@ -163,20 +164,24 @@ export const listDoubles = (db, { title, type, committeeId, seriesId }, days) =>
 /**
  * Writes whole events, new or changed, in one statement. A reopened one counts as
  * reopened now, so that only a move into the future sets its ticks aside.
+ * Only a new one takes its `number`: the others' are kept by `saveOrdinals`.
  */
 export const upsertEvents = (db, events, now) =>
   db.run(
     `insert into events as old (id, club_id, series_id, type, committee_id, title, place,
        agenda, questions, starts_at, ends_at, deadline_at, invite_at, invited_at, expect_silent,
-       counts_for_attendance, reminder_offsets_hours, status, created_by, updated_at)
+       counts_for_attendance, counts_as_makeup, ordinal, reminder_offsets_hours, status,
+       created_by, updated_at)
      select id, $club, "seriesId", type, "committeeId",
        title, place, agenda, questions, "startsAt", "endsAt", "deadlineAt",
        case when "invitedAt" is null and status = 'scheduled' then "inviteAt" end, "invitedAt",
-       "expectSilent", "countsForAttendance", "reminderOffsetsHours", status, "createdBy", $now
+       "expectSilent", "countsForAttendance", "countsAsMakeup", number, "reminderOffsetsHours",
+       status, "createdBy", $now
      from json_to_recordset($events) as given (id uuid, "seriesId" uuid, type text,
        "committeeId" uuid, title text, place text, agenda text, questions jsonb,
        "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz, "inviteAt" timestamptz,
        "invitedAt" timestamptz, "expectSilent" boolean, "countsForAttendance" boolean,
+       "countsAsMakeup" boolean, number int,
        "reminderOffsetsHours" int[], status text, "createdBy" uuid)
      on conflict (id) do update set
        type = excluded.type, committee_id = excluded.committee_id, title = excluded.title,
@@ -185,6 +190,7 @@ export const upsertEvents = (db, events, now) =>
        invite_at = excluded.invite_at, status = excluded.status,
        expect_silent = excluded.expect_silent,
        counts_for_attendance = excluded.counts_for_attendance,
+       counts_as_makeup = excluded.counts_as_makeup,
        reminder_offsets_hours = excluded.reminder_offsets_hours,
        reopened_at = case when old.starts_at <= old.reopened_at then $now else old.reopened_at end,
        revision = old.revision + 1, updated_at = $now

@@ -47,7 +47,7 @@ function condensed({ before, after, ...entry }) {
 /**
  * Records what the handle's actor did. An entry is `{action, memberId?, eventId?,
  * about?, before?, after?}`. Given both, it keeps those of `after`'s fields that
- * changed, and is left out if none did. Its event's title and start are noted too.
+ * changed, and is left out if none did. Its event's name and start are noted too.
  * An act's first entry takes the act's id, and the others are its parts.
  */
 export const writeHistory = (db, entries) =>
@@ -58,7 +58,8 @@ export const writeHistory = (db, entries) =>
        case when not heads then $actId::uuid end,
        $club, $now, $actorId, action, "memberId", "eventId",
        coalesce(about, '{}') || coalesce((
-         select jsonb_build_object('event', jsonb_build_object('title', e.title, 'startsAt', e.starts_at))
+         select jsonb_build_object('event', jsonb_strip_nulls(
+           jsonb_build_object('title', e.title, 'number', e.number, 'startsAt', e.starts_at)))
          from events e where e.club_id = $club and e.id = "eventId"), '{}'),
        before, after
      from json_to_recordset($entries) as given (n int, action text, "memberId" uuid,

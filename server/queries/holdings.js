@@ -1,3 +1,4 @@
+import { eventLabel } from './fragments.js';
 import { chairedOn, TODAY } from './audience.js';
 import { lacksInvitation, pairsOf } from './invitations.js';
 import { EVENTS, POLLS } from './invitationSubjects.js';
@@ -42,7 +43,7 @@ export const listSeatsHeld = (db, id) =>
 /** The closed meetings that list all of these people, oldest first, with their best result. */
 export const listSheetsOf = (db, ids) =>
   db.many(
-    `select e.id, e.title, e.starts_at as "startsAt",
+    `select ${eventLabel('e')},
        (array_agg(r.result order by ${rankOfRecord('r')} desc))[1] as result
      from attendance_records r join events e on e.id = r.event_id
      where r.club_id = $club and r.member_id = any($ids) and e.status = 'held'
@@ -53,7 +54,7 @@ export const listSheetsOf = (db, ids) =>
 /** The meetings that a make-up of any of these people covers. */
 export const listCoveredMeetings = (db, ids) =>
   db.many(
-    `select id, title, starts_at as "startsAt" from events
+    `select ${eventLabel('events')} from events
      where club_id = $club
        and id in (select credited_event_id from makeups where member_id = any($ids))`,
     { ids },

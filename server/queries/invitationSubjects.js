@@ -10,6 +10,7 @@ import { acceptsReplies } from './responses.js';
  * @property {string} row The alias of that row.
  * @property {string} key The column by which invitations and messages name it.
  * @property {string} kind The message that invites to it.
+ * @property {string} number
  * @property {string} startsAt
  * @property {string} isAwaited Whether it is still ahead, and anyone was invited or has replied.
  * @property {string} isInviting Whether all of its audience should hold an invitation.
@@ -23,6 +24,7 @@ export const EVENTS = {
   row: 'e',
   key: 'event_id',
   kind: 'invitation',
+  number: 'e.number',
   startsAt: 'e.starts_at',
   isAwaited: `(e.status = 'scheduled' and e.ends_at > $now and (
     e.invited_at is not null or exists (select from responses where event_id = e.id)))`,
@@ -37,6 +39,7 @@ export const POLLS = {
   row: 'p',
   key: 'poll_id',
   kind: 'poll',
+  number: 'null::int',
   startsAt: 'null::timestamptz',
   isAwaited: acceptsAnswers('p'),
   isInviting: acceptsAnswers('p'),

@@ -51,15 +51,16 @@ export const inviteLacking = inviteWho(lacksInvitation);
 
 /** Tells whoever has left these subjects' audiences, unless they have left the club. */
 export function withdrawFromDropped(db, subject, ids, now) {
-  const { row, key, startsAt } = subject;
+  const { row, key, number, startsAt } = subject;
   return db.run(
     `with found as (
-       select ${row}.id, m.id as member_id, m.email, m.active,
+       select ${row}.id, m.id as member_id, m.email, m.active, ${number} as number,
          coalesce(i.title, ${row}.title) as title, coalesce(i.starts_at, ${startsAt}) as starts_at
        from ${pairsOf(subject)} where ${row}.id = any($ids) and ${wasDropped(subject)}
      ), recorded as (${record(subject, 'withdrawn')}), recipients as (
        select id as ${key}, member_id,
-         jsonb_build_array(jsonb_build_object('title', title, 'startsAt', starts_at)) as earlier
+         jsonb_build_array(
+           jsonb_build_object('title', title, 'number', number, 'startsAt', starts_at)) as earlier
        from found where active
      ) ${tellRecipients('withdrawal', [key, 'earlier'])}`,
     { ids, now },

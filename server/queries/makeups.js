@@ -1,5 +1,10 @@
-import { jsonRow, PAGE_SIZE } from './fragments.js';
+import { eventLabel, jsonRow, PAGE_SIZE } from './fragments.js';
 import { nameOf } from './names.js';
+
+/** The event whose sheet gave `makeups k`, if one did. */
+export const SOURCE_EVENT = jsonRow(`
+  select ${eventLabel('source')} from events source
+  where source.id = k.source_event_id and k.from_sheet`);
 
 /** With `$ownerId`, only that member's. */
 const SELECT_MAKEUPS = `
@@ -9,8 +14,9 @@ const SELECT_MAKEUPS = `
     k.credited_event_id as "creditedEventId",
     (select ${nameOf('m')} from members m where m.id = k.member_id) as "memberName",
     ${jsonRow(`
-      select e.title, e.starts_at as "startsAt" from events e
-      where e.id = k.credited_event_id`)} as "creditedEvent"
+      select e.title, e.number, e.starts_at as "startsAt" from events e
+      where e.id = k.credited_event_id`)} as "creditedEvent",
+    ${SOURCE_EVENT} as "sourceEvent"
   from makeups k
   where k.club_id = $club and ($ownerId::uuid is null or k.member_id = $ownerId)`;
 

@@ -4,7 +4,7 @@ import {
   kindBetween,
   latestKind,
 } from './audience.js';
-import { jsonRow, jsonRows } from './fragments.js';
+import { eventLabel, jsonRow, jsonRows } from './fragments.js';
 
 /** Those who left on a day that nobody has given. */
 export const UNDATED_LEAVERS = jsonRows(`
@@ -45,7 +45,7 @@ const DAY = dayOfEvent('e');
 export const amendRecords = (db, memberId) =>
   db.many(
     `with judged as (
-       select e.id, e.title, e.starts_at as "startsAt", r.result, case
+       select ${eventLabel('e')}, r.result, case
          when day.kind = 'staff' or not ${isMemberBetween('m', `'-infinity'`, `'infinity'`)}
            or day.kind is null and r.result <> 'present' then 'removed'
          when r.honorary <> (day.kind = 'honorary') then day.kind end as change

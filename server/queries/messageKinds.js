@@ -12,7 +12,8 @@ import { acceptsAnswers } from './polls.js';
 import { acceptsReplies } from './responses.js';
 
 export const eventFacts = event => `
-  ${event}.title, ${event}.place, ${event}.starts_at as "startsAt", ${event}.ends_at as "endsAt",
+  ${event}.title, ${event}.number, ${event}.place,
+  ${event}.starts_at as "startsAt", ${event}.ends_at as "endsAt",
   ${event}.deadline_at as "deadlineAt", ${acceptsReplies(event)} as open`;
 
 /** The rows that the kinds below speak of. */
@@ -50,7 +51,7 @@ const isAtInvitedAddress = key => `not exists (
     and (i.state <> 'sent' or m.email is not null and i.email is distinct from m.email))`;
 
 const SELECT_EARLIER = `
-  select * from jsonb_to_recordset(g.earlier) as was (title text, place text,
+  select * from jsonb_to_recordset(g.earlier) as was (title text, number int, place text,
     "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz)`;
 
 const ofEvent = {

@@ -1,5 +1,6 @@
 import { isMemberBetween, kindBetween } from './audience.js';
-import { inPeriod, jsonRow, jsonRows } from './fragments.js';
+import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
+import { SOURCE_EVENT } from './makeups.js';
 import { nameOf } from './names.js';
 
 const IS_COUNTED = `
@@ -40,8 +41,9 @@ export const findHistory = (db, memberId, period) =>
   db.one(
     `select ${nameOf('m')} as name, ${monthsOf('$memberId')} as months,
        ${jsonRows(`
-         select e.id, e.title, e.starts_at as "startsAt", r.result,
-           ${jsonRow(`select k.visited_club as "visitedClub", k.date ${ITS_MAKEUP}`)} as makeup
+         select ${eventLabel('e')}, r.result,
+           ${jsonRow(`select k.visited_club as "visitedClub", k.date,
+             ${SOURCE_EVENT} as "sourceEvent" ${ITS_MAKEUP}`)} as makeup
          ${fromRecords('r.member_id = $memberId')}
          order by e.starts_at desc, e.id`)} as meetings,
        exists (
@@ -84,7 +86,7 @@ export const findReportCounts = (db, period, { withMarks } = {}) =>
          and (c.member_id is not null or ${isMemberBetween('m', '$from::date', '$to::date')})
        order by m.sort_key, m.id`)} as members,
      ${jsonRows(`
-       select e.id, e.title, e.starts_at as "startsAt", json_agg(c) as groups
+       select ${eventLabel('e')}, json_agg(c) as groups
        from counts c join events e on e.club_id = $club and e.id = c.event_id
        group by e.id order by e.starts_at, e.id`)} as meetings
      ${withMarks ? `, ${MARKS} as marks` : ''}`,

@@ -1,4 +1,4 @@
-import { jsonRows } from './fragments.js';
+import { eventLabel, jsonRows } from './fragments.js';
 import { acceptsAnswers } from './polls.js';
 
 const ONWARDS = 'datemultirange(daterange($day::date, null))';
@@ -16,7 +16,7 @@ export const setRetired = (db, ids, day, retired) =>
 export const findComing = (db, id, day, now) =>
   db.one(
     `select ${jsonRows(`
-         select id, title, starts_at as "startsAt" from events
+         select ${eventLabel('events')} from events
          where club_id = $club and committee_id = $id and status = 'scheduled'
            and starts_at > $now and starts_at >= $day::date
          order by starts_at, id`)} as events,

@@ -14,7 +14,7 @@ export const findTodo = (db, now) =>
        ${MAIL_HELD_SINCE} as "mailHeldSince",
        ${YEAR_TO_PREPARE_FROM} as "yearToPrepareFrom",
        ${jsonRows(`
-         select e.id, e.title, e.starts_at as "startsAt" from events e
+         select e.id, e.title, e.number, e.starts_at as "startsAt" from events e
          where e.club_id = $club and e.status = 'scheduled'
            and e.counts_for_attendance and e.starts_at <= $now
          order by e.starts_at desc, e.id`)} as "meetingsToClose",

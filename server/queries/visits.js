@@ -1,7 +1,8 @@
 import { languageOf } from './members.js';
 
-const VISIT_FIELDS = `
-  k.id, k.member_id as "memberId", k.visited_club as "visitedClub", k.date, k.status`;
+export const VISIT_FIELDS = `
+  k.id, k.member_id as "memberId", k.visited_club as "visitedClub", k.date, k.status,
+  k.from_sheet as "fromSheet"`;
 
 /** A member's other make-ups on a make-up's date that have these `statuses`, approved first. */
 export const listOthersThatDay = (db, { id, memberId, date }, statuses) =>
@@ -24,7 +25,7 @@ export const listSharingDays = db =>
      join makeups k using (member_id, date)
      join members m on m.club_id = $club and m.id = k.member_id
      where k.status <> 'rejected' and not m.erased
-     order by k.date desc, m.sort_key, k.status, k.created_at, k.id`,
+     order by k.date desc, m.sort_key, k.status, k.from_sheet desc, k.created_at, k.id`,
   );
 
 export const keepDouble = (db, id) =>

@@ -9,19 +9,19 @@ const awaitsWord = ({ isInviting, inAudience, hasReplied }) => `(
   and ${isInviting} and ${inAudience} and not ${hasReplied})`;
 
 const WAITING = `
-  select e.id as "eventId", null::uuid as "pollId", e.title, e.starts_at as "startsAt",
+  select e.id as "eventId", null::uuid as "pollId", e.title, e.number, e.starts_at as "startsAt",
     m.id as member_id, m.name, m.sort_key
   from ${pairsOf(EVENTS)} where ${awaitsWord(EVENTS)}
   union all
-  select null, p.id, p.title, null, m.id, m.name, m.sort_key
+  select null, p.id, p.title, null, null, m.id, m.name, m.sort_key
   from ${pairsOf(POLLS)} where ${awaitsWord(POLLS)}`;
 
 /** The open events and polls with invitations that wait for the secretariat, and for whom. */
 export const WITHHELD_INVITATIONS = jsonRows(`
-  select "eventId", "pollId", title, "startsAt",
+  select "eventId", "pollId", title, number, "startsAt",
     json_agg(json_build_object('memberId', member_id, 'name', name) order by sort_key) as members
   from (${WAITING}) waiting
-  group by "eventId", "pollId", title, "startsAt" order by "startsAt", title`);
+  group by "eventId", "pollId", title, number, "startsAt" order by "startsAt", title`);
 
 export const inviteWithheld = inviteWho(awaitsWord);
 

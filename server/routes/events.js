@@ -4,6 +4,7 @@ import {
   eventSchema,
   scopeSchema,
 } from '../../common/schemas/events.js';
+import { withNextNumber } from '../../common/schemas/numbering.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { seriesSchema } from '../../common/schemas/series.js';
 import { holdToPreview, previewOf } from '../actions/eventPreviews.js';
@@ -61,7 +62,7 @@ export default [
     route: 'POST /events',
     access: 'events.manage',
     on: theDraft,
-    body: withDoubleCheck(eventSchema),
+    body: withDoubleCheck(withNextNumber(eventSchema)),
     status: 201,
     async handle({ db, member, body, now }) {
       await refuseRetired(db, body, now);
@@ -117,7 +118,7 @@ export default [
     route: 'POST /event-series',
     access: 'events.manage',
     on: theDraft,
-    body: withDoubleCheck(seriesSchema),
+    body: withDoubleCheck(withNextNumber(seriesSchema)),
     status: 201,
     async handle({ db, member, body, now }) {
       await refuseRetired(db, body, now);

@@ -19,6 +19,7 @@ import members from './members.js';
 import memberships from './memberships.js';
 import messages from './messages.js';
 import outcomes from './outcomes.js';
+import planning from './planning.js';
 import polls from './polls.js';
 import removal from './removal.js';
 import replies from './replies.js';
@@ -55,6 +56,7 @@ export const routes = [
   memberships,
   messages,
   outcomes,
+  planning,
   polls,
   removal,
   replyPage,

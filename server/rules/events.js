@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { movedTo, plannedInviteAt } from '../../common/eventTimes.js';
 import { Refusal } from '../../common/Refusal.js';
-import { DEFAULT_REMINDERS, eventSchema } from '../../common/schemas/events.js';
+import {
+  countsForAttendance,
+  DEFAULT_REMINDERS,
+  eventSchema,
+} from '../../common/schemas/events.js';
 import { dateOf, isAfter, wallClockMinutes } from '../../common/time.js';
 import { clubTime, readClubTime } from './clubTime.js';
 import { settleEdit } from './edits.js';
@@ -14,7 +18,8 @@ const TIMES = ['startsAt', 'endsAt', 'deadlineAt'];
 export const newEvent = facts => ({
   id: randomUUID(),
   status: 'scheduled',
-  countsForAttendance: facts.type === 'regular_meeting',
+  countsForAttendance: countsForAttendance(facts),
+  countsAsMakeup: false,
   expectSilent: false,
   reminderOffsetsHours: DEFAULT_REMINDERS,
   ...facts,

@@ -26,7 +26,7 @@ const FIELDS = {
   agenda: ['agenda'],
   questions: ['questions'],
   type: ['type', 'committeeId'],
-  counts: ['countsForAttendance'],
+  counts: ['countsForAttendance', 'countsAsMakeup'],
   reminders: ['reminderOffsetsHours'],
   silence: ['expectSilent'],
 };

@@ -53,22 +53,56 @@ const agree = (a, b) =>
 const overlap = (some, others) =>
   some.some(one => others.some(other => agree(one, other)));
 
-/** Those of a member's `others` on a make-up's date that name the same club. */
-export function sameVisits(makeup, others) {
-  const readings = readingsOf(makeup);
-  return others.filter(other => overlap(readings, readingsOf(other)));
+/** A member reports the club's own event under its title, or a part of it, or under the club's name. */
+function namesOwnEvent(entry, title, club) {
+  const [typed, name] = [entry.visitedClub, title].map(fold);
+  return (
+    Boolean(typed && name && (name.includes(typed) || typed.includes(name))) ||
+    overlap(readingsOf(entry), readingsOf({ visitedClub: club.name }))
+  );
 }
 
-function doublesOfOneDay(makeups) {
-  const readings = makeups.map(readingsOf);
+const withReadings = makeup => ({ ...makeup, readings: readingsOf(makeup) });
+
+/** Of two make-ups on one day. Two sheets are two events, whatever they are called. */
+function areOneVisit(one, other, club) {
+  if (other.fromSheet)
+    return !one.fromSheet && namesOwnEvent(one, other.visitedClub, club);
+  return one.fromSheet
+    ? namesOwnEvent(other, one.visitedClub, club)
+    : overlap(one.readings, other.readings);
+}
+
+/** Those of a member's `others` on a make-up's date that are the same visit. */
+export function sameVisits(makeup, others, club) {
+  const visit = withReadings(makeup);
+  return others.filter(other => areOneVisit(visit, withReadings(other), club));
+}
+
+function doublesOfOneDay(makeups, club) {
+  const visits = makeups.map(withReadings);
   return makeups.flatMap((makeup, i) => {
-    const first = readings.findIndex(those => overlap(those, readings[i]));
-    return first < i ? { ...makeup, original: makeups[first] } : [];
+    const first = visits
+      .slice(0, i)
+      .findIndex(earlier => areOneVisit(earlier, visits[i], club));
+    return first < 0 ? [] : { ...makeup, original: makeups[first] };
   });
 }
 
 /** The make-ups that repeat a visit from earlier in the list, which is their `original`. */
-export function doublesAmong(makeups) {
+export function doublesAmong(makeups, club) {
   const days = groupBy(makeups, ({ memberId, date }) => memberId + date);
-  return [...days.values()].flatMap(doublesOfOneDay);
+  return [...days.values()].flatMap(day => doublesOfOneDay(day, club));
+}
+
+/** Of entries paired with the events of their day, the pairs that match: one entry to one event. */
+export function entriesForEvents(pairs, club) {
+  const taken = new Set();
+  return pairs.filter(pair => {
+    const keys = [pair.id, pair.memberId + pair.eventId];
+    if (keys.some(key => taken.has(key))) return false;
+    if (!namesOwnEvent(pair, pair.title, club)) return false;
+    keys.forEach(key => taken.add(key));
+    return true;
+  });
 }

@@ -15,6 +15,7 @@ const shown = event => ({
   type: event.type,
   committeeId: event.committeeId,
   title: event.title,
+  number: event.number,
   place: event.place,
   agenda: opening(event.agenda),
   questions: event.questions.map(outlineOf),
@@ -23,6 +24,7 @@ const shown = event => ({
   deadlineAt: event.deadlineAt,
   inviteAt: event.invitedAt ?? event.inviteAt,
   countsForAttendance: event.countsForAttendance,
+  countsAsMakeup: event.countsAsMakeup,
   expectSilent: event.expectSilent,
   reminderOffsetsHours: event.reminderOffsetsHours,
 });
@@ -37,7 +39,13 @@ export function eventPreview(edits, messages) {
     own: edit.own ?? [],
     effects: edit.effects,
   }));
+  const renumbered = edits[0]?.renumbered.length ?? 0;
   const revisions = edits.map(({ before }) => before.revision);
-  const said = JSON.stringify([meetings, messages, revisions]);
-  return { meetings, messages, digest: hashOf(said).toString('base64url') };
+  const said = JSON.stringify([meetings, messages, renumbered, revisions]);
+  return {
+    meetings,
+    messages,
+    renumbered,
+    digest: hashOf(said).toString('base64url'),
+  };
 }

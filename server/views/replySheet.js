@@ -35,7 +35,7 @@ function totalsOf({ t, format }, { expectSilent, tally }) {
 /** An event's replies for the door: who is coming first, and a column to tick. */
 export function replySheet(words, event, tellApart) {
   const { t, format } = words;
-  const { title, startsAt, tally, can } = event;
+  const { startsAt, tally, can } = event;
   const columns = COLUMNS.filter(
     column => column !== 'comment' || can.includes('comments.read'),
   );
@@ -50,7 +50,7 @@ export function replySheet(words, event, tellApart) {
     });
   return {
     name: t('spreadsheets.replies'),
-    title: `${format.fullDay(startsAt)} ${title}`,
+    title: `${format.fullDay(startsAt)} ${format.eventName(event)}`,
     rows: [
       columns.flatMap(column =>
         column === 'questions'

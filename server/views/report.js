@@ -63,11 +63,13 @@ function memberRows(say, report) {
 const meetingRows = (
   say,
   { meetings, meetingsUnseen: count, clubRate, clubRateOnTheDay },
+  { eventName },
 ) =>
   tableOf(say, MEETING_COLUMNS, [
     ...meetings.map(meeting => ({
       ...meeting,
       date: dateOf(meeting.startsAt),
+      title: eventName(meeting),
       rateAfter: meeting.rate,
     })),
     ...(count > 0 ? [{ title: say('unseen', { count }) }] : []),
@@ -99,7 +101,7 @@ export function reportWorkbook(report, club, language) {
     name: say('fileName', { from: report.from, to: report.to }),
     sheets: [
       sheet('views.members', memberRows(say, report)),
-      sheet('views.meetings', meetingRows(say, report)),
+      sheet('views.meetings', meetingRows(say, report, words.format)),
       sheet('byMeeting', gridRows(say, report, markName)),
     ],
   };

@@ -63,7 +63,9 @@ function ofEvent({ kind, eventId, subject: event }, words) {
     t(`delivery.laterToo.${kind}`, { count: event.laterEvents });
 
   return {
-    headline: t(`delivery.headline.${kind}`, event),
+    headline: t(`delivery.headline.${kind}`, {
+      title: words.format.eventName(event),
+    }),
     summary: present([
       present([noted('when'), place && noted('place')]).join(' · '),
       laterToo,
@@ -83,7 +85,7 @@ function ofWithdrawal({ pollId, subject: was }, { t, format }) {
   const when = was.startsAt && format.dayTime(was.startsAt);
   const lead = t(`delivery.lead.${of}`);
   return {
-    headline: t(`delivery.headline.${of}`, was),
+    headline: t(`delivery.headline.${of}`, { title: format.eventName(was) }),
     summary: present([when, lead]),
     lead: [lead],
     facts: labelled(t, { when }),

@@ -72,7 +72,7 @@ const cases = {
   },
   MemberAttendance: { of: 'member', shows: 'Meeting of' },
   ClubSettings: { shows: 'Asia/Tokyo' },
-  NewSeries: { shows: 'Untick holidays' },
+  NewSeries: { shows: 'Public holidays start unticked' },
   EventDetail: {
     of: 'event',
     shows: 'Cannot be reached',

@@ -38,7 +38,7 @@ test('a chair, once the club allows it, runs their committee and is offered noth
   await button(page, 'New event').click();
   await expect(page.getByRole('radio')).toHaveText([/Youth/]);
   await expect(radio(page, 'Youth')).toBeChecked();
-  await expect(text(page, 'Counts for attendance')).toHaveCount(0);
+  await expect(text(page, 'Counts as a')).toHaveCount(0);
   await field(page, 'Title').fill('Planning');
   await button(page, 'Save').click();
 

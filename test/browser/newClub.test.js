@@ -37,11 +37,13 @@ test('a new club on the release build gets to 70 members, 45 meetings and a repo
     await field(page, 'Title').fill('Weekly lunch');
     await field(page, 'From').fill(from);
     await field(page, 'Until').fill(shiftDate(from, 46 * 7 - 1));
-    await page
-      .getByRole('checkbox', { name: /^Tue \d/ })
-      .nth(9)
-      .click();
-    await button(page, 'Create 45 meetings').click();
+    const tuesdays = page.getByRole('checkbox', { name: /^Tue \d/ });
+    await expect(tuesdays).toHaveCount(46);
+    // How many are public holidays depends on the day that this runs.
+    const workdays = tuesdays.filter({ hasNotText: '·' });
+    const meetings = (await workdays.count()) - 1;
+    await workdays.nth(9).click();
+    await button(page, `Create ${meetings} meetings`).click();
 
     await openTab(page, 'Admin');
     await expect(text(page, 'First steps')).toBeHidden();
@@ -55,5 +57,5 @@ test('a new club on the release build gets to 70 members, 45 meetings and a repo
         `select count(*) as meetings, (select count(*) from messages) as messages
          from events e join clubs c on c.id = e.club_id where not c.is_demo`,
       ),
-    ).toEqual({ meetings: 45, messages: 0 });
+    ).toEqual({ meetings, messages: 0 });
   }));

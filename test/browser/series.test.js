@@ -13,7 +13,10 @@ test('a series is previewed, made, then edited and cancelled from one meeting on
   await text(page, 'Plan the year’s meetings').click();
   await field(page, 'Title').fill('Lunch');
   await page.getByRole('radio', { name: 'By month' }).click();
-  await page.getByRole('checkbox', { name: 'Tue 4 May' }).click();
+  await page
+    .getByRole('checkbox', { name: 'Tue 4 May · Greenery Day' })
+    .click();
+  await page.getByRole('checkbox', { name: 'Tue 18 May' }).click();
   await button(page, 'Create 5 meetings').click();
   await expect(text(page, 'The meetings are on the calendar')).toBeVisible();
 
@@ -52,6 +55,7 @@ test('a series may end at midnight, and meetings on days that have one are asked
   await field(page, 'Starts').fill('21:00');
   await field(page, 'Ends').fill('00:00');
   await expect(text(page, 'ends on the next day')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Greenery Day' }).click();
   await button(page, 'Create 13 meetings').click();
   await expect(
     text(page, /Tue 6 Apr, 12:30 +Weekly lunch[^]*and 5 more/),

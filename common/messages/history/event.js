@@ -1,4 +1,5 @@
 import events from '../events.js';
+import numbering from '../numbering.js';
 
 export default {
   en: {
@@ -6,6 +7,7 @@ export default {
       add: '%{actor} created %{event}.',
       addInSeries: '%{actor} created %{event} as part of a series.',
       change: '%{actor} changed %{event}.',
+      renumber: '%{actor} renumbered %{event}.',
       cancel: '%{actor} cancelled %{event}.',
       restore: '%{actor} restored %{event}.',
       reopen: '%{actor} reopened %{event}.',
@@ -22,6 +24,7 @@ export default {
     fields: {
       type: { label: 'Type', values: events.en.type },
       title: 'Title',
+      number: { label: numbering.en.label, count: numbering.en.value },
       committeeId: { label: 'Audience', none: 'the whole club' },
       startsAt: 'Start',
       endsAt: 'End',
@@ -34,6 +37,7 @@ export default {
         label: 'Attendance',
         values: { true: 'Counted in rates', false: 'Not counted in rates' },
       },
+      countsAsMakeup: 'Counts as a make-up',
       reminderOffsetsHours: {
         label: 'Reminders before the deadline',
         count: events.en.hours,
@@ -57,6 +61,7 @@ export default {
       add: '%{actor}が%{event}を作成しました。',
       addInSeries: '%{actor}が一括作成で%{event}を作成しました。',
       change: '%{actor}が%{event}を変更しました。',
+      renumber: '%{actor}が%{event}の回数を振り直しました。',
       cancel: '%{actor}が%{event}を中止しました。',
       restore: '%{actor}が%{event}の中止を取り消しました。',
       reopen: '%{actor}が%{event}の出欠の確定を取り消しました。',
@@ -73,6 +78,7 @@ export default {
     fields: {
       type: { label: '種類', values: events.ja.type },
       title: '名称',
+      number: { label: numbering.ja.label, count: numbering.ja.value },
       committeeId: { label: '対象', none: '全会員' },
       startsAt: '開始',
       endsAt: '終了',
@@ -85,6 +91,7 @@ export default {
         label: '出席率の計算',
         values: { true: '対象', false: '対象外' },
       },
+      countsAsMakeup: 'メークアップの対象',
       reminderOffsetsHours: {
         label: events.ja.reminders,
         count: events.ja.hours,

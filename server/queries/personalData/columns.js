@@ -40,10 +40,17 @@ export const REFERENCES = {
     erase: [set(`comment = null, answers = '[]'`)],
   },
   'makeups.member_id': {
-    merge: [move({ set: ['credited_event_id = null'] })],
+    // Those that a sheet gave are given again, from the merged records.
+    merge: [
+      move({
+        where: 'not r.from_sheet',
+        set: ['credited_event_id = null', 'source_event_id = null'],
+      }),
+    ],
     erase: [
       drop(`status <> 'approved'`),
-      set(`visited_club = '—', meeting_type = null, note = null`),
+      set(`visited_club = case when from_sheet then visited_club else '—' end,
+        meeting_type = null, note = null`),
     ],
   },
   'poll_answers.member_id': { merge: oneForEach('candidate_id'), erase: STAYS },

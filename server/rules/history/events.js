@@ -28,6 +28,13 @@ export const eventChanged = ({ before, after }) => ({
   after: factsOf(after),
 });
 
+export const eventRenumbered = ({ id, before, after }) => ({
+  action: 'event.renumber',
+  eventId: id,
+  before: { number: before },
+  after: { number: after },
+});
+
 const statusChanged =
   action =>
   ({ before, after }) => ({

@@ -18,7 +18,9 @@ const KIND_BY_HEADLINE = {
 
 const headlineIn = (subject, { title }) =>
   Object.keys(KIND_BY_HEADLINE).find(key =>
-    subject.endsWith(`: ${t(`delivery.headline.${key}`, { title })}`),
+    subject
+      .replace(/ No\. \d+/, '')
+      .endsWith(`: ${t(`delivery.headline.${key}`, { title })}`),
   );
 
 /**

@@ -9,6 +9,14 @@ export default {
   'GET /club': bare,
   'GET /messages': bare,
   'GET /namesakes': bare,
+  'GET /holidays': bare,
+  'GET /next-number': ({ committee }) => ({
+    query: {
+      type: 'committee',
+      committeeId: committee,
+      startsAt: '2027-05-01T12:30',
+    },
+  }),
   'PATCH /me': () => ({
     json: {
       language: 'ja',

@@ -61,7 +61,10 @@ const gatheringOf = ({ committee }) => ({
   title: 'Planning',
   place: 'Town Hall',
   agenda: 'The budget',
+  number: 12,
   countsForAttendance: false,
+  countsAsMakeup: false,
+  expectSilent: true,
   reminderOffsetsHours: [24],
 });
 
@@ -75,6 +78,7 @@ const editing = ids => ({
     was: { agenda: null },
     scope: 'following',
     ticks: [{ eventId: ids.eventToEdit, detail: 'place' }],
+    renumber: true,
     digest: null,
   },
 });
@@ -169,7 +173,9 @@ export default {
   }),
   'DELETE /committees/:id': on('spareCommittee'),
 
-  'POST /events': ids => ({ json: { ...eventOf(ids), refuseDoubles: false } }),
+  'POST /events': ids => ({
+    json: { ...eventOf(ids), takesNextNumber: false, refuseDoubles: false },
+  }),
   'PATCH /events/:id': editing,
   'POST /events/:id/preview': editing,
   'POST /events/:id/cancel/preview': cancelling,
@@ -177,6 +183,7 @@ export default {
   'POST /event-series': ids => ({
     json: {
       ...gatheringOf(ids),
+      takesNextNumber: false,
       from: '2027-05-01',
       until: '2027-05-31',
       weekday: 2,

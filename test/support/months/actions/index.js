@@ -6,6 +6,7 @@ import meals from './meals.js';
 import members from './members.js';
 import membership from './membership.js';
 import notices from './notices.js';
+import numbering from './numbering.js';
 import polls from './polls.js';
 import questions from './questions.js';
 import removal from './removal.js';
@@ -23,6 +24,7 @@ export default {
   ...replies,
   ...meals,
   ...questions,
+  ...numbering,
   ...polls,
   ...notices,
   ...members,

@@ -1,0 +1,17 @@
+import {
+  linkEntries,
+  listEntriesOnEventDays,
+  matchSheets,
+} from '../queries/sheetMakeups.js';
+import { entriesForEvents } from '../rules/visits.js';
+
+/**
+ * Gives each person present at an event that counts as a make-up theirs, unless an
+ * approved entry by hand stands for it, and takes back any other. It compares, so nothing
+ * here knows what has changed. Hold the club's lock. Returns whose credit may move.
+ */
+export async function followSheets(db) {
+  const entries = entriesForEvents(await listEntriesOnEventDays(db), db.club);
+  if (entries.length > 0) await linkEntries(db, entries);
+  return (await matchSheets(db)).memberIds;
+}
