@@ -21,5 +21,3 @@ export const deleteEvent = (id, which) =>
 export const previewDeletion = (id, which) =>
   http.preview(`/events/${id}/delete`, which);
 export const createSeries = series => http.post('/event-series', series);
-export const sendReply = (id, reply) =>
-  http.put(`/events/${id}/response`, reply);

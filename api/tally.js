@@ -1,7 +1,5 @@
 import { http } from './http.js';
 
 export const remindNow = eventId => http.post(`/events/${eventId}/remind`);
-export const enterReply = (eventId, memberId, reply) =>
-  http.put(`/events/${eventId}/responses/${memberId}`, reply);
 export const noteMeals = (eventId, edit) =>
   http.patch(`/events/${eventId}/meals`, edit);

@@ -3,7 +3,7 @@ import {
   useMutationState,
   useQueryClient,
 } from '@tanstack/react-query';
-import { sendReply } from '../api/events.js';
+import { sendReply } from '../api/replies.js';
 import { withClearedGuests } from '../common/guests.js';
 import { showToast } from '../services/feedback.js';
 import { describeReply } from '../utils/replies.js';

@@ -21,6 +21,10 @@ export const replyEditSchema = withWas(responseSchema).shape({
   answer: choice(answers).when('was', ([was], answer) =>
     was ? answer : answer.required(REQUIRED),
   ),
+  tap: record({
+    run: text().required(REQUIRED),
+    number: wholeNumber(1, 1_000_000_000).required(REQUIRED),
+  }).default(undefined),
 });
 
 export const tokenReplySchema = record({

@@ -38,18 +38,21 @@ export const upsertResponse = (db, reply, now) =>
        where e.club_id = $club and e.id = $eventId and m.id = $memberId
      ), saved as (
        insert into responses as r
-         (club_id, event_id, member_id, answer, answers, comment, guests, via, answered_at, late, entered_by)
+         (club_id, event_id, member_id, answer, answers, comment, guests, via, answered_at,
+          late, entered_by, tap_run, tap_number)
        select $club, $eventId, $memberId, $answer, coalesce($answers::jsonb, '[]'),
          $comment, coalesce($guests, 0), $via, $answeredAt,
-         late, $enteredBy
+         late, $enteredBy, $tapRun, $tapNumber
        from target where open
        on conflict (event_id, member_id) do update set
          answer = $answer, via = $via, answered_at = $answeredAt, entered_by = $enteredBy,
+         tap_run = coalesce($tapRun, r.tap_run), tap_number = coalesce($tapNumber, r.tap_number),
          late = excluded.late and
            (r.late or r.answer <> $answer or r.guests <> $guests or r.answers <> $answers) is true,
          guests = coalesce($guests, r.guests), answers = coalesce($answers, r.answers),
          comment = case when $keepsComment then r.comment else $comment end
        where r.answered_at <= $answeredAt
+         and (r.tap_run = $tapRun and r.tap_number > $tapNumber) is not true
          and not (r.answer = 'absent' and $answer = 'attend' and r.answers <> '[]' and $answers is null)
        returning ${responseFields('(select questions from target)')}
      ), token as (
@@ -66,6 +69,8 @@ export const upsertResponse = (db, reply, now) =>
       enteredBy: null,
       ...reply,
       answers: JSON.stringify(reply.answers),
+      tapRun: reply.tap?.run,
+      tapNumber: reply.tap?.number,
       keepsComment: reply.comment === undefined,
       now,
     },

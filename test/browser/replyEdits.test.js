@@ -41,6 +41,22 @@ test('what is typed while Attend is on its way is kept, and shown as unsaved', a
   await expect(button(page, 'Save')).toBeHidden();
 });
 
+test('a request that was given up on, and arrives late, undoes no later tap', async ({
+  meeting: { aiko, path, stands },
+  open,
+}) => {
+  const page = await open(aiko, path);
+  const first = page.waitForRequest(`**/${path}/response`);
+  await button(page, 'Attend').click();
+  await stands({ answer: 'attend' });
+  await button(page, 'Absent').click();
+  await stands({ answer: 'absent' });
+
+  expect(
+    await aiko.put(`/${path}/response`, (await first).postDataJSON()),
+  ).toMatchObject({ answer: 'absent' });
+});
+
 test('an answer that failed offline is never sent in place of a later one', async ({
   meeting: { aiko, path, enter, stands },
   open,

@@ -8,6 +8,7 @@ export const on =
 export const YEAR = { from: '2026-07-01', to: '2027-06-30' };
 
 export const REPLY = {
+  tap: { run: 'a-run', number: 1 },
   answer: 'attend',
   comment: 'A little late',
   guests: 1,
