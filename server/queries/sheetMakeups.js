@@ -34,7 +34,7 @@ export const linkEntries = (db, entries) =>
 /** Brings the sheets' make-ups into line with the sheets, and returns whose have changed. */
 export const matchSheets = db =>
   db.one(
-    `with earned as (${EARNED}), owed as (
+    `with earned as not materialized (${EARNED}), owed as not materialized (
        select * from earned where not ${WAS_ENTERED}
      ), unlinked as (
        update makeups k set source_event_id = null
@@ -43,7 +43,7 @@ export const matchSheets = db =>
      ), taken as (
        delete from makeups k
        where k.club_id = $club and k.source_event_id is not null and k.from_sheet
-         and (k.source_event_id, k.member_id) not in (select event_id, member_id from owed)
+         and not exists (select from owed where ${isFor('k', 'owed')})
        returning k.member_id
      ), revised as (
        update makeups k set visited_club = owed.title, date = owed.date from owed
