@@ -1,69 +1,92 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { selectCurrentCode } from '../redux/clubsSlice.js';
-import { selectTicks, ticked, ticksDropped } from '../redux/ticksSlice.js';
 import { getSheet, saveSheet } from '../api/attendance.js';
+import { isAfter } from '../common/time.js';
+import {
+  awaitedOn,
+  closingOf,
+  correctionsOf,
+  peopleOn,
+} from '../utils/sheet.js';
+import { useClubTime } from './clubTime.js';
+import { useLeaveGuard } from './forms.js';
 import { useRead } from './read.js';
+import { useSheetChanges } from './sheetChanges.js';
 
-const useSheetKey = eventId => ({
-  code: useSelector(selectCurrentCode),
-  eventId,
-});
+const REFRESH_MS = 3000;
 
-/** Something read off a sheet's unsaved ticks. Draws again only when that changes. */
-export function useTicks(eventId, read = ticks => ticks) {
-  const key = useSheetKey(eventId);
-  return useSelector(state => read(selectTicks(state, key)), shallowEqual);
-}
-
-export function useTickActions(eventId) {
-  const key = useSheetKey(eventId);
-  const dispatch = useDispatch();
-  const tickAll = entries =>
-    dispatch(ticked({ ...key, ticks: Object.fromEntries(entries) }));
-  return {
-    tick: (memberId, tick) => tickAll([[memberId, tick]]),
-    add: people =>
-      tickAll(people.map(({ memberId, result }) => [memberId, { result }])),
-    drop: ticks => dispatch(ticksDropped({ ...key, ticks })),
-  };
-}
-
-/** A sheet's read and its `rows`. A tick is what adds someone who joined later. */
-export function useSheet(eventId) {
-  const query = useRead({
+const useLiveSheet = eventId =>
+  useRead({
     queryKey: ['sheet', eventId],
     queryFn: () => getSheet(eventId),
+    enabled: useIsFocused(),
+    refetchInterval: ({ state: { data } }) =>
+      data?.event.status === 'scheduled' && REFRESH_MS,
   });
-  const { records, joinedLater = [] } = query.data ?? {};
-  const added = useTicks(eventId, ticks =>
-    joinedLater.filter(({ memberId }) => ticks[memberId]),
-  );
-  return {
-    query,
-    rows: useMemo(() => records && [...added, ...records], [added, records]),
-    leftOut: joinedLater.filter(person => !added.includes(person)),
-  };
-}
 
-/** Sends only what was ticked, so that two people at two doors don't undo each other. */
-export function useSaveSheet(eventId, rows) {
+function useSaveSheet(eventId, { discard, keepIfLeft }) {
   const client = useQueryClient();
-  const { drop } = useTickActions(eventId);
   return useMutation({
-    mutationFn: ticks =>
-      saveSheet(
-        eventId,
-        rows
-          .filter(({ memberId }) => ticks[memberId])
-          .map(({ memberId }) => ({ memberId, ...ticks[memberId] })),
-      ),
-    onSuccess(sheet, ticks) {
+    mutationFn: confirmed => saveSheet(eventId, confirmed),
+    onSuccess(saved) {
       // Written in first, or the old results would show until the next read.
-      client.setQueryData(['sheet', eventId], sheet);
-      drop(ticks);
+      client.setQueryData(['sheet', eventId], saved);
+      return discard();
     },
+    onError: keepIfLeft,
     meta: { done: 'attendance.sheet.saved' },
   });
+}
+
+/** The rows as they were read, which stay the same from one tap to the next. */
+function useRows({ records, joinedLater = [] }, changes) {
+  const addedIds = joinedLater
+    .map(({ memberId }) => memberId)
+    .filter(id => changes[id])
+    .join();
+  return useMemo(
+    () =>
+      records && [
+        ...joinedLater.filter(({ memberId }) => addedIds.includes(memberId)),
+        ...records,
+      ],
+    [addedIds, joinedLater, records],
+  );
+}
+
+/** A sheet's read, its `rows` and, once it has come, the `sheet` as it is being changed. */
+export function useSheet(eventId) {
+  const query = useLiveSheet(eventId);
+  const { data } = query;
+  const unsaved = useSheetChanges(eventId, query);
+  const { changes } = unsaved;
+  const rows = useRows(data ?? {}, changes);
+  const { mutate, isPending } = useSaveSheet(eventId, unsaved);
+  const isEarly = useClubTime(
+    now =>
+      data?.event.status === 'scheduled' && isAfter(data.event.startsAt, now),
+  );
+  useLeaveGuard(unsaved.isLostByLeaving, isPending ? 'saving' : 'unsaved');
+  if (!data) return { query };
+
+  const { event, joinedLater } = data;
+  const people = peopleOn(data, changes);
+  const isClosing = event.status === 'scheduled' && !isEarly;
+  const sheet = {
+    ...unsaved,
+    event,
+    people,
+    leftOut: joinedLater.filter(({ memberId }) => !changes[memberId]),
+    awaited: isClosing ? awaitedOn(data) : [],
+    isEarly,
+    isSaving: isPending,
+    isLocked: isPending || isEarly || event.status === 'cancelled',
+    save: () =>
+      mutate({
+        seenStatus: event.status,
+        records: isClosing ? closingOf(people) : correctionsOf(data, changes),
+      }),
+  };
+  return { query, rows, sheet };
 }

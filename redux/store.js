@@ -21,7 +21,6 @@ import {
 import { openedMessageSlice } from './openedMessageSlice.js';
 import { preferencesSlice } from './preferencesSlice.js';
 import { savedReadsSlice } from './savedReadsSlice.js';
-import { ticksSlice } from './ticksSlice.js';
 
 // After a time-out, redux-persist would overwrite what it had not yet read.
 const stored = { version: 1, storage: AsyncStorage, timeout: 0 };
@@ -46,12 +45,6 @@ const savedReads = persistReducer(
   savedReadsSlice.reducer,
 );
 
-// Apart too, or a second browser tab would write its older copy over them.
-const ticks = persistReducer(
-  { ...stored, key: 'tsudoi.ticks' },
-  ticksSlice.reducer,
-);
-
 export const store = configureStore({
   reducer: persistReducer(
     settings,
@@ -61,10 +54,7 @@ export const store = configureStore({
       mailLinkSlice,
       openedMessageSlice,
       preferencesSlice,
-      {
-        savedReads,
-        ticks,
-      },
+      { savedReads },
     ),
   ),
   middleware: defaults =>

@@ -2,18 +2,17 @@ import {
   SheetFooter,
   SheetHeading,
   SheetRow,
+  SheetWarnings,
 } from '../components/AttendanceSheet/index.js';
 import { Empty, ListScreen, SearchBox } from '../components/global/index.js';
 import { useNameSearch } from '../hooks/search.js';
 import { useSheet } from '../hooks/sheet.js';
 import { useWords } from '../hooks/words.js';
 
-function AttendanceSheet({ route }) {
-  const { id } = route.params;
+function EventSheet({ id }) {
   const { t } = useWords();
-  const { query, rows, leftOut } = useSheet(id);
+  const { query, rows, sheet } = useSheet(id);
   const [found, search] = useNameSearch(rows);
-  const event = query.data?.event;
 
   return (
     <ListScreen
@@ -21,9 +20,10 @@ function AttendanceSheet({ route }) {
       items={found ?? []}
       keyOf={row => row.memberId}
       header={
-        event && (
+        sheet && (
           <>
-            <SheetHeading event={event} leftOut={leftOut} />
+            <SheetHeading event={sheet.event} isEarly={sheet.isEarly} />
+            <SheetWarnings sheet={sheet} />
             <SearchBox onSearch={search} />
           </>
         )
@@ -35,10 +35,24 @@ function AttendanceSheet({ route }) {
           hint={rows?.length > 0 && t('general.nobodyFoundHint')}
         />
       }
-      renderItem={row => <SheetRow eventId={id} row={row} />}
-      footer={event && <SheetFooter event={event} rows={rows} />}
+      renderItem={row =>
+        sheet && (
+          <SheetRow
+            row={row}
+            change={sheet.changes[row.memberId]}
+            disabled={sheet.isLocked}
+            onChange={sheet.change}
+          />
+        )
+      }
+      footer={sheet && <SheetFooter sheet={sheet} />}
     />
   );
+}
+
+/** Keyed, so that one meeting's changes never pass to another's sheet. */
+function AttendanceSheet({ route: { params } }) {
+  return <EventSheet key={params.id} id={params.id} />;
 }
 
 export default AttendanceSheet;

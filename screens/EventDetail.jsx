@@ -8,6 +8,7 @@ import {
 import { Screen } from '../components/global/index.js';
 import { HistoryLink } from '../components/History/index.js';
 import { Tally } from '../components/Tally/index.js';
+import { Turnout } from '../components/Turnout/index.js';
 import { useLiveEvent } from '../hooks/events.js';
 import { allows } from '../utils/rights.js';
 
@@ -19,7 +20,11 @@ function EventDetail({ route }) {
           <EventReply key={event.id} event={event} />
           {!allows(event, 'replies.enter') && <LateChange event={event} />}
           {allows(event, 'events.manage') && <Manage event={event} />}
-          {allows(event, 'tallies.read') && <Tally event={event} />}
+          {event.turnout ? (
+            <Turnout event={event} />
+          ) : (
+            allows(event, 'tallies.read') && <Tally event={event} />
+          )}
           <EventDocuments event={event} />
           <HistoryLink screen="EventHistory" params={{ eventId: event.id }} />
           {allows(event, 'events.manage') && <WaysOut event={event} />}

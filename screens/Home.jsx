@@ -1,5 +1,6 @@
 import { RateCard } from '../components/Attendance/index.js';
 import { DoorDuty } from '../components/Door/index.js';
+import { LeftoverTicks } from '../components/AttendanceSheet/index.js';
 import { Loaded, MailHeld, Screen } from '../components/global/index.js';
 import {
   CancelledMeetings,
@@ -29,6 +30,7 @@ function Home() {
             <MailHeld since={home.mailHeldSince} />
             <DoorDuty doors={home.doors} />
             <NotificationsBanner />
+            <LeftoverTicks />
             <CancelledMeetings events={home.cancelledMeetings} />
             {home.deskMeetingId && (
               <Desk key={home.deskMeetingId} meetingId={home.deskMeetingId} />

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { SignInFirst } from '../components/CheckIn/index.js';
 import {
   Brand,
   Button,
@@ -23,6 +24,7 @@ function SignIn({ route: { params: club } }) {
         title={club.name}
         subtitle={t('signIn.clubCodeIs', { code: club.code })}
       />
+      <SignInFirst />
       <Panel padded>
         <Text>{t('signIn.how')}</Text>
         <Button

@@ -1,6 +1,7 @@
 export { default as Admin } from './Admin.jsx';
 export { default as AttendanceSheet } from './AttendanceSheet.jsx';
 export { default as Calendar } from './Calendar.jsx';
+export { default as CheckIn } from './CheckIn.jsx';
 export { default as ClubCode } from './ClubCode.jsx';
 export { default as ClubSettings } from './ClubSettings.jsx';
 export { default as CommitteeDetail } from './CommitteeDetail.jsx';

@@ -2,6 +2,7 @@ import { platform } from '../platform/current.js';
 import { signedOut } from '../redux/clubsSlice.js';
 import { persistor, store } from '../redux/store.js';
 import { dropRows } from './doorRows.js';
+import { dropLeftovers } from './leftoverTicks.js';
 import { dropReads } from './queryClients.js';
 import { removeToken } from '../api/tokens.js';
 
@@ -13,6 +14,7 @@ export async function forgetClub(clubCode) {
     removeToken(clubCode),
     persistor.flush(),
     dropRows(row => row.clubCode === clubCode),
+    dropLeftovers(clubCode),
     platform.notifications.dismissWhere(shown => shown.clubCode === clubCode),
     platform.files.forgetFiles(clubCode),
   ]);

@@ -9,6 +9,26 @@ export default {
     en: '%{name} is not on this meeting’s sheet',
     ja: '%{name}さんはこの出席簿の対象ではありません',
   },
+  closedMeanwhile: {
+    status: 409,
+    en: 'Someone else closed this meeting first. Check their sheet, and save any corrections',
+    ja: 'ほかの方が先に出欠を確定しました。内容を確認し、必要なら訂正を保存してください',
+  },
+  reopenedMeanwhile: {
+    status: 409,
+    en: 'This meeting has been reopened. Check the sheet, and close it to save your changes',
+    ja: '出欠の確定が取り消されています。内容を確認し、あらためて確定すると変更が保存されます',
+  },
+  arrivedMeanwhile: {
+    status: 409,
+    en: 'Not closed yet: %{name} has just arrived. Check the totals, and close again',
+    ja: '%{name}さんの受付が入ったため、まだ確定していません。人数を確認して、もう一度確定してください',
+  },
+  sheetOutdated: {
+    status: 409,
+    en: 'Not closed yet: the sheet has just changed. Check the totals, and close again',
+    ja: '出席簿の内容が変わったため、まだ確定していません。人数を確認して、もう一度確定してください',
+  },
   makeupApproved: {
     status: 409,
     en: 'This make-up has already been approved',

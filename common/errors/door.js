@@ -4,6 +4,11 @@ export default {
     en: 'This meeting has been closed',
     ja: 'この会合の出欠はすでに確定しています',
   },
+  checkInExpired: {
+    status: 409,
+    en: 'This code has expired. Scan the door’s screen again',
+    ja: 'QRコードの有効期限が切れました。受付の画面をもう一度読み取ってください',
+  },
   visitorListed: {
     status: 409,
     en: '%{name} is already among the visitors',

@@ -3,6 +3,7 @@ import admin from './admin.js';
 import attendance from './attendance.js';
 import audience from './audience.js';
 import calendar from './calendar.js';
+import checkIn from './checkIn.js';
 import club from './club.js';
 import committees from './committees.js';
 import counting from './counting.js';
@@ -39,6 +40,7 @@ import series from './series.js';
 import signIn from './signIn.js';
 import spreadsheets from './spreadsheets.js';
 import tally from './tally.js';
+import turnout from './turnout.js';
 import undoing from './undoing.js';
 import years from './years.js';
 
@@ -48,6 +50,7 @@ const topics = {
   attendance,
   audience,
   calendar,
+  checkIn,
   club,
   committees,
   counting,
@@ -84,6 +87,7 @@ const topics = {
   signIn,
   spreadsheets,
   tally,
+  turnout,
   undoing,
   years,
 };

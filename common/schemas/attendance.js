@@ -5,12 +5,17 @@ import { spreadsheetFormats } from './spreadsheets.js';
 
 export const results = ['present', 'absent', 'excused'];
 
+/** With `seenStatus` and `seenArrived`, a sender says what the sheet showed them. */
 export const sheetSchema = record({
+  seenStatus: choice(['scheduled', 'held']),
   records: list(
     record({
       memberId: id().required(REQUIRED),
-      result: choice(results).required(REQUIRED),
+      result: choice(results).when('exempt', ([exempt], result) =>
+        exempt === undefined ? result.required(REQUIRED) : result,
+      ),
       exempt: flag(),
+      seenArrived: flag(),
     }),
     { max: limits.rosterRows, uniqueBy: ({ memberId }) => memberId },
   ).required(REQUIRED),

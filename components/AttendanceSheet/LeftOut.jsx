@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useNameSearch } from '../../hooks/search.js';
-import { useTickActions } from '../../hooks/sheet.js';
 import { useWords } from '../../hooks/words.js';
 import {
   Banner,
@@ -11,9 +10,8 @@ import {
 } from '../global/index.js';
 
 /** Those who joined after the meeting, any of whom can be put on its sheet. */
-function LeftOut({ eventId, people }) {
+function LeftOut({ people, disabled, onAdd }) {
   const { t } = useWords();
-  const { add } = useTickActions(eventId);
   const [choosing, setChoosing] = useState(false);
   const [found, search] = useNameSearch(people);
   const count = people.length;
@@ -23,7 +21,7 @@ function LeftOut({ eventId, people }) {
     search('');
   };
   const choose = chosen => {
-    add(chosen);
+    onAdd(chosen);
     close();
   };
 
@@ -33,6 +31,7 @@ function LeftOut({ eventId, people }) {
         look="outline"
         icon="person-add-outline"
         label={t('attendance.sheet.add')}
+        disabled={disabled}
         onPress={() => setChoosing(true)}
       />
       {choosing && (

@@ -6,7 +6,7 @@ import { IconButton } from '../global/index.js';
 const looks = { present: 'attend', absent: 'absent', excused: 'solid' };
 
 /** What a tap on the row cannot say: excused, or exempt at this meeting. */
-function RowOptions({ name, result, exempt, onChoose }) {
+function RowOptions({ name, exempt, disabled, onChoose }) {
   const { t } = useWords();
   const ask = useAsk();
 
@@ -15,13 +15,13 @@ function RowOptions({ name, result, exempt, onChoose }) {
       title: name,
       message: t('attendance.sheet.optionsHint'),
       choices: [
-        ...results.map(other => ({
-          value: { result: other },
-          label: t(`attendance.result.${other}`),
-          look: looks[other],
+        ...results.map(result => ({
+          value: { result },
+          label: t(`attendance.result.${result}`),
+          look: looks[result],
         })),
         {
-          value: { result, exempt: !exempt },
+          value: { exempt: !exempt },
           label: t(`attendance.sheet.${exempt ? 'endExempt' : 'makeExempt'}`),
           look: 'outline',
         },
@@ -34,6 +34,7 @@ function RowOptions({ name, result, exempt, onChoose }) {
     <IconButton
       icon="ellipsis-vertical"
       label={t('attendance.sheet.options', { name })}
+      disabled={disabled}
       onPress={choose}
     />
   );

@@ -1,38 +1,45 @@
-import { useHasPassed } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
+import { DoorButton } from '../Door/index.js';
 import { Hero, HeroLine, Pill } from '../global/index.js';
-import LeftOut from './LeftOut.jsx';
 
 const tones = { scheduled: 'waiting', held: 'good', cancelled: 'neutral' };
 
-function SheetHeading({ event, leftOut }) {
+function stageOf({ status, reopened, doorUsed }) {
+  if (status !== 'scheduled') return status;
+  if (reopened) return 'reopened';
+  return doorUsed ? 'fromArrivals' : 'fromReplies';
+}
+
+function SheetHeading({ event, isEarly }) {
   const { t, format } = useWords();
-  const started = useHasPassed(event.startsAt);
   const { status } = event;
-  const unclosed = event.reopened ? 'reopened' : !started && 'early';
-  const stage = (status === 'scheduled' && unclosed) || status;
+  const stage = isEarly ? 'early' : stageOf(event);
 
   return (
-    <>
-      <Hero
-        eyebrow={format.dayTime(event.startsAt)}
-        title={event.title}
-        badge={
-          <Pill
-            tone={tones[status]}
-            label={t(`attendance.sheet.status.${status}`)}
-          />
-        }
-      >
-        <HeroLine>{t(`attendance.sheet.hint.${stage}`)}</HeroLine>
-        {!event.countsForAttendance && (
-          <HeroLine icon="information-circle-outline">
-            {t('attendance.sheet.notCounted')}
-          </HeroLine>
-        )}
-      </Hero>
-      {leftOut.length > 0 && <LeftOut eventId={event.id} people={leftOut} />}
-    </>
+    <Hero
+      eyebrow={format.dayTime(event.startsAt)}
+      title={format.eventName(event)}
+      badge={
+        <Pill
+          tone={tones[status]}
+          label={t(`attendance.sheet.status.${status}`)}
+        />
+      }
+    >
+      <HeroLine>{t(`attendance.sheet.hint.${stage}`)}</HeroLine>
+      {!event.countsForAttendance && (
+        <HeroLine icon="information-circle-outline">
+          {t(
+            event.countsAsMakeup
+              ? 'counting.hint.makeup'
+              : 'attendance.sheet.notCounted',
+          )}
+        </HeroLine>
+      )}
+      {['early', 'fromReplies'].includes(stage) && (
+        <DoorButton eventId={event.id} look={isEarly ? 'amber' : 'onDark'} />
+      )}
+    </Hero>
   );
 }
 

@@ -1,19 +1,22 @@
+import { memo } from 'react';
 import { View } from 'react-native';
-import { useTickActions, useTicks } from '../../hooks/sheet.js';
 import { useWords } from '../../hooks/words.js';
 import { Checkable, Icon, ResultPill, Text } from '../global/index.js';
 import RowOptions from './RowOptions.jsx';
 
-/** Listens to its own tick alone, so a tap draws this row and no other. */
-function SheetRow({ eventId, row }) {
-  const { t } = useWords();
-  const { tick } = useTickActions(eventId);
-  const unsaved = useTicks(eventId, ticks => ticks[row.memberId]);
-  const { name, answer, onLeave, result, exempt } = { ...row, ...unsaved };
+function SheetRow({ row, change, disabled, onChange }) {
+  const { t, format } = useWords();
+  const { name, answer, arrivedAt, onLeave, result, exempt } = {
+    ...row,
+    ...change,
+  };
   const present = result === 'present';
-  const away = onLeave || row.result === 'excused' ? 'excused' : 'absent';
+  const usuallyAway = onLeave ? 'excused' : 'absent';
+  const away = row.result === 'present' ? usuallyAway : row.result;
   const notes = [
-    t(`attendance.sheet.reply.${answer ?? 'none'}`),
+    arrivedAt
+      ? t('attendance.sheet.arrivedAt', { time: format.time(arrivedAt) })
+      : t(`attendance.sheet.reply.${answer ?? 'none'}`),
     onLeave && t('leaves.onLeave'),
     exempt && t('attendance.exempt'),
     row.honorary && t('members.kind.honorary'),
@@ -23,9 +26,8 @@ function SheetRow({ eventId, row }) {
     <View className="flex-row items-center border-b border-page bg-white pr-1">
       <Checkable
         checked={present}
-        onPress={() =>
-          tick(row.memberId, { result: present ? away : 'present' })
-        }
+        disabled={disabled}
+        onPress={() => onChange([row], { result: present ? away : 'present' })}
         className="min-h-16 flex-1 flex-row items-center gap-2.5 py-2.5 pl-3 active:opacity-60"
       >
         <Icon
@@ -45,12 +47,13 @@ function SheetRow({ eventId, row }) {
       </Checkable>
       <RowOptions
         name={name}
-        result={result}
         exempt={exempt}
-        onChoose={choice => tick(row.memberId, choice)}
+        disabled={disabled}
+        onChoose={choice => onChange([row], choice)}
       />
     </View>
   );
 }
 
-export default SheetRow;
+// A tap draws its own row, and no other.
+export default memo(SheetRow);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { dateOf } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
 import { markerOf } from '../../utils/calendar.js';
+import { describeTotals } from '../../utils/sheet.js';
 import { ReplyPill, Row, Text } from '../global/index.js';
 import Marker from './Marker.jsx';
 
@@ -28,6 +29,7 @@ function EventRow({ event }) {
       onPress={() => navigation.navigate('EventDetail', { id })}
     >
       {place && <Text color="muted">{place}</Text>}
+      {event.turnout && <Text>{describeTotals(t, event.turnout.counts)}</Text>}
     </Row>
   );
 }

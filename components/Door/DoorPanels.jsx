@@ -1,8 +1,15 @@
+import { CheckInPanel } from '../CheckIn/index.js';
 import Visitors from './Visitors.jsx';
 
 /** Whatever the door has besides its members' names. */
 function DoorPanels({ event }) {
-  return <Visitors event={event} />;
+  return (
+    <>
+      {/* First, so that no new visitor pushes the code out of view. */}
+      {event.status === 'scheduled' && <CheckInPanel eventId={event.id} />}
+      <Visitors event={event} />
+    </>
+  );
 }
 
 export default DoorPanels;

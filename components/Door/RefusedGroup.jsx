@@ -8,8 +8,11 @@ import { Button, ConfirmButton, Problem, Text } from '../global/index.js';
 
 const SHARE = 'shrink grow basis-label';
 
-/** Taps that one event refused for one reason: whose they are, and what to do. */
-function RefusedGroup({ taps }) {
+/**
+ * Taps that one event refused for one reason: whose they are, and what to do. On the
+ * sheet itself, `onCorrect(taps)` enters them.
+ */
+function RefusedGroup({ taps, onCorrect }) {
   const { t, format } = useWords();
   const [{ eventId, event, refusal, time }] = taps;
   const mayCorrect = useCan('attendance.record');
@@ -40,8 +43,10 @@ function RefusedGroup({ taps }) {
       <View className="flex-row flex-wrap gap-2">
         {belongOnSheet && (
           <Button
-            label={t('attendance.door.refused.toSheet')}
-            onPress={openSheet}
+            label={t(
+              `attendance.door.refused.${onCorrect ? 'enter' : 'toSheet'}`,
+            )}
+            onPress={onCorrect ? () => onCorrect(taps) : openSheet}
             className={SHARE}
           />
         )}

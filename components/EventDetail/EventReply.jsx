@@ -12,6 +12,7 @@ import {
   ReplyPill,
 } from '../global/index.js';
 import { DetailsMissing } from '../Questions/index.js';
+import { OwnRecord } from '../Turnout/index.js';
 import Agenda from './Agenda.jsx';
 import ReplyNote from './ReplyNote.jsx';
 
@@ -67,7 +68,8 @@ function EventReply({ event }) {
               </HeroLine>
             )}
             <Agenda text={event.agenda} />
-            {event.status !== 'cancelled' && (
+            {event.myRecord && <OwnRecord record={event.myRecord} />}
+            {event.status === 'scheduled' && (
               <>
                 <Deadline event={event} />
                 <ReplyButtons
@@ -79,7 +81,7 @@ function EventReply({ event }) {
             )}
             <DetailsMissing event={event} />
           </Hero>
-          {event.inAudience && (
+          {event.inAudience && event.status !== 'held' && (
             <ReplyNote
               questions={event.questions}
               saved={saved}

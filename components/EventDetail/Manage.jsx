@@ -27,9 +27,7 @@ function Manage({ event }) {
         <Button
           look={status === 'held' ? 'solid' : 'outline'}
           label={t(
-            status === 'held'
-              ? 'events.seeAttendance'
-              : 'events.takeAttendance',
+            status === 'held' ? 'events.seeAttendance' : 'events.openSheet',
           )}
           onPress={() => navigation.navigate('Sheet', { id })}
           className="shrink grow basis-label"

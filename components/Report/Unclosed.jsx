@@ -14,7 +14,7 @@ function Unclosed({ ids = [] }) {
       {canClose && (
         <Button
           look="outline"
-          label={t('events.takeAttendance')}
+          label={t('events.openSheet')}
           onPress={() => navigation.navigate('Sheet', { id: ids[0] })}
         />
       )}

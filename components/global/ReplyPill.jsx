@@ -1,6 +1,7 @@
 import { useWords } from '../../hooks/words.js';
 import { isAssumed } from '../../utils/replies.js';
 import Pill from './Pill.jsx';
+import ResultPill from './ResultPill.jsx';
 
 const looks = {
   attend: { tone: 'good', icon: 'checkmark' },
@@ -10,12 +11,17 @@ const looks = {
   cancelled: { tone: 'neutral', icon: 'ban' },
 };
 
-/** Where the member stands with an event. */
+/** Where the member stands with an event: their reply or, once it is held, their result. */
 function ReplyPill({ event }) {
   const { t } = useWords();
+  const { status, myRecord } = event;
+  if (myRecord)
+    return <ResultPill result={myRecord.makeup ? 'madeUp' : myRecord.result} />;
+  if (status === 'held') return <Pill label={t('turnout.held')} />;
+
   const silence = isAssumed(event) ? 'assumed' : 'none';
   const state =
-    event.status === 'cancelled'
+    status === 'cancelled'
       ? 'cancelled'
       : (event.myResponse?.answer ?? silence);
   if (state !== 'cancelled' && !event.inAudience) return null;

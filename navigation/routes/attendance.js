@@ -29,6 +29,7 @@ export default [
     title: 'attendance.door.title',
     verb: 'door.keep',
   },
+  { name: 'CheckIn', path: 'check-in/:id/:token', title: 'checkIn.title' },
   {
     name: 'Sheet',
     path: 'events/:id/attendance',

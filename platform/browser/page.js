@@ -6,6 +6,8 @@ export function readMailLink() {
   return { clubCode: query.get('club'), memberId: query.get('for') };
 }
 
+export const isUnder = path => window.location.pathname.startsWith(`${path}/`);
+
 export function declareLanguage(language) {
   document.documentElement.lang = language;
 }

@@ -3,15 +3,18 @@ import { findArrival, upsertArrival } from '../queries/arrivals.js';
 import { lockEvent } from '../queries/events.js';
 import { writeHistory } from '../queries/history.js';
 
+export function refuseUnlessOpen({ status }) {
+  if (status === 'cancelled') throw new Refusal('eventCancelled');
+  if (status === 'held') throw new Refusal('meetingClosed');
+}
+
 /**
  * Saves the actor's tap, `{eventId, memberId, arrived, via}`, and returns the arrival that
  * now stands. The event's lock puts it wholly before a closing, or after it.
  */
 export async function saveTap(db, { tappedMsAgo = 0, ...tap }, now) {
   const { eventId, memberId } = tap;
-  const { status } = await lockEvent(db, eventId);
-  if (status === 'cancelled') throw new Refusal('eventCancelled');
-  if (status === 'held') throw new Refusal('meetingClosed');
+  refuseUnlessOpen(await lockEvent(db, eventId));
 
   const { name, listed, tapId, ...before } = await findArrival(
     db,

@@ -6,34 +6,19 @@ import { lockEvent } from '../queries/events.js';
 import { writeHistory } from '../queries/history.js';
 import { sheetClosed, sheetCorrected } from '../rules/history/attendance.js';
 import { eventReopened } from '../rules/history/events.js';
+import { recordsToWrite, refuseIfOutdated } from '../rules/sheet.js';
 import { recreditMembers } from './credits.js';
 
 export async function readSheet(db, eventId, now) {
   const { people, ...event } = await findSheet(db, eventId, now);
   const whoAre = wanted =>
-    people.flatMap(({ standing, ...row }) => (standing === wanted ? row : []));
+    people.flatMap(({ standing, recorded, ...row }) =>
+      standing === wanted ? row : [],
+    );
   return { event, records: whoAre('listed'), joinedLater: whoAre('later') };
 }
 
-/** Closing writes everyone listed; a correction, only those it names. */
-function recordsToWrite({ status, people }, given) {
-  const known = new Map(people.map(person => [person.memberId, person]));
-  const records = new Map(
-    status === 'held'
-      ? []
-      : [...known].filter(([, { standing }]) => standing === 'listed'),
-  );
-  for (const record of given) {
-    const person = known.get(record.memberId);
-    if (!person) throw new Refusal('notFound');
-    if (person.standing === 'outside')
-      throw new Refusal('notOnSheet', { name: person.name });
-    records.set(record.memberId, { ...person, ...record });
-  }
-  return [...records.values()];
-}
-
-export async function closeSheet(db, eventId, given, now) {
+export async function closeSheet(db, eventId, confirmed, now) {
   const { status, startsAt } = await lockEvent(db, eventId);
   if (status === 'cancelled') throw new Refusal('eventCancelled');
   if (status === 'scheduled' && isAfter(startsAt, now))
@@ -41,7 +26,8 @@ export async function closeSheet(db, eventId, given, now) {
 
   await lockClub(db);
   const sheet = await findSheet(db, eventId, now);
-  const records = recordsToWrite(sheet, given);
+  refuseIfOutdated(sheet, confirmed);
+  const records = recordsToWrite(sheet, confirmed.records);
   await saveRecords(db, eventId, records);
   const held = status === 'held';
   await writeHistory(db, [

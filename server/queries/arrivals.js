@@ -26,7 +26,8 @@ export const upsertArrival = (db, tap) =>
        (club_id, event_id, member_id, arrived, via, tapped_at, tapped_by, tap_id)
      values ($club, $eventId, $memberId, $arrived, $via, $tappedAt, $tappedBy, $tapId)
      on conflict (event_id, member_id) do update set
-       arrived = $arrived, via = $via, tapped_at = $tappedAt, tapped_by = $tappedBy, tap_id = $tapId
+       arrived = $arrived, via = $via, tapped_at = $tappedAt, tapped_by = $tappedBy,
+       tap_id = $tapId, settled = false
      where a.tapped_at <= $tappedAt or $isSequel
      returning a.member_id as "memberId", ${arrivalFields('a')}`,
     { tapId: null, ...tap },

@@ -1,3 +1,4 @@
+import { arrivalFields } from './arrivals.js';
 import {
   dayOfEvent,
   inEventAudience,
@@ -5,7 +6,8 @@ import {
   kindBetween,
   latestKind,
 } from './audience.js';
-import { jsonRows } from './fragments.js';
+import { isExpected } from './expected.js';
+import { eventLabel, jsonRows } from './fragments.js';
 import { isOnLeave } from './leaves.js';
 import { nameOf } from './names.js';
 
@@ -17,37 +19,55 @@ const IS_REOPENED = `(e.status <> 'held' and e.starts_at <= e.reopened_at) is tr
 // Once a meeting is held its records are the sheet, whatever becomes of the roster.
 const HAS_RECORDS = `(e.status = 'held' or ${IS_REOPENED})`;
 
+const DOOR_USED = `exists (
+  select from arrivals a join members m on m.id = a.member_id
+  where a.event_id = e.id and a.arrived and ${inEventAudience('e', 'm')})`;
+
+const TAPPED_SINCE_REOPENING = `(${IS_REOPENED} and not a.settled) is true`;
+
+const RESULT = `case
+  when ${TAPPED_SINCE_REOPENING} and a.arrived then 'present'
+  when ${TAPPED_SINCE_REOPENING} and r.result = 'present' then away.result
+  when r.result is not null then r.result
+  when a.arrived or not door.used and reply.answer = 'attend' then 'present'
+  else away.result end`;
+
 const PEOPLE = jsonRows(`
   select m.id as "memberId", ${nameOf('m')} as name, m.kana, reply.answer, away."onLeave",
+    ${isExpected('e', 'm', 'reply')} as expected, ${arrivalFields('a')},
     coalesce(r.exempt, m.exempt_from_attendance) as exempt,
     coalesce(r.honorary, coalesce(${kindBetween('m', DAY, DAY)}, ${latestKind('m')}) = 'honorary')
       as honorary,
-    coalesce(r.result, case
-      when reply.answer = 'attend' then 'present'
-      when away."onLeave" then 'excused'
-      else 'absent' end) as result,
+    ${RESULT} as result, r.result as recorded,
     case
       when r.result is not null then 'listed'
-      when ${inEventAudience('e', 'm')} then case when ${HAS_RECORDS} then 'later' else 'listed' end
+      when ${inEventAudience('e', 'm')} then
+        case when ${HAS_RECORDS} and not ${TAPPED_SINCE_REOPENING} then 'later' else 'listed' end
       when ${joinsAudienceLater('e', 'm')} then 'later'
       else 'outside' end as standing
   from members m
   left join attendance_records r on r.event_id = e.id and r.member_id = m.id and ${HAS_RECORDS}
   left join responses reply on reply.event_id = e.id and reply.member_id = m.id
-  cross join lateral (select ${isOnLeave('m.id', DAY)} as "onLeave") away
+  left join arrivals a on a.event_id = e.id and a.member_id = m.id
+  cross join lateral (
+    select "onLeave", case when "onLeave" then 'excused' else 'absent' end as result
+    from (select ${isOnLeave('m.id', DAY)} as "onLeave") that_day
+  ) away
   where m.club_id = $club
   order by m.sort_key, m.id`);
 
 /**
- * An event with all the club's `people`, each with their record or its prefill.
- * Their `standing` is `listed`, `later` for those who joined the audience since
- * and may be added, or `outside`.
+ * An event with all the club's `people`, each with the `result` that the sheet starts
+ * from, and any that was `recorded`. Their `standing` is `listed`, `later` for those
+ * who joined the audience since and may be added, or `outside`.
  */
 export const findSheet = (db, id, now) =>
   db.one(
-    `select e.id, e.title, e.status, e.starts_at as "startsAt", ${IS_REOPENED} as reopened,
-       e.counts_for_attendance as "countsForAttendance", ${PEOPLE} as people
-     from events e where e.club_id = $club and e.id = $id`,
+    `select ${eventLabel('e')}, e.status, ${IS_REOPENED} as reopened, door.used as "doorUsed",
+       e.counts_for_attendance as "countsForAttendance", e.counts_as_makeup as "countsAsMakeup",
+       ${PEOPLE} as people
+     from events e cross join lateral (select ${DOOR_USED} as used offset 0) door
+     where e.club_id = $club and e.id = $id`,
     { id, now },
   );
 
@@ -60,6 +80,8 @@ export const saveRecords = (db, eventId, records) =>
      ), closed as (
        update events set status = 'held', invite_at = null
        where club_id = $club and id = $eventId and status <> 'held' returning id
+     ), settling as (
+       update arrivals set settled = true where event_id = (table closed)
      ), outdated as (
        delete from attendance_records
        where event_id = (table closed) and member_id not in (select "memberId" from given)

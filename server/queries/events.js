@@ -19,6 +19,12 @@ import { isExpectedIfSilent } from './expected.js';
 import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
 import { acceptsReplies, RESPONSE_FIELDS } from './responses.js';
 import { tallyOf } from './tally.js';
+import {
+  BRIEF_TURNOUT,
+  VIEWERS_RECORD,
+  withTurnoutFor,
+  withWhatHappened,
+} from './turnout.js';
 
 const SUMMARY_FIELDS = `
   e.id, e.type, e.title, e.number, e.place, e.status, e.starts_at as "startsAt",
@@ -78,13 +84,18 @@ export const TODAYS_DOORS = jsonRows(`
   where e.club_id = $club and e.status = 'scheduled' and ${IS_TODAY} and ${viewerSeesEvent('e')}
   order by e.starts_at, e.id`);
 
-export const listEvents = (db, member, { from, to }, now) =>
-  db.many(
-    `select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS} from events e
+export async function listEvents(db, member, { from, to }, now) {
+  const readsTallies = verbsOf(member).includes('tallies.read');
+  const events = await db.many(
+    `select ${SUMMARY_FIELDS}, ${VIEWER_FIELDS}, ${VIEWERS_RECORD} as "myRecord"
+       ${readsTallies ? `, ${BRIEF_TURNOUT} as turnout` : ''}
+     from events e
      where e.club_id = $club and ${viewerSeesEvent('e')} and ${inPeriod('e')}
      order by e.starts_at, e.id`,
     { ...viewer(member), from, to, now },
   );
+  return events.map(event => withTurnoutFor(member, event));
+}
 
 export const listSeries = (db, member, seriesId, now) =>
   db.many(
@@ -94,7 +105,7 @@ export const listSeries = (db, member, seriesId, now) =>
     { ...viewer(member), seriesId, now },
   );
 
-/** An event as this member may see it, in one statement even with its tally. */
+/** An event as this member may see it. Until it is held, that is one statement, tally and all. */
 export async function findEvent(db, member, id, now) {
   const readsTallies = verbsOf(member).includes('tallies.read');
   const { tally, given, ...event } = await db.one(
@@ -107,7 +118,7 @@ export async function findEvent(db, member, id, now) {
     { ...viewer(member), id, now },
   );
   return {
-    ...withVerbs(member, event),
+    ...withVerbs(member, await withWhatHappened(db, member, event)),
     documents: eachWithVerbs(member, event.documents),
     questions: withPlaces(event.questions, given),
     ...(may(member, 'tallies.read', event) && {

@@ -6,8 +6,11 @@ import { nameOf } from './names.js';
 const IS_COUNTED = `
   e.club_id = $club and e.status = 'held' and e.counts_for_attendance`;
 
-const ITS_MAKEUP = `
+export const ITS_MAKEUP = `
   from makeups k where k.credited_event_id = e.id and k.member_id = r.member_id`;
+
+export const CREDITED_MAKEUP = jsonRow(`
+  select k.visited_club as "visitedClub", k.date, ${SOURCE_EVENT} as "sourceEvent" ${ITS_MAKEUP}`);
 
 /**
  * The period's counted meetings as `e`, with the records that meet `condition`
@@ -42,8 +45,7 @@ export const findHistory = (db, memberId, period) =>
     `select ${nameOf('m')} as name, ${monthsOf('$memberId')} as months,
        ${jsonRows(`
          select ${eventLabel('e')}, r.result,
-           ${jsonRow(`select k.visited_club as "visitedClub", k.date,
-             ${SOURCE_EVENT} as "sourceEvent" ${ITS_MAKEUP}`)} as makeup
+           ${CREDITED_MAKEUP} as makeup
          ${fromRecords('r.member_id = $memberId')}
          order by e.starts_at desc, e.id`)} as meetings,
        exists (

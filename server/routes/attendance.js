@@ -18,7 +18,7 @@ export default [
     access: 'attendance.record',
     body: sheetSchema,
     async handle({ db, params, body, now }) {
-      await closeSheet(db, params.id, body.records, now);
+      await closeSheet(db, params.id, body, now);
       return readSheet(db, params.id, now);
     },
   },

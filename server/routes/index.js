@@ -1,6 +1,7 @@
 import announcements from './announcements.js';
 import attendance from './attendance.js';
 import calendarFeed from './calendarFeed.js';
+import checkIn from './checkIn.js';
 import club from './club.js';
 import committees from './committees.js';
 import documents from './documents.js';
@@ -40,6 +41,7 @@ export const routes = [
   announcements,
   attendance,
   calendarFeed,
+  checkIn,
   club,
   committees,
   documents,

@@ -4,6 +4,7 @@ import { aVisit, hold, onDay } from '../support/attendance.js';
 import { button, field } from '../support/browser.js';
 import { expectAccessible } from '../support/browserAxe.js';
 import { pickWith } from '../support/browserFiles.js';
+import { codeAt } from '../support/checkIn.js';
 import { addCommittee } from '../support/committees.js';
 import { addDocument, addNotice } from '../support/documents.js';
 import { expect, test } from '../support/fixtures.js';
@@ -54,8 +55,14 @@ const cases = {
     steps: [
       [press('Aiko', 'checkbox'), '1 arrived'],
       [press('Visitors'), 'Add a visitor'],
+      [press('Show the code'), 'camera here'],
       [press('Add a visitor'), 'Club (optional)'],
     ],
+  },
+  CheckIn: {
+    of: 'code',
+    shows: 'signed in as',
+    steps: [[press('Check in'), 'You are checked in']],
   },
   Sheet: {
     of: 'held',
@@ -173,6 +180,7 @@ async function fill(club) {
     event,
     poll,
     document,
+    code: await codeAt(secretary, event),
     category: { id: document.category },
     committee: await addCommittee(club, 'Youth', [member]),
     entry: (await secretary.get('/history')).items[0],
@@ -201,7 +209,10 @@ test('axe finds nothing on any route, or in its dialogs', async ({
     const { by = 'secretary', of, shows, steps = [] } = cases[name];
     const page = pages[by];
     await test.step(name, async () => {
-      const address = path.replace(/:[^/]+/, () => things[of].id);
+      const address = path.replace(
+        /:([^/]+)/g,
+        (_, part) => things[of][part] ?? things[of].id,
+      );
       await page.goto(`${server.url}/app/${address}`);
       await expectAccessible(page, shows);
       for (const [act, words] of steps) {

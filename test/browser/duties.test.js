@@ -49,7 +49,7 @@ test('a chair, once the club allows it, runs their committee and is offered noth
   await page.getByRole('radio', { name: 'Absent' }).last().click();
   await expect(text(page, 'Aiko')).toBeVisible();
   await expect(text(page, /Unwell|phoned reply/)).toHaveCount(0);
-  await expect(buttons(page, /Aiko|Take attendance/)).toHaveCount(0);
+  await expect(buttons(page, /Aiko|Open the sheet/)).toHaveCount(0);
   await expect(button(page, 'Cancel event')).toBeVisible();
 
   await page.goto(`${server.url}/app/polls/new`);
@@ -87,7 +87,7 @@ test('a reader of reports reaches figures and tallies, and no way to change them
 
   const page = await open(aiko, 'duties');
   const refused = refusalsOf(page);
-  const changes = buttons(page, /Take attendance|Edit|Cancel|Remind|Fix|Ben/);
+  const changes = buttons(page, /Open the sheet|Edit|Cancel|Remind|Fix|Ben/);
   await buttons(page, 'April lunch').click();
   await expect(text(page, 'Head count')).toBeVisible();
   await expect(changes).toHaveCount(0);
@@ -95,7 +95,7 @@ test('a reader of reports reaches figures and tallies, and no way to change them
   await button(page, 'Back').click();
   await buttons(page, 'Attendance report').click();
   await expect(text(page, 'is not closed yet')).toBeVisible();
-  await expect(button(page, 'Take attendance')).toHaveCount(0);
+  await expect(button(page, 'Open the sheet')).toHaveCount(0);
   await buttons(page, 'Ben').click();
   await expect(buttons(page, 'Meeting of')).toHaveCount(1);
   await expect(text(page, 'The figures include 1 meeting')).toBeVisible();

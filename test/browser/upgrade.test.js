@@ -1,11 +1,22 @@
+import { randomUUID } from 'node:crypto';
 import { button, isApi, openTab, text } from '../support/browser.js';
 import { expect, ids, released, SAVED_AT, test } from '../support/upgrade.js';
 
+const TICKS = 'persist:tsudoi.ticks';
+
+const storedTicks = page =>
+  page.evaluate(row => localStorage.getItem(row), TICKS);
+
 /** Today's app, in a browser as the released app left it. */
-async function launch({ page, server }, who) {
+async function launch({ page, server }, who, moreRows = []) {
   await page.context().setStorageState({
     cookies: [],
-    origins: [{ origin: server.url, localStorage: released('devices')[who] }],
+    origins: [
+      {
+        origin: server.url,
+        localStorage: [...released('devices')[who], ...moreRows],
+      },
+    ],
   });
   await page.clock.setSystemTime(SAVED_AT);
 
@@ -56,10 +67,47 @@ test(`a secretary’s old storage keeps her unsaved ticks`, async ({
   await expectOn(`members/${ids.ada}`, 'President');
   await expectOn(`events/${ids.dinner4}`, 'Town Hall');
 
-  await expectOn(`events/${ids.dinner3}/attendance`, '1 excused');
+  const sheet = `events/${ids.dinner3}/attendance`;
+  await expectOn(sheet, '1 excused');
+  await expectOn('', 'attendance ticks from before the update');
+  await button(page, 'See them on the sheet').click();
+  await button(page, 'Close meeting').click();
+  await button(page.getByRole('dialog'), 'Close meeting').click();
+  await expect(text(page, 'Attendance saved')).toBeVisible();
+  await expect.poll(() => storedTicks(page)).toBeNull();
+
+  await expectOn(sheet, '1 excused');
   const row = name => page.getByRole('checkbox', { name });
   await expect(row('Ada Jane Verrow')).toBeChecked();
   await expect(row('Ichiro Tanaka')).not.toBeChecked();
+  await expect(row('Cora Whitlock')).toContainText('Excused');
   await expect(row('Margaret Hale')).toContainText('Exempt');
-  await expect(button(page, 'Discard ticks')).toBeVisible();
+});
+
+test('old corrections to a held sheet wait to be saved, and a deleted event’s go', async ({
+  page,
+  server,
+}) => {
+  const margaret = server.as('margaret');
+  const sheet = `/events/${ids.dinner3}/attendance`;
+  await margaret.put(sheet, { records: [] });
+  const ticks = { [ids.ada]: { result: 'excused', exempt: true } };
+  const hudson = JSON.stringify({
+    [randomUUID()]: ticks,
+    [ids.dinner3]: ticks,
+  });
+  const expectOn = await launch({ page, server }, 'margaret', [
+    { name: TICKS, value: JSON.stringify({ hudson }) },
+  ]);
+
+  await expectOn('', 'from before the update');
+  await button(page, 'See them on the sheet').click();
+  await expect(text(page, 'Not found')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'See them on the sheet').click();
+  await button(page, 'Save corrections').click();
+  await expect.poll(() => storedTicks(page)).toBeNull();
+  expect((await margaret.get(sheet)).records).toContainEqual(
+    expect.objectContaining({ memberId: ids.ada, ...ticks[ids.ada] }),
+  );
 });

@@ -69,7 +69,7 @@ test('a held meeting is reopened, and closed again with its ticks', async ({
 
   await press(page, 'Reopen meeting');
   await expect(text(page, '50.0% → 0.0%')).toBeVisible();
-  await press(page, 'Reopen', 'Take attendance');
+  await press(page, 'Reopen', 'Open the sheet');
   await expect(text(page, 'This meeting was reopened')).toBeVisible();
   expect(await rateOf(aiko)).toBe(0);
   await press(page, 'Close meeting');

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { APP_REDIRECT } from '../../common/addresses.js';
 import { addDouble, aVisit, hold, makeUp, onDay } from './attendance.js';
+import { codeAt } from './checkIn.js';
 import { addCommittee } from './committees.js';
 import { addDocument, addNotice } from './documents.js';
 import { tap, visitorsOf } from './door.js';
@@ -177,6 +178,7 @@ export async function addFullClub(server, code = 'sakura') {
   );
   const keys = {
     ...(await startSignIns(server, club, umi)),
+    checkInToken: (await codeAt(club.secretary, { id: ids.todaysEvent })).token,
     replyToken: invitation.replyToken,
     feedToken: /([\w-]+)\.ics$/.exec(await turnOnFeed(umi))[1],
   };

@@ -41,8 +41,11 @@ export const sheetClosed = (sheet, records) => [
 export function sheetCorrected(sheet, records) {
   const stored = new Map(
     sheet.people
-      .filter(({ standing }) => standing === 'listed')
-      .map(person => [person.memberId, pick(person, RECORD)]),
+      .filter(({ recorded }) => recorded)
+      .map(({ memberId, recorded, exempt }) => [
+        memberId,
+        { result: recorded, exempt },
+      ]),
   );
   return records.map(({ memberId, ...record }) => ({
     action: stored.has(memberId) ? 'sheet.correct' : 'sheet.add',

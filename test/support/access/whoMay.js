@@ -13,6 +13,7 @@ const alsoFor = {
   'POST /polls': CHAIRS,
   'GET /announcement-audience': CHAIRS,
   'GET /events/:id/door': ['doorHelper'],
+  'GET /events/:id/check-in-code': ['doorHelper'],
   'PUT /events/:id/arrivals/:memberId': ['doorHelper'],
   'POST /events/:id/visitors': ['doorHelper'],
   'PATCH /events/:id/visitors/:visitorId': ['doorHelper'],
@@ -50,6 +51,7 @@ const FOR_ITS_CHAIRS = [
 
 const notForStaff = {
   'PUT /events/:id/response': [404, 'notFound'],
+  'PUT /events/:id/check-in/:token': [409, 'notOnSheet'],
   'PUT /polls/:id/answers': [404, 'notFound'],
   'POST /makeups': [403, 'notForStaff'],
 };

@@ -6,6 +6,7 @@ const VISITOR = { name: 'Akira Noda', club: 'Lakeside', paid: true };
 
 export default {
   'GET /events/:id/door': on('todaysEvent'),
+  'GET /events/:id/check-in-code': on('todaysEvent'),
   'PUT /events/:id/arrivals/:memberId': ({ todaysEvent, member }) => ({
     params: [todaysEvent, member],
     json: {

@@ -1,3 +1,4 @@
+import checkIn from './checkIn.js';
 import door from './door.js';
 import meals from './meals.js';
 import forMembers from './member.js';
@@ -19,6 +20,7 @@ const casesOf = (access, builders) =>
 /** For each route a request that succeeds, and who may make it. */
 export const routeCases = [
   ...casesOf('public', forAnyone),
+  ...casesOf('member', checkIn),
   ...casesOf('member', forMembers),
   ...casesOf('secretariat', forSecretariat),
   ...casesOf('secretariat', door),

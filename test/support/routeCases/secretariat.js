@@ -210,7 +210,17 @@ export default {
   'GET /events/:id/attendance': on('heldEvent'),
   'PUT /events/:id/attendance': ({ heldEvent, member }) => ({
     params: [heldEvent],
-    json: { records: [{ memberId: member, result: 'excused', exempt: false }] },
+    json: {
+      seenStatus: 'held',
+      records: [
+        {
+          memberId: member,
+          result: 'excused',
+          exempt: false,
+          seenArrived: false,
+        },
+      ],
+    },
   }),
   'GET /reports/attendance': () => ({ query: { ...YEAR, format: 'csv' } }),
 

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
+import { codeAt } from '../../checkIn.js';
 import { arrivalOf, doorOf, tap, visitorsOf } from '../../door.js';
 import { oneOf } from '../commands.js';
-import { audienceOf, comingEvents } from '../model.js';
+import { activePeople, audienceOf, comingEvents } from '../model.js';
 import { SECOND } from '../time.js';
 
 export default {
@@ -31,6 +32,26 @@ export default {
       assert.equal(
         people.find(({ memberId }) => memberId === person.id).arrived,
         arrived,
+      );
+    },
+  },
+
+  checkIn: {
+    weight: 1,
+    given: {
+      event: oneOf(comingEvents),
+      person: oneOf((model, { event }) =>
+        activePeople(model).filter(person => event.answers.has(person)),
+      ),
+    },
+    says: ({ event, person }) =>
+      `${person.name} scans the code at ${event.name}`,
+    async run(model, club, { event, person }) {
+      const { path } = await codeAt(club.secretary, event);
+      const { body } = await (await club.signIn(person)).tries.put(path);
+      assert.equal(
+        body.state ?? body.code,
+        audienceOf(model, event).includes(person) ? 'arrived' : 'notOnSheet',
       );
     },
   },
