@@ -9,7 +9,7 @@ import {
   viewerHearsOfNotice,
   viewerSeesNotice,
 } from './audience.js';
-import { ATTACHMENTS, eachWithVerbs } from './documents.js';
+import { attachmentsOf, eachWithVerbs } from './documents.js';
 import { jsonRow, jsonRows, PAGE_SIZE } from './fragments.js';
 import { senderNameOf } from './names.js';
 
@@ -77,7 +77,7 @@ export async function findAnnouncement(db, member, id, now) {
        ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy",
        ${senderNameOf('a')} as "senderName",
        ${committeeOf('a')} as "committeeId", a.event_id as "eventId",
-       ${ATTACHMENTS} as attachments ${managesAny ? `, ${READERSHIP} as readership` : ''}`)}
+       ${attachmentsOf('a')} as attachments ${managesAny ? `, ${READERSHIP} as readership` : ''}`)}
      and a.id = $id`,
     { ...viewer(member), id, now },
   );

@@ -1,10 +1,9 @@
 import { viewer } from './audience.js';
 import {
-  DOCUMENT_FIELDS,
-  DOCUMENT_ROWS,
-  IS_PUBLISHED,
-  IS_VISIBLE,
-} from './documents.js';
+  documentFields,
+  isPublished,
+  viewerSeesDocument,
+} from './documentFields.js';
 
 export async function listAttachmentIds(db, id) {
   const files = await db.many(
@@ -18,9 +17,10 @@ export async function listAttachmentIds(db, id) {
 /** Those of these documents that a member can see, or has uploaded and left `unsent`. */
 export const holdAttachable = (db, member, ids, now) =>
   db.many(
-    `select ${DOCUMENT_FIELDS}, not ${IS_PUBLISHED} as unsent from ${DOCUMENT_ROWS}
+    `select ${documentFields('d')}, not ${isPublished('d')} as unsent
+     from documents d left join events e on e.id = d.event_id
      where d.club_id = $club and d.id = any($ids)
-       and case when ${IS_PUBLISHED} then ${IS_VISIBLE}
+       and case when ${isPublished('d')} then ${viewerSeesDocument('d', 'e')}
          else $seesAllCommittees or d.uploaded_by = $viewerId end
      for key share of d`,
     { ...viewer(member), ids, now },
@@ -41,11 +41,11 @@ export const deleteAttachments = (db, id) =>
     { id },
   );
 
-const IS_LOOSE = `d.club_id = $club and d.id = any($ids) and not ${IS_PUBLISHED}`;
+const IS_LOOSE = `d.club_id = $club and d.id = any($ids) and not ${isPublished('d')}`;
 
 /** Those of these files that are filed nowhere, and that no notice carries. */
 export const listLooseFiles = (db, ids) =>
-  db.many(`select ${DOCUMENT_FIELDS} from documents d where ${IS_LOOSE}`, {
+  db.many(`select ${documentFields('d')} from documents d where ${IS_LOOSE}`, {
     ids,
   });
 
@@ -55,6 +55,6 @@ export const fileLooseFiles = (db, ids, place) =>
     `update documents d set for_notice = false,
        committee_id = case when event_id is null then coalesce(committee_id, $committeeId) end,
        event_id = case when committee_id is null then coalesce(event_id, $eventId) end
-     where ${IS_LOOSE} returning ${DOCUMENT_FIELDS}`,
+     where ${IS_LOOSE} returning ${documentFields('d')}`,
     { ...place, ids },
   );

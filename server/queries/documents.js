@@ -1,78 +1,36 @@
 import { withVerbs } from '../rights.js';
+import { audienceNames, viewer } from './audience.js';
 import {
-  audienceNames,
-  committeeOf,
-  dayOfEvent,
-  hearsFromClub,
-  hearsOfNotice,
-  sees,
-  viewer,
-  viewerSees,
-  viewerSeesNotice,
-} from './audience.js';
+  audienceKindOf,
+  documentFields,
+  fileFields,
+  isPublished,
+  isReaderOf,
+  viewerSeesDocument,
+} from './documentFields.js';
 import { jsonRows, PAGE_SIZE } from './fragments.js';
-
-const FROM_CARRIERS = `
-  from announcement_attachments carried
-  left join announcements carrier on carrier.id = carried.announcement_id
-  where carried.document_id = d.id`;
-
-const HAS_PLACE = 'coalesce(d.committee_id, d.event_id) is not null';
-
-// A file that is filed nowhere is a committee's only if all of its notices are.
-const OWNER = `case when ${HAS_PLACE} then ${committeeOf('d')} when d.for_notice then (
-  select (array_agg(id))[1]
-  from (select distinct ${committeeOf('carrier')} as id ${FROM_CARRIERS}) owners
-  having count(*) = 1) end`;
-
-const AUDIENCE = `case when d.for_notice then 'notice' when d.event_id is not null then 'event'
-  when d.committee_id is not null then 'committee' else 'club' end as audience`;
-
-const OWN_FIELDS = `
-  d.id, d.category, d.title, d.id as "fileKey", d.file_name as "fileName",
-  d.mime_type as "mimeType", octet_length(d.bytes) as "sizeBytes",
-  d.uploaded_at as "uploadedAt", d.event_id as "eventId", ${AUDIENCE}`;
-
-export const DOCUMENT_FIELDS = `${OWN_FIELDS}, ${OWNER} as "committeeId", ${audienceNames('d')}`;
 
 const NEWEST_FIRST = 'order by d.uploaded_at desc, d.id desc';
 
-// A look-up by key for each row: "exists" is planned as a scan of every club's attachments.
-const isFiledOrCarried = condition =>
-  `(not d.for_notice or (select count(*) > 0 ${FROM_CARRIERS} and ${condition}))`;
-
-export const IS_PUBLISHED = isFiledOrCarried('true');
-
-export const DOCUMENT_ROWS =
+const DOCUMENT_ROWS =
   'documents d left join events its_event on its_event.id = d.event_id';
-
-const ITS_COMMITTEE = 'coalesce(d.committee_id, its_event.committee_id)';
-const ITS_DAY = dayOfEvent('its_event');
-
-/** A notice shows its own files to its readers, and a document with a place to nobody new. */
-const isOpenTo = (seesPlace, seesCarrier) =>
-  `(${seesPlace} and ${isFiledOrCarried(`(${HAS_PLACE} or ${seesCarrier})`)})`;
-
-export const IS_VISIBLE = isOpenTo(
-  viewerSees(ITS_COMMITTEE, ITS_DAY),
-  viewerSeesNotice('carrier'),
-);
 
 // Every road to a document starts here or at its event, so that none can skip these checks.
 const selectVisible = (join = '') => `
-  select ${DOCUMENT_FIELDS} from ${DOCUMENT_ROWS} ${join}
-  where d.club_id = $club and ${IS_VISIBLE}`;
+  select ${documentFields('d')} from ${DOCUMENT_ROWS} ${join}
+  where d.club_id = $club and ${viewerSeesDocument('d', 'its_event')}`;
 
-/** The documents of the event `e`, for someone who can see it. */
-export const EVENT_DOCUMENTS = jsonRows(`
-  select ${OWN_FIELDS}, e.committee_id as "committeeId" from documents d
-  where d.event_id = e.id and ${IS_PUBLISHED} order by d.uploaded_at, d.id`);
+/** An event's documents, for someone who can see it. */
+export const documentsOf = event =>
+  jsonRows(`
+    select ${fileFields('d')}, ${event}.committee_id as "committeeId" from documents d
+    where d.event_id = ${event}.id and ${isPublished('d')} order by d.uploaded_at, d.id`);
 
-/** The documents of the announcement `a`. */
-export const ATTACHMENTS = jsonRows(`
-  ${selectVisible('join announcement_attachments t on t.document_id = d.id')}
-    and t.announcement_id = a.id
-  order by t.position`);
+export const attachmentsOf = notice =>
+  jsonRows(`
+    ${selectVisible('join announcement_attachments t on t.document_id = d.id')}
+      and t.announcement_id = ${notice}.id
+    order by t.position`);
 
 export const eachWithVerbs = (member, documents) =>
   documents.map(document => withVerbs(member, document));
@@ -116,11 +74,8 @@ export const listLatestByCategory = (db, member, categories, count, now) =>
 /** Whom a document is for, and how many `members` that is. */
 export const findReaders = (db, id, now) =>
   db.one(
-    `select ${AUDIENCE}, ${audienceNames('d')}, (
-       select count(*) from members m
-       where ${hearsFromClub('m')}
-         and ${isOpenTo(sees(ITS_COMMITTEE, 'm.id', ITS_DAY), hearsOfNotice('carrier', 'm'))}
-     ) as members
+    `select ${audienceKindOf('d')} as audience, ${audienceNames('d')},
+       (select count(*) from members m where ${isReaderOf('d', 'its_event', 'm')}) as members
      from ${DOCUMENT_ROWS} where d.club_id = $club and d.id = $id`,
     { id, now },
   );
@@ -131,7 +86,7 @@ export const insertDocument = (db, document, now) =>
        bytes, committee_id, event_id, for_notice, uploaded_by, uploaded_at)
      values ($club, $category, $title, $fileName, $mimeType, $bytes, $committeeId,
        $eventId, $forNotice, $uploadedBy, $now)
-     returning ${DOCUMENT_FIELDS}`,
+     returning ${documentFields('d')}`,
     { ...document, now },
   );
 
@@ -141,7 +96,7 @@ export const updateDocument = (db, id, { title, category, place }) =>
     `update documents d
      set title = coalesce($title, title), category = coalesce($category, category)
        ${place ? ', committee_id = $committeeId, event_id = $eventId, for_notice = false' : ''}
-     where club_id = $club and id = $id returning ${DOCUMENT_FIELDS}`,
+     where club_id = $club and id = $id returning ${documentFields('d')}`,
     { ...place, id, title, category },
   );
 
@@ -167,6 +122,6 @@ export async function readSlice(db, id, offset, length) {
 
 export const deleteDocument = (db, id) =>
   db.one(
-    `delete from documents d where club_id = $club and id = $id returning ${DOCUMENT_FIELDS}`,
+    `delete from documents d where club_id = $club and id = $id returning ${documentFields('d')}`,
     { id },
   );

@@ -14,10 +14,10 @@ import {
   viewerIs,
   viewerSeesEvent,
 } from './audience.js';
-import { eachWithVerbs, EVENT_DOCUMENTS } from './documents.js';
+import { documentsOf, eachWithVerbs } from './documents.js';
 import { isExpectedIfSilent } from './expected.js';
 import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
-import { acceptsReplies, RESPONSE_FIELDS } from './responses.js';
+import { acceptsReplies, responseFields } from './responses.js';
 import { tallyOf } from './tally.js';
 import {
   BRIEF_TURNOUT,
@@ -56,7 +56,7 @@ const VIEWERS_RESPONSE =
 
 const REPLY_FIELDS = `
   ${acceptsReplies('e')} as open,
-  ${jsonRow(`select ${RESPONSE_FIELDS} ${VIEWERS_RESPONSE}`)} as "myResponse"`;
+  ${jsonRow(`select ${responseFields('r', 'e.questions')} ${VIEWERS_RESPONSE}`)} as "myResponse"`;
 
 const VIEWER_FIELDS = `
   ${REPLY_FIELDS}, ${IS_FOR_VIEWER} as "inAudience",
@@ -111,7 +111,7 @@ export async function findEvent(db, member, id, now) {
   const { tally, given, ...event } = await db.one(
     `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS}, ${IS_TODAY} as "isToday",
        (select k.name from committees k where k.id = e.committee_id) as "committeeName",
-       ${givenAnswers('e')} as given, ${EVENT_DOCUMENTS} as documents
+       ${givenAnswers('e')} as given, ${documentsOf('e')} as documents
        ${readsTallies ? `, ${tallyOf('e', member)} as tally` : ''}
      from events e
      where e.club_id = $club and e.id = $id and ${viewerSeesEvent('e')}`,

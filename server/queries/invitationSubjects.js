@@ -44,5 +44,5 @@ export const POLLS = {
   isAwaited: acceptsAnswers('p'),
   isInviting: acceptsAnswers('p'),
   inAudience: hearsOfPoll('p', 'm'),
-  hasReplied: hasAnswered('m.id'),
+  hasReplied: hasAnswered('p', 'm.id'),
 };

@@ -4,42 +4,45 @@ import { jsonRow, jsonRows } from './fragments.js';
 import { isWithheld } from './invited.js';
 import { nameOf } from './names.js';
 
-// These fragments need `polls p`, and those of one date `poll_candidates d` too.
+// A `poll` or a `candidate` is the alias of a row in the caller's statement.
 // As on an event's tally, only those in the audience count.
 
-const IN_AUDIENCE = inPollAudience('p', 'm');
-
-const FROM_MARKS = `
+const fromMarks = (poll, candidate) => `
   from poll_answers a join members m on m.id = a.member_id
-  where a.candidate_id = d.id and ${IN_AUDIENCE}`;
+  where a.candidate_id = ${candidate}.id and ${inPollAudience(poll, 'm')}`;
 
-export const hasAnswered = memberId => `exists (
-  select from poll_answers a where a.poll_id = p.id and a.member_id = ${memberId})`;
+export const hasAnswered = (poll, memberId) => `exists (
+  select from poll_answers a where a.poll_id = ${poll}.id and a.member_id = ${memberId})`;
 
-export const COUNTS = jsonRow(`
-  select ${marks.map(mark => `count(*) filter (where a.mark = '${mark}') as "${mark}"`).join(', ')}
-  ${FROM_MARKS}`);
+export const countsOf = (poll, candidate) =>
+  jsonRow(`
+    select ${marks.map(mark => `count(*) filter (where a.mark = '${mark}') as "${mark}"`).join(', ')}
+    ${fromMarks(poll, candidate)}`);
 
-export const MARKS = jsonRows(
-  `select m.id as "memberId", ${nameOf('m')} as name, a.mark ${FROM_MARKS} order by m.sort_key, m.id`,
-);
+export const marksOf = (poll, candidate) =>
+  jsonRows(`
+    select m.id as "memberId", ${nameOf('m')} as name, a.mark
+    ${fromMarks(poll, candidate)} order by m.sort_key, m.id`);
 
-export const NOT_ANSWERED = jsonRows(`
-  select m.id as "memberId", ${nameOf('m')} as name,
-    case when ${isWithheld('p', 'm')} then 'notInvited' end as spared
-  from members m
-  where ${IN_AUDIENCE} and not ${hasAnswered('m.id')}
-  order by m.sort_key, m.id`);
+export const yetToAnswer = poll =>
+  jsonRows(`
+    select m.id as "memberId", ${nameOf('m')} as name,
+      case when ${isWithheld(poll, 'm')} then 'notInvited' end as spared
+    from members m
+    where ${inPollAudience(poll, 'm')} and not ${hasAnswered(poll, 'm.id')}
+    order by m.sort_key, m.id`);
 
-export const TURNOUT = jsonRow(`
-  select count(*) filter (where ${hasAnswered('m.id')}) as answered, count(*) as asked
-  from members m where ${IN_AUDIENCE}`);
+export const turnoutOf = poll =>
+  jsonRow(`
+    select count(*) filter (where ${hasAnswered(poll, 'm.id')}) as answered, count(*) as asked
+    from members m where ${inPollAudience(poll, 'm')}`);
 
-export const VIEWERS_ANSWERS = jsonRows(`
-  select d.id as "candidateId", a.mark
-  from poll_candidates d join poll_answers a on a.candidate_id = d.id
-  where d.poll_id = p.id and a.member_id = $viewerId
-  order by d.starts_at`);
+export const answersOf = (poll, memberId) =>
+  jsonRows(`
+    select d.id as "candidateId", a.mark
+    from poll_candidates d join poll_answers a on a.candidate_id = d.id
+    where d.poll_id = ${poll}.id and a.member_id = ${memberId}
+    order by d.starts_at`);
 
 /** Makes these the member's answers. A date that is left out becomes blank. */
 export const replaceAnswers = (db, { pollId, memberId, answers }) =>

@@ -8,12 +8,12 @@ import {
 } from './audience.js';
 import { jsonRow, jsonRows, PAGE_SIZE } from './fragments.js';
 import {
-  COUNTS,
+  answersOf,
+  countsOf,
   hasAnswered,
-  MARKS,
-  NOT_ANSWERED,
-  TURNOUT,
-  VIEWERS_ANSWERS,
+  marksOf,
+  turnoutOf,
+  yetToAnswer,
 } from './pollAnswers.js';
 
 export const acceptsAnswers = poll =>
@@ -35,19 +35,19 @@ const POLLS_EVENT = jsonRow(`
 const resultFields = ({ named }) => `
   (select k.name from committees k where k.id = p.committee_id) as "committeeName",
   ${POLLS_EVENT} as event,
-  ${VIEWERS_ANSWERS} as "myAnswers", ${TURNOUT} as turnout,
+  ${answersOf('p', '$viewerId')} as "myAnswers", ${turnoutOf('p')} as turnout,
   ${jsonRows(`
-    select d.id, d.starts_at as "startsAt", ${COUNTS} as counts
-      ${named ? `, ${MARKS} as marks` : ''}
+    select d.id, d.starts_at as "startsAt", ${countsOf('p', 'd')} as counts
+      ${named ? `, ${marksOf('p', 'd')} as marks` : ''}
     from poll_candidates d where d.poll_id = p.id order by d.starts_at`)} as candidates
-  ${named ? `, ${NOT_ANSWERED} as "notAnswered"` : ''}`;
+  ${named ? `, ${yetToAnswer('p')} as "notAnswered"` : ''}`;
 
 const FROM_VISIBLE = `from polls p where p.club_id = $club and ${viewerSeesPoll('p')}`;
 
 export const UNANSWERED_POLLS = jsonRows(`
   select p.id, p.title, p.closes_at as "closesAt" from polls p
   where p.club_id = $club and ${acceptsAnswers('p')} and ${IS_FOR_VIEWER}
-    and not ${hasAnswered('$viewerId')}
+    and not ${hasAnswered('p', '$viewerId')}
   order by p.closes_at`);
 
 const PLACE_IN_LIST = `${acceptsAnswers('p')}, p.created_at, p.id`;

@@ -5,7 +5,7 @@ import { jsonRow } from './fragments.js';
 import { languageOf } from './members.js';
 import { eventFacts } from './messageKinds.js';
 import { replyToOf } from './office.js';
-import { RESPONSE_FIELDS } from './responses.js';
+import { responseFields } from './responses.js';
 
 /** The member's token for the event, which is made if they have none. */
 export async function ensureReplyToken(db, { eventId, memberId }) {
@@ -26,7 +26,7 @@ export async function findInvitation(db, { eventId, memberId }, now) {
        ${jsonRow(`select e.status, e.agenda, e.questions, ${eventFacts('e')}`)} as event,
        ${givenAnswers('e')} as given, ${isExpectedIfSilent('e', 'm')} as "expectedIfSilent",
        ${jsonRow(`
-         select ${RESPONSE_FIELDS} from responses r
+         select ${responseFields('r', 'e.questions')} from responses r
          where r.event_id = e.id and r.member_id = m.id`)} as response
      from events e
      join clubs c on c.id = e.club_id

@@ -3,12 +3,10 @@ import { hearsOfEvent } from './audience.js';
 import { jsonRow } from './fragments.js';
 import { holdsInvitation } from './invited.js';
 
-const responseFields = questions => `
-  r.event_id as "eventId", r.answer, r.comment, r.guests, r.via, r.late,
-  r.answered_at as "answeredAt", r.answers,
-  ${lacksDetails('r', questions)} as "detailsMissing"`;
-
-export const RESPONSE_FIELDS = responseFields('e.questions');
+export const responseFields = (reply, questions) => `
+  ${reply}.event_id as "eventId", ${reply}.answer, ${reply}.comment, ${reply}.guests,
+  ${reply}.via, ${reply}.late, ${reply}.answered_at as "answeredAt", ${reply}.answers,
+  ${lacksDetails(reply, questions)} as "detailsMissing"`;
 
 export const acceptsReplies = event =>
   `(${event}.status = 'scheduled' and ${event}.deadline_at >= $now)`;
@@ -54,7 +52,7 @@ export const upsertResponse = (db, reply, now) =>
        where r.answered_at <= $answeredAt
          and (r.tap_run = $tapRun and r.tap_number > $tapNumber) is not true
          and not (r.answer = 'absent' and $answer = 'attend' and r.answers <> '[]' and $answers is null)
-       returning ${responseFields('(select questions from target)')}
+       returning ${responseFields('r', '(select questions from target)')}
      ), token as (
        update reply_tokens set used_at = $now
        where $via = 'notification' and exists (select from saved)
@@ -77,7 +75,7 @@ export const upsertResponse = (db, reply, now) =>
   );
 
 const SELECT_RESPONSE = `
-  select ${RESPONSE_FIELDS} from responses r join events e on e.id = r.event_id
+  select ${responseFields('r', 'e.questions')} from responses r join events e on e.id = r.event_id
   where r.club_id = $club and r.event_id = $eventId and r.member_id = $memberId`;
 
 export const findResponse = (db, { eventId, memberId }) =>

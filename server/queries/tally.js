@@ -7,7 +7,7 @@ import { mealsOf } from './meals.js';
 import { nameOf } from './names.js';
 import { whyUnreached } from './reach.js';
 
-/** These columns of the seats that meet a condition, as a JSON list. */
+/** These columns of the people who meet a condition, as a JSON list. */
 const listOf = (columns, condition) => `coalesce(array_to_json(
   array_agg((select entry from (select "memberId", name, kana, ${columns}) entry))
     filter (where ${condition})), '[]')`;
@@ -60,4 +60,4 @@ export const tallyOf = (event, reader) => `(
       on failure.club_id = $club and failure.member_id = m.id and failure.email = m.email
     where ${inEventAudience(event, 'm')}
     order by m.sort_key, m.id
-  ) seats)`;
+  ) people)`;
