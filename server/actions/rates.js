@@ -10,14 +10,19 @@ import { clubToday } from '../rules/clubTime.js';
 import { addCounts, clubRates, ownRates, reportRates } from '../rules/rates.js';
 
 /** One member's attendance. An end that is not `asked` for is the fiscal year's. */
-export async function readHistory(db, memberId, asked, now) {
+export async function readAttendance(db, memberId, asked, now) {
   const year = fiscalYearOf(
     asked.from ?? asked.to ?? clubToday(db.club, now),
     db.club.fiscalYearStartMonth,
   );
   const period = { ...year, ...asked };
-  const { months, ...history } = await findHistory(db, memberId, period);
-  return { ...period, ...history, ...addCounts(months), ...ownRates(months) };
+  const { months, ...attendance } = await findHistory(db, memberId, period);
+  return {
+    ...period,
+    ...attendance,
+    ...addCounts(months),
+    ...ownRates(months),
+  };
 }
 
 export async function readReport(db, period, options) {

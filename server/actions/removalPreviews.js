@@ -6,14 +6,14 @@ import {
   listSheetsOf,
 } from '../queries/holdings.js';
 import { contactsOf } from '../rules/contacts.js';
-import { readHistory, rehearseAmendment } from './rates.js';
+import { readAttendance, rehearseAmendment } from './rates.js';
 import { deleteMember, eraseMember, mergeMembers } from './removal.js';
 import { listUnsettledDoubles } from './visits.js';
 
 // Each does the real thing and keeps none of it, so it is refused for the same reasons.
 
 async function figuresOf(db, id, now) {
-  const { rate } = await readHistory(db, id, {}, now);
+  const { rate } = await readAttendance(db, id, {}, now);
   return {
     rate,
     holdings: await countHoldings(db, id),

@@ -19,6 +19,7 @@ import { pageHeaders } from './headers.js';
  * @property {(call: object) => Promise<object[]>} [on] The things that it acts on, for a
  *   caller who has the verb for only some. Without it, the verb is needed club-wide.
  * @property {string} [noHistory] Why this write leaves no history.
+ * @property {boolean} [preview] Only rehearses a write, so has no transaction or history.
  * @property {object} [query] The Yup schema of the query string.
  * @property {object} [body] The Yup schema of the body.
  * @property {{bytes: number}} [upload] Takes a multipart `file` of at most this size.
@@ -97,7 +98,7 @@ export function mountRoute(app, route, parts) {
   const [method, path] = route.route.split(' ');
   const isPublic = route.access === 'public';
   const writes = method !== 'GET';
-  const { transaction = writes && !isPublic } = route;
+  const { transaction = writes && !isPublic && !route.preview } = route;
   const readBody = bodyReader(route);
   const headers = route.page ? pageHeaders(parts) : [];
 

@@ -1,7 +1,7 @@
 import { sheetSchema } from '../../common/schemas/attendance.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { closeSheet, readSheet, reopenMeeting } from '../actions/attendance.js';
-import { readHistory, rehearseAmendment } from '../actions/rates.js';
+import { readAttendance, rehearseAmendment } from '../actions/rates.js';
 import { listUnsettledDoubles } from '../actions/visits.js';
 import { findEvent } from '../queries/events.js';
 import { attendanceFor, ownAttendanceFor } from '../actions/reportReaders.js';
@@ -33,8 +33,7 @@ export default [
   {
     route: 'POST /events/:id/reopen/preview',
     access: 'attendance.record',
-    noHistory: 'A preview saves nothing',
-    transaction: false,
+    preview: true,
     handle: ({ db: outside, params, now }) =>
       rehearseAmendment(outside, db => reopenMeeting(db, params.id, now)),
   },
@@ -43,7 +42,7 @@ export default [
     access: 'club.use',
     query: periodSchema.partial(),
     async handle({ db, member, query, now }) {
-      const attendance = await readHistory(db, member.id, query, now);
+      const attendance = await readAttendance(db, member.id, query, now);
       return ownAttendanceFor(db, member, attendance, now);
     },
   },
@@ -52,7 +51,7 @@ export default [
     access: 'reports.read',
     query: periodSchema.partial(),
     async handle({ db, member, params, query, now }) {
-      const attendance = await readHistory(db, params.id, query, now);
+      const attendance = await readAttendance(db, params.id, query, now);
       return attendanceFor(db, member, attendance, now);
     },
   },

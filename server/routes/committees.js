@@ -67,8 +67,7 @@ export default [
     route: 'POST /committees/:id/retire/preview',
     access: 'committees.manage',
     body: retirementSchema,
-    transaction: false,
-    noHistory: 'It keeps nothing.',
+    preview: true,
     handle: ({ db: outside, params, body, now }) =>
       outside.rehearse(db => retireCommittee(db, params.id, body, now)),
   },

@@ -80,9 +80,8 @@ export default [
     route: 'POST /documents/:id/preview',
     access: 'documents.manage',
     on: theMove,
-    noHistory: 'A preview saves nothing',
+    preview: true,
     body: withWas(documentChangesSchema),
-    transaction: false,
     handle: ({ db, member, params, body, now }) =>
       previewChange(db, member, params.id, body, now),
   },

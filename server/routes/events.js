@@ -36,8 +36,7 @@ const MANAGED = { access: 'events.manage', on: theEvent };
 /** Does the very same, answers with what came of it, and keeps none of it. */
 const previewing = action => ({
   ...MANAGED,
-  noHistory: 'A preview saves nothing',
-  transaction: false,
+  preview: true,
   handle: ({ db: outside, member, params, body: { digest, ...body }, now }) =>
     outside.rehearse(async db =>
       previewOf(db, await action(db, member, params.id, body, now), now),

@@ -12,8 +12,7 @@ export default [
     route: 'POST /members/:id/handover/preview',
     access: 'members.manage',
     body: handoverSchema,
-    transaction: false,
-    noHistory: 'It keeps nothing.',
+    preview: true,
     handle: ({ db: outside, params, body, now }) =>
       outside.rehearse(db => handOver(db, params.id, body, now)),
   },

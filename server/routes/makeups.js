@@ -84,8 +84,7 @@ export default [
   {
     route: 'POST /makeups/:id/settle/preview',
     access: 'makeups.review',
-    noHistory: 'A preview saves nothing',
-    transaction: false,
+    preview: true,
     handle: ({ db: outside, member, params, now }) =>
       rehearseAmendment(outside, async db => ({
         meetings: await settleDouble(db, member, params.id, {}, now),

@@ -21,8 +21,6 @@ const previewing = action => call =>
     meetings: await action({ ...call, db }),
   }));
 
-const PREVIEW = { transaction: false, noHistory: 'It saves nothing' };
-
 export default [
   {
     route: 'PATCH /members/:id/periods',
@@ -34,7 +32,7 @@ export default [
     route: 'POST /members/:id/periods/preview',
     access: 'members.manage',
     body: withWas(correctionSchema),
-    ...PREVIEW,
+    preview: true,
     handle: previewing(correcting),
   },
   {
@@ -45,7 +43,7 @@ export default [
   {
     route: 'POST /members/:id/never-member/preview',
     access: 'members.manage',
-    ...PREVIEW,
+    preview: true,
     handle: previewing(marking),
   },
 ];

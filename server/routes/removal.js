@@ -8,8 +8,6 @@ import {
 import { findMember } from '../queries/members.js';
 import { clubYear } from '../rules/years.js';
 
-const PREVIEW = { transaction: false, noHistory: 'It saves nothing' };
-
 export default [
   {
     route: 'POST /members/:id/merge',
@@ -24,7 +22,7 @@ export default [
     route: 'POST /members/:id/merge/preview',
     access: 'members.manage',
     body: mergeSchema,
-    ...PREVIEW,
+    preview: true,
     handle: ({ db, member, params, body, now }) =>
       previewMerge(db, member, { ...body, ...params }, now),
   },
@@ -36,7 +34,7 @@ export default [
   {
     route: 'POST /members/:id/delete/preview',
     access: 'members.manage',
-    ...PREVIEW,
+    preview: true,
     handle: ({ db, member, params }) => previewDeletion(db, member, params.id),
   },
   {
@@ -49,7 +47,7 @@ export default [
   {
     route: 'POST /members/:id/erase/preview',
     access: 'members.manage',
-    ...PREVIEW,
+    preview: true,
     handle: ({ db, params }) => previewErasure(db, params.id),
   },
 ];

@@ -14,10 +14,12 @@ const RAW =
 
 const writeCases = routeCases
   .filter(({ writes }) => writes)
-  .map(routeCase => ({
-    ...routeCase,
-    noHistory: routes.find(({ route }) => route === routeCase.route).noHistory,
-  }));
+  .map(routeCase => {
+    const { preview, noHistory } = routes.find(
+      ({ route }) => route === routeCase.route,
+    );
+    return { ...routeCase, noHistory: preview ? 'a preview' : noHistory };
+  });
 
 function expectWords(entry, language) {
   const { action, before, after } = entry;
