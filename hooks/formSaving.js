@@ -1,15 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useLayoutEffect, useRef, useState } from 'react';
+import { pick } from '../common/pick.js';
 import { check } from '../common/schemas/check.js';
 import { showFailure, showSuccess } from '../services/feedback.js';
-import {
-  catchUp,
-  changedNames,
-  clashesOf,
-  editOf,
-  pick,
-} from '../utils/forms.js';
+import { catchUp, changedNames, clashesOf, editOf } from '../utils/forms.js';
 import { useKeptDraft } from './keptDrafts.js';
 
 /**

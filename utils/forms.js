@@ -1,7 +1,5 @@
 import { combine, isSame, plain } from '../common/edits.js';
-
-export const pick = (values, names) =>
-  Object.fromEntries(names.map(name => [name, values[name] ?? null]));
+import { pick } from '../common/pick.js';
 
 const tidied = (schema, values) => schema.cast(values, { assert: false });
 

@@ -1,3 +1,4 @@
+import { pick } from '../../common/pick.js';
 import {
   announcementSchema,
   contentSchema,
@@ -19,7 +20,6 @@ import {
 import { writeHistory } from '../queries/history.js';
 import { tellOfNotice } from '../queries/messages.js';
 import { settleEdit } from '../rules/edits.js';
-import { pick } from '../rules/history/entries.js';
 import { checkAttachable, releaseFiles } from './attachments.js';
 import { holdAudience } from './audiences.js';
 

@@ -1,8 +1,8 @@
+import { pick } from '../../common/pick.js';
 import { clubSettingsSchema, movesCredits } from '../../common/schemas/club.js';
 import { lockClub, saveClubSettings } from '../queries/clubs.js';
 import { writeHistory } from '../queries/history.js';
 import { settleEdit } from '../rules/edits.js';
-import { pick } from '../rules/history/entries.js';
 import { recreditClub } from './credits.js';
 
 export async function changeClubSettings(db, edit) {

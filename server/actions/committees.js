@@ -1,3 +1,4 @@
+import { pick } from '../../common/pick.js';
 import { Refusal } from '../../common/Refusal.js';
 import { committeeSchema } from '../../common/schemas/committees.js';
 import { lockClub } from '../queries/clubs.js';
@@ -11,7 +12,6 @@ import {
 } from '../queries/committees.js';
 import { writeHistory } from '../queries/history.js';
 import { settleEdit } from '../rules/edits.js';
-import { pick } from '../rules/history/entries.js';
 import { committeeKey } from '../rules/roster/committees.js';
 import { changeSeats } from './seats.js';
 

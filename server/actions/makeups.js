@@ -1,3 +1,4 @@
+import { pick } from '../../common/pick.js';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
 import {
@@ -20,7 +21,6 @@ import { tellOfDecision } from '../queries/messages.js';
 import { findLanguage, keepDouble } from '../queries/visits.js';
 import { clubToday } from '../rules/clubTime.js';
 import { creditState, windowOf } from '../rules/credits.js';
-import { pick } from '../rules/history/entries.js';
 import { recreditMembers } from './credits.js';
 import { refuseStaff } from './memberships.js';
 import { listUnsettledDoubles, refuseRepeat } from './visits.js';

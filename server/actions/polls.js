@@ -1,3 +1,4 @@
+import { pick } from '../../common/pick.js';
 import { Refusal } from '../../common/Refusal.js';
 import { pollDetailsSchema } from '../../common/schemas/polls.js';
 import { isAfter } from '../../common/time.js';
@@ -11,7 +12,6 @@ import {
   updatePoll,
 } from '../queries/polls.js';
 import { settleEdit } from '../rules/edits.js';
-import { pick } from '../rules/history/entries.js';
 import { eventOfPoll, pastFields } from '../rules/polls.js';
 import { createEvent } from './events.js';
 import { inviteToPoll } from './pollMessages.js';

@@ -1,3 +1,4 @@
+import { pick } from '../../common/pick.js';
 import { Refusal } from '../../common/Refusal.js';
 import { mergedDetails } from '../../common/schemas/removal.js';
 import { writeHistory } from '../queries/history.js';
@@ -10,7 +11,6 @@ import {
 } from '../queries/personalData/index.js';
 import { endAccess } from '../queries/sessions.js';
 import { clubToday } from '../rules/clubTime.js';
-import { pick } from '../rules/history/entries.js';
 import { mergedMember } from '../rules/merging.js';
 import { recreditMembers } from './credits.js';
 import { guardSecretariat, lockRoster, saveMembers } from './members.js';

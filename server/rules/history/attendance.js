@@ -1,6 +1,6 @@
+import { pick } from '../../../common/pick.js';
 import { answerLines } from '../../../common/questions.js';
 import { results } from '../../../common/schemas/attendance.js';
-import { pick } from './entries.js';
 
 const REPLY = ['answer', 'guests'];
 const RECORD = ['result', 'exempt'];

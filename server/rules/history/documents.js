@@ -1,5 +1,5 @@
+import { pick } from '../../../common/pick.js';
 import { placeOf } from '../../../common/schemas/documents.js';
-import { pick } from './entries.js';
 
 const factsOf = document =>
   document &&

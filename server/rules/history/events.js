@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
+import { pick } from '../../../common/pick.js';
 import { outlineOf } from '../../../common/questions.js';
 import { eventSchema } from '../../../common/schemas/events.js';
 import { dateOf } from '../../../common/time.js';
-import { pick } from './entries.js';
 
 const TIMES = ['startsAt', 'endsAt', 'deadlineAt', 'inviteAt'];
 const FIELDS = Object.keys(eventSchema.fields);
