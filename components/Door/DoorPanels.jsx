@@ -1,4 +1,5 @@
 import { CheckInPanel } from '../CheckIn/index.js';
+import DoorAnswers from './DoorAnswers.jsx';
 import Visitors from './Visitors.jsx';
 
 /** Whatever the door has besides its members' names. */
@@ -8,6 +9,7 @@ function DoorPanels({ event }) {
       {/* First, so that no new visitor pushes the code out of view. */}
       {event.status === 'scheduled' && <CheckInPanel eventId={event.id} />}
       <Visitors event={event} />
+      <DoorAnswers eventId={event.id} />
     </>
   );
 }

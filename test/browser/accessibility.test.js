@@ -9,6 +9,7 @@ import { addCommittee } from '../support/committees.js';
 import { addDocument, addNotice } from '../support/documents.js';
 import { expect, test } from '../support/fixtures.js';
 import { aPoll, marking } from '../support/polls.js';
+import { OUTING } from '../support/questions.js';
 
 const press =
   (name, role = 'button') =>
@@ -169,7 +170,10 @@ async function fill(club) {
   await secretary.post('/members', { name: 'Shiro', phone: '090-0000-0001' });
   await secretary.post('/makeups', aVisit('2027-04-01'));
   await club.addMeeting(onDay('2027-04-02'));
-  const event = await club.addMeeting();
+  const event = await club.addMeeting({
+    agenda: 'A speech\n'.repeat(6),
+    questions: OUTING,
+  });
   await member.put(`/events/${event.id}/response`, { answer: 'attend' });
   const poll = await secretary.post('/polls', aPoll());
   await member.put(`/polls/${poll.id}/answers`, marking(poll, 'yes'));

@@ -120,6 +120,7 @@ test('a phoned reply takes the same answers, which show in the tally and at the 
   await expect(
     door.getByRole('checkbox', { name: /Aiko.*Menu: Meat/ }),
   ).toBeVisible();
+  await expect(group(door, 'Travel')).toHaveText('TravelBusFull2 of 2Own car0');
 });
 
 test.describe('the reply page, with no script', () => {

@@ -62,6 +62,14 @@ const gatheringOf = ({ committee }) => ({
   place: 'Town Hall',
   agenda: 'The budget',
   number: 12,
+  questions: [
+    {
+      id: null,
+      kind: 'choice',
+      label: 'Travel',
+      choices: [{ label: 'Bus', limit: 9 }],
+    },
+  ],
   countsForAttendance: false,
   countsAsMakeup: false,
   expectSilent: true,
@@ -79,6 +87,7 @@ const editing = ids => ({
     scope: 'following',
     ticks: [{ eventId: ids.eventToEdit, detail: 'place' }],
     renumber: true,
+    answerDecisions: [{ question: 'Travel', choice: 'Bus', keep: true }],
     digest: null,
   },
 });
