@@ -77,7 +77,7 @@ function NameTile({ event, memberId, name, columns }) {
           </Text>
         )}
         {person.answers && (
-          <TileAnswers eventId={eventId} person={person} color={look.name} />
+          <TileAnswers eventId={event.id} person={person} color={look.name} />
         )}
       </Checkable>
     </View>
