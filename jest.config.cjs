@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset.js');
 
 const ES_MODULES =
-  'immer|react-redux|@reduxjs|nativewind|i18n-js|make-plural|qr|';
+  'immer|react-redux|@reduxjs|@shopify|nativewind|i18n-js|make-plural|qr|';
 
 const project = os => ({
   displayName: os,

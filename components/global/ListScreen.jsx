@@ -1,17 +1,18 @@
-import { FlatList, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { View } from 'react-native';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
 import { isGone } from '../../utils/failures.js';
 import Frame from './Frame.jsx';
+import ListCell from './ListCell.jsx';
 import Loaded from './Loaded.jsx';
 import ShowMore from './ShowMore.jsx';
 
-const SCREENFULS_DRAWN = 5;
+const STAY_PUT = { disabled: true };
 
 /**
  * A screen that is one long list of rows on a white card. `items` default to the
  * query's data, and a paged query reads on as the end comes near, or by a button
  * if that fails. `after` follows the last row, while `footer` stays in view.
- * Cells are not reused, since Tab and screen readers would then meet rows out of order.
  */
 function ListScreen({
   query,
@@ -43,8 +44,9 @@ function ListScreen({
 
   return (
     <Frame query={query} footer={footer}>
-      <FlatList
+      <FlashList
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         renderItem={renderRow}
         ListHeaderComponent={
@@ -66,10 +68,7 @@ function ListScreen({
           </View>
         }
         onEndReached={readOn}
-        onEndReachedThreshold={0.5}
-        windowSize={SCREENFULS_DRAWN}
-        // On Android, clipping would take the focus from a field in the header.
-        removeClippedSubviews={false}
+        maintainVisibleContentPosition={STAY_PUT}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         {...pull}

@@ -1,5 +1,7 @@
 import { APP_PATH } from '../../common/addresses.js';
 
+export { keepInOrder } from './listOrder.js';
+
 /** The club that a link from mail names, and the member whom it was sent to. */
 export function readMailLink() {
   const query = new URLSearchParams(window.location.search);

@@ -30,7 +30,11 @@ test('Tab goes through every row of a long list in order, and back', async ({
   for (const path of [sheetOf(meeting).slice(1), 'members']) {
     const page = await open(club.secretary, path);
     await page.getByText(NAMES[0]).waitFor();
-    await page.getByRole('searchbox').focus();
+    // A search deals the cells out afresh.
+    await page.getByRole('searchbox').fill('2');
+    await page.getByText(NAMES[0]).waitFor({ state: 'hidden' });
+    await page.getByRole('searchbox').clear();
+    await page.getByText(NAMES[0]).waitFor();
     expect(await walk(page, 'Tab')).toEqual(NAMES);
     expect(await walk(page, 'Shift+Tab')).toEqual(NAMES.toReversed());
   }
