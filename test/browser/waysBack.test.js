@@ -58,7 +58,7 @@ test('a series is cancelled, restored and its rest deleted, each after saying wh
   expect(items).toMatchObject([{ id: first.id }]);
 });
 
-test('a held meeting is reopened, and closed again with its ticks', async ({
+test('a held meeting is reopened, and closed again with its records', async ({
   club,
   open,
 }) => {

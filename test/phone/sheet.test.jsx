@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
@@ -8,14 +7,14 @@ import RowOptions from '../../components/AttendanceSheet/RowOptions.jsx';
 import { signedIn } from '../../redux/clubsSlice.js';
 import { restored, store } from '../../redux/store.js';
 import AttendanceSheet from '../../screens/AttendanceSheet.jsx';
-import { dropLeftovers, readLeftovers } from '../../services/leftoverTicks.js';
 import { readClock } from '../../utils/clubClock.js';
-import { endProcess } from './support/phone.js';
+import { endProcess, phone } from './support/phone.js';
 
 // Every row draws one of these, so its calls say which rows were drawn.
 jest.mock('../../components/AttendanceSheet/RowOptions.jsx', () => jest.fn());
 
-const NOW = '2027-04-13T12:30:00+09:00';
+const STARTED = '2027-04-13T12:30:00+09:00';
+const NOW = '2027-04-13T13:30:00+09:00';
 const Stack = createNativeStackNavigator();
 
 const signIn = code =>
@@ -32,7 +31,12 @@ function openSheet(size) {
     defaultOptions: { queries: { staleTime: Infinity, gcTime: Infinity } },
   });
   client.setQueryData(['sheet', 'lunch'], {
-    event: { id: 'lunch', title: 'Lunch', status: 'scheduled', startsAt: NOW },
+    event: {
+      id: 'lunch',
+      title: 'Lunch',
+      status: 'scheduled',
+      startsAt: STARTED,
+    },
     records: Array.from({ length: size }, (_, i) => ({
       memberId: `m${i}`,
       name: `Member ${i}`,
@@ -80,10 +84,14 @@ test('a tap draws its own row and the totals, and no other row', async () => {
 });
 
 test('the released app’s ticks are dropped one sheet or one club at a time', async () => {
-  jest.useRealTimers();
+  // Loaded afresh, on this test's phone.
+  jest.resetModules();
+  const { dropLeftovers, readLeftovers } = jest.requireActual(
+    '../../services/leftoverTicks.js',
+  );
   const ticks = { aiko: { result: 'excused', exempt: true } };
   const sheets = { lunch: ticks, walk: ticks };
-  await AsyncStorage.setItem(
+  phone.storage.set(
     'persist:tsudoi.ticks',
     JSON.stringify({
       _persist: '{"version":1}',
