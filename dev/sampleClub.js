@@ -1,6 +1,8 @@
+import { optionalSteps } from '../common/schemas/movingIn.js';
 import { issueToken } from '../server/actions/sessions.js';
 import { fillSampleClub } from '../server/demo/sampleClub.js';
 import { countAllAsInvited } from '../server/queries/withheldInvitations.js';
+import { skipStep } from '../server/queries/firstSteps.js';
 import { upsertMembers } from '../server/queries/members.js';
 import { saveDevice } from '../server/queries/sessions.js';
 import { insertClub } from '../server/queries/unscoped/clubs.js';
@@ -58,5 +60,6 @@ export const seedSampleClub = (database, now) =>
     await upsertMembers(db, members.map(withContacts));
     await addSampleHistory(db, sample);
     await countAllAsInvited(db, now);
+    for (const step of optionalSteps) await skipStep(db, step);
     for (const member of members.slice(0, 4)) await givePhone(db, member, now);
   });

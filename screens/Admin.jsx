@@ -1,9 +1,4 @@
-import {
-  FirstAccount,
-  FirstSteps,
-  Menu,
-  Todo,
-} from '../components/Admin/index.js';
+import { FirstSteps, Menu, Todo } from '../components/Admin/index.js';
 import { Loaded, MailHeld, Screen } from '../components/global/index.js';
 import { useTodo } from '../hooks/attendance.js';
 import { useMailHeldSince } from '../hooks/office.js';
@@ -17,7 +12,6 @@ function Admin() {
         {data => (
           <>
             <MailHeld since={mailHeldSince} />
-            {data.kindToConfirm && <FirstAccount person={data.kindToConfirm} />}
             <FirstSteps todo={data} />
             <Todo todo={data} />
           </>

@@ -42,4 +42,5 @@ export { default as Report } from './Report.jsx';
 export { default as RosterImport } from './RosterImport.jsx';
 export { default as SeriesEditor } from './SeriesEditor.jsx';
 export { default as SignIn } from './SignIn.jsx';
+export { default as Welcome } from './Welcome.jsx';
 export { default as YearEditor } from './YearEditor.jsx';

@@ -4,6 +4,11 @@ export default {
     en: 'Link not found. It may be old, or cut short',
     ja: 'リンクが見つかりません。古いか、途中で切れている可能性があります',
   },
+  takesNoMail: {
+    status: 409,
+    en: '%{name} has no e-mail address, or has turned e-mail off',
+    ja: '%{name}さんはメールアドレスが未登録か、メールを受け取らない設定です',
+  },
   notInvitedYet: {
     status: 409,
     en: 'The invitation has not gone out yet',

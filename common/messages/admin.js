@@ -2,7 +2,6 @@ export default {
   en: {
     firstSteps: 'First steps',
     attends: {
-      title: 'Before you start',
       you: 'Do you attend meetings as a member?',
       other: 'Does %{name} attend meetings as a member?',
       hint: 'Office staff keep the records just the same, but are not invited, and are in no sheet or rate.',
@@ -10,15 +9,20 @@ export default {
       no: 'No, office staff',
     },
     done: 'Done',
+    skipped: 'Skipped',
+    skip: 'Skip step %{number}',
     step: {
+      account: 'Member or office staff',
+      settings: 'Check the club’s settings',
       members: 'Add your members',
       meetings: 'Plan the year’s meetings',
-      code: 'Tell members the club code',
+      welcome: 'Welcome your members',
     },
     stepHint: {
+      settings: 'Give the office’s phone or e-mail, and look over the rules',
       members: 'Import the roster that you already keep',
       meetings: 'One series makes them all',
-      code: 'They sign in with “%{code}” and their e-mail address',
+      welcome: 'A mail tells them how to reply and sign in',
     },
     meetings: 'Meetings',
     newEvent: 'New event',
@@ -37,7 +41,6 @@ export default {
   ja: {
     firstSteps: 'はじめに',
     attends: {
-      title: '最初の確認',
       you: 'あなたは会員として例会に出席しますか？',
       other: '%{name}さんは会員として例会に出席しますか？',
       hint: '事務局職員も同じように管理できますが、例会の案内は届かず、出席簿や出席率には含まれません。',
@@ -45,15 +48,20 @@ export default {
       no: 'いいえ、事務局職員です',
     },
     done: '済み',
+    skipped: '省略',
+    skip: '手順%{number}を省略する',
     step: {
+      account: '会員か事務局職員かの確認',
+      settings: 'クラブの設定を確認する',
       members: '会員を登録する',
       meetings: '年間の例会を登録する',
-      code: 'クラブコードを会員に伝える',
+      welcome: '会員に利用案内を送る',
     },
     stepHint: {
+      settings: '事務局の連絡先を入力し、出席の規則を確かめます',
       members: 'お手元の名簿をそのまま取り込めます',
       meetings: '1年分をまとめて作成できます',
-      code: '「%{code}」とメールアドレスでログインできます',
+      welcome: '回答とログインの方法をメールで伝えます',
     },
     meetings: '例会・行事',
     newEvent: '予定を作成',

@@ -42,6 +42,7 @@ import spreadsheets from './spreadsheets.js';
 import tally from './tally.js';
 import turnout from './turnout.js';
 import undoing from './undoing.js';
+import welcome from './welcome.js';
 import years from './years.js';
 
 // Each topic keeps its English and Japanese side by side.
@@ -89,6 +90,7 @@ const topics = {
   tally,
   turnout,
   undoing,
+  welcome,
   years,
 };
 

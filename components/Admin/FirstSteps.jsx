@@ -1,36 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-import { useClub } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
-import { Panel, Pill, Row, Stamp } from '../global/index.js';
+import { Panel } from '../global/index.js';
+import FirstAccount from './FirstAccount.jsx';
+import FirstStep from './FirstStep.jsx';
 
-/** Shown until the club has members and a meeting to come. */
-function FirstSteps({ todo: { hasMembers, hasComingEvents } }) {
+/** Shown until each step of moving in is done or skipped. */
+function FirstSteps({ todo: { firstSteps, kindToConfirm } }) {
   const { t } = useWords();
-  const navigation = useNavigation();
-  const { code } = useClub();
-
-  const steps = [
-    { name: 'members', screen: 'RosterImport', done: hasMembers },
-    { name: 'meetings', screen: 'NewSeries', done: hasComingEvents },
-  ];
-  if (steps.every(({ done }) => done)) return null;
+  const next = firstSteps.find(({ state }) => state === 'open');
+  if (!next) return null;
 
   return (
     <Panel icon="footsteps-outline" title={t('admin.firstSteps')}>
-      {[...steps, { name: 'code' }].map(({ name, screen, done }, i) => (
-        <Row
-          key={name}
-          leading={<Stamp figure={i + 1} />}
-          title={t(`admin.step.${name}`)}
-          subtitle={t(`admin.stepHint.${name}`, { code })}
-          badge={
-            done && (
-              <Pill tone="good" icon="checkmark" label={t('admin.done')} />
-            )
-          }
-          onPress={screen && (() => navigation.navigate(screen))}
-        />
-      ))}
+      {firstSteps.map(({ step, state }, i) =>
+        step === 'account' && kindToConfirm ? (
+          <FirstAccount key={step} number={i + 1} person={kindToConfirm} />
+        ) : (
+          <FirstStep
+            key={step}
+            number={i + 1}
+            step={step}
+            state={state}
+            isNext={step === next.step}
+          />
+        ),
+      )}
     </Panel>
   );
 }

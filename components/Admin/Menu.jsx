@@ -73,6 +73,11 @@ function Menu({ pendingMakeups }) {
               screen: 'RosterImport',
             },
             {
+              icon: 'mail-outline',
+              label: t('welcome.title'),
+              screen: 'Welcome',
+            },
+            {
               icon: 'time-outline',
               label: t('history.title'),
               screen: 'History',

@@ -1,4 +1,3 @@
-export { default as FirstAccount } from './FirstAccount.jsx';
 export { default as FirstSteps } from './FirstSteps.jsx';
 export { default as Menu } from './Menu.jsx';
 export { default as Todo } from './Todo.jsx';

@@ -39,6 +39,12 @@ export default [
     title: 'roster.title',
     verb: 'members.manage',
   },
+  {
+    name: 'Welcome',
+    path: 'welcome',
+    title: 'welcome.title',
+    verb: 'members.manage',
+  },
   { name: 'Committees', path: 'committees', title: 'committees.title' },
   {
     name: 'CommitteeDetail',

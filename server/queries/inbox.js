@@ -20,6 +20,8 @@ const STANDS = `(${byKind(kind => kind.stands)} and not ${IS_SAID_AGAIN})`;
 
 const IS_NEWS = byKind(kind => kind.isNews);
 
+const IS_MAIL_ONLY = byKind(kind => Boolean(kind.isMailOnly));
+
 const FIELDS = `
   g.id, g.kind, g.created_at as "createdAt", g.event_id as "eventId", g.poll_id as "pollId",
   g.announcement_id as "announcementId", g.makeup_id as "makeupId",
@@ -32,7 +34,7 @@ export const listMessages = (db, memberId, now) =>
   db.many(
     `select ${FIELDS}, ${subject(text => `left(${text}, 1000)`)} as subject,
        ${STANDS} and ${IS_NEWS} as current
-     from ${MESSAGES} and g.member_id = $memberId
+     from ${MESSAGES} and g.member_id = $memberId and not ${IS_MAIL_ONLY}
      order by g.created_at desc, g.id limit ${RECENT}`,
     { memberId, now },
   );
@@ -45,7 +47,7 @@ export const listOutgoing = (db, ids, now) =>
        ${jsonRow(`
          select m.id, m.name, m.email, m.mail_preference as "mailPreference",
            array(select push_token from devices
-                 where club_id = $club and member_id = m.id) as "pushTokens"`)} as member
+                 where club_id = $club and member_id = m.id and not ${IS_MAIL_ONLY}) as "pushTokens"`)} as member
      from ${MESSAGES} and g.id = any($ids) and ${STANDS}
      order by g.created_at, m.sort_key`,
     { ids, now },

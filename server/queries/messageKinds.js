@@ -78,6 +78,7 @@ const AWAITS_REPLY = `r.answer is null and not ${followedBy('true')}`;
  * - `stands`: whether it is still true, and not muted.
  * - `isNews`: whether the member has yet to act on it, or to hear something newer.
  * - `takesReply`: it comes with a reply token.
+ * - `isMailOnly`: it is neither pushed nor listed for the app.
  */
 export const KINDS = {
   invitation: {
@@ -137,6 +138,15 @@ export const KINDS = {
     subject: cut => `
       select k.visited_club as title, k.date, k.status, ${cut('k.reject_reason')} as reason`,
     stands: 'true',
+    isNews: 'true',
+  },
+  welcome: {
+    isMailOnly: true,
+    isShown: 'true',
+    subject: () => 'select c.name as club, c.code as "clubCode", m.email',
+    stands: `exists (
+      select from welcomes w
+      where w.club_id = c.id and w.member_id = m.id and w.email = m.email and w.sent_at = g.created_at)`,
     isNews: 'true',
   },
 };

@@ -21,8 +21,8 @@ const TOKENS = `, tokens as (
  */
 export const tellRecipients = (kind, columns) => `
   ${KINDS[kind].takesReply ? TOKENS : ''}
-  insert into messages (club_id, member_id, kind, ${columns}, created_at, due_at)
-  select $club, member_id, '${kind}', ${columns}, $now, $now from recipients`;
+  insert into messages (club_id, kind, ${['member_id', ...columns]}, created_at, due_at)
+  select $club, '${kind}', ${['member_id', ...columns]}, $now, $now from recipients`;
 
 /** Returns how many members it reminded. */
 export const remindUnanswered = (db, eventId, now) =>

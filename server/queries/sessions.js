@@ -1,6 +1,8 @@
 export const insertSession = (db, session, now) =>
   db.run(
-    `insert into sessions
+    `with noted as (
+       insert into app_users (club_id, member_id) values ($club, $memberId) on conflict do nothing)
+     insert into sessions
        (club_id, member_id, subject, token_hash, by_phone, by_shared_contact, last_used_at)
      select $club, id, auth_subject, $tokenHash, $byPhone, $shared, $now
      from members where club_id = $club and id = $memberId`,

@@ -1,4 +1,5 @@
 import { MAIL_HELD_SINCE } from './deliveries.js';
+import { FIRST_STEPS, HAS_MEMBERS } from './firstSteps.js';
 import { jsonRows } from './fragments.js';
 import { KIND_TO_CONFIRM, UNDATED_LEAVERS } from './memberships.js';
 import { WITHHELD_INVITATIONS } from './withheldInvitations.js';
@@ -8,7 +9,7 @@ import { YEAR_TO_PREPARE_FROM } from './years.js';
 export const findTodo = (db, now) =>
   db.one(
     `select count(*) as "pendingMakeups", min(k.date) as "oldestMakeupOn",
-       exists (select from members where club_id = $club offset 1) as "hasMembers",
+       ${FIRST_STEPS} as "firstSteps", ${HAS_MEMBERS} as "hasMembers",
        exists (select from events where club_id = $club and starts_at > $now) as "hasComingEvents",
        ${KIND_TO_CONFIRM} as "kindToConfirm", ${UNDATED_LEAVERS} as "undatedLeavers",
        ${MAIL_HELD_SINCE} as "mailHeldSince",

@@ -19,6 +19,7 @@ import meals from './meals.js';
 import members from './members.js';
 import memberships from './memberships.js';
 import messages from './messages.js';
+import movingIn from './movingIn.js';
 import outcomes from './outcomes.js';
 import planning from './planning.js';
 import polls from './polls.js';
@@ -57,6 +58,7 @@ export const routes = [
   members,
   memberships,
   messages,
+  movingIn,
   outcomes,
   planning,
   polls,

@@ -1,4 +1,5 @@
 import { describeAudience } from '../../common/audienceWords.js';
+import { welcomeLetter } from '../../common/welcome.js';
 
 /**
  * @typedef {object} Wording What a message says, whichever road it takes.
@@ -143,6 +144,13 @@ function ofMakeup({ subject: makeup }, { t, format }) {
   };
 }
 
+const ofWelcome = ({ subject: { club, clubCode, email } }, { t }) => ({
+  ...welcomeLetter(t, club),
+  summary: [],
+  facts: labelled(t, { email, clubCode }),
+  path: '',
+});
+
 const byKind = {
   invitation: ofEvent,
   reminder: ofEvent,
@@ -153,6 +161,7 @@ const byKind = {
   announcement: ofAnnouncement,
   poll: ofPoll,
   makeup: ofMakeup,
+  welcome: ofWelcome,
 };
 
 /** @returns {Wording} */

@@ -125,6 +125,10 @@ const cases = {
       [press('Handy'), 'What is in'],
     ],
   },
+  Welcome: {
+    shows: 'Aiko',
+    steps: [[press('Read the mail'), 'If you get stuck']],
+  },
   Committees: { shows: 'Youth' },
   CommitteeDetail: { of: 'committee', shows: 'Aiko' },
   NewCommittee: { shows: 'Aiko' },

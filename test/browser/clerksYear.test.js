@@ -77,7 +77,7 @@ test('a clerk prepares next year, crosses 1 July and hands over, and last year�
   await signInAtTheOffice(page, server);
   await button(page, 'いいえ、事務局職員です').click();
   await button(page.getByRole('dialog'), '事務局職員にする').click();
-  await expect(text(page, '最初の確認')).toBeHidden();
+  await expect(text(page, '会員として例会に出席しますか')).toBeHidden();
 
   const events = await liveAYear(club);
   server.clock.set('2027-06-21T10:00:00+09:00');

@@ -46,6 +46,9 @@ test('a new club on the release build gets to 70 members, 45 meetings and a repo
     await button(page, `Create ${meetings} meetings`).click();
 
     await openTab(page, 'Admin');
+    await button(page, 'Yes, as a member').click();
+    for (const number of [2, 5])
+      await button(page, `Skip step ${number}`).click();
     await expect(text(page, 'First steps')).toBeHidden();
     await button(page, 'Report').click();
     const { bytes } = await savedBy(button(page, 'Excel'));

@@ -133,6 +133,7 @@ export async function addFullClub(server, code = 'sakura') {
     member: ben,
     spareMember: await post('/members', { name: 'Chie' }),
     spareSecretary: await club.addMember('Fumi', { role: 'secretariat' }),
+    newcomer: await post('/members', { name: 'Nao', email: 'nao@example.org' }),
     duplicate: await post('/members', { name: 'Benjamin' }),
     memberToDelete: await post('/members', { name: 'Slip' }),
     memberToErase: await post('/members', { name: 'Goro', active: false }),

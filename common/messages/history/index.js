@@ -19,6 +19,7 @@ import secretariat from './secretariat.js';
 import series from './series.js';
 import sheet from './sheet.js';
 import visitor from './visitor.js';
+import welcome from './welcome.js';
 import year from './year.js';
 
 // The action `noun.verb` is told by `did[verb]` in the noun's file. Its blanks are
@@ -48,6 +49,7 @@ const nouns = {
   series,
   sheet,
   visitor,
+  welcome,
   year,
 };
 

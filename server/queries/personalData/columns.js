@@ -76,6 +76,8 @@ export const REFERENCES = {
   },
   'messages.member_id': { merge: unsentNews, erase: [drop()] },
   'mail_failures.member_id': { merge: oneForEach('club_id'), erase: [drop()] },
+  'welcomes.member_id': { merge: oneForEach('club_id'), erase: [drop()] },
+  'app_users.member_id': { merge: oneForEach('club_id'), erase: [drop()] },
 
   'sessions.member_id': ACCESS,
   'sessions.subject': { merge: GOES_WITH_THEM, erase: GOES_WITH_THEM },

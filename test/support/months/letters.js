@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { wordsFor } from '../../../common/words.js';
 import { replyLinkIn } from '../mail.js';
+import { WELCOME } from './messages.js';
 import { occasionsOf } from './model.js';
 
 const { t } = wordsFor('en');
@@ -29,6 +30,12 @@ const headlineIn = (subject, { title }) =>
  */
 export function readLetter(model, mail) {
   const { to, subject, text } = mail;
+  const person = model.people.find(({ name }) =>
+    text.startsWith(t('delivery.greeting', { name })),
+  );
+  if (subject.endsWith(t('welcome.mail.headline')))
+    return { to, subject, person, kind: 'welcome', about: [WELCOME] };
+
   const notice = model.notices.find(({ id }) => text.includes(id));
   const named = notice
     ? [notice]
@@ -42,9 +49,7 @@ export function readLetter(model, mail) {
     subject,
     about: linked.length > 0 ? linked : named,
     kind: notice ? 'notice' : KIND_BY_HEADLINE[headlineIn(subject, named[0])],
-    person: model.people.find(({ name }) =>
-      text.startsWith(t('delivery.greeting', { name })),
-    ),
+    person,
     laterToo: /later meeting/.test(text),
     replyLink: replyLinkIn(mail),
   };

@@ -31,6 +31,7 @@ const STANDS = {
     isAhead(model, occasion) &&
     !hearsOf(model, occasion, person),
   notice: isFor,
+  welcome: (model, occasion, person) => person.active,
 };
 
 export const stands = (model, { kind, person }, occasion) =>
@@ -83,6 +84,11 @@ export const tellOfNotice = (model, notice) =>
   model.people
     .filter(person => isFor(model, notice, person))
     .forEach(person => owe(model, 'notice', person, [notice]));
+
+export const WELCOME = { name: 'joining Tsudoi' };
+
+export const welcome = (model, person) =>
+  owe(model, 'welcome', person, [WELCOME]);
 
 /** Returns how many it reminds. */
 export function remind(model, event) {

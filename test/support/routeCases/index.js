@@ -2,6 +2,7 @@ import checkIn from './checkIn.js';
 import door from './door.js';
 import meals from './meals.js';
 import forMembers from './member.js';
+import movingIn from './movingIn.js';
 import forAnyone from './public.js';
 import removal from './removal.js';
 import forSecretariat from './secretariat.js';
@@ -25,6 +26,7 @@ export const routeCases = [
   ...casesOf('secretariat', forSecretariat),
   ...casesOf('secretariat', door),
   ...casesOf('secretariat', meals),
+  ...casesOf('secretariat', movingIn),
   ...casesOf('secretariat', removal),
   ...casesOf('secretariat', waysBack),
 ];

@@ -13,6 +13,7 @@ import removal from './removal.js';
 import replies from './replies.js';
 import time from './time.js';
 import waysBack from './waysBack.js';
+import welcome from './welcome.js';
 import years from './years.js';
 
 /** Everything that can happen in a month, by name. `../commands.js` has their shape. */
@@ -32,5 +33,6 @@ export default {
   ...committees,
   ...years,
   ...removal,
+  ...welcome,
   ...mail,
 };

@@ -1,0 +1,12 @@
+import { welcomeGroups } from '../welcome.js';
+import { choice, record, REQUIRED } from './fields.js';
+
+export const welcomeSchema = record({
+  to: choice(welcomeGroups).required(REQUIRED),
+});
+
+export const optionalSteps = ['settings', 'welcome'];
+
+export const skipSchema = record({
+  step: choice(optionalSteps).required(REQUIRED),
+});
