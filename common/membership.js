@@ -3,6 +3,8 @@ import { shiftDate } from './time.js';
 // A person's `periods` are `{kind, from, to, endUnknown?}`, in order, with both days
 // included. A change of kind ends one period and starts the next with no gap.
 
+export const hasDays = ({ from, to }) => to === null || from <= to;
+
 export const follows = (earlier, { from }) =>
   !earlier.endUnknown && earlier.to === shiftDate(from, -1);
 

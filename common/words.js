@@ -53,7 +53,8 @@ function createWords(language, locale) {
         }),
       eventName: ({ title, number }) =>
         number ? t('formats.numbered', { title, number }) : title,
-      rate: rate => (rate === null ? '—' : `${rate.toFixed(1)}%`),
+      rate: (rate, places = 1) =>
+        rate === null ? '—' : `${rate.toFixed(places)}%`,
     },
   };
 }

@@ -35,7 +35,7 @@ function Report({ route, navigation }) {
       header={
         <>
           <PeriodChoice period={period} onChange={navigation.setParams} />
-          <Unclosed ids={query.data?.unclosedIds} />
+          <Unclosed report={query.data} />
           <UnseenMeetings count={query.data?.meetingsUnseen} />
           {query.data && <ClubRate report={query.data} />}
           <ViewChoice

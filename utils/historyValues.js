@@ -25,6 +25,7 @@ function describeItem(reading, { name, values, count }, value) {
     return format.fullDayTime(value);
   if (name.endsWith('On') && isDate(value)) return format.date(value);
   if (name === 'year') return t('history.year', { year: value });
+  if (name === 'month') return format.month(`${value}-01`);
   if (values?.[value]) return quoted(values[value]);
   if (count)
     return count[value === 1 ? 'one' : 'other'].replace('%{count}', value);

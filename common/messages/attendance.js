@@ -1,4 +1,6 @@
+import bulletinFigures from './bulletinFigures.js';
 import door from './door.js';
+import monthReport from './monthReport.js';
 import report from './report.js';
 import sheet from './sheet.js';
 import visitors from './visitors.js';
@@ -9,6 +11,8 @@ export default {
     visitors: visitors.en,
     sheet: sheet.en,
     report: report.en,
+    monthReport: monthReport.en,
+    bulletin: bulletinFigures.en,
     yours: 'Your attendance',
     yoursThisYear: 'Your attendance this year',
     firstDay: 'First day',
@@ -41,6 +45,8 @@ export default {
     visitors: visitors.ja,
     sheet: sheet.ja,
     report: report.ja,
+    monthReport: monthReport.ja,
+    bulletin: bulletinFigures.ja,
     yours: 'あなたの出席状況',
     yoursThisYear: '今年度の出席率',
     firstDay: '開始日',

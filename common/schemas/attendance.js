@@ -1,6 +1,6 @@
 import { limits } from '../limits.js';
 import { choice, flag, id, list, record, REQUIRED } from './fields.js';
-import { periodSchema } from './period.js';
+import { monthSchema, periodSchema } from './period.js';
 import { spreadsheetFormats } from './spreadsheets.js';
 
 export const results = ['present', 'absent', 'excused'];
@@ -24,3 +24,13 @@ export const sheetSchema = record({
 export const reportSchema = periodSchema.shape({
   format: choice(spreadsheetFormats),
 });
+
+export const monthReportSchema = monthSchema.shape({
+  format: choice(spreadsheetFormats),
+});
+
+export const monthSentSchema = monthSchema.shape({
+  sent: flag().required(REQUIRED),
+});
+
+export const bulletinSchema = record({ eventId: id() });

@@ -1,7 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 import { limits } from '../limits.js';
 import { toDay } from '../time.js';
-import { date, isDate, record, REQUIRED, rule } from './fields.js';
+import { date, isDate, record, REQUIRED, rule, text } from './fields.js';
 
 const againstFrom = (message, holds) =>
   rule(
@@ -25,4 +25,11 @@ export const lastDay = () =>
 export const periodSchema = record({
   from: date().required(REQUIRED),
   to: lastDay(),
+});
+
+/** A calendar month, such as 2027-04. */
+export const monthSchema = record({
+  month: text()
+    .required(REQUIRED)
+    .test(rule({ code: 'fields.month' }, month => isDate(`${month}-01`))),
 });

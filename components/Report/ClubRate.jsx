@@ -13,7 +13,7 @@ function ClubRate({ report }) {
     <View className="gap-3 md:flex-row">
       <View className="md:flex-1">
         <Hero
-          eyebrow={t('attendance.report.clubRate')}
+          eyebrow={t('attendance.report.columns.clubRate')}
           title={format.rate(report.clubRate)}
         >
           <HeroLine icon="calendar-outline">

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { exceptionsOf } from '../../common/report.js';
+import { exceptionsOf } from '../../common/reports/exceptions.js';
 import { useWords } from '../../hooks/words.js';
 import FiguresRow from './FiguresRow.jsx';
 

@@ -1,23 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCan } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
-import { Banner, Button } from '../global/index.js';
+import { Banner, Button, FirstFew } from '../global/index.js';
 
-/** Warns while a meeting of the period is missing from its figures. */
-function Unclosed({ ids = [] }) {
-  const { t } = useWords();
+/** Names the meetings that are missing from a report's figures, and leads to each. */
+function Unclosed({ report }) {
+  const { t, format } = useWords();
   const navigation = useNavigation();
-  const canClose = useCan('attendance.record');
-  if (ids.length === 0) return null;
+  const screen = useCan('attendance.record') ? 'Sheet' : 'EventDetail';
+  const count = report?.meetingsUnclosed;
+  if (!count) return null;
   return (
-    <Banner text={t('attendance.report.unclosed', { count: ids.length })}>
-      {canClose && (
-        <Button
-          look="outline"
-          label={t('events.openSheet')}
-          onPress={() => navigation.navigate('Sheet', { id: ids[0] })}
-        />
-      )}
+    <Banner text={t('attendance.report.unclosed', { count })}>
+      <FirstFew items={report.unclosed} few={2}>
+        {meeting => (
+          <Button
+            key={meeting.id}
+            small
+            look="outline"
+            label={`${format.fullDay(meeting.startsAt)} · ${format.eventName(meeting)}`}
+            onPress={() => navigation.navigate(screen, { id: meeting.id })}
+          />
+        )}
+      </FirstFew>
     </Banner>
   );
 }

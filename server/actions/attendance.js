@@ -4,6 +4,7 @@ import { findSheet, markReopened, saveRecords } from '../queries/attendance.js';
 import { lockClub } from '../queries/clubs.js';
 import { lockEvent } from '../queries/events.js';
 import { writeHistory } from '../queries/history.js';
+import { offerMonthReport } from '../queries/monthReports.js';
 import { sheetClosed, sheetCorrected } from '../rules/history/attendance.js';
 import { eventReopened } from '../rules/history/events.js';
 import { recordsToWrite, refuseIfOutdated } from '../rules/sheet.js';
@@ -34,6 +35,8 @@ export async function closeSheet(db, eventId, confirmed, now) {
     ...(held ? [] : sheetClosed(sheet, records)),
     ...(held || sheet.reopened ? sheetCorrected(sheet, records) : []),
   ]);
+  if (!held && !sheet.reopened && sheet.countsForAttendance)
+    await offerMonthReport(db, startsAt);
   // Credit moves only for those who gain an absence, or may have lost one.
   await recreditMembers(
     db,

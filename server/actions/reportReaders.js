@@ -10,13 +10,8 @@ function withoutUnseen(figures, unseenIds) {
 }
 
 export async function reportFor(db, reader, report, now) {
-  const { unseenIds, unclosedIds } = await findReportGaps(
-    db,
-    reader,
-    report,
-    now,
-  );
-  return { ...withoutUnseen(report, unseenIds), unclosedIds };
+  const { unseenIds, ...gaps } = await findReportGaps(db, reader, report, now);
+  return { ...withoutUnseen(report, unseenIds), ...gaps };
 }
 
 export async function attendanceFor(db, reader, attendance, now) {

@@ -3,7 +3,7 @@ import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
 import { SOURCE_EVENT } from './makeups.js';
 import { nameOf } from './names.js';
 
-const IS_COUNTED = `
+export const IS_COUNTED = `
   e.club_id = $club and e.status = 'held' and e.counts_for_attendance`;
 
 export const ITS_MAKEUP = `
@@ -17,15 +17,15 @@ export const CREDITED_MAKEUP = jsonRow(`
  * as `r`. `offset 0` makes PostgreSQL look records up meeting by meeting, so the
  * cost follows the period and not the length of the club's history.
  */
-const fromRecords = condition => `
+export const fromRecords = (condition, period = inPeriod('e')) => `
   from events e cross join lateral (
     select r.member_id, r.result, r.exempt, r.honorary,
       case when r.result = 'absent' then (select true ${ITS_MAKEUP}) end as made_up
     from attendance_records r where r.event_id = e.id and ${condition} offset 0
   ) r
-  where ${IS_COUNTED} and ${inPeriod('e')}`;
+  where ${IS_COUNTED} and ${period}`;
 
-const COUNTS = `
+export const COUNTS = `
   count(*) filter (where result = 'present') as present,
   count(*) filter (where result = 'absent') as absent,
   count(*) filter (where result = 'excused') as excused,

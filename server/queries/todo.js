@@ -1,7 +1,10 @@
+import { TODAY } from './audience.js';
 import { MAIL_HELD_SINCE } from './deliveries.js';
 import { FIRST_STEPS, HAS_MEMBERS } from './firstSteps.js';
 import { jsonRows } from './fragments.js';
 import { KIND_TO_CONFIRM, UNDATED_LEAVERS } from './memberships.js';
+import { MONTH_REPORTS_DUE } from './monthReports.js';
+import { driftingOn } from './runs.js';
 import { WITHHELD_INVITATIONS } from './withheldInvitations.js';
 import { YEAR_TO_PREPARE_FROM } from './years.js';
 
@@ -19,6 +22,7 @@ export const findTodo = (db, now) =>
          where e.club_id = $club and e.status = 'scheduled'
            and e.counts_for_attendance and e.starts_at <= $now
          order by e.starts_at desc, e.id`)} as "meetingsToClose",
+       ${MONTH_REPORTS_DUE} as "monthReports", ${driftingOn(TODAY)} as drifting,
        ${WITHHELD_INVITATIONS} as "withheldInvitations"
      from makeups k where k.club_id = $club and k.status = 'pending'`,
     { now },

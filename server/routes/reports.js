@@ -1,25 +1,70 @@
-import { reportSchema } from '../../common/schemas/attendance.js';
-import { toldApart } from '../actions/namesakes.js';
-import { readReport } from '../actions/rates.js';
-import { reportFor } from '../actions/reportReaders.js';
+import { describeAttendance } from '../../common/reports/attendance.js';
+import { describeMonth } from '../../common/reports/month.js';
+import {
+  bulletinSchema,
+  monthReportSchema,
+  monthSentSchema,
+  reportSchema,
+} from '../../common/schemas/attendance.js';
+import { wordsFor } from '../../common/words.js';
+import { readBulletinFigures } from '../actions/bulletinFigures.js';
+import {
+  readMonthReport,
+  readPeriodReport,
+  setMonthSent,
+  withNamesApart,
+} from '../actions/reports.js';
 import { reportWorkbook } from '../views/report.js';
 import { spreadsheet } from './responders.js';
+
+// Programs find these by their place in the file.
+const FIRST_TABLES = ['members', 'meetings', 'grid'];
+
+async function asAsked({ db, member, query, now }, report, describe, leading) {
+  const { format } = query;
+  if (!format) return report;
+  const words = wordsFor(member.language);
+  const named = await withNamesApart(db, member, report, now);
+  return spreadsheet({
+    ...reportWorkbook(words, describe(words, db.club, named), leading),
+    format,
+  });
+}
 
 export default [
   {
     route: 'GET /reports/attendance',
     access: 'reports.read',
     query: reportSchema,
-    async handle({ db, member, query: { format, ...period }, now }) {
-      const withMarks = Boolean(format);
-      const whole = await readReport(db, period, { withMarks });
-      const report = await reportFor(db, member, whole, now);
-      if (!format) return report;
-      const members = (await toldApart(db, member, now))(report.members);
-      return spreadsheet({
-        ...reportWorkbook({ ...report, members }, db.club, member.language),
-        format,
+    async handle(call) {
+      const { db, member, now } = call;
+      const { format, ...period } = call.query;
+      const report = await readPeriodReport(db, member, period, now, {
+        withMarks: Boolean(format),
       });
+      return asAsked(call, report, describeAttendance, FIRST_TABLES);
     },
+  },
+  {
+    route: 'GET /reports/month',
+    access: 'reports.read',
+    query: monthReportSchema,
+    async handle(call) {
+      const { db, member, query, now } = call;
+      const report = await readMonthReport(db, member, query.month, now);
+      return asAsked(call, report, describeMonth);
+    },
+  },
+  {
+    route: 'PUT /reports/month/sent',
+    access: 'club.manage',
+    body: monthSentSchema,
+    handle: ({ db, body, now }) => setMonthSent(db, body, now),
+  },
+  {
+    route: 'GET /reports/bulletin',
+    access: 'reports.read',
+    query: bulletinSchema,
+    handle: ({ db, query, now }) => readBulletinFigures(db, query.eventId, now),
   },
 ];

@@ -1,9 +1,15 @@
+import { PUBLISHED_PLACES } from '../../common/reports/description.js';
+import { groupBy } from './groups.js';
+
 // Every rate comes from here. Counts are `{present, absent, excused, madeUp}`,
 // where `absent` includes `madeUp`.
 
-/** A percentage to one decimal, rounded half up on integers, or null of nothing. */
-export const percent = (part, whole) =>
-  whole === 0 ? null : Math.floor((part * 2000 + whole) / (whole * 2)) / 10;
+/** A percentage, rounded half up on integers, or null of nothing. */
+export function percent(part, whole, places = 1) {
+  if (!whole) return null;
+  const [above, below, scale] = [part, whole, 10 ** places].map(BigInt);
+  return Number((above * scale * 200n + below) / (below * 2n)) / 10 ** places;
+}
 
 const sum = (items, key) => items.reduce((total, item) => total + item[key], 0);
 
@@ -16,6 +22,10 @@ export const addCounts = counts => ({
 
 const rateOf = ({ present, absent, madeUp }) =>
   percent(present + madeUp, present + absent);
+
+// Not read off the rate, where one absence in 2,000 rounds to 100.
+export const isPerfect = ({ present, absent, madeUp }) =>
+  present + absent > 0 && absent === madeUp;
 
 /** One member's rate, in all and by month. Exemption makes no difference to it. */
 export const ownRates = months => ({
@@ -37,7 +47,7 @@ function clubShare(groups, { exemptCountWhenPresent }) {
   };
 }
 
-function meetingsIn(groups) {
+function recordsIn(groups) {
   const { present, absent, excused } = addCounts(groups);
   return present + absent + excused;
 }
@@ -48,24 +58,39 @@ function memberRates({ groups, ...member }, club) {
     ...member,
     ...counts,
     ...clubShare(groups, club),
-    timesExempt: meetingsIn(groups.filter(group => group.exempt)),
-    timesHonorary: meetingsIn(groups.filter(group => group.honorary)),
+    timesExempt: recordsIn(groups.filter(group => group.exempt)),
+    timesHonorary: recordsIn(groups.filter(group => group.honorary)),
     rate: rateOf(counts),
-    // Not read off the rate, where one absence in 2,000 rounds to 100.
-    perfect:
-      counts.present + counts.absent > 0 && counts.absent === counts.madeUp,
+    perfect: isPerfect(counts),
   };
 }
 
-function meetingRates({ groups, ...meeting }, club) {
+function meetingRates({ groups, ...meeting }, club, places) {
   const share = clubShare(groups, club);
   return {
     ...meeting,
     ...addCounts(groups),
     ...share,
-    rateOnTheDay: percent(share.attended, share.counted),
-    rate: percent(share.credited, share.counted),
+    rateOnTheDay: percent(share.attended, share.counted, places),
+    rate: percent(share.credited, share.counted, places),
   };
+}
+
+export const bulletinRates = (meeting, club) => ({
+  ...meetingRates(meeting, club, PUBLISHED_PLACES),
+  members: recordsIn(meeting.groups.filter(group => !group.honorary)),
+});
+
+/** The mean of meetings' rates after make-ups. They are added as fractions, so none is rounded. */
+export function averageRate(meetings) {
+  const rated = meetings.filter(({ counted }) => counted > 0);
+  const whole = rated.reduce((all, { counted }) => all * BigInt(counted), 1n);
+  const part = rated.reduce(
+    (all, { credited, counted }) =>
+      all + (whole * BigInt(credited)) / BigInt(counted),
+    0n,
+  );
+  return percent(part, whole * BigInt(rated.length), PUBLISHED_PLACES);
 }
 
 /** The club's figures over these rows of a report, whether members or meetings. */
@@ -82,10 +107,20 @@ export function clubRates(rows) {
   };
 }
 
+const overMeetings = meetings => ({
+  ...clubRates(meetings),
+  meetingsHeld: meetings.length,
+});
+
 export function reportRates({ members, meetings }, club) {
   const rated = meetings.map(meeting => meetingRates(meeting, club));
+  const months = groupBy(rated, ({ startsAt }) => startsAt.slice(0, 7));
   return {
-    ...clubRates(rated),
+    ...overMeetings(rated),
+    months: [...months].map(([month, held]) => ({
+      month,
+      ...overMeetings(held),
+    })),
     members: members.map(member => memberRates(member, club)),
     meetings: rated,
   };

@@ -21,7 +21,7 @@ test('a reader’s figures are the secretariat’s, but name no meeting of anoth
   const secret = new RegExp(`${unseen.id}|${unseen.title}|2027-03-30`);
 
   for (const path of [YEAR_REPORT, `/members/${ben.id}/attendance`]) {
-    const { meetings, unclosedIds, ...figures } = await secretary.get(path);
+    const { meetings, unclosed: _, ...figures } = await secretary.get(path);
     const seen = await reader.get(path);
     expect([meetings.length, figures.meetingsUnseen]).toEqual([2, 0]);
     expect(seen).toMatchObject({
@@ -31,7 +31,9 @@ test('a reader’s figures are the secretariat’s, but name no meeting of anoth
     });
     expect(JSON.stringify(seen)).not.toMatch(secret);
   }
-  expect((await reader.get(YEAR_REPORT)).unclosedIds).toEqual([unclosed.id]);
+  expect((await reader.get(YEAR_REPORT)).unclosed).toMatchObject([
+    { id: unclosed.id },
+  ]);
   const file = `${YEAR_REPORT}&format=csv`;
   expect(await secretary.get(file)).toMatch(secret);
   expect(await reader.get(file)).not.toMatch(secret);

@@ -13,6 +13,7 @@ import office from './office.js';
 import period from './period.js';
 import poll from './poll.js';
 import reply from './reply.js';
+import report from './report.js';
 import roster from './roster.js';
 import seat from './seat.js';
 import secretariat from './secretariat.js';
@@ -43,6 +44,7 @@ const nouns = {
   period,
   poll,
   reply,
+  report,
   roster,
   seat,
   secretariat,

@@ -21,6 +21,8 @@ const alsoFor = {
   'GET /events/:id/export': ['reader'],
   'GET /members/:id/attendance': ['reader'],
   'GET /reports/attendance': ['reader'],
+  'GET /reports/bulletin': ['reader'],
+  'GET /reports/month': ['reader'],
 };
 
 /** What chairs may do to their own committee's things. */

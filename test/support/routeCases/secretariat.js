@@ -232,6 +232,11 @@ export default {
     },
   }),
   'GET /reports/attendance': () => ({ query: { ...YEAR, format: 'csv' } }),
+  'GET /reports/month': () => ({ query: { month: '2027-03', format: 'csv' } }),
+  'PUT /reports/month/sent': () => ({ json: { month: '2027-03', sent: true } }),
+  'GET /reports/bulletin': ({ heldEvent }) => ({
+    query: { eventId: heldEvent },
+  }),
 
   // Members' routes, with the fields that are the secretariat's.
   'GET /makeups': ({ makeup }) => ({ query: { scope: 'club', after: makeup } }),

@@ -1,0 +1,80 @@
+import readExcelFile from 'read-excel-file/node';
+import {
+  hold,
+  makeUp,
+  mark,
+  onDay,
+  YEAR_REPORT,
+} from '../support/attendance.js';
+import { expect, test } from '../support/fixtures.js';
+
+test('a member drifts after four uncovered absences in a row, until they come, make up or are excused from coming', async ({
+  club,
+}) => {
+  const { secretary } = club;
+  const [aiko, ben, chie, dan, emi] = await Promise.all(
+    ['Aiko', 'Ben', 'Chie', 'Dan', 'Emi'].map(name => club.addMember(name)),
+  );
+  await club.addMember('Exempt', { exemptFromAttendance: true });
+  await club.addMember('Honorary', { kind: 'honorary' });
+  const drifting = async (path = '/todo') =>
+    (await secretary.get(path)).drifting.map(({ name }) => name);
+
+  for (const day of ['2026-06-30', '2027-01-05', '2027-02-02'])
+    await hold(club, day);
+  await hold(club, '2027-02-09', {}, { countsForAttendance: false });
+  await club.addMeeting(onDay('2027-02-16'));
+  expect(await drifting()).toEqual([]);
+
+  await hold(club, '2027-03-02', { excused: [emi] });
+  expect(await drifting()).toEqual(['Aiko', 'Ben', 'Chie', 'Dan']);
+  const last = await hold(club, '2027-03-30');
+  await mark(club, last, { present: [aiko] });
+  await makeUp(club, ben, '2027-02-03');
+  await secretary.post(`/members/${chie.id}/leaves`, {
+    from: '2027-04-01',
+    to: '2027-06-30',
+  });
+  await secretary.patch(`/members/${dan.id}`, { active: false });
+
+  expect(await drifting()).toEqual(['Emi']);
+  expect((await secretary.get(YEAR_REPORT)).drifting).toMatchObject([
+    { memberId: emi.id, absencesRunning: 4, absentSince: '2026-06-30' },
+  ]);
+  expect(
+    await drifting('/reports/attendance?from=2027-03-01&to=2027-03-15'),
+  ).toEqual(['Aiko', 'Chie']);
+});
+
+test('the file keeps its first three tables, and then names the club and what is unclosed', async ({
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const ben = await club.addMember('Ben');
+  await hold(club, '2027-02-02', { present: [aiko] });
+  await hold(club, '2027-03-02', { present: [aiko, ben] });
+  await club.addMeeting(onDay('2027-03-09'));
+
+  const { bytes } = await club.secretary.tries.get(
+    `${YEAR_REPORT}&format=xlsx`,
+  );
+  const sheets = await readExcelFile(bytes);
+  expect(sheets.map(({ sheet }) => sheet)).toEqual([
+    'Members',
+    'Meetings',
+    'Members by meeting',
+    'Summary',
+    'Club rate by month',
+    'Perfect attendance',
+  ]);
+  expect(sheets[4].data.slice(1).map(row => [row[0], row.at(-1)])).toEqual([
+    ['2027-02', 50],
+    ['2027-03', 100],
+  ]);
+  expect(sheets[5].data[1]).toEqual(['Aiko', 2, 0, 1]);
+
+  const csv = await club.secretary.get(`${YEAR_REPORT}&format=csv`);
+  expect(csv).toMatch(/^\ufeffName,Kana,Present/);
+  expect(csv).toContain('Attendance report,Sakura Club');
+  expect(csv).toContain('Not closed yet,2027-03-09 Meeting of 2027-03-09');
+});
