@@ -12,6 +12,7 @@ const MEMBER = {
   role: 'member',
   active: true,
   exemptFromAttendance: false,
+  usuallyAbsent: false,
   kind: 'member',
   duties: ['door'],
   joinedOn: '2020-07-01',
