@@ -10,6 +10,7 @@ module.exports = {
   darkMode: 'class',
   // Rules for `*` slow every change of style, and react-native-web has its own reset.
   corePlugins: { preflight: false },
+  future: { hoverOnlyWhenSupported: true },
   experimental: { optimizeUniversalDefaults: true },
   theme,
 };

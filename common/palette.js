@@ -9,6 +9,7 @@ export const palette = {
   mist: '#D5DAE4',
   line: '#DDE1E8',
   edge: '#7B8494',
+  focus: '#2563EB',
   attend: '#15803D',
   attendSoft: '#DCFCE7',
   attendDeep: '#14532D',

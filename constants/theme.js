@@ -10,6 +10,15 @@ const STEPS = [
   40, 48, 64,
 ];
 
+export const widths = {
+  wideFrom: 1000,
+  sideBar: 240,
+  column: 680,
+  desk: 1400,
+  margin: 12,
+  wideMargin: 20,
+};
+
 /** Tailwind's theme. Text follows the reader's size; spacing stays, to leave it room. */
 export const theme = {
   colors: { ...palette, transparent: 'transparent' },
@@ -26,7 +35,7 @@ export const theme = {
   extend: {
     fontFamily: { sans: [FONT_FAMILY, 'system-ui', 'sans-serif'] },
     borderRadius: { control: '14px', card: '20px' },
-    maxWidth: { dialog: '440px', column: '680px', table: '1100px' },
+    maxWidth: { dialog: '440px', column: `${widths.column}px` },
     // In rem, so that things side by side stack when the text is large.
     flexBasis: { tile: rem(70), half: rem(120), label: rem(136) },
   },

@@ -39,7 +39,7 @@ export const useEvent = (id, options) =>
 /** An event whose tally keeps itself fresh while replies can still come. */
 export const useLiveEvent = id =>
   useEvent(id, {
-    enabled: useIsFocused(),
+    enabled: useIsFocused() && Boolean(id),
     refetchInterval: ({ state: { data } }) =>
       data?.tally && data.status === 'scheduled' ? TALLY_REFRESH_MS : false,
   });

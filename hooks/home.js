@@ -8,6 +8,10 @@ import { useRead } from './read.js';
 export const useHome = select =>
   useRead({ queryKey: ['home'], queryFn: getHome, select });
 
+const unreadOf = home => home.unreadCount;
+
+export const useUnreadCount = () => useHome(unreadOf).data;
+
 /** The secretariat's meeting. Once someone else has ended it, Home moves on to the next. */
 export function useDeskMeeting(id) {
   const client = useQueryClient();

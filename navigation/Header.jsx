@@ -1,37 +1,83 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Text } from '../components/global/index.js';
+import { IconButton, Page, Text } from '../components/global/index.js';
+import { useWide } from '../hooks/layout.js';
 import { useWords } from '../hooks/words.js';
+import { useSections } from './sections.js';
 
-/** Unlike the OS's own, it grows with large text. */
-function Header({ title, onBack }) {
+function BackButton({ onPress }) {
   const { t } = useWords();
-  const { top } = useSafeAreaInsets();
   return (
-    <View className="bg-white" style={{ paddingTop: top }}>
-      <View className="min-h-14 w-full max-w-column flex-row items-center self-center px-1">
-        <View className="w-12">
-          {onBack && (
-            <IconButton
-              icon="chevron-back"
-              label={t('general.back')}
-              onPress={onBack}
-            />
-          )}
-        </View>
-        <Text
-          role="heading"
-          size="lead"
-          bold
-          className="mr-12 flex-1 py-1 text-center"
-        >
-          {title}
-        </Text>
-      </View>
+    <IconButton
+      icon="chevron-back"
+      label={t('general.back')}
+      onPress={onPress}
+    />
+  );
+}
+
+function PhoneTitle({ title, onBack, fillsWindow }) {
+  return (
+    <View
+      className={`min-h-14 w-full flex-row items-center self-center px-1 ${fillsWindow ? '' : 'max-w-column'}`}
+    >
+      <View className="w-12">{onBack && <BackButton onPress={onBack} />}</View>
+      <Text
+        role="heading"
+        size="lead"
+        bold
+        className="mr-12 flex-1 py-1 text-center"
+      >
+        {title}
+      </Text>
     </View>
   );
 }
 
-export const renderHeader = ({ options, back, navigation }) => (
-  <Header title={options.title} onBack={back && (() => navigation.goBack())} />
+/** A screen of the side bar needs no way back. */
+function DeskTitle({ name, options: { title, wide, actions }, onBack }) {
+  const isSection = useSections().some(section => section.name === name);
+  return (
+    <Page
+      wide={wide}
+      className="min-h-16 flex-row flex-wrap items-center gap-2 pt-4"
+    >
+      {onBack && !isSection && (
+        <View className="mr-1 rounded-full bg-white">
+          <BackButton onPress={onBack} />
+        </View>
+      )}
+      <Text role="heading" size="title" bold className="shrink grow">
+        {title}
+      </Text>
+      {actions}
+    </Page>
+  );
+}
+
+/** Unlike the OS's own, it grows with large text. */
+function Header({ name, options, onBack }) {
+  const { top } = useSafeAreaInsets();
+  const { title, fillsWindow } = options;
+  const atDesk = useWide() && !fillsWindow;
+  return (
+    <View
+      className={atDesk ? 'bg-page' : 'bg-white'}
+      style={{ paddingTop: top }}
+    >
+      {atDesk ? (
+        <DeskTitle name={name} options={options} onBack={onBack} />
+      ) : (
+        <PhoneTitle title={title} fillsWindow={fillsWindow} onBack={onBack} />
+      )}
+    </View>
+  );
+}
+
+export const renderHeader = ({ route, options, back, navigation }) => (
+  <Header
+    name={route.name}
+    options={options}
+    onBack={back && (() => navigation.goBack())}
+  />
 );

@@ -1,6 +1,10 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  findFocusedRoute,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { palette } from '../common/palette.js';
 import { useWords } from '../hooks/words.js';
@@ -33,6 +37,13 @@ function Navigator() {
   const { language } = useWords();
   useEffect(() => platform.page?.declareLanguage(language), [language]);
 
+  const inFront = useRef(null);
+  const moveFocus = state => {
+    const { key } = findFocusedRoute(state);
+    if (key !== inFront.current) platform.page?.focusScreen();
+    inFront.current = key;
+  };
+
   // Keyed, so that no screen of one account outlives a switch to another.
   return (
     <QueryClientProvider key={reader} client={queryClientFor(clubCode)}>
@@ -40,6 +51,7 @@ function Navigator() {
         key={otherReaderId}
         theme={theme}
         documentTitle={documentTitle}
+        onStateChange={moveFocus}
         linking={isInside ? linking : undefined}
       >
         {isInside ? <SignedInStack /> : <EntranceStack />}

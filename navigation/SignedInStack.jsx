@@ -8,6 +8,7 @@ import { useWords } from '../hooks/words.js';
 import * as screens from '../screens/index.js';
 import { renderHeader } from './Header.jsx';
 import { stackRoutes } from './routes/index.js';
+import { renderShell } from './Shell.jsx';
 import Tabs from './Tabs.jsx';
 
 const Stack = createNativeStackNavigator();
@@ -19,18 +20,21 @@ function SignedInStack() {
   useOpenedMessage();
 
   return (
-    <Stack.Navigator screenOptions={{ header: renderHeader }}>
+    <Stack.Navigator
+      layout={renderShell}
+      screenOptions={{ header: renderHeader }}
+    >
       <Stack.Screen
         name="Tabs"
         component={Tabs}
         options={{ headerShown: false }}
       />
-      {routes.map(({ name, screen = name, title }) => (
+      {routes.map(({ name, screen = name, title, fillsWindow }) => (
         <Stack.Screen
           key={name}
           name={name}
           component={screens[screen]}
-          options={{ title: t(title) }}
+          options={{ title: t(title), fillsWindow }}
         />
       ))}
     </Stack.Navigator>

@@ -1,11 +1,11 @@
 import { Text, View } from 'react-native';
 import { CountBadge, Icon, Tappable } from '../components/global/index.js';
-import { useHome } from '../hooks/home.js';
-
-const unreadOf = home => home.unreadCount;
+import { useUnreadCount } from '../hooks/home.js';
+import { useWide } from '../hooks/layout.js';
 
 function TabBar({ state, descriptors, navigation, insets }) {
-  const { data: unreadCount } = useHome(unreadOf);
+  const unreadCount = useUnreadCount();
+  if (useWide()) return null;
 
   return (
     <View

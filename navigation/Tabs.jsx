@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useAllowed } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
 import * as screens from '../screens/index.js';
@@ -9,9 +10,19 @@ import { renderTabScene } from './TabScene.jsx';
 
 const Tab = createBottomTabNavigator();
 
-function Tabs() {
+function Tabs({ route, navigation }) {
   const { t } = useWords();
   const routes = useAllowed(tabRoutes);
+
+  // A step of its own, so that the browser's history keeps the tab that was beneath.
+  const nextTab = route.params?.nextTab;
+  useEffect(() => {
+    if (!nextTab) return undefined;
+    const turn = setTimeout(() =>
+      navigation.navigate('Tabs', { screen: nextTab }),
+    );
+    return () => clearTimeout(turn);
+  }, [navigation, nextTab]);
 
   return (
     <Tab.Navigator

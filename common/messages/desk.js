@@ -1,5 +1,7 @@
 export default {
   en: {
+    sideBar: 'Main menu',
+    reports: 'Reports',
     today: 'Today’s meeting',
     ownAnswer: 'Your own answer',
     someoneRang: 'Someone rang',
@@ -13,6 +15,8 @@ export default {
     counts: '%{attending} attending · %{absent} absent · %{noReply} no reply',
   },
   ja: {
+    sideBar: 'メニュー',
+    reports: '出席報告',
     today: '本日の例会',
     ownAnswer: 'ご自身の出欠',
     someoneRang: '電話での出欠連絡',

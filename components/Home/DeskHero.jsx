@@ -1,22 +1,32 @@
 import { View } from 'react-native';
+import { useWide } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
 import { DoorButton } from '../Door/index.js';
 import { MealCount, MealsButton } from '../Meals/index.js';
 import MeetingHero from './MeetingHero.jsx';
 
+/** The meeting that the secretariat is preparing or holding. */
 function DeskHero({ event }) {
   const { t } = useWords();
+  const wide = useWide();
   return (
     <MeetingHero
       event={event}
       eyebrow={t(event.isToday ? 'desk.today' : 'home.nextMeeting')}
-    >
-      <View className="my-1 border-t border-slate pt-2">
-        <MealCount onDark event={event} />
-      </View>
-      {event.isToday && <DoorButton look="amber" eventId={event.id} />}
-      <MealsButton look="onDark" event={event} />
-    </MeetingHero>
+      aside={
+        <>
+          <View
+            className={`border-slate ${wide ? 'flex-1 border-l pl-5' : 'my-1 border-t pt-2'}`}
+          >
+            <MealCount onDark event={event} />
+          </View>
+          <View className="gap-2">
+            {event.isToday && <DoorButton look="amber" eventId={event.id} />}
+            <MealsButton look="onDark" event={event} />
+          </View>
+        </>
+      }
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { clockOf } from '../../common/time.js';
 import { useClub, useMe } from '../../hooks/account.js';
 import { useClubTime } from '../../hooks/clubTime.js';
+import { useWide } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
 import { Avatar, Tappable, Text } from '../global/index.js';
 
@@ -18,13 +19,22 @@ function Greeting() {
   const club = useClub();
   const { name } = useMe();
   const part = useClubTime(partOfDay);
+  const greeting = t(`home.greeting.${part}`, { name });
 
+  // The side bar names the club, and leads to the account.
+  if (useWide()) {
+    return (
+      <Text role="heading" size="title" bold className="pt-3">
+        {greeting}
+      </Text>
+    );
+  }
   return (
     <View className="flex-row items-center gap-3 px-1">
       <View className="flex-1">
         <Text color="muted">{club.name}</Text>
         <Text role="heading" size="lead" bold>
-          {t(`home.greeting.${part}`, { name })}
+          {greeting}
         </Text>
       </View>
       <Tappable

@@ -3,7 +3,7 @@ import { useWords } from '../../hooks/words.js';
 import { Deadline, Hero, Icon, Tappable, Text } from '../global/index.js';
 
 /** A meeting's card, which opens the meeting. */
-function MeetingHero({ event, eyebrow, badge, children }) {
+function MeetingHero({ event, eyebrow, badge, aside, children }) {
   const { format } = useWords();
   const navigation = useNavigation();
 
@@ -11,6 +11,7 @@ function MeetingHero({ event, eyebrow, badge, children }) {
     <Hero
       eyebrow={eyebrow}
       badge={badge}
+      aside={aside}
       title={format.dayTime(event.startsAt)}
     >
       {/* Reaches up over the date, so that a tap there opens the meeting too. */}

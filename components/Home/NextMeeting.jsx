@@ -4,9 +4,10 @@ import { useWords } from '../../hooks/words.js';
 import { Hero, ReplyButtons, ReplyPill, Text } from '../global/index.js';
 import { DetailsMissing } from '../Questions/index.js';
 import MeetingHero from './MeetingHero.jsx';
+import NoMeeting from './NoMeeting.jsx';
 
 /** Of a meeting that `isOnDesk` above, only the reader's own answer is left to show. */
-function NextMeeting({ event, isOnDesk }) {
+function MeetingToAnswer({ event, isOnDesk }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const reply = useReply(event);
@@ -39,6 +40,19 @@ function NextMeeting({ event, isOnDesk }) {
     <MeetingHero event={event} eyebrow={t('home.nextMeeting')} badge={pill}>
       {buttons}
     </MeetingHero>
+  );
+}
+
+function NextMeeting({
+  home: { nextMeeting, deskMeetingId, cancelledMeetings },
+}) {
+  return nextMeeting ? (
+    <MeetingToAnswer
+      event={nextMeeting}
+      isOnDesk={nextMeeting.id === deskMeetingId}
+    />
+  ) : (
+    <NoMeeting afterCancelling={cancelledMeetings.length > 0} />
   );
 }
 

@@ -19,18 +19,19 @@ function NoMeeting({ afterCancelling }) {
     <Hero
       eyebrow={t('home.nextMeeting')}
       title={t(afterCancelling ? 'home.noOtherMeeting' : 'home.noMeeting')}
+      aside={
+        canManage && (
+          <Button
+            look="amber"
+            icon={step.icon}
+            label={t(step.label)}
+            onPress={() => navigation.navigate(step.screen)}
+            className="mt-1"
+          />
+        )
+      }
     >
-      {canManage ? (
-        <Button
-          look="amber"
-          icon={step.icon}
-          label={t(step.label)}
-          onPress={() => navigation.navigate(step.screen)}
-          className="mt-1"
-        />
-      ) : (
-        <HeroLine>{t('home.noMeetingHint')}</HeroLine>
-      )}
+      {!canManage && <HeroLine>{t('home.noMeetingHint')}</HeroLine>}
     </Hero>
   );
 }

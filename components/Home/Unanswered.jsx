@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
 import { DateStamp, Panel, Pill, Row, Stamp } from '../global/index.js';
 
-function Unanswered({ items }) {
+function Unanswered({ home: { unanswered, nextMeeting } }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
+  const items = unanswered.filter(({ id }) => id !== nextMeeting?.id);
   if (items.length === 0) return null;
 
   return (

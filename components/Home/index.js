@@ -1,7 +1,4 @@
 export { default as CancelledMeetings } from './CancelledMeetings.jsx';
-export { default as Desk } from './Desk.jsx';
 export { default as Greeting } from './Greeting.jsx';
-export { default as NextMeeting } from './NextMeeting.jsx';
-export { default as NoMeeting } from './NoMeeting.jsx';
-export { default as Shortcuts } from './Shortcuts.jsx';
-export { default as Unanswered } from './Unanswered.jsx';
+export { default as MemberHome } from './MemberHome.jsx';
+export { default as OfficeHome } from './OfficeHome.jsx';

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useMe } from '../../hooks/account.js';
+import { useWide } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
 import { briefTime } from '../../utils/tally.js';
 import { Tappable, Text } from '../global/index.js';
@@ -8,6 +9,7 @@ import AnswerButtons from './AnswerButtons.jsx';
 /** Someone who may ring. The row is as tall before a tap as after it. */
 function CallerRow({ eventId, entry, today, onPress }) {
   const { t, format } = useWords();
+  const wide = useWide();
   const me = useMe();
   const { name, phone, assumption } = entry;
   const { via, guests, comment, answeredAt, late, enteredBy } = entry;
@@ -29,7 +31,9 @@ function CallerRow({ eventId, entry, today, onPress }) {
   ];
 
   return (
-    <View className="flex-row flex-wrap items-center border-b border-page py-1 pr-3">
+    <View
+      className={`flex-row flex-wrap items-center border-b border-page pr-3 ${wide ? '' : 'py-1'}`}
+    >
       <Tappable
         role="button"
         onPress={onPress}

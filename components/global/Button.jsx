@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { palette } from '../../common/palette.js';
+import { useWide } from '../../hooks/layout.js';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
@@ -26,18 +27,19 @@ function Button({
   ...props
 }) {
   const { box, color } = looks[look];
+  const compact = useWide() || small;
   return (
     <Tappable
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`${small ? 'min-h-12' : 'min-h-14'} flex-row items-center justify-center gap-2 rounded-control border-2 px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : ''} ${className}`}
+      className={`${compact ? 'min-h-12' : 'min-h-14'} flex-row items-center justify-center gap-2 rounded-control border-2 px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : 'web:hover:brightness-95'} ${className}`}
       {...props}
     >
       {busy && <ActivityIndicator color={palette[color]} aria-hidden />}
       {icon && !busy && <Icon name={icon} color={color} />}
       <Text
-        size={small ? 'body' : 'lead'}
+        size={compact ? 'body' : 'lead'}
         bold
         color={color}
         className="shrink text-center"

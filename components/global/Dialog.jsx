@@ -21,7 +21,8 @@ function Dialog({ title, onClose, children }) {
           contentContainerClassName="grow justify-center px-4 py-14"
         >
           <View className="w-full max-w-dialog gap-3 self-center rounded-card bg-white p-4">
-            <Text role="heading" aria-level={2} size="lead" bold>
+            {/* It takes the focus, so that a key held too long agrees to nothing. */}
+            <Text role="heading" aria-level={2} tabIndex={-1} size="lead" bold>
               {title}
             </Text>
             {children}

@@ -1,27 +1,36 @@
 import { View } from 'react-native';
+import { useWide } from '../../hooks/layout.js';
 import Text from './Text.jsx';
 
-/** The dark card that opens a screen. */
-function Hero({ eyebrow, badge, title, children }) {
+/** The dark card that opens a screen. Its `aside` follows, or at a desk stands beside. */
+function Hero({ eyebrow, badge, title, aside, children }) {
+  const across = useWide() && Boolean(aside);
   return (
-    <View className="gap-2 rounded-card bg-ink p-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text
-          size="caption"
-          bold
-          color="amber"
-          className="uppercase tracking-wider"
+    <View
+      className={`rounded-card bg-ink py-4 ${across ? 'flex-row items-center gap-5 px-5' : 'gap-2 px-4'}`}
+    >
+      <View className={across ? 'flex-[1.7] gap-1' : 'gap-2'}>
+        <View
+          className={`flex-row flex-wrap items-center gap-2 ${across ? '' : 'justify-between'}`}
         >
-          {eyebrow}
-        </Text>
-        {badge}
+          <Text
+            size="caption"
+            bold
+            color="amber"
+            className="uppercase tracking-wider"
+          >
+            {eyebrow}
+          </Text>
+          {badge}
+        </View>
+        {title && (
+          <Text role="heading" aria-level={2} size="title" bold color="white">
+            {title}
+          </Text>
+        )}
+        {children}
       </View>
-      {title && (
-        <Text role="heading" aria-level={2} size="title" bold color="white">
-          {title}
-        </Text>
-      )}
-      {children}
+      {aside}
     </View>
   );
 }

@@ -1,5 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { widths } from '../../constants/theme.js';
+import { usePageStyle, useRoom } from '../../hooks/layout.js';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
 import { isGone } from '../../utils/failures.js';
 import Frame from './Frame.jsx';
@@ -8,11 +11,27 @@ import Loaded from './Loaded.jsx';
 import ShowMore from './ShowMore.jsx';
 
 const STAY_PUT = { disabled: true };
+const CELL_GAP = 4;
+
+const columnsIn = (room, cellWidth) =>
+  cellWidth && room > widths.column
+    ? Math.max(1, Math.floor(room / cellWidth))
+    : 1;
+
+/** Cells share out the gaps between them, and so stay equal and flush with the margins. */
+const gapsOf = (column, columns) => ({
+  paddingLeft: (CELL_GAP * column) / columns,
+  paddingRight: (CELL_GAP * (columns - 1 - column)) / columns,
+  // A row's own rule makes up the rest.
+  paddingBottom: CELL_GAP - 1,
+  flexGrow: 1,
+});
 
 /**
  * A screen that is one long list of rows on a white card. `items` default to the
  * query's data, and a paged query reads on as the end comes near, or by a button
  * if that fails. `after` follows the last row, while `footer` stays in view.
+ * A `wide` one with a `cellWidth` sets as many rows side by side as fit.
  */
 function ListScreen({
   query,
@@ -23,44 +42,51 @@ function ListScreen({
   empty,
   after,
   footer,
+  actions,
   wide,
+  cellWidth,
 }) {
   const pull = usePullToRefresh(query);
-  const column = `w-full self-center px-3 ${wide ? 'max-w-table' : 'max-w-column'}`;
+  const page = usePageStyle(wide);
+  const columns = useRoom(room => columnsIn(room, cellWidth));
   const rows = isGone(query) ? [] : items;
+
+  // FlashList would carry a grid's cell sizes over into a plain list.
+  const list = useRef(null);
+  useLayoutEffect(() => list.current.clearLayoutCacheOnUpdate, [columns]);
 
   const readOn = () =>
     query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
 
+  const cornersOf = index =>
+    columns > 1
+      ? 'grow rounded-control bg-white'
+      : `${index === 0 ? 'rounded-t-card' : ''} ${index === rows.length - 1 ? 'rounded-b-card' : ''}`;
+
   const renderRow = ({ item, index }) => (
-    <View className={column}>
-      <View
-        className={`overflow-hidden ${index === 0 ? 'rounded-t-card' : ''} ${index === rows.length - 1 ? 'rounded-b-card' : ''}`}
-      >
+    <View style={columns > 1 && gapsOf(index % columns, columns)}>
+      <View className={`overflow-hidden ${cornersOf(index)}`}>
         {renderItem(item)}
       </View>
     </View>
   );
 
   return (
-    <Frame query={query} footer={footer}>
+    <Frame query={query} wide={wide} actions={actions} footer={footer}>
       <FlashList
+        ref={list}
         data={rows}
+        numColumns={columns}
+        contentContainerStyle={page}
         CellRendererComponent={ListCell}
         keyExtractor={keyOf}
         renderItem={renderRow}
         ListHeaderComponent={
-          <View className={`gap-3 ${header ? 'py-3' : 'pt-3'} ${column}`}>
-            {header}
-          </View>
+          <View className={`gap-3 ${header ? 'py-3' : 'pt-3'}`}>{header}</View>
         }
-        ListEmptyComponent={
-          <View className={column}>
-            <Loaded query={query}>{() => empty}</Loaded>
-          </View>
-        }
+        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
         ListFooterComponent={
-          <View className={`pb-3 ${after ? 'gap-3 pt-3' : ''} ${column}`}>
+          <View className={`pb-3 ${after ? 'gap-3 pt-3' : ''}`}>
             {query.hasNextPage && (
               <ShowMore busy={query.isFetchingNextPage} onPress={readOn} />
             )}

@@ -10,11 +10,11 @@ import Text from './Text.jsx';
 function Row({ leading, title, subtitle, badge, action, onPress, children }) {
   const Box = onPress ? Tappable : View;
   return (
-    <View className="flex-row items-center border-b border-page bg-white">
+    <View className="grow flex-row items-center border-b border-page bg-white">
       <Box
         role={onPress && 'button'}
         onPress={onPress}
-        className={`min-h-16 flex-1 flex-row items-center gap-3 px-4 py-2.5 ${onPress ? 'active:bg-page' : ''}`}
+        className={`min-h-16 flex-1 flex-row items-center gap-3 self-stretch px-4 py-2.5 ${onPress ? 'active:bg-page web:hover:bg-page/50' : ''}`}
       >
         {leading}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">

@@ -1,28 +1,29 @@
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
 import Frame from './Frame.jsx';
 import Loaded from './Loaded.jsx';
+import Page from './Page.jsx';
 
 /**
- * A scrolling, centred column. Pulling it reads `query` again. If `children` is
+ * A `Frame` that scrolls. Pulling it reads `query` again. If `children` is
  * a function of that data, the loading, failed and offline states come with it.
  */
-function Screen({ query, footer, children }) {
+function Screen({ query, wide, actions, footer, children }) {
   const pull = usePullToRefresh(query);
   return (
-    <Frame query={query} footer={footer}>
+    <Frame query={query} wide={wide} actions={actions} footer={footer}>
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={query && <RefreshControl {...pull} />}
       >
-        <View className="w-full max-w-column gap-3 self-center p-3">
+        <Page wide={wide} className="gap-3 py-3">
           {typeof children === 'function' ? (
             <Loaded query={query}>{children}</Loaded>
           ) : (
             children
           )}
-        </View>
+        </Page>
       </ScrollView>
     </Frame>
   );

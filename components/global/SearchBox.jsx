@@ -1,6 +1,7 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo } from 'react';
 import { TextInput, View } from 'react-native';
+import { useWide } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
 import Icon from './Icon.jsx';
 
@@ -8,6 +9,7 @@ const PAUSE_MS = 200;
 
 function SearchBox({ onSearch, label }) {
   const { t } = useWords();
+  const wide = useWide();
   const prompt = label ?? t('general.searchNames');
   const search = useMemo(() => debounce(onSearch, PAUSE_MS), [onSearch]);
   useEffect(() => search.cancel, [search]);
@@ -23,7 +25,7 @@ function SearchBox({ onSearch, label }) {
         autoCorrect={false}
         clearButtonMode="always"
         inputMode="search"
-        className="min-h-14 rounded-control border border-edge bg-white pl-12 pr-4 font-sans text-body text-ink placeholder:text-muted web:text-ellipsis web:placeholder-shown:text-ink"
+        className={`${wide ? 'min-h-12' : 'min-h-14'} rounded-control border border-edge bg-white pl-12 pr-4 font-sans text-body text-ink placeholder:text-muted web:text-ellipsis web:placeholder-shown:text-ink`}
       />
       <View pointerEvents="none" className="absolute left-4">
         <Icon name="search" color="muted" />

@@ -12,7 +12,11 @@ function Tappable({ onPress, disabled, repeats = false, ...props }) {
   useLayoutEffect(() => () => noteChange(control), [control, disabled]);
 
   const press = event => {
-    if (isSecondTap(event)) return;
+    if (isSecondTap(event)) {
+      // Or a browser would follow a link by itself.
+      event.preventDefault?.();
+      return;
+    }
     noteTap(control, event, { repeats });
     onPress(event);
   };

@@ -28,6 +28,7 @@ export default [
     path: 'events/:id/door',
     title: 'attendance.door.title',
     verb: 'door.keep',
+    fillsWindow: true,
   },
   { name: 'CheckIn', path: 'check-in/:id/:token', title: 'checkIn.title' },
   {

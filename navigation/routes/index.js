@@ -10,7 +10,8 @@ import years from './years.js';
 /**
  * Every screen above the tabs: its `name`, its `path`, the message key of its
  * `title`, the `verb` that it needs if any, and its `screen` if that has
- * another name. Plain data, so that tests can walk it.
+ * another name. One that `fillsWindow` has no side bar. Plain data, so that tests
+ * can walk it.
  */
 export const stackRoutes = [
   account,

@@ -1,6 +1,11 @@
 import { APP_PATH } from '../../common/addresses.js';
 
+export { focusScreen } from './focus.js';
 export { keepInOrder } from './listOrder.js';
+
+/** The reader's size of text, of which react-native-web knows nothing. */
+export const textScale =
+  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
 /** The club that a link from mail names, and the member whom it was sent to. */
 export function readMailLink() {

@@ -44,6 +44,7 @@ test('a new club on the release build gets to 70 members, 45 meetings and a repo
     const meetings = (await workdays.count()) - 1;
     await workdays.nth(9).click();
     await button(page, `Create ${meetings} meetings`).click();
+    await page.waitForURL('**/calendar');
 
     await openTab(page, 'Admin');
     await button(page, 'Yes, as a member').click();

@@ -31,6 +31,11 @@ export const text = (page, words) =>
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const sideBarLink = (page, name) =>
+  page.getByRole('navigation').getByRole('link', { name });
+
+/** A tab or, in a wide window, the side bar's link. */
+export const openTab = (page, name) =>
+  page.getByRole('tab', { name }).or(sideBarLink(page, name)).click();
 
 export const isApi = url => !new URL(url).pathname.startsWith('/app');

@@ -1,0 +1,52 @@
+import { useTodo } from '../../hooks/attendance.js';
+import { useDeskMeeting } from '../../hooks/home.js';
+import { useWide } from '../../hooks/layout.js';
+import { Todo } from '../Admin/index.js';
+import { Column, Columns, Loaded } from '../global/index.js';
+import { LatestNotices } from '../Notices/index.js';
+import { SomeoneRang } from '../Tally/index.js';
+import DeskHero from './DeskHero.jsx';
+import NextMeeting from './NextMeeting.jsx';
+import OwnRate from './OwnRate.jsx';
+import Shortcuts from './Shortcuts.jsx';
+import Unanswered from './Unanswered.jsx';
+
+/** The secretariat's Home: the club's work, and then what every member has. */
+function OfficeHome({ home }) {
+  const wide = useWide();
+  const desk = useDeskMeeting(home.deskMeetingId);
+  const { data: todo } = useTodo();
+  const meeting = desk.data?.tally && desk.data;
+  const notices = <LatestNotices notices={home.announcements} />;
+
+  return (
+    <>
+      {home.deskMeetingId ? (
+        <Loaded query={desk}>
+          {() => meeting && <DeskHero key={meeting.id} event={meeting} />}
+        </Loaded>
+      ) : (
+        <NextMeeting home={home} />
+      )}
+      <Columns>
+        {(meeting || wide) && (
+          <Column share="main">
+            {meeting && <SomeoneRang key={meeting.id} event={meeting} />}
+            {wide && notices}
+            {wide && <Shortcuts />}
+          </Column>
+        )}
+        <Column>
+          {todo && <Todo todo={todo} />}
+          {home.deskMeetingId && <NextMeeting home={home} />}
+          <Unanswered home={home} />
+          <OwnRate home={home} />
+          {!wide && <Shortcuts />}
+          {!wide && notices}
+        </Column>
+      </Columns>
+    </>
+  );
+}
+
+export default OfficeHome;

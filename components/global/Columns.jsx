@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { widths } from '../../constants/theme.js';
+import { useRoom } from '../../hooks/layout.js';
+
+// The boxes stay in the tree, so that nothing typed in them is lost to a resize.
+const UNBOXED = { display: 'contents' };
+
+const shares = {
+  half: 'grow basis-[20.5rem]',
+  main: 'grow-[4] basis-[22rem]',
+  most: 'grow-[12] basis-[38rem]',
+};
+
+function Box({ className, children }) {
+  const fitsTwo = useRoom(room => room > widths.column);
+  return (
+    <View
+      className={fitsTwo ? className : ''}
+      style={fitsTwo ? undefined : UNBOXED}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** On a `wide` screen, its columns stand side by side as long as they fit. */
+export function Columns({ children }) {
+  return <Box className="flex-row flex-wrap items-start gap-3">{children}</Box>;
+}
+
+export function Column({ share = 'half', children }) {
+  return <Box className={`shrink gap-3 ${shares[share]}`}>{children}</Box>;
+}
