@@ -8,7 +8,3 @@ export const getOwnHistory = period =>
 export const getMemberHistory = (id, period) =>
   http.get(`/members/${id}/attendance`, { params: period });
 export const getTodo = () => http.get('/todo');
-
-export const reportPath = ({ from, to }) =>
-  `/reports/attendance?${new URLSearchParams({ from, to })}`;
-export const getReport = period => http.get(reportPath(period));

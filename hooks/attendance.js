@@ -1,21 +1,19 @@
 import { monthOf } from '../common/periods.js';
-import { fiscalYearOf } from '../common/time.js';
-import {
-  getMemberHistory,
-  getOwnHistory,
-  getReport,
-  getTodo,
-} from '../api/attendance.js';
+import { fiscalYearOf, shiftDate } from '../common/time.js';
+import { getMemberHistory, getOwnHistory, getTodo } from '../api/attendance.js';
 import { useClub } from './account.js';
 import { useToday } from './clubTime.js';
 import { useRead } from './read.js';
 
 export function useUsualPeriods() {
   const today = useToday();
+  const { fiscalYearStartMonth } = useClub();
+  const thisYear = fiscalYearOf(today, fiscalYearStartMonth);
   return {
     thisMonth: monthOf(today),
     lastMonth: monthOf(today, -1),
-    thisYear: fiscalYearOf(today, useClub().fiscalYearStartMonth),
+    thisYear,
+    lastYear: fiscalYearOf(shiftDate(thisYear.from, -1), fiscalYearStartMonth),
   };
 }
 
@@ -30,8 +28,5 @@ export const useMemberHistory = (id, period) =>
     queryKey: ['memberHistory', id, period],
     queryFn: () => getMemberHistory(id, period),
   });
-
-export const useReport = period =>
-  useRead({ queryKey: ['report', period], queryFn: () => getReport(period) });
 
 export const useTodo = () => useRead({ queryKey: ['todo'], queryFn: getTodo });

@@ -30,8 +30,10 @@ export function useCall() {
   };
 }
 
-export const useCopyLink = done =>
+export const useCopy = done =>
   useMutation({
-    mutationFn: url => setStringAsync(url),
-    meta: { done, changesNothing: true },
+    async mutationFn(text) {
+      if (!(await setStringAsync(text))) throw new Error('Copying was refused');
+    },
+    meta: { done, failed: 'general.copyFailed', changesNothing: true },
   }).mutate;

@@ -1,4 +1,5 @@
 import { shiftDate } from '../common/time.js';
+import { BulletinPanel } from '../components/Bulletin/index.js';
 import { OwnCommittee, Reports } from '../components/Duties/index.js';
 import { Loaded, Screen } from '../components/global/index.js';
 import { useCan } from '../hooks/account.js';
@@ -37,6 +38,7 @@ function Duties() {
           }
         </Loaded>
       )}
+      <BulletinPanel />
       {readsReports && <Reports events={events} />}
     </Screen>
   );

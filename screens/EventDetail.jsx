@@ -1,3 +1,4 @@
+import { BulletinPanel } from '../components/Bulletin/index.js';
 import { EventDocuments } from '../components/Documents/index.js';
 import {
   EventReply,
@@ -12,6 +13,13 @@ import { Turnout } from '../components/Turnout/index.js';
 import { useLiveEvent } from '../hooks/events.js';
 import { allows } from '../utils/rights.js';
 
+const mayHaveFigures = ({
+  countsForAttendance,
+  committeeId,
+  status,
+  isToday,
+}) => countsForAttendance && !committeeId && (status === 'held' || isToday);
+
 function EventDetail({ route }) {
   return (
     <Screen query={useLiveEvent(route.params.id)}>
@@ -20,6 +28,7 @@ function EventDetail({ route }) {
           <EventReply key={event.id} event={event} />
           {!allows(event, 'replies.enter') && <LateChange event={event} />}
           {allows(event, 'events.manage') && <Manage event={event} />}
+          {mayHaveFigures(event) && <BulletinPanel eventId={event.id} />}
           {event.turnout ? (
             <Turnout event={event} />
           ) : (

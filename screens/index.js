@@ -28,6 +28,7 @@ export { default as MemberDetail } from './MemberDetail.jsx';
 export { default as MemberEditor } from './MemberEditor.jsx';
 export { default as Members } from './Members.jsx';
 export { default as MergeMember } from './MergeMember.jsx';
+export { default as MonthReport } from './MonthReport.jsx';
 export { default as MyPage } from './MyPage.jsx';
 export { default as NewMakeup } from './NewMakeup.jsx';
 export { default as NoticeComposer } from './NoticeComposer.jsx';

@@ -19,6 +19,8 @@ export default {
     tryAgain: 'Try again',
     language: 'Language',
     loading: 'Loading',
+    copyFailed:
+      'Could not copy. Allow Tsudoi to use the clipboard, and try again.',
     loadFailed: 'Could not load, try again',
     unreachable:
       'Could not reach the club’s server. Check your connection and try again',
@@ -59,6 +61,8 @@ export default {
     tryAgain: 'もう一度試す',
     language: '表示言語',
     loading: '読み込み中',
+    copyFailed:
+      'コピーできませんでした。クリップボードの使用を許可して、もう一度お試しください。',
     loadFailed: '読み込めませんでした。もう一度お試しください',
     unreachable:
       'サーバーに接続できません。通信状況を確かめて、もう一度お試しください',

@@ -33,9 +33,19 @@ export default {
       perfect: 'Perfect attendance',
       drifting: 'Drifting',
     },
-    nobodyPerfect: 'Nobody to list',
-    nobodyPerfectHint:
-      'Members are listed here when they have no absence, or have made up every one.',
+    nobody: 'Nobody to list',
+    whoIs: {
+      perfect:
+        'Members are listed here when they have no absence, or have made up every one.',
+      drifting:
+        'Members are listed here after four absences in a row with no make-up.',
+    },
+    yearsRunning: 'Perfect for %{perfectYears} years running',
+    isDrifting: '%{name} is drifting',
+    absentRunning: 'Absent %{times} times running',
+    absentSince: 'Absent %{times} times running, since %{date}',
+    copy: 'Copy',
+    copied: 'Copied, and ready to paste',
     export: 'Download this report',
     fileName: 'Attendance %{from} to %{to}',
     byMeeting: 'Members by meeting',
@@ -117,10 +127,24 @@ export default {
         '数字には、所属していない委員会の会合%{count}回分が含まれます。一覧には表示されません。',
     },
     view: '表示する一覧',
-    views: { members: '会員別', meetings: '例会別', perfect: '皆出席', drifting: '連続欠席' },
-    nobodyPerfect: '該当する会員はいません',
-    nobodyPerfectHint:
-      '欠席がない会員と、すべての欠席をメークアップした会員が表示されます。',
+    views: {
+      members: '会員別',
+      meetings: '例会別',
+      perfect: '皆出席',
+      drifting: '連続欠席',
+    },
+    nobody: '該当する会員はいません',
+    whoIs: {
+      perfect:
+        '欠席がない会員と、すべての欠席をメークアップした会員が表示されます。',
+      drifting: 'メークアップのないまま4回続けて欠席した会員が表示されます。',
+    },
+    yearsRunning: '%{perfectYears}年連続の皆出席',
+    isDrifting: '%{name}さんの欠席が続いています',
+    absentRunning: '%{times}回連続で欠席',
+    absentSince: '%{date}から%{times}回連続で欠席',
+    copy: 'コピー',
+    copied: 'コピーしました。そのまま貼り付けられます',
     export: 'この報告をダウンロード',
     fileName: '出席報告 %{from}〜%{to}',
     byMeeting: '出席一覧表',

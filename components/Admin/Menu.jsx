@@ -36,6 +36,11 @@ function Menu({ pendingMakeups }) {
               label: t('admin.report'),
               screen: 'Report',
             },
+            {
+              icon: 'document-text-outline',
+              label: t('attendance.monthReport.title'),
+              screen: 'MonthReport',
+            },
           ]}
         />
       </Panel>

@@ -3,6 +3,8 @@ import { useWords } from '../../hooks/words.js';
 import { DateStamp, FirstFew, Panel, Row, Stamp } from '../global/index.js';
 import { WithheldRow } from '../Invitations/index.js';
 import DoubledMakeup from './DoubledMakeup.jsx';
+import DriftingMembers from './DriftingMembers.jsx';
+import MonthReportsDue from './MonthReportsDue.jsx';
 import UndatedLeavers from './UndatedLeavers.jsx';
 
 /** What waits for the secretariat, if anything does. */
@@ -12,6 +14,8 @@ function Todo({ todo }) {
     oldestMakeupOn,
     meetingsToClose,
     doubledMakeups,
+    monthReports,
+    drifting,
     withheldInvitations = [],
     undatedLeavers = [],
     yearToPrepareFrom,
@@ -22,6 +26,8 @@ function Todo({ todo }) {
     withheldInvitations,
     meetingsToClose,
     doubledMakeups,
+    monthReports,
+    drifting,
     undatedLeavers,
   ];
   if (pendingMakeups + lists.flat().length === 0 && !yearToPrepareFrom)
@@ -60,6 +66,8 @@ function Todo({ todo }) {
           />
         )}
       </FirstFew>
+      <MonthReportsDue reports={monthReports} />
+      {drifting.length > 0 && <DriftingMembers people={drifting} />}
       <FirstFew items={doubledMakeups} few={3}>
         {double => <DoubledMakeup key={double.id} double={double} />}
       </FirstFew>

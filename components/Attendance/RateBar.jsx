@@ -1,16 +1,22 @@
 import { View } from 'react-native';
 
-/** A rate as a bar that fills its track: to the right, or `upright`. */
-function RateBar({ rate, upright }) {
-  const filled = `${rate ?? 0}%`;
+const shapes = {
+  row: { track: 'h-4 shrink grow basis-tile', fills: 'width' },
+  tick: { track: 'h-12 w-3', fills: 'height' },
+  column: { track: 'h-20 w-8', fills: 'height' },
+};
+
+/** A rate as a bar that fills its track. */
+function RateBar({ rate, shape = 'row' }) {
+  const { track, fills } = shapes[shape];
   return (
     <View
       aria-hidden
-      className={`justify-end overflow-hidden rounded bg-page ${upright ? 'h-12 w-3' : 'h-4 shrink grow basis-tile'}`}
+      className={`justify-end overflow-hidden rounded bg-page ${track}`}
     >
       <View
         className="h-full w-full rounded bg-amber"
-        style={upright ? { height: filled } : { width: filled }}
+        style={{ [fills]: `${rate ?? 0}%` }}
       />
     </View>
   );

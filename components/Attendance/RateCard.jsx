@@ -25,7 +25,7 @@ function RateCard({ rate, months }) {
         </View>
         <View className="flex-row gap-1">
           {months.slice(-MONTHS_SHOWN).map(month => (
-            <RateBar key={month.month} rate={month.rate} upright />
+            <RateBar key={month.month} rate={month.rate} shape="tick" />
           ))}
         </View>
       </View>

@@ -14,6 +14,12 @@ function Reports({ events }) {
         subtitle={t('duties.reportHint')}
         onPress={() => navigation.navigate('Report')}
       />
+      <Row
+        leading={<Stamp icon="document-text-outline" />}
+        title={t('attendance.monthReport.title')}
+        subtitle={t('attendance.monthReport.hint')}
+        onPress={() => navigation.navigate('MonthReport')}
+      />
       <ComingEvents events={events} />
     </Panel>
   );

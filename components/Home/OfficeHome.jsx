@@ -2,6 +2,7 @@ import { useTodo } from '../../hooks/attendance.js';
 import { useDeskMeeting } from '../../hooks/home.js';
 import { useWide } from '../../hooks/layout.js';
 import { Todo } from '../Admin/index.js';
+import { BulletinPanel } from '../Bulletin/index.js';
 import { Column, Columns, Loaded } from '../global/index.js';
 import { LatestNotices } from '../Notices/index.js';
 import { SomeoneRang } from '../Tally/index.js';
@@ -38,6 +39,7 @@ function OfficeHome({ home }) {
         )}
         <Column>
           {todo && <Todo todo={todo} />}
+          <BulletinPanel />
           {home.deskMeetingId && <NextMeeting home={home} />}
           <Unanswered home={home} />
           <OwnRate home={home} />

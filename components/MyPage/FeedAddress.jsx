@@ -1,11 +1,11 @@
-import { useCopyLink, useOpenLink } from '../../hooks/links.js';
+import { useCopy, useOpenLink } from '../../hooks/links.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Text } from '../global/index.js';
 
 function FeedAddress({ url }) {
   const { t } = useWords();
   const open = useOpenLink('calendar.feed.noApp');
-  const copy = useCopyLink('calendar.feed.copied');
+  const copy = useCopy('calendar.feed.copied');
 
   return (
     <>

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
-import { Row, Text } from '../global/index.js';
+import { Row } from '../global/index.js';
 import Figure from './Figure.jsx';
+import RunOnFigures from './RunOnFigures.jsx';
 
 /**
  * A line of the report: `figures` by their column's name, and then the rate. They
@@ -10,8 +11,10 @@ import Figure from './Figure.jsx';
 function FiguresRow({ title, subtitle, figures, rateColumn, rate, onPress }) {
   const { t, format } = useWords();
   const entries = Object.entries(figures);
-  const worded = ([column, value]) =>
-    `${t(`attendance.report.columns.${column}`)} ${value}`;
+  const labelled = ([column, value]) => ({
+    label: t(`attendance.report.columns.${column}`),
+    value,
+  });
 
   return (
     <Row
@@ -29,13 +32,7 @@ function FiguresRow({ title, subtitle, figures, rateColumn, rate, onPress }) {
         </>
       }
     >
-      <View className="flex-row flex-wrap gap-x-3 md:hidden">
-        {entries.map(entry => (
-          <Text key={entry[0]} color="muted">
-            {worded(entry)}
-          </Text>
-        ))}
-      </View>
+      <RunOnFigures figures={entries.map(labelled)} className="md:hidden" />
     </Row>
   );
 }

@@ -14,6 +14,7 @@ function MemberFigures({ member, period }) {
       : t('attendance.report.inPart', { ...exception, reason });
   });
   const notes = [
+    member.perfectYears > 1 && t('attendance.report.yearsRunning', member),
     ...exceptions,
     exceptions.length > 0 &&
       member.counted > 0 &&

@@ -4,14 +4,13 @@ import { Empty, NobodyFound, NoMeetings } from '../global/index.js';
 function NothingListed({ view }) {
   const { t } = useWords();
   if (view === 'meetings') return <NoMeetings />;
-  return view === 'perfect' ? (
+  if (view === 'members') return <NobodyFound />;
+  return (
     <Empty
-      icon="ribbon-outline"
-      title={t('attendance.report.nobodyPerfect')}
-      hint={t('attendance.report.nobodyPerfectHint')}
+      icon={view === 'perfect' ? 'ribbon-outline' : 'people-outline'}
+      title={t('attendance.report.nobody')}
+      hint={t(`attendance.report.whoIs.${view}`)}
     />
-  ) : (
-    <NobodyFound />
   );
 }
 

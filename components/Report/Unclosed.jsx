@@ -1,28 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCan } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
-import { Banner, Button, FirstFew } from '../global/index.js';
+import { Banner, FirstFew, Panel, Row } from '../global/index.js';
 
 /** Names the meetings that are missing from a report's figures, and leads to each. */
 function Unclosed({ report }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
-  const screen = useCan('attendance.record') ? 'Sheet' : 'EventDetail';
+  const canClose = useCan('attendance.record');
   const count = report?.meetingsUnclosed;
   if (!count) return null;
+
+  const rowOf = ({ id, startsAt, ...meeting }) => {
+    const title = format.eventName(meeting);
+    return (
+      <Row
+        key={id}
+        title={canClose ? t('attendance.todo.close', { title }) : title}
+        subtitle={format.fullDayTime(startsAt)}
+        onPress={() =>
+          navigation.navigate(canClose ? 'Sheet' : 'EventDetail', { id })
+        }
+      />
+    );
+  };
   return (
     <Banner text={t('attendance.report.unclosed', { count })}>
-      <FirstFew items={report.unclosed} few={2}>
-        {meeting => (
-          <Button
-            key={meeting.id}
-            small
-            look="outline"
-            label={`${format.fullDay(meeting.startsAt)} · ${format.eventName(meeting)}`}
-            onPress={() => navigation.navigate(screen, { id: meeting.id })}
-          />
-        )}
-      </FirstFew>
+      {report.unclosed.length > 0 && (
+        <Panel>
+          <FirstFew items={report.unclosed} few={2}>
+            {rowOf}
+          </FirstFew>
+        </Panel>
+      )}
     </Banner>
   );
 }

@@ -1,7 +1,10 @@
 export { default as ClubRate } from './ClubRate.jsx';
+export { default as DriftingRow } from './DriftingRow.jsx';
 export { default as MeetingFigures } from './MeetingFigures.jsx';
 export { default as MemberFigures } from './MemberFigures.jsx';
 export { default as NothingListed } from './NothingListed.jsx';
 export { default as PeriodChoice } from './PeriodChoice.jsx';
+export { default as RateChart } from './RateChart.jsx';
+export { default as RunOnFigures } from './RunOnFigures.jsx';
 export { default as Unclosed } from './Unclosed.jsx';
 export { default as ViewChoice } from './ViewChoice.jsx';

@@ -7,6 +7,7 @@ export { default as ChoiceField } from './ChoiceField.jsx';
 export { default as Choices } from './Choices.jsx';
 export { Column, Columns } from './Columns.jsx';
 export { default as ConfirmButton } from './ConfirmButton.jsx';
+export { default as CopyButton } from './CopyButton.jsx';
 export { default as CountBadge } from './CountBadge.jsx';
 export { default as CountChoices } from './CountChoices.jsx';
 export { default as DateField } from './DateField.jsx';

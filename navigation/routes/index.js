@@ -5,6 +5,7 @@ import history from './history.js';
 import members from './members.js';
 import notices from './notices.js';
 import polls from './polls.js';
+import reports from './reports.js';
 import years from './years.js';
 
 /**
@@ -21,5 +22,6 @@ export const stackRoutes = [
   members,
   notices,
   polls,
+  reports,
   years,
 ].flat();

@@ -21,6 +21,7 @@ export default {
       label: 'admin.makeups',
     },
     { name: 'Report', icon: 'bar-chart', label: 'desk.reports' },
+    { name: 'MonthReport', icon: 'document-text' },
     { name: 'History', icon: 'time' },
     { name: 'ClubSettings', icon: 'settings', label: 'admin.settings' },
   ],

@@ -78,6 +78,7 @@ const cases = {
     shows: 'Aiko',
     steps: [[press('Other dates', 'radio'), 'First day']],
   },
+  MonthReport: { shows: 'Members at the start' },
   MemberAttendance: { of: 'member', shows: 'Meeting of' },
   ClubSettings: { shows: 'Asia/Tokyo' },
   NewSeries: { shows: 'Public holidays start unticked' },

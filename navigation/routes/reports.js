@@ -1,0 +1,8 @@
+export default [
+  {
+    name: 'MonthReport',
+    path: 'report/month',
+    title: 'attendance.monthReport.title',
+    verb: 'reports.read',
+  },
+];
