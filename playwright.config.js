@@ -19,6 +19,7 @@ export default defineConfig({
         launchOptions,
         actionTimeout: 20_000,
         viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
         // Far from the test clubs' Tokyo, so that any use of the phone's zone shows.
         timezoneId: 'America/Los_Angeles',
         screenshot: 'only-on-failure',

@@ -2,6 +2,8 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { I18n } from 'i18n-js';
+import { dateStyles } from './dateStyles.js';
+import { usFormats } from './messages/formats.js';
 import { messages } from './messages/index.js';
 import { clockOf, dateOf, toDay } from './time.js';
 
@@ -13,7 +15,13 @@ i18n.interpolate = (_, message) => message;
 const fill = (message, values) =>
   message.replace(/%\{(\w+)\}/g, (_, name) => values[name]);
 
-function createWords(language, locale) {
+// The space is unbreakable.
+function twelveHourClock(clock) {
+  const [hour, minute] = clock.split(':');
+  return `${hour % 12 || 12}:${minute}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+function createWords(language, locale, dateStyle) {
   const lookUp = (key, count) => i18n.t(key, { count, locale: language });
   // Looking up is slow, and a screen or a mailing asks for the same few many times.
   const known = {};
@@ -24,17 +32,20 @@ function createWords(language, locale) {
     return fill(known[key], values);
   }
   const pattern = name => {
-    const text = t(`formats.${name}`);
+    const text = (dateStyle && usFormats[name]) || t(`formats.${name}`);
     return time => format(toDay(time), text, { locale });
   };
   const day = pattern('day');
   const fullDay = pattern('fullDay');
+  const clock = dateStyle === 'us12' ? twelveHourClock : text => text;
+  const timeOf = time => clock(clockOf(time));
   const withClock = dayOf => time =>
-    t('formats.dayTime', { day: dayOf(time), time: clockOf(time) });
+    t('formats.dayTime', { day: dayOf(time), time: timeOf(time) });
   const dayTime = withClock(day);
 
   return {
     language,
+    dateStyle,
     t,
     format: {
       day,
@@ -45,11 +56,12 @@ function createWords(language, locale) {
       month: pattern('month'),
       shortMonth: pattern('shortMonth'),
       weekday: pattern('weekday'),
-      time: clockOf,
+      clock,
+      time: timeOf,
       span: (start, end) =>
         t('formats.span', {
           start: dayTime(start),
-          end: dateOf(start) === dateOf(end) ? clockOf(end) : dayTime(end),
+          end: dateOf(start) === dateOf(end) ? timeOf(end) : dayTime(end),
         }),
       eventName: ({ title, number }) =>
         number ? t('formats.numbered', { title, number }) : title,
@@ -63,5 +75,10 @@ const words = { en: createWords('en', enUS), ja: createWords('ja', ja) };
 
 export const languages = Object.keys(words);
 
-/** Messages and date formats in one language. */
-export const wordsFor = language => words[language];
+const usWords = Object.fromEntries(
+  dateStyles.map(style => [style, createWords('en', enUS, style)]),
+);
+
+/** Messages and date formats in one language. English also follows a device's `dateStyle`. */
+export const wordsFor = (language, dateStyle) =>
+  (language === 'en' && usWords[dateStyle]) || words[language];

@@ -2,11 +2,13 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { wordsFor } from '../common/words.js';
+import { platform } from '../platform/current.js';
 import { selectLanguage } from '../redux/preferencesSlice.js';
 import { store } from '../redux/store.js';
 import { describeFailure } from '../utils/failures.js';
 
-export const currentWords = () => wordsFor(selectLanguage(store.getState()));
+export const currentWords = () =>
+  wordsFor(selectLanguage(store.getState()), platform.dateStyle);
 
 let serial = 0;
 

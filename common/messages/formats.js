@@ -1,3 +1,10 @@
+/** The patterns in which US English differs. */
+export const usFormats = {
+  day: 'EEE, MMM d',
+  fullDay: 'EEE, MMM d, yyyy',
+  date: 'MMM d, yyyy',
+};
+
 export default {
   en: {
     day: 'EEE d MMM',

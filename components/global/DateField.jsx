@@ -9,14 +9,12 @@ const partsOf = { date: ['date'], time: ['time'], dateTime: ['date', 'time'] };
 
 /** A club `date`, `time` or `dateTime`, such as `2027-01-12T12:30`. */
 function DateField({ name, label, hint, mode = 'date', onChange }) {
-  const { t, format, language } = useWords();
+  const { t, format, language, dateStyle } = useWords();
+  const wordPart = part =>
+    isDate(part) ? format.fullDay(part) : part && format.clock(part);
   const { value, setValue, error, locked } = useFormField(name, {
     label,
-    show: time =>
-      time
-        ?.split('T')
-        .map(part => (isDate(part) ? format.fullDay(part) : part))
-        .join(' '),
+    show: time => time?.split('T').map(wordPart).join(' '),
   });
   const { DateInput } = platform;
   const parts = partsOf[mode];
@@ -35,14 +33,11 @@ function DateField({ name, label, hint, mode = 'date', onChange }) {
             key={part}
             mode={part}
             language={language}
+            twelveHour={dateStyle === 'us12'}
             label={parts.length > 1 ? t(`general.${part}Of`, { label }) : label}
             value={texts[i]}
             disabled={locked}
-            shown={
-              isDate(texts[i])
-                ? format.fullDay(texts[i])
-                : texts[i] || t('general.choose')
-            }
+            shown={wordPart(texts[i]) || t('general.choose')}
             onChange={text => change(i, text)}
           />
         ))}

@@ -1,3 +1,4 @@
+import { dateStyleOf } from '../../common/dateStyles.js';
 import DateInput from './DateInput.jsx';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
@@ -8,6 +9,10 @@ import * as secrets from './secrets.js';
 
 export default {
   apiUrl: window.location.origin,
+  // A browser does not tell its clock setting, and Intl is slow to start.
+  dateStyle: dateStyleOf({
+    regionCode: /-([a-z]{2})\b/i.exec(navigator.language)?.[1].toUpperCase(),
+  }),
   Root,
   DateInput,
   files,

@@ -20,12 +20,14 @@ function DateInput({
   shown,
   label,
   language,
+  twelveHour,
   disabled,
   onChange,
 }) {
   const [open, setOpen] = useState(false);
   const { toInstant, read, ios } = modes[mode];
   const isDialog = Platform.OS === 'android';
+  const english = mode === 'time' && !twelveHour ? 'en-GB' : 'en-US';
 
   const choose = (_, picked) => {
     if (isDialog || mode === 'date') setOpen(false);
@@ -50,8 +52,9 @@ function DateInput({
           value={value ? new Date(toInstant(value)) : new Date()}
           timeZoneName="UTC"
           display={isDialog ? 'default' : ios}
-          locale={language}
-          is24Hour
+          // iOS takes its clock from the locale.
+          locale={language === 'en' ? english : language}
+          is24Hour={!twelveHour}
           onValueChange={choose}
           onDismiss={() => setOpen(false)}
           style={{ width: '100%' }}

@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { dateStyleOf } from '../../common/dateStyles.js';
 import DateInput from './DateInput.jsx';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
@@ -15,6 +17,7 @@ Appearance.setColorScheme('light');
 
 export default {
   apiUrl,
+  dateStyle: dateStyleOf({ ...getLocales()[0], ...getCalendars()[0] }),
   Root: GestureHandlerRootView,
   DateInput,
   files,

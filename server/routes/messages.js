@@ -1,3 +1,4 @@
+import { dateStyleSchema } from '../../common/schemas/dateStyle.js';
 import { remindNow } from '../actions/eventMessages.js';
 import { whole } from '../queries/fragments.js';
 import { listMessages } from '../queries/inbox.js';
@@ -9,10 +10,15 @@ export default [
   {
     route: 'GET /messages',
     access: 'club.use',
-    async handle({ db, member, sessionId, now }) {
+    query: dateStyleSchema,
+    async handle({ db, member, sessionId, query, now }) {
       if (!db.club.isDemo) await noteCatchUp(db, sessionId, now);
       const messages = await listMessages(db, member.id, now);
-      return whole(messages.map(message => asNotification(message, db.club)));
+      return whole(
+        messages.map(message =>
+          asNotification(message, db.club, query.dateStyle),
+        ),
+      );
     },
   },
   {

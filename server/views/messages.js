@@ -18,9 +18,9 @@ function shorten(text) {
 }
 
 /** A message as the app gets it, by push or by catch-up. */
-export function asNotification(message, club) {
+export function asNotification(message, club, dateStyle) {
   const { id, kind, createdAt, current } = message;
-  const words = wordsFor(message.language);
+  const words = wordsFor(message.language, dateStyle);
   const { headline, summary } = wordingOf(message, words);
   const links = LINKS.filter(key => message[key]);
   return {

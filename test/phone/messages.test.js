@@ -150,3 +150,17 @@ test('turning notifications off stops the pushes, so that e-mail takes over', as
   await club.addMeeting();
   expect(await server('runJobs')).toEqual([]);
 });
+
+test('a US phone shows its own dates and clock, on screen and in the tray', async () => {
+  Object.assign(phone, { regionCode: 'US', uses24hourClock: false });
+  launch();
+  await signIn(club);
+  await club.addMeeting();
+  await server('runJobs');
+  await leaveAndReturn();
+
+  await see(/Tue, Apr 13, 12:30\sPM/);
+  await eventually(() =>
+    expect(JSON.stringify(phone.shown)).toMatch(/Tue, Apr 13, 12:30\sPM/),
+  );
+});

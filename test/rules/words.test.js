@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { dateStyleOf } from '../../common/dateStyles.js';
 import { nameSearcher } from '../../common/names.js';
 import { messages } from '../../common/messages/index.js';
 import { fiscalYearOf } from '../../common/time.js';
@@ -21,6 +22,19 @@ test('times read as the club’s wall clock', () => {
   const time = '2027-01-12T07:30:00+09:00';
   expect(wordsFor('en').format.dayTime(time)).toBe('Tue 12 Jan, 07:30');
   expect(wordsFor('ja').format.dayTime(time)).toBe('1月12日(火) 07:30');
+});
+
+test('only English on a US device has other dates, by its clock setting', () => {
+  const spanOn = (regionCode, uses24hourClock, language = 'en') =>
+    wordsFor(language, dateStyleOf({ regionCode, uses24hourClock }))
+      .format.span('2027-01-12T00:05:00+09:00', '2027-01-12T12:00:00+09:00')
+      .replace(/\s/g, ' ');
+
+  expect(spanOn('US', false)).toBe('Tue, Jan 12, 12:05 AM–12:00 PM');
+  expect(spanOn('US', true)).toBe('Tue, Jan 12, 00:05–12:00');
+  expect(spanOn('US', false, 'ja')).toBe('1月12日(火) 00:05〜12:00');
+  for (const region of ['GB', 'JP', null])
+    expect(spanOn(region, false)).toBe('Tue 12 Jan, 00:05–12:00');
 });
 
 test('a member’s text is never treated as a placeholder', () => {

@@ -1,6 +1,9 @@
 import { clubsSlice, signedIn } from '../../redux/clubsSlice.js';
 import { readClock } from '../../utils/clubClock.js';
 
+export const PHONE = { width: 390, height: 844 };
+export const DESK = { width: 1280, height: 800 };
+
 /** A browser's storage as signing in leaves it. */
 export async function signedInStorage(caller) {
   const { club, member, stamp, now } = await caller.get('/me');

@@ -103,6 +103,10 @@ export const libraries = {
       phone.settingsOpened.push({ action, ...params });
     },
   }),
+  'expo-localization': () => ({
+    getLocales: () => [{ languageCode: 'en', regionCode: phone.regionCode }],
+    getCalendars: () => [{ uses24hourClock: phone.uses24hourClock }],
+  }),
   'expo-network': () => ({
     getNetworkStateAsync: async () => ({
       isConnected: phone.network !== 'down',

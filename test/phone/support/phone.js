@@ -12,6 +12,8 @@ export const resetPhone = () =>
     inFront: false,
     /** `up`, `down`, or `silent`: connected, but nothing answers. */
     network: 'up',
+    regionCode: 'GB',
+    uses24hourClock: true,
     requests: [],
     storage: new Map(),
     keychain: new Map(),

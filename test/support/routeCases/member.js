@@ -7,7 +7,7 @@ export default {
   'GET /home': bare,
   'GET /me': bare,
   'GET /club': bare,
-  'GET /messages': bare,
+  'GET /messages': () => ({ query: { dateStyle: 'us12' } }),
   'GET /namesakes': bare,
   'GET /holidays': bare,
   'GET /next-number': ({ committee }) => ({
