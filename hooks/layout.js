@@ -32,6 +32,9 @@ export const useWide = () => useSyncExternalStore(watchWindow, isWide);
 export const useRoom = (select = width => width) =>
   useSyncExternalStore(watchWindow, () => select(room()));
 
+/** Whether a `wide` screen has more than one column's room, as on any tablet. */
+export const useRoomy = () => useRoom(width => width > widths.column);
+
 /** The style of a screen's content: a centred column or, if `wide`, all the room. */
 export const usePageStyle = wide => ({
   width: '100%',

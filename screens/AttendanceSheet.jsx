@@ -4,7 +4,13 @@ import {
   SheetRow,
   SheetWarnings,
 } from '../components/AttendanceSheet/index.js';
-import { Empty, ListScreen, SearchBox } from '../components/global/index.js';
+import {
+  Column,
+  Columns,
+  Empty,
+  ListScreen,
+  SearchBox,
+} from '../components/global/index.js';
 import { useNameSearch } from '../hooks/search.js';
 import { useSheet } from '../hooks/sheet.js';
 import { useWords } from '../hooks/words.js';
@@ -16,16 +22,22 @@ function EventSheet({ id }) {
 
   return (
     <ListScreen
+      wide
+      cellWidth={240}
       query={query}
       items={found ?? []}
       keyOf={row => row.memberId}
       header={
         sheet && (
-          <>
-            <SheetHeading event={sheet.event} isEarly={sheet.isEarly} />
-            <SheetWarnings sheet={sheet} />
-            <SearchBox onSearch={search} />
-          </>
+          <Columns>
+            <Column>
+              <SheetHeading event={sheet.event} isEarly={sheet.isEarly} />
+            </Column>
+            <Column>
+              <SheetWarnings sheet={sheet} />
+              <SearchBox onSearch={search} />
+            </Column>
+          </Columns>
         )
       }
       empty={

@@ -1,7 +1,7 @@
 import { monthOf } from '../common/periods.js';
 import { isDate } from '../common/schemas/fields.js';
 import { DayList, MonthGrid } from '../components/Calendar/index.js';
-import { Button, Screen } from '../components/global/index.js';
+import { Button, Column, Columns, Screen } from '../components/global/index.js';
 import { useCan } from '../hooks/account.js';
 import { useMonthEvents } from '../hooks/calendar.js';
 import { useToday } from '../hooks/clubTime.js';
@@ -16,24 +16,34 @@ function Calendar({ route, navigation }) {
   const select = day => navigation.setParams({ date: day });
 
   return (
-    <Screen query={events}>
-      <MonthGrid selected={date} events={events.data ?? []} onSelect={select} />
-      <DayList date={date} query={events} onSelect={select} />
-      {canManage && (
-        <Button
-          icon="add"
-          label={t('calendar.newEvent')}
-          onPress={() => navigation.navigate('NewEvent', { date })}
-        />
-      )}
-      {date !== today && (
-        <Button
-          look="outline"
-          icon="today-outline"
-          label={t('calendar.backToToday')}
-          onPress={() => select(undefined)}
-        />
-      )}
+    <Screen wide query={events}>
+      <Columns>
+        <Column share="most">
+          <MonthGrid
+            selected={date}
+            events={events.data ?? []}
+            onSelect={select}
+          />
+        </Column>
+        <Column>
+          <DayList date={date} query={events} onSelect={select} />
+          {canManage && (
+            <Button
+              icon="add"
+              label={t('calendar.newEvent')}
+              onPress={() => navigation.navigate('NewEvent', { date })}
+            />
+          )}
+          {date !== today && (
+            <Button
+              look="outline"
+              icon="today-outline"
+              label={t('calendar.backToToday')}
+              onPress={() => select(undefined)}
+            />
+          )}
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -6,13 +6,13 @@ import {
   RuleFields,
   SaveSettings,
 } from '../components/ClubSettings/index.js';
-import { Form, Screen } from '../components/global/index.js';
+import { Column, Columns, Form, Screen } from '../components/global/index.js';
 import { useClubSettings, useSaveClubSettings } from '../hooks/club.js';
 
 function ClubSettings({ navigation }) {
   const save = useSaveClubSettings();
   return (
-    <Screen query={useClubSettings()}>
+    <Screen wide query={useClubSettings()}>
       {club => (
         <Form
           schema={clubSettingsSchema}
@@ -21,11 +21,17 @@ function ClubSettings({ navigation }) {
           mutation={save}
           onSaved={() => navigation.goBack()}
         >
-          <ClubFields club={club} />
-          <OfficeFields />
-          <RuleFields />
-          <ChairFields />
-          <SaveSettings />
+          <Columns>
+            <Column>
+              <ClubFields club={club} />
+              <OfficeFields />
+            </Column>
+            <Column>
+              <RuleFields />
+              <ChairFields />
+              <SaveSettings />
+            </Column>
+          </Columns>
         </Form>
       )}
     </Screen>

@@ -12,6 +12,8 @@ function CommitteeDetail({ route }) {
 
   return (
     <ListScreen
+      wide
+      cellWidth={240}
       query={query}
       items={committee?.members}
       keyOf={({ memberId }) => memberId}

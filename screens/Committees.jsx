@@ -19,6 +19,8 @@ function Committees({ navigation }) {
 
   return (
     <ListScreen
+      wide
+      cellWidth={320}
       query={useCommittees(year)}
       header={
         <>

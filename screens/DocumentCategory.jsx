@@ -8,6 +8,8 @@ function DocumentCategory({ route }) {
   const { t } = useWords();
   return (
     <ListScreen
+      wide
+      cellWidth={440}
       query={useDocuments(category)}
       header={
         <Text role="heading" aria-level={2} size="title" bold className="px-1">

@@ -1,5 +1,5 @@
 import { CategoryPanel, NoDocuments } from '../components/Documents/index.js';
-import { Button, Screen } from '../components/global/index.js';
+import { Button, Columns, Screen } from '../components/global/index.js';
 import { useCan } from '../hooks/account.js';
 import { useDocumentCategories } from '../hooks/documents.js';
 import { useWords } from '../hooks/words.js';
@@ -9,6 +9,7 @@ function Documents({ navigation }) {
   const canManage = useCan('documents.manage');
   return (
     <Screen
+      wide
       query={useDocumentCategories()}
       footer={
         canManage && (
@@ -25,14 +26,16 @@ function Documents({ navigation }) {
           {categories.every(({ latest }) => latest.length === 0) && (
             <NoDocuments />
           )}
-          {categories.map(({ category, latest, more }) => (
-            <CategoryPanel
-              key={category}
-              category={category}
-              latest={latest}
-              more={more}
-            />
-          ))}
+          <Columns>
+            {categories.map(({ category, latest, more }) => (
+              <CategoryPanel
+                key={category}
+                category={category}
+                latest={latest}
+                more={more}
+              />
+            ))}
+          </Columns>
         </>
       )}
     </Screen>

@@ -13,6 +13,8 @@ import {
 } from '../components/EventEditor/index.js';
 import {
   ChoiceField,
+  Column,
+  Columns,
   EditorScreen,
   Form,
   Panel,
@@ -42,7 +44,7 @@ function EventEditor({ route, navigation }) {
   const { save, shown, asked } = useSaveEvent(query.data);
 
   return (
-    <EditorScreen id={id} query={query} verb="events.manage">
+    <EditorScreen wide id={id} query={query} verb="events.manage">
       {event => (
         <Form
           schema={schema}
@@ -55,26 +57,32 @@ function EventEditor({ route, navigation }) {
           mutation={save}
           onSaved={saved => navigation.popTo('EventDetail', { id: saved.id })}
         >
-          <EventBasics event={event}>
-            <EventNumber editing={Boolean(event)} />
-          </EventBasics>
-          <Panel padded icon="time-outline" title={t('events.when')}>
-            <EventTimes invited={Boolean(event?.invitedAt)} />
-            <ReminderChoice />
-            <SilenceChoice />
-          </Panel>
-          <QuestionsField />
-          {event?.seriesId && (
-            <Panel padded>
-              <ChoiceField
-                name="scope"
-                label={t('series.appliesTo')}
-                hint={t('series.appliesToHint')}
-                options={optionsOf(t, 'series.scope', scopes)}
-              />
-            </Panel>
-          )}
-          <SubmitButton />
+          <Columns>
+            <Column>
+              <EventBasics event={event}>
+                <EventNumber editing={Boolean(event)} />
+              </EventBasics>
+            </Column>
+            <Column>
+              <Panel padded icon="time-outline" title={t('events.when')}>
+                <EventTimes invited={Boolean(event?.invitedAt)} />
+                <ReminderChoice />
+                <SilenceChoice />
+              </Panel>
+              <QuestionsField />
+              {event?.seriesId && (
+                <Panel padded>
+                  <ChoiceField
+                    name="scope"
+                    label={t('series.appliesTo')}
+                    hint={t('series.appliesToHint')}
+                    options={optionsOf(t, 'series.scope', scopes)}
+                  />
+                </Panel>
+              )}
+              <SubmitButton />
+            </Column>
+          </Columns>
           {shown && <EditPreview id={id} shown={shown} />}
           {asked && <AnswerEffects asked={asked} />}
         </Form>

@@ -1,6 +1,8 @@
 import { attends } from '../common/membership.js';
 import { handoverSchema } from '../common/schemas/handover.js';
 import {
+  Column,
+  Columns,
   Form,
   Hero,
   HeroLine,
@@ -21,7 +23,7 @@ function Handover({ route, navigation }) {
   const handOver = useHandOver(id);
 
   return (
-    <Screen query={useMember(id)}>
+    <Screen wide query={useMember(id)}>
       {predecessor => (
         <Form
           schema={handoverSchema}
@@ -39,9 +41,15 @@ function Handover({ route, navigation }) {
             <HeroLine icon="mail-outline">{predecessor.email}</HeroLine>
             <HeroLine>{t('handover.intro')}</HeroLine>
           </Hero>
-          <SuccessorFields predecessor={predecessor} />
-          <PredecessorFields predecessor={predecessor} />
-          <SubmitButton label={t('handover.preview')} />
+          <Columns>
+            <Column>
+              <SuccessorFields predecessor={predecessor} />
+            </Column>
+            <Column>
+              <PredecessorFields predecessor={predecessor} />
+              <SubmitButton label={t('handover.preview')} />
+            </Column>
+          </Columns>
         </Form>
       )}
     </Screen>

@@ -10,6 +10,7 @@ function History({ route }) {
   const named = useNamed(query.data);
   return (
     <ListScreen
+      wide
       query={query}
       empty={
         <Empty

@@ -34,6 +34,8 @@ function MakeupApprovals({ route, navigation }) {
   return (
     <>
       <ListScreen
+        wide
+        cellWidth={320}
         query={useMakeups({ scope: 'club', status })}
         header={
           <Choices

@@ -1,4 +1,4 @@
-import { Screen } from '../components/global/index.js';
+import { Column, Columns, Screen } from '../components/global/index.js';
 import { HistoryLink } from '../components/History/index.js';
 import {
   Contact,
@@ -15,16 +15,20 @@ function MemberDetail({ route }) {
   const canManage = useCan('members.manage');
 
   return (
-    <Screen query={useMember(id)}>
+    <Screen wide={canManage} query={useMember(id)}>
       {member => (
-        <>
-          <Profile member={member} />
-          <Contact member={member} />
-          <Seats committees={member.committees} />
-          {canManage && <ManageMember member={member} />}
-          <HistoryLink screen="MemberHistory" params={{ memberId: id }} />
-          {canManage && <RemovalPanel member={member} />}
-        </>
+        <Columns>
+          <Column>
+            <Profile member={member} />
+            <Contact member={member} />
+            <Seats committees={member.committees} />
+          </Column>
+          <Column>
+            {canManage && <ManageMember member={member} />}
+            <HistoryLink screen="MemberHistory" params={{ memberId: id }} />
+            {canManage && <RemovalPanel member={member} />}
+          </Column>
+        </Columns>
       )}
     </Screen>
   );

@@ -16,6 +16,8 @@ function Members() {
 
   return (
     <ListScreen
+      wide
+      cellWidth={240}
       query={query}
       items={found}
       header={

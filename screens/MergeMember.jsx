@@ -22,6 +22,8 @@ function MergeMember({ route, navigation }) {
   return (
     <>
       <ListScreen
+        wide
+        cellWidth={320}
         query={query}
         items={found}
         header={

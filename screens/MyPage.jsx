@@ -1,5 +1,7 @@
 import { OwnAttendance } from '../components/Attendance/index.js';
 import {
+  Column,
+  Columns,
   Hero,
   HeroLine,
   LanguageChoice,
@@ -25,21 +27,27 @@ function MyPage() {
 
   const history = useOwnHistory(useUsualPeriods().thisYear);
   return (
-    <Screen query={history}>
+    <Screen wide query={history}>
       <DemoBanner />
-      <Hero eyebrow={club.name} title={me.name}>
-        <HeroLine icon="key-outline">
-          {t('signIn.clubCodeIs', { code: club.code })}
-        </HeroLine>
-      </Hero>
-      {attends && <OwnAttendance />}
-      <NotificationSettings />
-      <ContactSharing />
-      <CalendarFeed />
-      <Panel padded icon="language-outline" title={t('general.language')}>
-        <LanguageChoice />
-      </Panel>
-      <Account />
+      <Columns>
+        <Column>
+          <Hero eyebrow={club.name} title={me.name}>
+            <HeroLine icon="key-outline">
+              {t('signIn.clubCodeIs', { code: club.code })}
+            </HeroLine>
+          </Hero>
+          {attends && <OwnAttendance />}
+        </Column>
+        <Column>
+          <NotificationSettings />
+          <ContactSharing />
+          <CalendarFeed />
+          <Panel padded icon="language-outline" title={t('general.language')}>
+            <LanguageChoice />
+          </Panel>
+          <Account />
+        </Column>
+      </Columns>
     </Screen>
   );
 }

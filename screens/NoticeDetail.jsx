@@ -1,5 +1,10 @@
 import { DocumentPanel } from '../components/Documents/index.js';
-import { MailHeld, Screen } from '../components/global/index.js';
+import {
+  Column,
+  Columns,
+  MailHeld,
+  Screen,
+} from '../components/global/index.js';
 import { ManageNotice, NoticeText } from '../components/Notices/index.js';
 import { useOpenedNotice } from '../hooks/notices.js';
 import { useMailHeldSince } from '../hooks/office.js';
@@ -9,17 +14,26 @@ import { allows } from '../utils/rights.js';
 function NoticeDetail({ route }) {
   const { t } = useWords();
   const mailHeldSince = useMailHeldSince();
+  const query = useOpenedNotice(route.params.id);
   return (
-    <Screen query={useOpenedNotice(route.params.id)}>
+    <Screen wide={allows(query.data, 'notices.manage')} query={query}>
       {notice => (
         <>
           <MailHeld since={mailHeldSince} />
-          <NoticeText notice={notice} />
-          <DocumentPanel
-            title={t('notices.attachments')}
-            documents={notice.attachments}
-          />
-          {allows(notice, 'notices.manage') && <ManageNotice notice={notice} />}
+          <Columns>
+            <Column share="main">
+              <NoticeText notice={notice} />
+              <DocumentPanel
+                title={t('notices.attachments')}
+                documents={notice.attachments}
+              />
+            </Column>
+            <Column>
+              {allows(notice, 'notices.manage') && (
+                <ManageNotice notice={notice} />
+              )}
+            </Column>
+          </Columns>
         </>
       )}
     </Screen>

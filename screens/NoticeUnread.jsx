@@ -13,6 +13,8 @@ function NoticeUnread({ route }) {
   const members = useYetToRead(route.params.id);
   return (
     <ListScreen
+      wide
+      cellWidth={240}
       query={members}
       items={useToldApart(members.data)}
       keyOf={member => member.memberId}

@@ -1,4 +1,9 @@
-import { MailHeld, Screen } from '../components/global/index.js';
+import {
+  Column,
+  Columns,
+  MailHeld,
+  Screen,
+} from '../components/global/index.js';
 import {
   Ballot,
   ManagePoll,
@@ -11,15 +16,22 @@ import { allows } from '../utils/rights.js';
 
 function PollDetail({ route }) {
   const mailHeldSince = useMailHeldSince();
+  const query = useLivePoll(route.params.id);
   return (
-    <Screen query={useLivePoll(route.params.id)}>
+    <Screen wide={allows(query.data, 'polls.manage')} query={query}>
       {poll => (
         <>
           <MailHeld since={mailHeldSince} />
           <PollCard poll={poll} />
-          <Ballot key={poll.id} poll={poll} />
-          <NotAnswered poll={poll} />
-          {allows(poll, 'polls.manage') && <ManagePoll poll={poll} />}
+          <Columns>
+            <Column share="main">
+              <Ballot key={poll.id} poll={poll} />
+            </Column>
+            <Column>
+              <NotAnswered poll={poll} />
+              {allows(poll, 'polls.manage') && <ManagePoll poll={poll} />}
+            </Column>
+          </Columns>
         </>
       )}
     </Screen>

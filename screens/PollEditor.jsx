@@ -1,6 +1,8 @@
 import { pollDetailsSchema, pollSchema } from '../common/schemas/polls.js';
 import {
   Banner,
+  Column,
+  Columns,
   EditorScreen,
   Form,
   SubmitButton,
@@ -20,7 +22,7 @@ function PollEditor({ route, navigation }) {
   const save = useSavePoll(id);
 
   return (
-    <EditorScreen id={id} query={usePoll(id)} verb="polls.manage">
+    <EditorScreen wide={!id} id={id} query={usePoll(id)} verb="polls.manage">
       {poll => (
         <Form
           schema={poll ? pollDetailsSchema : pollSchema}
@@ -32,14 +34,20 @@ function PollEditor({ route, navigation }) {
           mutation={save}
           onSaved={saved => navigation.popTo('PollDetail', { id: saved.id })}
         >
-          <PollFields sent={Boolean(poll)} />
-          {!poll && (
-            <>
-              <CandidateFields />
-              <Banner text={t('polls.sendHint')} />
-            </>
-          )}
-          <SubmitButton label={t(poll ? 'general.save' : 'polls.send')} />
+          <Columns>
+            <Column>
+              <PollFields sent={Boolean(poll)} />
+            </Column>
+            <Column>
+              {!poll && (
+                <>
+                  <CandidateFields />
+                  <Banner text={t('polls.sendHint')} />
+                </>
+              )}
+              <SubmitButton label={t(poll ? 'general.save' : 'polls.send')} />
+            </Column>
+          </Columns>
         </Form>
       )}
     </EditorScreen>

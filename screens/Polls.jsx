@@ -1,4 +1,10 @@
-import { Button, Empty, Screen, ShowMore } from '../components/global/index.js';
+import {
+  Button,
+  Columns,
+  Empty,
+  Screen,
+  ShowMore,
+} from '../components/global/index.js';
 import { PollGroup } from '../components/Polls/index.js';
 import { useCan } from '../hooks/account.js';
 import { usePolls } from '../hooks/polls.js';
@@ -11,6 +17,7 @@ function Polls({ navigation }) {
 
   return (
     <Screen
+      wide
       query={query}
       footer={
         canManage && (
@@ -31,16 +38,18 @@ function Polls({ navigation }) {
               hint={t('polls.noneHint')}
             />
           )}
-          <PollGroup
-            icon="options-outline"
-            title={t('polls.group.open')}
-            polls={polls.filter(({ status }) => status === 'open')}
-          />
-          <PollGroup
-            icon="lock-closed-outline"
-            title={t('polls.group.closed')}
-            polls={polls.filter(({ status }) => status !== 'open')}
-          />
+          <Columns>
+            <PollGroup
+              icon="options-outline"
+              title={t('polls.group.open')}
+              polls={polls.filter(({ status }) => status === 'open')}
+            />
+            <PollGroup
+              icon="lock-closed-outline"
+              title={t('polls.group.closed')}
+              polls={polls.filter(({ status }) => status !== 'open')}
+            />
+          </Columns>
           {query.hasNextPage && (
             <ShowMore
               busy={query.isFetchingNextPage}

@@ -1,7 +1,13 @@
 import { withNextNumber } from '../common/schemas/numbering.js';
 import { seriesSchema } from '../common/schemas/series.js';
 import { EventBasics } from '../components/EventEditor/index.js';
-import { Form, Loaded, Screen } from '../components/global/index.js';
+import {
+  Column,
+  Columns,
+  Form,
+  Loaded,
+  Screen,
+} from '../components/global/index.js';
 import { QuestionsField } from '../components/QuestionEditor/index.js';
 import {
   SeriesDates,
@@ -27,20 +33,26 @@ function SeriesEditor({ navigation }) {
   const create = useCreateSeries(holidays.data);
 
   return (
-    <Screen>
+    <Screen wide>
       <Form
         schema={schema}
         initialValues={blankSeries(today, committeeId, club)}
         mutation={create}
         onSaved={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
       >
-        <EventBasics />
-        <SeriesPattern />
-        <SeriesNotices />
-        <QuestionsField />
-        <Loaded query={holidays}>
-          {data => <SeriesDates holidays={data} />}
-        </Loaded>
+        <Columns>
+          <Column>
+            <EventBasics />
+            <SeriesPattern />
+            <SeriesNotices />
+            <QuestionsField />
+          </Column>
+          <Column>
+            <Loaded query={holidays}>
+              {data => <SeriesDates holidays={data} />}
+            </Loaded>
+          </Column>
+        </Columns>
       </Form>
     </Screen>
   );

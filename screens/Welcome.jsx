@@ -32,6 +32,8 @@ function Welcome() {
 
   return (
     <ListScreen
+      wide
+      cellWidth={440}
       query={query}
       items={found?.filter(isShown)}
       keyOf={person => person.memberId}

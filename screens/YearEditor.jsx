@@ -48,7 +48,7 @@ function YearEditor({ route, navigation }) {
       mutation={save}
       onSaved={() => navigation.goBack()}
     >
-      <Screen query={committees} footer={<SubmitButton />}>
+      <Screen wide query={committees} footer={<SubmitButton />}>
         <YearHeading year={year.name} planned={officers.data.nextSeatsOn} />
         <Offices people={people} committees={committees.data} />
         <CommitteeSeats people={people} committees={committees.data} />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useConfirm } from '../../hooks/dialog.js';
+import { useWide } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
 import { describeTotals, totalsOf } from '../../utils/sheet.js';
 import { Button, IconButton, Text } from '../global/index.js';
@@ -8,6 +9,7 @@ import CloseButton from './CloseButton.jsx';
 /** The running totals, with the buttons that save or discard the changes. */
 function SheetFooter({ sheet }) {
   const { t } = useWords();
+  const wide = useWide();
   const confirm = useConfirm();
   const { isChanged, isSaving } = sheet;
   const held = sheet.event.status === 'held';
@@ -22,7 +24,11 @@ function SheetFooter({ sheet }) {
   };
 
   return (
-    <>
+    <View
+      className={
+        wide ? 'flex-row flex-wrap items-center justify-end gap-x-5' : 'gap-2'
+      }
+    >
       <Text bold aria-live="polite" className="text-center">
         {totals}
       </Text>
@@ -31,7 +37,9 @@ function SheetFooter({ sheet }) {
           {t('attendance.sheet.unsaved')}
         </Text>
       )}
-      <View className="flex-row items-center gap-2">
+      <View
+        className={`flex-row items-center gap-2 ${wide ? 'w-[20rem]' : ''}`}
+      >
         {held ? (
           <Button
             label={t('attendance.sheet.correct')}
@@ -52,7 +60,7 @@ function SheetFooter({ sheet }) {
           />
         )}
       </View>
-    </>
+    </View>
   );
 }
 

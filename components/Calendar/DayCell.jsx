@@ -1,11 +1,15 @@
 import { View } from 'react-native';
 import { toDay } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
+import { markersOf } from '../../utils/calendar.js';
 import { Tappable, Text } from '../global/index.js';
+import DayTitles from './DayTitles.jsx';
 import Marker from './Marker.jsx';
 
-function DayCell({ date, markers, isToday, selected, onPress }) {
+/** A day with a marker for each kind of event or, if it is `roomy`, with their titles. */
+function DayCell({ date, events, roomy, isToday, selected, onPress }) {
   const { t, format } = useWords();
+  const markers = markersOf(events);
   const spoken = [
     format.day(date),
     isToday && t('calendar.today'),
@@ -13,6 +17,7 @@ function DayCell({ date, markers, isToday, selected, onPress }) {
       t(`calendar.marker.${kind}`),
       cancelled && t('events.state.cancelled'),
     ]),
+    ...events.map(({ title }) => roomy && title),
   ];
 
   return (
@@ -22,22 +27,31 @@ function DayCell({ date, markers, isToday, selected, onPress }) {
       aria-pressed={selected}
       accessibilityState={{ selected }}
       onPress={onPress}
-      className={`min-h-14 items-center gap-0.5 rounded-control border-2 py-1 active:opacity-60 ${selected ? 'bg-ink' : ''} ${isToday ? 'border-amber' : 'border-transparent'}`}
+      className={`gap-0.5 rounded-control border-2 py-1 active:opacity-60 ${roomy ? 'min-h-24 grow px-1' : 'min-h-14 items-center'} ${selected ? 'bg-ink' : 'web:hover:bg-page'} ${isToday ? 'border-amber' : 'border-transparent'}`}
     >
       {/* Large text stops where two digits fill a seventh of the screen. */}
       <Text
         bold
         color={selected ? 'white' : 'ink'}
         maxFontSizeMultiplier={1.5}
-        className="web:text-[length:min(1.0625rem,8vw)]"
+        className="text-center web:text-[length:min(1.0625rem,8vw)]"
       >
         {toDay(date).getDate()}
       </Text>
-      <View className="h-3 flex-row items-center gap-1">
-        {markers.map(({ kind, cancelled }) => (
-          <Marker key={kind} kind={kind} hollow={cancelled} onDark={selected} />
-        ))}
-      </View>
+      {roomy ? (
+        <DayTitles events={events} onDark={selected} />
+      ) : (
+        <View className="h-3 flex-row items-center gap-1">
+          {markers.map(({ kind, cancelled }) => (
+            <Marker
+              key={kind}
+              kind={kind}
+              hollow={cancelled}
+              onDark={selected}
+            />
+          ))}
+        </View>
+      )}
     </Tappable>
   );
 }

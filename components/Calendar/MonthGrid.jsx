@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { isWithin, monthOf } from '../../common/periods.js';
 import { useToday } from '../../hooks/clubTime.js';
-import { eventsOn, markersOf, weeksOf } from '../../utils/calendar.js';
+import { useRoomy } from '../../hooks/layout.js';
+import { eventsOn, weeksOf } from '../../utils/calendar.js';
 import DayCell from './DayCell.jsx';
 import Legend from './Legend.jsx';
 import MonthTitle from './MonthTitle.jsx';
@@ -9,6 +10,7 @@ import Weekdays from './Weekdays.jsx';
 
 function MonthGrid({ selected, events, onSelect }) {
   const today = useToday();
+  const roomy = useRoomy();
   const month = monthOf(selected);
   const weeks = weeksOf(month);
 
@@ -18,16 +20,23 @@ function MonthGrid({ selected, events, onSelect }) {
         month={month}
         onTurn={other => onSelect(isWithin(other, today) ? today : other.from)}
       />
-      <View className="px-1">
+      <View className={`border-page px-1 ${roomy ? 'mb-2 border-b' : ''}`}>
         <Weekdays week={weeks[0]} />
         {weeks.map(week => (
-          <View key={week[0]} className="flex-row">
-            {week.map(date => (
-              <View key={date} className="flex-1">
+          <View
+            key={week[0]}
+            className={`flex-row border-page ${roomy ? 'border-t' : ''}`}
+          >
+            {week.map((date, i) => (
+              <View
+                key={date}
+                className={`flex-1 border-page ${roomy && i > 0 ? 'border-l' : ''}`}
+              >
                 {isWithin(month, date) && (
                   <DayCell
                     date={date}
-                    markers={markersOf(eventsOn(events, date))}
+                    events={eventsOn(events, date)}
+                    roomy={roomy}
                     isToday={date === today}
                     selected={date === selected}
                     onPress={() => onSelect(date)}

@@ -37,6 +37,8 @@ function CommitteeFields({ committee, year }) {
 
   return (
     <ListScreen
+      wide
+      cellWidth={330}
       query={query}
       items={seatedFirst(found, committee.members)}
       header={

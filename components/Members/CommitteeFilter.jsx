@@ -1,13 +1,12 @@
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
+import { useRoomy } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
 import { Choices } from '../global/index.js';
-
-const DESK_WIDTH = 768;
 
 /** One line to swipe on a phone. A mouse cannot swipe, so a desk gets them all. */
 function CommitteeFilter({ filter: { options, committeeId, choose } }) {
   const { t } = useWords();
-  const { width } = useWindowDimensions();
+  const roomy = useRoomy();
   if (options.length === 1) return null;
 
   const choices = (
@@ -18,7 +17,7 @@ function CommitteeFilter({ filter: { options, committeeId, choose } }) {
       onChange={choose}
     />
   );
-  if (width >= DESK_WIDTH) return choices;
+  if (roomy) return choices;
   return (
     <ScrollView
       horizontal

@@ -6,7 +6,7 @@ import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { useSeatsApart } from '../../hooks/years.js';
 import { asEdited, seatsOf } from '../../utils/seats.js';
-import { NameList, Panel } from '../global/index.js';
+import { Column, Columns, NameList, Panel } from '../global/index.js';
 import ChooseHolders from './ChooseHolders.jsx';
 import RoleRow from './RoleRow.jsx';
 
@@ -44,21 +44,25 @@ function CommitteeSeats({ people, committees }) {
 
   return (
     <>
-      {edited.map(({ id, name, members }) => (
-        <Panel key={id} icon="git-network-outline" title={name}>
-          {committeeRoles.map(role => (
-            <RoleRow
-              key={role}
-              role={role}
-              label={t(`committees.holders.${role}`)}
-              seats={members}
-              current={role === 'member' ? [] : seatsOf(current, id)}
-              people={people}
-              onPress={() => setOpen({ id, role })}
-            />
-          ))}
-        </Panel>
-      ))}
+      <Columns>
+        {edited.map(({ id, name, members }) => (
+          <Column key={id}>
+            <Panel icon="git-network-outline" title={name}>
+              {committeeRoles.map(role => (
+                <RoleRow
+                  key={role}
+                  role={role}
+                  label={t(`committees.holders.${role}`)}
+                  seats={members}
+                  current={role === 'member' ? [] : seatsOf(current, id)}
+                  people={people}
+                  onPress={() => setOpen({ id, role })}
+                />
+              ))}
+            </Panel>
+          </Column>
+        ))}
+      </Columns>
       {edited.length > 0 && unseated.length > 0 && (
         <Panel
           padded

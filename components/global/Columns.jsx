@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import { widths } from '../../constants/theme.js';
-import { useRoom } from '../../hooks/layout.js';
+import { useRoomy } from '../../hooks/layout.js';
 
 // The boxes stay in the tree, so that nothing typed in them is lost to a resize.
 const UNBOXED = { display: 'contents' };
@@ -12,11 +11,11 @@ const shares = {
 };
 
 function Box({ className, children }) {
-  const fitsTwo = useRoom(room => room > widths.column);
+  const roomy = useRoomy();
   return (
     <View
-      className={fitsTwo ? className : ''}
-      style={fitsTwo ? undefined : UNBOXED}
+      className={roomy ? className : ''}
+      style={roomy ? undefined : UNBOXED}
     >
       {children}
     </View>

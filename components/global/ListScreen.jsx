@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
-import { widths } from '../../constants/theme.js';
-import { usePageStyle, useRoom } from '../../hooks/layout.js';
+import { usePageStyle, useRoom, useRoomy } from '../../hooks/layout.js';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
 import { isGone } from '../../utils/failures.js';
 import Frame from './Frame.jsx';
@@ -12,11 +11,6 @@ import ShowMore from './ShowMore.jsx';
 
 const STAY_PUT = { disabled: true };
 const CELL_GAP = 4;
-
-const columnsIn = (room, cellWidth) =>
-  cellWidth && room > widths.column
-    ? Math.max(1, Math.floor(room / cellWidth))
-    : 1;
 
 /** Cells share out the gaps between them, and so stay equal and flush with the margins. */
 const gapsOf = (column, columns) => ({
@@ -48,7 +42,10 @@ function ListScreen({
 }) {
   const pull = usePullToRefresh(query);
   const page = usePageStyle(wide);
-  const columns = useRoom(room => columnsIn(room, cellWidth));
+  const isGrid = useRoomy() && cellWidth;
+  const columns = useRoom(room =>
+    isGrid ? Math.max(1, Math.floor(room / cellWidth)) : 1,
+  );
   const rows = isGone(query) ? [] : items;
 
   // FlashList would carry a grid's cell sizes over into a plain list.
