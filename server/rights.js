@@ -78,6 +78,11 @@ export const verbsOn = (member, thing) =>
 /** What a member may do to at least something. */
 export const verbsOf = member => verbsIn(grants.filter(({ to }) => to(member)));
 
+/** The roster has always told members who is exempt, but chairs and door helpers must not know. */
+export const seesExemptInRoster = member =>
+  may(member, 'exemptions.read') ||
+  (member.chairOf.length === 0 && !member.duties.includes('door'));
+
 export const refusalOf = verb =>
   new Refusal(verb === 'meetings.attend' ? 'notForStaff' : 'secretariatOnly');
 

@@ -6,22 +6,32 @@ import { addMember, changeMember } from '../actions/members.js';
 import { readNamesakes } from '../actions/namesakes.js';
 import { whole } from '../queries/fragments.js';
 import { findMember, listMembers } from '../queries/members.js';
+import { seesExemptInRoster } from '../rights.js';
 import { clubYear } from '../rules/years.js';
+
+const shownTo = reader => person =>
+  person.id === reader.id || seesExemptInRoster(reader)
+    ? person
+    : { ...person, exemptFromAttendance: null };
 
 export default [
   {
     route: 'GET /members',
     access: 'club.use',
     query: yearSchema,
-    handle: async ({ db, member, query, now }) =>
-      whole(await listMembers(db, member, clubYear(db.club, now, query.year))),
+    async handle({ db, member, query, now }) {
+      const year = clubYear(db.club, now, query.year);
+      return whole((await listMembers(db, member, year)).map(shownTo(member)));
+    },
   },
   {
     route: 'GET /members/:id',
     access: 'club.use',
     query: yearSchema,
-    handle: ({ db, member, params, query, now }) =>
-      findMember(db, member, params.id, clubYear(db.club, now, query.year)),
+    async handle({ db, member, params, query, now }) {
+      const year = clubYear(db.club, now, query.year);
+      return shownTo(member)(await findMember(db, member, params.id, year));
+    },
   },
   {
     route: 'GET /namesakes',

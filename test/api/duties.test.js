@@ -1,5 +1,5 @@
 import { hold, onDay, YEAR_REPORT } from '../support/attendance.js';
-import { forCommittee } from '../support/chairs.js';
+import { addChair, forCommittee } from '../support/chairs.js';
 import { addCommittee } from '../support/committees.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -68,5 +68,35 @@ test('the door is a helper’s on each of the club’s days that an event touche
       expect(can.includes('door.keep'), time).toBe(expected[i]);
       expect(tally).toBeUndefined();
     }
+  }
+});
+
+test('the roster tells chairs and door helpers of no exemption but their own', async ({
+  club,
+}) => {
+  const { chair, aiko, ben } = await addChair(club);
+  const exempt = await club.addMember('Dai', {
+    exemptFromAttendance: true,
+    duties: ['door'],
+  });
+  const reader = await club.addMember('Emi', { duties: ['door', 'reports'] });
+  await club.secretary.patch(`/members/${aiko.id}`, { duties: ['door'] });
+
+  for (const [caller, told] of [
+    [chair, null],
+    [aiko, null],
+    [exempt, true],
+    [reader, true],
+    [ben, true],
+    [club.secretary, true],
+  ]) {
+    const { items } = await caller.get('/members');
+    expect(
+      [
+        items.find(({ id }) => id === exempt.id),
+        await caller.get(`/members/${exempt.id}`),
+      ].map(one => one.exemptFromAttendance),
+      caller.name,
+    ).toEqual([told, told]);
   }
 });
