@@ -14,19 +14,21 @@ export function refuseUnlessOpen({ status }) {
  */
 export async function saveTap(db, { tappedMsAgo = 0, ...tap }, now) {
   const { eventId, memberId } = tap;
-  refuseUnlessOpen(await lockEvent(db, eventId));
-
+  const event = await lockEvent(db, eventId);
   const { name, listed, tapId, ...before } = await findArrival(
     db,
     eventId,
     memberId,
   );
-  if (!listed) throw new Refusal('notOnSheet', { name });
+
   const isRepeat = tap.tapId && tap.tapId === tapId;
   // An age misses the time on the way, so it can put one device's taps out of order.
   const isSequel = tap.replaces?.includes(tapId) ?? false;
+  // With nothing to change it is never too late, or the sheet would be corrected from it.
   if (isRepeat || (tap.takesBack && !isSequel)) return before;
 
+  refuseUnlessOpen(event);
+  if (!listed) throw new Refusal('notOnSheet', { name });
   const after = await upsertArrival(db, {
     ...tap,
     isSequel,

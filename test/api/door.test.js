@@ -139,6 +139,23 @@ test('a tap that comes while the meeting is being closed is refused', async ({
   expect(await whoArrived(club, meeting)).toEqual([]);
 });
 
+test('after closing, a tap that was saved or cancels itself out is not refused', async ({
+  server,
+  club,
+}) => {
+  const { helper, aiko, meeting } = await openDoor(server, club);
+  const tapId = randomUUID();
+  await tap(helper, meeting, aiko, { tapId });
+  await mark(club, meeting);
+
+  const takeBack = id => ({ arrived: false, replaces: [id], takesBack: true });
+  for (const late of [{ tapId }, takeBack(randomUUID())])
+    expect((await tap(helper, meeting, aiko, late)).arrived).toBe(true);
+  await expect(tap(helper, meeting, aiko, takeBack(tapId))).rejects.toThrow(
+    /409.*meetingClosed/,
+  );
+});
+
 test('two devices share the visitors, and only the secretariat corrects them after closing', async ({
   server,
   club,
