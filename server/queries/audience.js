@@ -85,12 +85,17 @@ export const hearsOfPoll = (poll, member) =>
 export const hearsFromClub = member =>
   `(${member}.club_id = $club and ${member}.active)`;
 
-/** Whether someone is coming to an event or, once it is held, was there. */
+/**
+ * Whether someone may be coming to an event or, once it is held, was there. Where the silent
+ * are expected it spares none of them, or a notice's readers would tell a chair who is on leave.
+ */
 export const attends = (event, member) => `case when ${event}.status = 'held'
   then (select result = 'present' from attendance_records
         where event_id = ${event}.id and member_id = ${member}.id)
-  else (select answer = 'attend' from responses
-        where event_id = ${event}.id and member_id = ${member}.id)
+  else coalesce(
+      (select answer = 'attend' from responses
+       where event_id = ${event}.id and member_id = ${member}.id),
+      ${event}.expect_silent)
     and ${inEventAudience(event, member)} end is true`;
 
 /** A notice follows its committee or its event's attenders, as they are today. */

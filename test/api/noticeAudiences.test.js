@@ -108,6 +108,9 @@ test('a notice to attenders follows their answers, and then who came', async ({
   expect(await readersOf(notice, people)).toEqual(['Ben']);
   expect(await badgesOf(people)).toEqual([0, 1, 0]);
 
+  await secretary.patch(`/events/${event.id}`, { expectSilent: true });
+  expect(await readersOf(notice, people)).toEqual(['Ben', 'Chie']);
+
   server.clock.set(event.endsAt);
   await mark(club, event, { absent: [ben], present: [chie] });
   expect(await readersOf(notice, people)).toEqual(['Chie']);
