@@ -1,4 +1,5 @@
-import { mark, onDay } from '../support/attendance.js';
+import { strFromU8, unzipSync } from 'fflate';
+import { hold, mark, onDay, YEAR_REPORT } from '../support/attendance.js';
 import { addChair, forCommittee } from '../support/chairs.js';
 import { readFeed, turnOnFeed } from '../support/feed.js';
 import { expect, test } from '../support/fixtures.js';
@@ -135,6 +136,29 @@ test('mail, notifications, the reply page and the feed name the number in the re
   expect((await aiko.get('/me/attendance')).meetings).toMatchObject([
     { title: '例会', number: 2500 },
   ]);
+});
+
+test('files name the number too', async ({ server }) => {
+  const club = await server.addClub({ language: 'ja' });
+  const { get, tries } = club.secretary;
+  await club.addMember('Aiko');
+  const { id } = await hold(
+    club,
+    '2027-03-30',
+    {},
+    { title: '例会', number: 2411 },
+  );
+  const reports = [YEAR_REPORT, '/reports/month?month=2027-03'];
+
+  for (const path of reports)
+    expect(await get(`${path}&format=csv`), path).toContain('第2411回 例会');
+  for (const path of [...reports, `/events/${id}/export?`]) {
+    const { bytes } = await tries.get(`${path}&format=xlsx`);
+    const parts = Object.values(unzipSync(bytes));
+    expect(parts.map(part => strFromU8(part)).join(), path).toContain(
+      '第2411回 例会',
+    );
+  }
 });
 
 test('a club in Japan is told its public holidays, which the API skips only if asked', async ({
