@@ -6,14 +6,18 @@ import { theDraft } from './subjects.js';
 
 // What the editors offer before anything is saved.
 
+const thePlannedEvent = call => theDraft({ ...call, body: call.query });
+
 export default [
   {
     route: 'GET /next-number',
-    access: 'club.use',
+    access: 'events.manage',
     query: nextNumberSchema,
-    on: call => theDraft({ ...call, body: call.query }),
-    handle: ({ db, member, query, now }) =>
-      readNextNumber(db, member, query, now),
+    on: thePlannedEvent,
+    async handle(call) {
+      const [event] = await thePlannedEvent(call);
+      return readNextNumber(call.db, call.member, event, call.now);
+    },
   },
   {
     route: 'GET /holidays',

@@ -46,7 +46,12 @@ test('merging and erasing account for every column that can hold a person', asyn
       .map(({ name }) => name)
       .filter(name => !REFERENCES[name])
       .sort(),
-  ).toEqual(['arrivals.tap_id', 'events.series_id', 'history.event_id']);
+  ).toEqual([
+    'arrivals.tap_id',
+    'clubs.check_in_key',
+    'events.series_id',
+    'history.event_id',
+  ]);
   for (const [name, steps] of Object.entries(REFERENCES))
     expect(steps, name).toMatchObject({
       merge: expect.any(Array),

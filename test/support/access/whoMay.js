@@ -8,6 +8,7 @@ const STAFF = ['staff', 'clerk'];
 
 /** The cases that make something make it for Aiko's committee. */
 const alsoFor = {
+  'GET /next-number': CHAIRS,
   'POST /events': CHAIRS,
   'POST /event-series': CHAIRS,
   'POST /polls': CHAIRS,

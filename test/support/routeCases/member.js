@@ -10,13 +10,6 @@ export default {
   'GET /messages': () => ({ query: { dateStyle: 'us12' } }),
   'GET /namesakes': bare,
   'GET /holidays': bare,
-  'GET /next-number': ({ committee }) => ({
-    query: {
-      type: 'committee',
-      committeeId: committee,
-      startsAt: '2027-05-01T12:30',
-    },
-  }),
   'PATCH /me': () => ({
     json: {
       language: 'ja',

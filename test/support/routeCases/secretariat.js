@@ -183,6 +183,13 @@ export default {
   }),
   'DELETE /committees/:id': on('spareCommittee'),
 
+  'GET /next-number': ({ committee }) => ({
+    query: {
+      type: 'committee',
+      committeeId: committee,
+      startsAt: '2027-05-01T12:30',
+    },
+  }),
   'POST /events': ids => ({
     json: { ...eventOf(ids), takesNextNumber: false, refuseDoubles: false },
   }),
