@@ -35,7 +35,7 @@ function PhoneTitle({ title, onBack, fillsWindow }) {
 }
 
 /** A screen of the side bar needs no way back. */
-function DeskTitle({ name, options: { title, wide, actions }, onBack }) {
+function DeskTitle({ name, options: { title, wide = true, actions }, onBack }) {
   const isSection = useSections().some(section => section.name === name);
   return (
     <Page

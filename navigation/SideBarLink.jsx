@@ -8,6 +8,7 @@ import {
 import { useTodo } from '../hooks/attendance.js';
 import { useUnreadCount } from '../hooks/home.js';
 import { useWords } from '../hooks/words.js';
+import { platform } from '../platform/current.js';
 
 function UnreadNotices({ onAmber }) {
   return <CountBadge inLine onAmber={onAmber} count={useUnreadCount()} />;
@@ -39,7 +40,11 @@ function SideBarLink({
     <Tappable
       role="link"
       href={href}
-      onPress={onPress}
+      onPress={event => {
+        onPress(event);
+        // Even if its screen is already in front.
+        platform.page?.focusScreen();
+      }}
       aria-current={current ? 'page' : undefined}
       accessibilityState={{ selected: current }}
       className={`min-h-12 flex-row items-center gap-3 rounded-control px-3 py-1 active:opacity-70 ${current ? 'bg-amber' : 'web:hover:bg-slate'}`}

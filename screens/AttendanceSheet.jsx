@@ -4,6 +4,7 @@ import {
   SheetRow,
   SheetWarnings,
 } from '../components/AttendanceSheet/index.js';
+import { DoorButton } from '../components/Door/index.js';
 import {
   Column,
   Columns,
@@ -11,12 +12,14 @@ import {
   ListScreen,
   SearchBox,
 } from '../components/global/index.js';
+import { useWide } from '../hooks/layout.js';
 import { useNameSearch } from '../hooks/search.js';
 import { useSheet } from '../hooks/sheet.js';
 import { useWords } from '../hooks/words.js';
 
 function EventSheet({ id }) {
   const { t } = useWords();
+  const wide = useWide();
   const { query, rows, sheet } = useSheet(id);
   const [found, search] = useNameSearch(rows);
 
@@ -27,11 +30,21 @@ function EventSheet({ id }) {
       query={query}
       items={found ?? []}
       keyOf={row => row.memberId}
+      actions={
+        wide &&
+        sheet?.event.status === 'scheduled' && (
+          <DoorButton eventId={id} look={sheet.isEarly ? 'amber' : 'outline'} />
+        )
+      }
       header={
         sheet && (
           <Columns>
             <Column>
-              <SheetHeading event={sheet.event} isEarly={sheet.isEarly} />
+              <SheetHeading
+                event={sheet.event}
+                isEarly={sheet.isEarly}
+                offersDoor={!wide}
+              />
             </Column>
             <Column>
               <SheetWarnings sheet={sheet} />

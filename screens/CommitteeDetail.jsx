@@ -12,8 +12,6 @@ function CommitteeDetail({ route }) {
 
   return (
     <ListScreen
-      wide
-      cellWidth={240}
       query={query}
       items={committee?.members}
       keyOf={({ memberId }) => memberId}

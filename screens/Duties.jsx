@@ -1,7 +1,7 @@
 import { shiftDate } from '../common/time.js';
 import { BulletinPanel } from '../components/Bulletin/index.js';
 import { OwnCommittee, Reports } from '../components/Duties/index.js';
-import { Loaded, Screen } from '../components/global/index.js';
+import { Column, Columns, Loaded, Screen } from '../components/global/index.js';
 import { useCan } from '../hooks/account.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useCommittees } from '../hooks/committees.js';
@@ -22,24 +22,28 @@ function Duties() {
   );
 
   return (
-    <Screen query={query}>
-      {chairOf.length > 0 && (
-        <Loaded query={committees}>
-          {all =>
-            all
-              .filter(({ id }) => chairOf.includes(id))
-              .map(committee => (
-                <OwnCommittee
-                  key={committee.id}
-                  committee={committee}
-                  events={events}
-                />
-              ))
-          }
-        </Loaded>
-      )}
-      <BulletinPanel />
-      {readsReports && <Reports events={events} />}
+    <Screen wide={readsReports} query={query}>
+      <Columns>
+        <Column>
+          {chairOf.length > 0 && (
+            <Loaded query={committees}>
+              {all =>
+                all
+                  .filter(({ id }) => chairOf.includes(id))
+                  .map(committee => (
+                    <OwnCommittee
+                      key={committee.id}
+                      committee={committee}
+                      events={events}
+                    />
+                  ))
+              }
+            </Loaded>
+          )}
+          <BulletinPanel />
+        </Column>
+        <Column>{readsReports && <Reports events={events} />}</Column>
+      </Columns>
     </Screen>
   );
 }

@@ -2,6 +2,9 @@ export default {
   en: {
     sideBar: 'Main menu',
     reports: 'Reports',
+    nothingToDo: 'Nothing waits for you',
+    nothingToDoHint:
+      'Make-ups to review and meetings to close will be listed here.',
     today: 'Today’s meeting',
     ownAnswer: 'Your own answer',
     someoneRang: 'Someone rang',
@@ -17,6 +20,9 @@ export default {
   ja: {
     sideBar: 'メニュー',
     reports: '出席報告',
+    nothingToDo: '未処理の作業はありません',
+    nothingToDoHint:
+      '承認待ちのメークアップや、出席が未確定の例会がここに並びます。',
     today: '本日の例会',
     ownAnswer: 'ご自身の出欠',
     someoneRang: '電話での出欠連絡',

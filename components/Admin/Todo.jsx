@@ -7,8 +7,8 @@ import DriftingMembers from './DriftingMembers.jsx';
 import MonthReportsDue from './MonthReportsDue.jsx';
 import UndatedLeavers from './UndatedLeavers.jsx';
 
-/** What waits for the secretariat, if anything does. */
-function Todo({ todo }) {
+/** What waits for the secretariat, or else `empty`. */
+function Todo({ todo, empty }) {
   const {
     pendingMakeups,
     oldestMakeupOn,
@@ -31,7 +31,7 @@ function Todo({ todo }) {
     undatedLeavers,
   ];
   if (pendingMakeups + lists.flat().length === 0 && !yearToPrepareFrom)
-    return null;
+    return empty;
 
   return (
     <Panel icon="flag-outline" title={t('attendance.todo.title')}>

@@ -10,7 +10,7 @@ function stageOf({ status, reopened, doorUsed }) {
   return doorUsed ? 'fromArrivals' : 'fromReplies';
 }
 
-function SheetHeading({ event, isEarly }) {
+function SheetHeading({ event, isEarly, offersDoor }) {
   const { t, format } = useWords();
   const { status } = event;
   const stage = isEarly ? 'early' : stageOf(event);
@@ -36,7 +36,7 @@ function SheetHeading({ event, isEarly }) {
           )}
         </HeroLine>
       )}
-      {['early', 'fromReplies'].includes(stage) && (
+      {offersDoor && ['early', 'fromReplies'].includes(stage) && (
         <DoorButton eventId={event.id} look={isEarly ? 'amber' : 'onDark'} />
       )}
     </Hero>

@@ -5,6 +5,8 @@ import { useWords } from '../../hooks/words.js';
 import { useSeatsApart, useYear } from '../../hooks/years.js';
 import {
   Banner,
+  Column,
+  Columns,
   ListScreen,
   NobodyFound,
   Panel,
@@ -49,15 +51,21 @@ function CommitteeFields({ committee, year }) {
             <PreparedHint from={committee.nextSeatsOn} />
           )}
           <Panel padded>
-            <TextField name="name" label={t('committees.name')} />
-            {committee.id && (
-              <TextField
-                name="sortOrder"
-                label={t('committees.order')}
-                hint={t('committees.orderHint')}
-                inputMode="numeric"
-              />
-            )}
+            <Columns>
+              <Column>
+                <TextField name="name" label={t('committees.name')} />
+              </Column>
+              <Column>
+                {committee.id && (
+                  <TextField
+                    name="sortOrder"
+                    label={t('committees.order')}
+                    hint={t('committees.orderHint')}
+                    inputMode="numeric"
+                  />
+                )}
+              </Column>
+            </Columns>
           </Panel>
           <Text role="heading" aria-level={2} bold className="px-1">
             {t('committees.tick', { count: seats.length })}

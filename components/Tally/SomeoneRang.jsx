@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../hooks/clubTime.js';
-import { useWide } from '../../hooks/layout.js';
 import { useNameSearch } from '../../hooks/search.js';
 import { useEveryone } from '../../hooks/tally.js';
 import { useWords } from '../../hooks/words.js';
@@ -17,11 +16,12 @@ import {
 import CallerRow from './CallerRow.jsx';
 import PhonedReply from './PhonedReply.jsx';
 
+const ROWS_AT_ONCE = 4;
+
 /** A phoned reply, in a search and one tap. */
 function SomeoneRang({ event: { id, questions, tally } }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const wide = useWide();
   const today = useToday();
   const everyone = useEveryone(tally);
   const [found, search] = useNameSearch(everyone);
@@ -36,7 +36,7 @@ function SomeoneRang({ event: { id, questions, tally } }) {
           {t('desk.hint')}
         </Text>
       </View>
-      <FirstFew items={callers} few={wide ? 5 : 4}>
+      <FirstFew items={callers} few={ROWS_AT_ONCE}>
         {entry => (
           <CallerRow
             key={entry.memberId}

@@ -20,7 +20,7 @@ import Page from './Page.jsx';
  */
 function Frame({
   query,
-  wide,
+  wide = false,
   actions,
   footer,
   tellsOffline = true,
