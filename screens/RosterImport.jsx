@@ -1,31 +1,36 @@
 import { Screen } from '../components/global/index.js';
 import {
+  Doubts,
+  Problems,
+  Skipped,
+  Source,
+} from '../components/Import/index.js';
+import {
   Columns,
-  DateQuestion,
   ImportButton,
   ImportDone,
   ImportStart,
-  Lines,
   People,
   SeatsHint,
-  Source,
   Verdict,
 } from '../components/RosterImport/index.js';
 import { useLeaveGuard } from '../hooks/forms.js';
-import { useRosterImport } from '../hooks/spreadsheets.js';
+import { useImport } from '../hooks/imports.js';
 
 function RosterImport() {
   const {
     file,
-    options,
+    answers,
     preview,
     busy,
     importing,
     error,
     choose,
     adjust,
+    answer,
+    reread,
     save,
-  } = useRosterImport();
+  } = useImport('/members/import');
   useLeaveGuard(
     preview?.saved === false && preview.created + preview.updated > 0,
     importing ? 'importing' : 'unsaved',
@@ -47,17 +52,13 @@ function RosterImport() {
       footer={<ImportButton preview={preview} busy={busy} onImport={save} />}
     >
       <Verdict file={file} preview={preview} busy={busy} onChoose={choose} />
-      <DateQuestion
-        question={preview.dateQuestion}
-        answer={options.dateOrder}
-        onAdjust={adjust}
-      />
-      <Lines kind="problems" lines={preview.problems} />
+      <Problems problems={preview.problems} onAnswer={answer} />
+      <Doubts doubts={preview.doubts} answers={answers} onAnswer={answer} />
       <SeatsHint rows={preview.rows} />
       <People preview={preview} />
-      <Lines kind="skipped" lines={preview.skipped} />
+      <Skipped lines={preview.skipped} onAnswer={answer} />
       <Columns columns={preview.columns} onAdjust={adjust} />
-      <Source preview={preview} onAdjust={adjust} />
+      <Source preview={preview} onReread={reread} />
     </Screen>
   );
 }

@@ -7,8 +7,16 @@ export const downloadSpreadsheet = ({ path, name, format }) =>
     `${name}.${format}`,
   );
 
-export const previewRoster = ({ file, options }) =>
-  upload('/members/import', file, options, savesNothing);
+const sendImport =
+  (fields, config) =>
+  ({ path, file, options, answers }) =>
+    upload(
+      path,
+      file,
+      { ...options, answers: JSON.stringify(answers), ...fields },
+      config,
+    );
 
-export const importRoster = ({ file, options }) =>
-  upload('/members/import', file, { ...options, commit: true }, repeatable);
+export const previewImport = sendImport({}, savesNothing);
+
+export const saveImport = sendImport({ commit: true }, repeatable);

@@ -21,6 +21,7 @@ import general from './general.js';
 import handover from './handover.js';
 import history from './history/index.js';
 import home from './home.js';
+import imports from './imports.js';
 import leaves from './leaves.js';
 import makeups from './makeups.js';
 import meals from './meals.js';
@@ -69,6 +70,7 @@ const topics = {
   handover,
   history,
   home,
+  imports,
   leaves,
   makeups,
   meals,

@@ -2,7 +2,6 @@ export default {
   en: {
     title: 'Import roster',
     formats: 'Excel or CSV',
-    readFailed: 'Could not read the file. Choose it again',
     start: 'Use the roster you already have',
     startHint:
       'An Excel (.xlsx) or CSV file, with a heading over each column. Only names are needed.',
@@ -27,9 +26,7 @@ export default {
     newCommittees: 'New committees: %{names}',
     people: 'Members in the file',
     outcomes: { created: 'New', updated: 'Changed', unchanged: 'Same' },
-    lines: { problems: 'Problems', skipped: 'Lines left out' },
     joins: 'Joins committees: %{names}',
-    line: 'Line %{line}',
     fact: '%{field}: %{value}',
     change: '%{field}: %{before} → %{value}',
     notes: {
@@ -42,12 +39,6 @@ export default {
     columns: 'Columns',
     column: 'Column %{number}',
     columnQuestion: 'What is in “%{heading}”?',
-    sheetHint: 'One sheet is imported at a time.',
-    sheet: 'Sheet',
-    encoding: 'Text encoding',
-    encodingHint: 'If names look garbled, try another.',
-    dateQuestion: 'Which date is %{value}?',
-    dateHint: 'The whole column is read the same way.',
     import: 'Import',
     confirmTitle: 'Import this roster?',
     counts: '%{created} new, %{updated} changed, %{unchanged} the same.',
@@ -63,8 +54,7 @@ export default {
       extraCells:
         'This line has more cells than there are headings. Put quotation marks around text with a comma, or add the missing heading',
       date: 'This is not a valid date. Write the year, month and day, such as 2019-07-01',
-      dateOrder:
-        'The day and month could be in either order. Choose which is meant',
+      dateOrder: 'Which date is %{value}? The others are read the same way',
       rounded:
         'The spreadsheet has rounded this number. Format the column as text and type it again',
       garbled: 'Some characters could not be read. Try another text encoding',
@@ -95,7 +85,6 @@ export default {
   ja: {
     title: '名簿の取り込み',
     formats: 'Excel・CSV',
-    readFailed: 'ファイルを読み込めませんでした。もう一度選んでください',
     start: 'お手元の名簿をそのまま使えます',
     startHint:
       '各列に見出しのあるExcel（.xlsx）またはCSVファイルを選んでください。必須は氏名だけです。',
@@ -119,9 +108,7 @@ export default {
     newCommittees: '新しく作る委員会：%{names}',
     people: 'ファイル内の会員',
     outcomes: { created: '新規', updated: '変更', unchanged: '変更なし' },
-    lines: { problems: '修正が必要な箇所', skipped: '取り込まない行' },
     joins: '加わる委員会：%{names}',
-    line: '%{line}行目',
     fact: '%{field}：%{value}',
     change: '%{field}：%{before} → %{value}',
     notes: {
@@ -134,12 +121,6 @@ export default {
     columns: '列の割り当て',
     column: '%{number}列目',
     columnQuestion: '「%{heading}」はどの項目ですか？',
-    sheetHint: '一度に取り込めるシートは1枚です。',
-    sheet: 'シート',
-    encoding: '文字コード',
-    encodingHint: '氏名が文字化けしているときは、ほかをお試しください。',
-    dateQuestion: '%{value}はどの日付ですか？',
-    dateHint: '同じ列の日付は、すべて同じ順序で読み取ります。',
     import: '取り込む',
     confirmTitle: 'この名簿を取り込みますか？',
     counts: '新規%{created}名、変更%{updated}名、変更なし%{unchanged}名。',
@@ -155,7 +136,7 @@ export default {
       extraCells:
         '見出しよりセルの数が多い行です。カンマを含む文字は引用符（"）で囲むか、足りない見出しを加えてください',
       date: '正しい日付ではありません。2019/7/1のように年月日を入力してください',
-      dateOrder: '年月日の順序を判断できません。どの日付かを選んでください',
+      dateOrder: '%{value}はどの日付ですか？ほかの日付も同じ順序で読み取ります',
       rounded:
         '表計算ソフトが番号を丸めています。列の書式を文字列にして入力し直してください',
       garbled: '読み取れない文字があります。ほかの文字コードをお試しください',

@@ -95,6 +95,21 @@ const WRITTEN_FLAGS = new Map([
 export const writtenFlag = () =>
   flag().transform(value => WRITTEN_FLAGS.get(value) ?? value);
 
+function fromJson(value) {
+  try {
+    return JSON.parse(value);
+  } catch {
+    return value;
+  }
+}
+
+const isTextByKey = value =>
+  Object.getPrototypeOf(value) === Object.prototype &&
+  Object.values(value).every(one => typeof one === 'string');
+
+/** A JSON object of texts, in a form. */
+export const writtenTexts = () => typed(isTextByKey).transform(fromJson);
+
 /** Digits as text count too, since forms and addresses hold nothing else. */
 export function wholeNumber(min, max) {
   const message = problem('wholeNumber', { min, max });

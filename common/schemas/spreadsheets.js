@@ -1,4 +1,12 @@
-import { choice, longText, record, rule, text, writtenFlag } from './fields.js';
+import {
+  choice,
+  longText,
+  record,
+  rule,
+  text,
+  writtenFlag,
+  writtenTexts,
+} from './fields.js';
 
 export const spreadsheetFormats = ['xlsx', 'csv'];
 
@@ -30,19 +38,25 @@ export const encodings = [
   'EUC-JP',
   'UTF-16LE',
   'windows-1252',
+  'macintosh',
 ];
 
 export const dateOrders = ['mdy', 'dmy', 'ymd'];
 
-/** The text fields of a multipart request. `columns` is like "ignored,name,email". */
+/** The text fields of any import's multipart request. `answers` are by each doubt's key. */
 export const importSchema = record({
   commit: writtenFlag().default(false),
+  encoding: text(40),
+  sheet: text(),
+  answers: writtenTexts().default(() => ({})),
+});
+
+/** `columns` is like "ignored,name,email". */
+export const rosterImportSchema = importSchema.shape({
   columns: longText().test(
     rule({ code: 'fields.choice', choices: rosterFields.join(', ') }, value =>
       value.split(',').every(field => rosterFields.includes(field)),
     ),
   ),
-  encoding: text(40),
   dateOrder: choice(dateOrders),
-  sheet: text(),
 });

@@ -17,7 +17,7 @@ function Person({ row }) {
   }
 
   return (
-    <Row title={name} subtitle={t('roster.line', { line: listed(lines) })}>
+    <Row title={name} subtitle={t('imports.line', { line: listed(lines) })}>
       {Object.entries(replaces).map(([field, before]) => (
         <Text key={field}>{describe(field, before)}</Text>
       ))}

@@ -6,6 +6,7 @@ import { listMembers } from '../queries/members.js';
 import { withholdInvitations } from '../queries/withheldInvitations.js';
 import { clubToday } from '../rules/clubTime.js';
 import { planImport } from '../rules/roster/plan.js';
+import { unanswered } from '../rules/tables/doubts.js';
 import { clubYear } from '../rules/years.js';
 import { importPreview } from '../views/importPreview.js';
 import { saveNewCommittees } from './committees.js';
@@ -86,7 +87,8 @@ export async function importRoster(
       today,
     );
     const problems = [...reading.problems, ...plan.problems];
-    const saved = commit && problems.length === 0;
+    const saved =
+      commit && problems.length + unanswered(reading.doubts).length === 0;
     if (saved) await save(db, entries, now);
     const newCommittees = [
       ...new Set(entries.flatMap(({ seats }) => seats)),

@@ -1,7 +1,13 @@
 import { readRoster } from '../rules/roster/reading.js';
+import { encodingSample } from '../rules/tables/names.js';
 import { readSpreadsheet } from './spreadsheet.js';
 
 export async function readRosterFile(bytes, options) {
   const { sheets, encoding } = await readSpreadsheet(bytes, options.encoding);
-  return { ...readRoster(sheets, options), encoding };
+  const roster = readRoster(sheets, options);
+  const names = roster.people.map(({ name }) => name);
+  return {
+    ...roster,
+    ...(encoding && { encoding, encodingSample: encodingSample(names) }),
+  };
 }

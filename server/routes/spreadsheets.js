@@ -1,7 +1,7 @@
 import { limits } from '../../common/limits.js';
 import {
   exportSchema,
-  importSchema,
+  rosterImportSchema,
 } from '../../common/schemas/spreadsheets.js';
 import { dateOf } from '../../common/time.js';
 import { wordsFor } from '../../common/words.js';
@@ -21,7 +21,7 @@ export default [
     route: 'POST /members/import',
     access: 'members.manage',
     upload: { bytes: limits.rosterBytes },
-    body: importSchema,
+    body: rosterImportSchema,
     // It opens its own, so that no connection waits while the file is read.
     transaction: false,
     handle: ({ db, member, file, body, now }) =>

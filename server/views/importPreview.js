@@ -1,7 +1,4 @@
-import { describeProblem } from '../../common/rosterProblems.js';
-import { wordsFor } from '../../common/words.js';
-
-const { t } = wordsFor('en');
+import { importProblems } from './importProblems.js';
 
 /** A person as they would be. `replaces` has the old value of each field that is written. */
 function rowOf({ lines, outcome, after, replaces, seats, notes }) {
@@ -23,7 +20,7 @@ function rowOf({ lines, outcome, after, replaces, seats, notes }) {
 }
 
 /** An import as the secretariat sees it, before it is saved or after. */
-export function importPreview({ entries, problems, ...reading }) {
+export function importPreview({ entries, ...reading }) {
   const count = wanted =>
     entries.filter(({ outcome }) => outcome === wanted).length;
   return {
@@ -31,9 +28,7 @@ export function importPreview({ entries, problems, ...reading }) {
     updated: count('updated'),
     unchanged: count('unchanged'),
     rows: entries.map(rowOf),
-    problems: problems
-      .toSorted((a, b) => a.line - b.line)
-      .map(problem => ({ ...problem, message: describeProblem(t, problem) })),
     ...reading,
+    ...importProblems(reading),
   };
 }

@@ -107,9 +107,9 @@ test('any unambiguous date settles its column’s order; otherwise it asks', asy
     ['2019-12-25', '5/5/2020'],
     ['25/12/2019', '12/25/2019'],
   ]) {
-    expect((await readDates(['03/04/2021', ...others])).problems).toMatchObject(
-      [{ line: 2, code: 'roster.problems.dateOrder' }],
-    );
+    expect((await readDates(['03/04/2021', ...others])).doubts).toMatchObject([
+      { line: 2, code: 'roster.problems.dateOrder' },
+    ]);
   }
   expect(
     datesOf(await readDates(['03/04/2021'], { dateOrder: 'dmy' })),

@@ -4,6 +4,7 @@ import { memberSchema } from '../../../common/schemas/members.js';
 import { dateOrders } from '../../../common/schemas/spreadsheets.js';
 import { excerpt, isGarbled, isJapanese } from '../tables/cells.js';
 import { dateReader } from '../tables/dates.js';
+import { asker, orderDoubt } from '../tables/doubts.js';
 import { remarkSpotter } from '../tables/remarks.js';
 import { columnsFor } from './columns.js';
 import { committeeReader } from './committees.js';
@@ -25,10 +26,8 @@ function readPerson(texts, { readDate, readCommittees }) {
   });
   const { date, choices } = texts.joinedOn ? readDate(texts.joinedOn) : {};
 
-  if (texts.joinedOn && !date)
-    problems.joinedOn = {
-      code: `roster.problems.${choices ? 'dateOrder' : 'date'}`,
-    };
+  if (texts.joinedOn && !date && !choices)
+    problems.joinedOn = { code: 'roster.problems.date' };
   if (/^[\d.,]+e\+?\d+$/i.test(texts.phone))
     problems.phone = { code: 'roster.problems.rounded' };
   Object.keys(texts)
@@ -65,11 +64,14 @@ function sortRows({ head, body }, columns) {
 
 /** Sorts a table's rows into `people`, `problems` and what is `skipped`. */
 export function readPeople(table, columns, { committeeNames, ...options }) {
+  const answers = { dateOrder: options.dateOrder, ...options.answers };
+  const { ask, doubts } = asker(answers);
   const [joined] = columnsFor(columns, 'joinedOn');
   const readers = {
     readCommittees: committeeReader(committeeNames),
     readDate: dateReader(joined?.values ?? [], {
       ...options,
+      dateOrder: answers.dateOrder,
       // Only Japanese puts a two-digit year first.
       orders: dateOrders.filter(
         order => order !== 'ymd' || isJapanese(joined?.heading),
@@ -88,8 +90,9 @@ export function readPeople(table, columns, { committeeNames, ...options }) {
         ? { problems: [{ code: 'roster.problems.extraCells' }] }
         : readPerson(texts, readers);
     found.dateQuestion ??= dateQuestion;
+    if (dateQuestion) ask(orderDoubt({ line, ...dateQuestion }));
     found.problems.push(...problems.map(problem => ({ line, ...problem })));
     if (problems.length === 0) found.people.push({ line, ...facts });
   }
-  return found;
+  return { ...found, doubts: doubts() };
 }

@@ -1,4 +1,4 @@
-import { isJapanese } from './cells.js';
+import { excerpt, isJapanese } from './cells.js';
 
 /** Family name first in Japanese, and last otherwise. */
 export function joinName({ family, given, middle, suffix }) {
@@ -7,3 +7,11 @@ export function joinName({ family, given, middle, suffix }) {
     : [given, middle, family, suffix];
   return parts.filter(Boolean).join(' ');
 }
+
+const SAMPLE_NAMES = 8;
+
+/** The first names that would look different in another encoding, for a person to judge. */
+export const encodingSample = names =>
+  [...new Set(names.filter(name => /\P{ASCII}/u.test(name)))]
+    .slice(0, SAMPLE_NAMES)
+    .map(excerpt);
