@@ -22,7 +22,17 @@ export function useImport(path) {
     onError: () => setRequest(shown.request),
     meta: { changesNothing: true, failed: 'imports.readFailed' },
   });
-  const saving = useMutation({ mutationFn: saveImport, onSuccess });
+  const saving = useMutation({
+    mutationFn: ({ options, ...sent }) =>
+      saveImport({
+        ...sent,
+        options: { ...options, digest: shown.preview.digest },
+      }),
+    onSuccess,
+    onError({ code }) {
+      if (code === 'previewOutdated') setRequest(old => ({ ...old }));
+    },
+  });
 
   const isBehind = request !== shown.request;
   useEffect(() => {

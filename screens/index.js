@@ -1,5 +1,6 @@
 export { default as Admin } from './Admin.jsx';
 export { default as AttendanceSheet } from './AttendanceSheet.jsx';
+export { default as BookImport } from './BookImport.jsx';
 export { default as Calendar } from './Calendar.jsx';
 export { default as CheckIn } from './CheckIn.jsx';
 export { default as ClubCode } from './ClubCode.jsx';

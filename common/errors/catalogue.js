@@ -1,4 +1,5 @@
 import attendance from './attendance.js';
+import book from './book.js';
 import delivery from './delivery.js';
 import documents from './documents.js';
 import door from './door.js';
@@ -15,6 +16,7 @@ import years from './years.js';
 /** Every refusal by its code: the HTTP status, and its words in each language. */
 export const catalogue = {
   ...attendance,
+  ...book,
   ...delivery,
   ...documents,
   ...door,

@@ -2,6 +2,7 @@ import { catalogue } from '../errors/catalogue.js';
 import admin from './admin.js';
 import attendance from './attendance.js';
 import audience from './audience.js';
+import book from './book.js';
 import calendar from './calendar.js';
 import checkIn from './checkIn.js';
 import club from './club.js';
@@ -51,6 +52,7 @@ const topics = {
   admin,
   attendance,
   audience,
+  book,
   calendar,
   checkIn,
   club,

@@ -29,7 +29,7 @@ function MeetingResults({ meetings, few }) {
               : () => navigation.navigate('EventDetail', { id })
           }
         >
-          {makeup && (
+          {makeup && !makeup.fromBook && (
             <Text>
               {t('attendance.madeUpAt', {
                 club: placeOfMakeup(format, makeup),

@@ -16,6 +16,7 @@ function Problems({ problems, onAnswer }) {
           <Row
             key={[line, problem.message].join()}
             title={t('imports.line', { line })}
+            subtitle={problem.detail}
             badge={
               canLeaveOut && (
                 <LeaveOutButton lines={[line]} onAnswer={onAnswer} />

@@ -3,3 +3,4 @@ export { default as LeaveOutButton } from './LeaveOutButton.jsx';
 export { default as Problems } from './Problems.jsx';
 export { default as Skipped } from './Skipped.jsx';
 export { default as Source } from './Source.jsx';
+export { default as Start } from './Start.jsx';

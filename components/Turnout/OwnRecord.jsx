@@ -10,7 +10,7 @@ function OwnRecord({ record: { result, makeup } }) {
       <HeroLine icon="person-outline">{t(`turnout.you.${result}`)}</HeroLine>
       {makeup && (
         <HeroLine icon="swap-horizontal">
-          {t('turnout.madeUp', {
+          {t(makeup.fromBook ? 'attendance.result.madeUp' : 'turnout.madeUp', {
             place: placeOfMakeup(format, makeup),
             day: format.day(makeup.date),
           })}

@@ -39,6 +39,12 @@ export default [
     verb: 'attendance.record',
   },
   {
+    name: 'BookImport',
+    path: 'attendance/import',
+    title: 'book.title',
+    verb: 'attendance.record',
+  },
+  {
     name: 'Report',
     path: 'report',
     title: 'attendance.report.title',

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { Refusal } from '../../common/Refusal.js';
+import { tooLarge } from '../rules/book/limits.js';
 import { tooHeavy } from '../rules/roster/limits.js';
 
 // A large workbook takes seconds to write, and a few kilobytes of one can describe
@@ -46,6 +47,12 @@ export const readRosterInChild = inChild('./rosterFile.js', 'readRosterFile', {
   heapMegabytes: 192,
   seconds: 30,
   exhausted: tooHeavy,
+});
+
+export const readBookInChild = inChild('./bookFile.js', 'readBookFile', {
+  heapMegabytes: 512,
+  seconds: 60,
+  exhausted: tooLarge,
 });
 
 export const writeXlsxInChild = inChild('./writeXlsx.js', 'writeXlsx', {

@@ -17,7 +17,7 @@ const DAY = dayOfEvent('e');
 const IS_REOPENED = `(e.status <> 'held' and e.starts_at <= e.reopened_at) is true`;
 
 // Once a meeting is held its records are the sheet, whatever becomes of the roster.
-const HAS_RECORDS = `(e.status = 'held' or ${IS_REOPENED})`;
+export const HAS_RECORDS = `(e.status = 'held' or ${IS_REOPENED})`;
 
 const DOOR_USED = `exists (
   select from arrivals a join members m on m.id = a.member_id

@@ -1,13 +1,18 @@
 import { eventLabel, jsonRows } from './fragments.js';
+import { FROM_BOOK } from './makeups.js';
 
 /** Whether an absence from `events e` is one that a make-up can cover. */
 const CAN_BE_MADE_UP = `
   e.club_id = $club and e.type = 'regular_meeting' and e.counts_for_attendance`;
 
+/** The meeting, if any, that an attendance book has tied `makeups k` to. */
+export const TIE_FIELDS = `
+  coalesce(k.book_event_id, k.tied_event_id) as "tiedEventId", ${FROM_BOOK}`;
+
 const SELECT_LEDGERS = `
   select ${jsonRows(`
-    select k.id, k.date, k.status, k.credited_event_id as "creditedEventId" from makeups k
-    where k.member_id = m.id and k.status = any($statuses)
+    select k.id, k.date, k.status, k.credited_event_id as "creditedEventId", ${TIE_FIELDS}
+    from makeups k where k.member_id = m.id and k.status = any($statuses)
     order by k.created_at, k.id`)} as makeups,
   ${jsonRows(`
     select e.id, e.starts_at::date as date

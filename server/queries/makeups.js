@@ -6,6 +6,9 @@ export const SOURCE_EVENT = jsonRow(`
   select ${eventLabel('source')} from events source
   where source.id = k.source_event_id and k.from_sheet`);
 
+/** Whether `makeups k` is a mark in an imported book, and so has no place or date of its own. */
+export const FROM_BOOK = 'k.book_event_id is not null as "fromBook"';
+
 /** With `$ownerId`, only that member's. */
 const SELECT_MAKEUPS = `
   select k.id, k.member_id as "memberId", k.visited_club as "visitedClub", k.date,
@@ -16,7 +19,7 @@ const SELECT_MAKEUPS = `
     ${jsonRow(`
       select e.title, e.number, e.starts_at as "startsAt" from events e
       where e.id = k.credited_event_id`)} as "creditedEvent",
-    ${SOURCE_EVENT} as "sourceEvent"
+    ${SOURCE_EVENT} as "sourceEvent", ${FROM_BOOK}
   from makeups k
   where k.club_id = $club and ($ownerId::uuid is null or k.member_id = $ownerId)`;
 
@@ -47,7 +50,7 @@ export const saveDecision = (db, id, decision) =>
   db.run(
     `update makeups set status = $status, reject_reason = $reason,
        reviewed_by = $reviewedBy, reviewed_at = $reviewedAt,
-       credited_event_id = null, kept_double = false
+       credited_event_id = null, tied_event_id = null, kept_double = false
      where club_id = $club and id = $id`,
     { reason: null, reviewedBy: null, reviewedAt: null, ...decision, id },
   );

@@ -1,6 +1,6 @@
 import { isMemberBetween, kindBetween } from './audience.js';
 import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
-import { SOURCE_EVENT } from './makeups.js';
+import { FROM_BOOK, SOURCE_EVENT } from './makeups.js';
 import { nameOf } from './names.js';
 
 export const IS_COUNTED = `
@@ -10,7 +10,8 @@ export const ITS_MAKEUP = `
   from makeups k where k.credited_event_id = e.id and k.member_id = r.member_id`;
 
 export const CREDITED_MAKEUP = jsonRow(`
-  select k.visited_club as "visitedClub", k.date, ${SOURCE_EVENT} as "sourceEvent" ${ITS_MAKEUP}`);
+  select k.visited_club as "visitedClub", k.date, ${SOURCE_EVENT} as "sourceEvent", ${FROM_BOOK}
+  ${ITS_MAKEUP}`);
 
 /**
  * The period's counted meetings as `e`, with the records that meet `condition`

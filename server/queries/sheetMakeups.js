@@ -19,6 +19,7 @@ export const listEntriesOnEventDays = db =>
     `select ${VISIT_FIELDS}, earned.event_id as "eventId", earned.title
      from (${EARNED}) earned join makeups k using (member_id, date)
      where k.club_id = $club and k.status = 'approved' and k.source_event_id is null
+       and k.book_event_id is null
        and not ${WAS_ENTERED}
      order by earned.starts_at, earned.event_id, k.created_at, k.id`,
   );

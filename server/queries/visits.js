@@ -9,7 +9,7 @@ export const listOthersThatDay = (db, { id, memberId, date }, statuses) =>
   db.many(
     `select ${VISIT_FIELDS} from makeups k
      where k.club_id = $club and k.member_id = $memberId and k.date = $date
-       and k.status = any($statuses) and k.id is distinct from $id
+       and k.status = any($statuses) and k.id is distinct from $id and k.book_event_id is null
      order by k.status`,
     { id, memberId, date, statuses },
   );
@@ -24,7 +24,7 @@ export const listSharingDays = db =>
      from (select distinct member_id, date from makeups where club_id = $club and shares_day) shared
      join makeups k using (member_id, date)
      join members m on m.club_id = $club and m.id = k.member_id
-     where k.status <> 'rejected' and not m.erased
+     where k.status <> 'rejected' and k.book_event_id is null and not m.erased
      order by k.date desc, m.sort_key, k.status, k.from_sheet desc, k.created_at, k.id`,
   );
 

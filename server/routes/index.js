@@ -1,5 +1,6 @@
 import announcements from './announcements.js';
 import attendance from './attendance.js';
+import book from './book.js';
 import calendarFeed from './calendarFeed.js';
 import checkIn from './checkIn.js';
 import club from './club.js';
@@ -41,6 +42,7 @@ export const routes = [
   spreadsheets,
   announcements,
   attendance,
+  book,
   calendarFeed,
   checkIn,
   club,

@@ -27,17 +27,23 @@ const nearestOf = (absences, makeup, club) =>
  * Which of one member's absences each of their make-ups covers, as a Map from
  * make-up to absence. Both have a `date`. Give `makeups` in order of creation and
  * `absences` in order of time: sorting is stable, so those orders settle ties.
+ *
+ * A make-up with a `tiedEventId` takes that absence first. If it is none, a visit
+ * goes by its date like any other, and one that is only `fromBook` covers nothing.
  */
 export function creditMakeups({ makeups, absences }, club) {
   const credits = new Map();
-  const open = [...absences];
-  for (const makeup of makeups.toSorted(byDate)) {
-    const nearest = nearestOf(open, makeup, club);
-    if (nearest) {
-      credits.set(makeup, nearest);
-      open.splice(open.indexOf(nearest), 1);
-    }
+  const open = new Set(absences);
+  function credit(makeup, absence) {
+    if (open.delete(absence)) credits.set(makeup, absence);
   }
+
+  const byId = new Map(absences.map(absence => [absence.id, absence]));
+  const visits = makeups.filter(({ fromBook }) => !fromBook);
+  for (const makeup of new Set([...visits, ...makeups]))
+    if (makeup.tiedEventId) credit(makeup, byId.get(makeup.tiedEventId));
+  for (const visit of visits.toSorted(byDate))
+    if (!credits.has(visit)) credit(visit, nearestOf([...open], visit, club));
   return credits;
 }
 
@@ -74,6 +80,7 @@ export function gainFrom(hoped, { makeups, absences }, club) {
 export function creditState(makeup, window, { today, unclosed }) {
   if (makeup.status !== 'approved') return null;
   if (makeup.creditedEventId) return 'credited';
+  if (makeup.fromBook) return 'unneeded';
   return today <= window.to || unclosed.some(within(window))
     ? 'waiting'
     : 'expired';

@@ -14,7 +14,7 @@ function checkEnd(period, next, today) {
 }
 
 /** Two periods of one kind, with no day between them, are one. */
-function joinUp(earlier, period) {
+export function joinUp(earlier, period) {
   const last = earlier.at(-1);
   return last?.kind === period.kind && follows(last, period)
     ? earlier.with(-1, { ...period, from: last.from })

@@ -17,6 +17,14 @@ const press =
     page.getByRole(role, { name }).first().click();
 
 const ROSTER = Buffer.from('Name,Joined,Handy\nPia,03/04/2021,202-555-0104');
+const pickBook = page =>
+  pickWith(
+    page,
+    'Choose a file',
+    'book.csv',
+    Buffer.from('Name,2026-07-15\nAiko,P\nBen,M'),
+  );
+
 const pickRoster = page =>
   pickWith(page, 'Choose a file', 'roster.csv', ROSTER);
 
@@ -118,6 +126,13 @@ const cases = {
     of: 'member',
     shows: 'Period 1',
     steps: [[press('Never a member'), 'Make office staff']],
+  },
+  BookImport: {
+    shows: 'Choose a file',
+    steps: [
+      [pickBook, 'What does “P” mean?'],
+      [press('Accept all 2 suggestions'), 'Ready to import'],
+    ],
   },
   RosterImport: {
     shows: 'Choose a file',

@@ -1,4 +1,5 @@
 import arrival from './arrival.js';
+import book from './book.js';
 import club from './club.js';
 import committee from './committee.js';
 import document from './document.js';
@@ -31,6 +32,7 @@ import year from './year.js';
 // Names that end in At, On, Id or Ids are shown as times, dates and names.
 const nouns = {
   arrival,
+  book,
   club,
   committee,
   document,

@@ -7,6 +7,7 @@ import {
   hiddenByEither,
   laterReply,
   oneForEach,
+  oneForEachMark,
   oneInvitation,
   renumbered,
   unsentNews,
@@ -42,6 +43,7 @@ export const REFERENCES = {
   'makeups.member_id': {
     // Those that a sheet gave are given again, from the merged records.
     merge: [
+      ...oneForEachMark,
       move({
         where: 'not r.from_sheet',
         set: ['credited_event_id = null', 'source_event_id = null'],

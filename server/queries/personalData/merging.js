@@ -26,6 +26,21 @@ export const betterRecord = [
   move(),
 ];
 
+/** A book's mark stands for whichever make-up either of them has at that meeting. */
+export const oneForEachMark = [
+  () => `
+    with doubled as (
+      select mark.id, other.id as other_id from makeups mark join makeups other
+        on coalesce(other.book_event_id, other.credited_event_id) = mark.book_event_id
+      where mark.club_id = $club and mark.member_id in ($memberId, $duplicateId)
+        and other.member_id in ($memberId, $duplicateId)
+        and (other.book_event_id is null, other.status = 'approved', other.member_id = $memberId)
+          > (false, mark.status = 'approved', mark.member_id = $memberId)
+    ), dropped as (delete from makeups where id in (select id from doubled))
+    update makeups set tied_event_id = credited_event_id
+    where id in (select other_id from doubled) and book_event_id is null`,
+];
+
 export const laterReply = [
   dropWorse({
     same: row => `${row}.event_id`,

@@ -1,3 +1,4 @@
+import book from './book.js';
 import checkIn from './checkIn.js';
 import door from './door.js';
 import meals from './meals.js';
@@ -24,6 +25,7 @@ export const routeCases = [
   ...casesOf('member', checkIn),
   ...casesOf('member', forMembers),
   ...casesOf('secretariat', forSecretariat),
+  ...casesOf('secretariat', book),
   ...casesOf('secretariat', door),
   ...casesOf('secretariat', meals),
   ...casesOf('secretariat', movingIn),

@@ -1,3 +1,4 @@
+import book from './book.js';
 import committees from './committees.js';
 import edits from './edits.js';
 import events from './events.js';
@@ -32,6 +33,7 @@ export default {
   ...membership,
   ...committees,
   ...years,
+  ...book,
   ...removal,
   ...welcome,
   ...mail,
