@@ -5,7 +5,7 @@ export const welcomeSchema = record({
   to: choice(welcomeGroups).required(REQUIRED),
 });
 
-export const optionalSteps = ['settings', 'welcome'];
+export const optionalSteps = ['settings', 'book', 'welcome'];
 
 export const skipSchema = record({
   step: choice(optionalSteps).required(REQUIRED),

@@ -8,6 +8,7 @@ import { Button, Pill, Row, Stamp } from '../global/index.js';
 const screens = {
   settings: 'ClubSettings',
   members: 'RosterImport',
+  book: 'BookImport',
   meetings: 'NewSeries',
   welcome: 'Welcome',
 };

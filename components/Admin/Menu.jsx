@@ -78,6 +78,11 @@ function Menu({ pendingMakeups }) {
               screen: 'RosterImport',
             },
             {
+              icon: 'book-outline',
+              label: t('book.title'),
+              screen: 'BookImport',
+            },
+            {
               icon: 'mail-outline',
               label: t('welcome.title'),
               screen: 'Welcome',

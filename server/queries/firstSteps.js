@@ -11,6 +11,8 @@ const IS_DONE = {
   account: `${KIND_TO_CONFIRM} is null`,
   settings: 'coalesce(c.office_email, c.office_phone) is not null',
   members: HAS_MEMBERS,
+  // A meeting that was entered after it was held.
+  book: hasEvent(`status = 'held' and invited_at is null`),
   meetings: hasEvent('starts_at > $now or invited_at is not null'),
   welcome: 'exists (select from welcomes where club_id = $club)',
 };

@@ -1,3 +1,4 @@
+import { hold } from '../support/attendance.js';
 import { expect, test } from '../support/fixtures.js';
 import { storyOf } from '../support/history.js';
 import {
@@ -133,6 +134,7 @@ test('each first step ticks itself, and stays ticked when the year is over', asy
       }),
     settings: () => secretary.patch('/club', { officePhone: '03-1111-0000' }),
     members: () => enrol(club, 'aiko'),
+    book: () => secretary.post('/todo/skip', { step: 'book' }),
     meetings: () => club.addMeeting(),
     welcome: () => welcome(club, 'unwelcomed'),
   };
@@ -140,7 +142,9 @@ test('each first step ticks itself, and stays ticked when the year is over', asy
     expect(await stepsThatAre('open')).toEqual(Object.keys(steps).slice(i));
     await take();
   }
+  expect(await stepsThatAre('skipped')).toEqual(['book']);
 
+  await hold(club, '2027-03-30', { present: [secretary] });
   await server.runJobs();
   server.clock.advance({ days: 20 });
   expect(await stepsThatAre('done')).toEqual(Object.keys(steps));

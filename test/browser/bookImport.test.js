@@ -2,7 +2,7 @@ import { shiftDate } from '../../common/time.js';
 import { writeXlsx } from '../../server/formats/writeXlsx.js';
 import { addCounts } from '../../server/rules/rates.js';
 import { hold, mark, YEAR_REPORT } from '../support/attendance.js';
-import { button, radio, text } from '../support/browser.js';
+import { button, openTab, radio, text } from '../support/browser.js';
 import { pickWith } from '../support/browserFiles.js';
 import { expect, test } from '../support/fixtures.js';
 import { nextMail } from '../support/mail.js';
@@ -38,12 +38,15 @@ test('a new club moves in with half a year’s book, in Japanese, and mails nobo
       ...DAYS.map((_, n) => '○○○×M'[(i + n) % 5]),
     ]),
   ]);
-  const page = await open(club.secretary, 'members/import');
+  const page = await open(club.secretary);
+  await openTab(page, '事務局');
+  await button(page, '名簿の取り込み').click();
   await pickWith(page, 'ファイルを選ぶ', 'meibo.xlsx', roster);
   await confirm(page, '取り込む');
   await expect(text(page, '名簿を取り込みました')).toBeVisible();
 
-  await page.goto(`${club.secretary.url}/app/attendance/import`);
+  await page.goBack();
+  await text(page, '出席簿を取り込む').click();
   await pickWith(page, 'ファイルを選ぶ', 'shussekibo.xlsx', book);
   await button(page, '4件をおすすめのとおりにする').click();
   await expect(text(page, '確認事項が55件あります')).toBeVisible();

@@ -48,7 +48,7 @@ test('a new club on the release build gets to 70 members, 45 meetings and a repo
 
     await openTab(page, 'Admin');
     await button(page, 'Yes, as a member').click();
-    for (const number of [2, 5])
+    for (const number of [2, 4, 6])
       await button(page, `Skip step ${number}`).click();
     await expect(text(page, 'First steps')).toBeHidden();
     await button(page, 'Report').click();
