@@ -37,7 +37,8 @@ export default {
     upload: 'Upload',
     members: 'Members',
     committees: 'Committees',
-    import: 'Import',
+    import: 'Import roster',
+    importBook: 'Import attendance',
     settings: 'Settings',
   },
   ja: {
@@ -79,6 +80,7 @@ export default {
     members: '会員管理',
     committees: '委員会',
     import: '名簿の\n取り込み',
+    importBook: '出席簿の\n取り込み',
     settings: '設定',
   },
 };

@@ -79,7 +79,7 @@ function Menu({ pendingMakeups }) {
             },
             {
               icon: 'book-outline',
-              label: t('book.title'),
+              label: t('admin.importBook'),
               screen: 'BookImport',
             },
             {

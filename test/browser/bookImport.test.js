@@ -40,7 +40,7 @@ test('a new club moves in with half a year’s book, in Japanese, and mails nobo
   ]);
   const page = await open(club.secretary);
   await openTab(page, '事務局');
-  await button(page, '名簿の取り込み').click();
+  await button(page, '名簿の 取り込み').click();
   await pickWith(page, 'ファイルを選ぶ', 'meibo.xlsx', roster);
   await confirm(page, '取り込む');
   await expect(text(page, '名簿を取り込みました')).toBeVisible();

@@ -10,13 +10,7 @@ import {
 } from '../support/books.js';
 
 const RUNS = { seed: Number(process.env.FUZZ_SEED ?? 15), numRuns: 300 };
-const NAMES = [
-  'Pia Quenby',
-  'Ada Verrow',
-  'May Oake',
-  '架空 太郎',
-  '見本 花子',
-];
+const NAMES = ['Pia Quenby', 'Member 12', 'May Oake', '架空 太郎', '見本 花子'];
 
 const SPELLINGS = [
   (y, m, d) => `${y}/${m}/${d}`,

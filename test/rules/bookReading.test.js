@@ -169,6 +169,9 @@ test('marks that cannot be placed are named by their line', () => {
     '4: Some marks have no name',
     '5: 例示 一郎 is not on the roster',
   ]);
+  expect(said('Name,7/15,Gala\nPia Quenby,P,A')).toEqual([
+    '1: “Gala” has marks, but is not a valid date',
+  ]);
   expect(said('Name,Phone\nPia Quenby,555-0104')).toEqual([
     '1: No dates with people beside them were found',
   ]);

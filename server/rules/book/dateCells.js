@@ -59,7 +59,9 @@ export function dayIn(cell) {
 export function monthIn(cell) {
   if (!cell || cell.length > LONGEST) return undefined;
   const numbered = [
-    ...cell.matchAll(/(\d\d?) ?月(?! ?\d)|^(?:\d{4}[-/.]?|[rh]\d\d?[-/.])(\d\d?)(?:-01)?$/gi),
+    ...cell.matchAll(
+      /(\d\d?) ?月(?! ?\d)|^(?:\d{4}[-/.]?|[rh]\d\d?[-/.])(\d\d?)(?:-01)?$/gi,
+    ),
   ].map(([, kanji, plain]) => Number(kanji ?? plain));
   const named = (cell.toLowerCase().match(/[a-z]{3,}/g) ?? []).map(
     word => MONTH_NAMES.findIndex(name => name.startsWith(word)) + 1,

@@ -22,8 +22,11 @@ const WORD = new RegExp(
 
 export const hasLetters = cell => /\p{L}/u.test(cell);
 
+/** "Member 12" is someone, and "12月計" is not. */
 export const isLabel = cell =>
-  hasLetters(cell) && !hasLetters(foldTyped(cell).replace(WORD, ''));
+  hasLetters(cell) &&
+  !/\d$/.test(cell) &&
+  !hasLetters(foldTyped(cell).replace(WORD, ''));
 
 /** The part of a name that this cell heads, if it does. */
 export function nameFieldOf(cell) {

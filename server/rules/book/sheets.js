@@ -19,9 +19,13 @@ export function ownGridIn(sheets) {
       const start = titled(byMeeting);
       const meetings = titled(views.meetings);
       if (meetings < 0 || start < meetings) return undefined;
-      const end = rows.findIndex((cells, i) => i > start && !cells.some(Boolean));
+      const end = rows.findIndex(
+        (cells, i) => i > start && !cells.some(Boolean),
+      );
       // The lines before it stay, so that the others keep their numbers.
-      const grid = rows.slice(0, end < 0 ? undefined : end).fill([], 0, start + 1);
+      const grid = rows
+        .slice(0, end < 0 ? undefined : end)
+        .fill([], 0, start + 1);
       return { ...sheets[0], rows: grid };
     })
     .find(Boolean);

@@ -37,10 +37,10 @@ function undatedColumns(view, { at, dates }, columns, people) {
     const heading = view.lines[at][column] ?? '';
     const cells = people.map(row => view.lines[row.at][column]).filter(Boolean);
     const isAmongDates =
-      column > dates[0].column && column < dates.at(-1).column;
+      column > dates[0].column && column <= dates.at(-1).column + 1;
     const hasMarks = looksLikeDate(heading)
       ? mostly(cells, usualMeaning)
-      : (isAmongDates || !heading) &&
+      : (isAmongDates || /^$|\d/.test(heading)) &&
         !isLabel(heading) &&
         mostly(cells, isPlainMark);
     if (!hasMarks) return [];

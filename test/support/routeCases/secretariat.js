@@ -149,6 +149,7 @@ export default {
       encoding: 'UTF-8',
       dateOrder: 'dmy',
       sheet: '',
+      answers: {},
     },
     file: {
       name: 'roster.csv',
