@@ -34,6 +34,8 @@ const PASSED_OVER = [
   // A membership may last a lifetime, and a document's place is no text.
   /periods,\d+,to$/,
   /documents.*,place$/,
+  // Whom a welcome goes to is no date.
+  /welcome json,to$/,
   // This case chooses its successor. The handover's own names one.
   /handover\/preview json,name$/,
 ];

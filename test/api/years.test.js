@@ -110,7 +110,13 @@ test('a past year names those who have left, and its correction reaches no other
     hasEarlier: true,
   });
   expect((await chie.get('/officers?year=2026')).members).toEqual([
-    { memberId: aiko.id, name: 'Aiko', role: 'President', active: false },
+    {
+      memberId: aiko.id,
+      name: 'Aiko',
+      role: 'President',
+      active: false,
+      erased: false,
+    },
   ]);
 
   await secretary.patch(path, { members: [seat(ben, 'vice')], year: 2025 });
