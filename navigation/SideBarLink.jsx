@@ -47,7 +47,7 @@ function SideBarLink({
       }}
       aria-current={current ? 'page' : undefined}
       accessibilityState={{ selected: current }}
-      className={`min-h-12 flex-row items-center gap-3 rounded-control px-3 py-1 active:opacity-70 ${current ? 'bg-amber' : 'web:hover:bg-slate'}`}
+      className={`min-h-[44px] flex-row items-center gap-3 rounded-control px-3 py-1 active:opacity-70 ${current ? 'bg-amber' : 'web:hover:bg-slate'}`}
     >
       <Icon name={`${icon}-outline`} color={color} />
       <Text bold={current} color={color} className="flex-1">

@@ -20,7 +20,7 @@ function Committees({ navigation }) {
   return (
     <ListScreen
       wide
-      cellWidth={320}
+      cellWidth={440}
       query={useCommittees(year)}
       header={
         <>

@@ -43,16 +43,22 @@ function SeriesEditor({ navigation }) {
         <Columns>
           <Column>
             <EventBasics />
-            <SeriesPattern />
-            <SeriesNotices />
-            <QuestionsField />
           </Column>
           <Column>
-            <Loaded query={holidays}>
-              {data => <SeriesDates holidays={data} />}
-            </Loaded>
+            <SeriesPattern />
           </Column>
         </Columns>
+        <Columns>
+          <Column>
+            <SeriesNotices />
+          </Column>
+          <Column>
+            <QuestionsField />
+          </Column>
+        </Columns>
+        <Loaded query={holidays}>
+          {data => <SeriesDates holidays={data} />}
+        </Loaded>
       </Form>
     </Screen>
   );

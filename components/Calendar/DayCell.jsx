@@ -27,7 +27,7 @@ function DayCell({ date, events, roomy, isToday, selected, onPress }) {
       aria-pressed={selected}
       accessibilityState={{ selected }}
       onPress={onPress}
-      className={`gap-0.5 rounded-control border-2 py-1 active:opacity-60 ${roomy ? 'min-h-24 grow px-1' : 'min-h-14 items-center'} ${selected ? 'bg-ink' : 'web:hover:bg-page'} ${isToday ? 'border-amber' : 'border-transparent'}`}
+      className={`gap-0.5 rounded-control border-2 py-1 active:opacity-60 ${roomy ? 'grow px-1' : 'min-h-14 items-center'} ${selected ? 'bg-ink' : 'web:hover:bg-page'} ${isToday ? 'border-amber' : 'border-transparent'}`}
     >
       {/* Large text stops where two digits fill a seventh of the screen. */}
       <Text

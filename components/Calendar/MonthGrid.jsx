@@ -1,16 +1,22 @@
 import { View } from 'react-native';
 import { isWithin, monthOf } from '../../common/periods.js';
 import { useToday } from '../../hooks/clubTime.js';
-import { useRoomy } from '../../hooks/layout.js';
+import { useRoom, useRoomy } from '../../hooks/layout.js';
 import { eventsOn, weeksOf } from '../../utils/calendar.js';
 import DayCell from './DayCell.jsx';
 import Legend from './Legend.jsx';
 import MonthTitle from './MonthTitle.jsx';
 import Weekdays from './Weekdays.jsx';
 
+// With less room the day's list is below the month, and should still be in view.
+const ROOM_FOR_TALL_WEEKS = 950;
+
 function MonthGrid({ selected, events, onSelect }) {
   const today = useToday();
   const roomy = useRoomy();
+  const weekHeight = useRoom(room =>
+    room < ROOM_FOR_TALL_WEEKS ? 'min-h-16' : 'min-h-24',
+  );
   const month = monthOf(selected);
   const weeks = weeksOf(month);
 
@@ -25,7 +31,7 @@ function MonthGrid({ selected, events, onSelect }) {
         {weeks.map(week => (
           <View
             key={week[0]}
-            className={`flex-row border-page ${roomy ? 'border-t' : ''}`}
+            className={`flex-row border-page ${roomy ? `border-t ${weekHeight}` : ''}`}
           >
             {week.map((date, i) => (
               <View

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useWide } from '../../hooks/layout.js';
+import { useRoomy } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
 import { DoorButton } from '../Door/index.js';
 import { MealCount, MealsButton } from '../Meals/index.js';
@@ -8,7 +8,7 @@ import MeetingHero from './MeetingHero.jsx';
 /** The meeting that the secretariat is preparing or holding. */
 function DeskHero({ event }) {
   const { t } = useWords();
-  const wide = useWide();
+  const roomy = useRoomy();
   return (
     <MeetingHero
       event={event}
@@ -16,7 +16,7 @@ function DeskHero({ event }) {
       aside={
         <>
           <View
-            className={`border-slate ${wide ? 'flex-1 border-l pl-5' : 'my-1 border-t pt-2'}`}
+            className={`border-slate ${roomy ? 'flex-1 border-l pl-5' : 'my-1 border-t pt-2'}`}
           >
             <MealCount onDark event={event} />
           </View>

@@ -6,7 +6,7 @@ const UNBOXED = { display: 'contents' };
 
 const shares = {
   half: 'grow basis-[20.5rem]',
-  main: 'grow-[4] basis-[22rem]',
+  main: 'grow-[2] basis-[22rem]',
   most: 'grow-[12] basis-[38rem]',
 };
 

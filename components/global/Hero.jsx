@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { useWide } from '../../hooks/layout.js';
+import { useRoomy } from '../../hooks/layout.js';
 import Text from './Text.jsx';
 
-/** The dark card that opens a screen. Its `aside` follows, or at a desk stands beside. */
+/** The dark card that opens a screen. Its `aside` follows, or stands beside if there is room. */
 function Hero({ eyebrow, badge, title, aside, children }) {
-  const across = useWide() && Boolean(aside);
+  const across = useRoomy() && Boolean(aside);
   return (
     <View
       className={`rounded-card bg-ink py-4 ${across ? 'flex-row items-center gap-5 px-5' : 'gap-2 px-4'}`}

@@ -10,7 +10,7 @@ function NameList({ label, members }) {
   const people = useToldApart(members);
   if (people.length === 0) return null;
   return (
-    <Text>
+    <Text className="web:break-keep">
       {label && <Text color="muted">{t('members.namesOf', { label })}</Text>}
       {people.map(unbroken).join(t('members.nameSeparator'))}
     </Text>

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useWide } from '../../hooks/layout.js';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
@@ -8,13 +9,14 @@ import Text from './Text.jsx';
  * is a control of its own beside the row.
  */
 function Row({ leading, title, subtitle, badge, action, onPress, children }) {
+  const wide = useWide();
   const Box = onPress ? Tappable : View;
   return (
     <View className="grow flex-row items-center border-b border-page bg-white">
       <Box
         role={onPress && 'button'}
         onPress={onPress}
-        className={`min-h-16 flex-1 flex-row items-center gap-3 self-stretch px-4 py-2.5 ${onPress ? 'active:bg-page web:hover:bg-page/50' : ''}`}
+        className={`flex-1 flex-row items-center gap-3 self-stretch px-4 ${wide ? 'min-h-14 py-1.5' : 'min-h-16 py-2.5'} ${onPress ? 'active:bg-page web:hover:bg-page/50' : ''}`}
       >
         {leading}
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
