@@ -130,7 +130,13 @@ test('a permanent refusal stops nobody else, and shows until mail gets through',
   server.clock.advance({ hours: 1 });
   expect(await nextReaders(server)).toEqual([]);
   expect(await unreachedAt(club, event)).toEqual([
-    { memberId: aiko.id, name: 'Aiko', phone: aiko.phone, reason: 'refused' },
+    {
+      memberId: aiko.id,
+      name: 'Aiko',
+      kana: null,
+      phone: aiko.phone,
+      reason: 'refused',
+    },
   ]);
   expect(server.logged.join()).not.toMatch(/aiko/i);
 
