@@ -3,6 +3,7 @@ import { http } from './http.js';
 export const getMakeups = filter => http.get('/makeups', { params: filter });
 export const getPreview = visit =>
   http.get('/makeups/preview', { params: visit });
+export const getSuggestions = () => http.get('/makeups/suggestions');
 export const createMakeup = makeup => http.post('/makeups', makeup);
 export const deleteMakeup = id => http.delete(`/makeups/${id}`);
 export const approveMakeup = id => http.post(`/makeups/${id}/approve`);

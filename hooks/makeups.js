@@ -1,10 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useMutation } from '@tanstack/react-query';
 import {
   approveMakeup,
   createMakeup,
   deleteMakeup,
   getMakeups,
   getPreview,
+  getSuggestions,
   previewSettlement,
   rejectMakeup,
   reopenMakeup,
@@ -22,13 +23,26 @@ export const useMakeups = (filter = {}) =>
     getPage: after => getMakeups({ ...filter, after }),
   });
 
-/** Which absence a `visit` of `{date, memberId?}` would cover. */
-export const useCreditPreview = visit =>
+/** Which absence a `visit` of `{date, memberId?, approve?}` would cover. */
+export const useCreditPreview = (visit, enabled) =>
   useRead({
     queryKey: ['creditPreview', visit],
     queryFn: () => getPreview(visit),
+    enabled,
+    gcTime: 0,
+    placeholderData: keepPreviousData,
+  });
+
+/** The likely members and clubs. A card can be entered without them. */
+export function useMakeupSuggestions() {
+  const query = useRead({
+    queryKey: ['makeupSuggestions'],
+    queryFn: getSuggestions,
+    // Last week's would change under the finger.
     gcTime: 0,
   });
+  return { absentIds: [], clubs: [], ...query.data, query };
+}
 
 const useChange = (mutationFn, done) =>
   useMutation({ mutationFn, meta: { done } });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { describeAudience } from '../common/audienceWords.js';
 import { canKeepFiles } from '../common/schemas/announcements.js';
 import { kindOfAudience } from '../common/schemas/audience.js';
+import { wordsFor } from '../common/words.js';
 import {
   getNotice,
   getNotices,
@@ -13,8 +14,10 @@ import {
 } from '../api/notices.js';
 import { saveNotice } from '../services/notices.js';
 import { UNCHOSEN } from '../utils/audienceForm.js';
+import { bulletinOf } from '../utils/noticeForm.js';
 import { useClub } from './account.js';
 import { useAudienceWords } from './audience.js';
+import { useToday } from './clubTime.js';
 import { useAsk } from './dialog.js';
 import { useUploading } from './documents.js';
 import { itemsOf, useOnline, usePages, useRead } from './read.js';
@@ -76,6 +79,12 @@ export function useRecipients(to, notice) {
         count: notice.readership.members,
       }
     : { audience: kindOfAudience(to), name: nameOf(to), count: reach?.members };
+}
+
+/** It is worded in the club's language, whatever its sender reads. */
+export function useBulletinDraft(file) {
+  const club = useClub();
+  return bulletinOf(wordsFor(club.language), club, useToday(), file);
 }
 
 const sentTo = to =>

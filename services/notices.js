@@ -11,11 +11,15 @@ function failNotice(error) {
   throw error.findOut ? new ApiError({}, error) : error;
 }
 
-async function attachmentIdOf({ id, category, ...file }, onProgress) {
+async function attachmentIdOf({ id, category, title, ...file }, onProgress) {
   if (id) return id;
-  const upload = `${category} ${file.uri}`;
+  const upload = `${category} ${title} ${file.uri}`;
   if (!arrived.has(upload)) {
-    const fields = { title: titleFor(file), category, purpose: 'notice' };
+    const fields = {
+      title: title ?? titleFor(file),
+      category,
+      purpose: 'notice',
+    };
     arrived.set(
       upload,
       await uploadDocument(file, fields, onProgress).catch(failNotice),

@@ -1,6 +1,7 @@
 import { mixed } from 'yup';
 import { contentSchema } from '../common/schemas/announcements.js';
-import { flag } from '../common/schemas/fields.js';
+import { audienceOf } from '../common/schemas/audience.js';
+import { flag, rule } from '../common/schemas/fields.js';
 import { audienceField } from './audienceForm.js';
 
 /**
@@ -25,6 +26,20 @@ export const noticeFormSchema = correctionFormSchema.shape({
   to: audienceField,
 });
 
+/** In Documents the bulletin has its notice's title, whatever its file was called. */
+export const bulletinFormSchema = noticeFormSchema
+  .shape({
+    files: noticeFormSchema.fields.files.test(
+      rule({ code: 'errors.noFile' }, files => files.length > 0),
+    ),
+  })
+  .transform(({ files, ...notice }) => ({
+    ...notice,
+    files: files.map((file, i) =>
+      i === 0 ? { ...file, title: notice.title } : file,
+    ),
+  }));
+
 export const noticeToForm = ({ title, body, attachments }) => ({
   title,
   body,
@@ -41,6 +56,14 @@ export const noticeToForm = ({ title, body, attachments }) => ({
 export const blankNotice = to => ({
   ...noticeToForm({ title: '', body: '', attachments: [] }),
   to,
+});
+
+export const bulletinOf = ({ t, format }, club, today, file) => ({
+  ...blankNotice(audienceOf({})),
+  title: t('notices.bulletin.title', { date: format.date(today) }),
+  body: t('notices.bulletin.body', { club: club.name }),
+  files: [file],
+  category: 'newsletter',
 });
 
 /** The attachments that are filed nowhere else, and so would go with the notice. */

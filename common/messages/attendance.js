@@ -1,5 +1,7 @@
+import attendanceBook from './attendanceBook.js';
 import bulletinFigures from './bulletinFigures.js';
 import door from './door.js';
+import makeupCard from './makeupCard.js';
 import monthReport from './monthReport.js';
 import report from './report.js';
 import sheet from './sheet.js';
@@ -13,6 +15,8 @@ export default {
     report: report.en,
     monthReport: monthReport.en,
     bulletin: bulletinFigures.en,
+    book: attendanceBook.en,
+    card: makeupCard.en,
     yours: 'Your attendance',
     yoursThisYear: 'Your attendance this year',
     firstDay: 'First day',
@@ -47,6 +51,8 @@ export default {
     report: report.ja,
     monthReport: monthReport.ja,
     bulletin: bulletinFigures.ja,
+    book: attendanceBook.ja,
+    card: makeupCard.ja,
     yours: 'あなたの出席状況',
     yoursThisYear: '今年度の出席率',
     firstDay: '開始日',

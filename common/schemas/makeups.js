@@ -10,6 +10,7 @@ import {
   REQUIRED,
   rule,
   text,
+  writtenFlag,
 } from './fields.js';
 import { pageSchema } from './page.js';
 
@@ -53,7 +54,9 @@ export const makeupListSchema = pageSchema.shape({
   status: choice(makeupStatuses),
 });
 
-export const previewSchema = makeupSchema.pick(['date', 'memberId']);
+export const previewSchema = makeupSchema
+  .pick(['date', 'memberId'])
+  .shape({ approve: writtenFlag() });
 
 export const rejectionSchema = record({
   reason: longText().required({ code: 'makeups.reasonRequired' }),

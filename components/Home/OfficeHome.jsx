@@ -11,6 +11,7 @@ import NextMeeting from './NextMeeting.jsx';
 import OwnRate from './OwnRate.jsx';
 import Shortcuts from './Shortcuts.jsx';
 import Unanswered from './Unanswered.jsx';
+import WeeklyWork from './WeeklyWork.jsx';
 
 /** The secretariat's Home: the club's work, and then what every member has. */
 function OfficeHome({ home }) {
@@ -38,6 +39,7 @@ function OfficeHome({ home }) {
           </Column>
         )}
         <Column>
+          <WeeklyWork home={home} />
           {todo && <Todo todo={todo} />}
           <BulletinPanel />
           {home.deskMeetingId && <NextMeeting home={home} />}

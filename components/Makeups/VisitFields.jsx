@@ -1,5 +1,4 @@
 import { useFormikContext } from 'formik';
-import { isDate } from '../../common/schemas/fields.js';
 import { useWords } from '../../hooks/words.js';
 import {
   DateField,
@@ -8,11 +7,11 @@ import {
   TextField,
 } from '../global/index.js';
 import CreditPreview from './CreditPreview.jsx';
+import VisitDetails from './VisitDetails.jsx';
 
 function VisitFields() {
   const { t } = useWords();
-  const { values, errors, submitCount } = useFormikContext();
-  const { date, memberId } = values;
+  const { errors, submitCount } = useFormikContext();
 
   return (
     <Panel padded>
@@ -21,15 +20,8 @@ function VisitFields() {
       {submitCount > 0 && errors.date?.code === 'makeups.tooOld' && (
         <OfficeContacts />
       )}
-      {isDate(date) && !errors.date && memberId !== null && (
-        <CreditPreview date={date} memberId={memberId} />
-      )}
-      <TextField
-        name="meetingType"
-        label={t('makeups.meetingType')}
-        hint={t('makeups.meetingTypeHint')}
-      />
-      <TextField multiline name="note" label={t('makeups.note')} />
+      <CreditPreview />
+      <VisitDetails />
     </Panel>
   );
 }

@@ -1,4 +1,6 @@
+export { default as CardFields } from './CardFields.jsx';
 export { default as Decide } from './Decide.jsx';
+export { default as LastEntered } from './LastEntered.jsx';
 export { default as MakeupRow } from './MakeupRow.jsx';
 export { default as MemberField } from './MemberField.jsx';
 export { default as OpenSheet } from './OpenSheet.jsx';

@@ -1,3 +1,4 @@
+export { default as BulletinDialog } from './BulletinDialog.jsx';
 export { default as LatestNotices } from './LatestNotices.jsx';
 export { default as ManageNotice } from './ManageNotice.jsx';
 export { default as NoticeFields } from './NoticeFields.jsx';

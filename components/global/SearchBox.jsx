@@ -7,7 +7,7 @@ import Icon from './Icon.jsx';
 
 const PAUSE_MS = 200;
 
-function SearchBox({ onSearch, label }) {
+function SearchBox({ onSearch, label, autoFocus }) {
   const { t } = useWords();
   const wide = useWide();
   const prompt = label ?? t('general.searchNames');
@@ -21,6 +21,7 @@ function SearchBox({ onSearch, label }) {
         aria-label={prompt}
         placeholder={prompt}
         onChangeText={search}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         clearButtonMode="always"

@@ -32,11 +32,14 @@ export async function recreditMembers(db, memberIds) {
 
 export const recreditClub = db => recreditMembers(db, null);
 
-/** What one more make-up, on this date, would add. */
-export async function previewCredit(db, memberId, date) {
-  const ledger = await findHopedLedger(db, memberId);
+/** What one more make-up would add. One to `approve` at once goes before those that wait. */
+export async function previewCredit(db, memberId, { date, approve }) {
+  const { makeups, absences } = await findHopedLedger(db, memberId);
+  const ahead = makeups.filter(
+    ({ status }) => !approve || status === 'approved',
+  );
   return {
-    ...gainFrom({ date }, ledger, db.club),
+    ...gainFrom({ date }, { makeups: ahead, absences }, db.club),
     window: windowOf(date, db.club),
   };
 }

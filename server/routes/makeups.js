@@ -15,6 +15,7 @@ import {
   settleDouble,
   withdrawMakeup,
 } from '../actions/makeups.js';
+import { suggestMakeups } from '../actions/makeupSuggestions.js';
 import { rehearseAmendment } from '../actions/rates.js';
 import { authorize } from '../rights.js';
 
@@ -33,10 +34,15 @@ export default [
     route: 'GET /makeups/preview',
     access: 'club.use',
     query: previewSchema,
-    handle({ db, member, query: { date, memberId } }) {
+    handle({ db, member, query: { memberId, ...visit } }) {
       if (memberId) authorize(member, 'makeups.review');
-      return previewCredit(db, memberId ?? member.id, date);
+      return previewCredit(db, memberId ?? member.id, visit);
     },
+  },
+  {
+    route: 'GET /makeups/suggestions',
+    access: 'makeups.review',
+    handle: ({ db, now }) => suggestMakeups(db, now),
   },
   {
     route: 'POST /makeups',

@@ -82,12 +82,12 @@ test('the secretariat enters an old make-up, reopens it and approves it again', 
   await button(page, 'Enter for a member').click();
   await field(page, 'Visited club').fill('Hillside Club');
   await field(page, 'Date').fill('2026-10-08');
-  await button(page, 'Save').click();
+  await button(page, 'Save as approved').click();
   await expect(text(page, 'Choose a member')).toBeVisible();
   await expect(text(page, '60 days')).toBeHidden();
   await radio(page, 'Aiko').click();
-  await button(page, 'Save').click();
-  await expect(text(page, 'Covers Tue 6 Oct')).toBeVisible();
+  await button(page, 'Save as approved').click();
+  await text(page, 'Covers Tue 6 Oct').click();
 
   await button(page, 'Reopen').click();
   await button(page.getByRole('dialog'), 'Reopen').click();
