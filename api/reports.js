@@ -10,3 +10,7 @@ export const setMonthSent = marked => http.put('/reports/month/sent', marked);
 
 export const getBulletinFigures = eventId =>
   http.get('/reports/bulletin', { params: { eventId } });
+
+export const bookPath = ({ from, to }) =>
+  `/reports/book?${new URLSearchParams({ from, to })}`;
+export const getBook = period => http.get(bookPath(period));

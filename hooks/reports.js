@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import {
   getBulletinFigures,
@@ -39,4 +40,11 @@ export function useBulletinFigures(eventId) {
     enabled,
   });
   return enabled ? data : undefined;
+}
+
+/** Opens a meeting's sheet or, for someone who only reads reports, its page. */
+export function useOpenMeeting() {
+  const navigation = useNavigation();
+  const screen = useCan('attendance.record') ? 'Sheet' : 'EventDetail';
+  return ({ id }) => navigation.navigate(screen, { id });
 }

@@ -1,4 +1,5 @@
 export { default as Admin } from './Admin.jsx';
+export { default as AttendanceBook } from './AttendanceBook.jsx';
 export { default as AttendanceSheet } from './AttendanceSheet.jsx';
 export { default as BookImport } from './BookImport.jsx';
 export { default as Calendar } from './Calendar.jsx';

@@ -14,7 +14,7 @@ export function correctionsOf({ records, joinedLater }, changes) {
   const corrected = records.flatMap(({ memberId, ...row }) => {
     const difference = differenceOf(row, changes[memberId]);
     return Object.keys(difference).length > 0
-      ? { memberId, ...difference }
+      ? { memberId, ...difference, seenResult: difference.result && row.result }
       : [];
   });
   const added = joinedLater

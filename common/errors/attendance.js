@@ -19,6 +19,11 @@ export default {
     en: 'This meeting has been reopened. Check the sheet, and close it to save your changes',
     ja: '出欠の確定が取り消されています。内容を確認し、あらためて確定すると変更が保存されます',
   },
+  correctedMeanwhile: {
+    status: 409,
+    en: 'Not saved: someone else has just changed %{name}’s record. Check it, and change it again if need be',
+    ja: 'ほかの方が先に%{name}さんの記録を訂正したため、保存していません。内容を確認し、必要ならもう一度訂正してください',
+  },
   arrivedMeanwhile: {
     status: 409,
     en: 'Not closed yet: %{name} has just arrived. Check the totals, and close again',

@@ -175,3 +175,24 @@ export const describeAttendance = (words, club, report) => ({
     ...(report.marks ? [grid(words, report)] : []),
   ],
 });
+
+/** @returns {import('./description.js').Description} */
+export function describeBookFile(words, club, report) {
+  const { t } = words;
+  const rates = [...report.meetings.map(({ rate }) => rate), report.clubRate];
+  const totals = [
+    [t('attendance.book.club'), ...rates.map(rate => rateCell(words, rate))],
+  ];
+  return {
+    title: t('attendance.book.title'),
+    club: club.name,
+    period: describePeriod(words, report),
+    fileName: t('attendance.book.fileName', report),
+    notes: gapNotes(words, report),
+    sections: [
+      summary(words, report),
+      unclosedSection(words, report),
+      { ...grid(words, report), totals },
+    ],
+  };
+}

@@ -5,7 +5,7 @@ import { spreadsheetFormats } from './spreadsheets.js';
 
 export const results = ['present', 'absent', 'excused'];
 
-/** With `seenStatus` and `seenArrived`, a sender says what the sheet showed them. */
+/** With `seenStatus`, `seenResult` and `seenArrived`, a sender says what the sheet showed them. */
 export const sheetSchema = record({
   seenStatus: choice(['scheduled', 'held']),
   records: list(
@@ -15,6 +15,7 @@ export const sheetSchema = record({
         exempt === undefined ? result.required(REQUIRED) : result,
       ),
       exempt: flag(),
+      seenResult: choice(results),
       seenArrived: flag(),
     }),
     { max: limits.rosterRows, uniqueBy: ({ memberId }) => memberId },

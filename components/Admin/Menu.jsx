@@ -32,6 +32,11 @@ function Menu({ pendingMakeups }) {
               count: pendingMakeups,
             },
             {
+              icon: 'grid-outline',
+              label: t('attendance.book.title'),
+              screen: 'AttendanceBook',
+            },
+            {
               icon: 'bar-chart-outline',
               label: t('admin.report'),
               screen: 'Report',

@@ -9,6 +9,12 @@ function Reports({ events }) {
   return (
     <Panel icon="bar-chart-outline" title={t('duties.figures')}>
       <Row
+        leading={<Stamp icon="grid-outline" />}
+        title={t('attendance.book.title')}
+        subtitle={t('attendance.book.about')}
+        onPress={() => navigation.navigate('AttendanceBook')}
+      />
+      <Row
         leading={<Stamp icon="bar-chart-outline" />}
         title={t('attendance.report.title')}
         subtitle={t('duties.reportHint')}

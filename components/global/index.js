@@ -29,6 +29,7 @@ export { default as Icon } from './Icon.jsx';
 export { default as IconButton } from './IconButton.jsx';
 export { default as LabelledChoices } from './LabelledChoices.jsx';
 export { default as LanguageChoice } from './LanguageChoice.jsx';
+export { default as ListCell } from './ListCell.jsx';
 export { default as ListScreen } from './ListScreen.jsx';
 export { default as Loaded } from './Loaded.jsx';
 export { default as MailHeld } from './MailHeld.jsx';

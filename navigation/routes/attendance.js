@@ -51,6 +51,12 @@ export default [
     verb: 'reports.read',
   },
   {
+    name: 'AttendanceBook',
+    path: 'book',
+    title: 'attendance.book.title',
+    verb: 'reports.read',
+  },
+  {
     name: 'MemberAttendance',
     path: 'members/:id/attendance',
     title: 'attendance.report.memberTitle',

@@ -20,6 +20,7 @@ export default {
       icon: 'swap-horizontal',
       label: 'admin.makeups',
     },
+    { name: 'AttendanceBook', icon: 'grid' },
     { name: 'Report', icon: 'bar-chart', label: 'desk.reports' },
     { name: 'MonthReport', icon: 'document-text' },
     { name: 'History', icon: 'time' },

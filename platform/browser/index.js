@@ -6,6 +6,7 @@ import * as notifications from './notifications.js';
 import * as page from './page.js';
 import Root from './Root.jsx';
 import * as secrets from './secrets.js';
+import * as table from './table.jsx';
 
 export default {
   apiUrl: window.location.origin,
@@ -20,4 +21,5 @@ export default {
   notifications,
   page,
   secrets,
+  table,
 };

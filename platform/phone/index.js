@@ -8,6 +8,7 @@ import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
 import * as notifications from './notifications.js';
 import * as secrets from './secrets.js';
+import * as table from './table.jsx';
 import { watchWakeUps } from './wakeUps.js';
 
 const { apiUrl, hasFirebase } = Constants.expoConfig.extra;
@@ -24,6 +25,7 @@ export default {
   hostedLogin,
   notifications,
   secrets,
+  table,
   watchWakeUps,
   // eslint-disable-next-line global-require -- It throws on loading in a build without Firebase.
   crashReports: hasFirebase ? require('./crashReports.js') : undefined,

@@ -50,6 +50,12 @@ export async function readPeriodReport(db, reader, period, now, options) {
   };
 }
 
+/** What the attendance book is made from. */
+export async function readMarkedReport(db, reader, period, now) {
+  const whole = await readReport(db, period, { withMarks: true });
+  return reportFor(db, reader, whole, now);
+}
+
 export async function readMonthReport(db, reader, month, now) {
   const period = monthOf(`${month}-01`);
   const { members, months, ...whole } = await readReport(db, period);

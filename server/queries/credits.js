@@ -1,4 +1,4 @@
-import { eventLabel, jsonRows } from './fragments.js';
+import { eventLabel, inPeriod, jsonRows } from './fragments.js';
 import { FROM_BOOK } from './makeups.js';
 
 /** Whether an absence from `events e` is one that a make-up can cover. */
@@ -65,3 +65,11 @@ export const listUnclosedDates = (db, now) =>
      where ${CAN_BE_MADE_UP} and e.status = 'scheduled' and e.starts_at <= $now`,
     { now },
   );
+
+export async function listCoverableIds(db, period) {
+  const meetings = await db.many(
+    `select e.id from events e where ${CAN_BE_MADE_UP} and ${inPeriod('e')}`,
+    period,
+  );
+  return meetings.map(({ id }) => id);
+}

@@ -1,4 +1,7 @@
-import { describeAttendance } from '../../common/reports/attendance.js';
+import {
+  describeAttendance,
+  describeBookFile,
+} from '../../common/reports/attendance.js';
 import { describeMonth } from '../../common/reports/month.js';
 import {
   bulletinSchema,
@@ -9,11 +12,14 @@ import {
 import { wordsFor } from '../../common/words.js';
 import { readBulletinFigures } from '../actions/bulletinFigures.js';
 import {
+  readMarkedReport,
   readMonthReport,
   readPeriodReport,
   setMonthSent,
   withNamesApart,
 } from '../actions/reports.js';
+import { listCoverableIds } from '../queries/credits.js';
+import { bookOf } from '../rules/attendanceBook.js';
 import { reportWorkbook } from '../views/report.js';
 import { spreadsheet } from './responders.js';
 
@@ -43,6 +49,19 @@ export default [
         withMarks: Boolean(format),
       });
       return asAsked(call, report, describeAttendance, FIRST_TABLES);
+    },
+  },
+  {
+    route: 'GET /reports/book',
+    access: 'reports.read',
+    query: reportSchema,
+    async handle(call) {
+      const { db, member, now } = call;
+      const { format, ...period } = call.query;
+      const report = await readMarkedReport(db, member, period, now);
+      return format
+        ? asAsked(call, report, describeBookFile, ['grid'])
+        : bookOf(report, await listCoverableIds(db, period));
     },
   },
   {

@@ -27,13 +27,23 @@ const isAsStored = (
 const missesTap = ({ arrived }, { result, seenArrived = arrived }) =>
   arrived !== seenArrived && arrived !== (result === 'present');
 
+function refuseIfCorrected({ people }, records) {
+  const known = byMember(people);
+  for (const { memberId, result, seenResult } of records) {
+    const person = known.get(memberId);
+    if (person && seenResult && ![seenResult, result].includes(person.recorded))
+      throw new Refusal('correctedMeanwhile', { name: person.name });
+  }
+}
+
 /**
- * Refuses what was confirmed without knowing of a closing, a reopening, a change of
- * audience, or a tap that contradicts it. A later reply is no reason: it is only a plan.
+ * Refuses what was confirmed without knowing of a closing, a reopening, a change of audience,
+ * or a tap or correction that contradicts it. A later reply is no reason: it is only a plan.
  */
 export function refuseIfOutdated(sheet, { seenStatus, records }) {
   const held = sheet.status === 'held';
   if (seenStatus === 'held' && !held) throw new Refusal('reopenedMeanwhile');
+  refuseIfCorrected(sheet, records);
   if (seenStatus !== 'scheduled') return;
 
   const known = byMember(sheet.people);

@@ -87,6 +87,13 @@ const cases = {
     steps: [[press('Other dates', 'radio'), 'First day']],
   },
   MonthReport: { shows: 'Members at the start' },
+  AttendanceBook: {
+    shows: 'Aiko',
+    steps: [
+      [press('Aiko, Tue 30 Mar'), 'Change to present'],
+      [press('Enter a make-up'), 'Visited club'],
+    ],
+  },
   MemberAttendance: { of: 'member', shows: 'Meeting of' },
   ClubSettings: { shows: 'Asia/Tokyo' },
   NewSeries: { shows: 'Public holidays start unticked' },

@@ -22,6 +22,7 @@ const alsoFor = {
   'GET /events/:id/export': ['reader'],
   'GET /members/:id/attendance': ['reader'],
   'GET /reports/attendance': ['reader'],
+  'GET /reports/book': ['reader'],
   'GET /reports/bulletin': ['reader'],
   'GET /reports/month': ['reader'],
 };

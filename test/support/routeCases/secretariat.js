@@ -241,6 +241,8 @@ export default {
     },
   }),
   'GET /reports/attendance': () => ({ query: { ...YEAR, format: 'csv' } }),
+  'GET /reports/book': () => ({ query: { ...YEAR, format: 'csv' } }),
+  'GET /makeups/suggestions': () => ({}),
   'GET /reports/month': () => ({ query: { month: '2027-03', format: 'csv' } }),
   'PUT /reports/month/sent': () => ({ json: { month: '2027-03', sent: true } }),
   'GET /reports/bulletin': ({ heldEvent }) => ({
@@ -250,7 +252,7 @@ export default {
   // Members' routes, with the fields that are the secretariat's.
   'GET /makeups': ({ makeup }) => ({ query: { scope: 'club', after: makeup } }),
   'GET /makeups/preview': ({ member }) => ({
-    query: { date: VISIT.date, memberId: member },
+    query: { date: VISIT.date, memberId: member, approve: true },
   }),
   'POST /makeups': ({ member }) => ({
     json: { ...VISIT, memberId: member, approve: true },
