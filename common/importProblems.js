@@ -22,3 +22,5 @@ export const describeChoice = say;
 export const LEAVE_OUT = 'leaveOut';
 
 export const lineKey = line => `line:${line}`;
+
+export const columnKey = column => `column:${column}`;

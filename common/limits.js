@@ -8,6 +8,8 @@ export const limits = {
   rosterBytes: 5 * 1024 * 1024,
   rosterUnzippedBytes: 50 * 1024 * 1024,
   rosterRows: 10_000,
+  clubFields: 50,
+  fieldValue: 1000,
   reminders: 5,
   reminderHours: 720,
   seriesMeetings: 400,

@@ -8,7 +8,7 @@ import { previewImport, saveImport } from '../services/spreadsheets.js';
  * the file again, with the `options` and `answers` so far. Those given while a preview is on
  * its way show at once, and go together in the next.
  */
-export function useImport(path) {
+export function useImport(path, firstOptions = {}) {
   const [request, setRequest] = useState(null);
   const [shown, setShown] = useState({ request: null });
   const onSuccess = (preview, sent) => setShown({ request: sent, preview });
@@ -54,7 +54,7 @@ export function useImport(path) {
       const file = await pickFile();
       if (!file) return;
       setShown({ request: null });
-      setRequest({ path, file, options: {}, answers: {} });
+      setRequest({ path, file, options: firstOptions, answers: {} });
     },
     adjust: changes =>
       change(({ options }) => ({ options: { ...options, ...changes } })),
@@ -62,8 +62,8 @@ export function useImport(path) {
       change(({ answers }) => ({ answers: { ...answers, ...given } })),
     // Another sheet or encoding has other lines and headings, so what was said of them goes.
     reread: source =>
-      change(({ options: { year } }) => ({
-        options: { year, ...source },
+      change(({ options }) => ({
+        options: { ...options, ...source },
         answers: {},
       })),
     save: () => saving.mutate(request),

@@ -21,6 +21,7 @@ function MemberEditor({ route, navigation }) {
     exemptFromAttendance: false,
     usuallyAbsent: false,
     joinedOn: today,
+    fields: [],
   };
 
   return (

@@ -4,22 +4,32 @@ import {
   Problems,
   Skipped,
   Source,
+  Start,
 } from '../components/Import/index.js';
 import {
   Columns,
+  Ending,
   ImportButton,
   ImportDone,
-  ImportStart,
+  Missing,
   People,
-  SeatsHint,
+  SeatsYear,
   Verdict,
 } from '../components/RosterImport/index.js';
 import { useLeaveGuard } from '../hooks/forms.js';
 import { useImport } from '../hooks/imports.js';
+import { verdictOf } from '../utils/rosterPreview.js';
+
+const PROMISES = {
+  preview: 'eye-outline',
+  blanks: 'shield-checkmark-outline',
+  roles: 'lock-closed-outline',
+};
 
 function RosterImport() {
   const {
     file,
+    options,
     answers,
     preview,
     busy,
@@ -30,9 +40,12 @@ function RosterImport() {
     answer,
     reread,
     save,
-  } = useImport('/members/import');
+  } = useImport('/members/import', { keepColumns: true });
   useLeaveGuard(
-    preview?.saved === false && preview.created + preview.updated > 0,
+    preview?.saved === false &&
+      (verdictOf(preview) === 'ready' ||
+        preview.created + preview.updated > 0 ||
+        Object.keys(answers).length > 0),
     importing ? 'importing' : 'unsaved',
   );
 
@@ -42,23 +55,41 @@ function RosterImport() {
         {preview ? (
           <ImportDone preview={preview} />
         ) : (
-          <ImportStart busy={busy} error={error} onChoose={choose} />
+          <Start
+            topic="roster"
+            promises={PROMISES}
+            busy={busy}
+            error={error}
+            onChoose={choose}
+          />
         )}
       </Screen>
     );
   }
+
+  const source = <Source preview={preview} onReread={reread} />;
+  // Names that may be misread are the first thing to check.
+  const sourceLeads = preview.encodingSample?.length > 0;
   return (
     <Screen
       footer={<ImportButton preview={preview} busy={busy} onImport={save} />}
     >
       <Verdict file={file} preview={preview} busy={busy} onChoose={choose} />
+      {sourceLeads && source}
       <Problems problems={preview.problems} onAnswer={answer} />
       <Doubts doubts={preview.doubts} answers={answers} onAnswer={answer} />
-      <SeatsHint rows={preview.rows} />
-      <People preview={preview} />
+      <SeatsYear preview={preview} year={options.year} onAdjust={adjust} />
+      <Ending seats={preview.ending} />
+      <People preview={preview} onAnswer={answer} />
+      <Missing members={preview.missing} />
       <Skipped lines={preview.skipped} onAnswer={answer} />
-      <Columns columns={preview.columns} onAdjust={adjust} />
-      <Source preview={preview} onReread={reread} />
+      <Columns
+        columns={preview.columns}
+        keepColumns={options.keepColumns}
+        onAdjust={adjust}
+        onAnswer={answer}
+      />
+      {!sourceLeads && source}
     </Screen>
   );
 }

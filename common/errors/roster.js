@@ -39,6 +39,11 @@ export default {
     en: 'A roster can name at most %{max} committees',
     ja: '名簿に書ける委員会は%{max}種類までです',
   },
+  tooManyClubFields: {
+    status: 409,
+    en: 'A club can have at most %{max} fields of its own',
+    ja: 'クラブ独自の項目は%{max}個までです',
+  },
   rosterUnzipsTooLarge: {
     status: 413,
     en: 'An Excel file can be at most %{megabytes} MB once unzipped. Copy the roster into a new file',

@@ -35,6 +35,12 @@ export default {
     emailHint: 'They sign in with this address.',
     phone: 'Phone',
     joinedOn: 'Joined on',
+    records: 'Secretariat only',
+    memberNumber: 'Member number',
+    numberTaken: '%{name} has this number',
+    perfectSince: 'Perfect attendance since',
+    perfectSinceHint:
+      'The year in which their first perfect fiscal year began, such as 2012.',
     kindLabel: 'Kind',
     kind: {
       member: 'Regular member',
@@ -115,6 +121,12 @@ export default {
     emailHint: 'ログインに使うアドレスです。',
     phone: '電話番号',
     joinedOn: '入会日',
+    records: '事務局のみ閲覧',
+    memberNumber: '会員番号',
+    numberTaken: '%{name}さんの番号です',
+    perfectSince: '皆出席の開始年度',
+    perfectSinceHint:
+      '連続皆出席が始まった年度を、2012のように西暦で入力します。',
     kindLabel: '区分',
     kind: { member: '正会員', honorary: '名誉会員', staff: '事務局職員' },
     kindHint: {

@@ -2,7 +2,6 @@ export default {
   en: {
     formats: { xlsx: 'Excel', csv: 'CSV' },
     roster: 'Roster',
-    standing: 'Status',
     deactivated: 'Deactivated',
     phoneHidden: 'Phone hidden from members',
     emailHidden: 'E-mail hidden from members',
@@ -21,7 +20,6 @@ export default {
   ja: {
     formats: { xlsx: 'Excel', csv: 'CSV' },
     roster: '会員名簿',
-    standing: '区分',
     deactivated: '退会',
     phoneHidden: '電話番号は非公開',
     emailHidden: 'メールアドレスは非公開',

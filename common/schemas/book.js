@@ -1,4 +1,4 @@
-import { choice, rule, text, writtenTexts } from './fields.js';
+import { choice, rule, writtenTexts } from './fields.js';
 import { dateOrders, importSchema } from './spreadsheets.js';
 import { yearSchema } from './year.js';
 
@@ -14,5 +14,4 @@ export const bookImportSchema = importSchema.omit(['sheet']).shape({
       Object.values(marks).every(meaning => bookMeanings.includes(meaning)),
     ),
   ),
-  digest: text(),
 });

@@ -1,3 +1,4 @@
+import { fieldValues } from './clubFields.js';
 import {
   choice,
   date,
@@ -9,6 +10,7 @@ import {
   REQUIRED,
   text,
 } from './fields.js';
+import { yearSchema } from './year.js';
 
 export const roles = ['member', 'secretariat'];
 export const kinds = ['member', 'honorary', 'staff'];
@@ -29,4 +31,9 @@ export const memberSchema = record({
   joinedOn: date().nonNullable(REQUIRED),
   leftOn: date(),
   rejoinedOn: date(),
+  memberNumber: text(50),
+  perfectSince: yearSchema.fields.year
+    .transform(year => (year === '' ? null : year))
+    .nullable(),
+  fields: fieldValues(),
 });

@@ -7,6 +7,7 @@ import {
   writtenFlag,
   writtenTexts,
 } from './fields.js';
+import { yearSchema } from './year.js';
 
 export const spreadsheetFormats = ['xlsx', 'csv'];
 
@@ -26,9 +27,17 @@ export const rosterFields = [
   'givenKana',
   'position',
   'committees',
+  'seatRole',
   'email',
   'phone',
   'joinedOn',
+  'status',
+  'leftOn',
+  'exempt',
+  'memberNumber',
+  'perfectSince',
+  'periods',
+  'clubField',
   'ignored',
 ];
 
@@ -48,6 +57,7 @@ export const importSchema = record({
   commit: writtenFlag().default(false),
   encoding: text(40),
   sheet: text(),
+  digest: text(),
   answers: writtenTexts().default(() => ({})),
 });
 
@@ -59,4 +69,6 @@ export const rosterImportSchema = importSchema.shape({
     ),
   ),
   dateOrder: choice(dateOrders),
+  keepColumns: writtenFlag(),
+  ...yearSchema.fields,
 });

@@ -4,6 +4,7 @@ import { useWords } from '../../hooks/words.js';
 import { Button, Panel, Row, Stamp } from '../global/index.js';
 import Leaves from './Leaves.jsx';
 import Periods from './Periods.jsx';
+import Records from './Records.jsx';
 
 /** What the secretariat knows of a member, and can change. */
 function ManageMember({ member }) {
@@ -12,6 +13,7 @@ function ManageMember({ member }) {
   const navigation = useNavigation();
   return (
     <>
+      <Records member={member} />
       {everAttended(member) && (
         <Panel>
           <Row

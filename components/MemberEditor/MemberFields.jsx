@@ -14,6 +14,7 @@ import DutyFields from './DutyFields.jsx';
 import EmailAgain from './EmailAgain.jsx';
 import KindField from './KindField.jsx';
 import OfficeHint from './OfficeHint.jsx';
+import RecordFields from './RecordFields.jsx';
 
 function MemberFields({ member }) {
   const { t } = useWords();
@@ -66,6 +67,7 @@ function MemberFields({ member }) {
         )}
         <DutyFields />
       </Panel>
+      <RecordFields />
     </>
   );
 }

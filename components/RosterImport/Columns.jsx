@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { columnKey } from '../../common/importProblems.js';
 import { rosterFields } from '../../common/schemas/spreadsheets.js';
 import { useWords } from '../../hooks/words.js';
-import { Choices, Panel, Pill, Row, Dialog } from '../global/index.js';
+import { Choices, Panel, Pill, Row, Dialog, Toggle } from '../global/index.js';
 
 /** Which column became what. Address books export dozens of empty ones, which are left out. */
-function Columns({ columns, onAdjust }) {
+function Columns({ columns, keepColumns, onAdjust, onAnswer }) {
   const { t } = useWords();
   const [open, setOpen] = useState(null);
   const labelOf = field => t(`roster.fields.${field}`);
@@ -20,15 +22,22 @@ function Columns({ columns, onAdjust }) {
   if (shown.length === 0) return null;
 
   const assign = chosen => {
-    const fields = columns.map(({ field }, index) =>
-      index === open.index ? chosen : field,
-    );
-    onAdjust({ columns: fields.join() });
+    onAnswer({ [columnKey(open.index)]: chosen });
     setOpen(null);
   };
 
   return (
     <Panel icon="grid-outline" title={t('roster.columns')}>
+      {shown.some(({ isUsed, keptAs }) => !isUsed || keptAs) && (
+        <View className="border-b border-page px-4 py-2">
+          <Toggle
+            label={t('roster.keepColumns')}
+            hint={t('roster.keepColumnsHint')}
+            value={keepColumns}
+            onChange={keep => onAdjust({ keepColumns: keep })}
+          />
+        </View>
+      )}
       {shown.map(column => (
         <Row
           key={column.index}

@@ -4,6 +4,7 @@ import { ConfirmButton } from '../global/index.js';
 
 function ImportButton({ preview, busy, onImport }) {
   const { t } = useWords();
+  const count = preview.ending.length;
   return (
     <ConfirmButton
       look="solid"
@@ -12,7 +13,13 @@ function ImportButton({ preview, busy, onImport }) {
       busy={busy}
       disabled={verdictOf(preview) !== 'ready'}
       question={t('roster.confirmTitle')}
-      message={`${describeCounts(t, preview)}\n${t('roster.confirmHint')}`}
+      message={[
+        describeCounts(t, preview),
+        count > 0 && t('roster.endingCount', { count }),
+        t('roster.confirmHint'),
+      ]
+        .filter(Boolean)
+        .join('\n')}
       onConfirm={onImport}
     />
   );

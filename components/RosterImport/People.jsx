@@ -6,7 +6,7 @@ import Person from './Person.jsx';
 
 const OUTCOMES = ['created', 'updated', 'unchanged'];
 
-function People({ preview }) {
+function People({ preview, onAnswer }) {
   const { t } = useWords();
   const [chosen, setChosen] = useState(null);
   if (preview.rows.length === 0) return null;
@@ -31,7 +31,7 @@ function People({ preview }) {
         />
       </View>
       <FirstFew key={shown} items={rows}>
-        {row => <Person key={row.line} row={row} />}
+        {row => <Person key={row.line} row={row} onAnswer={onAnswer} />}
       </FirstFew>
       {preview[shown] === 0 && <Empty title={t('tally.nobody')} />}
     </Panel>

@@ -1,29 +1,24 @@
 import { useWords } from '../../hooks/words.js';
+import { describeRow } from '../../utils/rosterPreview.js';
 import { Row, Text } from '../global/index.js';
+import { LeaveOutButton } from '../Import/index.js';
 
 /** Someone in the file, with only what the import would write. */
-function Person({ row }) {
-  const { name, lines, replaces, committees, notes } = row;
-  const { t, format } = useWords();
-  const listed = items => items.join(t('members.nameSeparator'));
-
-  function describe(field, before) {
-    const show = field === 'joinedOn' ? format.date : String;
-    return t(before ? 'roster.change' : 'roster.fact', {
-      field: t(`roster.fields.${field}`),
-      before: before && show(before),
-      value: show(row[field]),
-    });
-  }
+function Person({ row, onAnswer }) {
+  const { name, lines, notes } = row;
+  const words = useWords();
+  const { t } = words;
+  const facts = describeRow(words, row);
 
   return (
-    <Row title={name} subtitle={t('imports.line', { line: listed(lines) })}>
-      {Object.entries(replaces).map(([field, before]) => (
-        <Text key={field}>{describe(field, before)}</Text>
-      ))}
-      {committees.length > 0 && (
-        <Text>{t('roster.joins', { names: listed(committees) })}</Text>
-      )}
+    <Row
+      title={name}
+      subtitle={t('imports.line', {
+        line: lines.join(t('members.nameSeparator')),
+      })}
+      badge={<LeaveOutButton lines={lines} onAnswer={onAnswer} />}
+    >
+      {facts.length > 0 && <Text>{facts.join('\n')}</Text>}
       {notes.map(note => (
         <Text
           key={note}

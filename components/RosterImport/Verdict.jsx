@@ -3,26 +3,33 @@ import { useWords } from '../../hooks/words.js';
 import { verdictOf } from '../../utils/rosterPreview.js';
 import { Button, Hero, HeroLine } from '../global/index.js';
 
+const ADDITIONS = {
+  newCommittees: 'git-network-outline',
+  newFields: 'lock-closed-outline',
+};
+
 function Verdict({ file, preview, busy, onChoose }) {
   const { t } = useWords();
-  const { problems, newCommittees } = preview;
+  const verdict = verdictOf(preview);
   return (
     <View aria-live="polite">
       <Hero
         eyebrow={t('roster.preview')}
-        title={t(`roster.verdict.${verdictOf(preview)}`, {
-          count: problems.length,
+        title={t(`roster.verdict.${verdict}`, {
+          count: preview.problems.length,
         })}
       >
         <HeroLine icon="document-outline">{file.name}</HeroLine>
-        {newCommittees.length > 0 && (
-          <HeroLine icon="git-network-outline">
-            {t('roster.newCommittees', {
-              names: newCommittees.join(t('members.nameSeparator')),
-            })}
-          </HeroLine>
-        )}
-        {problems.length > 0 && (
+        {Object.entries(ADDITIONS)
+          .filter(([list]) => preview[list].length > 0)
+          .map(([list, icon]) => (
+            <HeroLine key={list} icon={icon}>
+              {t(`roster.${list}`, {
+                names: preview[list].join(t('members.nameSeparator')),
+              })}
+            </HeroLine>
+          ))}
+        {verdict === 'problems' && (
           <HeroLine icon="build-outline">{t('roster.fixHint')}</HeroLine>
         )}
         <Button

@@ -16,9 +16,15 @@ import {
 import { clubToday } from '../rules/clubTime.js';
 import { contactsOf, exposedSecretariat } from '../rules/contacts.js';
 import { settleEdit } from '../rules/edits.js';
-import { changedMember, newMember, recordedFacts } from '../rules/members.js';
+import {
+  changedMember,
+  memberNumberKey,
+  newMember,
+  recordedFacts,
+} from '../rules/members.js';
 import { namesakesAmong } from '../rules/namesakes.js';
 import { clubYear } from '../rules/years.js';
+import { recordFieldValues } from './clubFields.js';
 import { changeSeats, OFFICERS } from './seats.js';
 
 /** The roster, held against other changes until the transaction ends. */
@@ -74,6 +80,7 @@ export async function saveMembers(db, changes, now) {
       after: recordedFacts(after),
     })),
   );
+  await recordFieldValues(db, changes);
   const seats = members
     .filter(({ position }) => position !== undefined)
     .map(({ id, position }) => ({ memberId: id, role: position }));
@@ -95,10 +102,26 @@ function requireNoNamesake(roster, member) {
   throw new Refusal('alreadyListed', { members, namesakes });
 }
 
+function requireOwnNumber(roster, { id, memberNumber }) {
+  const holder =
+    memberNumber &&
+    roster.find(
+      other =>
+        other.id !== id &&
+        memberNumberKey(other.memberNumber ?? '') ===
+          memberNumberKey(memberNumber),
+    );
+  if (!holder) return;
+  throw Refusal.ofFields({
+    memberNumber: { code: 'members.numberTaken', name: holder.name },
+  });
+}
+
 export async function addMember(db, { refuseDoubles, ...facts }, now) {
   const member = newMember(facts, clubToday(db.club, now));
   const roster = await lockRoster(db);
   if (refuseDoubles) requireNoNamesake(roster, member);
+  requireOwnNumber(roster, member);
   guardSecretariat([...roster, member]);
   await saveMembers(db, [{ after: member }], now);
   return member;
@@ -111,6 +134,7 @@ export async function reviseMember(db, id, revise, now) {
   if (!before) throw new Refusal('notFound');
 
   const after = await revise(before);
+  requireOwnNumber(roster, after);
   guardSecretariat(roster.map(member => (member === before ? after : member)));
   await saveMembers(db, [{ before, after }], now);
   // Whoever else holds that address must not become the secretariat with them.

@@ -1,53 +1,26 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '../../common/Refusal.js';
 import { readRosterInChild } from '../formats/workbookProcess.js';
+import { listClubFields } from '../queries/clubFields.js';
 import { lockClub } from '../queries/clubs.js';
 import { listCommitteeNames } from '../queries/committees.js';
 import { writeHistory } from '../queries/history.js';
-import { listMembers } from '../queries/members.js';
+import { hideContacts, listMembers } from '../queries/members.js';
+import { findKindAssumed, setKindAssumed } from '../queries/memberships.js';
 import { withholdInvitations } from '../queries/withheldInvitations.js';
-import { clubToday } from '../rules/clubTime.js';
 import { planImport } from '../rules/roster/plan.js';
-import { unanswered } from '../rules/tables/doubts.js';
 import { clubYear } from '../rules/years.js';
 import { importPreview } from '../views/importPreview.js';
-import { saveNewCommittees } from './committees.js';
+import { saveNewFields } from './clubFields.js';
 import { saveMembers } from './members.js';
-import { bringBack } from './retirement.js';
-import { changeSeats } from './seats.js';
+import { saveImportedSeats } from './rosterSeats.js';
 
-/** Seats people on committees by name. Those that the club lacks are added last, or brought back. */
-async function addSeats(db, entries, now) {
-  const names = [...new Set(entries.flatMap(({ seats }) => seats))];
-  const year = clubYear(db.club, now);
-  const known = await listCommitteeNames(db, year.today);
-  const named = (committees, wanted) =>
-    committees.find(({ name }) => name === wanted);
-  const added = await saveNewCommittees(
-    db,
-    names.filter(name => !named(known, name)).map(name => ({ name })),
-  );
-  await bringBack(
-    db,
-    names.flatMap(name => named(known, name) ?? []),
-    year.today,
-  );
-  await changeSeats(
-    db,
-    year,
-    names.map(name => ({
-      committeeId: named([...known, ...added], name).id,
-      seats: entries
-        .filter(({ seats }) => seats.includes(name))
-        .map(({ after }) => ({ memberId: after.id, role: 'member' })),
-      keepsOthers: true,
-    })),
-  );
-}
+const namesOf = things => things.map(({ name }) => name);
 
-async function save(db, entries, now) {
-  const changed = entries.filter(({ outcome }) => outcome !== 'unchanged');
-  const addedIds = changed
-    .filter(({ before }) => !before)
-    .map(({ after }) => after.id);
+async function save(db, plan, year, now) {
+  const changed = plan.entries.filter(({ outcome }) => outcome !== 'unchanged');
+  const idsWhere = test => changed.filter(test).map(({ after }) => after.id);
+  const addedIds = idsWhere(({ before }) => !before);
   await writeHistory(db, [
     {
       action: 'roster.import',
@@ -57,50 +30,87 @@ async function save(db, entries, now) {
       },
     },
   ]);
-  await saveMembers(db, changed, now);
-  await addSeats(db, changed, now);
+  await saveNewFields(db, plan.fields, plan.newFields);
+  await saveMembers(
+    db,
+    // Their offices are the imported year's, and are saved with its seats.
+    changed.map(({ before, after: { position, ...after } }) => ({
+      before,
+      after,
+    })),
+    now,
+  );
+  await saveImportedSeats(db, plan, year);
+  await hideContacts(db, {
+    phonesOf: idsWhere(({ replaces }) => 'hidePhone' in replaces),
+    emailsOf: idsWhere(({ replaces }) => 'hideEmail' in replaces),
+  });
+  const confirmed = plan.entries.find(({ confirmsKind }) => confirmsKind);
+  if (confirmed) await setKindAssumed(db, confirmed.after.id, false);
   await withholdInvitations(db, addedIds, now);
 }
 
-/** Previews a roster file. With `commit` and no problem, it also saves all of it. */
+async function makePlan(db, secretary, reading, year, options) {
+  const members = await listMembers(db, secretary, year);
+  const assumed = await findKindAssumed(db);
+  const fields = await listClubFields(db);
+  const newFields = reading.keptNames
+    .filter(name => !namesOf(fields).includes(name))
+    .map(name => ({ id: randomUUID(), name }));
+  const plan = planImport(
+    reading,
+    members.map(member => ({
+      ...member,
+      kindAssumed: member.id === assumed?.memberId,
+    })),
+    {
+      answers: options.answers,
+      today: year.today,
+      replacesSeats: options.year !== undefined,
+      fieldIds: new Map(
+        [...fields, ...newFields].map(({ id, name }) => [name, id]),
+      ),
+    },
+  );
+  return { ...plan, fields, newFields };
+}
+
+/** A save that comes twice has nothing left to do, and passes. */
+function holdToPreview({ created, updated, ending, digest }, seen) {
+  if (seen && seen !== digest && created + updated + ending.length > 0)
+    throw new Refusal('previewOutdated');
+}
+
+/** Previews a roster file. With `commit`, no problem and no open doubt, it also saves all of it. */
 export async function importRoster(
   clubDb,
   secretary,
   bytes,
-  { commit, ...options },
+  { commit, digest, ...options },
   now,
 ) {
-  const today = clubToday(clubDb.club, now);
-  const committees = await listCommitteeNames(clubDb, today);
-  const committeeNames = committees.map(({ name }) => name);
-  const { people, ...reading } = await readRosterInChild(bytes, {
+  const { club } = clubDb;
+  const year = clubYear(club, now, options.year);
+  const committees = await listCommitteeNames(clubDb, year.today);
+  const reading = await readRosterInChild(bytes, {
     ...options,
-    committeeNames,
-    today,
+    committeeNames: namesOf(committees),
+    clubFieldNames: namesOf(await listClubFields(clubDb)),
+    today: year.today,
+    // Next year's roster is written before this year can count as perfect.
+    year: Math.min(year.year, clubYear(club, now).year),
+    startMonth: club.fiscalYearStartMonth,
   });
 
   return clubDb.transaction(async db => {
     if (commit) await lockClub(db);
-    const { entries, ...plan } = planImport(
-      people,
-      await listMembers(db, secretary, clubYear(db.club, now)),
-      today,
-    );
-    const problems = [...reading.problems, ...plan.problems];
-    const saved =
-      commit && problems.length + unanswered(reading.doubts).length === 0;
-    if (saved) await save(db, entries, now);
-    const newCommittees = [
-      ...new Set(entries.flatMap(({ seats }) => seats)),
-    ].filter(
-      name => !committees.some(known => known.name === name && !known.retired),
-    );
-    return importPreview({
-      ...reading,
-      entries,
-      problems,
-      newCommittees,
-      saved,
-    });
+    const plan = await makePlan(db, secretary, reading, year, options);
+    const preview = importPreview(reading, plan, committees);
+    const saved = commit && preview.problems.length === 0;
+    if (saved) {
+      holdToPreview(preview, digest);
+      await save(db, plan, year, now);
+    }
+    return { saved, ...preview };
   });
 }

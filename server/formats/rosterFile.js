@@ -5,7 +5,10 @@ import { readSpreadsheet } from './spreadsheet.js';
 export async function readRosterFile(bytes, options) {
   const { sheets, encoding } = await readSpreadsheet(bytes, options.encoding);
   const roster = readRoster(sheets, options);
-  const names = roster.people.map(({ name }) => name);
+  const names = [
+    ...roster.otherNames,
+    ...roster.people.map(({ name }) => name),
+  ];
   return {
     ...roster,
     ...(encoding && { encoding, encodingSample: encodingSample(names) }),

@@ -16,6 +16,9 @@ const ROSTER_FIELDS = `
     select kind, from_date as "from", to_date as "to", end_unknown as "endUnknown"
     from memberships where member_id = m.id order by from_date`)} as periods`;
 
+const RECORD_FIELDS = `
+  m.member_number as "memberNumber", m.perfect_since as "perfectSince", m.field_values as fields`;
+
 const contactFields = reader => `
   ${contactFor(reader, 'm', 'phone')} as phone, ${contactFor(reader, 'm', 'email')} as email,
   ${seesHidden(reader, 'm')} and m.hide_phone as "hidePhone",
@@ -34,7 +37,8 @@ const SEAT_FIELDS = `
 
 // The demo's visitor is never sent a contact field.
 const selectVisible = ({ isDemo }, reader) => `
-  select ${ROSTER_FIELDS}, ${isDemo ? '' : `${contactFields(reader)},`} ${SEAT_FIELDS}
+  select ${ROSTER_FIELDS}, ${isDemo ? '' : `${contactFields(reader)},`}
+    ${may(reader, 'members.manage') ? `${RECORD_FIELDS},` : ''} ${SEAT_FIELDS}
   from members m
   where m.club_id = $club and (m.active or $keepsRoster and not m.erased)`;
 
@@ -71,7 +75,7 @@ export async function findMember(db, member, id, year) {
 /** The roster as stored, for checking a change against the whole club. */
 export async function listStoredMembers(db) {
   const rows = await db.many(
-    `select ${ROSTER_FIELDS}, m.phone, m.email from members m
+    `select ${ROSTER_FIELDS}, ${RECORD_FIELDS}, m.phone, m.email from members m
      where m.club_id = $club and not m.erased`,
   );
   return rows.map(seenBy(true));
@@ -83,7 +87,8 @@ export const upsertMembers = (db, members) =>
     `with given as (
        select * from json_to_recordset($members) as given (id uuid, name text, kana text,
          "sortKey" text, phone text, email text, role text, duties text[],
-         active boolean, "exemptFromAttendance" boolean, "usuallyAbsent" boolean, periods json)
+         active boolean, "exemptFromAttendance" boolean, "usuallyAbsent" boolean, periods json,
+         "memberNumber" text, "perfectSince" int, fields jsonb)
      ), periods as (
        select given.id, period.* from given, json_to_recordset(given.periods)
          as period (kind text, "from" date, "to" date, "endUnknown" boolean)
@@ -99,16 +104,19 @@ export const upsertMembers = (db, members) =>
        where old.club_id = $club
      )
      insert into members as old (id, club_id, name, kana, sort_key, phone, email,
-       role, duties, active, exempt_from_attendance, usually_absent)
+       role, duties, active, exempt_from_attendance, usually_absent,
+       member_number, perfect_since, field_values)
      select id, $club, name, kana, "sortKey", phone, email,
-       role, duties, active, "exemptFromAttendance", "usuallyAbsent"
+       role, duties, active, "exemptFromAttendance", "usuallyAbsent",
+       "memberNumber", "perfectSince", fields
      from given
      on conflict (id) do update set
        name = excluded.name, kana = excluded.kana, sort_key = excluded.sort_key,
        phone = excluded.phone, email = excluded.email, role = excluded.role,
        duties = excluded.duties, active = excluded.active,
        exempt_from_attendance = excluded.exempt_from_attendance,
-       usually_absent = excluded.usually_absent
+       usually_absent = excluded.usually_absent, member_number = excluded.member_number,
+       perfect_since = excluded.perfect_since, field_values = excluded.field_values
      where old.club_id = $club`,
     {
       members: JSON.stringify(
@@ -118,4 +126,13 @@ export const upsertMembers = (db, members) =>
         })),
       ),
     },
+  );
+
+/** Hides these members' contacts from the others. Only they themselves can show them again. */
+export const hideContacts = (db, { phonesOf, emailsOf }) =>
+  db.run(
+    `update members set hide_phone = hide_phone or id = any($phonesOf),
+       hide_email = hide_email or id = any($emailsOf)
+     where club_id = $club and (id = any($phonesOf) or id = any($emailsOf))`,
+    { phonesOf, emailsOf },
   );

@@ -18,6 +18,9 @@ export const KIND_TO_CONFIRM = jsonRow(`
   select id as "memberId", name from members
   where club_id = $club and kind_assumed and active`);
 
+export const findKindAssumed = async db =>
+  (await db.one(`select ${KIND_TO_CONFIRM} as member`)).member;
+
 export const setKindAssumed = (db, memberId, assumed) =>
   db.run(
     `update members set kind_assumed = $assumed

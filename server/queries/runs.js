@@ -40,7 +40,7 @@ export const findDrifting = (db, day) =>
 /** These members' counts by month before a day, back to their last uncovered absence. */
 export const listPastRuns = (db, memberIds, before) =>
   db.many(
-    `select m.id as "memberId", null as "perfectSince",
+    `select m.id as "memberId", m.perfect_since as "perfectSince",
        ${jsonRows(`
          select from_date as "from", to_date as "to" from memberships
          where member_id = m.id and kind <> 'staff' order by from_date`)} as periods,

@@ -7,12 +7,13 @@ import { dateOf } from '../../common/time.js';
 import { wordsFor } from '../../common/words.js';
 import { toldApart } from '../actions/namesakes.js';
 import { importRoster } from '../actions/rosterImport.js';
+import { listClubFields } from '../queries/clubFields.js';
 import { findEvent } from '../queries/events.js';
 import { listMembers } from '../queries/members.js';
 import { authorize } from '../rights.js';
 import { clubYear } from '../rules/years.js';
 import { replySheet } from '../views/replySheet.js';
-import { rosterSheet } from '../views/rosterSheet.js';
+import { rosterWorksheet } from '../views/rosterWorksheet.js';
 import { spreadsheet } from './responders.js';
 import { theEvent } from './subjects.js';
 
@@ -32,10 +33,11 @@ export default [
     access: 'members.manage',
     query: exportSchema,
     async handle({ db, member, query: { format }, now }) {
-      const sheet = rosterSheet(
+      const sheet = rosterWorksheet(
         wordsFor(member.language),
         db.club,
         await listMembers(db, member, clubYear(db.club, now)),
+        await listClubFields(db),
       );
       return spreadsheet({ name: sheet.name, format, sheets: [sheet] });
     },

@@ -1,6 +1,7 @@
 import { attends, follows } from '../../common/membership.js';
 import { mergedDetails } from '../../common/schemas/removal.js';
 import { shiftDate } from '../../common/time.js';
+import { withValues } from './clubFields.js';
 import { withPeriods } from './members.js';
 
 const hasDays = ({ from, to }) => to === null || from <= to;
@@ -64,6 +65,8 @@ export const mergedMember = (kept, duplicate, today) =>
       ...Object.fromEntries(
         mergedDetails.map(field => [field, kept[field] ?? duplicate[field]]),
       ),
+      perfectSince: kept.perfectSince ?? duplicate.perfectSince,
+      fields: withValues(duplicate.fields, kept.fields),
       ...rightsOf(kept, duplicate),
     },
     unitedPeriods(kept.periods, duplicate.periods, today),

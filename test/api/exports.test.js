@@ -7,9 +7,10 @@ import { importRoster, sampleRoster } from '../support/rosters.js';
 const download = async (caller, path) => (await caller.tries.get(path)).bytes;
 
 const factsOf = ({ items }) =>
-  items.map(({ id, committees, ...facts }) => ({
+  items.map(({ id, committees, fields, ...facts }) => ({
     ...facts,
-    committees: committees.map(({ name }) => name).sort(),
+    committees: committees.map(({ name, role }) => `${name} ${role}`).sort(),
+    fields: fields.map(({ value }) => value),
   }));
 
 async function addAwkwardMembers(club) {
@@ -20,6 +21,45 @@ async function addAwkwardMembers(club) {
     ['<b>"A" & B</b>', null],
   ])
     await club.secretary.post('/members', { name, phone });
+}
+
+/** One of each thing that a roster can hold. */
+async function addEveryKind(club) {
+  const { secretary } = club;
+  const field = await secretary.post('/club/fields', { name: 'Phone' });
+  await secretary.post('/club/fields', { name: 'Unfilled' });
+  const aiko = await club.addMember('Aiko', {
+    memberNumber: '1',
+    perfectSince: 2012,
+    exemptFromAttendance: true,
+    usuallyAbsent: true,
+    fields: [{ fieldId: field.id, value: '退会 was considered' }],
+  });
+  await aiko.patch('/me', { hidePhone: true, hideEmail: true });
+  await club.addMember('Aiko', { kana: 'あいこ', email: null, kind: 'staff' });
+  await club.addMember('Ben', {
+    kind: 'honorary',
+    active: false,
+    leftOn: '2024-06-30',
+  });
+  const chie = await club.addMember('Chie', {
+    active: false,
+    leftOn: '2018-03-31',
+  });
+  await secretary.patch(`/members/${chie.id}`, {
+    active: true,
+    rejoinedOn: '2020-07-01',
+    kind: 'honorary',
+  });
+  for (const [name, { id }, role] of [
+    ['Youth, Sport', aiko, 'vice'],
+    ['親睦・広報', chie, 'chair'],
+    ['Musical Chair', secretary, 'member'],
+  ])
+    await secretary.post('/committees', {
+      name,
+      members: [{ memberId: id, role }],
+    });
 }
 
 test('in xlsx, what looks like a formula or a number stays text', async ({
@@ -64,6 +104,7 @@ for (const format of ['xlsx', 'csv']) {
       const club = await server.addClub({ language });
       await addAwkwardMembers(club);
       await importRoster(club.secretary, sampleRoster(language));
+      await addEveryKind(club);
       const before = await club.secretary.get('/members');
       const file = await download(
         club.secretary,
@@ -73,7 +114,8 @@ for (const format of ['xlsx', 'csv']) {
       expect(await importRoster(club.secretary, file)).toMatchObject({
         created: 0,
         updated: 0,
-        unchanged: 9,
+        unchanged: 13,
+        doubts: [],
       });
       expect(await club.secretary.get('/members')).toEqual(before);
 
@@ -82,7 +124,10 @@ for (const format of ['xlsx', 'csv']) {
         language,
         adminEmail: club.secretary.email,
       });
-      await importRoster(other.secretary, file);
+      expect(await importRoster(other.secretary, file)).toMatchObject({
+        problems: [],
+        newFields: ['Phone', 'Unfilled'],
+      });
       expect(factsOf(await other.secretary.get('/members'))).toEqual(
         factsOf(before),
       );

@@ -118,22 +118,42 @@ test('one invalid date stops it all, and a blank one becomes today', async ({
   expect(await membersOf(club)).toEqual([]);
 });
 
-test('it never grants a role, deactivates or reactivates', async ({ club }) => {
-  await club.addMember('Aiko');
+test('it never grants a role or reactivates, and deactivates only when told to', async ({
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
   await club.addMember('Ben', { active: false });
   await club.addMember('Left Out');
-  await importRoster(
-    club.secretary,
-    'name,role,active\nAiko,secretariat,false\nBen,member,true\nCho,secretariat,true',
-  );
-  expect(
-    (await membersOf(club)).map(({ role, active }) => [role, active]),
-  ).toEqual([
-    ['member', true],
-    ['member', false],
-    ['member', true],
-    ['member', true],
+  const file =
+    'name,role,active\nAiko,secretariat,false\nBen,member,true\nCho,secretariat,true\nSetsuko Jimu,,false';
+  const answering = async more =>
+    importRoster(club.secretary, file, {
+      answers: JSON.stringify({
+        'status:2:false': 'left',
+        'status:2:true': 'member',
+        ...more,
+      }),
+    });
+  const standings = async () =>
+    (await membersOf(club)).map(({ role, active }) => `${role} ${active}`);
+
+  expect((await answering()).problems).toMatchObject([
+    { key: 'leaving:2', message: 'The file says that Aiko has left' },
   ]);
+  await answering({ 'leaving:2': 'keep' });
+  expect(await standings()).toEqual([
+    'member true',
+    'member false',
+    'member true',
+    'member true',
+  ]);
+
+  await answering({ 'leaving:2': 'deactivate' });
+  expect((await membersOf(club))[0]).toMatchObject({
+    active: false,
+    leftOn: null,
+  });
+  expect((await aiko.tries.get('/home')).status).toBe(401);
 });
 
 test('nobody else gets the secretariat’s address', async ({ club }) => {

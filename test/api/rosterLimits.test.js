@@ -127,6 +127,9 @@ test('an unknown choice is refused', async ({ club }) => {
     { columns: 'name,role' },
     { dateOrder: 'myd' },
     { commit: 'perhaps' },
+    { answers: 'yes' },
+    { answers: '{"line:2": 1}' },
+    { year: 'next' },
   ]) {
     const { status } = await club.secretary.tries.post(
       '/members/import',

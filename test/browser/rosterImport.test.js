@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { button, radio, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
+import { addYouth, IN_2026, IN_2027, seatsIn } from '../support/years.js';
 
 async function choose(page, label, content) {
   const [chooser] = await Promise.all([
@@ -25,13 +26,14 @@ test('the secretariat settles a date and a column in the preview, then imports',
     'Choose a file',
     'Name,Position,Joined,Handy\nAiko,President,,\nPia Quenby,,03/04/2021,202-555-0104',
   );
-  await expect(text(page, '1 problem to fix first')).toBeVisible();
+  await expect(text(page, '2 questions to answer')).toBeVisible();
   await expect(button(page, 'Import')).toBeDisabled();
 
   await radio(page, '3 Apr 2021').click();
+  await radio(page, 'Not imported').click();
   await expect(text(page, 'Ready to import')).toBeVisible();
   await page.getByRole('button', { name: /^Handy/ }).click();
-  await radio(page, 'Phone').click();
+  await radio(page.getByRole('dialog'), 'Phone').click();
   await expect(text(page, 'Phone: 202-555-0104')).toBeVisible();
   await radio(page, '1 Changed').click();
   await expect(text(page, 'Position: Treasurer → President')).toBeVisible();
@@ -70,4 +72,41 @@ test('a file that cannot be read says why, and another can be chosen', async ({
     'Name,Email\nPia,pia@example.org',
   );
   await expect(button(page, 'Import')).toBeEnabled();
+});
+
+test('next year’s file is imported after its questions, with a row left out', async ({
+  club,
+  open,
+}) => {
+  const { secretary } = club;
+  await addYouth(club);
+  const page = await open(secretary, 'members/import');
+  await choose(
+    page,
+    'Choose a file',
+    `Name,E-mail,Position,Committee,Status,Company,Joined
+Ben,ben@example.net,President,Youth,Regular,Oake & Sons,2015-07-01
+Chie,chie@example.org,,Youth Chair,Regular,
+Slip,slip@example.org,,,Regular,`,
+  );
+  await button(page, 'Accept all 2 suggestions').click();
+  await page.getByRole('radio', { name: /^Replace next year’s/ }).click();
+  await expect(text(page, 'Offices and seats that end')).toBeVisible();
+  await button(page, 'Line 4: Leave out').click();
+  await expect(button(page, 'Line 4: Put back')).toBeVisible();
+  await button(page, 'Import').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    '2 offices or seats end',
+  );
+  await button(page.getByRole('dialog'), 'Import').click();
+  await expect(text(page, 'Roster imported')).toBeVisible();
+
+  expect(await seatsIn(secretary)).toEqual(IN_2026);
+  expect(await seatsIn(secretary, 2027)).toEqual(IN_2027);
+  expect((await secretary.get('/members')).items).toMatchObject([
+    { name: 'Aiko', active: true },
+    { email: 'ben@example.net', fields: [{ value: 'Oake & Sons' }] },
+    { name: 'Chie' },
+    { id: secretary.id },
+  ]);
 });

@@ -13,8 +13,8 @@ const recognised = (...lines) =>
 const PHRASINGS = {
   name: 'NAME|Full name|Member Name|member_name|Member’s name|Display Name|Name (Last/First)|First and last name|氏　名|お名前|会員名|会員氏名|氏名（漢字）|氏名 ※必須',
   familyName:
-    'Last Name|Surname|family_name|LastName|姓|氏名(姓)|名前（姓）|苗字',
-  givenName: 'First Name|Given name|Forename(s)|名|氏名(名)',
+    'Last Name|Surname|family_name|LastName|Nachname|姓|氏名(姓)|名前（姓）|苗字',
+  givenName: 'First Name|Given name|Forename(s)|Vorname|名|氏名(名)',
   kana: 'ﾌﾘｶﾞﾅ|ふりがな|氏名カナ|氏名（フリガナ）|よみ|会員名カナ|Kana|Phonetic name',
   familyKana:
     'セイ|姓フリガナ|フリガナ(姓)|Family Name Yomi|Phonetic Last Name',
@@ -27,12 +27,19 @@ const PHRASINGS = {
   committees:
     'Committee|Committee(s)|Committee 2|Group participation|所属委員会|委員会名',
   joinedOn:
-    'Joined|Join Date|Date of joining|Member since|Admission date|Membership start date|joinedOn|入会日|入会年月日（和暦）',
+    'Joined|Join Date|Date of joining|Member since|Admission date|Membership start date|joinedOn|doj|入会日|入会年月日（和暦）',
+  leftOn: 'Date left|Termination Date|Leaving date|退会日|退会年月日',
+  status: 'Status|Member Type|Membership status|Active|区分|会員種別|在籍状況',
+  exempt: 'Exempt|Excused|Exempt from attendance|出席免除|出席規定適用免除',
+  memberNumber: 'Member ID|Membership No.|Member #|Rotary ID|会員番号|会員No.',
+  perfectSince:
+    'Perfect attendance since|Years of perfect attendance|皆出席年数',
+  seatRole: 'Committee role|委員会役職',
   ignored: `Spouse Name|Partner First Name|Name of spouse|Email (spouse)|Spouse's e-mail|Emergency Contact Phone
     |Company Name|Company Main Phone|Club Name|Nickname|Preferred name|Username|Sponsor Name|Name Prefix|Assistant's Phone
     |Fax|Phone (fax)|Date of Birth|Renewal date|Job Title|Organization Title|E-mail Type|E-mail Display Name
-    |Phone 1 - Label|Mailing address|Subscribed to emails|Member ID|Group Membership|配偶者氏名|氏名（配偶者）
-    |連名1(名)|緊急連絡先|電話（緊急時）|会社名|会社名フリガナ|勤務先電話番号|FAX番号|生年月日|退会日|クラブ名|会員番号|旧姓`,
+    |Phone 1 - Label|Mailing address|Subscribed to emails|Group Membership|配偶者氏名|氏名（配偶者）
+    |連名1(名)|緊急連絡先|電話（緊急時）|会社名|会社名フリガナ|勤務先電話番号|FAX番号|生年月日|クラブ名|旧姓`,
 };
 
 for (const [field, headings] of Object.entries(PHRASINGS)) {

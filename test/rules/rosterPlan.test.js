@@ -8,9 +8,17 @@ const TODAY = '2027-04-05';
 const rowsOf = people =>
   people.map((person, i) => ({
     line: i + 2,
-    committees: [],
-    ...person,
+    seats: [],
+    kept: [],
+    notes: [],
+    // A row has no key for what is blank.
+    ...JSON.parse(JSON.stringify(person)),
   }));
+const plan = (file, members, answers = {}) =>
+  planImport({ people: rowsOf(file), otherNames: [] }, members, {
+    today: TODAY,
+    answers,
+  });
 const membersOf = people =>
   people.map(person => newMember({ committees: [], ...person }, TODAY));
 
@@ -25,7 +33,8 @@ for (const [club, file, expected] of [
   ['a', 'a', ['unchanged']],
   ['a', '-', ['unchanged']],
   ['-', 'a', ['updated']],
-  ['a', 'b', ['created']],
+  ['a', 'b', ['line 2']],
+  ['a', 'ab', ['unchanged', 'created']],
   ['', 'ab', ['created', 'created']],
   ['', 'a--', ['created']],
   ['a-', '-a', ['unchanged', 'unchanged']],
@@ -35,17 +44,63 @@ for (const [club, file, expected] of [
   ['', 'ab-', ['created', 'created', 'line 4']],
 ]) {
   test(`namesakes: “${club}” in the club and “${file}” in the file`, () => {
-    const { entries, problems } = planImport(
-      rowsOf(taros(file)),
-      membersOf(taros(club)),
-      TODAY,
-    );
+    const { entries, doubts } = plan(taros(file), membersOf(taros(club)));
     expect([
       ...entries.map(({ outcome }) => outcome),
-      ...problems.map(({ line }) => `line ${line}`),
+      ...doubts.map(({ line }) => `line ${line}`),
     ]).toEqual(expected);
   });
 }
+
+const ADA = {
+  name: 'Ada Jane Verrow',
+  email: 'ada@example.org',
+  phone: '202-555-0101',
+  joinedOn: '2019-07-01',
+  memberNumber: '0042',
+};
+const { name, email, phone, joinedOn } = ADA;
+
+for (const [row, expected] of [
+  [{ name: 'Ada Oake', memberNumber: '42' }, 'updated Ada Oake'],
+  [{ name: 'A. Verrow', memberNumber: '42' }, `unchanged ${name}`],
+  [{ name: 'VERROW, Ada Jane' }, `unchanged ${name}`],
+  [{ name, email, memberNumber: '43' }, `updated ${name}`],
+  [{ name: 'Ben Verrow', email }, 'created Ben Verrow'],
+  [{ name, memberNumber: '43' }, 'asked'],
+  [{ name: 'Ada Verrow' }, 'asked'],
+  [{ name: 'Ada Oake', email, phone }, 'asked'],
+  [{ name: 'Ada Oake', email, joinedOn }, 'asked'],
+]) {
+  test(`the row ${Object.values(row)} is ${expected}`, () => {
+    const { entries, doubts } = plan([row], membersOf([ADA]));
+    expect([
+      ...entries.map(({ outcome, after }) => `${outcome} ${after.name}`),
+      ...doubts.map(() => 'asked'),
+    ]).toEqual([expected]);
+  });
+}
+
+test('no answer makes two rows one member, or gives two people one number', () => {
+  const members = membersOf([ADA]);
+  const [{ id }] = members;
+  const twice = plan(
+    ['a', 'b'].map(letter => ({ name, email: `${letter}@example.org` })),
+    members,
+    { 'person:2': id, 'person:3': id },
+  );
+  expect(twice.entries.map(({ outcome }) => outcome)).toEqual([
+    'updated',
+    'created',
+  ]);
+
+  const { problems } = plan(
+    [ADA, { name: 'Ben', memberNumber: '42' }],
+    members,
+    { 'disagrees:3': 'other', 'person:2': id },
+  );
+  expect(problems).toMatchObject([{ line: 3, code: 'members.numberTaken' }]);
+});
 
 test('whatever the club and the file, a second import changes nothing', () => {
   const people = fc.array(
@@ -64,14 +119,14 @@ test('whatever the club and the file, a second import changes nothing', () => {
   fc.assert(
     fc.property(people, people, (club, file) => {
       const members = membersOf(club);
-      const first = planImport(rowsOf(file), members, TODAY);
-      fc.pre(first.problems.length === 0);
+      const first = plan(file, members);
+      fc.pre(first.problems.length + first.doubts.length === 0);
       const untouched = members.filter(member =>
         first.entries.every(({ before }) => before !== member),
       );
       const saved = membersOf(first.entries.map(({ after }) => after));
-      const second = planImport(rowsOf(file), [...untouched, ...saved], TODAY);
-      expect(second.problems).toEqual([]);
+      const second = plan(file, [...untouched, ...saved]);
+      expect([...second.problems, ...second.doubts]).toEqual([]);
       expect(
         second.entries.map(({ outcome, after }) => [outcome, after.id]),
       ).toEqual(saved.map(({ id }) => ['unchanged', id]));

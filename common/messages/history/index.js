@@ -4,6 +4,7 @@ import club from './club.js';
 import committee from './committee.js';
 import document from './document.js';
 import event from './event.js';
+import field from './field.js';
 import frame from './frame.js';
 import leave from './leave.js';
 import makeup from './makeup.js';
@@ -37,6 +38,7 @@ const nouns = {
   committee,
   document,
   event,
+  field,
   leave,
   makeup,
   meals,

@@ -104,6 +104,9 @@ export const ERASED_COLUMNS = {
   // The last character there is, so that they come after everyone.
   sort_key: 'chr(1114111)',
   kana: 'null',
+  member_number: 'null',
+  perfect_since: 'null',
+  field_values: 'default',
   phone: 'null',
   email: 'null',
   hide_phone: 'default',

@@ -1,18 +1,32 @@
-import { isJapanese, isPlaceholder, mostly } from '../tables/cells.js';
+import { excerpt, isJapanese, isPlaceholder, mostly } from '../tables/cells.js';
+import { EXPORTED_FIELDS, isExport } from './exported.js';
 import { areOffices, fieldOf, preferenceOf } from './headings.js';
 import { isSomeoneElse, meaningsOf } from './vocabulary.js';
 
 // A member may have these in any of several columns.
-const REPEATING = ['email', 'phone', 'committees'];
+const REPEATING = [
+  'familyName',
+  'givenName',
+  'familyKana',
+  'givenKana',
+  'email',
+  'phone',
+  'committees',
+  'status',
+];
 
 export const isName = ({ field }) =>
   ['name', 'familyName', 'givenName'].includes(field);
+
+const isEmpty = ({ values }) => values.length === 0;
 
 /** The columns of one field, the best first. */
 export const columnsFor = (columns, field) =>
   columns
     .filter(column => column.field === field)
-    .sort((a, b) => preferenceOf(b) - preferenceOf(a));
+    .sort(
+      (a, b) => isEmpty(a) - isEmpty(b) || preferenceOf(b) - preferenceOf(a),
+    );
 
 /** "フリガナ" and "役職" straight after "会社名" are the company's. */
 function isNeighbours({ field, index, meanings, values }, columns) {
@@ -35,7 +49,11 @@ function isOutranked(column, columns) {
     ({ heading }) =>
       !REPEATING.includes(column.field) || heading === column.heading,
   );
-  return rivals[0] !== column;
+  const first = columns.find(
+    ({ field, heading }) =>
+      field === column.field && heading === column.heading,
+  );
+  return column !== first || rivals[0].heading !== column.heading;
 }
 
 /** Beside "Surname" or "姓" alone, "Name" or "名前" is the given name. */
@@ -80,21 +98,48 @@ const ignoring = test => (column, _, columns) =>
     ? { ...column, field: 'ignored' }
     : column;
 
-/** A table's columns, each with the `field` that was `chosen`, or else recognised. */
-export function readColumns({ width, headings, body }, chosen) {
+/** 1, 2, 3, perhaps starting again. Rows may have been deleted, unless it says "Member". */
+function countsRows({ values }, numbersMembers) {
+  const numbers = values.map(Number).filter(Number.isInteger);
+  const follows = (number, i) =>
+    number === 1 || [0, 1].includes(number - numbers[i - 1]);
+  return (
+    numbers.length * 2 > values.length &&
+    numbers[0] === 1 &&
+    (numbersMembers ? numbers.every(follows) : mostly(numbers, follows))
+  );
+}
+
+function asRowCount(column) {
+  const { field, meanings } = column;
+  const numbersMembers = field === 'memberNumber';
+  const mayCount =
+    numbersMembers || meanings.every(one => ['number', 'id'].includes(one));
+  return mayCount && countsRows(column, numbersMembers)
+    ? { ...column, field: 'ignored', countsRows: true, numbersMembers }
+    : column;
+}
+
+/** A table's columns, each with the `field` that it is recognised as. */
+export function readColumns({ width, headings, body }) {
   const columns = Array.from({ length: width }, (_, index) => {
     const heading = headings[index] ?? '';
+    const title = excerpt(heading) || `#${index + 1}`;
     const meanings = meaningsOf(heading);
     const values = body
       .map(({ cells }) => cells[index])
       .filter(cell => cell && !isPlaceholder(cell));
-    const field = chosen
-      ? (chosen[index] ?? 'ignored')
-      : fieldOf(meanings, values);
-    return { index, heading, meanings, values, field };
+    const field = fieldOf(meanings, values);
+    return { index, heading, title, meanings, values, field };
   });
-  if (chosen) return columns;
+  if (isExport(headings, EXPORTED_FIELDS)) {
+    return columns.map((column, i) => ({
+      ...column,
+      field: EXPORTED_FIELDS[i] ?? (column.heading ? 'clubField' : 'ignored'),
+    }));
+  }
   return columns
+    .map(asRowCount)
     .map(ignoring(isNeighbours))
     .map(ignoring(isOutranked))
     .map(asHalfOfName)

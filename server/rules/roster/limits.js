@@ -11,6 +11,7 @@ const atMost = (max, code) => count => {
 export const limitRows = atMost(limits.rosterRows, 'rosterTooManyRows');
 export const limitColumns = atMost(500, 'rosterTooManyColumns');
 export const limitCommittees = atMost(200, 'rosterTooManyCommittees');
+export const limitClubFields = atMost(limits.clubFields, 'tooManyClubFields');
 
 export const COMMITTEES_ON_A_ROW = 20;
 

@@ -1,58 +1,81 @@
-import { nameKeyer } from '../../../common/names.js';
 import { groupBy } from '../groups.js';
+import { memberNumberKey } from '../members.js';
+import { candidateFinder, personDoubt, SOMEONE_NEW } from './candidates.js';
+import { seemDifferent } from './facts.js';
 
-const byAddress = people => groupBy(people, ({ email }) => email ?? null);
+const onlyOf = items => (items.length === 1 ? items[0] : undefined);
 
-/** Shares out the rows of one name among the members of that name, and newcomers. */
-function matchNamesakes(allRows, members) {
-  const holders = byAddress(members);
-  const rowsAt = byAddress(allRows);
-  const bareRows = rowsAt.get(null);
-  const bareMembers = holders.get(null) ?? [];
-  rowsAt.delete(null);
-
-  // An address that no namesake has may belong to the one who has none.
-  const unheld = [...rowsAt.keys()].filter(email => !holders.has(email));
-  const matches = [...rowsAt].map(([email, rows]) => {
-    const candidates = holders.get(email) ?? bareMembers;
-    const isContested =
-      candidates === bareMembers && candidates.length > 0 && unheld.length > 1;
-    return {
-      rows,
-      member: candidates[0],
-      isUnclear: candidates.length > 1 || isContested,
-    };
-  });
-  if (!bareRows) return matches;
-
-  if (
-    members.length <= 1 &&
-    matches.length === 1 &&
-    matches[0].member === members[0]
-  ) {
-    return [{ ...matches[0], rows: allRows }];
-  }
-  const candidates = members.filter(({ email }) => !rowsAt.has(email));
-  const isUnclear =
-    candidates.length > 1 ||
-    unheld.length > 0 ||
-    (candidates.length === 0 && matches.length > 0);
-  return [...matches, { rows: bareRows, member: candidates[0], isUnclear }];
+/**
+ * What makes it sure that a person is a member, the strongest first. They alone have one `key`,
+ * which the `pick` among those members has too.
+ */
+function certainties(members, keyOf) {
+  const nameOf = ({ name }) => keyOf(name);
+  const names = new Set(members.map(nameOf));
+  return [
+    {
+      key: ({ memberNumber }) => memberNumber && memberNumberKey(memberNumber),
+      // One member's number under another's name is a slip, or a renumbering.
+      pick: ([member], person) =>
+        (nameOf(person) === nameOf(member) || !names.has(nameOf(person))) &&
+        member,
+    },
+    {
+      key: one => one.email && `${nameOf(one)} ${one.email}`,
+      // A double that was deactivated stands in nobody's way.
+      pick: found =>
+        onlyOf(found) ?? onlyOf(found.filter(({ active }) => active)),
+    },
+    {
+      key: nameOf,
+      pick: (found, person) =>
+        found.length === 1 && !seemDifferent(person, found[0]) && found[0],
+    },
+  ];
 }
 
 /**
- * Groups a file's rows by person, as `{rows, member?, isUnclear, hasNamesake}`.
- * A row is a member's by name and e-mail, or by name alone where only one can be meant.
+ * Pairs the file's people with members, as `matches` of `{person, member?}`. Someone in doubt, or
+ * left out, has none, and the members whom they may be are `inQuestion`.
  */
-export function matchPeople(people, members) {
-  const keyOf = nameKeyer();
-  const namesakes = groupBy(members, ({ name }) => keyOf(name));
-  return [...groupBy(people, ({ name }) => keyOf(name))]
-    .flatMap(([key, rows]) =>
-      matchNamesakes(rows, namesakes.get(key) ?? []).map(match => ({
-        ...match,
-        hasNamesake: namesakes.has(key),
-      })),
-    )
-    .sort((a, b) => a.rows[0].line - b.rows[0].line);
+export function matchPeople(people, members, { keyOf, ask }) {
+  const matched = new Map();
+  const free = new Set(members);
+  const unmatched = () => people.filter(person => !matched.has(person));
+  function pair(person, member) {
+    matched.set(person, member);
+    free.delete(member);
+  }
+
+  for (const { key, pick } of certainties(members, keyOf)) {
+    const holders = groupBy(free, key);
+    for (const [value, [person, rival]] of groupBy(unmatched(), key)) {
+      const member =
+        value &&
+        !rival &&
+        holders.has(value) &&
+        pick(holders.get(value), person);
+      if (member) pair(person, member);
+    }
+  }
+
+  const candidatesFor = candidateFinder([...free], keyOf);
+  const inQuestion = [];
+  for (const person of unmatched()) {
+    const candidates = candidatesFor(person).filter(one => free.has(one));
+    const answer =
+      candidates.length > 0
+        ? ask(personDoubt(person, candidates))
+        : SOMEONE_NEW;
+    const member = candidates.find(({ id }) => id === answer);
+    if (member || answer === SOMEONE_NEW) pair(person, member);
+    else inQuestion.push(...candidates);
+  }
+
+  return {
+    matches: people
+      .filter(person => matched.has(person))
+      .map(person => ({ person, member: matched.get(person) })),
+    inQuestion,
+  };
 }

@@ -1,98 +1,123 @@
-import { check } from '../../../common/schemas/check.js';
-import { list, text } from '../../../common/schemas/fields.js';
-import { memberSchema } from '../../../common/schemas/members.js';
 import { dateOrders } from '../../../common/schemas/spreadsheets.js';
-import { excerpt, isGarbled, isJapanese } from '../tables/cells.js';
+import { excerpt, isDitto, isJapanese } from '../tables/cells.js';
 import { dateReader } from '../tables/dates.js';
-import { asker, orderDoubt } from '../tables/doubts.js';
+import { isLeftOut, orderDoubt } from '../tables/doubts.js';
 import { remarkSpotter } from '../tables/remarks.js';
-import { columnsFor } from './columns.js';
-import { committeeReader } from './committees.js';
-import { COMMITTEES_ON_A_ROW, limitRows, limitText } from './limits.js';
+import { seatReader } from './committees.js';
+import { withSections } from './dividers.js';
+import { limitRows, limitText } from './limits.js';
+import { readPerson } from './person.js';
+import { statusReader } from './status.js';
 import { textReader } from './texts.js';
+import { valueReader } from './values.js';
 
-// A file has no say in who is active, exempt or the secretariat.
-const personSchema = memberSchema
-  .pick(['name', 'kana', 'position', 'phone', 'email'])
-  .shape({ committees: list(text(), { max: COMMITTEES_ON_A_ROW }) });
+const DATES = ['joinedOn', 'leftOn'];
 
-function readPerson(texts, { readDate, readCommittees }) {
-  const committees = [
-    ...new Set(texts.committees && readCommittees(texts.committees)),
-  ];
-  const { value, problems = {} } = check(personSchema, {
-    ...texts,
-    committees,
-  });
-  const { date, choices } = texts.joinedOn ? readDate(texts.joinedOn) : {};
-
-  if (texts.joinedOn && !date && !choices)
-    problems.joinedOn = { code: 'roster.problems.date' };
-  if (/^[\d.,]+e\+?\d+$/i.test(texts.phone))
-    problems.phone = { code: 'roster.problems.rounded' };
-  Object.keys(texts)
-    .filter(field => isGarbled(texts[field]))
-    .forEach(field => {
-      problems[field] = { code: 'roster.problems.garbled' };
-    });
-
-  return {
-    facts: { ...value, ...(date && { joinedOn: date }) },
-    dateQuestion: choices && { value: texts.joinedOn, choices },
-    problems: Object.entries(problems).map(([path, problem]) => {
-      const [field] = path.split('[');
-      return { ...problem, field, value: excerpt(texts[field] ?? '') };
-    }),
-  };
-}
-
-function sortRows({ head, body }, columns) {
+/** The body's rows, each with its `texts`, its `section` and whether it `isRemark`. */
+function readRows(table, columns, ask) {
   const readTexts = textReader(columns);
-  const isRemark = remarkSpotter(head);
-  const rows = [];
-  const skipped = [];
-  for (const { line, cells } of body) {
+  const spotsRemark = remarkSpotter(table.head);
+  let above = [];
+  const rows = table.body.map(row => {
+    const cells = row.cells.map((cell, i) =>
+      isDitto(cell) ? (above[i] ?? '') : cell,
+    );
+    above = cells;
     const texts = readTexts(cells);
-    const words = cells.join(' ').trim();
-    if (Object.keys(texts).length > 0 && !isRemark(cells, texts.name ?? ''))
-      rows.push({ line, cells, texts });
-    // A template's numbered, empty rows are not worth a mention.
-    else if (/\p{L}/u.test(words)) skipped.push({ line, text: excerpt(words) });
-  }
-  return { rows, skipped };
+    const isRemark =
+      Object.keys(texts).length === 0 || spotsRemark(cells, texts.name ?? '');
+    return { line: row.line, cells, texts, isRemark };
+  });
+  return withSections(table, rows, ask).map(row =>
+    row.section?.committee
+      ? { ...row, texts: { ...row.texts, committees: row.section.committee } }
+      : row,
+  );
 }
 
-/** Sorts a table's rows into `people`, `problems` and what is `skipped`. */
-export function readPeople(table, columns, { committeeNames, ...options }) {
-  const answers = { dateOrder: options.dateOrder, ...options.answers };
-  const { ask, doubts } = asker(answers);
-  const [joined] = columnsFor(columns, 'joinedOn');
-  const readers = {
-    readCommittees: committeeReader(committeeNames),
-    readDate: dateReader(joined?.values ?? [], {
-      ...options,
-      dateOrder: answers.dateOrder,
-      // Only Japanese puts a two-digit year first.
-      orders: dateOrders.filter(
-        order => order !== 'ymd' || isJapanese(joined?.heading),
-      ),
-    }),
-  };
-  const { rows, skipped } = sortRows(table, columns);
-  limitRows(rows.length);
-  limitText(rows.flatMap(({ texts }) => Object.values(texts)));
+/** One order holds for all of a file's dates. The first that could be in either is asked about. */
+function readDates(rows, columns, { answers, ask, today }) {
+  const cells = rows.flatMap(({ line, texts }) =>
+    DATES.flatMap(field => (texts[field] ? { line, value: texts[field] } : [])),
+  );
+  // Only Japanese puts a two-digit year first.
+  const yearMayLead = columns.some(
+    ({ field, heading }) => DATES.includes(field) && isJapanese(heading),
+  );
+  const orders = dateOrders.filter(order => order !== 'ymd' || yearMayLead);
+  const read = dateReader(
+    cells.map(({ value }) => value),
+    { orders, dateOrder: answers.dateOrder, today },
+  );
 
-  const found = { people: [], problems: [], skipped };
-  for (const { line, cells, texts } of rows) {
+  const unclear = cells.find(({ value }) => read(value).choices);
+  if (!unclear) return { readDate: read };
+  const { line, value } = unclear;
+  const dateQuestion = { value, choices: read(value).choices };
+  const isAnswered = ask(orderDoubt({ line, ...dateQuestion }));
+  // Till then, such a date is no problem of its own.
+  const readEither = text => read(text).choices?.[0] ?? read(text);
+  return { dateQuestion, readDate: isAnswered ? read : readEither };
+}
+
+const mentionOf = ({ line, cells }) => ({
+  line,
+  text: excerpt(cells.join(' ').trim()),
+});
+
+/**
+ * Sorts a table's rows into `people`, `problems` and what is `skipped`. `otherNames` are on
+ * rows that are left out, or cannot be read yet.
+ */
+export function readPeople(table, columns, options) {
+  const { answers, ask, committeeNames } = options;
+  const all = readRows(table, columns, ask);
+  const rows = all.filter(
+    ({ line, isRemark }) => !isRemark && !isLeftOut(answers, line),
+  );
+  const keptColumns = columns.filter(({ keptAs }) => keptAs);
+  limitRows(rows.length);
+  limitText(
+    rows.flatMap(({ cells, texts }) => [
+      ...Object.values(texts),
+      ...keptColumns.map(({ index }) => cells[index] ?? ''),
+    ]),
+  );
+
+  const { readDate, dateQuestion } = readDates(rows, columns, options);
+  const readStatus = statusReader(table, columns, ask);
+  const seatCells = rows.flatMap(({ texts }) => texts.committees ?? []);
+  const readers = {
+    ask,
+    keptColumns,
+    isExport: table.isExport,
+    readValue: valueReader({ ...options, readDate }),
+    seatsIn: seatReader(seatCells, committeeNames, ask),
+  };
+
+  function readRow(row) {
     // A comma in a cell without quotes has pushed the rest under other headings.
-    const { facts, problems, dateQuestion } =
-      cells.length > table.head.at(-1)?.span
-        ? { problems: [{ code: 'roster.problems.extraCells' }] }
-        : readPerson(texts, readers);
-    found.dateQuestion ??= dateQuestion;
-    if (dateQuestion) ask(orderDoubt({ line, ...dateQuestion }));
-    found.problems.push(...problems.map(problem => ({ line, ...problem })));
-    if (problems.length === 0) found.people.push({ line, ...facts });
+    if (row.cells.length > table.head.at(-1)?.span)
+      return { problem: { code: 'roster.problems.extraCells' } };
+    const status = { ...row.section.status, ...readStatus(row) };
+    return status.isLeftOut ? status : readPerson(row, status, readers);
   }
-  return { ...found, doubts: doubts() };
+
+  const found = { people: [], problems: [], skipped: [], otherNames: [] };
+  for (const row of all) {
+    const { line, cells, texts, isRemark } = row;
+    const leftOut = !isRemark && isLeftOut(answers, line);
+    const outcome = isRemark || leftOut ? {} : readRow(row);
+    if (outcome.person) found.people.push(outcome.person);
+    else if (!isRemark && texts.name)
+      found.otherNames.push(excerpt(texts.name));
+
+    if (outcome.problem)
+      found.problems.push({ line, ...outcome.problem, canLeaveOut: true });
+    if (leftOut) found.skipped.push({ ...mentionOf(row), leftOut });
+    // A template's numbered, empty rows are not worth a mention.
+    else if (outcome.isLeftOut || (isRemark && /\p{L}/u.test(cells.join())))
+      found.skipped.push(mentionOf(row));
+  }
+  return { ...found, dateQuestion };
 }

@@ -1,99 +1,41 @@
-import { foldName, foldTyped, phoneDigits } from '../../../common/folding.js';
+import { LEAVE_OUT } from '../../../common/importProblems.js';
+import { attends } from '../../../common/membership.js';
+import { nameKeyer } from '../../../common/names.js';
+import { Refusal } from '../../../common/Refusal.js';
 import { exposedSecretariat } from '../contacts.js';
-import { newMember } from '../members.js';
-import { isJapanese } from '../tables/cells.js';
+import { groupBy } from '../groups.js';
+import { memberNumberKey } from '../members.js';
+import { asker } from '../tables/doubts.js';
+import { entryOf } from './entries.js';
+import { groupRows } from './grouping.js';
 import { matchPeople } from './matching.js';
 
-// What a file can change, and the form in which two spellings of it are the same.
-// A spreadsheet drops a phone number's leading zero.
-const FOLDS = {
-  kana: foldName,
-  position: foldTyped,
-  email: foldTyped,
-  phone: phone => phoneDigits(phone).replace(/^0/, ''),
-  joinedOn: foldTyped,
-};
-const FIELDS = Object.keys(FOLDS);
-
-const differs = (field, value, other) =>
-  Boolean(value) &&
-  value !== other &&
-  (!other || FOLDS[field](value) !== FOLDS[field](other));
-
-/** What a person's rows say that is not so already. A blank erases nothing. */
-const changesOf = ({ rows, member }) =>
-  Object.fromEntries(
-    FIELDS.map(field => [field, rows.find(row => row[field])?.[field]]).filter(
-      ([field, value]) => differs(field, value, member?.[field]),
-    ),
-  );
-
-function problemsOf({ rows, isUnclear }) {
-  if (isUnclear)
-    return rows.map(({ line, name }) => ({
-      line,
-      code: 'roster.problems.eitherOfTwo',
-      name,
-    }));
-  return FIELDS.flatMap(field => {
-    const [first, ...later] = rows.filter(row => row[field]);
-    return later
-      .filter(row => differs(field, row[field], first[field]))
-      .map(row => ({
-        line: row.line,
-        code: 'roster.problems.disagrees',
-        field,
-        value: row[field],
-        name: row.name,
-        otherLine: first.line,
-      }));
-  });
+/** Each name is compared many times, and its key takes a while to make. */
+function keysOnce() {
+  const keyOf = nameKeyer();
+  const keys = new Map();
+  return name => keys.get(name) ?? keys.set(name, keyOf(name)).get(name);
 }
 
-/** What the secretariat should know of a row, though it stops nothing. */
-function notesOf({ rows: [{ name }], member, hasNamesake }, changes) {
-  const notes = {
-    joinsToday: !member && !changes.joinedOn,
-    namesake: !member && hasNamesake,
-    staysInactive: member?.active === false,
-    lostZero: isJapanese(name) && /^[1-9]\d{8,9}$/.test(changes.phone),
-  };
-  return Object.keys(notes).filter(note => notes[note]);
+function tryEntry(match, context) {
+  try {
+    return { entry: entryOf(match, context) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    const [[field, { code }]] = Object.entries(error.fields);
+    const { line, [field]: value = '' } = match.person;
+    return { problem: { line, code, field, value } };
+  }
 }
 
-function entryOf(match, today) {
-  const { rows, member } = match;
-  const changes = changesOf(match);
-  const seats = new Set(rows.flatMap(({ committees }) => committees));
-  member?.committees.forEach(({ name }) => seats.delete(name));
-  const isChanged = seats.size > 0 || Object.keys(changes).length > 0;
-  const known = isChanged ? 'updated' : 'unchanged';
-  return {
-    lines: rows.map(({ line }) => line),
-    outcome: member ? known : 'created',
-    before: member,
-    after: member
-      ? { ...member, ...changes }
-      : newMember({ name: rows[0].name, ...changes }, today),
-    replaces: Object.fromEntries(
-      Object.keys(changes).map(field => [field, member?.[field] ?? null]),
-    ),
-    seats: [...seats],
-    notes: notesOf(match, changes),
-  };
-}
-
-function secretariatProblems(entries, members) {
-  const roster = new Map(
-    [...members, ...entries.map(({ after }) => after)].map(member => [
-      member.id,
-      member,
-    ]),
-  );
-  const exposed = exposedSecretariat([...roster.values()]);
+function secretariatProblems(entries, roster) {
+  const exposed = exposedSecretariat(roster);
   if (!exposed) return [];
   return entries
-    .filter(({ after }) => after.email === exposed.email && after !== exposed)
+    .filter(
+      ({ after, replaces }) =>
+        after.email === exposed.email && 'email' in replaces,
+    )
     .map(({ lines: [line] }) => ({
       line,
       code: 'roster.problems.secretariatEmail',
@@ -103,17 +45,88 @@ function secretariatProblems(entries, members) {
     }));
 }
 
-/** What importing these people would do to the club: an entry each, and any problems. */
-export function planImport(people, members, today) {
-  const matches = matchPeople(people, members);
-  const entries = matches
-    .filter(({ isUnclear }) => !isUnclear)
-    .map(match => entryOf(match, today));
+function numberProblems(entries, roster) {
+  const keyOf = ({ memberNumber }) => memberNumberKey(memberNumber ?? '');
+  const holders = groupBy(roster, keyOf);
+  return entries
+    .filter(({ replaces }) => 'memberNumber' in replaces)
+    .flatMap(({ lines: [line], after }) => {
+      const other = holders.get(keyOf(after)).find(one => one !== after);
+      if (!other) return [];
+      const { memberNumber: value } = after;
+      const code = 'members.numberTaken';
+      return { line, code, field: 'memberNumber', value, name: other.name };
+    });
+}
+
+/** The seats and offices that a year's file does not name. A kind that it lacks altogether stays. */
+function endingSeats(entries, holders) {
+  const given = new Map(entries.map(entry => [entry.after.id, entry]));
+  const hasOffices = entries.some(({ office }) => office);
+  const hasSeats = entries.some(({ seats }) => seats.length > 0);
+  return holders.flatMap(({ id: memberId, name, position, committees }) => {
+    const { office, seats = [] } = given.get(memberId) ?? {};
+    const offices =
+      hasOffices && position && !office
+        ? [{ id: null, name: null, role: position }]
+        : [];
+    const lost = committees.filter(
+      held => hasSeats && !seats.some(seat => seat.name === held.name),
+    );
+    return [...offices, ...lost].map(seat => ({
+      memberId,
+      name,
+      committeeId: seat.id,
+      committee: seat.name,
+      role: seat.role,
+    }));
+  });
+}
+
+/**
+ * What importing a file that has been read would do to the club's `members`: the `entries`,
+ * one for each person; who is `missing` from it; and, if it `replacesSeats`, those `ending`.
+ */
+export function planImport({ people, otherNames, isExport }, members, options) {
+  const { ask, doubts } = asker(options.answers);
+  const keyOf = keysOnce();
+  const nameOf = ({ name }) => keyOf(name);
+  const names = new Set(members.map(nameOf));
+  const hasNamesake = person => names.has(nameOf(person));
+  const context = { ...options, ask, keyOf, isExport, hasNamesake };
+
+  const grouped = groupRows(people, members, context);
+  const { matches, inQuestion } = matchPeople(grouped, members, context);
+  const tries = matches.map(match => tryEntry(match, context));
+  const entries = tries.flatMap(({ entry }) => entry ?? []);
+
+  const revised = new Set(entries.map(({ before }) => before));
+  const untouched = members.filter(member => !revised.has(member));
+  const roster = [...untouched, ...entries.map(({ after }) => after)];
+  // Whoever is on a row that is left out, or not settled yet, is neither missing nor unseated.
+  const mentioned = new Set([
+    ...otherNames.map(keyOf),
+    ...inQuestion,
+    ...matches.map(({ member }) => member),
+  ]);
+  const absent = untouched.filter(
+    member => !mentioned.has(member) && !mentioned.has(nameOf(member)),
+  );
+  const seated = [...revised, ...absent].filter(member => member?.active);
+  const byLine = new Map(people.map(({ line, name }) => [line, name]));
+
   return {
     entries,
+    missing: absent.filter(member => member.active && attends(member)),
+    ending: options.replacesSeats ? endingSeats(entries, seated) : [],
+    skipped: doubts()
+      .filter(({ answer }) => answer === LEAVE_OUT)
+      .map(({ line }) => ({ line, text: byLine.get(line) })),
+    doubts: doubts(),
     problems: [
-      ...matches.flatMap(problemsOf),
-      ...secretariatProblems(entries, members),
-    ],
+      ...tries.flatMap(({ problem }) => problem ?? []),
+      ...secretariatProblems(entries, roster),
+      ...numberProblems(entries, roster),
+    ].map(problem => ({ ...problem, canLeaveOut: true })),
   };
 }

@@ -1,24 +1,25 @@
 import { rosterFields } from '../../../common/schemas/spreadsheets.js';
-import {
-  firstAddress,
-  firstNumber,
-  isDitto,
-  isPlaceholder,
-  oneLine,
-} from '../tables/cells.js';
-import { joinName } from '../tables/names.js';
+import { isPlaceholder, oneLine } from '../tables/cells.js';
+import { joinName, withoutHonorific } from '../tables/names.js';
 import { columnsFor, isName } from './columns.js';
 
-/** Gives each row in turn the text of its fields. What is blank is left out. */
+const AS_WRITTEN = [
+  'position',
+  'seatRole',
+  'memberNumber',
+  'joinedOn',
+  'leftOn',
+  'perfectSince',
+  'periods',
+];
+
+/** Gives the text of a row's fields. What is blank is left out. */
 export function textReader(columns) {
   const sources = rosterFields
-    .filter(field => field !== 'ignored')
+    .filter(field => !['ignored', 'clubField'].includes(field))
     .map(field => [field, columnsFor(columns, field)]);
-  let above = [];
 
-  return row => {
-    const cells = row.map((cell, i) => (isDitto(cell) ? above[i] : cell));
-    above = cells;
+  return cells => {
     const all = Object.fromEntries(
       sources.map(([field, own]) => [
         field,
@@ -30,7 +31,7 @@ export function textReader(columns) {
     const one = field => oneLine(all[field][0] ?? '');
     const texts = {
       name:
-        one('name') ||
+        withoutHonorific(one('name')) ||
         joinName({
           family: one('familyName'),
           given: one('givenName'),
@@ -40,11 +41,10 @@ export function textReader(columns) {
       kana:
         one('kana') ||
         joinName({ family: one('familyKana'), given: one('givenKana') }),
-      position: one('position'),
-      phone: firstNumber(all.phone[0] ?? ''),
-      email: firstAddress(all.email[0] ?? ''),
-      joinedOn: one('joinedOn'),
+      phone: all.phone[0],
+      email: all.email[0],
       committees: all.committees.join('\n'),
+      ...Object.fromEntries(AS_WRITTEN.map(field => [field, one(field)])),
     };
     return Object.fromEntries(
       Object.entries(texts).filter(([, value]) => value),

@@ -27,16 +27,5 @@ export const isDitto = cell => ['〃', '同上'].includes(cell);
 /** What is left of text that was read in the wrong encoding. */
 export const isGarbled = text => /[\ufffdƒˆ˜‰‹‚]|(?!\n)\p{Cc}/u.test(text);
 
-/** The first of a list of addresses, without any "Name <…>" or "mailto:" around it. */
-export function firstAddress(cell) {
-  const first = cell
-    .split(/:::|mailto:|[\n,;、<>()]/i)
-    .find(part => part.includes('@'));
-  return first?.replace(/(@\S+\.\S+) .*/, '$1') ?? cell;
-}
-
-export const firstNumber = cell =>
-  cell.split(/:::|\n/)[0].replace(/(?<=\d)[‐‑–—―ー−](?=\d)/g, '-');
-
 export const mostly = (values, test) =>
   values.filter(test).length * 2 > values.length;

@@ -32,7 +32,16 @@ function fullYear(year, today) {
   return latest - ((latest - Number(year)) % 100);
 }
 
-/** `{any}` where the way it is written leaves no doubt; otherwise a date for each order. */
+/** The first day of a month that is written with its whole year, and with no day. */
+function firstOfMonth(text, [a, b], month) {
+  if (ERA.test(text)) return iso(ERAS[text[0]] + Number(a), b, 1);
+  return a.length === 4 ? iso(a, month || b, 1) : iso(b, a, 1);
+}
+
+/**
+ * `{any}` where the way it is written leaves no doubt, `{first}` for a month with no day,
+ * and otherwise a date for each order.
+ */
 function spell(cell, today) {
   const text = cell
     .normalize('NFKC')
@@ -54,6 +63,8 @@ function spell(cell, today) {
   const date = (year, ...rest) => iso(fullYear(year, today), ...rest);
   const month = MONTHS.indexOf(MONTH.exec(text)?.[1]) + 1;
 
+  if (parts.length === (month ? 1 : 2))
+    return { first: firstOfMonth(text, parts, month) };
   if (parts.length !== (month ? 2 : 3)) return {};
   if (month)
     return { any: a.length === 4 ? date(a, month, b) : date(b, month, a) };
@@ -66,7 +77,7 @@ function spell(cell, today) {
 /**
  * Reads the dates of one column, which may be in any of `orders`. A cell that only
  * some orders can read rules out the others for all; `dateOrder` decides the rest.
- * The reader gives `{date}`, or the `{choices}` to ask about, or neither.
+ * The reader gives `{date}`, the `{choices}` to ask about, a `{month}` alone, or nothing.
  */
 export function dateReader(cells, { orders, dateOrder, today }) {
   const readingsOf = cell =>
@@ -85,6 +96,10 @@ export function dateReader(cells, { orders, dateOrder, today }) {
 
   return cell => {
     const readings = readingsOf(cell);
+    if (readings.length === 0) {
+      const { first } = spell(cell.slice(0, 80), today);
+      return isDate(first) ? { month: first.slice(0, 7) } : {};
+    }
     const fitting = readings.filter(({ order }) => settled.includes(order));
     const choices = fitting.length > 0 ? fitting : readings;
     if (new Set(choices.map(({ date }) => date)).size <= 1)

@@ -8,6 +8,11 @@ export function joinName({ family, given, middle, suffix }) {
   return parts.filter(Boolean).join(' ');
 }
 
+// "君" ends some given names too, so it goes only when it stands apart.
+const HONORIFIC = /(?<=.{3})( ?(様|さん|殿)| (君|氏|先生))$/u;
+
+export const withoutHonorific = name => name.replace(HONORIFIC, '');
+
 const SAMPLE_NAMES = 8;
 
 /** The first names that would look different in another encoding, for a person to judge. */

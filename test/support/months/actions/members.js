@@ -74,6 +74,29 @@ export default {
     },
   },
 
+  importAddress: {
+    weight: 1,
+    given: {
+      person: aMember(({ email }) => email?.endsWith('@home.example.org')),
+    },
+    says: ({ person }) =>
+      `An import moves ${person.name} to their address at work`,
+    async run(model, { secretary }, { person }) {
+      const [, email] = addressesFor(person.name);
+      const { saved } = await importRoster(
+        secretary,
+        `Name,E-mail,Company\n${person.name},${email},Harbour Tea`,
+        {
+          keepColumns: true,
+          answers: JSON.stringify({ 'person:2': person.id }),
+        },
+      );
+      assert(saved, 'The import was not saved');
+      Object.assign(person, { email });
+      endLinks(model, person);
+    },
+  },
+
   inviteImported: {
     weight: 2,
     given: {

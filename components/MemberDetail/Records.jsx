@@ -1,0 +1,34 @@
+import { useClubFields } from '../../hooks/clubFields.js';
+import { useWords } from '../../hooks/words.js';
+import { valueIn } from '../../utils/clubFields.js';
+import { Panel, Row, Text } from '../global/index.js';
+
+/** What only the secretariat sees of a member, as far as it is filled in. */
+function Records({ member }) {
+  const { t } = useWords();
+  const fields = useClubFields().data ?? [];
+  const filled = [
+    ...['memberNumber', 'perfectSince'].map(id => ({
+      id,
+      name: t(`members.${id}`),
+      value: member[id],
+    })),
+    ...fields.map(field => ({
+      ...field,
+      value: valueIn(member.fields, field),
+    })),
+  ].filter(({ value }) => value);
+  if (filled.length === 0) return null;
+
+  return (
+    <Panel icon="lock-closed-outline" title={t('members.records')}>
+      {filled.map(({ id, name, value }) => (
+        <Row key={id} title={name}>
+          <Text selectable>{value}</Text>
+        </Row>
+      ))}
+    </Panel>
+  );
+}
+
+export default Records;
