@@ -1,7 +1,7 @@
 import { stackRoutes } from '../../navigation/routes/index.js';
 import tabRoutes from '../../navigation/routes/tabs.js';
 import { aVisit, hold, onDay } from '../support/attendance.js';
-import { button, field } from '../support/browser.js';
+import { button, DESK, field, PHONE } from '../support/browser.js';
 import { expectAccessible } from '../support/browserAxe.js';
 import { pickWith } from '../support/browserFiles.js';
 import { codeAt } from '../support/checkIn.js';
@@ -189,6 +189,19 @@ const cases = {
   EditPoll: { of: 'poll', shows: 'Description' },
 };
 
+// These have other parts in a wide window. The rest only move theirs.
+const DIFFERENT_AT_A_DESK = [
+  'Home',
+  'Calendar',
+  'Notices',
+  'Members',
+  'MakeupApprovals',
+  'EventDetail',
+  'Door',
+  'Sheet',
+  'Report',
+];
+
 /** Something for every screen to show. */
 async function fill(club) {
   const { secretary } = club;
@@ -246,6 +259,14 @@ test('axe finds nothing on any route, or in its dialogs', async ({
       );
       await page.goto(`${server.url}/app/${address}`);
       await expectAccessible(page, shows);
+      if (DIFFERENT_AT_A_DESK.includes(name)) {
+        await page.setViewportSize(DESK);
+        await expectAccessible(
+          page,
+          name === 'Door' ? 'Add a visitor' : 'Settings',
+        );
+        await page.setViewportSize(PHONE);
+      }
       for (const [act, words] of steps) {
         await act(page);
         await expectAccessible(page, words);

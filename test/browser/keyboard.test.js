@@ -1,4 +1,5 @@
 import { onDay, sheetOf } from '../support/attendance.js';
+import { DESK, PHONE } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
 const NAMES = Array.from({ length: 59 }, (_, i) => `Member ${i + 10}`);
@@ -26,9 +27,14 @@ test('Tab goes through every row of a long list in order, and back', async ({
   for (const name of NAMES)
     await club.secretary.post('/members', { name, joinedOn: '2015-07-01' });
   const meeting = await club.addMeeting(onDay('2027-03-30'));
+  const sheet = sheetOf(meeting).slice(1);
 
-  for (const path of [sheetOf(meeting).slice(1), 'members']) {
-    const page = await open(club.secretary, path);
+  for (const [path, viewport] of [
+    [sheet, PHONE],
+    [sheet, DESK],
+    ['members', PHONE],
+  ]) {
+    const page = await open(club.secretary, path, { viewport });
     await page.getByText(NAMES[0]).waitFor();
     // A search deals the cells out afresh.
     await page.getByRole('searchbox').fill('2');
