@@ -176,13 +176,15 @@ test('strangers, and marks outside a membership, are asked about', async ({
   expect(await nextMail(server)).toEqual([]);
 });
 
-for (const [language, format] of [
-  ['en', 'csv'],
-  ['en', 'xlsx'],
-  ['ja', 'csv'],
-  ['ja', 'xlsx'],
+for (const [report, language, format] of [
+  ['attendance', 'en', 'csv'],
+  ['attendance', 'en', 'xlsx'],
+  ['attendance', 'ja', 'csv'],
+  ['attendance', 'ja', 'xlsx'],
+  ['book', 'en', 'xlsx'],
+  ['book', 'ja', 'csv'],
 ]) {
-  test(`the report’s own grid reads back, from ${format} in ${language}`, async ({
+  test(`the grid of /reports/${report} reads back, from ${format} in ${language}`, async ({
     server,
   }) => {
     const [first, second] = await Promise.all(
@@ -202,7 +204,7 @@ for (const [language, format] of [
       },
     );
     const { bytes } = await first.secretary.tries.get(
-      `${YEAR_REPORT}&format=${format}`,
+      `/reports/${report}?from=2026-07-01&to=2027-06-30&format=${format}`,
     );
 
     const { problems } = await previewBook(first, bytes, { marks: {} });

@@ -1,4 +1,4 @@
-import report from '../../../common/messages/report.js';
+import { languages, wordsFor } from '../../../common/words.js';
 import { excerpt, tidy } from '../tables/cells.js';
 import { filledRows, spreadMerged, widthOf } from '../tables/rows.js';
 import { isLabel } from './labels.js';
@@ -6,29 +6,28 @@ import { limitSheet } from './limits.js';
 import { isPlainMark, usualMeaning } from './marks.js';
 import { findTables } from './tables.js';
 
-/** The grid of Tsudoi's own report, whose other tables have dates and names too. */
-export function ownGridIn(sheets) {
-  const [{ rows }] = sheets;
-  const named = wanted => sheets.find(({ name }) => name === wanted);
-  const titled = title => rows.findIndex(cells => cells.join('') === title);
+/** One of a CSV file's tables. The lines before it stay, so that its own keep their numbers. */
+function tableFrom(start, { rows, ...sheet }) {
+  const end = rows.findIndex((cells, i) => i >= start && !cells.some(Boolean));
+  return { ...sheet, rows: rows.slice(0, end < 0 ? undefined : end).fill([], 0, start) };
+}
 
-  return Object.values(report)
-    .map(({ views, byMeeting }) => {
-      if (named(views.members) && named(views.meetings))
-        return named(byMeeting);
-      const start = titled(byMeeting);
-      const meetings = titled(views.meetings);
-      if (meetings < 0 || start < meetings) return undefined;
-      const end = rows.findIndex(
-        (cells, i) => i > start && !cells.some(Boolean),
-      );
-      // The lines before it stay, so that the others keep their numbers.
-      const grid = rows
-        .slice(0, end < 0 ? undefined : end)
-        .fill([], 0, start + 1);
-      return { ...sheets[0], rows: grid };
-    })
-    .find(Boolean);
+/** The grid of Tsudoi's own report or book, whose other tables have dates and names too. */
+export function ownGridIn(sheets) {
+  const [first] = sheets;
+  const named = wanted => sheets.find(({ name }) => name === wanted);
+  const after = title => first.rows.findIndex(cells => cells.join('') === title) + 1;
+
+  function gridIn({ t }) {
+    const [members, meetings, grid, summary] = ['views.members', 'views.meetings', 'byMeeting', 'summary'].map(key => t(`attendance.report.${key}`));
+    if (named(members) && named(meetings)) return named(grid);
+    if (after(meetings) > 0 && after(grid) > after(meetings))
+      return tableFrom(after(grid), first);
+
+    const heading = named(summary)?.rows[0] ?? (after(summary) > 0 && first.rows[after(summary)]);
+    return heading?.[0] === t('attendance.book.title') && tableFrom(0, first);
+  }
+  return languages.map(language => gridIn(wordsFor(language))).find(Boolean);
 }
 
 /** A sheet with its people down, and turned so that people across are down too. */
