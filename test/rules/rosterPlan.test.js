@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import { newMember } from '../../server/rules/members.js';
 import { planImport } from '../../server/rules/roster/plan.js';
+import { readRoster } from '../support/rosters.js';
 
 const TODAY = '2027-04-05';
 
@@ -10,6 +11,7 @@ const rowsOf = people =>
     line: i + 2,
     seats: [],
     kept: [],
+    particulars: [],
     notes: [],
     // A row has no key for what is blank.
     ...JSON.parse(JSON.stringify(person)),
@@ -80,6 +82,34 @@ for (const [row, expected] of [
     ]).toEqual([expected]);
   });
 }
+
+test('a newcomer with a member’s old number does not take over their records', () => {
+  const { entries, problems, doubts } = plan(
+    [
+      { name: 'Ben Oake', memberNumber: '42' },
+      { ...ADA, memberNumber: '43' },
+    ],
+    membersOf([ADA]),
+  );
+  expect([...problems, ...doubts]).toEqual([]);
+  expect(entries).toMatchObject([
+    { outcome: 'created', after: { name: 'Ben Oake' } },
+    { before: { name }, after: { name, memberNumber: '43' } },
+  ]);
+});
+
+test('namesakes whom only a spare column tells apart are asked about', async () => {
+  async function asked(rows) {
+    const reading = await readRoster(`No.,Name,Company,E-mail\n${rows}`);
+    const { doubts } = planImport(reading, [], { today: TODAY, answers: {} });
+    return doubts.map(({ line, value }) => `${line} ${value}`);
+  }
+  expect(await asked('1,Ben Oake,Mill\n2,Ben Oake,Forge')).toEqual(['3 Forge']);
+  expect(await asked('1,Ben Oake,Mill\n2,Ben Oake,')).toEqual([]);
+  expect(
+    await asked(`1,Ben Oake,Mill,${email}\n2,Ben Oake,Forge,${email}`),
+  ).toEqual([]);
+});
 
 test('no answer makes two rows one member, or gives two people one number', () => {
   const members = membersOf([ADA]);

@@ -58,7 +58,7 @@ export const turned = ({ rows, ...sheet }) => ({
 const TODAY = '2027-04-05';
 const CLUB = { fiscalYearStartMonth: 7, makeupWindowDays: 14 };
 
-/** A book's `plan` and `preview` with no server, for a club of these names and no meetings. */
+/** A book's `plan` and `preview` with no server, for a club of these names, numbered from 11. */
 export function planSheets(sheets, names, { answers = {}, ...options } = {}) {
   const book = readBook(sheets, {
     language: 'en',
@@ -68,8 +68,11 @@ export function planSheets(sheets, names, { answers = {}, ...options } = {}) {
     ...options,
   });
   const known = {
-    roster: names.map(name =>
-      newMember({ id: name, name, joinedOn: '1990-01-01' }, TODAY),
+    roster: names.map((name, i) =>
+      newMember(
+        { id: name, name, memberNumber: `00${11 + i}`, joinedOn: '1990-01-01' },
+        TODAY,
+      ),
     ),
     events: [],
     makeups: [],

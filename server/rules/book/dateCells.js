@@ -22,8 +22,8 @@ const readInAnyOrder = dateReader([], {
 });
 
 function isDay({ text }) {
-  const { date, choices, monthOnly } = readInAnyOrder(text);
-  return Boolean(date ?? choices) && !monthOnly;
+  const { date, choices } = readInAnyOrder(text);
+  return Boolean(date ?? choices);
 }
 
 export const dayOfAnyYear = (month, day) => ({

@@ -3,7 +3,7 @@ import { joinName } from '../tables/names.js';
 import { hasLetters, isLabel, nameFieldOf } from './labels.js';
 import { usualMeaning } from './marks.js';
 
-const couldBeName = cell =>
+export const couldBeName = cell =>
   hasLetters(cell) &&
   !cell.includes('@') &&
   !usualMeaning(cell) &&

@@ -6,8 +6,11 @@ import {
 } from '../../../common/names.js';
 import { text } from '../../../common/schemas/fields.js';
 import { groupBy } from '../groups.js';
+import { memberNumberKey } from '../members.js';
 import { excerpt, isGarbled, mostly } from '../tables/cells.js';
 import { leavingOut } from '../tables/doubts.js';
+import { numberTruster } from '../tables/memberNumbers.js';
+import { withoutHonorific } from '../tables/names.js';
 import { isWeekday } from './labels.js';
 import { usualMeaning } from './marks.js';
 
@@ -24,15 +27,14 @@ const NAME = text();
 function gatherPeople(tables) {
   const keyOf = nameKeyer();
   const rows = tables.flatMap(({ sheet, rows: own }) =>
-    [
-      ...groupBy(own, ({ name, number = '' }) => `${keyOf(name)}:${number}`),
-    ].flatMap(([who, same]) =>
-      same.map((row, i) => ({
-        row,
-        sheet,
-        who: `${excerpt(who)}:${i + 1}/${same.length}`,
-        isRepeated: same.length > 1,
-      })),
+    [...groupBy(own, ({ name, number }) => `${keyOf(name)}:${number}`)].flatMap(
+      ([who, same]) =>
+        same.map((row, i) => ({
+          row,
+          sheet,
+          who: `${excerpt(who)}:${i + 1}/${same.length}`,
+          isRepeated: same.length > 1,
+        })),
     ),
   );
   return [...groupBy(rows, ({ who }) => who).values()].map(own => {
@@ -47,22 +49,29 @@ const marksOf = ({ rows }) =>
 /** Each person with the members whom they may be, and the one who is `certain`. */
 function withCandidates(people, { roster, nameOf }) {
   const find = nameFinder(roster);
-  const numbered = groupBy(roster, ({ memberNumber }) => memberNumber);
-  return people.map(person => {
-    const { same, alike } = find(person.name);
+  const numbered = groupBy(roster, ({ memberNumber }) =>
+    memberNumberKey(memberNumber ?? ''),
+  );
+  const plain = people.map(({ name }) => ({
+    name: find(name).same.length > 0 ? name : withoutHonorific(name),
+  }));
+  const trustsNumber = numberTruster(plain, roster, nameKeyer());
+  return people.map((person, i) => {
+    const { same, alike } = find(plain[i].name);
     const untitled = find(person.name.replace(TITLES, '')).same;
-    const [holder] = (person.number && numbered.get(person.number)) || [];
+    const [holder] =
+      (person.number && !person.isLabel && numbered.get(person.number)) || [];
     const named = [...new Set([...same, ...untitled, ...alike])];
     const isOnlyOne =
       same.length === 1 && !holder && !(person.number && same[0].memberNumber);
     // Tsudoi's own grid says after each namesake what tells them apart.
+    const toldApart = named.find(
+      one => nameOf(one) !== one.name && isSameName(nameOf(one), person.name),
+    );
     const certain =
-      named.find(
-        one =>
-          one === holder ||
-          (nameOf(one) !== one.name && isSameName(nameOf(one), person.name)),
-      ) ??
-      (isOnlyOne && same[0]);
+      holder && trustsNumber(plain[i], holder)
+        ? holder
+        : (toldApart ?? (isOnlyOne && same[0]));
     return {
       ...person,
       // An answer that added someone lapses once the roster has them.

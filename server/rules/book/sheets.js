@@ -9,22 +9,33 @@ import { findTables } from './tables.js';
 /** One of a CSV file's tables. The lines before it stay, so that its own keep their numbers. */
 function tableFrom(start, { rows, ...sheet }) {
   const end = rows.findIndex((cells, i) => i >= start && !cells.some(Boolean));
-  return { ...sheet, rows: rows.slice(0, end < 0 ? undefined : end).fill([], 0, start) };
+  return {
+    ...sheet,
+    rows: rows.slice(0, end < 0 ? undefined : end).fill([], 0, start),
+  };
 }
 
 /** The grid of Tsudoi's own report or book, whose other tables have dates and names too. */
 export function ownGridIn(sheets) {
   const [first] = sheets;
   const named = wanted => sheets.find(({ name }) => name === wanted);
-  const after = title => first.rows.findIndex(cells => cells.join('') === title) + 1;
+  const after = title =>
+    first.rows.findIndex(cells => cells.join('') === title) + 1;
 
   function gridIn({ t }) {
-    const [members, meetings, grid, summary] = ['views.members', 'views.meetings', 'byMeeting', 'summary'].map(key => t(`attendance.report.${key}`));
+    const [members, meetings, grid, summary] = [
+      'views.members',
+      'views.meetings',
+      'byMeeting',
+      'summary',
+    ].map(key => t(`attendance.report.${key}`));
     if (named(members) && named(meetings)) return named(grid);
     if (after(meetings) > 0 && after(grid) > after(meetings))
       return tableFrom(after(grid), first);
 
-    const heading = named(summary)?.rows[0] ?? (after(summary) > 0 && first.rows[after(summary)]);
+    const heading =
+      named(summary)?.rows[0] ??
+      (after(summary) > 0 && first.rows[after(summary)]);
     return heading?.[0] === t('attendance.book.title') && tableFrom(0, first);
   }
   return languages.map(language => gridIn(wordsFor(language))).find(Boolean);

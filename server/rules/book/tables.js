@@ -1,4 +1,6 @@
-import { excerpt, mostly } from '../tables/cells.js';
+import { memberNumberKey } from '../members.js';
+import { asWhole, excerpt, isPlaceholder, mostly } from '../tables/cells.js';
+import { countsRows } from '../tables/memberNumbers.js';
 import { findDateLines } from './dateLines.js';
 import {
   hasLetters,
@@ -7,7 +9,7 @@ import {
   nameFieldOf,
 } from './labels.js';
 import { isDayOff, isPlainMark, usualMeaning } from './marks.js';
-import { findNameLists } from './nameColumns.js';
+import { couldBeName, findNameLists } from './nameColumns.js';
 
 /**
  * @typedef {object} View A sheet, turned if need be so that its people go down.
@@ -49,16 +51,27 @@ function undatedColumns(view, { at, dates }, columns, people) {
   });
 }
 
+/** Gives the function from a line to the key of its member number, if the table has any. */
+function numberReader(lines, { undated, headingsOf }) {
+  const column = undated.find(one => headingsOf(one).some(headsMemberNumbers));
+  const keyIn = ({ [column]: cell = '' }) =>
+    isPlaceholder(cell) ? '' : memberNumberKey(asWhole(excerpt(cell)));
+  return countsRows(lines.map(keyIn).filter(Boolean), true) ? () => '' : keyIn;
+}
+
 function readTable(view, head, { column, nameIn }) {
-  const { at, dates, body, undated, headingsOf } = head;
-  const numbers = undated.find(one => headingsOf(one).some(headsMemberNumbers));
+  const { at, dates, body, undated } = head;
+  const named = body
+    .map(i => view.lines[i])
+    .filter(cells => couldBeName(nameIn(cells)));
+  const numberIn = numberReader(named, head);
   const lines = body.map(i => {
     const name = nameIn(view.lines[i]);
     return {
       at: i,
       line: view.lineAt(i, column),
       name: hasLetters(name) ? name : '',
-      number: view.lines[i][numbers] || undefined,
+      number: numberIn(view.lines[i]),
       marks: dates.map(date => view.markAt(i, date.column)),
       isLabel: isLabel(name) || Boolean(nameFieldOf(name)),
     };

@@ -1,4 +1,5 @@
 import { excerpt, isJapanese, isPlaceholder, mostly } from '../tables/cells.js';
+import { countsRows } from '../tables/memberNumbers.js';
 import { EXPORTED_FIELDS, isExport } from './exported.js';
 import { areOffices, fieldOf, preferenceOf } from './headings.js';
 import { isSomeoneElse, meaningsOf } from './vocabulary.js';
@@ -98,24 +99,12 @@ const ignoring = test => (column, _, columns) =>
     ? { ...column, field: 'ignored' }
     : column;
 
-/** 1, 2, 3, perhaps starting again. Rows may have been deleted, unless it says "Member". */
-function countsRows({ values }, numbersMembers) {
-  const numbers = values.map(Number).filter(Number.isInteger);
-  const follows = (number, i) =>
-    number === 1 || [0, 1].includes(number - numbers[i - 1]);
-  return (
-    numbers.length * 2 > values.length &&
-    numbers[0] === 1 &&
-    (numbersMembers ? numbers.every(follows) : mostly(numbers, follows))
-  );
-}
-
 function asRowCount(column) {
-  const { field, meanings } = column;
+  const { field, meanings, values } = column;
   const numbersMembers = field === 'memberNumber';
   const mayCount =
     numbersMembers || meanings.every(one => ['number', 'id'].includes(one));
-  return mayCount && countsRows(column, numbersMembers)
+  return mayCount && countsRows(values, numbersMembers)
     ? { ...column, field: 'ignored', countsRows: true, numbersMembers }
     : column;
 }

@@ -1,3 +1,4 @@
+import { foldTyped } from '../../../common/folding.js';
 import { LEAVE_OUT } from '../../../common/importProblems.js';
 import { groupBy } from '../groups.js';
 import { memberNumberKey } from '../members.js';
@@ -67,34 +68,46 @@ function joinNamesakes(people, ask) {
   );
 }
 
+/** The `field` and `value` in which a row differs from what was `said`, if it does. */
+function contradictionIn(row, said, keyOf) {
+  const field =
+    keyOf(row.name) === keyOf(said.name)
+      ? FACTS.find(
+          fact => typeof row[fact] === 'string' && conflictOn(fact, row, said),
+        )
+      : 'name';
+  if (field) return { field, value: row[field] };
+  if (['email', 'memberNumber'].some(fact => row[fact] && said[fact]))
+    return undefined;
+  const value = row.particulars.find(
+    (text, i) =>
+      text &&
+      said.particulars[i] &&
+      foldTyped(text) !== foldTyped(said.particulars[i]),
+  );
+  return value && { field: 'clubField', value };
+}
+
 /** A row that contradicts the earlier ones may be someone else after all. */
 function partDisagreeing({ rows: [first, ...later] }, keyOf, ask) {
   const rows = [first];
   const parted = [];
   let said = first;
   for (const row of later) {
-    const earlier = said;
-    const field =
-      keyOf(row.name) === keyOf(first.name)
-        ? FACTS.find(
-            fact =>
-              typeof row[fact] === 'string' && conflictOn(fact, row, earlier),
-          )
-        : 'name';
+    const contradiction = contradictionIn(row, said, keyOf);
     const answer =
-      field &&
+      contradiction &&
       ask({
         key: `disagrees:${row.line}`,
         line: row.line,
         code: 'roster.problems.disagrees',
-        field,
-        value: row[field],
+        ...contradiction,
         name: first.name,
         otherLine: first.line,
         choices: choicesAmong([first]),
       });
     if (answer === 'other') parted.push(personOn([row]));
-    else if (!field || (answer && answer !== LEAVE_OUT)) {
+    else if (!contradiction || (answer && answer !== LEAVE_OUT)) {
       rows.push(row);
       said = { ...row, ...said };
     }

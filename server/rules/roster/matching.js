@@ -1,5 +1,6 @@
 import { groupBy } from '../groups.js';
 import { memberNumberKey } from '../members.js';
+import { numberTruster } from '../tables/memberNumbers.js';
 import { candidateFinder, personDoubt, SOMEONE_NEW } from './candidates.js';
 import { seemDifferent } from './facts.js';
 
@@ -9,16 +10,13 @@ const onlyOf = items => (items.length === 1 ? items[0] : undefined);
  * What makes it sure that a person is a member, the strongest first. They alone have one `key`,
  * which the `pick` among those members has too.
  */
-function certainties(members, keyOf) {
+function certainties(people, members, keyOf) {
   const nameOf = ({ name }) => keyOf(name);
-  const names = new Set(members.map(nameOf));
+  const trustsNumber = numberTruster(people, members, keyOf);
   return [
     {
       key: ({ memberNumber }) => memberNumber && memberNumberKey(memberNumber),
-      // One member's number under another's name is a slip, or a renumbering.
-      pick: ([member], person) =>
-        (nameOf(person) === nameOf(member) || !names.has(nameOf(person))) &&
-        member,
+      pick: ([member], person) => trustsNumber(person, member) && member,
     },
     {
       key: one => one.email && `${nameOf(one)} ${one.email}`,
@@ -47,7 +45,7 @@ export function matchPeople(people, members, { keyOf, ask }) {
     free.delete(member);
   }
 
-  for (const { key, pick } of certainties(members, keyOf)) {
+  for (const { key, pick } of certainties(people, members, keyOf)) {
     const holders = groupBy(free, key);
     for (const [value, [person, rival]] of groupBy(unmatched(), key)) {
       const member =

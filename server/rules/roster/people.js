@@ -12,6 +12,7 @@ import { textReader } from './texts.js';
 import { valueReader } from './values.js';
 
 const DATES = ['joinedOn', 'leftOn'];
+const MOST_PARTICULARS = 12;
 
 /** The body's rows, each with its `texts`, its `section` and whether it `isRemark`. */
 function readRows(table, columns, ask) {
@@ -60,6 +61,10 @@ function readDates(rows, columns, { answers, ask, today }) {
   return { dateQuestion, readDate: isAnswered ? read : readEither };
 }
 
+/** Whether kept or not, a company or a birthday may be all that tells two namesakes apart. */
+const holdsParticulars = ({ field, countsRows }) =>
+  ['ignored', 'clubField'].includes(field) && !countsRows;
+
 const mentionOf = ({ line, cells }) => ({
   line,
   text: excerpt(cells.join(' ').trim()),
@@ -90,6 +95,9 @@ export function readPeople(table, columns, options) {
   const readers = {
     ask,
     keptColumns,
+    particularColumns: columns
+      .filter(holdsParticulars)
+      .slice(0, MOST_PARTICULARS),
     isExport: table.isExport,
     readValue: valueReader({ ...options, readDate }),
     seatsIn: seatReader(seatCells, committeeNames, ask),

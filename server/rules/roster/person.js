@@ -57,7 +57,7 @@ function readCells(row, readers) {
   ];
 }
 
-function personOf(row, cells, status) {
+function personOf(row, cells, status, { particularColumns }) {
   const sound = cells.filter(({ problem }) => !problem);
   const { committees: seats = [], ...facts } = Object.fromEntries(
     sound
@@ -74,6 +74,9 @@ function personOf(row, cells, status) {
     seats,
     kept: sound.flatMap(({ keptAs, value }) =>
       keptAs ? [[keptAs, value]] : [],
+    ),
+    particulars: particularColumns.map(({ index }) =>
+      excerpt(row.cells[index] ?? ''),
     ),
     notes: sound.flatMap(({ note }) => note || []),
   };
@@ -92,5 +95,7 @@ export function readPerson(row, status, { ask, ...readers }) {
     .filter(cell => cell.problem)
     .map(cell => ask(cellDoubt(row.line, cell)));
   if (answers.includes(LEAVE_OUT)) return { isLeftOut: true };
-  return answers.every(Boolean) ? { person: personOf(row, cells, status) } : {};
+  return answers.every(Boolean)
+    ? { person: personOf(row, cells, status, readers) }
+    : {};
 }

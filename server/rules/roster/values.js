@@ -2,7 +2,7 @@ import { limits } from '../../../common/limits.js';
 import { check } from '../../../common/schemas/check.js';
 import { memberSchema } from '../../../common/schemas/members.js';
 import { nameOfFiscalYear, shiftDate } from '../../../common/time.js';
-import { isGarbled } from '../tables/cells.js';
+import { asWhole, isGarbled } from '../tables/cells.js';
 import { readPeriods } from './exported.js';
 
 // Each reader makes `{value, note?}` of a cell's text, or else `{problem}`.
@@ -13,9 +13,6 @@ const YEAR =
   /^(\d{4}|[tshr大昭平令]\D?(?:\d\d?|元))(?:[-–/~〜]\d\d(?:\d\d)?)?(?:年度?)?(?:から|より|[~〜])?$/i;
 
 const problem = name => ({ problem: { code: `roster.problems.${name}` } });
-
-/** Some programs write 12 as 12.0. */
-const asWhole = text => text.replace(/^(\d+)[.,]00?$/, '$1');
 
 function asField(field, text) {
   const { value, problems } = check(memberSchema.fields[field], text);

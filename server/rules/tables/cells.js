@@ -19,6 +19,9 @@ export const oneLine = text => text.replace(/\s+/g, ' ');
 /** Enough of a cell to know it by, in a preview or a problem. */
 export const excerpt = text => oneLine(text.slice(0, 80)).toWellFormed();
 
+/** Some programs write 12 as 12.0. */
+export const asWhole = text => text.replace(/^(\d+)[.,]00?$/, '$1');
+
 /** What people write for "nothing here". */
 export const isPlaceholder = cell => PLACEHOLDER.test(cell);
 
