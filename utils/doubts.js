@@ -15,8 +15,15 @@ export const suggestedAnswers = doubts =>
 
 const wordsForAll = ({ forAll, code }) => forAll ?? code;
 
-/** The ways to answer all of these alike, as `{code, answers}`: choices that each has just one of. */
+const suggestedWords = ({ choices, suggested }) =>
+  choices.filter(({ value }) => value === suggested).map(wordsForAll);
+
+/**
+ * The ways to answer all of these alike, as `{code, answers}`: choices that each has just one of.
+ * There is none while their suggestions differ.
+ */
 export function answersForAll(doubts) {
+  if (new Set(doubts.flatMap(suggestedWords)).size > 1) return [];
   const matching = ({ choices }, code) =>
     choices.filter(choice => wordsForAll(choice) === code);
   return doubts[0].choices

@@ -11,11 +11,8 @@ const WORTH_ONE_GO = 4;
 function DoubtGroup({ doubts, answerOf, onAnswer }) {
   const { t } = useWords();
   const open = doubts.filter(doubt => !answerOf(doubt));
-  const isVaried = new Set(open.map(({ suggested }) => suggested)).size > 2;
   const ways =
-    doubts.length >= WORTH_ONE_GO && open.length > 1 && !isVaried
-      ? answersForAll(open)
-      : [];
+    doubts.length >= WORTH_ONE_GO && open.length > 1 ? answersForAll(open) : [];
 
   return (
     <>

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import { describeRow } from '../../utils/rosterPreview.js';
 import { Row, Text } from '../global/index.js';
@@ -16,7 +17,6 @@ function Person({ row, onAnswer }) {
       subtitle={t('imports.line', {
         line: lines.join(t('members.nameSeparator')),
       })}
-      badge={<LeaveOutButton lines={lines} onAnswer={onAnswer} />}
     >
       {facts.length > 0 && <Text>{facts.join('\n')}</Text>}
       {notes.map(note => (
@@ -28,6 +28,9 @@ function Person({ row, onAnswer }) {
           {t(`roster.notes.${note}`)}
         </Text>
       ))}
+      <View className="mt-2 items-start">
+        <LeaveOutButton lines={lines} onAnswer={onAnswer} />
+      </View>
     </Row>
   );
 }

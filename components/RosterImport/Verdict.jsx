@@ -11,12 +11,13 @@ const ADDITIONS = {
 function Verdict({ file, preview, busy, onChoose }) {
   const { t } = useWords();
   const verdict = verdictOf(preview);
+  const toFix = preview.problems.filter(({ choices }) => !choices);
   return (
     <View aria-live="polite">
       <Hero
         eyebrow={t('roster.preview')}
         title={t(`roster.verdict.${verdict}`, {
-          count: preview.problems.length,
+          count: toFix.length || preview.problems.length,
         })}
       >
         <HeroLine icon="document-outline">{file.name}</HeroLine>

@@ -8,6 +8,7 @@ export async function readRosterFile(bytes, options) {
   const names = [
     ...roster.otherNames,
     ...roster.people.map(({ name }) => name),
+    ...roster.people.flatMap(({ kana }) => kana ?? []),
   ];
   return {
     ...roster,
