@@ -101,7 +101,7 @@ test('a reader of reports reaches figures and tallies, and no way to change them
   await expect(text(page, 'The figures include 1 meeting')).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Meetings' }).click();
-  await buttons(page, 'Meeting of').click();
+  await buttons(page, 'Tue 23 Mar').click();
   await expect(text(page, 'Head count')).toBeVisible();
 
   await page.goto(`${server.url}/app/polls/${poll.id}`);
