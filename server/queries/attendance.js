@@ -1,4 +1,4 @@
-import { arrivalFields } from './arrivals.js';
+import { arrivalFields, isArrivalAt, wasDoorUsed } from './arrivals.js';
 import {
   dayOfEvent,
   inEventAudience,
@@ -18,10 +18,6 @@ const IS_REOPENED = `(e.status <> 'held' and e.starts_at <= e.reopened_at) is tr
 
 // Once a meeting is held its records are the sheet, whatever becomes of the roster.
 export const HAS_RECORDS = `(e.status = 'held' or ${IS_REOPENED})`;
-
-const DOOR_USED = `exists (
-  select from arrivals a join members m on m.id = a.member_id
-  where a.event_id = e.id and a.arrived and ${inEventAudience('e', 'm')})`;
 
 const TAPPED_SINCE_REOPENING = `(${IS_REOPENED} and not a.settled) is true`;
 
@@ -48,7 +44,7 @@ const PEOPLE = jsonRows(`
   from members m
   left join attendance_records r on r.event_id = e.id and r.member_id = m.id and ${HAS_RECORDS}
   left join responses reply on reply.event_id = e.id and reply.member_id = m.id
-  left join arrivals a on a.event_id = e.id and a.member_id = m.id
+  left join arrivals a on ${isArrivalAt('a', 'e')} and a.member_id = m.id
   cross join lateral (
     select "onLeave", case when "onLeave" then 'excused' else 'absent' end as result
     from (select ${isOnLeave('m.id', DAY)} as "onLeave") that_day
@@ -66,7 +62,7 @@ export const findSheet = (db, id, now) =>
     `select ${eventLabel('e')}, e.status, ${IS_REOPENED} as reopened, door.used as "doorUsed",
        e.counts_for_attendance as "countsForAttendance", e.counts_as_makeup as "countsAsMakeup",
        ${PEOPLE} as people
-     from events e cross join lateral (select ${DOOR_USED} as used offset 0) door
+     from events e cross join lateral (select ${wasDoorUsed('e')} as used offset 0) door
      where e.club_id = $club and e.id = $id`,
     { id, now },
   );

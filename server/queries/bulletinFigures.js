@@ -1,3 +1,4 @@
+import { wasDoorUsed } from './arrivals.js';
 import { TODAY } from './audience.js';
 import { eventLabel, jsonRows } from './fragments.js';
 import { COUNTS, fromRecords, IS_COUNTED } from './rates.js';
@@ -9,7 +10,7 @@ const IS_CLUBS = `e.club_id = $club and e.counts_for_attendance and e.committee_
 
 // Replies alone are no attendance.
 const HAS_FIGURES = `(e.status = 'held' or e.status = 'scheduled' and e.starts_at < ${TODAY} + 1
-  and exists (select from arrivals a where a.event_id = e.id and a.arrived offset 0))`;
+  and ${wasDoorUsed('e')})`;
 
 const SELECT_MEETING = `
   select ${eventLabel('e')}, e.status = 'held' as closed, ${visitorsOf('e')} as visitors,

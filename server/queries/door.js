@@ -1,5 +1,5 @@
 import { givenAnswers, withAnswers, withTotals } from './answers.js';
-import { arrivalFields } from './arrivals.js';
+import { arrivalFields, isArrivalAt } from './arrivals.js';
 import { inEventAudience } from './audience.js';
 import { isExpected } from './expected.js';
 import { jsonRows } from './fragments.js';
@@ -13,7 +13,7 @@ const PEOPLE = jsonRows(`
     ${arrivalFields('a')}
   from members m
   left join responses reply on reply.event_id = e.id and reply.member_id = m.id
-  left join arrivals a on a.event_id = e.id and a.member_id = m.id
+  left join arrivals a on ${isArrivalAt('a', 'e')} and a.member_id = m.id
   where ${inEventAudience('e', 'm')}
   order by m.sort_key, m.id`);
 

@@ -204,6 +204,8 @@ export const upsertEvents = (db, events, now) =>
        counts_as_makeup = excluded.counts_as_makeup,
        reminder_offsets_hours = excluded.reminder_offsets_hours,
        reopened_at = case when old.starts_at <= old.reopened_at then $now else old.reopened_at end,
+       moved_at = case when ${dayOfEvent('old')} = ${dayOfEvent('excluded')}
+         then old.moved_at else $now end,
        revision = old.revision + 1, updated_at = $now
      where old.club_id = $club`,
     { events: JSON.stringify(events), now },

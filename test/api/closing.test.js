@@ -1,8 +1,8 @@
 import { closingOf } from '../../utils/sheet.js';
-import { makeUp, mark, sheetOf } from '../support/attendance.js';
+import { makeUp, mark, onDay, sheetOf } from '../support/attendance.js';
 import { meetingDay } from '../support/browserDoor.js';
 import { addChair, forCommittee } from '../support/chairs.js';
-import { tap, visitorsOf } from '../support/door.js';
+import { tap, visitorsOf, whoArrived } from '../support/door.js';
 import { expect, test } from '../support/fixtures.js';
 import { storyOf } from '../support/history.js';
 
@@ -35,6 +35,32 @@ test('closing starts from arrivals once there is one, and never from an assumpti
   expect((await storyOf(club, { memberId: ben.id }))[0]).toMatch(
     /Absent.+Present/i,
   );
+});
+
+test('a meeting that is put off leaves its arrivals behind, until it is moved back', async ({
+  server,
+  club,
+}) => {
+  const { helper, aiko, chie, meeting } = await meetingDay(server, club);
+  const { secretary } = club;
+  const moveTo = date => secretary.patch(`/events/${meeting.id}`, onDay(date));
+  await tap(helper, meeting, chie);
+  server.clock.advance({ minutes: 5 });
+  await moveTo('2027-04-20');
+  const waited = await tap(secretary, meeting, helper, { tappedMsAgo: 60_000 });
+  expect(waited.arrived).toBe(false);
+  expect(presentOn(await secretary.get(sheetOf(meeting)))).toEqual([
+    'Aiko',
+    'Ben',
+  ]);
+
+  await moveTo('2027-04-13');
+  expect(await whoArrived(club, meeting)).toEqual(['Hana', 'Chie']);
+
+  server.clock.set('2027-04-20T12:40:00+09:00');
+  await tap(secretary, meeting, aiko, { tappedMsAgo: 60_000 });
+  await moveTo('2027-04-20');
+  expect(presentOn(await mark(club, meeting))).toEqual(['Aiko']);
 });
 
 test('a closing saves what was confirmed, or nothing', async ({

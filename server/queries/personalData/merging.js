@@ -51,7 +51,10 @@ export const laterReply = [
 
 /** Under either name, they came. */
 export const anyArrival = [
-  dropWorse({ same: row => `${row}.event_id`, rank: row => `${row}.arrived` }),
+  dropWorse({
+    same: row => `${row}.event_id`,
+    rank: row => `(${row}.arrived, ${row}.tapped_at)`,
+  }),
   move(),
 ];
 
