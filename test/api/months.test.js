@@ -4,7 +4,7 @@ import { aMonth, playMonth } from '../support/months/index.js';
 
 const {
   MONTHS = 6,
-  MONTH_STEPS = 80,
+  MONTH_STEPS = 100,
   MONTH_SEED = 2027,
   MONTH_SHRINKS = 200,
 } = process.env;

@@ -1,7 +1,8 @@
 import { addCommittee } from '../committees.js';
 import { checkMail } from './invariants.js';
-import { advance } from './messages.js';
+import { advance, nextDueTime } from './messages.js';
 import { aPerson, DEAD_DOMAIN, emptyModel } from './model.js';
+import { SECOND } from './time.js';
 
 const FOUNDERS = { Aiko: {}, Ben: {}, Chie: { exemptFromAttendance: true } };
 const SEATS = { Board: ['Aiko', 'Chie'], Youth: ['Ben', 'Chie'] };
@@ -45,4 +46,10 @@ export async function arriveAt(model, club, time) {
     throw new Error(`A job failed: ${cause.message}`, { cause });
   });
   checkMail(model, server);
+}
+
+/** Lets time pass, with a turn for the jobs whenever something falls due. */
+export async function waitUntil(model, club, end) {
+  while (model.now < end)
+    await arriveAt(model, club, Math.min(end, nextDueTime(model) + SECOND));
 }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { doorOf } from '../door.js';
 import { readLetter } from './letters.js';
 import {
   debtsOf,
@@ -8,6 +9,7 @@ import {
   writeOff,
 } from './messages.js';
 import { audienceOf, isReachable } from './model.js';
+import { arrivedAt, presentAt } from './sheets.js';
 import { clubTime } from './time.js';
 
 const ERROR_LEVEL = 50;
@@ -91,6 +93,18 @@ async function checkEvent(model, secretary, event) {
         audience.filter(person => event.answers.get(person)?.answer === answer),
       ),
     );
+  assertSame(
+    `Late changes to ${event.name}`,
+    namesOf([...tally.attending, ...tally.absent].filter(({ late }) => late)),
+    namesOf(audience.filter(person => event.answers.get(person)?.late)),
+  );
+  assertSame(
+    `The sheet of ${event.name}`,
+    shown.turnout?.records.map(({ name, result }) => [name, result]).sort(),
+    event.held
+      ? [...event.records].map(([{ name }, result]) => [name, result]).sort()
+      : undefined,
+  );
 
   const blamed = audience.filter(
     person =>
@@ -101,6 +115,30 @@ async function checkEvent(model, secretary, event) {
       ),
   );
   assertSame('Good addresses said to be at fault', namesOf(blamed), []);
+}
+
+async function checkDoor(model, secretary, event) {
+  const { people } = await secretary.get(doorOf(event));
+  assertSame(
+    `Arrivals at ${event.name}`,
+    namesOf(people.filter(({ arrived }) => arrived)),
+    namesOf(arrivedAt(model, event)),
+  );
+}
+
+async function checkMakeups({ events }, secretary) {
+  const { items } = await secretary.get('/makeups?scope=club');
+  assertSame(
+    'Make-ups from sheets',
+    items
+      .filter(({ sourceEvent }) => sourceEvent)
+      .map(({ memberName, sourceEvent }) => [memberName, sourceEvent.id])
+      .sort(),
+    events
+      .filter(({ held, countsAsMakeup }) => held && countsAsMakeup)
+      .flatMap(event => presentAt(event).map(({ name }) => [name, event.id]))
+      .sort(),
+  );
 }
 
 async function checkPoll(model, secretary, poll) {
@@ -126,9 +164,13 @@ export function checkMail(model, server) {
   everyMessageDueHasCome(model);
 }
 
-/** Every event and poll is as it was last edited, and shows each last answer. */
+/** Every event and poll is as it was last edited, and shows each last answer, tap and result. */
 export const checkAnswers = (model, { secretary }) =>
   Promise.all([
     ...model.events.map(event => checkEvent(model, secretary, event)),
+    ...model.events
+      .filter(({ taps }) => taps.size > 0)
+      .map(event => checkDoor(model, secretary, event)),
+    checkMakeups(model, secretary),
     ...model.polls.map(poll => checkPoll(model, secretary, poll)),
   ]);

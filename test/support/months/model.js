@@ -44,6 +44,13 @@ export const anEvent = facts =>
     reminderHours: [48, 24],
     /** For each reminder that was sent, the deadline that it warned of. */
     reminded: new Map(),
+    /** Each person's last `{arrived, tappedAt}` at the door. */
+    taps: new Map(),
+    /** When it was last moved to another day. */
+    movedAt: 0,
+    held: false,
+    /** Each person's result on its sheet, which a reopened one keeps. */
+    records: new Map(),
     ...facts,
   });
 

@@ -1,11 +1,10 @@
-import { audienceOf, seatsOn } from './model.js';
+import { seatsOn } from './model.js';
+import { expectedAt, presentAt } from './sheets.js';
 import { clubDate } from './time.js';
 
 export const attendersOf = (model, event) =>
   event.lastAttenders ??
-  audienceOf(model, event).filter(
-    person => event.answers.get(person)?.answer === 'attend',
-  );
+  (event.held ? presentAt(event) : expectedAt(model, event));
 
 /** Whether a notice, or a paper filed with a committee or the club, is for someone today. */
 export function isFor(model, { withdrawn, committee, event }, person) {

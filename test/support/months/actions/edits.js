@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { anAudience, nameOfAudience } from '../commands.js';
 import { tell } from '../messages.js';
-import { clubTime, DAY, HOUR, hoursAhead } from '../time.js';
+import { clubDate, clubTime, DAY, HOUR, hoursAhead } from '../time.js';
 import { meetingsOf, nameOfMeetings, someMeetings, typeFor } from './events.js';
 
 const TIMES = ['deadlineAt', 'startsAt', 'endsAt'];
@@ -49,8 +49,11 @@ const anEdit = ({ given, says, changeOf, ...rest }) => ({
       const after = { ...meeting, ...change };
       if (['place', ...TIMES].some(field => after[field] !== meeting[field]))
         moved.push(meeting);
+      const keepsItsDay =
+        clubDate(after.startsAt) === clubDate(meeting.startsAt);
       Object.assign(meeting, change, {
         inviteAt: inviteAtAfter(model, meeting, after),
+        movedAt: keepsItsDay ? meeting.movedAt : model.now,
       });
     }
     tell(model, 'change', moved);
@@ -105,6 +108,13 @@ export default {
     changeOf: (meeting, facts, { now }) => ({
       agenda: `As of ${clubTime(now)}`,
     }),
+  }),
+
+  expectSilent: anEdit({
+    weight: 1,
+    given: { scope: fc.constant('one') },
+    says: () => 'those who say nothing are expected',
+    changeOf: () => ({ expectSilent: true }),
   }),
 
   inviteAtOnce: anEdit({

@@ -1,5 +1,7 @@
 import book from './book.js';
+import closing from './closing.js';
 import committees from './committees.js';
+import door from './door.js';
 import edits from './edits.js';
 import events from './events.js';
 import mail from './mail.js';
@@ -27,6 +29,8 @@ export default {
   ...meals,
   ...questions,
   ...numbering,
+  ...door,
+  ...closing,
   ...polls,
   ...notices,
   ...members,

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import { oneOf } from '../commands.js';
-import { audienceOf, comingEvents } from '../model.js';
+import { comingEvents } from '../model.js';
+import { expectedAt } from '../sheets.js';
 
 export default {
   addMeals: {
@@ -11,11 +12,8 @@ export default {
     async run(model, { secretary }, { event, extra }) {
       await secretary.patch(`/events/${event.id}/meals`, { extra });
       const { tally } = await secretary.get(`/events/${event.id}`);
-      const attending = audienceOf(model, event).filter(
-        person => event.answers.get(person)?.answer === 'attend',
-      );
       const { total, visitors } = tally.meals;
-      assert.equal(total - visitors, attending.length + extra);
+      assert.equal(total - visitors, expectedAt(model, event).length + extra);
     },
   },
 };

@@ -36,6 +36,7 @@ export default {
     async run(model, { secretary }, { person }) {
       await secretary.post(`/members/${person.id}/never-member`);
       Object.assign(person, { kind: 'staff', periods: [] });
+      for (const { records } of model.events) records.delete(person);
     },
   },
 

@@ -5,9 +5,12 @@ import { oneOf } from '../commands.js';
 import { endLinks } from '../links.js';
 import { mailResumesAt, writeOff } from '../messages.js';
 import { isReachable, occasionsOf } from '../model.js';
+import { holdsOnTo } from '../sheets.js';
 import { clubDate } from '../time.js';
 
 const ERASED = { name: 'Erased member', email: null, role: null };
+
+const BEST_FIRST = ['present', 'excused', 'absent'];
 
 const membersOf = ({ people }) =>
   people.filter(({ role }) => role === 'member');
@@ -24,6 +27,8 @@ function remove(model, person) {
   writeOff(model, debt => debt.person === person);
   endLinks(model, person);
   for (const { seats } of lineupsOf(model)) seats.delete(person);
+  for (const { records, taps } of model.events)
+    [records, taps].forEach(those => those.delete(person));
   for (const occasion of occasionsOf(model)) {
     occasion.lastAudience = others(occasion.lastAudience);
     for (const those of ['asked', 'reached', 'waiting', 'answers'])
@@ -58,6 +63,17 @@ function uniteAnswers({ answers, candidates }, kept, duplicate) {
       other.map((mark, i) => own?.[i] ?? mark),
     );
   else if (other.givenAt > (own?.givenAt ?? 0)) answers.set(kept, other);
+}
+
+function uniteSheets({ records, taps }, kept, duplicate) {
+  const both = values =>
+    [kept, duplicate].flatMap(one => values.get(one) ?? []);
+  const result = BEST_FIRST.find(best => both(records).includes(best));
+  if (result) records.set(kept, result);
+  const [tap] = both(taps).sort(
+    (a, b) => b.arrived - a.arrived || b.tappedAt - a.tappedAt,
+  );
+  if (tap) taps.set(kept, tap);
 }
 
 function uniteInvitations(occasion, kept, duplicate) {
@@ -99,6 +115,7 @@ export default {
         uniteAnswers(occasion, kept, duplicate);
         uniteInvitations(occasion, kept, duplicate);
       }
+      for (const event of model.events) uniteSheets(event, kept, duplicate);
       for (const { lastAttenders } of model.deleted)
         if (lastAttenders.includes(duplicate)) lastAttenders.push(kept);
       remove(model, duplicate);
@@ -108,12 +125,13 @@ export default {
   deleteMember: {
     weight: 1,
     given: { person: oneOf(membersOf) },
-    says: ({ person }) => `${person.name} is deleted, if they never replied`,
+    says: ({ person }) =>
+      `${person.name} is deleted, if they never replied or came`,
     async run(model, { secretary }, { person }) {
-      const replied = model.events.some(({ answers }) => answers.has(person));
+      const stays = model.events.some(event => holdsOnTo(event, person));
       const { status } = await secretary.tries.delete(`/members/${person.id}`);
-      assert.equal(status, replied ? 409 : 204);
-      if (!replied) remove(model, person);
+      assert.equal(status, stays ? 409 : 204);
+      if (!stays) remove(model, person);
     },
   },
 

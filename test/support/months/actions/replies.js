@@ -30,7 +30,8 @@ const byLink = ({ link, answer }, road) =>
 function record(model, { status }, reply) {
   const { event, person, answer, ended, givenAt = model.now } = reply;
   let expected = 'saved';
-  if (reply.phoned ? event.ended : !isOpen(model, event)) expected = 409;
+  if (reply.phoned ? event.ended || event.held : !isOpen(model, event))
+    expected = 409;
   if (ended || !hearsOf(model, event, person)) expected = 404;
   const outcome = status < 400 ? 'saved' : status;
   assert(
@@ -38,9 +39,11 @@ function record(model, { status }, reply) {
     `The reply was ${outcome}, but should be ${expected}`,
   );
 
-  const isLatest = givenAt > (event.answers.get(person)?.givenAt ?? 0);
-  if (outcome === 'saved' && isLatest)
-    event.answers.set(person, { answer, givenAt });
+  const before = event.answers.get(person) ?? { givenAt: 0 };
+  const late =
+    !isOpen(model, event) && (before.late || before.answer !== answer);
+  if (outcome === 'saved' && givenAt > before.givenAt)
+    event.answers.set(person, { answer, givenAt, late });
 }
 
 async function tapNotification(
@@ -72,8 +75,8 @@ export default {
   },
 
   replyByPhone: {
-    weight: 3,
-    given: aReply,
+    weight: 4,
+    given: { ...aReply, event: oneOf(({ events }) => events) },
     says: ({ event, person, answer }) =>
       `${person.name} answers ${answer} to ${event.name} through the secretary`,
     async run(model, { secretary }, reply) {

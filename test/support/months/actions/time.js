@@ -1,18 +1,14 @@
 import fc from 'fast-check';
-import { arriveAt } from '../club.js';
-import { nextDueTime } from '../messages.js';
-import { HOUR, SECOND } from '../time.js';
+import { arriveAt, waitUntil } from '../club.js';
+import { HOUR } from '../time.js';
 
 export default {
   wait: {
     weight: 10,
     given: { hours: fc.constantFrom(1, 6, 24, 48, 96) },
     says: ({ hours }) => `${hours} h pass`,
-    async run(model, club, { hours }) {
-      const end = model.now + hours * HOUR;
-      while (model.now < end)
-        await arriveAt(model, club, Math.min(end, nextDueTime(model) + SECOND));
-    },
+    run: (model, club, { hours }) =>
+      waitUntil(model, club, model.now + hours * HOUR),
   },
 
   stall: {

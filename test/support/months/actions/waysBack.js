@@ -58,7 +58,9 @@ export default {
     weight: 1,
     given: {
       event: oneOf(({ events }) =>
-        events.filter(event => event.ended || isUnknown(event)),
+        events.filter(
+          event => event.ended || (isUnknown(event) && !event.held),
+        ),
       ),
     },
     says: ({ event }) => `Delete ${event.name}`,
