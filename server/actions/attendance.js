@@ -8,7 +8,7 @@ import { offerMonthReport } from '../queries/monthReports.js';
 import { sheetClosed, sheetCorrected } from '../rules/history/attendance.js';
 import { eventReopened } from '../rules/history/events.js';
 import { recordsToWrite, refuseIfOutdated } from '../rules/sheet.js';
-import { recreditMembers } from './credits.js';
+import { recreditEvent } from './credits.js';
 
 export async function readSheet(db, eventId, now) {
   const { people, ...event } = await findSheet(db, eventId, now);
@@ -38,8 +38,9 @@ export async function closeSheet(db, eventId, confirmed, now) {
   if (!held && !sheet.reopened && sheet.countsForAttendance)
     await offerMonthReport(db, startsAt);
   // Credit moves only for those who gain an absence, or may have lost one.
-  await recreditMembers(
+  await recreditEvent(
     db,
+    eventId,
     records
       .filter(({ result }) => result === 'absent' || held)
       .map(({ memberId }) => memberId),
@@ -53,7 +54,7 @@ export async function reopenMeeting(db, eventId, now) {
 
   await lockClub(db);
   const { memberIds } = await markReopened(db, eventId, now);
-  await recreditMembers(db, memberIds);
+  await recreditEvent(db, eventId, memberIds);
   const after = { ...before, status: 'scheduled' };
   await writeHistory(db, [eventReopened({ before, after })]);
 

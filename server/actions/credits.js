@@ -18,11 +18,11 @@ function changedCredits(ledger, club) {
  * Works out afresh which meetings these members' make-ups cover. Call it after
  * the change, in the same transaction. The lock makes callers take turns, so the
  * last of them sees what all the others did. It first gives and takes back the
- * make-ups of the club's own events, whoever's they are.
+ * make-ups of the club's own events, within the `scope` of that change.
  */
-export async function recreditMembers(db, memberIds) {
+async function recredit(db, memberIds, scope) {
   const club = await lockClub(db);
-  const others = await followSheets(db);
+  const others = await followSheets(db, scope);
   const ledgers = await listLedgers(db, memberIds && [...memberIds, ...others]);
   await saveCredits(
     db,
@@ -30,7 +30,14 @@ export async function recreditMembers(db, memberIds) {
   );
 }
 
-export const recreditClub = db => recreditMembers(db, null);
+export const recreditMembers = (db, memberIds) =>
+  recredit(db, memberIds, { memberIds });
+
+/** After a change to an event or its sheet, which moved these members' absences, or anyone's. */
+export const recreditEvent = (db, eventId, memberIds = null) =>
+  recredit(db, memberIds, { eventId });
+
+export const recreditClub = db => recredit(db, null, {});
 
 /** What one more make-up would add. One to `approve` at once goes before those that wait. */
 export async function previewCredit(db, memberId, { date, approve }) {

@@ -23,7 +23,7 @@ import {
   underSeries,
 } from '../rules/history/events.js';
 import { seriesTimes } from '../rules/series.js';
-import { recreditClub } from './credits.js';
+import { recreditEvent } from './credits.js';
 import { lockManaged, lockRest } from './eventLocks.js';
 import { inviteToEvents, tellOfEdits } from './eventMessages.js';
 import { numberNew, renumberForEdits, withRenumbered } from './numbering.js';
@@ -119,7 +119,7 @@ export async function editEvent(
     edits.map(({ after }) => after),
     now,
   );
-  if (first.status === 'held') await recreditClub(db);
+  if (first.status === 'held') await recreditEvent(db, id);
   await tellOfEdits(
     db,
     edits.map(({ before }, i) => ({ before, after: saved[i] })),
