@@ -3,7 +3,7 @@ import { useCan } from '../../hooks/account.js';
 import { useWords } from '../../hooks/words.js';
 import { Banner, FirstFew, Panel, Row } from '../global/index.js';
 
-/** Names the meetings that are missing from a report's figures, and leads to each. */
+/** Names the meetings that are missing from a report's figures, and leads to their sheets. */
 function Unclosed({ report }) {
   const { t, format } = useWords();
   const navigation = useNavigation();
@@ -18,9 +18,7 @@ function Unclosed({ report }) {
         key={id}
         title={canClose ? t('attendance.todo.close', { title }) : title}
         subtitle={format.fullDayTime(startsAt)}
-        onPress={() =>
-          navigation.navigate(canClose ? 'Sheet' : 'EventDetail', { id })
-        }
+        onPress={canClose ? () => navigation.navigate('Sheet', { id }) : undefined}
       />
     );
   };

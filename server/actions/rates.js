@@ -5,7 +5,7 @@ import {
   fiscalYearOf,
   nameOfFiscalYear,
 } from '../../common/time.js';
-import { findHistory, findReportCounts } from '../queries/rates.js';
+import { findAttendance, findReportCounts } from '../queries/rates.js';
 import { clubToday } from '../rules/clubTime.js';
 import { addCounts, clubRates, ownRates, reportRates } from '../rules/rates.js';
 
@@ -16,7 +16,7 @@ export async function readAttendance(db, memberId, asked, now) {
     db.club.fiscalYearStartMonth,
   );
   const period = { ...year, ...asked };
-  const { months, ...attendance } = await findHistory(db, memberId, period);
+  const { months, ...attendance } = await findAttendance(db, memberId, period);
   return {
     ...period,
     ...attendance,

@@ -1,5 +1,5 @@
 import { eventLabel, inPeriod, jsonRows } from './fragments.js';
-import { FROM_BOOK } from './makeups.js';
+import { isFromBook } from './makeups.js';
 
 /** Whether an absence from `events e` is one that a make-up can cover. */
 const CAN_BE_MADE_UP = `
@@ -7,7 +7,7 @@ const CAN_BE_MADE_UP = `
 
 /** The meeting, if any, that an attendance book has tied `makeups k` to. */
 export const TIE_FIELDS = `
-  coalesce(k.book_event_id, k.tied_event_id) as "tiedEventId", ${FROM_BOOK}`;
+  coalesce(k.book_event_id, k.tied_event_id) as "tiedEventId", ${isFromBook('k')} as "fromBook"`;
 
 const SELECT_LEDGERS = `
   select ${jsonRows(`

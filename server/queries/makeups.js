@@ -2,12 +2,12 @@ import { eventLabel, jsonRow, PAGE_SIZE } from './fragments.js';
 import { nameOf } from './names.js';
 
 /** The event whose sheet gave `makeups k`, if one did. */
-export const SOURCE_EVENT = jsonRow(`
+export const sourceEventOf = makeup => jsonRow(`
   select ${eventLabel('source')} from events source
-  where source.id = k.source_event_id and k.from_sheet`);
+  where source.id = ${makeup}.source_event_id and ${makeup}.from_sheet`);
 
-/** Whether `makeups k` is a mark in an imported book, and so has no place or date of its own. */
-export const FROM_BOOK = 'k.book_event_id is not null as "fromBook"';
+/** Whether a make-up is a mark in an imported book, and so has no place or date of its own. */
+export const isFromBook = makeup => `${makeup}.book_event_id is not null`;
 
 /** With `$ownerId`, only that member's. */
 const SELECT_MAKEUPS = `
@@ -19,7 +19,7 @@ const SELECT_MAKEUPS = `
     ${jsonRow(`
       select e.title, e.number, e.starts_at as "startsAt" from events e
       where e.id = k.credited_event_id`)} as "creditedEvent",
-    ${SOURCE_EVENT} as "sourceEvent", ${FROM_BOOK}
+    ${sourceEventOf('k')} as "sourceEvent", ${isFromBook('k')} as "fromBook"
   from makeups k
   where k.club_id = $club and ($ownerId::uuid is null or k.member_id = $ownerId)`;
 

@@ -1,17 +1,18 @@
 import { isMemberBetween, kindBetween } from './audience.js';
 import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
-import { FROM_BOOK, SOURCE_EVENT } from './makeups.js';
+import { isFromBook, sourceEventOf } from './makeups.js';
 import { nameOf } from './names.js';
 
 export const IS_COUNTED = `
   e.club_id = $club and e.status = 'held' and e.counts_for_attendance`;
 
-export const ITS_MAKEUP = `
-  from makeups k where k.credited_event_id = e.id and k.member_id = r.member_id`;
+export const fromMakeupFor = (event, record) => `
+  from makeups k where k.credited_event_id = ${event}.id and k.member_id = ${record}.member_id`;
 
-export const CREDITED_MAKEUP = jsonRow(`
-  select k.visited_club as "visitedClub", k.date, ${SOURCE_EVENT} as "sourceEvent", ${FROM_BOOK}
-  ${ITS_MAKEUP}`);
+export const makeupFor = (event, record) => jsonRow(`
+  select k.visited_club as "visitedClub", k.date, ${sourceEventOf('k')} as "sourceEvent",
+    ${isFromBook('k')} as "fromBook"
+  ${fromMakeupFor(event, record)}`);
 
 /**
  * The period's counted meetings as `e`, with the records that meet `condition`
@@ -21,7 +22,7 @@ export const CREDITED_MAKEUP = jsonRow(`
 export const fromRecords = (condition, period = inPeriod('e')) => `
   from events e cross join lateral (
     select r.member_id, r.result, r.exempt, r.honorary,
-      case when r.result = 'absent' then (select true ${ITS_MAKEUP}) end as made_up
+      case when r.result = 'absent' then (select true ${fromMakeupFor('e', 'r')}) end as made_up
     from attendance_records r where r.event_id = e.id and ${condition} offset 0
   ) r
   where ${IS_COUNTED} and ${period}`;
@@ -41,12 +42,12 @@ const monthsOf = memberId =>
 export const OWN_MONTHS = monthsOf('$viewerId');
 
 /** One member's counts by month, and the meetings behind them, newest first. */
-export const findHistory = (db, memberId, period) =>
+export const findAttendance = (db, memberId, period) =>
   db.one(
     `select ${nameOf('m')} as name, ${monthsOf('$memberId')} as months,
        ${jsonRows(`
          select ${eventLabel('e')}, r.result,
-           ${CREDITED_MAKEUP} as makeup
+           ${makeupFor('e', 'r')} as makeup
          ${fromRecords('r.member_id = $memberId')}
          order by e.starts_at desc, e.id`)} as meetings,
        exists (

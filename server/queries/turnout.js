@@ -2,14 +2,14 @@ import { results } from '../../common/schemas/attendance.js';
 import { may } from '../rights.js';
 import { jsonRow, jsonRows } from './fragments.js';
 import { nameOf } from './names.js';
-import { CREDITED_MAKEUP, ITS_MAKEUP } from './rates.js';
+import { makeupFor, fromMakeupFor } from './rates.js';
 import { visitorsOf } from './visitors.js';
 
 // What happened at the event `e`. A reopened one keeps its records, but has not happened.
 const ITS_RECORD = `r.event_id = e.id and e.status = 'held'`;
 
 export const VIEWERS_RECORD = jsonRow(`
-  select r.result, ${CREDITED_MAKEUP} as makeup from attendance_records r
+  select r.result, ${makeupFor('e', 'r')} as makeup from attendance_records r
   where ${ITS_RECORD} and r.member_id = $viewerId`);
 
 const countOf = result =>
@@ -26,7 +26,7 @@ export const BRIEF_TURNOUT = jsonRow(
 
 const RECORDS = jsonRows(`
   select m.id as "memberId", ${nameOf('m')} as name, m.kana, r.result,
-    exists (select ${ITS_MAKEUP}) as "madeUp"
+    exists (select ${fromMakeupFor('e', 'r')}) as "madeUp"
   from attendance_records r join members m on m.club_id = $club and m.id = r.member_id
   where ${ITS_RECORD} order by m.sort_key, m.id`);
 

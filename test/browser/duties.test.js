@@ -95,7 +95,8 @@ test('a reader of reports reaches figures and tallies, and no way to change them
   await button(page, 'Back').click();
   await buttons(page, 'Attendance report').click();
   await expect(text(page, 'is not closed yet')).toBeVisible();
-  await expect(button(page, 'Open the sheet')).toHaveCount(0);
+  await expect(text(page, 'Meeting of 2027-04-01')).toBeVisible();
+  await expect(buttons(page, 'Meeting of 2027-04-01')).toHaveCount(0);
   await buttons(page, 'Ben').click();
   await expect(buttons(page, 'Meeting of')).toHaveCount(1);
   await expect(text(page, 'The figures include 1 meeting')).toBeVisible();
