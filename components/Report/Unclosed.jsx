@@ -18,7 +18,9 @@ function Unclosed({ report }) {
         key={id}
         title={canClose ? t('attendance.todo.close', { title }) : title}
         subtitle={format.fullDayTime(startsAt)}
-        onPress={canClose ? () => navigation.navigate('Sheet', { id }) : undefined}
+        onPress={
+          canClose ? () => navigation.navigate('Sheet', { id }) : undefined
+        }
       />
     );
   };

@@ -2,7 +2,8 @@ import { eventLabel, jsonRow, PAGE_SIZE } from './fragments.js';
 import { nameOf } from './names.js';
 
 /** The event whose sheet gave `makeups k`, if one did. */
-export const sourceEventOf = makeup => jsonRow(`
+export const sourceEventOf = makeup =>
+  jsonRow(`
   select ${eventLabel('source')} from events source
   where source.id = ${makeup}.source_event_id and ${makeup}.from_sheet`);
 

@@ -9,7 +9,8 @@ export const IS_COUNTED = `
 export const fromMakeupFor = (event, record) => `
   from makeups k where k.credited_event_id = ${event}.id and k.member_id = ${record}.member_id`;
 
-export const makeupFor = (event, record) => jsonRow(`
+export const makeupFor = (event, record) =>
+  jsonRow(`
   select k.visited_club as "visitedClub", k.date, ${sourceEventOf('k')} as "sourceEvent",
     ${isFromBook('k')} as "fromBook"
   ${fromMakeupFor(event, record)}`);

@@ -1,10 +1,8 @@
-import { attends, follows } from '../../common/membership.js';
+import { attends, follows, hasDays } from '../../common/membership.js';
 import { mergedDetails } from '../../common/schemas/removal.js';
 import { shiftDate } from '../../common/time.js';
 import { withValues } from './clubFields.js';
 import { withPeriods } from './members.js';
-
-const hasDays = ({ from, to }) => to === null || from <= to;
 
 /** The spans within which none of these periods starts or ends, and today does not begin. */
 function spansOf(periods, today) {

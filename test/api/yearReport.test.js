@@ -8,6 +8,41 @@ import {
 } from '../support/attendance.js';
 import { expect, test } from '../support/fixtures.js';
 
+test('perfect years run on from the year entered, and those that have records decide for themselves', async ({
+  club,
+}) => {
+  const { secretary } = club;
+  const since2010 = { perfectSince: 2010 };
+  const aiko = await club.addMember('Aiko', since2010);
+  const ben = await club.addMember('Ben', since2010);
+  const chie = await club.addMember('Chie');
+  const dan = await club.addMember('Dan', since2010);
+  await secretary.patch(`/members/${dan.id}`, {
+    active: false,
+    leftOn: '2019-06-30',
+  });
+  await secretary.patch(`/members/${dan.id}`, {
+    active: true,
+    rejoinedOn: '2022-07-01',
+  });
+  await hold(club, '2025-06-24', { present: [chie, dan] });
+  await makeUp(club, aiko, '2025-07-01');
+  for (const day of ['2026-03-03', '2027-03-02'])
+    await hold(club, day, { present: [aiko, ben, chie, dan] });
+
+  const yearsIn = async path =>
+    (await secretary.get(path)).members
+      .slice(0, 4)
+      .map(one => one.perfectYears);
+  expect(await yearsIn(YEAR_REPORT)).toEqual([17, 2, 3, 5]);
+  expect(
+    await yearsIn('/reports/attendance?from=2024-07-01&to=2025-06-30'),
+  ).toEqual([15, null, 1, 3]);
+  expect(
+    await yearsIn('/reports/attendance?from=2027-03-01&to=2027-03-31'),
+  ).toEqual([null, null, null, null]);
+});
+
 test('a member drifts after four uncovered absences in a row, until they come, make up or are excused from coming', async ({
   club,
 }) => {
