@@ -7,7 +7,7 @@ import {
   Rates,
   Verdict,
 } from '../components/BookImport/index.js';
-import { Screen } from '../components/global/index.js';
+import { Column, Columns, Screen } from '../components/global/index.js';
 import {
   Doubts,
   Problems,
@@ -56,33 +56,42 @@ function BookImport() {
   }
   return (
     <Screen
+      wide
       footer={
         <ImportButton preview={preview} busy={busy} onImport={book.save} />
       }
     >
-      <Verdict
-        file={book.file}
-        preview={preview}
-        busy={busy}
-        onChoose={choose}
-      />
-      <Problems problems={preview.problems} />
-      <Doubts
-        doubts={preview.doubts}
-        answers={book.answers}
-        onAnswer={answer}
-      />
-      <Differences
-        which="replaced"
-        records={preview.replaced}
-        all={preview.changes.recordsReplaced}
-      />
-      <Differences which="kept" records={preview.kept} />
-      <Rates years={preview.years} />
-      <People people={preview.people} onAnswer={answer} />
-      <Dates dates={preview.dates} />
-      <Skipped lines={preview.skipped} />
-      {preview.encoding && <Source preview={preview} onReread={book.reread} />}
+      <Columns>
+        <Column>
+          <Verdict
+            file={book.file}
+            preview={preview}
+            busy={busy}
+            onChoose={choose}
+          />
+          <Problems problems={preview.problems} />
+          <Doubts
+            doubts={preview.doubts}
+            answers={book.answers}
+            onAnswer={answer}
+          />
+          <Differences
+            which="replaced"
+            records={preview.replaced}
+            all={preview.changes.recordsReplaced}
+          />
+          <Differences which="kept" records={preview.kept} />
+        </Column>
+        <Column>
+          <Rates years={preview.years} />
+          <People people={preview.people} onAnswer={answer} />
+          <Dates dates={preview.dates} />
+          <Skipped lines={preview.skipped} />
+          {preview.encoding && (
+            <Source preview={preview} onReread={book.reread} />
+          )}
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ function MemberEditor({ route, navigation }) {
   };
 
   return (
-    <EditorScreen id={id} query={useMember(id)}>
+    <EditorScreen wide id={id} query={useMember(id)}>
       {member => (
         <Form
           schema={schema}

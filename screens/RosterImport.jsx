@@ -1,4 +1,4 @@
-import { Screen } from '../components/global/index.js';
+import { Column, Columns, Screen } from '../components/global/index.js';
 import {
   Doubts,
   Problems,
@@ -7,7 +7,7 @@ import {
   Start,
 } from '../components/Import/index.js';
 import {
-  Columns,
+  Columns as FileColumns,
   Ending,
   ImportButton,
   ImportDone,
@@ -72,24 +72,36 @@ function RosterImport() {
   const sourceLeads = preview.encodingSample?.length > 0;
   return (
     <Screen
+      wide
       footer={<ImportButton preview={preview} busy={busy} onImport={save} />}
     >
-      <Verdict file={file} preview={preview} busy={busy} onChoose={choose} />
-      {sourceLeads && source}
-      <Problems problems={preview.problems} onAnswer={answer} />
-      <Doubts doubts={preview.doubts} answers={answers} onAnswer={answer} />
-      <SeatsYear preview={preview} year={options.year} onAdjust={adjust} />
-      <Ending seats={preview.ending} />
-      <People preview={preview} onAnswer={answer} />
-      <Missing members={preview.missing} />
-      <Skipped lines={preview.skipped} onAnswer={answer} />
-      <Columns
-        columns={preview.columns}
-        keepColumns={options.keepColumns}
-        onAdjust={adjust}
-        onAnswer={answer}
-      />
-      {!sourceLeads && source}
+      <Columns>
+        <Column>
+          <Verdict
+            file={file}
+            preview={preview}
+            busy={busy}
+            onChoose={choose}
+          />
+          {sourceLeads && source}
+          <Problems problems={preview.problems} onAnswer={answer} />
+          <Doubts doubts={preview.doubts} answers={answers} onAnswer={answer} />
+          <SeatsYear preview={preview} year={options.year} onAdjust={adjust} />
+          <Ending seats={preview.ending} />
+        </Column>
+        <Column>
+          <People preview={preview} onAnswer={answer} />
+          <Missing members={preview.missing} />
+          <Skipped lines={preview.skipped} onAnswer={answer} />
+          <FileColumns
+            columns={preview.columns}
+            keepColumns={options.keepColumns}
+            onAdjust={adjust}
+            onAnswer={answer}
+          />
+          {!sourceLeads && source}
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ function SheetRow({ row, change, disabled, onChange }) {
         checked={present}
         disabled={disabled}
         onPress={() => onChange([row], { result: present ? away : 'present' })}
-        className={`flex-1 flex-row items-center active:opacity-60 ${inGrid ? 'min-h-12 gap-1.5 self-stretch pl-2' : 'min-h-16 gap-2.5 py-2.5 pl-3'}`}
+        className={`flex-1 flex-row items-center active:opacity-60 ${inGrid ? 'min-h-12 gap-1.5 self-stretch rounded-control pl-2' : 'min-h-16 gap-2.5 py-2.5 pl-3'}`}
       >
         <Icon
           name={present ? 'checkbox' : 'square-outline'}

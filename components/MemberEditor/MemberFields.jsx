@@ -5,6 +5,8 @@ import { optionsOf } from '../../utils/options.js';
 import {
   Banner,
   ChoiceField,
+  Column,
+  Columns,
   DateField,
   Panel,
   TextField,
@@ -22,51 +24,61 @@ function MemberFields({ member }) {
   const changesKind = member && kind !== member.kind;
   return (
     <>
-      <Panel padded icon="person-outline" title={t('members.profile')}>
-        <TextField name="name" label={t('members.name')} />
-        <TextField
-          name="kana"
-          label={t('members.kana')}
-          hint={t('members.kanaHint')}
-        />
-        <TextField name="position" label={t('members.position')} />
-        <OfficeHint member={member} />
-        <TextField
-          name="email"
-          label={t('members.email')}
-          hint={t('members.emailHint')}
-          inputMode="email"
-          autoCapitalize="none"
-        />
-        {member && <EmailAgain member={member} />}
-        <TextField name="phone" label={t('members.phone')} inputMode="tel" />
-      </Panel>
-      <Panel padded icon="ribbon-outline" title={t('members.membership')}>
-        {(member?.active !== false || changesKind) && <KindField />}
-        {changesKind && <Banner text={t('members.kindFromToday')} />}
-        <DateField name="joinedOn" label={t('members.joinedOn')} />
-        <ChoiceField
-          name="role"
-          label={t('members.roleLabel')}
-          hint={t('members.roleHint')}
-          options={optionsOf(t, 'members.role', roles)}
-        />
-        {kind !== 'staff' && (
-          <>
-            <ToggleField
-              name="exemptFromAttendance"
-              label={t('members.exempt')}
-              hint={t('members.exemptHint')}
+      <Columns>
+        <Column>
+          <Panel padded icon="person-outline" title={t('members.profile')}>
+            <TextField name="name" label={t('members.name')} />
+            <TextField
+              name="kana"
+              label={t('members.kana')}
+              hint={t('members.kanaHint')}
             />
-            <ToggleField
-              name="usuallyAbsent"
-              label={t('members.usuallyAbsent')}
-              hint={t('members.usuallyAbsentHint')}
+            <TextField name="position" label={t('members.position')} />
+            <OfficeHint member={member} />
+            <TextField
+              name="email"
+              label={t('members.email')}
+              hint={t('members.emailHint')}
+              inputMode="email"
+              autoCapitalize="none"
             />
-          </>
-        )}
-        <DutyFields />
-      </Panel>
+            {member && <EmailAgain member={member} />}
+            <TextField
+              name="phone"
+              label={t('members.phone')}
+              inputMode="tel"
+            />
+          </Panel>
+        </Column>
+        <Column>
+          <Panel padded icon="ribbon-outline" title={t('members.membership')}>
+            {(member?.active !== false || changesKind) && <KindField />}
+            {changesKind && <Banner text={t('members.kindFromToday')} />}
+            <DateField name="joinedOn" label={t('members.joinedOn')} />
+            <ChoiceField
+              name="role"
+              label={t('members.roleLabel')}
+              hint={t('members.roleHint')}
+              options={optionsOf(t, 'members.role', roles)}
+            />
+            {kind !== 'staff' && (
+              <>
+                <ToggleField
+                  name="exemptFromAttendance"
+                  label={t('members.exempt')}
+                  hint={t('members.exemptHint')}
+                />
+                <ToggleField
+                  name="usuallyAbsent"
+                  label={t('members.usuallyAbsent')}
+                  hint={t('members.usuallyAbsentHint')}
+                />
+              </>
+            )}
+            <DutyFields />
+          </Panel>
+        </Column>
+      </Columns>
       <RecordFields />
     </>
   );
