@@ -7,3 +7,10 @@ export function describeOrder(t, { total, ordered }) {
     difference: Math.abs(total - ordered),
   });
 }
+
+/** Whom a count is made of. Of its `parts`, only members are named when there are none. */
+export const describeParts = (t, parts) =>
+  Object.entries(parts)
+    .filter(([part, count]) => count > 0 || part === 'members')
+    .map(([part, count]) => t(`meals.parts.${part}`, { count }))
+    .join(t('forms.separator'));

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { printPaths } from '../api/prints.js';
 import {
   Button,
   Choices,
@@ -26,6 +27,7 @@ function ManageMembers({ navigation }) {
         <>
           <ExportButtons
             path="/members/export"
+            printPath={printPaths.roster()}
             name={t('members.fileName')}
             label={t('members.export')}
           />

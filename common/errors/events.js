@@ -4,6 +4,11 @@ export default {
     en: 'Deadline passed',
     ja: '回答期限を過ぎています',
   },
+  nobodyUnreached: {
+    status: 409,
+    en: 'No paper invitation is needed: the club’s messages now get through',
+    ja: 'メールなどで連絡が届くため、印刷する案内状はありません',
+  },
   eventCancelled: {
     status: 409,
     en: 'This event was cancelled',

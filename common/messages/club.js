@@ -18,6 +18,8 @@ export default {
     officeEmailHint:
       'Answers to the club’s e-mails go here. If it is blank, they go to a member of the secretariat.',
     officePhone: 'Office phone',
+    officeFax: 'Office fax',
+    officeFaxHint: 'Only on paper: reply slips and make-up certificates.',
     rules: 'Attendance rules',
     window: 'A make-up covers a meeting',
     withinDays: 'Within a number of days',
@@ -49,6 +51,8 @@ export default {
     officeEmailHint:
       'クラブからのメールへの返信はここに届きます。空欄の場合は、事務局の担当者に届きます。',
     officePhone: '事務局の電話番号',
+    officeFax: '事務局のFAX番号',
+    officeFaxHint: '案内状の返信票と、メークアップ証明書にのみ印刷されます。',
     rules: '出席規定',
     window: 'メークアップの有効期間',
     withinDays: '例会の前後の日数で指定',

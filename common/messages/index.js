@@ -34,6 +34,7 @@ import notices from './notices.js';
 import notifications from './notifications.js';
 import numbering from './numbering.js';
 import office from './office.js';
+import paper from './paper.js';
 import polls from './polls.js';
 import questions from './questions.js';
 import removal from './removal.js';
@@ -84,6 +85,7 @@ const topics = {
   notifications,
   numbering,
   office,
+  paper,
   polls,
   questions,
   removal,

@@ -74,7 +74,7 @@ export default {
     },
     unreached: 'Cannot be reached',
     unreachedHint:
-      'The club’s mail does not get to these members. Please call them.',
+      'The club’s mail does not get to these members. Please call them, or send an invitation with a reply slip.',
     reason: {
       noAddress: 'No e-mail address',
       mailOff: 'Has turned e-mail off',
@@ -163,7 +163,8 @@ export default {
       },
     },
     unreached: '連絡が届かない会員',
-    unreachedHint: '次の会員にはメールが届きません。お電話でお知らせください。',
+    unreachedHint:
+      '次の会員にはメールが届きません。お電話か、返信票つきの案内状でお知らせください。',
     reason: {
       noAddress: 'メールアドレスが未登録です',
       mailOff: 'メールを受け取らない設定です',

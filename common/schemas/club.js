@@ -20,6 +20,7 @@ export const clubSettingsSchema = record({
   chairsManage: flag(),
   officeEmail: email(),
   officePhone: phone(),
+  officeFax: phone(),
 });
 
 /** Whether make-ups may cover other meetings after this change of settings. */

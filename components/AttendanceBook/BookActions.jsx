@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { printPaths } from '../../api/prints.js';
 import { bookPath } from '../../api/reports.js';
 import { useExport } from '../../hooks/spreadsheets.js';
 import { useWords } from '../../hooks/words.js';
 import { namePage } from '../../utils/attendanceBook.js';
-import { Button, IconButton, Text } from '../global/index.js';
+import { Button, IconButton, PrintButton, Text } from '../global/index.js';
 
 /** `onTurn` gets the `month` or the `span` of another page. */
 function BookActions({ page: { period, isYear, earlier, later }, onTurn }) {
@@ -44,6 +45,7 @@ function BookActions({ page: { period, isYear, earlier, later }, onTurn }) {
           onPress={() => onTurn({ span: isYear ? undefined : 'year' })}
           className="grow"
         />
+        <PrintButton small path={printPaths.book(period)} className="grow" />
         <Button
           small
           look="outline"

@@ -18,6 +18,12 @@ function OfficeFields() {
         label={t('club.officePhone')}
         inputMode="tel"
       />
+      <TextField
+        name="officeFax"
+        label={t('club.officeFax')}
+        hint={t('club.officeFaxHint')}
+        inputMode="tel"
+      />
     </Panel>
   );
 }

@@ -1,5 +1,6 @@
 import { CheckInPanel } from '../CheckIn/index.js';
 import DoorAnswers from './DoorAnswers.jsx';
+import DoorListButton from './DoorListButton.jsx';
 import Visitors from './Visitors.jsx';
 
 /** Whatever the door has besides its members' names. */
@@ -10,6 +11,7 @@ function DoorPanels({ event }) {
       {event.status === 'scheduled' && <CheckInPanel eventId={event.id} />}
       <Visitors event={event} />
       <DoorAnswers eventId={event.id} />
+      {event.status === 'scheduled' && <DoorListButton eventId={event.id} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { expectationOf } from '../../common/expectation.js';
 import { useConfirm } from '../../hooks/dialog.js';
 import { usePerson } from '../../hooks/door.js';
 import { useWords } from '../../hooks/words.js';
@@ -18,12 +19,6 @@ const looks = {
   noReply: AWAY,
 };
 
-function stateOf({ arrived, expected, answer }) {
-  if (arrived) return 'arrived';
-  if (expected) return answer ? 'expected' : 'assumed';
-  return answer ? 'absent' : 'noReply';
-}
-
 /** Listens to its own person alone, so a tap draws this tile and no other. */
 function NameTile({ event, memberId, name, columns }) {
   const { t, format } = useWords();
@@ -32,7 +27,7 @@ function NameTile({ event, memberId, name, columns }) {
   if (!person) return null;
 
   const { arrived, arrivedAt, arrivedVia, guests, waits } = person;
-  const state = stateOf(person);
+  const state = arrived ? 'arrived' : expectationOf(person);
   const look = looks[state];
   const time = arrived && format.time(arrivedAt);
 

@@ -3,13 +3,14 @@ import { useConfirm } from '../../hooks/dialog.js';
 import { usePaid, useRemoveVisitor } from '../../hooks/visitors.js';
 import { useWords } from '../../hooks/words.js';
 import { Checkable, Icon, IconButton, Row, Text } from '../global/index.js';
+import CertificateButton from './CertificateButton.jsx';
 
 /** Without `onEdit`, it can only be read. */
-function VisitorRow({ eventId, visitor, onEdit }) {
+function VisitorRow({ event, visitor, onEdit }) {
   const { t } = useWords();
   const confirm = useConfirm();
-  const [paid, setPaid] = usePaid(eventId, visitor);
-  const remove = useRemoveVisitor(eventId);
+  const [paid, setPaid] = usePaid(event.id, visitor);
+  const remove = useRemoveVisitor(event.id);
 
   const askToRemove = async () => {
     const agreed = await confirm({
@@ -42,6 +43,9 @@ function VisitorRow({ eventId, visitor, onEdit }) {
               {t('attendance.visitors.paid')}
             </Text>
           </Checkable>
+          {event.status !== 'cancelled' && (
+            <CertificateButton eventId={event.id} visitor={visitor} />
+          )}
           {onEdit && (
             <IconButton
               icon="trash-outline"

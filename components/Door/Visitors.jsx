@@ -22,7 +22,7 @@ function Visitors({ event }) {
       {visitors.map(visitor => (
         <VisitorRow
           key={visitor.id}
-          eventId={event.id}
+          event={event}
           visitor={visitor}
           onEdit={editable ? () => open(visitor) : undefined}
         />

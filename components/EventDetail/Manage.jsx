@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import { allows } from '../../utils/rights.js';
-import { DoorButton } from '../Door/index.js';
+import { DoorButton, DoorListButton } from '../Door/index.js';
 import { Button } from '../global/index.js';
 import UndoButton from './UndoButton.jsx';
 
@@ -22,6 +22,9 @@ function Manage({ event }) {
           look={status === 'held' ? 'outline' : 'solid'}
           className="w-full"
         />
+      )}
+      {allows(event, 'door.keep') && status === 'scheduled' && (
+        <DoorListButton eventId={id} className="w-full" />
       )}
       {allows(event, 'attendance.record') && (
         <Button

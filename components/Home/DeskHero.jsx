@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useRoomy } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
-import { DoorButton } from '../Door/index.js';
+import { DoorButton, DoorListButton } from '../Door/index.js';
 import { MealCount, MealsButton } from '../Meals/index.js';
 import MeetingHero from './MeetingHero.jsx';
 
@@ -23,6 +23,7 @@ function DeskHero({ event }) {
           <View className="gap-2">
             {event.isToday && <DoorButton look="amber" eventId={event.id} />}
             <MealsButton look="onDark" event={event} />
+            {roomy && <DoorListButton look="onDark" eventId={event.id} />}
           </View>
         </>
       }

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { describeOrder } from '../../common/mealWords.js';
+import { describeOrder, describeParts } from '../../common/mealWords.js';
 import { useWords } from '../../hooks/words.js';
 import { Text } from '../global/index.js';
 
@@ -27,10 +27,7 @@ function MealCount({ event: { tally, expectSilent }, onDark }) {
         color={detail}
         className="web:[word-break:auto-phrase]"
       >
-        {Object.entries(parts)
-          .filter(([part, count]) => count > 0 || part === 'members')
-          .map(([part, count]) => t(`meals.parts.${part}`, { count }))
-          .join(t('forms.separator'))}
+        {describeParts(t, parts)}
       </Text>
       {expectSilent && (
         <Text size="caption" color={detail}>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { kinds } from '../../common/schemas/members.js';
+import { describeKinds } from '../../common/kindWords.js';
 import { useWords } from '../../hooks/words.js';
 import { Icon, Tappable, Text } from '../global/index.js';
 
@@ -8,15 +8,10 @@ import { Icon, Tappable, Text } from '../global/index.js';
 function RosterSummary({ people }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const numberOf = wanted =>
-    people.filter(({ kind = 'member' }) => kind === wanted).length;
-  const counts = kinds
-    .filter(kind => kind === 'member' || numberOf(kind) > 0)
-    .map(kind => t(`members.countOf.${kind}`, { count: numberOf(kind) }));
   return (
     <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3 px-1">
       <Text aria-live="polite" color="muted" className="shrink">
-        {counts.join(' · ')}
+        {describeKinds(t, people)}
       </Text>
       <Tappable
         role="button"

@@ -1,3 +1,4 @@
+import { printPaths } from '../../api/prints.js';
 import { monthReportPath } from '../../api/reports.js';
 import { toComeNote } from '../../common/reports/month.js';
 import { useDescribedMonth } from '../../hooks/reports.js';
@@ -41,9 +42,9 @@ function MonthFigures({ report }) {
           </Section>
         </Column>
         <Column>
-          {' '}
           <ExportButtons
             path={monthReportPath(report.month)}
+            printPath={printPaths.month(report.month)}
             name={description.fileName}
             label={t('attendance.report.export')}
           />
@@ -51,7 +52,7 @@ function MonthFigures({ report }) {
             <Section key={section.key} section={section} />
           ))}
         </Column>
-      </Columns>{' '}
+      </Columns>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { describePeriod } from '../../common/periods.js';
 import { useWords } from '../../hooks/words.js';
+import { printPaths } from '../../api/prints.js';
 import { reportPath } from '../../api/reports.js';
 import { ExportButtons, Hero, HeroLine } from '../global/index.js';
 
@@ -32,6 +33,7 @@ function ClubRate({ report }) {
       </Hero>
       <ExportButtons
         path={reportPath(report)}
+        printPath={printPaths.report(report)}
         name={t('attendance.report.fileName', {
           from: report.from,
           to: report.to,

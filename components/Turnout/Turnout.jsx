@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { results } from '../../common/schemas/attendance.js';
 import { useWords } from '../../hooks/words.js';
 import { allows } from '../../utils/rights.js';
+import { CertificateButton } from '../Door/index.js';
 import {
   Avatar,
   CountChoices,
@@ -57,8 +58,17 @@ function Turnout({ event }) {
           icon="person-add-outline"
           title={t('turnout.visitors', { visitors: visitors.length })}
         >
-          {visitors.map(({ id, name, club }) => (
-            <Row key={id} title={name} subtitle={club} />
+          {visitors.map(visitor => (
+            <Row
+              key={visitor.id}
+              title={visitor.name}
+              subtitle={visitor.club}
+              action={
+                allows(event, 'door.keep') && (
+                  <CertificateButton eventId={event.id} visitor={visitor} />
+                )
+              }
+            />
           ))}
         </Panel>
       )}

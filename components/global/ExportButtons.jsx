@@ -5,9 +5,10 @@ import { useWords } from '../../hooks/words.js';
 import Button from './Button.jsx';
 import Field from './Field.jsx';
 import Panel from './Panel.jsx';
+import PrintButton from './PrintButton.jsx';
 
-/** Downloads `path` as `name`.xlsx or `name`.csv. */
-function ExportButtons({ path, name, label }) {
+/** Downloads `path` as `name`.xlsx or `name`.csv, and prints any `printPath`. */
+function ExportButtons({ path, printPath, name, label }) {
   const { t } = useWords();
   const { mutate, isPending, variables } = useExport();
   return (
@@ -18,6 +19,7 @@ function ExportButtons({ path, name, label }) {
           aria-label={label}
           className="flex-row flex-wrap gap-2"
         >
+          {printPath && <PrintButton path={printPath} className="grow" />}
           {spreadsheetFormats.map(format => (
             <Button
               key={format}
@@ -26,7 +28,7 @@ function ExportButtons({ path, name, label }) {
               label={t(`spreadsheets.formats.${format}`)}
               busy={isPending && variables.format === format}
               onPress={() => mutate({ path, name, format })}
-              className="grow basis-half"
+              className="grow"
             />
           ))}
         </View>

@@ -44,6 +44,7 @@ export { default as PeoplePicker } from './PeoplePicker.jsx';
 export { default as PeriodFields } from './PeriodFields.jsx';
 export { default as Pill } from './Pill.jsx';
 export { default as PreparedHint } from './PreparedHint.jsx';
+export { default as PrintButton } from './PrintButton.jsx';
 export { default as Problem } from './Problem.jsx';
 export { default as ReplyButtons } from './ReplyButtons.jsx';
 export { default as ReplyPill } from './ReplyPill.jsx';

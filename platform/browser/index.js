@@ -4,6 +4,7 @@ import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
 import * as notifications from './notifications.js';
 import * as page from './page.js';
+import { print } from './print.js';
 import Root from './Root.jsx';
 import * as secrets from './secrets.js';
 import * as table from './table.jsx';
@@ -20,6 +21,7 @@ export default {
   hostedLogin,
   notifications,
   page,
+  print,
   secrets,
   table,
 };

@@ -7,6 +7,7 @@ import DateInput from './DateInput.jsx';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
 import * as notifications from './notifications.js';
+import { print } from './print.js';
 import * as secrets from './secrets.js';
 import * as table from './table.jsx';
 import { watchWakeUps } from './wakeUps.js';
@@ -24,6 +25,7 @@ export default {
   files,
   hostedLogin,
   notifications,
+  print,
   secrets,
   table,
   watchWakeUps,

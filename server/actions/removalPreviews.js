@@ -76,7 +76,8 @@ export const previewErasure = (outside, id) =>
   outside.rehearse(async db => {
     const holdings = await countHoldings(db, id);
     const { person, others } = await eraseMember(db, id);
-    const { name, officeEmail: email, officePhone: phone } = db.club;
+    const { name, officeEmail: email, officePhone, officeFax } = db.club;
+    const phone = [officePhone, officeFax].join(' / ');
     const erased = contactsOf(person);
     const sharedWith = [{ name, email, phone }, ...others]
       .filter(other =>

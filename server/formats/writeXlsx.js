@@ -1,6 +1,7 @@
 import { printedPageHeaderFooter } from 'write-excel-file/features';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { palette } from '../../common/palette.js';
+import { onePageWide } from './printSetup.js';
 
 // In characters.
 const NARROWEST = 6;
@@ -56,7 +57,7 @@ function layOut({ name, title = name, rows }) {
 
 export async function writeXlsx(sheets) {
   const workbook = writeExcelFile(sheets.map(layOut), {
-    features: [printedPageHeaderFooter],
+    features: [printedPageHeaderFooter, onePageWide],
   });
   return Buffer.from(await workbook.toArrayBuffer());
 }

@@ -4,7 +4,8 @@ export const clubFields = club => `
   ${club}.chairs_manage as "chairsManage",
   ${club}.makeup_window_days as "makeupWindowDays",
   ${club}.exempt_count_when_present as "exemptCountWhenPresent",
-  ${club}.office_email as "officeEmail", ${club}.office_phone as "officePhone"`;
+  ${club}.office_email as "officeEmail", ${club}.office_phone as "officePhone",
+  ${club}.office_fax as "officeFax"`;
 
 /**
  * Makes changes that must see the whole club take turns, until the transaction
@@ -22,7 +23,7 @@ export const saveClubSettings = (db, settings) =>
        chairs_manage = $chairsManage,
        makeup_window_days = $makeupWindowDays,
        exempt_count_when_present = $exemptCountWhenPresent,
-       office_email = $officeEmail, office_phone = $officePhone
+       office_email = $officeEmail, office_phone = $officePhone, office_fax = $officeFax
      where c.id = $club returning ${clubFields('c')}`,
     settings,
   );

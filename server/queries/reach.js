@@ -1,3 +1,6 @@
+import { hearsOfEvent } from './audience.js';
+import { languageOf } from './members.js';
+
 /** Notes that this sign-in's phone still shows notifications. Once a day is enough. */
 export const noteCatchUp = (db, sessionId, now) =>
   db.run(
@@ -25,3 +28,15 @@ export const whyUnreached = (member, failure) => `case
   when ${hasPhoneApp(member)} then null
   when ${member}.email is null then 'noAddress'
   else 'mailOff' end`;
+
+/** What an event's invitation on paper needs to know of each of these members. */
+export const listAddressees = (db, eventId, ids) =>
+  db.many(
+    `select m.id as "memberId", m.name, ${languageOf('m', 'c')} as language,
+       r.answer, r.answers
+     from events e join clubs c on c.id = e.club_id
+     join members m on m.id = any($ids) and ${hearsOfEvent('e', 'm')}
+     left join responses r on r.event_id = e.id and r.member_id = m.id
+     where e.club_id = $club and e.id = $eventId order by m.sort_key, m.id`,
+    { eventId, ids },
+  );

@@ -24,6 +24,7 @@ import movingIn from './movingIn.js';
 import outcomes from './outcomes.js';
 import planning from './planning.js';
 import polls from './polls.js';
+import prints from './prints.js';
 import removal from './removal.js';
 import replies from './replies.js';
 import replyPage from './replyPage.js';
@@ -64,6 +65,7 @@ export const routes = [
   outcomes,
   planning,
   polls,
+  prints,
   removal,
   replyPage,
   reports,

@@ -174,6 +174,12 @@ test('each printed page of the reply list names the event', async ({
   expect(strFromU8(parts['xl/worksheets/sheet1.xml'])).toContain(
     '<oddHeader>&amp;LTue 13 Apr 2027 Q&amp;&amp;A',
   );
+  expect(strFromU8(parts['xl/worksheets/sheet1.xml'])).toMatch(
+    /<worksheet[^>]*><sheetPr><pageSetUpPr fitToPage="1"\/>.*<pageSetup [^>]*fitToWidth="1" fitToHeight="0"/s,
+  );
+  expect(strFromU8(parts['xl/workbook.xml'])).toContain(
+    `<definedNames><definedName name="_xlnm.Print_Titles" localSheetId="0">'Replies'!$1:$1</definedName></definedNames>`,
+  );
 });
 
 test('exports are for the club’s own secretariat', async ({ server, club }) => {

@@ -4,6 +4,7 @@ import { hold, makeUp, onDay } from '../support/attendance.js';
 import { button, text } from '../support/browser.js';
 import { savedBy } from '../support/browserFiles.js';
 import { expect, test } from '../support/fixtures.js';
+import { printedBy, rowsIn } from '../support/paper.js';
 
 const WITH_CLIPBOARD = { permissions: ['clipboard-read', 'clipboard-write'] };
 
@@ -32,7 +33,7 @@ async function holdMarch(club) {
 }
 
 for (const language of ['en', 'ja']) {
-  test(`the month’s report says the same on screen, copied and filed, in ${language}`, async ({
+  test(`the month’s report says the same on screen, copied, printed and filed, in ${language}`, async ({
     club,
     open,
   }) => {
@@ -48,6 +49,7 @@ for (const language of ['en', 'ja']) {
     await offer.click();
 
     const copy = await copied(page, words);
+    const print = await printedBy(button(page, words.t('paper.print')));
     const [cover] = await readExcelFile(
       (await savedBy(row(page, 'Excel'))).bytes,
     );
@@ -62,11 +64,12 @@ for (const language of ['en', 'ja']) {
     })) {
       const label = say(`report.columns.${column}`);
       await expect(
-        page.getByText(label + shown, { exact: true }),
+        page.locator('#root').getByText(label + shown, { exact: true }),
       ).toBeVisible();
       expect(copy.split('\n')).toContain(
         say('report.text.line', { label, value: shown }),
       );
+      expect(rowsIn(print)).toContainEqual([label, shown]);
       expect(cover.data.find(([first]) => first.startsWith(label))[1]).toBe(
         parseFloat(shown),
       );
@@ -74,6 +77,7 @@ for (const language of ['en', 'ja']) {
     for (const named of [club.name, 'Meeting of 2027-03-16']) {
       await expect(text(page, named).last()).toBeVisible();
       expect(copy).toContain(named);
+      expect(print).toContain(named);
       expect(cover.data.join()).toContain(named);
     }
 

@@ -29,6 +29,7 @@ export default {
       chairsManage: 'Letting chairs run their own committee',
       officeEmail: club.en.officeEmail,
       officePhone: club.en.officePhone,
+      officeFax: club.en.officeFax,
     },
   },
   ja: {
@@ -46,6 +47,7 @@ export default {
       chairsManage: '委員長が委員会を運営できる設定',
       officeEmail: club.ja.officeEmail,
       officePhone: club.ja.officePhone,
+      officeFax: club.ja.officeFax,
     },
   },
 };

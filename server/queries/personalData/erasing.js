@@ -19,7 +19,7 @@ const impersonal = (facts, keys) => `case when ${facts} is not null then (
     or jsonb_typeof(value) in ('boolean', 'number')) end`;
 
 const OFFICE_TRACES = `
-  from unnest(array['officeEmail', 'officePhone']) key
+  from unnest(array['officeEmail', 'officePhone', 'officeFax']) key
   where array[before ->> key, after ->> key] && $traces`;
 
 export const namelessHistory = [

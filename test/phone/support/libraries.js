@@ -59,6 +59,18 @@ function crashlytics() {
   };
 }
 
+const print = () => ({
+  async printAsync(options) {
+    phone.printDialogs.push(options);
+    // Android answers as soon as its dialog opens.
+    const code = {
+      cancel: !isAndroid && 'ERR_PRINT_INCOMPLETE',
+      fail: isAndroid ? 'ERR_UNEXPECTED_PRINT' : 'ERR_PRINTING_JOB_FAILED',
+    }[phone.printAnswer];
+    if (code) throw Object.assign(new Error('Not printed'), { code });
+  },
+});
+
 function Directory(...parts) {
   this.exists = true;
   this.delete = () => phone.deletedFolders.push(parts.join('/'));
@@ -114,6 +126,7 @@ export const libraries = {
     addNetworkStateListener: listener => phone.process.on('network', listener),
   }),
   'expo-notifications': expoNotifications,
+  'expo-print': print,
   'expo-secure-store': secureStore,
   'expo-task-manager': () => ({
     defineTask: (name, run) => phone.process.tasks.set(name, run),

@@ -21,6 +21,9 @@ export const resetPhone = () =>
     launchUrl: null,
     loginPages: [],
     settingsOpened: [],
+    printDialogs: [],
+    /** `print`, `cancel` or `fail`. */
+    printAnswer: 'print',
     permission: 'undetermined',
     permissionAnswer: 'granted',
     channels: new Map(),

@@ -4,6 +4,7 @@ import door from './door.js';
 import meals from './meals.js';
 import forMembers from './member.js';
 import movingIn from './movingIn.js';
+import prints from './prints.js';
 import forAnyone from './public.js';
 import removal from './removal.js';
 import forSecretariat from './secretariat.js';
@@ -29,6 +30,7 @@ export const routeCases = [
   ...casesOf('secretariat', door),
   ...casesOf('secretariat', meals),
   ...casesOf('secretariat', movingIn),
+  ...casesOf('secretariat', prints),
   ...casesOf('secretariat', removal),
   ...casesOf('secretariat', waysBack),
 ];

@@ -116,6 +116,7 @@ export default {
       makeupWindowDays: 30,
       officeEmail: 'office@example.org',
       officePhone: '03-1111-0000',
+      officeFax: '03-1111-0001',
       exemptCountWhenPresent: true,
       was: { fiscalYearStartMonth: 7 },
       chairsManage: false,

@@ -1,0 +1,2 @@
+/** Around every printed page, in points. */
+export const PAGE_MARGIN = 34;

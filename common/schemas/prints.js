@@ -1,0 +1,3 @@
+import { id, record } from './fields.js';
+
+export const addresseeSchema = record({ memberId: id() });

@@ -1,0 +1,1 @@
+alter table clubs add column office_fax text;

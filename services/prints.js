@@ -1,0 +1,14 @@
+import { fetchPrint } from '../api/prints.js';
+import { platform } from '../platform/current.js';
+import { selectMember } from '../redux/clubsSlice.js';
+import { store } from '../redux/store.js';
+
+const readerId = () => selectMember(store.getState())?.id;
+
+/** Resolves to nothing, so that no cache holds the page. */
+export async function printPage(path) {
+  const askedBy = readerId();
+  const html = await fetchPrint(path, platform.dateStyle);
+  // On a slow line, they may have signed out since.
+  if (readerId() === askedBy) await platform.print(html);
+}
