@@ -19,9 +19,9 @@ const asGroup = ({ result, exempt, honorary }) => ({
  * A meeting's figures on its day, and the `earlier` meetings' after make-ups. The day's
  * are read off the sheet, so they can be announced before it is closed.
  */
-export async function readBulletinFigures(db, eventId, now) {
+export async function readBulletinFigures(db, reader, eventId, now) {
   const { hasFigures, visitors, ...meeting } =
-    (await findBulletinMeeting(db, eventId, now)) ?? {};
+    (await findBulletinMeeting(db, reader, eventId, now)) ?? {};
   if (!hasFigures) return NO_FIGURES;
 
   const { records } = await readSheet(db, meeting.id, now);

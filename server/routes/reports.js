@@ -84,6 +84,7 @@ export default [
     route: 'GET /reports/bulletin',
     access: 'reports.read',
     query: bulletinSchema,
-    handle: ({ db, query, now }) => readBulletinFigures(db, query.eventId, now),
+    handle: ({ db, member, query, now }) =>
+      readBulletinFigures(db, member, query.eventId, now),
   },
 ];

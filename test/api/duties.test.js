@@ -34,6 +34,11 @@ test('a reader’s figures are the secretariat’s, but name no meeting of anoth
   expect((await reader.get(YEAR_REPORT)).unclosed).toMatchObject([
     { id: unclosed.id },
   ]);
+  const march = '/reports/month?month=2027-03';
+  const { averageRate, meetingsHeld } = await secretary.get(march);
+  expect(await reader.get(march)).toMatchObject({ averageRate, meetingsHeld });
+  expect(await reader.get(`${march}&format=csv`)).not.toMatch(secret);
+  expect((await reader.get('/reports/bulletin')).meeting.id).toBe(lunch.id);
   const file = `${YEAR_REPORT}&format=csv`;
   expect(await secretary.get(file)).toMatch(secret);
   expect(await reader.get(file)).not.toMatch(secret);

@@ -1,5 +1,6 @@
 import readExcelFile from 'read-excel-file/node';
 import { hold, makeUp, mark, onDay } from '../support/attendance.js';
+import { importBook } from '../support/books.js';
 import { expect, test } from '../support/fixtures.js';
 
 const reportOf = ({ secretary }, month) =>
@@ -117,6 +118,8 @@ test('To do offers a month from the closing of its last meeting until it is sent
   const setSent = sent =>
     secretary.put('/reports/month/sent', { month: '2027-04', sent });
   const aiko = await club.addMember('Aiko');
+  await importBook(club, 'Name,2027-03-23,2027-03-30\nAiko,P,P');
+  expect((await reportOf(club, '2027-03')).meetingsHeld).toBe(2);
   const first = await club.addMeeting({
     ...onDay('2027-04-01'),
     startsAt: '2027-04-01T07:30',
