@@ -54,6 +54,7 @@ export default {
     atSome: '%{times} of %{of} meetings',
     inPart: '%{reason} at %{times} of %{of} meetings',
     clubShare: 'In the club’s rate: %{credited} of %{counted}',
+    allRecords: 'Totals for all members',
     clubSum: '%{credited} of %{counted} attendances',
     inactive: 'Deactivated',
     columns: {
@@ -62,6 +63,7 @@ export default {
       present: 'Present',
       absent: 'Absent',
       madeUp: 'Made up',
+      notMadeUp: 'Absent, not made up',
       excused: 'Excused',
       rate: 'Rate',
       exempt: 'Exempt',
@@ -153,6 +155,7 @@ export default {
     atSome: '%{of}回中%{times}回',
     inPart: '%{reason}（%{of}回中%{times}回）',
     clubShare: 'クラブ集計：%{counted}回中%{credited}回出席',
+    allRecords: '全会員の記録の合計',
     clubSum: '延べ%{counted}名中%{credited}名',
     inactive: '退会',
     columns: {
@@ -161,6 +164,7 @@ export default {
       present: '出席',
       absent: '欠席',
       madeUp: 'メークアップ',
+      notMadeUp: '欠席（メークアップなし）',
       excused: '公欠',
       rate: '出席率',
       exempt: '出席免除',

@@ -37,6 +37,20 @@ const pooledRates = (words, { clubRate, clubRateOnTheDay }) => ({
   rateAfter: rateCell(words, clubRate),
 });
 
+/** All of a report's records as a book totals them, where each has one mark. */
+export function markTotals({ members }) {
+  const [present, absent, madeUp, excused] = COUNTS.map(count =>
+    members.reduce((sum, member) => sum + member[count], 0),
+  );
+  const totals = { present, madeUp, notMadeUp: absent - madeUp, excused };
+  return Object.fromEntries(
+    Object.entries(totals).map(([mark, value]) => [
+      mark,
+      { text: value.toLocaleString('en'), value },
+    ]),
+  );
+}
+
 const summary = (words, report) => ({
   key: 'summary',
   title: say(words, 'summary'),
@@ -44,6 +58,7 @@ const summary = (words, report) => ({
     meetingsHeld: report.meetingsHeld,
     clubRate: rateCell(words, report.clubRate),
     clubRateOnTheDay: rateCell(words, report.clubRateOnTheDay),
+    ...markTotals(report),
   }),
 });
 

@@ -1,4 +1,5 @@
 import { describePeriod } from '../../common/periods.js';
+import { markTotals } from '../../common/reports/attendance.js';
 import { useWords } from '../../hooks/words.js';
 import { printPaths } from '../../api/prints.js';
 import { reportPath } from '../../api/reports.js';
@@ -8,6 +9,11 @@ import { ExportButtons, Hero, HeroLine } from '../global/index.js';
 function ClubRate({ report }) {
   const words = useWords();
   const { t, format } = words;
+  const totals = Object.entries(markTotals(report))
+    .filter(([, { value }]) => value > 0)
+    .map(
+      ([mark, { text }]) => `${t(`attendance.report.columns.${mark}`)} ${text}`,
+    );
 
   return (
     <>
@@ -29,6 +35,9 @@ function ClubRate({ report }) {
               rate: format.rate(report.clubRateOnTheDay),
             })}
           </HeroLine>
+        )}
+        {totals.length > 0 && (
+          <HeroLine icon="checkbox-outline">{[t('attendance.report.allRecords'), ...totals].join('\n')}</HeroLine>
         )}
       </Hero>
       <ExportButtons

@@ -111,5 +111,6 @@ test('the file keeps its first three tables, and then names the club and what is
   const csv = await club.secretary.get(`${YEAR_REPORT}&format=csv`);
   expect(csv).toMatch(/^\ufeffName,Kana,Present/);
   expect(csv).toContain('Attendance report,Sakura Club');
+  expect(csv).toMatch(/Present,3\s+Made up,0\s+"Absent, not made up",1\s/);
   expect(csv).toContain('Not closed yet,2027-03-09 Meeting of 2027-03-09');
 });

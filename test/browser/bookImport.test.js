@@ -56,6 +56,9 @@ test('a new club moves in with half a year’s book, in Japanese, and mails nobo
   await button(page, '出席報告を見る').click();
 
   await expect(text(page, '延べ1430名中1144名')).toBeVisible();
+  await expect(
+    text(page, '出席 858 メークアップ 286 欠席（メークアップなし） 286'),
+  ).toBeVisible();
   const { members } = await club.secretary.get(YEAR_REPORT);
   expect(addCounts(members)).toEqual({
     present: 858,
