@@ -10,6 +10,7 @@ export default {
     },
     done: 'Done',
     skipped: 'Skipped',
+    next: 'Next: %{step}',
     skip: 'Skip step %{number}',
     step: {
       account: 'Member or office staff',
@@ -52,6 +53,7 @@ export default {
     },
     done: '済み',
     skipped: '省略',
+    next: '次へ：%{step}',
     skip: '手順%{number}を省略する',
     step: {
       account: '会員か事務局職員かの確認',

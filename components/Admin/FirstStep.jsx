@@ -4,14 +4,7 @@ import { optionalSteps } from '../../common/schemas/movingIn.js';
 import { useSkipStep } from '../../hooks/movingIn.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Pill, Row, Stamp } from '../global/index.js';
-
-const screens = {
-  settings: 'ClubSettings',
-  members: 'RosterImport',
-  book: 'BookImport',
-  meetings: 'NewSeries',
-  welcome: 'Welcome',
-};
+import { stepScreens } from './stepScreens.js';
 
 const pills = { done: { tone: 'good', icon: 'checkmark' }, skipped: {} };
 
@@ -20,6 +13,7 @@ function FirstStep({ number, step, state, isNext }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const skip = useSkipStep();
+  const screen = stepScreens[step];
   const pill = pills[state];
   return (
     <>
@@ -36,7 +30,7 @@ function FirstStep({ number, step, state, isNext }) {
             />
           )
         }
-        onPress={screens[step] && (() => navigation.navigate(screens[step]))}
+        onPress={screen && (() => navigation.navigate(screen))}
       />
       {isNext && optionalSteps.includes(step) && (
         <View className="items-end border-b border-page px-1">

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWords } from '../../hooks/words.js';
 import { describeChanges } from '../../utils/bookPreview.js';
+import { NextStep } from '../Admin/index.js';
 import { Button, Empty } from '../global/index.js';
 
 function ImportDone({ preview }) {
@@ -18,6 +19,7 @@ function ImportDone({ preview }) {
         label={t('book.seeReport')}
         onPress={() => navigation.replace('Report', preview.lastYear)}
       />
+      <NextStep after="book" />
     </>
   );
 }

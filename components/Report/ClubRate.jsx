@@ -37,7 +37,9 @@ function ClubRate({ report }) {
           </HeroLine>
         )}
         {totals.length > 0 && (
-          <HeroLine icon="checkbox-outline">{[t('attendance.report.allRecords'), ...totals].join('\n')}</HeroLine>
+          <HeroLine icon="checkbox-outline">
+            {[t('attendance.report.allRecords'), ...totals].join('\n')}
+          </HeroLine>
         )}
       </Hero>
       <ExportButtons

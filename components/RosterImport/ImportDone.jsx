@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTodo } from '../../hooks/attendance.js';
 import { useWords } from '../../hooks/words.js';
 import { describeCounts } from '../../utils/rosterPreview.js';
+import { NextStep } from '../Admin/index.js';
 import { Button, Empty, Panel } from '../global/index.js';
 import { WithheldRow } from '../Invitations/index.js';
 
@@ -31,6 +32,7 @@ function ImportDone({ preview }) {
         label={t('roster.seeMembers')}
         onPress={() => navigation.popTo('ManageMembers')}
       />
+      <NextStep after="members" />
     </>
   );
 }

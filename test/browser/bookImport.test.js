@@ -45,14 +45,14 @@ test('a new club moves in with half a year’s book, in Japanese, and mails nobo
   await confirm(page, '取り込む');
   await expect(text(page, '名簿を取り込みました')).toBeVisible();
 
-  await page.goBack();
-  await text(page, '出席簿を取り込む').click();
+  await button(page, '次へ：出席簿を取り込む').click();
   await pickWith(page, 'ファイルを選ぶ', 'shussekibo.xlsx', book);
   await button(page, '4件をおすすめのとおりにする').click();
   await expect(text(page, '確認事項が55件あります')).toBeVisible();
   await button(page, '最初の印の日から在籍とする').click();
   await expect(text(page, '80.0%')).toBeVisible();
   await confirm(page, '取り込む');
+  await expect(button(page, '次へ：年間の例会を登録する')).toBeVisible();
   await button(page, '出席報告を見る').click();
 
   await expect(text(page, '延べ1430名中1144名')).toBeVisible();
