@@ -44,12 +44,12 @@ test('11. Offline reading', async ({ club, open }) => {
   expect((await aiko.get('/makeups')).items).toEqual([]);
 });
 
-test('a launch is one request, and from saved data waits for none', async ({
+test('a member’s launch is one request, and from saved data waits for none', async ({
   club,
   open,
 }) => {
   await club.addMeeting();
-  const page = await open(club.secretary);
+  const page = await open(await club.addMember('Aiko'));
   await saved(page).toContain('April lunch');
   const loaded = await page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
