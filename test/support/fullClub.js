@@ -135,6 +135,8 @@ export async function addFullClub(server, code = 'sakura') {
     spareSecretary: await club.addMember('Fumi', { role: 'secretariat' }),
     newcomer: await post('/members', { name: 'Nao', email: 'nao@example.org' }),
     duplicate: await post('/members', { name: 'Benjamin' }),
+    clubField: await post('/club/fields', { name: 'Company' }),
+    spareField: await post('/club/fields', { name: 'Fax' }),
     memberToDelete: await post('/members', { name: 'Slip' }),
     memberToErase: await post('/members', { name: 'Goro', active: false }),
     leave: await post(`/members/${ben.id}/leaves`, {

@@ -18,7 +18,10 @@ const MEMBER = {
   joinedOn: '2020-07-01',
   leftOn: null,
   rejoinedOn: null,
+  memberNumber: null,
+  perfectSince: 2020,
 };
+const filling = fieldId => [{ fieldId, value: 'Harbour Tea' }];
 const correction = ({ spareMember }) => ({
   params: [spareMember],
   json: {
@@ -123,10 +126,19 @@ export default {
     },
   }),
 
-  'POST /members': () => ({ json: { ...MEMBER, refuseDoubles: false } }),
-  'PATCH /members/:id': ({ spareMember }) => ({
+  'GET /club/fields': () => ({}),
+  'PATCH /club/fields/:id': ({ spareField }) => ({
+    params: [spareField],
+    json: { name: 'Telefax', was: { name: 'Fax' } },
+  }),
+  'DELETE /club/fields/:id': on('spareField'),
+  'POST /club/fields': () => ({ json: { name: 'Birthday' } }),
+  'POST /members': ({ clubField }) => ({
+    json: { ...MEMBER, fields: filling(clubField), refuseDoubles: false },
+  }),
+  'PATCH /members/:id': ({ spareMember, clubField }) => ({
     params: [spareMember],
-    json: { ...MEMBER, was: { position: null } },
+    json: { ...MEMBER, fields: filling(clubField), was: { position: null } },
   }),
   'PATCH /members/:id/periods': correction,
   'POST /members/:id/periods/preview': correction,
@@ -150,6 +162,10 @@ export default {
       encoding: 'UTF-8',
       dateOrder: 'dmy',
       sheet: '',
+      digest: '',
+      answers: '{}',
+      keepColumns: true,
+      year: 2026,
       answers: {},
     },
     file: {
