@@ -13,12 +13,14 @@ import {
 } from '../global/index.js';
 import { MealsPanel } from '../Meals/index.js';
 import { WriteToAttenders } from '../Notices/index.js';
+import { AnswerTotals } from '../Questions/index.js';
 import { ReplyExport, SearchableRows } from '../Tally/index.js';
 
 /** Who came to a held event, which takes the place of its tally. */
 function Turnout({ event }) {
   const { t } = useWords();
   const { counts, records, visitors } = event.turnout;
+  const { questions, attending } = event.tally;
   const [shown, show] = useState('present');
 
   return (
@@ -73,6 +75,7 @@ function Turnout({ event }) {
         </Panel>
       )}
       <MealsPanel event={event} />
+      <AnswerTotals questions={questions} people={attending} />
       {allows(event, 'notices.manage') && <WriteToAttenders event={event} />}
       <ReplyExport event={event} />
     </>

@@ -1,3 +1,4 @@
+import { mark } from '../support/attendance.js';
 import { button, field, radio, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 import { nextMail, replyLinkIn } from '../support/mail.js';
@@ -91,7 +92,8 @@ test('one tap on Home leads to the questions, where a full or changed choice los
   );
 });
 
-test('a phoned reply takes the same answers, which show in the tally and at the door', async ({
+test('a phoned reply takes the same answers, which show in the tally, at the door and after closing', async ({
+  server,
   club,
   open,
 }) => {
@@ -121,6 +123,11 @@ test('a phoned reply takes the same answers, which show in the tally and at the 
     door.getByRole('checkbox', { name: /Aiko.*Menu: Meat/ }),
   ).toBeVisible();
   await expect(group(door, 'Travel')).toHaveText('TravelBusFull2 of 2Own car0');
+
+  server.clock.set(event.endsAt);
+  await mark(club, event);
+  await expect(button(page, 'See or correct attendance')).toBeVisible();
+  await expect(group(page, 'Children')).toHaveText('ChildrenTotal4');
 });
 
 test.describe('the reply page, with no script', () => {
