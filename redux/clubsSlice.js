@@ -6,7 +6,7 @@ const MESSAGES_REMEMBERED = 200;
 /**
  * The clubs on this device, by code. An account has a `club`, and while signed in
  * also a `member`, the club's `clock`, `signedInAt` and its `seenMessageIds`. Its
- * token is in secure storage.
+ * token is in secure storage. Once signed out, it may count the door's `lostTaps`.
  */
 export const clubsSlice = createSlice({
   name: 'clubs',
@@ -15,7 +15,7 @@ export const clubsSlice = createSlice({
     clubChosen(state, { payload: club }) {
       state.currentCode = club.code;
       if (!state.accounts[club.code]?.member)
-        state.accounts[club.code] = { club };
+        state.accounts[club.code] = { ...state.accounts[club.code], club };
     },
     clubLeft(state) {
       state.currentCode = null;
@@ -38,10 +38,11 @@ export const clubsSlice = createSlice({
       ids.splice(MESSAGES_REMEMBERED);
     },
     signedOut(state, { payload: code }) {
-      const { name, isDemo, officeEmail, officePhone } =
-        state.accounts[code].club;
+      const { club, lostTaps } = state.accounts[code];
+      const { name, isDemo, officeEmail, officePhone } = club;
       state.accounts[code] = {
         club: { code, name, isDemo, officeEmail, officePhone },
+        lostTaps,
       };
     },
   },

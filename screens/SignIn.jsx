@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { SignInFirst } from '../components/CheckIn/index.js';
+import { LostTaps } from '../components/Door/index.js';
 import {
   Brand,
   Button,
@@ -25,6 +26,7 @@ function SignIn({ route: { params: club } }) {
         subtitle={t('signIn.clubCodeIs', { code: club.code })}
       />
       <SignInFirst />
+      <LostTaps clubCode={club.code} />
       <Panel padded>
         <Text>{t('signIn.how')}</Text>
         <Button

@@ -7,7 +7,7 @@ import { store } from '../redux/store.js';
 import { isOutOfStep, readClock } from '../utils/clubClock.js';
 import { watchAnswers } from '../api/client.js';
 import { dropRows } from './doorRows.js';
-import { forgetClub } from './forgetClub.js';
+import { forgetEndedSignIn } from './forgetClub.js';
 import { editPreferences, getAccount } from '../api/me.js';
 import { refreshReads, renewReads } from './queryClients.js';
 import { bearerOf } from '../api/tokens.js';
@@ -51,7 +51,7 @@ export const followAccounts = () =>
       status === 401 &&
       config.headers.getAuthorization() === (await bearerOf(clubCode))
     )
-      await forgetClub(clubCode);
+      await forgetEndedSignIn(clubCode);
   });
 
 export async function savePreferences(code, preferences) {

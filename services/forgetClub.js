@@ -1,5 +1,6 @@
 import { platform } from '../platform/current.js';
-import { signedOut } from '../redux/clubsSlice.js';
+import { accountUpdated, signedOut } from '../redux/clubsSlice.js';
+import { selectTaps } from '../redux/doorSlice.js';
 import { persistor, store } from '../redux/store.js';
 import { dropRows } from './doorRows.js';
 import { dropLeftovers } from './leftoverTicks.js';
@@ -18,4 +19,13 @@ export async function forgetClub(clubCode) {
     platform.notifications.dismissWhere(shown => shown.clubCode === clubCode),
     platform.files.forgetFiles(clubCode),
   ]);
+}
+
+/** A sign-in that was ended from elsewhere gave no warning, so Sign-in says what it cost. */
+export function forgetEndedSignIn(code) {
+  const { length: lostTaps } = selectTaps(store.getState()).filter(
+    tap => tap.clubCode === code && !tap.outcome,
+  );
+  if (lostTaps > 0) store.dispatch(accountUpdated({ code, lostTaps }));
+  return forgetClub(code);
 }

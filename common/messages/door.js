@@ -69,6 +69,11 @@ export default {
       other:
         '%{count} taps at the door are not saved yet. Signing out loses them.',
     },
+    lostWithSignIn: {
+      one: 'You were signed out before 1 tap at the door was saved. Please tell the secretariat, who can check the attendance.',
+      other:
+        'You were signed out before %{count} taps at the door were saved. Please tell the secretariat, who can check the attendance.',
+    },
     deviceFull:
       'This device has no room to keep taps. Leave Tsudoi open until all are saved',
   },
@@ -138,6 +143,11 @@ export default {
       one: '受付の入力1件がまだ保存されていません。ログアウトすると失われます。',
       other:
         '受付の入力%{count}件がまだ保存されていません。ログアウトすると失われます。',
+    },
+    lostWithSignIn: {
+      one: 'ログインが切れたため、受付の入力1件を保存できませんでした。事務局に伝えて、出欠を確認してもらってください。',
+      other:
+        'ログインが切れたため、受付の入力%{count}件を保存できませんでした。事務局に伝えて、出欠を確認してもらってください。',
     },
     deviceFull:
       '端末の空き容量が足りません。すべて保存されるまでTsudoiを閉じないでください',

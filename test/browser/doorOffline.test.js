@@ -95,3 +95,25 @@ test('a tap that closing overtook is kept and explained, until signing out', asy
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain('Chie');
 });
+
+test('a sign-in that is ended from elsewhere says how many taps went with it', async ({
+  server,
+  club,
+  open,
+}) => {
+  const { helper, path } = await meetingDay(server, club);
+  const page = await open(helper, path);
+  await expect(tile(page, 'Aiko')).toBeVisible();
+  await cutOff(page);
+  for (const name of ['Aiko', 'Ben']) await tile(page, name).click();
+  await club.secretary.patch(`/members/${helper.id}`, { active: false });
+  await reconnect(page);
+
+  const loss = text(page, 'You were signed out before 2 taps');
+  await expect(loss).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/Aiko|Hana/);
+  await page.reload();
+  await expect(loss).toBeVisible();
+});
