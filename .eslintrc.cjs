@@ -29,6 +29,7 @@ const serverLayers = [
 ];
 const app = ['index.js', 'App.jsx', ...appLayers.slice(0, -1)];
 const tooling = ['dev', 'test', 'bench'];
+const avoidedSyntax = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
 
 const oneWay = layers =>
   layers
@@ -86,12 +87,7 @@ module.exports = {
       files: ['{server,dev,test,bench}/**'],
       rules: {
         'no-await-in-loop': 'off',
-        'no-restricted-syntax': [
-          'error',
-          'ForInStatement',
-          'LabeledStatement',
-          'WithStatement',
-        ],
+        'no-restricted-syntax': ['error', ...avoidedSyntax],
       },
     },
     {
@@ -112,6 +108,16 @@ module.exports = {
             name: 'react-native',
             importNames: ['Pressable'],
             message: 'Use Tappable, which takes a double tap as one.',
+          },
+        ],
+        'no-restricted-syntax': [
+          'error',
+          ...avoidedSyntax,
+          'ForOfStatement',
+          {
+            // Prettier writes one where two elements shared a line.
+            selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal[value=' ']`,
+            message: 'On a phone, even a space is an error outside Text.',
           },
         ],
       },
