@@ -84,7 +84,8 @@ export function useRecipients(to, notice) {
 /** It is worded in the club's language, whatever its sender reads. */
 export function useBulletinDraft(file) {
   const club = useClub();
-  return bulletinOf(wordsFor(club.language), club, useToday(), file);
+  const words = wordsFor(club.language, useWords().dateStyle);
+  return bulletinOf(words, club, useToday(), file);
 }
 
 const sentTo = to =>
