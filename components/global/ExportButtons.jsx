@@ -20,17 +20,20 @@ function ExportButtons({ path, printPath, name, label }) {
           className="flex-row flex-wrap gap-2"
         >
           {printPath && <PrintButton path={printPath} className="grow" />}
-          {spreadsheetFormats.map(format => (
-            <Button
-              key={format}
-              look="outline"
-              icon="download-outline"
-              label={t(`spreadsheets.formats.${format}`)}
-              busy={isPending && variables.format === format}
-              onPress={() => mutate({ path, name, format })}
-              className="grow"
-            />
-          ))}
+          {/* Where room is short, the two files keep a line together. */}
+          <View className="max-w-full grow-[2] flex-row flex-wrap gap-2">
+            {spreadsheetFormats.map(format => (
+              <Button
+                key={format}
+                look="outline"
+                icon="download-outline"
+                label={t(`spreadsheets.formats.${format}`)}
+                busy={isPending && variables.format === format}
+                onPress={() => mutate({ path, name, format })}
+                className="grow"
+              />
+            ))}
+          </View>
         </View>
       </Field>
     </Panel>
