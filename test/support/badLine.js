@@ -3,7 +3,7 @@
  * `pass()` lets it through, and `drop()` loses it.
  */
 export async function holdAnswer(page, path) {
-  const url = new URL(path, page.url()).href;
+  const isWanted = ({ pathname }) => pathname === path;
   let hold;
   const held = new Promise(resolve => {
     let taken = false;
@@ -13,10 +13,10 @@ export async function holdAnswer(page, path) {
       return resolve([route, await route.fetch()]);
     };
   });
-  await page.route(url, hold);
+  await page.route(isWanted, hold);
   const end = finish => async () => {
     await finish(...(await held));
-    await page.unroute(url, hold);
+    await page.unroute(isWanted, hold);
   };
   return {
     pass: end((route, response) => route.fulfill({ response })),
