@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import { verdictOf } from '../../utils/rosterPreview.js';
-import { Button, Hero, HeroLine } from '../global/index.js';
+import { HeroLine } from '../global/index.js';
+import { VerdictHero } from '../Import/index.js';
 
 const ADDITIONS = {
   newCommittees: 'git-network-outline',
@@ -13,35 +13,27 @@ function Verdict({ file, preview, busy, onChoose }) {
   const verdict = verdictOf(preview);
   const toFix = preview.problems.filter(({ choices }) => !choices);
   return (
-    <View aria-live="polite">
-      <Hero
-        eyebrow={t('roster.preview')}
-        title={t(`roster.verdict.${verdict}`, {
-          count: toFix.length || preview.problems.length,
-        })}
-      >
-        <HeroLine icon="document-outline">{file.name}</HeroLine>
-        {Object.entries(ADDITIONS)
-          .filter(([list]) => preview[list].length > 0)
-          .map(([list, icon]) => (
-            <HeroLine key={list} icon={icon}>
-              {t(`roster.${list}`, {
-                names: preview[list].join(t('members.nameSeparator')),
-              })}
-            </HeroLine>
-          ))}
-        {verdict === 'problems' && (
-          <HeroLine icon="build-outline">{t('roster.fixHint')}</HeroLine>
-        )}
-        <Button
-          look="onDark"
-          label={t('roster.chooseAgain')}
-          disabled={busy}
-          onPress={onChoose}
-          className="mt-2"
-        />
-      </Hero>
-    </View>
+    <VerdictHero
+      file={file}
+      busy={busy}
+      onChoose={onChoose}
+      title={t(`roster.verdict.${verdict}`, {
+        count: toFix.length || preview.problems.length,
+      })}
+    >
+      {Object.entries(ADDITIONS)
+        .filter(([list]) => preview[list].length > 0)
+        .map(([list, icon]) => (
+          <HeroLine key={list} icon={icon}>
+            {t(`roster.${list}`, {
+              names: preview[list].join(t('members.nameSeparator')),
+            })}
+          </HeroLine>
+        ))}
+      {verdict === 'problems' && (
+        <HeroLine icon="build-outline">{t('roster.fixHint')}</HeroLine>
+      )}
+    </VerdictHero>
   );
 }
 
