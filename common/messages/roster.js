@@ -82,6 +82,8 @@ export default {
         'The cell has more than one e-mail address. Only the first is used',
       secondPhone:
         'The phone numbers are too long to keep together. Only the first is used',
+      keepsAddress:
+        'An import never changes the address that the secretariat signs in with. Do that when you edit them',
       staysSecretary: 'An import never deactivates the secretariat',
       noRights:
         'An import makes nobody secretariat. Do that when you edit them',
@@ -174,6 +176,8 @@ export default {
         '退会日がまだ先のため、在籍とします。その日に退会にしてください',
       secondAddress: 'メールアドレスが複数あります。最初の1つだけを使います',
       secondPhone: '電話番号が長すぎるため、最初の1つだけを使います',
+      keepsAddress:
+        '事務局の方のログイン用アドレスは、取り込みでは変わりません。会員の編集画面で変更してください',
       staysSecretary: '事務局の方は、取り込みでは退会になりません',
       noRights:
         '事務局の権限は取り込みません。会員の編集画面で設定してください',

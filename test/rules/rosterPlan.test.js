@@ -98,6 +98,16 @@ test('a newcomer with a member’s old number does not take over their records',
   ]);
 });
 
+test('the secretariat keeps the address that they sign in with', () => {
+  const members = membersOf([{ ...ADA, role: 'secretariat' }]);
+  const row = { name, email: 'old@example.org', phone: '202-555-0102' };
+  expect(
+    plan([row], members, { 'person:2': members[0].id }).entries,
+  ).toMatchObject([
+    { after: { email, phone: row.phone }, notes: ['keepsAddress'] },
+  ]);
+});
+
 test('namesakes whom only a spare column tells apart are asked about', async () => {
   async function asked(rows) {
     const reading = await readRoster(`No.,Name,Company,E-mail\n${rows}`);

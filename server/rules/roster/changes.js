@@ -41,6 +41,8 @@ function overruled(person, facts, member, ask) {
       (member.active &&
         (isSecretary(member) || ask(leavingDoubt(person, member)) === 'keep')));
   return {
+    // A new address would sign them out, and a stale one would lock the club out.
+    email: isSecretary(member) && isGiven(member.email),
     joinedOn:
       facts.joinedOn === member.rejoinedOn ||
       isInMonth('joinedOn', 'joinMonth'),

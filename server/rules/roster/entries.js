@@ -3,6 +3,7 @@ import { committeeRoles } from '../../../common/schemas/committees.js';
 import { changedMember, newMember, withPeriods } from '../members.js';
 import { isJapanese, oneLine, tidy } from '../tables/cells.js';
 import { changesOf } from './changes.js';
+import { conflictOn } from './facts.js';
 
 /**
  * Whom the changes are made to. A newcomer has been of their kind from the start, and so has the
@@ -83,6 +84,8 @@ function notesOf({ person, member }, changes, { today, hasNamesake }) {
     namesake: !member && hasNamesake(person),
     staysInactive: member?.active === false && !hasLeft,
     staysSecretary: member && isSecretary(member) && hasLeft && !leavesLater,
+    keepsAddress:
+      member && !changes.email && conflictOn('email', person, member),
     noRights: person.role && member?.role !== person.role,
     lostZero: isJapanese(person.name) && /^[1-9]\d{8,9}$/.test(changes.phone),
   };
