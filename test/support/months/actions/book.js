@@ -6,7 +6,7 @@ import { oneOf } from '../commands.js';
 const DAY = '2025-10-15';
 
 const oldHands = ({ people }) =>
-  people.filter(person => person.active && person.periods[0].from <= DAY);
+  people.filter(person => person.active && person.periods[0]?.from <= DAY);
 
 export default {
   importBook: {
