@@ -9,7 +9,10 @@ import {
   ListScreen,
   MemberRow,
   NobodyFound,
+  Panel,
+  Row,
   SearchBox,
+  Stamp,
 } from '../components/global/index.js';
 import { useRoster } from '../hooks/members.js';
 import { useWords } from '../hooks/words.js';
@@ -31,6 +34,13 @@ function ManageMembers({ navigation }) {
             name={t('members.fileName')}
             label={t('members.export')}
           />
+          <Panel>
+            <Row
+              leading={<Stamp icon="list-outline" />}
+              title={t('roster.clubFields.title')}
+              onPress={() => navigation.navigate('ClubFields')}
+            />
+          </Panel>
           <SearchBox onSearch={search} />
           <Choices
             label={t('members.membership')}

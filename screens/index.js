@@ -5,6 +5,7 @@ export { default as BookImport } from './BookImport.jsx';
 export { default as Calendar } from './Calendar.jsx';
 export { default as CheckIn } from './CheckIn.jsx';
 export { default as ClubCode } from './ClubCode.jsx';
+export { default as ClubFields } from './ClubFields.jsx';
 export { default as ClubSettings } from './ClubSettings.jsx';
 export { default as CommitteeDetail } from './CommitteeDetail.jsx';
 export { default as CommitteeEditor } from './CommitteeEditor.jsx';

@@ -7,6 +7,12 @@ export default [
     verb: 'members.manage',
   },
   {
+    name: 'ClubFields',
+    path: 'members/fields',
+    title: 'roster.clubFields.title',
+    verb: 'members.manage',
+  },
+  {
     name: 'NewMember',
     path: 'members/new',
     screen: 'MemberEditor',

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { button, radio, text } from '../support/browser.js';
+import { button, field, radio, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 import { addYouth, IN_2026, IN_2027, seatsIn } from '../support/years.js';
 
@@ -109,4 +109,38 @@ Slip,slip@example.org,,,Regular,`,
     { name: 'Chie' },
     { id: secretary.id },
   ]);
+});
+
+test('the secretariat adds a field, fills it in, renames it and deletes it', async ({
+  club,
+  open,
+}) => {
+  const { secretary } = club;
+  const aiko = await club.addMember('Aiko');
+  const page = await open(secretary, 'members/fields');
+  const saveName = async name => {
+    await field(page, 'Name of the field').fill(name);
+    await button(page, 'Save').click();
+    await expect(button(page, `Delete ${name}`)).toBeVisible();
+  };
+  await button(page, 'Add a field').click();
+  await saveName('Firm');
+
+  await page.goto(`${aiko.url}/app/members/${aiko.id}`);
+  await button(page, 'Edit member').click();
+  await field(page, 'Firm').fill('Harbour Tea');
+  await field(page, 'Perfect attendance since').fill('2012');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Harbour Tea')).toBeVisible();
+
+  await page.goto(`${aiko.url}/app/members/fields`);
+  await text(page, 'Filled in for 1 person').click();
+  await saveName('Company');
+  await button(page, 'Delete Company').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(text(page, 'No fields yet')).toBeVisible();
+  expect(await secretary.get(`/members/${aiko.id}`)).toMatchObject({
+    perfectSince: 2012,
+    fields: [],
+  });
 });

@@ -1,0 +1,2 @@
+export { default as FieldDialog } from './FieldDialog.jsx';
+export { default as FieldRow } from './FieldRow.jsx';
