@@ -3,6 +3,8 @@ import { printPaths } from '../api/prints.js';
 import {
   Button,
   Choices,
+  Column,
+  Columns,
   Empty,
   ExportButtons,
   IconButton,
@@ -24,34 +26,40 @@ function ManageMembers({ navigation }) {
 
   return (
     <ListScreen
+      wide
+      cellWidth={320}
       query={query}
       items={found}
       header={
-        <>
-          <ExportButtons
-            path="/members/export"
-            printPath={printPaths.roster()}
-            name={t('members.fileName')}
-            label={t('members.export')}
-          />
-          <Panel>
-            <Row
-              leading={<Stamp icon="list-outline" />}
-              title={t('roster.clubFields.title')}
-              onPress={() => navigation.navigate('ClubFields')}
+        <Columns>
+          <Column>
+            <ExportButtons
+              path="/members/export"
+              printPath={printPaths.roster()}
+              name={t('members.fileName')}
+              label={t('members.export')}
             />
-          </Panel>
-          <SearchBox onSearch={search} />
-          <Choices
-            label={t('members.membership')}
-            options={[
-              { value: true, label: t('members.active') },
-              { value: false, label: t('members.deactivated') },
-            ]}
-            value={active}
-            onChange={setActive}
-          />
-        </>
+          </Column>
+          <Column>
+            <Panel>
+              <Row
+                leading={<Stamp icon="list-outline" />}
+                title={t('roster.clubFields.title')}
+                onPress={() => navigation.navigate('ClubFields')}
+              />
+            </Panel>
+            <SearchBox onSearch={search} />
+            <Choices
+              label={t('members.membership')}
+              options={[
+                { value: true, label: t('members.active') },
+                { value: false, label: t('members.deactivated') },
+              ]}
+              value={active}
+              onChange={setActive}
+            />
+          </Column>
+        </Columns>
       }
       empty={
         active ? (

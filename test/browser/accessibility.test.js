@@ -199,6 +199,7 @@ const DIFFERENT_AT_A_DESK = [
   'EventDetail',
   'Door',
   'Sheet',
+  'AttendanceBook',
   'Report',
 ];
 
