@@ -123,6 +123,10 @@ const cases = {
     steps: [[press('Shiro'), 'This cannot be undone']],
   },
   ManageMembers: { shows: 'Aiko' },
+  ClubFields: {
+    shows: 'Only the secretariat sees these',
+    steps: [[press('Add a field'), 'Name of the field']],
+  },
   NewMember: { shows: 'Position' },
   EditMember: {
     of: 'member',
@@ -145,7 +149,7 @@ const cases = {
     shows: 'Choose a file',
     steps: [
       [pickRoster, 'Which date is'],
-      [press('Handy'), 'What is in'],
+      [press('Handy'), 'Family kana'],
     ],
   },
   Welcome: {
