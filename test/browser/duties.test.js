@@ -103,7 +103,8 @@ test('a reader of reports reaches figures and tallies, and no way to change them
   await button(page, 'Back').click();
   await page.getByRole('radio', { name: 'Meetings' }).click();
   await buttons(page, 'Tue 23 Mar').click();
-  await expect(text(page, 'Head count')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Present' })).toBeVisible();
+  await expect(text(page, 'For the bulletin')).toBeVisible();
 
   await page.goto(`${server.url}/app/polls/${poll.id}`);
   await button(page, 'Names').click();

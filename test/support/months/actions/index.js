@@ -14,6 +14,7 @@ import polls from './polls.js';
 import questions from './questions.js';
 import removal from './removal.js';
 import replies from './replies.js';
+import reports from './reports.js';
 import time from './time.js';
 import waysBack from './waysBack.js';
 import welcome from './welcome.js';
@@ -39,6 +40,7 @@ export default {
   ...years,
   ...book,
   ...removal,
+  ...reports,
   ...welcome,
   ...mail,
 };
