@@ -13,7 +13,8 @@ function partOfDay(now) {
   return time < '12:00' ? 'morning' : 'afternoon';
 }
 
-function Greeting() {
+/** At a desk it is the screen's title, with `actions` beside it. */
+function Greeting({ actions }) {
   const { t } = useWords();
   const navigation = useNavigation();
   const club = useClub();
@@ -24,9 +25,12 @@ function Greeting() {
   // The side bar names the club, and leads to the account.
   if (useWide()) {
     return (
-      <Text role="heading" size="title" bold className="pt-3">
-        {greeting}
-      </Text>
+      <View className="mt-1 min-h-12 flex-row items-center gap-2">
+        <Text role="heading" size="title" bold className="flex-1">
+          {greeting}
+        </Text>
+        {actions}
+      </View>
     );
   }
   return (

@@ -11,10 +11,9 @@ import NextMeeting from './NextMeeting.jsx';
 import OwnRate from './OwnRate.jsx';
 import Shortcuts from './Shortcuts.jsx';
 import Unanswered from './Unanswered.jsx';
-import WeeklyWork from './WeeklyWork.jsx';
 
 /** The secretariat's Home: the club's work, and then what every member has. */
-function OfficeHome({ home }) {
+function OfficeHome({ home, weeklyWork }) {
   const wide = useWide();
   const desk = useDeskMeeting(home.deskMeetingId);
   const { data: todo } = useTodo();
@@ -39,7 +38,7 @@ function OfficeHome({ home }) {
           </Column>
         )}
         <Column>
-          <WeeklyWork home={home} />
+          {!wide && weeklyWork}
           {todo && <Todo todo={todo} />}
           <BulletinPanel />
           {home.deskMeetingId && <NextMeeting home={home} />}

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { usePickDocument } from '../../hooks/documents.js';
 import { useWords } from '../../hooks/words.js';
 import { Button } from '../global/index.js';
-import { BulletinDialog } from '../Notices/index.js';
 
 /** The two things that the secretariat starts every week. */
-function WeeklyWork({ home }) {
+function WeeklyWork({ onBulletin }) {
   const { t } = useWords();
   const navigation = useNavigation();
-  const [bulletin, setBulletin] = useState(null);
-  const pick = usePickDocument(setBulletin);
+  const pick = usePickDocument(onBulletin);
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -31,13 +28,6 @@ function WeeklyWork({ home }) {
         onPress={() => navigation.navigate('MakeupEntry')}
         className="grow"
       />
-      {bulletin && (
-        <BulletinDialog
-          file={bulletin}
-          latest={home.announcements}
-          onClose={() => setBulletin(null)}
-        />
-      )}
     </View>
   );
 }
