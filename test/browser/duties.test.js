@@ -83,7 +83,7 @@ test('a reader of reports reaches figures and tallies, and no way to change them
   const desk = await open(club.secretary, `members/${aiko.id}/edit`);
   await tick(desk, 'Reads reports');
   await button(desk, 'Save').click();
-  await expect(text(desk, 'Saved').first()).toBeVisible();
+  await expect(text(desk, /^Saved$/)).toBeVisible();
 
   const page = await open(aiko, 'duties');
   const refused = refusalsOf(page);
