@@ -103,6 +103,23 @@ test('a new address gets one invitation, with the answer given and a link that w
   expect(await server.nobody.get(replyLinkIn(mail))).toContain('For Aiko');
 });
 
+test('a new address gets its invitation in place of a reminder that was still waiting', async ({
+  server,
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const { id } = await club.addMeeting();
+  await club.secretary.put(`/events/${id}/response`, ATTEND);
+  await nextMail(server);
+  await club.secretary.post(`/events/${id}/remind`);
+  server.clock.advance({ minutes: 1 });
+  await club.secretary.patch(`/members/${aiko.id}`, {
+    email: 'new@example.org',
+  });
+
+  expect(await nextHeadlines(server)).toEqual(['new: April lunch']);
+});
+
 test('a slip that ends her link, and is put right at once, brings her another', async ({
   server,
   club,

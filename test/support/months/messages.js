@@ -99,12 +99,22 @@ export function remind(model, event) {
   return silent.length;
 }
 
-/** It takes the place of any earlier invitation that has not come. */
-function invite(model, occasion, person) {
-  const earlier = debtsOf(model, { kind: 'invitation', person }, occasion);
+function supersede(model, kind, occasion, person) {
+  const earlier = debtsOf(model, { kind, person }, occasion);
   writeOff(model, debt => earlier.includes(debt));
-  owe(model, 'invitation', person, [occasion]);
+}
+
+/** An invitation at the present address takes the place of any that has not come. */
+export function countAsAsked(model, occasion, person) {
+  supersede(model, 'invitation', occasion, person);
   occasion.asked.set(person, person.email);
+}
+
+/** It asks for a reply itself, so a reminder that is still waiting must not follow it. */
+function invite(model, occasion, person) {
+  countAsAsked(model, occasion, person);
+  supersede(model, 'reminder', occasion, person);
+  owe(model, 'invitation', person, [occasion]);
 }
 
 function dropLeavers(model, occasion) {

@@ -3,7 +3,7 @@ import { shiftDate } from '../../../../common/time.js';
 import { merge } from '../../removal.js';
 import { oneOf } from '../commands.js';
 import { endLinks } from '../links.js';
-import { mailResumesAt, writeOff } from '../messages.js';
+import { countAsAsked, mailResumesAt, writeOff } from '../messages.js';
 import { isReachable, occasionsOf } from '../model.js';
 import { holdsOnTo } from '../sheets.js';
 import { clubDate } from '../time.js';
@@ -76,12 +76,12 @@ function uniteSheets({ records, taps }, kept, duplicate) {
   if (tap) taps.set(kept, tap);
 }
 
-function uniteInvitations(occasion, kept, duplicate) {
+function uniteInvitations(model, occasion, kept, duplicate) {
   const { asked, reached, waiting, answers, lastAudience, candidates } =
     occasion;
   const needsNoLink = candidates || answers.has(kept);
   if (asked.get(duplicate) && isReachable(duplicate) && needsNoLink)
-    asked.set(kept, kept.email);
+    countAsAsked(model, occasion, kept);
   else if (asked.has(duplicate) && !asked.has(kept)) asked.set(kept, null);
 
   if (asked.has(kept)) waiting.delete(kept);
@@ -113,7 +113,7 @@ export default {
         if (seats.has(duplicate)) seats.add(kept);
       for (const occasion of occasionsOf(model)) {
         uniteAnswers(occasion, kept, duplicate);
-        uniteInvitations(occasion, kept, duplicate);
+        uniteInvitations(model, occasion, kept, duplicate);
       }
       for (const event of model.events) uniteSheets(event, kept, duplicate);
       for (const { lastAttenders } of model.deleted)
