@@ -12,7 +12,7 @@ import { findEvent } from '../queries/events.js';
 import { listMembers } from '../queries/members.js';
 import { authorize } from '../rights.js';
 import { clubYear } from '../rules/years.js';
-import { replySheet } from '../views/replySheet.js';
+import { replyWorksheet } from '../views/replyWorksheet.js';
 import { rosterWorksheet } from '../views/rosterWorksheet.js';
 import { spreadsheet } from './responders.js';
 import { theEvent } from './subjects.js';
@@ -57,7 +57,9 @@ export default [
           date: dateOf(event.startsAt),
         }),
         format,
-        sheets: [replySheet(words, event, await toldApart(db, member, now))],
+        sheets: [
+          replyWorksheet(words, event, await toldApart(db, member, now)),
+        ],
       });
     },
   },

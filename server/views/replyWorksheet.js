@@ -33,7 +33,7 @@ function totalsOf({ t, format }, { expectSilent, tally }) {
 }
 
 /** An event's replies for the door: who is coming first, and a column to tick. */
-export function replySheet(words, event, tellApart) {
+export function replyWorksheet(words, event, tellApart) {
   const { t, format } = words;
   const { startsAt, tally, can } = event;
   const columns = COLUMNS.filter(
