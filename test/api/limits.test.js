@@ -61,13 +61,17 @@ function withoutWas(request) {
   return was ? { ...request, json } : request;
 }
 
+/** A long text with a first character of its own, since some names must not repeat. */
+const unlike = (most, nth) =>
+  most.replace?.('か\u3099', String.fromCodePoint(0x4e00 + nth)) ?? most;
+
 test('each field is taken at its limit and refused past it, on every route that has it', async ({
   server,
 }) => {
   const club = await addFullClub(server);
   const tried = new Set();
 
-  for (const { route, requestFor } of routeCases) {
+  for (const [i, { route, requestFor }] of routeCases.entries()) {
     const request = withoutWas(requestFor(club));
     const limits = limitsIn(route, request);
     for (const { place, tooMuch, words } of limits) {
@@ -87,7 +91,7 @@ test('each field is taken at its limit and refused past it, on every route that 
         club.secretary,
         route,
         together.reduce(
-          (full, { place, most }) => withValueAt(full, place, most),
+          (full, { place, most }) => withValueAt(full, place, unlike(most, i)),
           request,
         ),
       );

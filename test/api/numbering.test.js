@@ -100,7 +100,8 @@ test('a committee has a count of its own, which can start again', async ({
     forCommittee(nominations, { startsAt: '2027-06-01T12:00' }),
   )}`;
   expect((await club.secretary.get(offer)).number).toBe(3);
-  expect(await aiko.get(offer)).toEqual({ number: null, last: null });
+  for (const outsider of [aiko, chair])
+    expect((await outsider.tries.get(offer)).status).toBe(403);
 });
 
 test('mail, notifications, the reply page and the feed name the number in the reader’s language', async ({
