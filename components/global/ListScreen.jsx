@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { usePageStyle, useRoom, useRoomy } from '../../hooks/layout.js';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
+import { platform } from '../../platform/current.js';
 import { isGone } from '../../utils/failures.js';
 import Frame from './Frame.jsx';
 import ListCell from './ListCell.jsx';
@@ -11,6 +12,8 @@ import ShowMore from './ShowMore.jsx';
 
 const STAY_PUT = { disabled: true };
 const CELL_GAP = 4;
+
+const Always = ({ children }) => children;
 
 /** Cells share out the gaps between them, and so stay equal and flush with the margins. */
 const gapsOf = (column, columns) => ({
@@ -40,6 +43,7 @@ function ListScreen({
   wide,
   cellWidth,
 }) {
+  const { WhileInFront = Always } = platform;
   const pull = usePullToRefresh(query);
   const page = usePageStyle(wide);
   const isGrid = useRoomy() && cellWidth;
@@ -48,9 +52,16 @@ function ListScreen({
   );
   const rows = isGone(query) ? [] : items;
 
-  // FlashList would carry a grid's cell sizes over into a plain list.
+  // React empties a suspended list's ref, but the window can still be resized.
   const list = useRef(null);
-  useLayoutEffect(() => list.current.clearLayoutCacheOnUpdate, [columns]);
+  const holdList = handle => {
+    list.current = handle ?? list.current;
+  };
+  // FlashList would carry a grid's cell sizes over into a plain list.
+  useLayoutEffect(
+    () => () => list.current?.clearLayoutCacheOnUpdate(),
+    [columns],
+  );
 
   const readOn = () =>
     query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
@@ -70,32 +81,36 @@ function ListScreen({
 
   return (
     <Frame query={query} wide={wide} actions={actions} footer={footer}>
-      <FlashList
-        ref={list}
-        data={rows}
-        numColumns={columns}
-        contentContainerStyle={page}
-        CellRendererComponent={ListCell}
-        keyExtractor={keyOf}
-        renderItem={renderRow}
-        ListHeaderComponent={
-          <View className={`gap-3 ${header ? 'py-3' : 'pt-3'}`}>{header}</View>
-        }
-        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-        ListFooterComponent={
-          <View className={`pb-3 ${after ? 'gap-3 pt-3' : ''}`}>
-            {query.hasNextPage && (
-              <ShowMore busy={query.isFetchingNextPage} onPress={readOn} />
-            )}
-            {after}
-          </View>
-        }
-        onEndReached={readOn}
-        maintainVisibleContentPosition={STAY_PUT}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        {...pull}
-      />
+      <WhileInFront list={list}>
+        <FlashList
+          ref={holdList}
+          data={rows}
+          numColumns={columns}
+          contentContainerStyle={page}
+          CellRendererComponent={ListCell}
+          keyExtractor={keyOf}
+          renderItem={renderRow}
+          ListHeaderComponent={
+            <View className={`gap-3 ${header ? 'py-3' : 'pt-3'}`}>
+              {header}
+            </View>
+          }
+          ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+          ListFooterComponent={
+            <View className={`pb-3 ${after ? 'gap-3 pt-3' : ''}`}>
+              {query.hasNextPage && (
+                <ShowMore busy={query.isFetchingNextPage} onPress={readOn} />
+              )}
+              {after}
+            </View>
+          }
+          onEndReached={readOn}
+          maintainVisibleContentPosition={STAY_PUT}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          {...pull}
+        />
+      </WhileInFront>
     </Frame>
   );
 }

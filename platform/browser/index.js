@@ -8,6 +8,7 @@ import { print } from './print.js';
 import Root from './Root.jsx';
 import * as secrets from './secrets.js';
 import * as table from './table.jsx';
+import WhileInFront from './WhileInFront.jsx';
 
 export default {
   apiUrl: window.location.origin,
@@ -17,6 +18,7 @@ export default {
   }),
   Root,
   DateInput,
+  WhileInFront,
   files,
   hostedLogin,
   notifications,

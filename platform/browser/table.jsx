@@ -55,7 +55,7 @@ export function Table({
       onFocus={revealFocus}
       className="flex-1"
     >
-      <WhileInFront>
+      <WhileInFront list={list}>
         <FlashList
           ref={list}
           data={rows}
