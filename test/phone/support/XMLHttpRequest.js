@@ -8,6 +8,8 @@ export default class XMLHttpRequest {
 
   headers = {};
 
+  upload = new EventTarget();
+
   open(method, url) {
     Object.assign(this, { method, url });
   }
@@ -16,7 +18,13 @@ export default class XMLHttpRequest {
     this.headers[name] = value;
   }
 
-  send(body) {
+  async encode(form) {
+    const encoded = new Response(form);
+    this.setRequestHeader('Content-Type', encoded.headers.get('Content-Type'));
+    return Buffer.from(await encoded.arrayBuffer());
+  }
+
+  async send(body) {
     const { method, url, headers, timeout } = this;
     const { network, process } = phone;
     const logged = { route: `${method} ${new URL(url).pathname}`, headers };
@@ -31,6 +39,7 @@ export default class XMLHttpRequest {
       setTimeout(() => fire('ontimeout'), timeout);
     if (network !== 'up') return;
 
+    const content = body instanceof FormData ? await this.encode(body) : body;
     request(url, { method, headers, agent: false }, async response =>
       fire('onloadend', {
         status: response.statusCode,
@@ -38,6 +47,6 @@ export default class XMLHttpRequest {
       }),
     )
       .on('error', () => fire('onerror'))
-      .end(body);
+      .end(content);
   }
 }

@@ -65,6 +65,8 @@ export function moveTo(state) {
   emit('change', state);
 }
 
+export const followLink = url => emit('url', { url });
+
 export function leaveAndReturn() {
   moveTo('background');
   moveTo('active');
