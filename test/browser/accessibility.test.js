@@ -22,7 +22,7 @@ const pickBook = page =>
     page,
     'Choose a file',
     'book.csv',
-    Buffer.from('Name,2026-07-15\nAiko,P\nBen,M'),
+    Buffer.from('Name,2026-07-15,2026-07-22\nAiko,P,M'),
   );
 
 const pickRoster = page =>
