@@ -5,8 +5,8 @@ import { RELEASE } from './common/release.js';
 import { FONT_FAMILY } from './constants/theme.js';
 
 const fonts = [
-  { path: './assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf', weight: 400 },
-  { path: './assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf', weight: 700 },
+  { path: './assets/fonts/TsudoiSans-Regular.ttf', weight: 400 },
+  { path: './assets/fonts/TsudoiSans-Bold.ttf', weight: 700 },
 ];
 
 // Firebase's plugins fail without the operator's two files, so they wait for them.

@@ -1,6 +1,6 @@
 import { palette } from '../common/palette.js';
 
-export const FONT_FAMILY = 'Atkinson Hyperlegible Next';
+export const FONT_FAMILY = 'Tsudoi Sans';
 
 const rem = px => `${px / 16}rem`;
 const type = (size, lineHeight) => [rem(size), rem(lineHeight)];

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
-import bold from '../../assets/fonts/AtkinsonHyperlegibleNext-Bold.ttf';
-import regular from '../../assets/fonts/AtkinsonHyperlegibleNext-Regular.ttf';
+import bold from '../../assets/fonts/TsudoiSans-Bold.ttf';
+import regular from '../../assets/fonts/TsudoiSans-Regular.ttf';
 import { FONT_FAMILY } from '../../constants/theme.js';
 
 // expo-font knows no weights in a browser, and Japanese text needs a real one to be bold.
