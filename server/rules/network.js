@@ -1,16 +1,9 @@
-import { isIPv6 } from 'node:net';
+import ipaddr from 'ipaddr.js';
 
-/**
- * What a limit by IP counts as one caller. An IPv6 line has every address that
- * shares its first four groups. One with dots is IPv4 in IPv6's notation.
- */
+/** What a limit by IP counts as one caller. An IPv6 line has every address of its /64. */
 export function networkOf(ip) {
-  if (!isIPv6(ip) || ip.includes('.')) return ip;
-
-  const [head, tail = []] = ip
-    .split('%')[0]
-    .split('::')
-    .map(half => half.split(':').filter(Boolean));
-  const zeros = Array(8 - head.length - tail.length).fill('0');
-  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
+  // Behind a proxy it comes from a header, which may hold anything.
+  if (!ipaddr.IPv6.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  return address.parts?.slice(0, 4).join(':') ?? address.toString();
 }
