@@ -32,7 +32,10 @@ export const useRead = options => useQuery(useWhileInFront(options));
 
 export const itemsOf = ({ items }) => items;
 
-const allItems = ({ pages }) => pages.flatMap(itemsOf);
+// A poll that closes between two pages is on both.
+const allItems = ({ pages }) => [
+  ...new Map(pages.flatMap(itemsOf).map(item => [item.id, item])).values(),
+];
 
 /** A list that grows. `getPage(after)` reads one page; `data` is all items so far. */
 export const usePages = ({ getPage, ...options }) =>

@@ -1,7 +1,8 @@
-import { id } from './fields.js';
-import { pageSchema } from './page.js';
+import { id, record } from './fields.js';
 
-export const historyPageSchema = pageSchema.shape({
+export const historyPageSchema = record({
+  // No entry is ever deleted, so its id is cursor enough.
+  after: id(),
   eventId: id(),
   memberId: id(),
   partOf: id(),

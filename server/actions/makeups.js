@@ -8,7 +8,6 @@ import {
 import { wordsFor } from '../../common/words.js';
 import { lockClub } from '../queries/clubs.js';
 import { listCovered, listUnclosedDates } from '../queries/credits.js';
-import { paged } from '../queries/fragments.js';
 import { writeHistory } from '../queries/history.js';
 import {
   deleteMakeup,
@@ -56,8 +55,8 @@ export async function readMakeup(db, id, now) {
 }
 
 export async function readMakeups(db, filter, now) {
-  if (filter.after) await findMakeup(db, filter.after, filter.ownerId);
-  return paged(await withCreditStates(db, await listMakeups(db, filter), now));
+  const { items, next } = await listMakeups(db, filter);
+  return { items: await withCreditStates(db, items, now), next };
 }
 
 /**

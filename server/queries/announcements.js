@@ -10,8 +10,9 @@ import {
   viewerSeesNotice,
 } from './audience.js';
 import { attachmentsOf, eachWithVerbs } from './documents.js';
-import { jsonRow, jsonRows, PAGE_SIZE } from './fragments.js';
+import { jsonRow, jsonRows } from './fragments.js';
 import { senderNameOf } from './names.js';
+import { readPage } from './pages.js';
 
 // A look-up by key for each row: "not exists" may be planned as a scan of years of reads.
 const isUnreadBy = memberId => `(
@@ -53,21 +54,17 @@ const READERSHIP = jsonRow(`
   select count(*) as members, count(*) filter (where ${isUnreadBy('m.id')}) as unread
   ${FROM_AUDIENCE}`);
 
-const findSent = (db, member, id, now) =>
-  db.one(`${selectVisible('a.id, a.sent_at as "sentAt"')} and a.id = $id`, {
-    ...viewer(member),
-    id,
-    now,
-  });
-
-export async function listAnnouncements(db, member, { after }, now) {
-  const last = after && (await findSent(db, member, after, now));
-  return db.many(
-    `${selectVisible(SUMMARY_FIELDS)} ${last ? 'and (a.sent_at, a.id) < ($sentAt, $id)' : ''}
-     ${NEWEST_FIRST} limit ${PAGE_SIZE + 1}`,
-    { ...last, ...viewer(member), now },
+export const listAnnouncements = (db, member, { after }, now) =>
+  readPage(
+    db,
+    {
+      select: selectVisible,
+      fields: SUMMARY_FIELDS,
+      row: 'a',
+      order: { 'a.sent_at': 'timestamptz' },
+    },
+    { ...viewer(member), after, now },
   );
-}
 
 /** An announcement as this member may see it. Only those who manage it get `readership`. */
 export async function findAnnouncement(db, member, id, now) {
@@ -90,7 +87,11 @@ export async function findAnnouncement(db, member, id, now) {
 }
 
 export async function listYetToRead(db, member, id, now) {
-  await findSent(db, member, id, now);
+  await db.one(`${selectVisible('a.id')} and a.id = $id`, {
+    ...viewer(member),
+    id,
+    now,
+  });
   return db.many(
     `select m.id as "memberId", m.name, m.kana
      from announcements a join members m on ${hearsOfNotice('a', 'm')}

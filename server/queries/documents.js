@@ -8,7 +8,8 @@ import {
   isReaderOf,
   viewerSeesDocument,
 } from './documentFields.js';
-import { jsonRows, PAGE_SIZE } from './fragments.js';
+import { jsonRows } from './fragments.js';
+import { readPage } from './pages.js';
 
 const NEWEST_FIRST = 'order by d.uploaded_at desc, d.id desc';
 
@@ -16,8 +17,8 @@ const DOCUMENT_ROWS =
   'documents d left join events its_event on its_event.id = d.event_id';
 
 // Every road to a document starts here or at its event, so that none can skip these checks.
-const selectVisible = (join = '') => `
-  select ${documentFields('d')} from ${DOCUMENT_ROWS} ${join}
+const selectVisible = (join = '', fields = documentFields('d')) => `
+  select ${fields} from ${DOCUMENT_ROWS} ${join}
   where d.club_id = $club and ${viewerSeesDocument('d', 'its_event')}`;
 
 /** An event's documents, for someone who can see it. */
@@ -49,15 +50,18 @@ export const findDocument = finding('');
 export const lockDocument = finding('for no key update of d');
 
 export async function listDocuments(db, member, { category, after }, now) {
-  const last = after && (await findDocument(db, member, after, now));
-  const documents = await db.many(
-    `${selectVisible()}
-       ${category ? 'and d.category = $category' : ''}
-       ${last ? 'and (d.uploaded_at, d.id) < ($uploadedAt, $id)' : ''}
-     ${NEWEST_FIRST} limit ${PAGE_SIZE + 1}`,
-    { ...last, ...viewer(member), category, now },
+  const { items, next } = await readPage(
+    db,
+    {
+      select: fields => selectVisible('', fields),
+      fields: documentFields('d'),
+      row: 'd',
+      filter: category && 'd.category = $category',
+      order: { 'd.uploaded_at': 'timestamptz' },
+    },
+    { ...viewer(member), category, after, now },
   );
-  return eachWithVerbs(member, documents);
+  return { items: eachWithVerbs(member, items), next };
 }
 
 /** Each category with its `latest` documents, `count` at most. */

@@ -1,5 +1,6 @@
-import { eventLabel, jsonRow, PAGE_SIZE } from './fragments.js';
+import { eventLabel, jsonRow } from './fragments.js';
 import { nameOf } from './names.js';
+import { readPage } from './pages.js';
 
 /** The event whose sheet gave `makeups k`, if one did. */
 export const sourceEventOf = makeup =>
@@ -10,9 +11,8 @@ export const sourceEventOf = makeup =>
 /** Whether a make-up is a mark in an imported book, and so has no place or date of its own. */
 export const isFromBook = makeup => `${makeup}.book_event_id is not null`;
 
-/** With `$ownerId`, only that member's. */
-const SELECT_MAKEUPS = `
-  select k.id, k.member_id as "memberId", k.visited_club as "visitedClub", k.date,
+const MAKEUP_FIELDS = `
+  k.id, k.member_id as "memberId", k.visited_club as "visitedClub", k.date,
     k.meeting_type as "meetingType", k.note, k.status, k.reviewed_by as "reviewedBy",
     k.reviewed_at as "reviewedAt", k.reject_reason as "rejectReason",
     k.credited_event_id as "creditedEventId",
@@ -20,20 +20,27 @@ const SELECT_MAKEUPS = `
     ${jsonRow(`
       select e.title, e.number, e.starts_at as "startsAt" from events e
       where e.id = k.credited_event_id`)} as "creditedEvent",
-    ${sourceEventOf('k')} as "sourceEvent", ${isFromBook('k')} as "fromBook"
-  from makeups k
+    ${sourceEventOf('k')} as "sourceEvent", ${isFromBook('k')} as "fromBook"`;
+
+/** With `$ownerId`, only that member's. */
+const selectMakeups = fields => `
+  select ${fields} from makeups k
   where k.club_id = $club and ($ownerId::uuid is null or k.member_id = $ownerId)`;
 
 export const findMakeup = (db, id, ownerId) =>
-  db.one(`${SELECT_MAKEUPS} and k.id = $id`, { id, ownerId });
+  db.one(`${selectMakeups(MAKEUP_FIELDS)} and k.id = $id`, { id, ownerId });
 
-/** The latest visit first, for `paged`. */
+/** The latest visit first. */
 export const listMakeups = (db, { ownerId, status, after }) =>
-  db.many(
-    `${SELECT_MAKEUPS} and ($status::text is null or k.status = $status)
-       and ($after::uuid is null or (k.date, k.created_at, k.id) <
-         (select date, created_at, id from makeups where id = $after))
-     order by k.date desc, k.created_at desc, k.id desc limit ${PAGE_SIZE + 1}`,
+  readPage(
+    db,
+    {
+      select: selectMakeups,
+      fields: MAKEUP_FIELDS,
+      row: 'k',
+      filter: '($status::text is null or k.status = $status)',
+      order: { 'k.date': 'date', 'k.created_at': 'timestamptz' },
+    },
     { ownerId, status, after },
   );
 

@@ -6,7 +6,8 @@ import {
   viewerSeesEvent,
   viewerSeesPoll,
 } from './audience.js';
-import { jsonRow, jsonRows, PAGE_SIZE } from './fragments.js';
+import { jsonRow, jsonRows } from './fragments.js';
+import { readPage } from './pages.js';
 import {
   answersOf,
   countsOf,
@@ -50,18 +51,22 @@ export const UNANSWERED_POLLS = jsonRows(`
     and not ${hasAnswered('p', '$viewerId')}
   order by p.closes_at`);
 
-const PLACE_IN_LIST = `${acceptsAnswers('p')}, p.created_at, p.id`;
-
 /** Open polls, then the others, the newest of each first. */
-export async function listPolls(db, member, after, now) {
-  const polls = await db.many(
-    `select ${POLL_FIELDS}, ${resultFields({ named: false })} ${FROM_VISIBLE}
-       and ($after::uuid is null or (${PLACE_IN_LIST}) <
-         (select ${PLACE_IN_LIST} ${FROM_VISIBLE} and p.id = $after))
-     order by (${PLACE_IN_LIST}) desc limit ${PAGE_SIZE + 1}`,
+export async function listPolls(db, member, { after }, now) {
+  const { items, next } = await readPage(
+    db,
+    {
+      select: fields => `select ${fields} ${FROM_VISIBLE}`,
+      fields: `${POLL_FIELDS}, ${resultFields({ named: false })}`,
+      row: 'p',
+      order: {
+        [acceptsAnswers('p')]: 'boolean',
+        'p.created_at': 'timestamptz',
+      },
+    },
     { ...viewer(member), after, now },
   );
-  return polls.map(poll => withVerbs(member, poll));
+  return { items: items.map(poll => withVerbs(member, poll)), next };
 }
 
 const withoutNames = ({ notAnswered, candidates, ...poll }) => ({

@@ -18,7 +18,7 @@ import {
   listAnnouncements,
   listYetToRead,
 } from '../queries/announcements.js';
-import { paged, whole } from '../queries/fragments.js';
+import { whole } from '../queries/fragments.js';
 import { theAudience, theNotice } from './subjects.js';
 
 export default [
@@ -26,8 +26,8 @@ export default [
     route: 'GET /announcements',
     access: 'club.use',
     query: pageSchema,
-    handle: async ({ db, member, query, now }) =>
-      paged(await listAnnouncements(db, member, query, now)),
+    handle: ({ db, member, query, now }) =>
+      listAnnouncements(db, member, query, now),
   },
   {
     route: 'GET /announcements/:id',

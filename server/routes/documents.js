@@ -15,7 +15,7 @@ import {
   slicesOf,
 } from '../actions/documents.js';
 import { findDocument, listDocuments } from '../queries/documents.js';
-import { paged, whole } from '../queries/fragments.js';
+import { whole } from '../queries/fragments.js';
 import { theDocument, theMove, theUpload } from './subjects.js';
 
 /** Answers with a file that a browser saves and never runs. */
@@ -41,8 +41,8 @@ export default [
     route: 'GET /documents',
     access: 'club.use',
     query: documentPageSchema,
-    handle: async ({ db, member, query, now }) =>
-      paged(await listDocuments(db, member, query, now)),
+    handle: ({ db, member, query, now }) =>
+      listDocuments(db, member, query, now),
   },
   {
     route: 'GET /documents/:id',

@@ -14,7 +14,6 @@ import {
   withdrawPoll,
 } from '../actions/polls.js';
 import { refuseRetired } from '../actions/retirement.js';
-import { paged } from '../queries/fragments.js';
 import { findPoll, listPolls } from '../queries/polls.js';
 import { theDraft, thePoll } from './subjects.js';
 
@@ -31,10 +30,7 @@ export default [
     route: 'GET /polls',
     access: 'club.use',
     query: pageSchema,
-    async handle({ db, member, query: { after }, now }) {
-      if (after) await findPoll(db, member, after, now);
-      return paged(await listPolls(db, member, after, now));
-    },
+    handle: ({ db, member, query, now }) => listPolls(db, member, query, now),
   },
   {
     route: 'GET /polls/:id',

@@ -134,7 +134,7 @@ test('an event takes ten documents, even when more arrive at once', async ({
   expect(documents).toHaveLength(10);
 });
 
-test('documents come by category, newest first, a page at a time', async ({
+test('documents come by category, newest first, a page at a time, whatever is deleted meanwhile', async ({
   club,
 }) => {
   for (let i = 1; i <= 52; i += 1) await addDocument(club, { title: `${i}` });
@@ -142,6 +142,7 @@ test('documents come by category, newest first, a page at a time', async ({
 
   const path = '/documents?category=newsletter';
   const first = await club.secretary.get(path);
+  await club.secretary.delete(`/documents/${first.items.at(-1).id}`);
   const second = await club.secretary.get(`${path}&after=${first.next}`);
   expect(first.items).toHaveLength(50);
   expect([titlesOf(second.items), second.next]).toEqual([['2', '1'], null]);

@@ -189,7 +189,7 @@ test('the preview leaves out an absence that a pending application will take', a
   expect(await covers()).toBe(earlier.id);
 });
 
-test('a long list comes in pages, with none lost or doubled', async ({
+test('a long list comes in pages, with none lost or doubled though one is withdrawn', async ({
   aiko,
 }) => {
   await Promise.all(
@@ -201,6 +201,7 @@ test('a long list comes in pages, with none lost or doubled', async ({
     ),
   );
   const first = await aiko.get('/makeups');
+  await aiko.delete(`/makeups/${first.items.at(-1).id}`);
   const second = await aiko.get(`/makeups?after=${first.next}`);
   const ids = [...first.items, ...second.items].map(({ id }) => id);
   expect([ids.length, new Set(ids).size, second.next]).toEqual([53, 53, null]);

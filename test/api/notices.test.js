@@ -54,18 +54,24 @@ test('the badge lets go of a notice after 60 days, and its dot stays', async ({
   });
 });
 
-test('notices come newest first: three on Home, and fifty to a page', async ({
+test('notices come newest first: three on Home, and fifty to a page though one is withdrawn', async ({
   club,
 }) => {
   for (let i = 1; i <= 52; i += 1) await addNotice(club, { title: `${i}` });
   const { secretary } = club;
   const home = await secretary.get('/home');
   const first = await secretary.get('/announcements');
+  await secretary.delete(`/announcements/${first.items.at(-1).id}`);
   const second = await secretary.get(`/announcements?after=${first.next}`);
 
   expect(titlesOf(home.announcements)).toEqual(['52', '51', '50']);
   expect(first.items).toHaveLength(50);
   expect([titlesOf(second.items), second.next]).toEqual([['2', '1'], null]);
+  expect(
+    await secretary.tries.get(
+      `/announcements?after=${first.next.slice(0, 45)}`,
+    ),
+  ).toMatchObject({ status: 400, body: { fields: { after: {} } } });
 });
 
 test('only the secretariat sees which active members have not read one', async ({

@@ -205,7 +205,7 @@ test('blanking the last mark leaves the member as not having answered', async ({
   expect(await secretary.put(path, { answers: [] })).toEqual(poll);
 });
 
-test('the list puts open polls first, and comes in pages', async ({
+test('the list puts open polls first, and comes in pages though one is deleted', async ({
   server,
   club: { secretary },
 }) => {
@@ -219,6 +219,7 @@ test('the list puts open polls first, and comes in pages', async ({
   server.clock.set('2027-04-13T09:00:00+09:00');
 
   const first = await secretary.get('/polls');
+  await secretary.delete(`/polls/${first.items.at(-1).id}`);
   const second = await secretary.get(`/polls?after=${first.next}`);
   expect(second.next).toBeNull();
   expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(
