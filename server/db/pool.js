@@ -7,6 +7,9 @@ export const LIVE_CONNECTION = {
   keepAliveInitialDelayMillis: 10_000,
 };
 
+// Priced for a spinning disk, a tally's plan is made anew on every call.
+export const PLANNING = '-c jit=off -c random_page_cost=1.1';
+
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
 // Rows read as the API sends them, and as PostgreSQL writes them inside JSON.
@@ -29,8 +32,7 @@ export function createPool(connectionString, { log, patienceMs = 0 } = {}) {
     // PostgreSQL may never hear that we gave up, and would keep our locks.
     statement_timeout: patienceMs,
     idle_in_transaction_session_timeout: 2 * patienceMs,
-    // Priced for a spinning disk, a tally's plan is made anew on every call.
-    options: '-c jit=off -c datestyle=iso -c random_page_cost=1.1',
+    options: `${PLANNING} -c datestyle=iso`,
     types,
   });
   // Unheard, a dropped connection would end the process.
