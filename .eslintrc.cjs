@@ -28,7 +28,7 @@ const serverLayers = [
   'common',
 ];
 const app = ['index.js', 'App.jsx', ...appLayers.slice(0, -1)];
-const tooling = ['dev', 'test', 'bench'];
+const tooling = ['build', 'dev', 'test', 'bench'];
 const avoidedSyntax = ['ForInStatement', 'LabeledStatement', 'WithStatement'];
 
 const oneWay = layers =>
@@ -84,7 +84,7 @@ module.exports = {
   overrides: [
     {
       // Node has for…of natively, and steps on one connection must take turns.
-      files: ['{server,dev,test,bench}/**'],
+      files: ['{server,build,dev,test,bench}/**'],
       rules: {
         'no-await-in-loop': 'off',
         'no-restricted-syntax': ['error', ...avoidedSyntax],

@@ -1,6 +1,23 @@
 const nativewind = require('nativewind/preset');
 const { theme } = require('./constants/theme.js');
 
+// These write rules for `*`, which slow every change of style. For a transform or a filter,
+// use an arbitrary property, such as `[transform:rotate(45deg)]`.
+const UNIVERSAL = [
+  'preflight',
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 module.exports = {
   content: [
     `${__dirname}/App.jsx`,
@@ -8,9 +25,7 @@ module.exports = {
   ],
   presets: [nativewind],
   darkMode: 'class',
-  // Rules for `*` slow every change of style, and react-native-web has its own reset.
-  corePlugins: { preflight: false },
+  corePlugins: Object.fromEntries(UNIVERSAL.map(name => [name, false])),
   future: { hoverOnlyWhenSupported: true },
-  experimental: { optimizeUniversalDefaults: true },
   theme,
 };

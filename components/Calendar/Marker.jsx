@@ -5,7 +5,11 @@ import { palette } from '../../common/palette.js';
 const looks = {
   meeting: { shape: 'rounded-full', light: 'ink', dark: 'white' },
   event: { shape: '', light: 'waiting', dark: 'amber' },
-  poll: { shape: 'rotate-45', light: 'attend', dark: 'attendSoft' },
+  poll: {
+    shape: '[transform:rotate(45deg)]',
+    light: 'attend',
+    dark: 'attendSoft',
+  },
 };
 
 function Marker({ kind, hollow, onDark }) {

@@ -33,7 +33,7 @@ function Button({
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`${compact ? 'min-h-12' : 'min-h-14'} flex-row items-center justify-center gap-2 rounded-control border-2 px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : 'web:hover:brightness-95'} ${className}`}
+      className={`${compact ? 'min-h-12' : 'min-h-14'} flex-row items-center justify-center gap-2 rounded-control border-2 px-3 py-2 active:opacity-70 ${box} ${disabled ? 'opacity-50' : 'web:hover:[filter:brightness(.95)]'} ${className}`}
       {...props}
     >
       {busy && <ActivityIndicator color={palette[color]} aria-hidden />}

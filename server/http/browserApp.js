@@ -1,34 +1,37 @@
-import { resolve } from 'node:path';
-import compression from 'compression';
 import express from 'express';
+import expressStaticGzip from 'express-static-gzip';
 
 const NO_BUILD =
   'The app has not been built. Run "npm run build" on the server, then reload this page.';
 
+const HASHED = { immutable: true, maxAge: '1y', fallthrough: false };
+const NEVER_STALE = {
+  setHeaders: res => res.setHeader('Cache-Control', 'no-cache'),
+};
+
 /** The app's browser build. Every address that is not a file opens the app. */
 export function browserApp(appDir) {
   const router = express.Router();
-  const hashed = folder =>
-    express.static(`${appDir}/${folder}`, {
-      immutable: true,
-      maxAge: '1y',
-      fallthrough: false,
+  const filesIn = (folder, serveStatic) =>
+    expressStaticGzip(`${appDir}${folder}`, {
+      enableBrotli: true,
+      orderPreference: ['br'],
+      index: false,
+      serveStatic,
     });
+  const named = filesIn('', NEVER_STALE);
 
-  router.use(compression());
-  router.use('/_expo', hashed('_expo'));
-  router.use('/assets', hashed('assets'));
-  router.use(express.static(appDir, { index: false }));
-  router.get('/{*screen}', (req, res) =>
-    res.sendFile('index.html', {
-      root: appDir,
-      headers: { 'Cache-Control': 'no-cache' },
-    }),
-  );
-  router.use((error, req, res, next) =>
-    error.code === 'ENOENT' && error.path === resolve(appDir, 'index.html')
-      ? res.status(404).type('text').send(NO_BUILD)
-      : next(error),
+  for (const folder of ['/_expo', '/assets'])
+    router.use(folder, filesIn(folder, HASHED));
+  router.get(
+    '/{*screen}',
+    named,
+    (req, res, next) => {
+      // eslint-disable-next-line no-param-reassign -- Express's way to rewrite an address.
+      req.url = '/index.html';
+      named(req, res, next);
+    },
+    (req, res) => res.status(404).type('text').send(NO_BUILD),
   );
   return router;
 }
