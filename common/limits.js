@@ -5,6 +5,7 @@ export const limits = {
   jsonBytes: 1024 * 1024,
   uploadBytes: 20 * 1024 * 1024,
   attachments: 10,
+  fileLinkDays: 30,
   rosterBytes: 5 * 1024 * 1024,
   rosterUnzippedBytes: 50 * 1024 * 1024,
   rosterRows: 10_000,

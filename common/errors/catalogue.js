@@ -5,6 +5,7 @@ import documents from './documents.js';
 import door from './door.js';
 import events from './events.js';
 import general from './general.js';
+import links from './links.js';
 import members from './members.js';
 import polls from './polls.js';
 import questions from './questions.js';
@@ -22,6 +23,7 @@ export const catalogue = {
   ...door,
   ...events,
   ...general,
+  ...links,
   ...members,
   ...polls,
   ...questions,

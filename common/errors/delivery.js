@@ -1,9 +1,4 @@
 export default {
-  unknownLink: {
-    status: 404,
-    en: 'Link not found. It may be old, or cut short',
-    ja: 'リンクが見つかりません。古いか、途中で切れている可能性があります',
-  },
   takesNoMail: {
     status: 409,
     en: '%{name} has no e-mail address, or has turned e-mail off',

@@ -24,6 +24,7 @@ import history from './history/index.js';
 import home from './home.js';
 import imports from './imports.js';
 import leaves from './leaves.js';
+import links from './links.js';
 import makeups from './makeups.js';
 import meals from './meals.js';
 import members from './members.js';
@@ -75,6 +76,7 @@ const topics = {
   home,
   imports,
   leaves,
+  links,
   makeups,
   meals,
   members,

@@ -1,6 +1,5 @@
 import { pushInTime } from '../channels/push.js';
 import { finishMessage, holdMessage } from '../queries/deliveries.js';
-import { ensureReplyToken } from '../queries/replyLinks.js';
 import { faultOf } from '../rules/mailFaults.js';
 import { asMail, asNotification } from '../views/messages.js';
 import { resumeMail, retryAlone, settleFault } from './mailFaults.js';
@@ -47,25 +46,14 @@ async function byMail(parts, { db, wary }, outgoing) {
   return null;
 }
 
-/** A change of address ends a member's tokens, perhaps while this was waiting. */
-async function withReplyToken(db, outgoing) {
-  const { eventId, member, replyToken, subject } = outgoing;
-  if (replyToken || !subject.open) return outgoing;
-  return {
-    ...outgoing,
-    replyToken: await ensureReplyToken(db, { eventId, memberId: member.id }),
-  };
-}
-
 /**
  * Sends a leased message by the roads that lead to its member, and records how it
  * went. Returns its mail's fault, if there was one.
  */
 export async function deliver(parts, due) {
   const { db, message, paused } = due;
-  const linked = await withReplyToken(db, message);
-  const push = await byPush(parts, db.club, linked);
-  const outgoing = { ...linked, pushed: push === 'sent' };
+  const push = await byPush(parts, db.club, message);
+  const outgoing = { ...message, pushed: push === 'sent' };
 
   if (wantsMail(outgoing)) {
     if (!paused) return byMail(parts, due, outgoing);

@@ -4,6 +4,8 @@ import { PUSH_TIMEOUT_MS } from '../channels/push.js';
 import { releaseMessages } from '../queries/deliveries.js';
 import { dropMessages } from '../queries/dropping.js';
 import { listOutgoing } from '../queries/inbox.js';
+import { KINDS } from '../queries/messageKinds.js';
+import { issueLinksOf } from '../queries/personalLinks.js';
 import { leaseMessages, leaseProbe } from '../queries/unscoped/outbox.js';
 import { FIRST_GAP_MS } from '../rules/retries.js';
 
@@ -16,10 +18,25 @@ const TURN_MS = 200;
 const LONGEST_SEND_MS = PUSH_TIMEOUT_MS + MAIL_TIMEOUT_MS;
 const LEASE_MS = LONGEST_SEND_MS + 5000;
 
+/**
+ * While a message waits, its links may end or its notice gain a file. It is then read
+ * again, so that a new link never goes to an address from before it was issued.
+ */
+async function listWithLinks(db, ids, now) {
+  const messages = await listOutgoing(db, ids, now);
+  const lacking = messages.filter(({ links }) =>
+    links?.some(({ token }) => !token),
+  );
+  if (lacking.length === 0) return messages;
+  for (const { id, kind } of lacking)
+    await issueLinksOf(db, KINDS[kind].link, id, now);
+  return listOutgoing(db, ids, now);
+}
+
 async function* turnOf({ database, clock }, lease) {
   const { club, ids, lastIds, until, ...manner } = lease;
   const db = database.forClub(club);
-  const waiting = await listOutgoing(db, ids, clock.now());
+  const waiting = await listWithLinks(db, ids, clock.now());
   waiting.sort((a, b) => lastIds.includes(a.id) - lastIds.includes(b.id));
   const waitingIds = () => waiting.map(({ id }) => id);
   const outdated = ids.filter(

@@ -7,11 +7,10 @@ import {
   lockResponse,
   upsertResponse,
 } from '../queries/responses.js';
-import { findReplyToken } from '../queries/unscoped/replyTokens.js';
 import { settleAnswers } from '../rules/answers.js';
 import { settleEdit } from '../rules/edits.js';
 import { replyEntered } from '../rules/history/attendance.js';
-import { refuseUnknownToken } from './rateLimits.js';
+import { findHolder } from './personalLinks.js';
 
 /**
  * Saves a reply, however it came, and returns the answer that now stands, with
@@ -85,16 +84,8 @@ export async function enterReply(db, reply, now) {
   return after;
 }
 
-/** Whose reply token this is: `{db, eventId, memberId}`. */
-export async function openReplyToken(call, token) {
-  const found = await findReplyToken(call.database, token);
-  if (!found) return refuseUnknownToken(call);
-  const { club, eventId, memberId } = found;
-  return { db: call.database.forClub(club), eventId, memberId };
-}
-
 export async function replyByToken(call, { token, ...reply }) {
-  const { db, eventId, memberId } = await openReplyToken(call, token);
+  const { db, eventId, memberId } = await findHolder(call, 'reply', token);
   return editReply(
     db,
     { ...reply, eventId, memberId, via: 'notification' },

@@ -1,6 +1,5 @@
 import { Refusal } from '../../common/Refusal.js';
-import { wordsFor } from '../../common/words.js';
-import { page } from '../routes/responders.js';
+import { refusalPage } from './refusalPage.js';
 
 function refusalFor(error) {
   if (error instanceof Refusal) return error;
@@ -12,7 +11,7 @@ function refusalFor(error) {
 // eslint-disable-next-line no-unused-vars
 export const answerError = log => (error, req, res, next) => {
   const refusal = refusalFor(error);
-  const { code, status } = refusal;
+  const { status } = refusal;
   const { route } = res.locals;
   // The route's pattern, never the path: paths hold tokens.
   if (status >= 500)
@@ -22,7 +21,6 @@ export const answerError = log => (error, req, res, next) => {
     );
 
   if (res.headersSent) res.destroy();
-  else if (route?.page)
-    page('refusal', 'en', { code, japanese: wordsFor('ja').t }, status)(res);
+  else if (route?.page) refusalPage(refusal, req)(res);
   else res.status(status).json(refusal);
 };

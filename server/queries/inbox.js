@@ -1,6 +1,7 @@
 import { jsonRow } from './fragments.js';
 import { languageOf } from './members.js';
 import { IS_SAID_AGAIN, KINDS, MESSAGE_ROWS } from './messageKinds.js';
+import { linksOfMessage } from './personalLinks.js';
 import { acceptsReplies } from './responses.js';
 
 const RECENT = 100;
@@ -22,13 +23,15 @@ const IS_NEWS = byKind(kind => kind.isNews);
 
 const IS_MAIL_ONLY = byKind(kind => Boolean(kind.isMailOnly));
 
+const LINKS = byKind(({ link }) => (link ? linksOfMessage(link) : 'null'));
+
 const FIELDS = `
   g.id, g.kind, g.created_at as "createdAt", g.event_id as "eventId", g.poll_id as "pollId",
   g.announcement_id as "announcementId", g.makeup_id as "makeupId",
   ${languageOf('m', 'c')} as language,
-  (select token from reply_tokens
+  (select token from personal_links
    where event_id = g.event_id and member_id = m.id and ${acceptsReplies('e')}
-     and ${byKind(kind => Boolean(kind.takesReply))}) as "replyToken"`;
+     and ${byKind(kind => kind.link === 'reply')}) as "replyToken"`;
 
 export const listMessages = (db, memberId, now) =>
   db.many(
@@ -43,7 +46,7 @@ export const listMessages = (db, memberId, now) =>
 export const listOutgoing = (db, ids, now) =>
   db.many(
     `select ${FIELDS}, ${subject(text => text)} as subject, ${IS_NEWS} as current,
-       g.pushed, g.failing_since as "failingSince",
+       g.pushed, g.failing_since as "failingSince", ${LINKS} as links,
        ${jsonRow(`
          select m.id, m.name, m.email, m.mail_preference as "mailPreference",
            array(select push_token from devices

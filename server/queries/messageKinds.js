@@ -64,7 +64,7 @@ const ofEvent = {
 
 const ofComingEvent = {
   ...ofEvent,
-  takesReply: true,
+  link: 'reply',
   stands: `e.status = 'scheduled' and e.ends_at > $now`,
   isNews: 'r.answer is null or r.answered_at <= g.created_at',
 };
@@ -77,19 +77,19 @@ const AWAITS_REPLY = `r.answer is null and not ${followedBy('true')}`;
  * - `subject`: selects what it is about. `cut` says how much of a long text to take.
  * - `stands`: whether it is still true, and not muted.
  * - `isNews`: whether the member has yet to act on it, or to hear something newer.
- * - `takesReply`: it comes with a reply token.
+ * - `link`: the kind of personal link that it comes with, if any.
  * - `isMailOnly`: it is neither pushed nor listed for the app.
  */
 export const KINDS = {
   invitation: {
     ...ofEvent,
-    takesReply: true,
+    link: 'reply',
     stands: `${acceptsReplies('e')} and ${isAtInvitedAddress('event_id')}`,
     isNews: AWAITS_REPLY,
   },
   reminder: {
     ...ofEvent,
-    takesReply: true,
+    link: 'reply',
     stands: `${acceptsReplies('e')} and r.answer is null and ${whySpared('e', 'm')} is null
       and not ${followedBy(`newer.kind = 'invitation'`)}`,
     isNews: AWAITS_REPLY,

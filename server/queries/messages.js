@@ -6,21 +6,22 @@ import {
 } from './audience.js';
 import { holdsInvitation } from './invited.js';
 import { KINDS } from './messageKinds.js';
+import { issueLinks } from './personalLinks.js';
 import { isDueReminder } from './reminders.js';
 
 // However many members there are, each fan-out here is one statement.
 
-const TOKENS = `, tokens as (
-  insert into reply_tokens (club_id, event_id, member_id)
-  select $club, event_id, member_id from recipients
-  on conflict (event_id, member_id) do nothing)`;
+const linksFor = ({ link }) =>
+  link
+    ? `, links as (${issueLinks(link, 'select *, $now::timestamptz as created_at from recipients')})`
+    : '';
 
 /**
  * Ends a `with` whose `recipients` have a member_id and these `columns` of a message.
- * Each gets one of that `kind`, and a reply token if it needs one and they have none.
+ * Each gets one of that `kind`, with any personal links that it carries.
  */
 export const tellRecipients = (kind, columns) => `
-  ${KINDS[kind].takesReply ? TOKENS : ''}
+  ${linksFor(KINDS[kind])}
   insert into messages (club_id, kind, ${['member_id', ...columns]}, created_at, due_at)
   select $club, '${kind}', ${['member_id', ...columns]}, $now, $now from recipients`;
 

@@ -54,7 +54,7 @@ export const upsertResponse = (db, reply, now) =>
          and not (r.answer = 'absent' and $answer = 'attend' and r.answers <> '[]' and $answers is null)
        returning ${responseFields('r', '(select questions from target)')}
      ), token as (
-       update reply_tokens set used_at = $now
+       update personal_links set used_at = $now
        where $via = 'notification' and exists (select from saved)
          and event_id = $eventId and member_id = $memberId and used_at is null
      )

@@ -37,7 +37,7 @@ const END_CODES = `
   where club_id = $club and member_ids && $memberIds`;
 
 /**
- * Ends members' tokens, devices, codes, reply links and feeds for good. An invitation
+ * Ends members' tokens, devices, codes, personal links and feeds for good. An invitation
  * whose link has ended counts as sent to no address, so it goes again. One that is
  * locked is passed over: it is being withdrawn, or followed by a message with a link.
  */
@@ -46,11 +46,13 @@ export const endAccess = (db, memberIds) =>
     `with tokens as (
        delete from sessions where club_id = $club and member_id = any($memberIds)
      ), codes as (${END_CODES}), links as (
-       delete from reply_tokens where club_id = $club and member_id = any($memberIds)
-       returning event_id, member_id
+       delete from personal_links where club_id = $club and member_id = any($memberIds)
+       returning coalesce(event_id, poll_id) as subject_id, member_id
      ), unsent as (
-       update invitations set email = null where (event_id, member_id) in (
-         select event_id, member_id from invitations i join links using (event_id, member_id)
+       update invitations set email = null
+       where member_id = any($memberIds) and (coalesce(event_id, poll_id), member_id) in (
+         select subject_id, member_id from invitations i join links using (member_id)
+         where coalesce(i.event_id, i.poll_id) = subject_id
          for no key update of i skip locked)
      )
      update members set calendar_feed_hash = null

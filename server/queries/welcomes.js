@@ -8,7 +8,7 @@ export const listWelcomes = db =>
        case when exists (select from app_users where club_id = $club and member_id = m.id) then 'signedIn'
          when m.email is null then 'noAddress'
          when exists (select from responses where member_id = m.id and via = 'notification')
-           or exists (select from reply_tokens where member_id = m.id and used_at is not null)
+           or exists (select from personal_links where member_id = m.id and used_at is not null)
            then 'byMail'
          else 'unheard' end as standing,
        w.sent_at as "welcomedAt",

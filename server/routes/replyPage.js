@@ -2,46 +2,49 @@ import { mixed } from 'yup';
 import { withClearedGuests } from '../../common/guests.js';
 import { limits } from '../../common/limits.js';
 import { answerLines } from '../../common/questions.js';
-import { Refusal } from '../../common/Refusal.js';
 import { check } from '../../common/schemas/check.js';
 import { record, wholeNumber } from '../../common/schemas/fields.js';
 import { noteSchema, responseSchema } from '../../common/schemas/responses.js';
 import { wordsFor } from '../../common/words.js';
-import { editReply, openReplyToken } from '../actions/replies.js';
-import { findInvitation } from '../queries/replyLinks.js';
+import { openLink } from '../actions/personalLinks.js';
+import { editReply } from '../actions/replies.js';
+import { withPlaces } from '../queries/answers.js';
+import { linkedInvitation } from '../queries/linkedThings.js';
 import { editIn, formSchema, readForm } from '../rules/replyForm.js';
 import { replyForm } from '../views/replyForm.js';
 import { page, redirect } from './responders.js';
 
 /** The link's event, and ways to show its page and to reply. */
-async function openLink(call) {
-  const { token } = call.params;
-  try {
-    const { db, ...holder } = await openReplyToken(call, token);
-    const { language, replyTo, ...invitation } = await findInvitation(
-      db,
-      holder,
-      call.now,
-    );
-    const { event, response } = invitation;
-    const factsWith = sent => ({
-      ...invitation,
-      ...call.query,
-      club: { ...db.club, replyTo },
-      token,
-      answered: answerLines(event.questions, response?.answers ?? []),
-      form: replyForm(wordsFor(language), invitation, sent),
-    });
-    return {
-      event,
-      response,
-      show: (status, sent) => page('reply', language, factsWith(sent), status),
-      save: reply =>
-        editReply(db, { ...reply, ...holder, via: 'notification' }, call.now),
-    };
-  } catch (error) {
-    throw error.code === 'notFound' ? new Refusal('unknownLink') : error;
-  }
+async function openInvitation(call) {
+  const { db, eventId, memberId, reader, thing } = await openLink(
+    call,
+    linkedInvitation,
+  );
+  const { given, response, expectedIfSilent } = thing;
+  const questions = withPlaces(thing.event.questions, given);
+  const event = { ...thing.event, questions };
+  const factsWith = sent => ({
+    ...reader,
+    ...call.query,
+    ...call.params,
+    event,
+    response,
+    expectedIfSilent,
+    answered: answerLines(questions, response?.answers ?? []),
+    form: replyForm(wordsFor(reader.language), { event, response }, sent),
+  });
+  return {
+    event,
+    response,
+    show: (status, sent) =>
+      page('reply', reader.language, factsWith(sent), status),
+    save: reply =>
+      editReply(
+        db,
+        { ...reply, eventId, memberId, via: 'notification' },
+        call.now,
+      ),
+  };
 }
 
 export default [
@@ -53,7 +56,7 @@ export default [
       saved: mixed(),
       guestsCleared: wholeNumber(1, limits.guests),
     }),
-    handle: async call => (await openLink(call)).show(200),
+    handle: async call => (await openInvitation(call)).show(200),
   },
   {
     route: 'POST /r/:token',
@@ -62,7 +65,7 @@ export default [
     page: true,
     body: formSchema,
     async handle(call) {
-      const { event, response, show, save } = await openLink(call);
+      const { event, response, show, save } = await openInvitation(call);
       if (!event.open) return show(409);
 
       const sent = readForm(call.body);
@@ -78,7 +81,7 @@ export default [
       } catch (refusal) {
         if (refusal.status !== 409) throw refusal;
         // The page is read again, to show what it was behind on.
-        return (await openLink(call)).show(409, { ...sent, refusal });
+        return (await openInvitation(call)).show(409, { ...sent, refusal });
       }
     },
   },

@@ -7,7 +7,7 @@ test('clean-up removes what has expired, and nothing sooner', async ({
 }) => {
   const tables = [
     'messages',
-    'reply_tokens',
+    'personal_links',
     'sessions',
     'idempotency_keys',
     'sign_in_attempts',
@@ -39,6 +39,6 @@ test('clean-up removes what has expired, and nothing sooner', async ({
   expect(await rowsAfter({ days: 100 })).toEqual({
     ...Object.fromEntries(tables.map(table => [table, 0])),
     messages: 1,
-    reply_tokens: 1,
+    personal_links: 1,
   });
 });

@@ -84,7 +84,7 @@ export const REFERENCES = {
   'sessions.member_id': ACCESS,
   'sessions.subject': { merge: GOES_WITH_THEM, erase: GOES_WITH_THEM },
   'devices.member_id': ACCESS,
-  'reply_tokens.member_id': ACCESS,
+  'personal_links.member_id': ACCESS,
   'sign_in_attempts.granted_to': ACCESS,
   'sign_in_attempts.member_ids': { merge: GOES_WITH_THEM, erase: noCodes },
   'idempotency_keys.member_id': ACCESS,

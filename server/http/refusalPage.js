@@ -1,0 +1,25 @@
+import { APP_PATH } from '../../common/addresses.js';
+import linkRefusals from '../../common/errors/links.js';
+import { languages, wordsFor } from '../../common/words.js';
+import { page } from '../routes/responders.js';
+
+/** The first of a device's languages that Tsudoi speaks, if it names any. */
+const languageOfDevice = req =>
+  req
+    .acceptsLanguages()
+    .map(tag => tag.toLowerCase().split('-')[0])
+    .find(language => languages.includes(language));
+
+/** A refusal in the language of its known `reader`, or of the device, or else in both. */
+export function refusalPage({ code, values, status, reader }, req) {
+  const language = reader?.language ?? languageOfDevice(req);
+  const facts = {
+    code,
+    values,
+    isOfLink: code in linkRefusals,
+    club: reader?.club,
+    appLink: reader && `${APP_PATH}/?club=${reader.club.code}`,
+    also: !language && wordsFor('ja'),
+  };
+  return page('refusal', language ?? 'en', facts, status);
+}
