@@ -2,6 +2,8 @@ export const limits = {
   name: 200,
   comment: 200,
   longText: 20_000,
+  // Eight for each character of a long text, as a flag or a kanji's variant takes.
+  textBytes: 160_000,
   jsonBytes: 1024 * 1024,
   uploadBytes: 20 * 1024 * 1024,
   attachments: 10,

@@ -83,7 +83,8 @@ export function useFormSaving({
 
   const formik = useFormik({
     initialValues: kept.earlier?.values ?? initialValues,
-    validate: values => check(schema, values).problems,
+    validate: values =>
+      check(schema, values, { stored: editing && draft.seen }).problems,
     async onSubmit(values, helpers) {
       setUnderWay(count => count + 1);
       await save(values, helpers).catch(showFailure);

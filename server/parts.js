@@ -4,6 +4,7 @@ import { createCodeMailer } from './actions/codeMail.js';
 import { createSessionFinder } from './actions/sessions.js';
 import { createMailer } from './channels/mail.js';
 import { openDatabase } from './db/database.js';
+import { createLongWork } from './http/longWork/index.js';
 import { createLog } from './log.js';
 
 // Short of the 15 seconds after which the app stops listening for an answer.
@@ -40,6 +41,7 @@ export function createParts(settings, handedIn = {}) {
   return {
     database,
     sessions: createSessionFinder(database, clock),
+    longWork: createLongWork(databaseUrl),
     channels: {
       mail,
       codeMail: createCodeMailer({ database, mail, clock, log }),
@@ -56,7 +58,8 @@ export function createParts(settings, handedIn = {}) {
   };
 }
 
-export async function closeParts({ database, channels }) {
+export async function closeParts({ database, channels, longWork }) {
+  await longWork.close();
   await channels.codeMail.close();
   channels.mail.close();
   await database.close();

@@ -57,6 +57,11 @@ export default {
     en: 'A file can be at most %{megabytes} MB',
     ja: 'ファイルは%{megabytes} MBまでです',
   },
+  tooMuchAtOnce: {
+    status: 413,
+    en: 'This is too much to handle at once. Choose a shorter period, or fewer meetings',
+    ja: '量が多すぎるため、一度には処理できません。期間を短くするか、対象を減らしてください',
+  },
   tooManyRequests: {
     status: 429,
     en: 'Too many tries. Wait a few minutes, then try again',

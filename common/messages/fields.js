@@ -4,6 +4,7 @@ export default {
     wrongType: 'This is not the right kind of value',
     unreadable: 'This holds a character that cannot be saved',
     tooLong: 'Use at most %{max} characters',
+    tooLarge: 'This takes too much room. Shorten it, or use fewer emoji',
     email: 'Enter an e-mail address, such as name@example.org',
     phone: 'Enter a phone number, such as 090-1234-5678',
     choice: 'Choose one of: %{choices}',
@@ -23,6 +24,8 @@ export default {
     wrongType: '値の形式が正しくありません',
     unreadable: '保存できない文字が含まれています',
     tooLong: '%{max}文字以内で入力してください',
+    tooLarge:
+      'データ量が多すぎます。文章を短くするか、絵文字を減らしてください',
     email: 'メールアドレスを入力してください（例：name@example.org）',
     phone: '電話番号を入力してください（例：090-1234-5678）',
     choice: '次から選んでください：%{choices}',

@@ -1,3 +1,4 @@
+import { markSigns, marksReader } from '../marks.js';
 import { describePeriod } from '../periods.js';
 import { hasRows, rateCell } from './description.js';
 import { exceptionsOf } from './exceptions.js';
@@ -156,7 +157,13 @@ const drifting = (words, report) => ({
 
 /** A cell is blank where the member was not on that meeting's sheet. */
 function grid(words, { members, meetings, marks }) {
-  const nameOf = mark => (mark ? words.t(`attendance.result.${mark}`) : null);
+  const names = new Map(
+    Object.keys(markSigns).map(mark => [
+      mark,
+      words.t(`attendance.result.${mark}`),
+    ]),
+  );
+  const marksOf = marksReader(marks, meetings);
   return {
     key: 'grid',
     title: say(words, 'byMeeting'),
@@ -167,7 +174,7 @@ function grid(words, { members, meetings, marks }) {
     ],
     rows: members.map(({ memberId, name, rate }) => [
       name,
-      ...meetings.map(({ id }) => nameOf(marks[memberId]?.[id])),
+      ...marksOf(memberId).map(mark => names.get(mark) ?? null),
       rateCell(words, rate),
     ]),
   };

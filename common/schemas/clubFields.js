@@ -1,6 +1,8 @@
 import { limits } from '../limits.js';
 import { id, list, record, REQUIRED, text } from './fields.js';
 
+export const fieldValue = text(limits.fieldValue);
+
 export const clubFieldSchema = record({
   name: text().required(REQUIRED),
 });
@@ -10,7 +12,7 @@ export const fieldValues = () =>
   list(
     record({
       fieldId: id().required(REQUIRED),
-      value: text(limits.fieldValue),
+      value: fieldValue,
     }),
     { max: limits.clubFields, uniqueBy: ({ fieldId }) => fieldId },
   );

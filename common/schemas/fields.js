@@ -16,8 +16,8 @@ const TIME = /^([01]\d|2[0-3]):[0-5]\d$/;
 const DATE_TIME =
   /^(19[89]|2[01]\d)\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-](0\d|1[0-5]):\d\d)?$/;
 
-// One character may be many code units (an emoji family is 11), but not endless.
-const UNITS_PER_CHARACTER = 16;
+// One character may take many bytes (an emoji family takes 25), but not endless.
+const BYTES_PER_CHARACTER = 48;
 
 const problem = (name, values) => ({ code: `fields.${name}`, ...values });
 
@@ -44,19 +44,36 @@ const string = (tidy = value => value.trim()) =>
     )
     .nullable();
 
+export const bytesIn = value => new TextEncoder().encode(value).length;
+
+/**
+ * Text that is `stored` above the limit of size may stay as large as it is. So an edit is
+ * held to that limit only by `settleEdit`, and what is `settled` there is not judged again.
+ */
+function fitsInSize(value, max, { path, from, options: { context = {} } }) {
+  const bytes = bytesIn(value);
+  if (bytes > max * BYTES_PER_CHARACTER) return false;
+  return (
+    bytes <= limits.textBytes ||
+    Boolean(context.settled ?? from?.at(-1).schema.fields.was) ||
+    bytes <= bytesIn(context.stored?.[path] ?? '')
+  );
+}
+
 export const text = (max = limits.name) =>
   string()
     .test(
       rule(problem('unreadable'), value => !/[\0\ud800-\udfff]/u.test(value)),
     )
     .test(
-      rule(
-        problem('tooLong', { max }),
-        value =>
-          value.length <= max ||
-          (value.length <= max * UNITS_PER_CHARACTER &&
-            countGraphemes(value) <= max),
-      ),
+      rule(problem('tooLong', { max }), (value, test) => {
+        if (value.length <= max) return true;
+        if (countGraphemes(value) > max) return false;
+        return (
+          fitsInSize(value, max, test) ||
+          test.createError({ message: problem('tooLarge') })
+        );
+      }),
     );
 
 export const longText = () => text(limits.longText);

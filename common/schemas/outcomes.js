@@ -8,3 +8,6 @@ export const keyedWriteSchema = record({
   path: text().required(REQUIRED),
   key: text().required(REQUIRED),
 });
+
+/** The `Work-Id` that a long call was sent with. */
+export const workSchema = record({ workId: text().required(REQUIRED) });

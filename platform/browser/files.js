@@ -1,3 +1,5 @@
+import { fitName } from '../../common/fileNames.js';
+
 // A file's place on this device is `{clubCode, fileKey, fileName}`.
 
 const REVOKE_AFTER_MS = 60_000;
@@ -40,7 +42,7 @@ export async function open(place) {
     new Blob([bytes], { type: 'application/octet-stream' }),
   );
   const link = document.createElement('a');
-  Object.assign(link, { href, download: place.fileName }).click();
+  Object.assign(link, { href, download: fitName(place.fileName) }).click();
   setTimeout(() => URL.revokeObjectURL(href), REVOKE_AFTER_MS);
 }
 

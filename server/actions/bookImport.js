@@ -1,6 +1,6 @@
 import { Refusal } from '../../common/Refusal.js';
 import { languages } from '../../common/words.js';
-import { readBookInChild } from '../formats/workbookProcess.js';
+import { readBookFile } from '../formats/bookFile.js';
 import {
   listApprovedMakeups,
   listEventsOn,
@@ -48,23 +48,23 @@ async function lockAndPlan(db, book, answers, now) {
   return planBook(book, known, answers);
 }
 
-const save = (outside, makePlan, digest, now) =>
+const save = ({ db: outside, now, progress }, makePlan, digest) =>
   outside.transaction(async db => {
     const plan = await makePlan(db);
     if (!isReady(plan)) return { plan };
     // A save that comes twice has nothing left to replace.
     if (digest && plan.replaced.length > 0 && digest !== digestOf(plan))
       throw new Refusal('previewOutdated');
-    await saveBook(db, plan, now);
+    await saveBook(db, plan, now, done => progress('saving', done));
     return { plan, saved: true };
   });
 
-const rehearse = (outside, makePlan, now) =>
+const rehearse = ({ db: outside, now, progress }, makePlan) =>
   rehearseAmendment(outside, async db => {
     const plan = await makePlan(db);
     if (!isReady(plan) || plan.meetings.length === 0)
       return { plan, meetings: [] };
-    await saveBook(db, plan, now);
+    await saveBook(db, plan, now, done => progress('checking', done));
     return {
       plan,
       report: await readReport(db, periodOf(plan)),
@@ -75,26 +75,23 @@ const rehearse = (outside, makePlan, now) =>
   });
 
 /** Previews an attendance book. With `commit` and no problem, it saves all of it instead. */
-export async function importBook(
-  db,
-  bytes,
-  { commit, digest, marks = {}, ...options },
-  now,
-) {
+export async function importBook(call, bytes) {
+  const { db, now, progress } = call;
+  const { commit, digest, marks = {}, ...options } = call.body;
   const { club } = db;
-  const book = await readBookInChild(bytes, {
+  progress('reading');
+  const book = await readBookFile(bytes, {
     ...options,
     language: club.language,
     startMonth: club.fiscalYearStartMonth,
     today: clubToday(club, now),
   });
+  progress('checking');
   const answers = { ...asAnswers(marks), ...options.answers };
   const makePlan = inside => lockAndPlan(inside, book, answers, now);
   return bookPreview(
     book,
-    await (commit
-      ? save(db, makePlan, digest, now)
-      : rehearse(db, makePlan, now)),
+    await (commit ? save(call, makePlan, digest) : rehearse(call, makePlan)),
     club,
   );
 }

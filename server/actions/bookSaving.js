@@ -14,10 +14,18 @@ import { saveMembers } from './members.js';
 // A book of any size takes as many statements, and none of the largest's takes long.
 const SLICES = 16;
 
-async function inSlices(items, save) {
-  const size = Math.ceil(items.length / SLICES);
-  for (let i = 0; i < SLICES; i += 1)
-    await save(items.slice(i * size, (i + 1) * size));
+/** Gives `inSlices(items, save)`, which tells what fraction of `all` items is saved. */
+function slicer(all, onProgress) {
+  let saved = 0;
+  return async (items, save) => {
+    const size = Math.ceil(items.length / SLICES);
+    for (let i = 0; i < SLICES; i += 1) {
+      const slice = items.slice(i * size, (i + 1) * size);
+      await save(slice);
+      saved += slice.length;
+      if (saved > 0) onProgress(saved / all);
+    }
+  };
 }
 
 const correction = ({ eventId, memberId, was, mark }) => ({
@@ -29,7 +37,7 @@ const correction = ({ eventId, memberId, was, mark }) => ({
 });
 
 /** Writes a book's plan, unless it changes nothing. Hold its events' locks and the club's. */
-export async function saveBook(db, plan, now) {
+export async function saveBook(db, plan, now, onProgress) {
   const counts = Object.entries(countsOf(plan)).filter(
     ([, count]) => count > 0,
   );
@@ -58,6 +66,10 @@ export async function saveBook(db, plan, now) {
   );
   // Each record's foreign key is checked against the meetings, which may just have grown manyfold.
   await db.replan();
+  const inSlices = slicer(
+    records.length + replaced.length + makeups.added.length,
+    onProgress,
+  );
   await inSlices(records, some => upsertRecords(db, some));
   await inSlices(replaced, some => writeHistory(db, some.map(correction)));
   await retieMakeups(db, makeups);

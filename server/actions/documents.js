@@ -1,3 +1,4 @@
+import { createReadStream } from 'node:fs';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
@@ -19,6 +20,7 @@ import {
   updateDocument,
 } from '../queries/documents.js';
 import { writeHistory } from '../queries/history.js';
+import { stageUpload } from '../queries/uploads.js';
 import { withVerbs } from '../rights.js';
 import { settleEdit } from '../rules/edits.js';
 import { documentEntry } from '../rules/history/documents.js';
@@ -40,6 +42,7 @@ export async function addDocument(db, member, facts, file, now) {
     fileName: facts.fileName ?? file.originalname,
     mimeType: file.mimetype,
   });
+  await stageUpload(db, createReadStream(file.path));
   await holdAudience(db, facts);
   const after = await insertDocument(
     db,
@@ -48,7 +51,6 @@ export async function addDocument(db, member, facts, file, now) {
       ...fileFacts,
       forNotice: facts.purpose === 'notice',
       uploadedBy: member.id,
-      bytes: file.buffer,
     },
     now,
   );

@@ -29,9 +29,11 @@ import { inviteToEvents, tellOfEdits } from './eventMessages.js';
 import { numberNew, renumberForEdits, withRenumbered } from './numbering.js';
 import { reviseQuestions } from './questions.js';
 
+const SETTLED = { settled: true };
+
 /** Checks and writes events. One with no time for its invitation invites now. */
 async function saveEvents(db, member, drafts, now) {
-  drafts.forEach(draft => accept(eventSchema, draft));
+  drafts.forEach(draft => accept(eventSchema, draft, SETTLED));
   const [{ committeeId }] = drafts;
   if (committeeId) await holdCommittee(db, committeeId);
   drafts.forEach(draft => authorize(member, 'events.manage', draft));
@@ -100,7 +102,7 @@ export async function editEvent(
 
   const { number, ...changes } = settleEventEdit(first, body);
   const edit = { before: first, after: editedEvent(club, first, changes) };
-  accept(eventSchema, edit.after);
+  accept(eventSchema, edit.after, SETTLED);
   if (movesHeldAhead(edit, now)) throw new Refusal('reopenToMove');
   const rest = await lockRest(db, member, first, scope, ['scheduled']);
   const following = followingEdits(club, edit, rest, ticks);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../common/Refusal.js';
-import { readRosterInChild } from '../formats/workbookProcess.js';
+import { readRosterFile } from '../formats/rosterFile.js';
 import { listClubFields } from '../queries/clubFields.js';
 import { lockClub } from '../queries/clubs.js';
 import { listCommitteeNames } from '../queries/committees.js';
@@ -82,17 +82,14 @@ function holdToPreview({ created, updated, ending, digest }, seen) {
 }
 
 /** Previews a roster file. With `commit`, no problem and no open doubt, it also saves all of it. */
-export async function importRoster(
-  clubDb,
-  secretary,
-  bytes,
-  { commit, digest, ...options },
-  now,
-) {
+export async function importRoster(call, bytes) {
+  const { db: clubDb, member: secretary, now, progress } = call;
+  const { commit, digest, ...options } = call.body;
   const { club } = clubDb;
   const year = clubYear(club, now, options.year);
   const committees = await listCommitteeNames(clubDb, year.today);
-  const reading = await readRosterInChild(bytes, {
+  progress('reading');
+  const reading = await readRosterFile(bytes, {
     ...options,
     committeeNames: namesOf(committees),
     clubFieldNames: namesOf(await listClubFields(clubDb)),
@@ -102,13 +99,15 @@ export async function importRoster(
     startMonth: club.fiscalYearStartMonth,
   });
 
-  return clubDb.transaction(async db => {
+  progress('checking');
+  return clubDb[commit ? 'transaction' : 'rehearse'](async db => {
     if (commit) await lockClub(db);
     const plan = await makePlan(db, secretary, reading, year, options);
     const preview = importPreview(reading, plan, committees);
     const saved = commit && preview.problems.length === 0;
     if (saved) {
       holdToPreview(preview, digest);
+      progress('saving');
       await save(db, plan, year, now);
     }
     return { saved, ...preview };

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { Refusal } from '../../common/Refusal.js';
 import { createPool } from './pool.js';
+import { createShares } from './shares.js';
 import { prepare } from './statements.js';
 
 const zones = new WeakMap();
@@ -28,12 +29,19 @@ async function send(client, statement) {
   try {
     return await client.query(statement);
   } catch (error) {
+    if (faults.has(client)) throw faults.get(client);
     const isOurMistake =
       error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code);
     if (isOurMistake) throw error;
     faults.set(client, unavailable(error));
     throw faults.get(client);
   }
+}
+
+/** PostgreSQL then stops the connection's statement, and undoes its transaction. */
+function cut(client, reason) {
+  faults.set(client, reason);
+  client.end();
 }
 
 /**
@@ -44,10 +52,16 @@ async function send(client, statement) {
 class Handle {
   #pool;
 
+  #shares;
+
   #client;
 
-  constructor(pool, { club, actor, client } = {}) {
+  #watch;
+
+  constructor(pool, { shares, club, actor, client, watch }) {
     this.#pool = pool;
+    this.#shares = shares;
+    this.#watch = watch;
     this.#client = client;
     this.club = club;
     this.actor = actor;
@@ -61,6 +75,11 @@ class Handle {
   /** A handle whose history is one act of this member or, with null, of the operator. */
   actingAs(member, now) {
     return this.#with({ actor: { member, now, actId: randomUUID() } });
+  }
+
+  /** A handle whose work can be cut short by a `Watch`, and is then undone. */
+  under(watch) {
+    return this.#with({ watch });
   }
 
   async many(sql, values) {
@@ -90,6 +109,7 @@ class Handle {
       await send(client, 'begin');
       try {
         const result = await work(this.#with({ client }));
+        this.#watch?.committing();
         await send(client, 'commit');
         return result;
       } catch (error) {
@@ -98,7 +118,7 @@ class Handle {
         await send(client, 'rollback');
         throw error;
       }
-    });
+    }, 'transaction');
   }
 
   /** What `work` would come to, in a transaction of its own that is never kept. */
@@ -112,7 +132,7 @@ class Handle {
         zones.delete(client);
         await send(client, 'rollback');
       }
-    });
+    }, 'transaction');
   }
 
   /**
@@ -150,7 +170,9 @@ class Handle {
     return new Handle(this.#pool, {
       club,
       actor,
+      shares: this.#shares,
       client: this.#client,
+      watch: this.#watch,
       ...changes,
     });
   }
@@ -165,15 +187,19 @@ class Handle {
         throw new TypeError(`No value for $${key}`);
       return given[key];
     });
-    return this.#withClient(client => send(client, { name, text, values }));
+    const statement = { name, text, values };
+    return this.#withClient(client => send(client, statement), 'statement');
   }
 
   /** Work that wrote about a row just as it was deleted is undone, and done once more without it. */
-  #withClient(work) {
-    return this.#attempt(work).catch(error => {
-      if (this.#client || error.code !== FOREIGN_KEY_VIOLATION) throw error;
-      return this.#attempt(work);
-    });
+  #withClient(work, share) {
+    if (this.#client) return this.#attempt(work);
+    const attempts = () =>
+      this.#attempt(work).catch(error => {
+        if (error.code !== FOREIGN_KEY_VIOLATION) throw error;
+        return this.#attempt(work);
+      });
+    return this.club ? this.#shares[share](this.club.id, attempts) : attempts();
   }
 
   async #attempt(work) {
@@ -182,7 +208,10 @@ class Handle {
       (await this.#pool.connect().catch(error => {
         throw unavailable(error);
       }));
+    let unwatch;
     try {
+      if (!this.#client)
+        unwatch = this.#watch?.over(client, reason => cut(client, reason));
       const zone = this.club?.timezone;
       if (zone && zones.get(client) !== zone) {
         await send(client, `set time zone ${pg.escapeLiteral(zone)}`);
@@ -190,6 +219,7 @@ class Handle {
       }
       return await work(client);
     } finally {
+      unwatch?.();
       if (!this.#client) client.release(faults.has(client));
     }
   }
@@ -197,4 +227,4 @@ class Handle {
 
 /** The unscoped handle, for `queries/unscoped` and for making clubs' handles. */
 export const openDatabase = (url, options) =>
-  new Handle(createPool(url, options));
+  new Handle(createPool(url, options), { shares: createShares(options) });

@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { CONNECTIONS } from './shares.js';
 
 /** Finds out a host that is not there, or no longer is. */
 export const LIVE_CONNECTION = {
@@ -26,13 +27,15 @@ export function createPool(connectionString, { log, patienceMs = 0 } = {}) {
   const pool = new pg.Pool({
     connectionString,
     ...LIVE_CONNECTION,
+    max: CONNECTIONS,
     // Long enough to keep a connection's prepared statements between visits.
     idleTimeoutMillis: 600_000,
     query_timeout: patienceMs,
     // PostgreSQL may never hear that we gave up, and would keep our locks.
     statement_timeout: patienceMs,
     idle_in_transaction_session_timeout: 2 * patienceMs,
-    options: `${PLANNING} -c datestyle=iso`,
+    // With that check, a statement stops once its connection is closed.
+    options: `${PLANNING} -c datestyle=iso -c client_connection_check_interval=500`,
     types,
   });
   // Unheard, a dropped connection would end the process.

@@ -2,6 +2,7 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { Refusal } from '../../common/Refusal.js';
+import { countingCells, inBatches } from './batches.js';
 
 // What a spreadsheet would run as a formula, or rob of its leading zero, is
 // written behind an apostrophe. So is text that only looks guarded already.
@@ -10,16 +11,20 @@ const NEEDS_GUARD = /^'*([=+\-@\t\r＝＋－＠]|0\d+$)/;
 // Without it, Excel reads UTF-8 as the computer's own code page.
 const BYTE_ORDER_MARK = '\ufeff';
 
+const linesOf = rows =>
+  Buffer.from(`${Papa.unparse(rows, { escapeFormulae: NEEDS_GUARD })}\r\n`);
+
 /** CSV has no sheets, so each further one follows under its name. */
-export function writeCsv([first, ...others]) {
-  const text = Papa.unparse(
-    [
-      ...first.rows,
-      ...others.flatMap(({ name, rows }) => [[], [name], ...rows]),
-    ],
-    { escapeFormulae: NEEDS_GUARD },
-  );
-  return Buffer.from(`${BYTE_ORDER_MARK}${text}\r\n`);
+export function* csvChunks(sheets, onProgress) {
+  const count = countingCells(sheets, onProgress);
+  yield Buffer.from(BYTE_ORDER_MARK);
+  for (const [i, { name, rows }] of sheets.entries()) {
+    if (i > 0) yield linesOf([[], [name]]);
+    for (const [batch] of inBatches(rows)) {
+      yield linesOf(batch);
+      count(batch);
+    }
+  }
 }
 
 /** Undoes our guard, and the ="0123" that other systems write to the same end. */

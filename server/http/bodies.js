@@ -1,8 +1,9 @@
-import { promisify } from 'node:util';
+import { callbackify, promisify } from 'node:util';
 import express from 'express';
 import multer from 'multer';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
+import { scratchFolder } from './scratch.js';
 
 const reader = (middleware, refusalFor) => {
   const read = promisify(middleware);
@@ -28,13 +29,18 @@ const readForm = reader(
 function uploadReader({ bytes }) {
   const read = reader(
     multer({
+      storage: multer.diskStorage({
+        destination: callbackify(({ res }) => scratchFolder(res)),
+      }),
       limits: { fileSize: bytes, files: 1, fields: 20 },
       defParamCharset: 'utf8',
     }).single('file'),
-    ({ code }) =>
-      code === 'LIMIT_FILE_SIZE'
-        ? new Refusal('fileTooLarge', { megabytes: bytes / 2 ** 20 })
-        : new Refusal('brokenUpload'),
+    error => {
+      if (error.code === 'LIMIT_FILE_SIZE')
+        return new Refusal('fileTooLarge', { megabytes: bytes / 2 ** 20 });
+      // A full or missing disk is the server's fault, and is logged as one.
+      return error.syscall ? error : new Refusal('brokenUpload');
+    },
   );
   return async (req, res) => {
     await read(req, res);

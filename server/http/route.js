@@ -3,14 +3,14 @@ import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
 import { isId } from '../../common/schemas/fields.js';
 import { keyedMethods } from '../../common/schemas/outcomes.js';
-import { oncePerKey } from '../actions/idempotency.js';
 import { authenticate } from '../actions/sessions.js';
-import { authorize, may, refusalOf, verbs, verbsOf } from '../rights.js';
+import { may, refusalOf, verbs, verbsOf } from '../rights.js';
 import { readClubTime } from '../rules/clubTime.js';
 import { networkOf } from '../rules/network.js';
 import { accountStamp } from '../views/account.js';
 import { bodyReader } from './bodies.js';
 import { pageHeaders } from './headers.js';
+import { perform } from './perform.js';
 
 /**
  * @typedef {object} Route
@@ -25,6 +25,11 @@ import { pageHeaders } from './headers.js';
  * @property {{bytes: number}} [upload] Takes a multipart `file` of at most this size.
  * @property {boolean} [page] Speaks HTML: it takes forms, and refuses with a page.
  * @property {boolean} [transaction] Signed-in writes get one, unless this is false.
+ * @property {string | (call: object) => string} [long] Its cost grows with its input or
+ *   its club: a kind from `longWork/lanes.js`. Its handler also gets `progress`, and may
+ *   run in another process.
+ * @property {(call: object) => number} [weigh] Long work's bytes, where its input tells them.
+ * @property {() => Refusal} [tooLarge] For long work that fits no lane.
  * @property {number} [status]
  * @property {(call: object) => unknown} handle Gets `params`, `query`, `body`,
  *   `file`, `now` and `publicUrl`. Signed in, it also gets `member`, `sessionId`
@@ -63,22 +68,11 @@ function readInput({ query, body }, req, club) {
   };
 }
 
-async function perform({ access, on, handle }, call) {
-  if (on && !may(call.member, access)) {
-    for (const thing of await on(call)) authorize(call.member, access, thing);
-  }
-  return handle(call);
-}
-
-const inTransaction = (route, req, call) =>
-  call.db.transaction(db => {
-    const inside = { ...call, db };
-    const { method, path, headers } = req;
-    const key = keyedMethods.includes(method) && headers['idempotency-key'];
-    return key
-      ? oncePerKey(inside, { method, path, key }, () => perform(route, inside))
-      : perform(route, inside);
-  });
+const writeOf = ({ method, path, headers }) => ({
+  method,
+  path,
+  key: keyedMethods.includes(method) && headers['idempotency-key'],
+});
 
 function respond({ status = 200 }, res, result) {
   if (typeof result === 'function') return result(res);
@@ -99,6 +93,8 @@ export function mountRoute(app, route, parts) {
   const isPublic = route.access === 'public';
   const writes = method !== 'GET';
   const { transaction = writes && !isPublic && !route.preview } = route;
+  const canStartAgain =
+    route.long || (!isPublic && (!writes || transaction || route.preview));
   const readBody = bodyReader(route);
   const headers = route.page ? pageHeaders(parts) : [];
 
@@ -120,9 +116,10 @@ export function mountRoute(app, route, parts) {
       // Read once the body is in, so that a slow sender cannot outlast a deadline.
       now: parts.clock.now(),
     };
-    const result = await (transaction
-      ? inTransaction(route, req, call)
-      : perform(route, call));
-    await respond(route, res, result);
+    const write = transaction && writeOf(req);
+    const send = result => respond(route, res, result);
+    if (canStartAgain)
+      await parts.longWork.answer({ route, call, write, res, respond: send });
+    else await send(await perform(route, call, write));
   });
 }

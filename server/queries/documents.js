@@ -9,6 +9,7 @@ import {
   viewerSeesDocument,
 } from './documentFields.js';
 import { jsonRows } from './fragments.js';
+import { STAGED_BYTES } from './uploads.js';
 import { readPage } from './pages.js';
 
 const NEWEST_FIRST = 'order by d.uploaded_at desc, d.id desc';
@@ -88,7 +89,7 @@ export const insertDocument = (db, document, now) =>
   db.one(
     `insert into documents as d (club_id, category, title, file_name, mime_type,
        bytes, committee_id, event_id, for_notice, uploaded_by, uploaded_at)
-     values ($club, $category, $title, $fileName, $mimeType, $bytes, $committeeId,
+     values ($club, $category, $title, $fileName, $mimeType, ${STAGED_BYTES}, $committeeId,
        $eventId, $forNotice, $uploadedBy, $now)
      returning ${documentFields('d')}`,
     { ...document, now },

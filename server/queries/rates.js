@@ -1,3 +1,4 @@
+import { LETTERS, NO_RECORD } from '../../common/marks.js';
 import { isMemberBetween, kindBetween } from './audience.js';
 import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
 import { isFromBook, sourceEventOf } from './makeups.js';
@@ -59,16 +60,27 @@ export const findAttendance = (db, memberId, period) =>
     { ...period, memberId },
   );
 
+// A full join is always hashed or merged, however few rows PostgreSQL expects.
 const MARKS = `(
-  select coalesce(json_object_agg(member_id, marks), '{}') from (
-    select r.member_id,
-      json_object_agg(e.id, case when made_up then 'madeUp' else result end) as marks
-    ${fromRecords('true')} group by r.member_id
-  ) marked)`;
+  with marked as materialized (select distinct member_id from counts where event_id is null)
+  select json_build_object(
+    'memberIds', array(select member_id from marked order by member_id),
+    'byMeeting', (
+      select coalesce(json_object_agg(e.id, (
+        select string_agg(coalesce(letter, '${NO_RECORD}'), '' order by member_id)
+        from marked full join (
+          select r.member_id, case
+            when r.result = 'present' then '${LETTERS.present}'
+            when r.result = 'excused' then '${LETTERS.excused}'
+            when (select true ${fromMakeupFor('e', 'r')}) then '${LETTERS.madeUp}'
+            else '${LETTERS.absent}' end as letter
+          from attendance_records r where r.event_id = e.id
+        ) sheet using (member_id))), '{}')
+      from events e where ${IS_COUNTED} and ${inPeriod('e')})))`;
 
 /**
  * A period's counts by member and by meeting, from one pass over its records.
- * `withMarks` adds what each member was at each meeting, by their two ids.
+ * `withMarks` adds what each member was at each meeting, for `marksReader`.
  */
 export const findReportCounts = (db, period, { withMarks } = {}) =>
   db.one(

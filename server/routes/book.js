@@ -1,6 +1,7 @@
+import { readFile } from 'node:fs/promises';
 import { bookImportSchema } from '../../common/schemas/book.js';
 import { importBook } from '../actions/bookImport.js';
-import { BOOK_BYTES } from '../rules/book/limits.js';
+import { BOOK_BYTES, tooLarge } from '../rules/book/limits.js';
 
 export default [
   {
@@ -8,8 +9,10 @@ export default [
     access: 'attendance.record',
     upload: { bytes: BOOK_BYTES },
     body: bookImportSchema,
-    // It opens its own, so that no connection waits while the file is read.
+    // It opens its own, once the file is read.
     transaction: false,
-    handle: ({ db, file, body, now }) => importBook(db, file.buffer, body, now),
+    long: 'import',
+    tooLarge,
+    handle: async call => importBook(call, await readFile(call.file.path)),
   },
 ];

@@ -1,5 +1,6 @@
 import { issueFeedToken, readFeed } from '../actions/calendarFeeds.js';
 import { findFeedState, saveFeedHash } from '../queries/calendarFeeds.js';
+import { textOfType } from './responders.js';
 
 export default [
   {
@@ -30,9 +31,10 @@ export default [
   {
     route: 'GET /feeds/:token.ics',
     access: 'public',
+    long: 'file',
     async handle(call) {
       const calendar = await readFeed(call, call.params.token);
-      return res => res.type('text/calendar').send(calendar);
+      return textOfType('text/calendar', calendar);
     },
   },
 ];

@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { withWas } from '../../common/edits.js';
 import { limits } from '../../common/limits.js';
 import {
@@ -16,19 +15,16 @@ import {
 } from '../actions/documents.js';
 import { findDocument, listDocuments } from '../queries/documents.js';
 import { whole } from '../queries/fragments.js';
+import { streamed } from './responders.js';
 import { theDocument, theMove, theUpload } from './subjects.js';
 
 /** Answers with a file that a browser saves and never runs. */
-const attachment = (document, slices) => async res => {
-  res.attachment(document.fileName);
-  res.setHeader('Content-Type', document.mimeType);
-  res.setHeader('Content-Length', document.sizeBytes);
-  res.setHeader('Content-Security-Policy', "default-src 'none'; sandbox");
-  await pipeline(slices, res).catch(error => {
-    // A member who gives up halfway is no fault of the server's.
-    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-  });
-};
+const attachment =
+  ({ fileName, mimeType, sizeBytes: size }, slices) =>
+  res => {
+    res.setHeader('Content-Security-Policy', "default-src 'none'; sandbox");
+    return streamed({ fileName, type: mimeType, size }, () => slices)(res);
+  };
 
 export default [
   {
@@ -61,6 +57,7 @@ export default [
   {
     route: 'POST /documents',
     access: 'documents.manage',
+    long: 'upload',
     on: theUpload,
     upload: { bytes: limits.uploadBytes },
     body: documentSchema,

@@ -1,3 +1,4 @@
+import { limits } from '../../common/limits.js';
 import { withDoubleCheck } from '../../common/schemas/doubles.js';
 import {
   eventChangesSchema,
@@ -7,6 +8,7 @@ import {
 import { withNextNumber } from '../../common/schemas/numbering.js';
 import { periodSchema } from '../../common/schemas/period.js';
 import { seriesSchema } from '../../common/schemas/series.js';
+import { meetingDates } from '../../common/seriesDates.js';
 import { holdToPreview, previewOf } from '../actions/eventPreviews.js';
 import { createEvent, createSeries, editEvent } from '../actions/events.js';
 import {
@@ -31,7 +33,18 @@ const doing = action => async call => {
   return findEvent(db, member, params.id, now);
 };
 
-const MANAGED = { access: 'events.manage', on: theEvent };
+/** Each meeting of a series keeps a copy of what it is given. */
+const forEachMeeting = (
+  { was, ticks, skipDates, ...facts },
+  meetings = limits.seriesMeetings,
+) => Buffer.byteLength(JSON.stringify(facts)) * meetings;
+
+const MANAGED = {
+  access: 'events.manage',
+  on: theEvent,
+  long: 'write',
+  weigh: ({ body }) => (body?.scope === 'following' ? forEachMeeting(body) : 0),
+};
 
 /** Does the very same, answers with what came of it, and keeps none of it. */
 const previewing = action => ({
@@ -118,6 +131,8 @@ export default [
     access: 'events.manage',
     on: theDraft,
     body: withDoubleCheck(withNextNumber(seriesSchema)),
+    long: 'write',
+    weigh: ({ body }) => forEachMeeting(body, meetingDates(body).length),
     status: 201,
     async handle({ db, member, body, now }) {
       await refuseRetired(db, body, now);

@@ -1,5 +1,6 @@
-import { keyedWriteSchema } from '../../common/schemas/outcomes.js';
+import { keyedWriteSchema, workSchema } from '../../common/schemas/outcomes.js';
 import { settleKey } from '../actions/idempotency.js';
+import { readProgress } from '../actions/progress.js';
 
 export default [
   {
@@ -8,5 +9,11 @@ export default [
     noHistory: 'It only asks after another write',
     body: keyedWriteSchema,
     handle: call => settleKey(call, call.body),
+  },
+  {
+    route: 'GET /progress',
+    access: 'club.use',
+    query: workSchema,
+    handle: ({ member, query }) => readProgress(member, query.workId),
   },
 ];

@@ -24,14 +24,15 @@ import { invitationsOf } from '../views/print/invitations.js';
 import { sizes } from '../views/print/measures.js';
 import { pagesOf } from '../views/print/pages.js';
 import { describeRoster } from '../views/print/roster.js';
-import { page } from './responders.js';
+import { render } from '../views/render.js';
+import { textOfType } from './responders.js';
 import { theEvent } from './subjects.js';
 
 const wordsOf = ({ member, query }) =>
   wordsFor(member.language, query.dateStyle);
 
-const onPaper = (call, template, facts) =>
-  page(`print/${template}`, call.member.language, {
+function onPaper(call, template, facts) {
+  const html = render(`print/${template}`, call.member.language, {
     ...wordsOf(call),
     sizes,
     margin: PAGE_MARGIN,
@@ -39,6 +40,8 @@ const onPaper = (call, template, facts) =>
     printedAt: clubTime(call.db.club, call.now),
     ...facts,
   });
+  return textOfType('text/html', html);
+}
 
 const asTables = (call, describe, ...facts) =>
   onPaper(
@@ -152,5 +155,6 @@ const prints = [
 
 export default prints.map(({ query, ...route }) => ({
   ...route,
+  long: 'file',
   query: query?.concat(dateStyleSchema) ?? dateStyleSchema,
 }));

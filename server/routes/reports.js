@@ -26,21 +26,24 @@ import { spreadsheet } from './responders.js';
 // Programs find these by their place in the file.
 const FIRST_TABLES = ['members', 'meetings', 'grid'];
 
-async function asAsked({ db, member, query, now }, report, describe, leading) {
-  const { format } = query;
-  if (!format) return report;
+async function asAsked(call, report, describe, leading) {
+  const { db, member, query, now } = call;
+  if (!query.format) return report;
   const words = wordsFor(member.language);
   const named = await withNamesApart(db, member, report, now);
-  return spreadsheet({
-    ...reportWorkbook(words, describe(words, db.club, named), leading),
-    format,
-  });
+  return spreadsheet(
+    call,
+    reportWorkbook(words, describe(words, db.club, named), leading),
+  );
 }
+
+const listOrFile = ({ query }) => (query.format ? 'file' : 'list');
 
 export default [
   {
     route: 'GET /reports/attendance',
     access: 'reports.read',
+    long: listOrFile,
     query: reportSchema,
     async handle(call) {
       const { db, member, now } = call;
@@ -54,6 +57,7 @@ export default [
   {
     route: 'GET /reports/book',
     access: 'reports.read',
+    long: listOrFile,
     query: reportSchema,
     async handle(call) {
       const { db, member, now } = call;
@@ -67,6 +71,7 @@ export default [
   {
     route: 'GET /reports/month',
     access: 'reports.read',
+    long: listOrFile,
     query: monthReportSchema,
     async handle(call) {
       const { db, member, query, now } = call;

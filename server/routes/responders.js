@@ -1,5 +1,7 @@
-import { writeXlsxInChild } from '../formats/workbookProcess.js';
-import { writeCsv } from '../formats/csv.js';
+import { pipeline } from 'node:stream/promises';
+import { fitName } from '../../common/fileNames.js';
+import { csvChunks } from '../formats/csv.js';
+import { xlsxChunks } from '../formats/writeXlsx.js';
 import { render } from '../views/render.js';
 
 // A handler returns data for JSON, or one of these to answer another way.
@@ -32,15 +34,42 @@ export const withBriefCookie = (respond, name, value) => res =>
     }),
   );
 
-const writers = { csv: writeCsv, xlsx: writeXlsxInChild };
+/** The bytes that `open()` gives, as a `type` or as a download named `fileName`. */
+export const streamed =
+  ({ type, fileName, size }, open) =>
+  async res => {
+    if (fileName) res.attachment(fitName(fileName));
+    if (type) res.setHeader('Content-Type', type);
+    res.setHeader('Content-Length', size);
+    await pipeline(open(), res).catch(error => {
+      // A member who gives up halfway is no fault of the server's.
+      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+    });
+  };
+
+/** The only answer but JSON that long work can give, since another process can make it too. */
+function content({ chunks, ...facts }) {
+  function respond(res) {
+    const bytes = Buffer.concat([...chunks]);
+    return streamed({ ...facts, size: bytes.length }, () => [bytes])(res);
+  }
+  return Object.assign(respond, { content: { chunks, ...facts } });
+}
+
+export const textOfType = (type, text) =>
+  content({ type: `${type}; charset=utf-8`, chunks: [Buffer.from(text)] });
+
+const writers = { csv: csvChunks, xlsx: xlsxChunks };
 
 /**
  * A download of `sheets`, each `{name, title?, rows}`. Rows hold text, numbers
  * or null, and the first is the heading. `title` heads each printed page.
  */
-export const spreadsheet =
-  ({ name, format, sheets }) =>
-  async res => {
-    const bytes = await writers[format](sheets);
-    res.attachment(`${name}.${format}`).send(bytes);
-  };
+export const spreadsheet = (
+  { query: { format }, progress },
+  { name, sheets },
+) =>
+  content({
+    fileName: `${name}.${format}`,
+    chunks: writers[format](sheets, fraction => progress('working', fraction)),
+  });

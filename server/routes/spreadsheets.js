@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { limits } from '../../common/limits.js';
 import {
   exportSchema,
@@ -11,6 +12,7 @@ import { listClubFields } from '../queries/clubFields.js';
 import { findEvent } from '../queries/events.js';
 import { listMembers } from '../queries/members.js';
 import { authorize } from '../rights.js';
+import { tooHeavy } from '../rules/roster/limits.js';
 import { clubYear } from '../rules/years.js';
 import { replyWorksheet } from '../views/replyWorksheet.js';
 import { rosterWorksheet } from '../views/rosterWorksheet.js';
@@ -23,23 +25,26 @@ export default [
     access: 'members.manage',
     upload: { bytes: limits.rosterBytes },
     body: rosterImportSchema,
-    // It opens its own, so that no connection waits while the file is read.
+    // It opens its own, once the file is read.
     transaction: false,
-    handle: ({ db, member, file, body, now }) =>
-      importRoster(db, member, file.buffer, body, now),
+    long: 'import',
+    tooLarge: tooHeavy,
+    handle: async call => importRoster(call, await readFile(call.file.path)),
   },
   {
     route: 'GET /members/export',
     access: 'members.manage',
     query: exportSchema,
-    async handle({ db, member, query: { format }, now }) {
+    long: 'file',
+    async handle(call) {
+      const { db, member, now } = call;
       const sheet = rosterWorksheet(
         wordsFor(member.language),
         db.club,
         await listMembers(db, member, clubYear(db.club, now)),
         await listClubFields(db),
       );
-      return spreadsheet({ name: sheet.name, format, sheets: [sheet] });
+      return spreadsheet(call, { name: sheet.name, sheets: [sheet] });
     },
   },
   {
@@ -47,16 +52,17 @@ export default [
     access: 'tallies.read',
     on: theEvent,
     query: exportSchema,
-    async handle({ db, member, params, query: { format }, now }) {
+    long: 'file',
+    async handle(call) {
+      const { db, member, params, now } = call;
       const words = wordsFor(member.language);
       const event = await findEvent(db, member, params.id, now);
       // A read holds no lock, so the event may just have changed hands.
       authorize(member, 'tallies.read', event);
-      return spreadsheet({
+      return spreadsheet(call, {
         name: words.t('spreadsheets.repliesFile', {
           date: dateOf(event.startsAt),
         }),
-        format,
         sheets: [
           replyWorksheet(words, event, await toldApart(db, member, now)),
         ],

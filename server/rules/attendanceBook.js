@@ -1,4 +1,4 @@
-import { packMarks } from '../../common/marks.js';
+import { marksReader, packMarks } from '../../common/marks.js';
 import { pick } from '../../common/pick.js';
 import { exceptionsOf } from '../../common/reports/exceptions.js';
 
@@ -28,13 +28,11 @@ function columnsOf({ meetings, unclosed }, coverableIds) {
 /** A report with its marks, cut down to what the book shows. */
 export function bookOf(report, coverableIds) {
   const meetings = columnsOf(report, coverableIds);
-  const members = report.members.map(member => {
-    const marks = report.marks[member.memberId] ?? {};
-    return {
-      ...pick(member, ['memberId', 'name', 'kana', 'rate']),
-      exception: exceptionsOf(member).find(one => one.throughout)?.reason,
-      marks: packMarks(meetings.map(({ id }) => marks[id])),
-    };
-  });
+  const marksOf = marksReader(report.marks, meetings);
+  const members = report.members.map(member => ({
+    ...pick(member, ['memberId', 'name', 'kana', 'rate']),
+    exception: exceptionsOf(member).find(one => one.throughout)?.reason,
+    marks: packMarks(marksOf(member.memberId)),
+  }));
   return { ...pick(report, OF_THE_PERIOD), meetings, members };
 }

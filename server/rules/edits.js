@@ -1,6 +1,17 @@
 import { combine } from '../../common/edits.js';
+import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
+import { bytesIn } from '../../common/schemas/fields.js';
+
+function refuseOversized(schema, stored, changes) {
+  const names = Object.keys(changes).filter(
+    name =>
+      typeof changes[name] === 'string' &&
+      bytesIn(changes[name]) > limits.textBytes,
+  );
+  if (names.length > 0) accept(schema.pick(names), changes, { stored });
+}
 
 /**
  * The changes that an edit makes to a thing as it is `stored`, which the caller
@@ -35,5 +46,6 @@ export function settleEdit(schema, stored, { was = {}, ...changes }) {
     Array.isArray(combined[name]),
   );
   accept(schema.pick(lists), combined);
+  refuseOversized(schema, stored, changes);
   return { ...changes, ...combined };
 }

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { limits } from '../../common/limits.js';
-import { writeXlsx } from '../../server/formats/writeXlsx.js';
+import { writeXlsx } from '../support/spreadsheets.js';
 import { expect, test } from '../support/fixtures.js';
 import { importRoster, previewRoster, rosterForm } from '../support/rosters.js';
 

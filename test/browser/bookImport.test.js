@@ -1,5 +1,5 @@
 import { shiftDate } from '../../common/time.js';
-import { writeXlsx } from '../../server/formats/writeXlsx.js';
+import { writeXlsx } from '../support/spreadsheets.js';
 import { addCounts } from '../../server/rules/rates.js';
 import { hold, mark, YEAR_REPORT } from '../support/attendance.js';
 import { button, openTab, radio, text } from '../support/browser.js';

@@ -5,7 +5,7 @@ import { check } from '../../common/schemas/check.js';
 import { committeeRoles } from '../../common/schemas/committees.js';
 import { memberSchema } from '../../common/schemas/members.js';
 import { languages, wordsFor } from '../../common/words.js';
-import { writeCsv } from '../../server/formats/csv.js';
+import { writeCsv } from '../support/spreadsheets.js';
 import {
   committeeKey,
   seatReader,

@@ -1,5 +1,6 @@
 import { limits } from '../../../common/limits.js';
 import { check } from '../../../common/schemas/check.js';
+import { fieldValue } from '../../../common/schemas/clubFields.js';
 import { memberSchema } from '../../../common/schemas/members.js';
 import { nameOfFiscalYear, shiftDate } from '../../../common/time.js';
 import { asWhole, isGarbled } from '../tables/cells.js';
@@ -14,10 +15,12 @@ const YEAR =
 
 const problem = name => ({ problem: { code: `roster.problems.${name}` } });
 
-function asField(field, text) {
-  const { value, problems } = check(memberSchema.fields[field], text);
+function heldTo(schema, text) {
+  const { value, problems } = check(schema, text);
   return problems ? { problem: problems.request } : { value };
 }
+
+const asField = (field, text) => heldTo(memberSchema.fields[field], text);
 
 const unlessRounded = field => text =>
   ROUNDED.test(text) ? problem('rounded') : asField(field, text);
@@ -79,10 +82,7 @@ export function valueReader(context) {
       const value = readPeriods(text, limits.membershipPeriods);
       return value ? { value } : problem('periods');
     },
-    clubField: text =>
-      text.length > limits.fieldValue
-        ? { problem: { code: 'fields.tooLong', max: limits.fieldValue } }
-        : { value: text },
+    clubField: text => heldTo(fieldValue, text),
   };
 
   return (field, text) => {

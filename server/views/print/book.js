@@ -1,4 +1,4 @@
-import { markSigns } from '../../../common/marks.js';
+import { markSigns, marksReader } from '../../../common/marks.js';
 import { describePeriod } from '../../../common/periods.js';
 import { rateCell } from '../../../common/reports/description.js';
 import { gapNotes, unclosedSection } from '../../../common/reports/parts.js';
@@ -16,11 +16,16 @@ function evenParts(meetings) {
   return Array.from({ length }, (_, i) => meetings.slice(cut(i), cut(i + 1)));
 }
 
-const markCell = mark =>
-  mark ? { text: markSigns[mark], look: `mark ${mark}` } : null;
+const MARK_CELLS = Object.fromEntries(
+  Object.entries(markSigns).map(([mark, text]) => [
+    mark,
+    { text, look: `mark ${mark}` },
+  ]),
+);
 
 function partOf(words, report, meetings) {
   const { t, format } = words;
+  const marksOf = marksReader(report.marks, meetings);
   const across = (sizes.pageWidth - NAME_WIDTH - RATE_WIDTH) / meetings.length;
   return {
     key: 'book',
@@ -40,7 +45,7 @@ function partOf(words, report, meetings) {
     ],
     rows: report.members.map(({ memberId, name, rate }) => [
       name,
-      ...meetings.map(({ id }) => markCell(report.marks[memberId]?.[id])),
+      ...marksOf(memberId).map(mark => MARK_CELLS[mark] ?? null),
       rateCell(words, rate),
     ]),
     totals: [

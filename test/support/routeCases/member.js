@@ -31,6 +31,7 @@ export default {
   'POST /outcomes': () => ({
     json: { method: 'POST', path: '/makeups', key: 'a-lost-one' },
   }),
+  'GET /progress': () => ({ query: { workId: 'a-long-one' } }),
 
   'GET /members': () => IN_YEAR,
   'GET /members/:id': ({ member }) => ({ params: [member], ...IN_YEAR }),

@@ -1,0 +1,115 @@
+import { fork } from 'node:child_process';
+import { on, once } from 'node:events';
+import { createReadStream } from 'node:fs';
+import { constants, setPriority } from 'node:os';
+import { join } from 'node:path';
+import { pick } from '../../../common/pick.js';
+import { Refusal } from '../../../common/Refusal.js';
+import { OUTGROWN } from '../../db/watch.js';
+import { streamed } from '../../routes/responders.js';
+import { scratchFolder } from '../scratch.js';
+
+const LONGEST_MS = 180_000;
+
+const DATA = [
+  'params',
+  'query',
+  'body',
+  'file',
+  'member',
+  'sessionId',
+  'ip',
+  'publicUrl',
+  'now',
+];
+
+function startChild(heap) {
+  const child = fork(new URL('./child.js', import.meta.url), {
+    execArgv: [`--max-old-space-size=${heap}`, '--optimize-for-size'],
+    serialization: 'advanced',
+    stdio: 'ignore',
+  });
+  const gone = new AbortController();
+  child.once('error', error => gone.abort(error));
+  child.once('close', (code, signal) =>
+    gone.abort(signal ? OUTGROWN : new Error(`Long work ended with ${code}`)),
+  );
+  // It gets the processor only when the server can spare it.
+  child.once('spawn', () =>
+    setPriority(child.pid, constants.priority.PRIORITY_LOW),
+  );
+  const closed = once(gone.signal, 'abort');
+  const end = () => {
+    child.kill('SIGKILL');
+    return closed;
+  };
+  return { child, gone: gone.signal, end };
+}
+
+/** The child's last message about a task. */
+async function outcomeOf({ child, gone }, task, progress) {
+  let mayHaveSaved = false;
+  child.send(task, () => {});
+  try {
+    for await (const [message] of on(child, 'message', { signal: gone })) {
+      if (message.progress) progress(...message.progress);
+      else if (message.committing) mayHaveSaved = true;
+      else return message;
+    }
+  } catch (error) {
+    if (!gone.aborted) throw error;
+  }
+  throw mayHaveSaved ? new Error('Long work ended unanswered') : gone.reason;
+}
+
+/**
+ * Runs a route, one call at a time, in a process with a connection of its own. To stop
+ * the work is to kill that process, whereupon PostgreSQL undoes its transaction.
+ */
+export function createApart({ heap, staysMs }, databaseUrl) {
+  let worker;
+  let idle;
+
+  async function close() {
+    clearTimeout(idle);
+    const ending = worker;
+    worker = undefined;
+    await ending?.end();
+  }
+
+  async function run({ route, call, write, res, left }) {
+    const path = join(await scratchFolder(res), 'answer');
+    left.throwIfAborted();
+    clearTimeout(idle);
+    if (!worker || worker.gone.aborted) worker = startChild(heap);
+    const late = setTimeout(close, LONGEST_MS);
+    left.addEventListener('abort', close);
+    const task = {
+      route: route.route,
+      call: pick(call, DATA),
+      club: call.db?.club,
+      write,
+      databaseUrl,
+      path,
+    };
+    try {
+      const { made, refusal, error } = await outcomeOf(
+        worker,
+        task,
+        call.progress,
+      );
+      if (refusal)
+        throw Object.assign(new Refusal(refusal.code, refusal.values), refusal);
+      if (error) throw error;
+      return made && streamed(made, () => createReadStream(path));
+    } catch (error) {
+      throw left.reason ?? error;
+    } finally {
+      clearTimeout(late);
+      left.removeEventListener('abort', close);
+      if (staysMs) idle = setTimeout(close, staysMs).unref();
+      else await close();
+    }
+  }
+  return { run, close };
+}

@@ -1,0 +1,44 @@
+import { stat, writeFile } from 'node:fs/promises';
+import { openDatabase } from '../../db/database.js';
+import { Watch } from '../../db/watch.js';
+import { routes } from '../../routes/index.js';
+import { perform } from '../perform.js';
+
+// The process that apart.js starts. It leaves each answer's body in a file.
+
+const PATIENCE_MS = 90_000;
+
+async function make({ route, call, club, write, path }, database) {
+  const result = await perform(
+    routes.find(one => one.route === route),
+    {
+      ...call,
+      database,
+      db: club && database.forClub(club).actingAs(call.member, call.now),
+      progress: (...progress) => process.send({ progress }),
+    },
+    write,
+  );
+  if (result === undefined) return undefined;
+  const { chunks, ...facts } = result.content ?? {
+    type: 'application/json; charset=utf-8',
+    chunks: JSON.stringify(result),
+  };
+  await writeFile(path, chunks);
+  return { ...facts, size: (await stat(path)).size };
+}
+
+process.on('message', async task => {
+  const database = openDatabase(task.databaseUrl, {
+    patienceMs: PATIENCE_MS,
+  }).under(new Watch({ onCommit: () => process.send({ committing: true }) }));
+  const outcome = await make(task, database).then(
+    made => ({ made }),
+    // An error loses its class and fields on the way, so a Refusal goes as data.
+    error => ({ error, refusal: error.toJSON?.() }),
+  );
+  process.send(outcome);
+  await database.close();
+});
+
+process.on('disconnect', () => process.exit());

@@ -1,0 +1,110 @@
+import pLimit from 'p-limit';
+import { Refusal } from '../../../common/Refusal.js';
+import { followProgress } from '../../actions/progress.js';
+import { OUTGROWN, Watch } from '../../db/watch.js';
+import { createTurns } from '../../turns.js';
+import { perform } from '../perform.js';
+import { endOf } from '../scratch.js';
+import { createApart } from './apart.js';
+import { lanes, lanesOf, ORDINARY_BYTES } from './lanes.js';
+
+const CALLER_LEFT = new Refusal('givenUp');
+
+// An answer that is not being read holds memory, and its club's turn.
+const STALLED_MS = 30_000;
+
+/** In the server's own process, until it has read more than `bytes` from the database. */
+async function runHere({ route, call, write, left: signal }, bytes) {
+  const handle = call.db ? 'db' : 'database';
+  const watch = new Watch({ signal, bytes });
+  const watched = { ...call, [handle]: call[handle].under(watch) };
+  const result = await perform(route, watched, write);
+  // A download goes on reading, a slice at a time.
+  watch.stopCounting();
+  return result;
+}
+
+function openLane({ each, all, bytes = Infinity, ...process }, databaseUrl) {
+  const apart = process.heap && createApart(process, databaseUrl);
+  const inClubsTurn = createTurns(each);
+  const inTurn = pLimit(all);
+
+  async function run(job) {
+    job.left.throwIfAborted();
+    job.call.progress('working');
+    return apart ? apart.run(job) : runHere(job, bytes);
+  }
+  return {
+    bytes,
+    close: () => apart?.close(),
+    // Only the head of a club's line joins the common one, so clubs alternate.
+    answer: job =>
+      inClubsTurn(job.call.db?.club.id, async () => {
+        const result = await inTurn(() => run(job));
+        // What a process made is sent from disk, and needs no turn.
+        if (apart) return { sending: job.respond(result) };
+        job.res.setTimeout(STALLED_MS);
+        await Promise.all([job.respond(result), job.ended]);
+        return {};
+      }),
+  };
+}
+
+/** Long work runs in turns that are fair between clubs, and only while its caller waits. */
+export function createLongWork(databaseUrl) {
+  const open = new Map(
+    Object.entries(lanes).map(([name, lane]) => [
+      name,
+      openLane(lane, databaseUrl),
+    ]),
+  );
+
+  async function answerInTurn(kind, { route, call, res, ...rest }) {
+    const leaving = new AbortController();
+    const ended = endOf(res).then(() => leaving.abort(CALLER_LEFT));
+    const progress = followProgress(call, res.req.get('Work-Id'), ended);
+    const job = {
+      ...rest,
+      route,
+      res,
+      ended,
+      left: leaving.signal,
+      call: { ...call, progress },
+    };
+    const size = route.weigh?.(call) ?? call.file?.size ?? 0;
+    const fitting = lanesOf[kind]
+      .map(name => open.get(name))
+      .filter(({ bytes }) => size <= bytes);
+
+    for (const lane of fitting) {
+      progress('waiting');
+      try {
+        return (await lane.answer(job)).sending;
+      } catch (error) {
+        if (error !== OUTGROWN) throw error;
+      }
+    }
+    throw route.tooLarge?.() ?? new Refusal('tooMuchAtOnce');
+  }
+
+  /** For work that can be undone and done again. Unless it is `long`, it first tries at once. */
+  async function answer(job) {
+    const { long, preview } = job.route;
+    if (long)
+      return answerInTurn(
+        typeof long === 'string' ? long : long(job.call),
+        job,
+      );
+    try {
+      return await job.respond(await runHere(job, ORDINARY_BYTES));
+    } catch (error) {
+      if (error !== OUTGROWN) throw error;
+      return answerInTurn(job.write || preview ? 'write' : 'list', job);
+    }
+  }
+
+  return {
+    answer,
+    close: () => Promise.all([...open.values()].map(lane => lane.close())),
+  };
+}
