@@ -10,11 +10,13 @@ export const TODAY = '$now::timestamptz::date';
 export const dayOfEvent = event => `${event}.starts_at::date`;
 export const dayOfPoll = poll => `${poll}.closes_at::date`;
 
+// PostgreSQL would guess that one period in nine has such dates, and look a whole club
+// up one by one. Of "is not null" it guesses what is so: that nearly all pass.
 const periodsBetween = (member, from, to) => `
   from memberships period
   where period.club_id = $club and period.member_id = ${member}.id
-    and period.from_date <= ${to}
-    and coalesce(period.to_date, 'infinity') >= greatest(${from}, period.from_date)`;
+    and nullif(period.from_date <= ${to}
+      and coalesce(period.to_date, 'infinity') >= greatest(${from}, period.from_date), false) is not null`;
 
 /** Whether someone was with the club on any of these days, if only as staff. */
 export const belongsBetween = (member, from, to) =>

@@ -7,22 +7,29 @@ import { nameOf } from './names.js';
 // A `poll` or a `candidate` is the alias of a row in the caller's statement.
 // As on an event's tally, only those in the audience count.
 
-const fromMarks = (poll, candidate) => `
-  from poll_answers a join members m on m.id = a.member_id
-  where a.candidate_id = ${candidate}.id and ${inPollAudience(poll, 'm')}`;
+/** Counts, marks and turnout as one JSON value. They share one reading of the audience, `asked`. */
+export const overAudience = (poll, fields) =>
+  jsonRow(`
+    with asked as (select m.id from members m where ${inPollAudience(poll, 'm')})
+    select ${fields}`);
+
+// "is true" has the audience hashed once for all dates, where a join would search it for each mark.
+const isMarkFor = candidate =>
+  `a.candidate_id = ${candidate}.id and a.member_id in (table asked) is true`;
 
 export const hasAnswered = (poll, memberId) => `exists (
   select from poll_answers a where a.poll_id = ${poll}.id and a.member_id = ${memberId})`;
 
-export const countsOf = (poll, candidate) =>
+export const countsOf = candidate =>
   jsonRow(`
     select ${marks.map(mark => `count(*) filter (where a.mark = '${mark}') as "${mark}"`).join(', ')}
-    ${fromMarks(poll, candidate)}`);
+    from poll_answers a where ${isMarkFor(candidate)}`);
 
-export const marksOf = (poll, candidate) =>
+export const marksOf = candidate =>
   jsonRows(`
     select m.id as "memberId", ${nameOf('m')} as name, a.mark
-    ${fromMarks(poll, candidate)} order by m.sort_key, m.id`);
+    from poll_answers a join members m on m.id = a.member_id
+    where ${isMarkFor(candidate)} order by m.sort_key, m.id`);
 
 export const yetToAnswer = poll =>
   jsonRows(`
@@ -34,8 +41,9 @@ export const yetToAnswer = poll =>
 
 export const turnoutOf = poll =>
   jsonRow(`
-    select count(*) filter (where ${hasAnswered(poll, 'm.id')}) as answered, count(*) as asked
-    from members m where ${inPollAudience(poll, 'm')}`);
+    select count(*) as asked, count(*) filter (
+      where id in (select member_id from poll_answers where poll_id = ${poll}.id)) as answered
+    from asked`);
 
 export const answersOf = (poll, memberId) =>
   jsonRows(`

@@ -13,6 +13,7 @@ import {
   countsOf,
   hasAnswered,
   marksOf,
+  overAudience,
   turnoutOf,
   yetToAnswer,
 } from './pollAnswers.js';
@@ -33,15 +34,20 @@ const POLLS_EVENT = jsonRow(`
   select e.starts_at as "startsAt", e.status from events e
   where e.id = p.event_id and ${viewerSeesEvent('e')}`);
 
-const resultFields = ({ named }) => `
-  (select k.name from committees k where k.id = p.committee_id) as "committeeName",
-  ${POLLS_EVENT} as event,
-  ${answersOf('p', '$viewerId')} as "myAnswers", ${turnoutOf('p')} as turnout,
+const countedFields = named => `
+  ${turnoutOf('p')} as turnout,
   ${jsonRows(`
-    select d.id, d.starts_at as "startsAt", ${countsOf('p', 'd')} as counts
-      ${named ? `, ${marksOf('p', 'd')} as marks` : ''}
+    select d.id, d.starts_at as "startsAt", ${countsOf('d')} as counts
+      ${named ? `, ${marksOf('d')} as marks` : ''}
     from poll_candidates d where d.poll_id = p.id order by d.starts_at`)} as candidates
   ${named ? `, ${yetToAnswer('p')} as "notAnswered"` : ''}`;
+
+const resultFields = ({ named }) => `
+  (select k.name from committees k where k.id = p.committee_id) as "committeeName",
+  ${POLLS_EVENT} as event, ${answersOf('p', '$viewerId')} as "myAnswers",
+  ${overAudience('p', countedFields(named))} as counted`;
+
+const flat = ({ counted, ...poll }) => ({ ...poll, ...counted });
 
 const FROM_VISIBLE = `from polls p where p.club_id = $club and ${viewerSeesPoll('p')}`;
 
@@ -66,7 +72,7 @@ export async function listPolls(db, member, { after }, now) {
     },
     { ...viewer(member), after, now },
   );
-  return { items: items.map(poll => withVerbs(member, poll)), next };
+  return { items: items.map(poll => withVerbs(member, flat(poll))), next };
 }
 
 const withoutNames = ({ notAnswered, candidates, ...poll }) => ({
@@ -77,9 +83,11 @@ const withoutNames = ({ notAnswered, candidates, ...poll }) => ({
 /** A poll as this member may see it. Only a reader of its tally gets names. */
 export async function findPoll(db, member, id, now) {
   const named = verbsOf(member).includes('tallies.read');
-  const poll = await db.one(
-    `select ${POLL_FIELDS}, ${resultFields({ named })} ${FROM_VISIBLE} and p.id = $id`,
-    { ...viewer(member), id, now },
+  const poll = flat(
+    await db.one(
+      `select ${POLL_FIELDS}, ${resultFields({ named })} ${FROM_VISIBLE} and p.id = $id`,
+      { ...viewer(member), id, now },
+    ),
   );
   return withVerbs(
     member,
