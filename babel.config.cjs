@@ -3,4 +3,6 @@ module.exports = {
     ['babel-preset-expo', { jsxImportSource: 'nativewind' }],
     'nativewind/babel',
   ],
+  plugins: [require.resolve('./build/directImports.cjs')],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

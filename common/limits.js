@@ -18,6 +18,7 @@ export const limits = {
   seriesMeetings: 400,
   meetingNumber: 99_999,
   guests: 20,
+  replacedTaps: 50,
   questions: 5,
   choices: 10,
   label: 100,

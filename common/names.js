@@ -1,5 +1,5 @@
 import { toHiragana, toKatakana } from 'wanakana';
-import { foldName } from './folding.js';
+import { foldName } from './nameFolding.js';
 
 // People's names are compared here and nowhere else.
 

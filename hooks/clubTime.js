@@ -18,3 +18,8 @@ export function useClubTime(read) {
 export const useToday = () => useClubTime(dateOf);
 
 export const useHasPassed = time => useClubTime(now => isAfter(now, time));
+
+export function useTakesReplies(event) {
+  const late = useHasPassed(event.deadlineAt);
+  return event.open && !late;
+}

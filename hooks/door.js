@@ -1,13 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import equal from 'fast-deep-equal';
-import { useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { selectDoor, selectPeople } from '../redux/doorSlice.js';
 import { refreshDoor } from '../services/doorReads.js';
 import { useRead } from './read.js';
-import { useNameSearch } from './search.js';
 
 // Leaves half of three seconds for a tap's way there, and this read's way back.
 const POLL_MS = 1500;
@@ -51,28 +48,6 @@ export function useDoor(eventId) {
   });
   const data = useFromDoor(eventId, door => door.event);
   return { data, error, isError, isPaused, refetch };
-}
-
-const namesOf = people =>
-  people?.map(({ memberId, name, kana }) => [memberId, name, kana]);
-
-const haveSameNames = (some, others) =>
-  some === others || equal(namesOf(some), namesOf(others));
-
-/**
- * The names on the grid. `narrow(ids)` keeps to those people even once they have arrived,
- * so that no name moves under a finger. A search looks through everyone.
- */
-export function useDoorNames(eventId) {
-  const everyone = useFromDoor(eventId, door => door.people, haveSameNames);
-  const [found, search] = useNameSearch(everyone);
-  const [only, narrow] = useState(null);
-  const names = useMemo(() => {
-    if (!only || found?.length !== everyone?.length) return found;
-    const wanted = new Set(only);
-    return found?.filter(({ memberId }) => wanted.has(memberId));
-  }, [everyone, found, only]);
-  return { names, search, only, narrow };
 }
 
 export function useOpenSheet(id) {

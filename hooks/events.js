@@ -13,7 +13,6 @@ import {
 import { withShownInvitation } from '../utils/eventForm.js';
 import { createOrEdit } from '../utils/forms.js';
 import { withoutHolidays } from '../utils/holidays.js';
-import { useHasPassed } from './clubTime.js';
 import { useCreateOnce } from './doubles.js';
 import { usePreviewed } from './previews.js';
 import { useEditMindingAnswers } from './questions.js';
@@ -77,9 +76,4 @@ export function useCancelEvent(id) {
     meta: { done: 'events.cancelDone' },
   });
   return { cancel, shown };
-}
-
-export function useTakesReplies(event) {
-  const late = useHasPassed(event.deadlineAt);
-  return event.open && !late;
 }

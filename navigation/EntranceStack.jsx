@@ -1,12 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useClub, useMe } from '../hooks/account.js';
 import ClubCode from '../screens/ClubCode.jsx';
-import OtherAccount from '../screens/OtherAccount.jsx';
+import { onDemand } from '../screens/onDemand.jsx';
 import SignIn from '../screens/SignIn.jsx';
 
 const Stack = createNativeStackNavigator();
 
-const screens = { ClubCode, OtherAccount, SignIn };
+const screens = { ClubCode, OtherAccount: onDemand('OtherAccount'), SignIn };
 
 function screenFor(club, me) {
   if (me) return 'OtherAccount';

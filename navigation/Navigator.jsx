@@ -11,6 +11,7 @@ import { useWords } from '../hooks/words.js';
 import { platform } from '../platform/current.js';
 import { selectCurrentCode, selectMember } from '../redux/clubsSlice.js';
 import { selectOtherReaderId } from '../redux/mailLinkSlice.js';
+import { useScreensAhead } from '../screens/onDemand.jsx';
 import { queryClientFor } from '../services/queryClients.js';
 import EntranceStack from './EntranceStack.jsx';
 import { linking } from './linking.js';
@@ -36,6 +37,7 @@ function Navigator() {
   const isInside = clubCode && !otherReaderId;
   const { language } = useWords();
   useEffect(() => platform.page?.declareLanguage(language), [language]);
+  useScreensAhead();
 
   const inFront = useRef(null);
   const moveFocus = state => {

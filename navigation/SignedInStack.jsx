@@ -5,7 +5,7 @@ import {
   useOpenedMessage,
 } from '../hooks/notifications.js';
 import { useWords } from '../hooks/words.js';
-import * as screens from '../screens/index.js';
+import { onDemand } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
 import { stackRoutes } from './routes/index.js';
 import { renderShell } from './Shell.jsx';
@@ -33,7 +33,7 @@ function SignedInStack() {
         <Stack.Screen
           key={name}
           name={name}
-          component={screens[screen]}
+          component={onDemand(screen)}
           options={{ title: t(title), fillsWindow }}
         />
       ))}

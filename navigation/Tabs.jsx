@@ -2,7 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
 import { useAllowed } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
-import * as screens from '../screens/index.js';
+import Home from '../screens/Home.jsx';
+import { onDemand } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
 import tabRoutes from './routes/tabs.js';
 import { renderTabBar } from './TabBar.jsx';
@@ -35,7 +36,7 @@ function Tabs({ route, navigation }) {
         <Tab.Screen
           key={name}
           name={name}
-          component={screens[name]}
+          component={name === 'Home' ? Home : onDemand(name)}
           options={{ title: t(title), icon, headerShown: name !== 'Home' }}
         />
       ))}

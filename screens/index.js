@@ -1,10 +1,10 @@
+// All but those that a launch opens on. Only `onDemand.jsx` imports this.
 export { default as Admin } from './Admin.jsx';
 export { default as AttendanceBook } from './AttendanceBook.jsx';
 export { default as AttendanceSheet } from './AttendanceSheet.jsx';
 export { default as BookImport } from './BookImport.jsx';
 export { default as Calendar } from './Calendar.jsx';
 export { default as CheckIn } from './CheckIn.jsx';
-export { default as ClubCode } from './ClubCode.jsx';
 export { default as ClubFields } from './ClubFields.jsx';
 export { default as ClubSettings } from './ClubSettings.jsx';
 export { default as CommitteeDetail } from './CommitteeDetail.jsx';
@@ -21,7 +21,6 @@ export { default as EventDetail } from './EventDetail.jsx';
 export { default as EventEditor } from './EventEditor.jsx';
 export { default as Handover } from './Handover.jsx';
 export { default as History } from './History.jsx';
-export { default as Home } from './Home.jsx';
 export { default as MakeupApprovals } from './MakeupApprovals.jsx';
 export { default as MakeupEntry } from './MakeupEntry.jsx';
 export { default as Makeups } from './Makeups.jsx';
@@ -44,7 +43,7 @@ export { default as PollEditor } from './PollEditor.jsx';
 export { default as Polls } from './Polls.jsx';
 export { default as Report } from './Report.jsx';
 export { default as RosterImport } from './RosterImport.jsx';
+export { default as SecretariatHome } from './SecretariatHome.jsx';
 export { default as SeriesEditor } from './SeriesEditor.jsx';
-export { default as SignIn } from './SignIn.jsx';
 export { default as Welcome } from './Welcome.jsx';
 export { default as YearEditor } from './YearEditor.jsx';

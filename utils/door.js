@@ -1,4 +1,4 @@
-import { MOST_REPLACED } from '../common/schemas/door.js';
+import { limits } from '../common/limits.js';
 
 /** A tap waits until it has the server's `outcome`, or its `refusal`. */
 export const isWaiting = ({ outcome, refusal }) => !outcome && !refusal;
@@ -26,7 +26,7 @@ export const countsOf = people => ({
 export const following = (unsent, arrived) =>
   unsent
     ? {
-        replaces: [...unsent.replaces, unsent.id].slice(-MOST_REPLACED),
+        replaces: [...unsent.replaces, unsent.id].slice(-limits.replacedTaps),
         wasHere: unsent.wasHere,
         takesBack: !arrived && !unsent.wasHere,
       }

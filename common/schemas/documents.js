@@ -1,10 +1,9 @@
+import { categories } from '../categories.js';
 import { audienceFields, audienceOf, audienceSchema } from './audience.js';
 import { choice, record, REQUIRED, text } from './fields.js';
 import { pageSchema } from './page.js';
 
 const LONGEST_FILE_NAME = 255;
-
-export const categories = ['newsletter', 'material', 'other'];
 
 /** What a document is listed by. */
 export const listingSchema = record({

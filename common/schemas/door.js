@@ -1,7 +1,6 @@
+import { limits } from '../limits.js';
 import { flag, id, list, record, REQUIRED, text } from './fields.js';
 import { tokenReplySchema } from './responses.js';
-
-export const MOST_REPLACED = 50;
 
 /**
  * A device may give its tap a `tapId`, and name its earlier ones that this `replaces`.
@@ -11,7 +10,7 @@ export const tapSchema = record({
   arrived: flag().required(REQUIRED),
   tappedMsAgo: tokenReplySchema.fields.tappedMsAgo,
   tapId: id(),
-  replaces: list(id().required(REQUIRED), { max: MOST_REPLACED }),
+  replaces: list(id().required(REQUIRED), { max: limits.replacedTaps }),
   takesBack: flag(),
 });
 

@@ -1,9 +1,8 @@
+import { answers } from '../answers.js';
 import { withWas } from '../edits.js';
 import { limits } from '../limits.js';
 import { choice, record, REQUIRED, text, wholeNumber } from './fields.js';
 import { answerList } from './questions.js';
-
-export const answers = ['attend', 'absent'];
 
 const TEN_YEARS_MS = 3650 * 86_400_000;
 

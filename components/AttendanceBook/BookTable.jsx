@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { useBookColumns } from '../../hooks/attendanceBook.js';
@@ -58,6 +59,8 @@ function BookTable({ book, members, onOpenMark }) {
           rows={members}
           keyOf={keyOf}
           renderRow={renderRow}
+          // Handed in, since whatever the platform imports is loaded at launch.
+          List={FlashList}
           Cell={ListCell}
           onScrollAcross={followScroll}
         />

@@ -1,4 +1,4 @@
-import { categories } from '../../common/schemas/documents.js';
+import { categories } from '../../common/categories.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
 import { ChoiceField } from '../global/index.js';

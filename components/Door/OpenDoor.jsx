@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { useDoorNames } from '../../hooks/door.js';
+import { useDoorNames } from '../../hooks/doorNames.js';
 import { Frame, SearchBox } from '../global/index.js';
 import DoorFooter from './DoorFooter.jsx';
 import DoorHero from './DoorHero.jsx';

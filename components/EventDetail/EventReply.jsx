@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { noteSchema } from '../../common/schemas/responses.js';
-import { useTakesReplies } from '../../hooks/events.js';
+import { useTakesReplies } from '../../hooks/clubTime.js';
 import { useReply } from '../../hooks/replies.js';
 import { useWords } from '../../hooks/words.js';
 import {

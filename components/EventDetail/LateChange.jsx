@@ -1,5 +1,4 @@
-import { useHasPassed } from '../../hooks/clubTime.js';
-import { useTakesReplies } from '../../hooks/events.js';
+import { useHasPassed, useTakesReplies } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
 import { OfficeContacts, Panel, Text } from '../global/index.js';
 

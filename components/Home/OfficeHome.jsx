@@ -1,5 +1,5 @@
 import { useTodo } from '../../hooks/attendance.js';
-import { useDeskMeeting } from '../../hooks/home.js';
+import { useDeskMeeting } from '../../hooks/desk.js';
 import { useWide } from '../../hooks/layout.js';
 import { Todo } from '../Admin/index.js';
 import { BulletinPanel } from '../Bulletin/index.js';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { answers } from '../../common/schemas/responses.js';
+import { answers } from '../../common/answers.js';
 import { useEnterReply } from '../../hooks/tally.js';
 import { useWords } from '../../hooks/words.js';
 import { Button } from '../global/index.js';

@@ -1,6 +1,6 @@
 import { useFormikContext } from 'formik';
 import { limits } from '../../common/limits.js';
-import { answers } from '../../common/schemas/responses.js';
+import { answers } from '../../common/answers.js';
 import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useToday } from '../../hooks/clubTime.js';
-import { useTakesReplies } from '../../hooks/events.js';
+import { useTakesReplies, useToday } from '../../hooks/clubTime.js';
 import { useMailHeldSince } from '../../hooks/office.js';
 import { useEveryone } from '../../hooks/tally.js';
 import { useWords } from '../../hooks/words.js';

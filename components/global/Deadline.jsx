@@ -1,4 +1,4 @@
-import { useTakesReplies } from '../../hooks/events.js';
+import { useTakesReplies } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
 import HeroLine from './HeroLine.jsx';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { answers } from '../../common/schemas/responses.js';
-import { useTakesReplies } from '../../hooks/events.js';
+import { answers } from '../../common/answers.js';
+import { useTakesReplies } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
 import Button from './Button.jsx';
 import ClearedGuests from './ClearedGuests.jsx';

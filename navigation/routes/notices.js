@@ -1,4 +1,4 @@
-import { categories } from '../../common/schemas/documents.js';
+import { categories } from '../../common/categories.js';
 
 export default [
   { name: 'NoticeDetail', path: 'notices/:id', title: 'notices.notice' },

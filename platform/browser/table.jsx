@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { createElement, useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { moveInTable, revealFocus } from './tableKeys.js';
@@ -35,6 +34,7 @@ export function Table({
   rows,
   keyOf,
   renderRow,
+  List,
   Cell,
   onScrollAcross,
 }) {
@@ -56,7 +56,7 @@ export function Table({
       className="flex-1"
     >
       <WhileInFront list={list}>
-        <FlashList
+        <List
           ref={list}
           data={rows}
           keyExtractor={keyOf}

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { answers } from '../../common/schemas/responses.js';
+import { answers } from '../../common/answers.js';
 
 const CHANNEL = 'club';
 const REPLY_CATEGORY = 'reply';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { createContext, useContext, useMemo, useRef, useState } from 'react';
 import { Animated, useAnimatedValue, View } from 'react-native';
 
@@ -27,6 +26,7 @@ export function Table({
   rows,
   keyOf,
   renderRow,
+  List,
   Cell,
   onScrollAcross,
 }) {
@@ -59,7 +59,7 @@ export function Table({
       >
         <View style={{ width, flexGrow: 1 }}>
           {head}
-          <FlashList
+          <List
             data={rows}
             keyExtractor={keyOf}
             renderItem={renderRow}

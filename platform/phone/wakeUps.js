@@ -2,7 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
-import { answers } from '../../common/schemas/responses.js';
+import { answers } from '../../common/answers.js';
 import { messageIn } from './notifications.js';
 
 const BUTTON_TASK = 'notificationButton';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { foldName } from '../../common/folding.js';
+import { foldName } from '../../common/nameFolding.js';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
 import { clubFieldSchema } from '../../common/schemas/clubFields.js';

@@ -3,11 +3,11 @@ import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
 import { accept } from '../../common/schemas/check.js';
 import {
-  categories,
   documentChangesSchema,
   fileFactsSchema,
   placeOf,
 } from '../../common/schemas/documents.js';
+import { categories } from '../../common/categories.js';
 import {
   countEventDocuments,
   deleteDocument,

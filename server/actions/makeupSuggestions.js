@@ -1,4 +1,4 @@
-import { foldName } from '../../common/folding.js';
+import { foldName } from '../../common/nameFolding.js';
 import { findRecentMakingUp } from '../queries/makeupSuggestions.js';
 import { groupBy } from '../rules/groups.js';
 

@@ -1,4 +1,4 @@
-import { foldName } from '../../common/folding.js';
+import { foldName } from '../../common/nameFolding.js';
 import { nameKeyer } from '../../common/names.js';
 import { groupBy } from './groups.js';
 

@@ -1,4 +1,5 @@
-import { foldName, foldTyped } from '../../common/folding.js';
+import { foldTyped } from '../../common/folding.js';
+import { foldName } from '../../common/nameFolding.js';
 import { groupBy } from './groups.js';
 
 // One town can have a club of each, and a member can visit two of them in a day.

@@ -8,7 +8,8 @@ import {
   isFullFor,
   offerOf,
 } from '../../common/questions.js';
-import { answers, noteSchema } from '../../common/schemas/responses.js';
+import { noteSchema } from '../../common/schemas/responses.js';
+import { answers } from '../../common/answers.js';
 
 const savedIn = response => ({
   comment: response?.comment ?? '',

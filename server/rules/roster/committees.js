@@ -1,4 +1,4 @@
-import { foldName } from '../../../common/folding.js';
+import { foldName } from '../../../common/nameFolding.js';
 import { excerpt } from '../tables/cells.js';
 
 // The first that a cell has is its separator: "Youth, Sport; Fellowship" is two.

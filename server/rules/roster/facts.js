@@ -1,4 +1,5 @@
-import { foldName, foldTyped } from '../../../common/folding.js';
+import { foldTyped } from '../../../common/folding.js';
+import { foldName } from '../../../common/nameFolding.js';
 import { phoneNumbersOf } from '../../../common/phones.js';
 import { memberNumberKey } from '../members.js';
 

@@ -1,4 +1,4 @@
-import { foldName } from '../../../common/folding.js';
+import { foldName } from '../../../common/nameFolding.js';
 import { limits } from '../../../common/limits.js';
 import { isGarbled, oneLine } from '../tables/cells.js';
 import { columnsFor } from './columns.js';

@@ -1,4 +1,4 @@
-import { foldName } from '../../../common/folding.js';
+import { foldName } from '../../../common/nameFolding.js';
 
 // The words that headings are made of, by what each one means. A plural's "s" is filler.
 const WORDS = {

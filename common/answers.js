@@ -1,0 +1,1 @@
+export const answers = ['attend', 'absent'];

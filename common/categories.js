@@ -1,0 +1,2 @@
+/** What a document may be filed under. */
+export const categories = ['newsletter', 'material', 'other'];
