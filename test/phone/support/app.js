@@ -56,6 +56,8 @@ export function wake(handedIn) {
 
 export function launch(handedIn) {
   const App = wake(handedIn);
+  // Or Jest would compile them in the middle of a wait.
+  jest.requireActual('../../../screens/index.js');
   phone.inFront = true;
   library.render(jest.requireActual('react').createElement(App));
 }
