@@ -1,5 +1,5 @@
 import { platform } from '../platform/current.js';
-import { anonymously, http } from './http.js';
+import { anonymously, http, savesNothing } from './http.js';
 
 export const lookUpClub = code =>
   http.get('/clubs/lookup', { ...anonymously, params: { code } });
@@ -15,3 +15,9 @@ export const endSession = token =>
     ...anonymously,
     headers: { Authorization: `Bearer ${token}` },
   });
+
+export const keepSession = clubCode =>
+  http.put('/auth/cookie', undefined, { ...savesNothing, clubCode });
+
+export const restoreSession = (clubCode, key) =>
+  http.post('/auth/restore', { clubCode, key }, anonymously);

@@ -8,3 +8,6 @@ export const browserRedirect = origin => `${origin}${APP_PATH}/signed-in`;
 
 /** Left by the browser app, so that Back from Home finds no form of that sign-in. */
 export const signedInCookie = state => `signed-in.${encodeURIComponent(state)}`;
+
+/** Before a club's code, it names the cookie whose key restores that sign-in. */
+export const KEY_COOKIE = 'restore-key.';

@@ -6,7 +6,8 @@ const MESSAGES_REMEMBERED = 200;
 /**
  * The clubs on this device, by code. An account has a `club`, and while signed in
  * also a `member`, the club's `clock`, `signedInAt` and its `seenMessageIds`. Its
- * token is in secure storage. Once signed out, it may count the door's `lostTaps`.
+ * token is in secure storage. One that was ended from elsewhere has its `endReason`,
+ * and may count the door's `lostTaps`.
  */
 export const clubsSlice = createSlice({
   name: 'clubs',
@@ -24,6 +25,10 @@ export const clubsSlice = createSlice({
       state.currentCode = account.club.code;
       state.accounts[account.club.code] = { ...account, seenMessageIds: [] };
     },
+    accountRestored(state, { payload: account }) {
+      state.currentCode ??= account.club.code;
+      state.accounts[account.club.code] = account;
+    },
     accountUpdated(state, { payload: { code, ...news } }) {
       // An answer may arrive just after signing out.
       if (state.accounts[code]?.member)
@@ -38,10 +43,11 @@ export const clubsSlice = createSlice({
       ids.splice(MESSAGES_REMEMBERED);
     },
     signedOut(state, { payload: code }) {
-      const { club, lostTaps } = state.accounts[code];
+      const { club, endReason, lostTaps } = state.accounts[code];
       const { name, isDemo, officeEmail, officePhone } = club;
       state.accounts[code] = {
         club: { code, name, isDemo, officeEmail, officePhone },
+        endReason,
         lostTaps,
       };
     },
@@ -56,6 +62,7 @@ export const clubsSlice = createSlice({
 });
 
 export const {
+  accountRestored,
   accountsAdopted,
   accountUpdated,
   clubChosen,

@@ -10,7 +10,7 @@ import {
   Screen,
   Text,
 } from '../components/global/index.js';
-import { YourClubs } from '../components/MyPage/index.js';
+import { EndReason, YourClubs } from '../components/MyPage/index.js';
 import { useSignIn } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
 import { chooseAnotherClub } from '../services/clubSwitch.js';
@@ -25,6 +25,7 @@ function SignIn({ route: { params: club } }) {
         title={club.name}
         subtitle={t('signIn.clubCodeIs', { code: club.code })}
       />
+      <EndReason clubCode={club.code} />
       <SignInFirst />
       <LostTaps clubCode={club.code} />
       <Panel padded>

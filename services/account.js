@@ -7,7 +7,7 @@ import { store } from '../redux/store.js';
 import { isOutOfStep, readClock } from '../utils/clubClock.js';
 import { watchAnswers } from '../api/client.js';
 import { dropRows } from './doorRows.js';
-import { forgetEndedSignIn } from './forgetClub.js';
+import { takeRefusal } from './keptSignIns.js';
 import { editPreferences, getAccount } from '../api/me.js';
 import { refreshReads, renewReads } from './queryClients.js';
 import { bearerOf } from '../api/tokens.js';
@@ -42,7 +42,7 @@ function refreshIfChanged(code, { 'account-stamp': stamp, date }) {
 
 /** Every answer says whether its account still stands, and whether it has changed. */
 export const followAccounts = () =>
-  watchAnswers(async ({ status, headers, config }) => {
+  watchAnswers(async ({ status, headers, data, config }) => {
     const { clubCode } = config;
     if (!clubCode) return;
     refreshIfChanged(clubCode, headers);
@@ -51,7 +51,7 @@ export const followAccounts = () =>
       status === 401 &&
       config.headers.getAuthorization() === (await bearerOf(clubCode))
     )
-      await forgetEndedSignIn(clubCode);
+      await takeRefusal(clubCode, data);
   });
 
 export async function savePreferences(code, preferences) {

@@ -6,7 +6,7 @@ import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
 import { apiClient } from '../api/client.js';
 import { ApiError } from '../api/ApiError.js';
-import { forgetEndedSignIn } from './forgetClub.js';
+import { getAccount } from '../api/me.js';
 import { http } from '../api/http.js';
 import { checkOnline } from '../api/network.js';
 import { bearerOf } from '../api/tokens.js';
@@ -78,7 +78,8 @@ async function download(path, place) {
     );
   } catch (error) {
     const { status } = error;
-    if (status === 401) await forgetEndedSignIn(place.clubCode);
+    // A download hears only the status. Any other call also hears why, and signs out.
+    if (status === 401) await getAccount(place.clubCode).catch(() => {});
     const code = { 401: 'signedOut', 404: 'notFound' }[status];
     throw new ApiError({ code, status }, error);
   }

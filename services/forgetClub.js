@@ -9,6 +9,7 @@ import { removeToken } from '../api/tokens.js';
 
 /** Leaves nothing of a club on this device but its code, its name and any unsent reply. */
 export async function forgetClub(clubCode) {
+  platform.restoreKeys?.remove(clubCode);
   store.dispatch(signedOut(clubCode));
   dropReads(clubCode);
   await Promise.all([
@@ -21,11 +22,11 @@ export async function forgetClub(clubCode) {
   ]);
 }
 
-/** A sign-in that was ended from elsewhere gave no warning, so Sign-in says what it cost. */
-export function forgetEndedSignIn(code) {
+/** A sign-in that was ended from elsewhere gave no warning, so Sign-in says why, and what it cost. */
+export function forgetEndedSignIn(code, endReason) {
   const { length: lostTaps } = selectTaps(store.getState()).filter(
     tap => tap.clubCode === code && !tap.outcome,
   );
-  if (lostTaps > 0) store.dispatch(accountUpdated({ code, lostTaps }));
+  store.dispatch(accountUpdated({ code, endReason, lostTaps }));
   return forgetClub(code);
 }

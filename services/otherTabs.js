@@ -12,6 +12,17 @@ import {
 } from '../redux/store.js';
 import { dropReads, renewReads } from './queryClients.js';
 
+/** A tab whose member signed out there has kept no reason, but this one must give one. */
+const withEndReasons = (accounts, ended) =>
+  Object.fromEntries(
+    Object.entries(accounts).map(([code, account]) => [
+      code,
+      ended.includes(code) && !account.member
+        ? { endReason: 'signedOut', ...account }
+        : account,
+    ]),
+  );
+
 /** Follows another tab's sign-ins and sign-outs. Each tab keeps to its own club. */
 export async function adoptAccounts() {
   await restored;
@@ -31,7 +42,7 @@ export async function adoptAccounts() {
   // Not written back, or two tabs would answer each other for ever.
   persistor.pause();
   ended.forEach(code => store.dispatch(signedOut(code)));
-  store.dispatch(accountsAdopted(theirs));
+  store.dispatch(accountsAdopted(withEndReasons(theirs, ended)));
   persistor.persist();
 
   // This tab may just have saved its own copy of them.

@@ -10,6 +10,7 @@ import { mailLinkOpened } from '../redux/mailLinkSlice.js';
 import { restored, store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { showFailure } from './feedback.js';
+import { keepSignIn } from './keptSignIns.js';
 import { createSession, loginAddress, lookUpClub } from '../api/session.js';
 import { secretList } from './secretList.js';
 import { saveToken } from '../api/tokens.js';
@@ -25,6 +26,7 @@ async function openSession(proof) {
   store.dispatch(
     signedIn({ ...account, clock: readClock(now), signedInAt: now }),
   );
+  keepSignIn(account.club);
 }
 
 export async function enterClub({ code }) {

@@ -5,6 +5,7 @@ import { followAccounts } from './account.js';
 import { tagCrashReports } from './crashes.js';
 import { isDoorKey } from './doorRows.js';
 import { resumeTaps } from './doorTaps.js';
+import { restoreSignIns } from './keptSignIns.js';
 import { catchUp, openMessage, showMessage } from './messages.js';
 import { watchNetwork } from '../api/network.js';
 import { adoptAccounts } from './otherTabs.js';
@@ -43,6 +44,6 @@ export function startServices() {
     watchNetwork(),
     resumeTaps(),
     // A return from signing in puts the link back first.
-    watchSignIns().then(enterLinkedClub),
+    restoreSignIns().then(watchSignIns).then(enterLinkedClub),
   ]);
 }

@@ -24,3 +24,6 @@ export const isRefusal = ({ status, code }) =>
 
 /** Whether the server now denies what a read once returned. */
 export const isGone = query => [403, 404].includes(query.error?.status);
+
+/** Why a refused sign-in has ended. The server tells that only of a token that it knew. */
+export const endReasonOf = refusal => refusal?.values?.reason ?? 'unknown';

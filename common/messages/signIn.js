@@ -13,6 +13,20 @@ export default {
     how: 'There is no password. On the next page, enter your address and we send you a code.',
     noAccount: 'Accounts are issued by your club’s secretariat.',
     otherClub: 'Use another club code',
+    ended: {
+      addressChanged:
+        'Your address on the roster was changed, so you were signed out. Sign in with the new one.',
+      closed:
+        'You were signed out because the secretariat has closed this account. If that is a mistake, ask them.',
+      expired:
+        'You were signed out after 90 days without use. Please sign in again.',
+      merged:
+        'You were signed out because your two entries on the roster were made one. Please sign in again.',
+      roleChanged:
+        'You were signed out because your role in the club has changed. Please sign in again.',
+      signedOut: 'You signed out, here or in another window.',
+      unknown: 'Your sign-in has ended. Please sign in again.',
+    },
     email: 'E-mail address',
     emailOrPhone: 'E-mail address or phone number',
     contactHint: 'Use the one your club has for you.',
@@ -56,6 +70,20 @@ export default {
     how: 'パスワードは要りません。次の画面でメールアドレスを入力すると、確認コードが届きます。',
     noAccount: 'アカウントはクラブの事務局が発行します。',
     otherClub: '別のクラブコードを入力',
+    ended: {
+      addressChanged:
+        '名簿の連絡先が変更されたため、ログアウトしました。新しい連絡先でログインしてください。',
+      closed:
+        '事務局がこのアカウントの利用を終了したため、ログアウトしました。お心当たりがない場合は、事務局へお問い合わせください。',
+      expired:
+        '90日間ご利用がなかったため、ログアウトしました。もう一度ログインしてください。',
+      merged:
+        '名簿で重複していた登録が一つにまとめられたため、ログアウトしました。もう一度ログインしてください。',
+      roleChanged:
+        'クラブでの権限が変わったため、ログアウトしました。もう一度ログインしてください。',
+      signedOut: 'この画面または別の画面で、ログアウトしました。',
+      unknown: 'ログインが無効になりました。もう一度ログインしてください。',
+    },
     email: 'メールアドレス',
     emailOrPhone: 'メールアドレスまたは電話番号',
     contactHint: 'クラブに届け出ているものを入力してください。',

@@ -51,3 +51,8 @@ export const sessionSchema = record({
   code: unlessDemo(),
   codeVerifier: unlessDemo(),
 });
+
+export const restoreSchema = record({
+  clubCode: clubCode().required(REQUIRED),
+  key: text().required(REQUIRED),
+});

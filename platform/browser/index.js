@@ -5,6 +5,7 @@ import * as hostedLogin from './hostedLogin.js';
 import * as notifications from './notifications.js';
 import * as page from './page.js';
 import { print } from './print.js';
+import * as restoreKeys from './restoreKeys.js';
 import Root from './Root.jsx';
 import * as secrets from './secrets.js';
 import * as table from './table.jsx';
@@ -24,6 +25,7 @@ export default {
   notifications,
   page,
   print,
+  restoreKeys,
   secrets,
   table,
 };

@@ -70,7 +70,7 @@ export async function handOver(db, id, terms, now) {
     now,
   );
   // No way in that the successor had as a member may open the secretariat.
-  await endAccess(db, [incoming.id]);
+  await endAccess(db, [incoming.id], 'roleChanged', now);
 
   return {
     predecessor: { id, name: outgoing.name, email: ownEmail, active: stays },

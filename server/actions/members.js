@@ -54,14 +54,16 @@ const lostMainAddress = ({ before, after }) =>
     : lostPhoneNumber({ before, after });
 
 /** Ends the access of members who were deactivated or lost their sign-in address. */
-async function endOutdatedAccess(db, changes) {
+async function endOutdatedAccess(db, changes, now) {
   const idsWhere = test => changes.filter(test).map(({ after }) => after.id);
 
-  await endAccess(db, [
-    ...idsWhere(({ after }) => !after.active),
+  const gone = idsWhere(({ after }) => !after.active);
+  const readdressed = [
     ...idsWhere(lostMainAddress),
     ...(await listPhoneUsers(db, idsWhere(lostPhoneNumber))),
-  ]);
+  ];
+  await endAccess(db, gone, 'closed', now);
+  await endAccess(db, readdressed, 'addressChanged', now);
 }
 
 /**
@@ -92,6 +94,7 @@ export async function saveMembers(db, changes, now) {
   await endOutdatedAccess(
     db,
     changes.filter(({ before }) => before),
+    now,
   );
 }
 
@@ -139,7 +142,7 @@ export async function reviseMember(db, id, revise, now) {
   await saveMembers(db, [{ before, after }], now);
   // Whoever else holds that address must not become the secretariat with them.
   if (before.role === 'member' && after.role === 'secretariat')
-    await endSharedAccess(db, id);
+    await endSharedAccess(db, id, now);
   return { before, after };
 }
 

@@ -9,7 +9,7 @@ import {
   lockPeople,
   mergeRows,
 } from '../queries/personalData/index.js';
-import { endAccess } from '../queries/sessions.js';
+import { endAccess, endSessions } from '../queries/sessions.js';
 import { clubToday } from '../rules/clubTime.js';
 import { mergedMember } from '../rules/merging.js';
 import { recreditMembers } from './credits.js';
@@ -49,13 +49,15 @@ export const mergeMembers = (db, actor, { id, duplicateId }, now) =>
       },
     ]);
     await saveMembers(db, [{ before, after }], now);
+    // First, or they would go with the duplicate's row and leave no reason.
+    await endSessions(db, [duplicateId], 'merged', now);
     await mergeRows(db, after, duplicate);
-    await endAccess(db, [duplicateId]);
+    await endAccess(db, [duplicateId], 'merged', now);
     await recreditMembers(db, [id]);
     return { before, duplicate, after };
   });
 
-export const deleteMember = (db, actor, id) =>
+export const deleteMember = (db, actor, id, now) =>
   withPeople(db, [id], async ([person], others) => {
     if (id === actor.id) throw new Refusal('deletingSelf');
     guardSecretariat(others);
@@ -67,6 +69,7 @@ export const deleteMember = (db, actor, id) =>
     if (Object.values(record).some(Boolean))
       throw new Refusal('memberHasRecord', record);
 
+    await endSessions(db, [id], 'closed', now);
     await deleteRows(db, person);
     await writeHistory(db, [
       { action: 'member.delete', memberId: id, before: pick(person, ['name']) },

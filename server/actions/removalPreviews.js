@@ -60,14 +60,14 @@ export const previewMerge = (outside, actor, pair, now) =>
     };
   });
 
-export const previewDeletion = (outside, actor, id) =>
+export const previewDeletion = (outside, actor, id, now) =>
   rehearseAmendment(outside, async db => {
     const preview = {
       holdings: await countHoldings(db, id),
       seats: await listSeatsHeld(db, id),
       meetings: marked('removed', await listSheetsOf(db, [id])),
     };
-    await deleteMember(db, actor, id);
+    await deleteMember(db, actor, id, now);
     return preview;
   });
 

@@ -32,8 +32,8 @@ import { perform } from './perform.js';
  * @property {() => Refusal} [tooLarge] For long work that fits no lane.
  * @property {number} [status]
  * @property {(call: object) => unknown} handle Gets `params`, `query`, `body`,
- *   `file`, `now` and `publicUrl`. Signed in, it also gets `member`, `sessionId`
- *   and the club's `db`; in public, the server's parts, `ip` and `cookies`.
+ *   `file`, `now` and `publicUrl`. Signed in, it also gets `member`, `sessionId`,
+ *   `bearer` and the club's `db`; in public, the server's parts, `ip` and `cookies`.
  *   Returns data for JSON, nothing for 204, or a function that writes to `res`.
  */
 
@@ -49,7 +49,7 @@ async function admit({ access, on }, writes, req, parts, now) {
   if (!(on ? verbsOf(member).includes(access) : may(member, access)))
     throw refusalOf(access);
   const db = parts.database.forClub(club).actingAs(member, now);
-  return { db, member, sessionId: id };
+  return { db, member, sessionId: id, bearer: token };
 }
 
 function readParam([name, value]) {

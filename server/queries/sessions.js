@@ -15,8 +15,23 @@ export const touchSession = (db, id, now) =>
     { id, now },
   );
 
-export const deleteSession = (db, id) =>
-  db.run('delete from sessions where club_id = $club and id = $id', { id });
+/** The statement that ends the sessions which meet a condition, and keeps the `$reason`. */
+export const endingSessions = condition => `
+  with ended as (delete from sessions where ${condition} returning token_hash, club_id)
+  insert into ended_sessions (token_hash, club_id, reason, ended_at)
+  select token_hash, club_id, $reason, $now from ended on conflict do nothing`;
+
+export const endSession = (db, id, now) =>
+  db.run(endingSessions('club_id = $club and id = $id'), {
+    id,
+    reason: 'signedOut',
+    now,
+  });
+
+const OF_MEMBERS = 'club_id = $club and member_id = any($memberIds)';
+
+export const endSessions = (db, memberIds, reason, now) =>
+  db.run(endingSessions(OF_MEMBERS), { memberIds, reason, now });
 
 /** Those of these members who are signed in, or signing in, by phone number. */
 export async function listPhoneUsers(db, memberIds) {
@@ -41,11 +56,10 @@ const END_CODES = `
  * whose link has ended counts as sent to no address, so it goes again. One that is
  * locked is passed over: it is being withdrawn, or followed by a message with a link.
  */
-export const endAccess = (db, memberIds) =>
-  db.run(
-    `with tokens as (
-       delete from sessions where club_id = $club and member_id = any($memberIds)
-     ), codes as (${END_CODES}), links as (
+export async function endAccess(db, memberIds, reason, now) {
+  await endSessions(db, memberIds, reason, now);
+  await db.run(
+    `with codes as (${END_CODES}), links as (
        delete from personal_links where club_id = $club and member_id = any($memberIds)
        returning coalesce(event_id, poll_id) as subject_id, member_id
      ), unsent as (
@@ -59,18 +73,23 @@ export const endAccess = (db, memberIds) =>
      where club_id = $club and id = any($memberIds)`,
     { memberIds },
   );
+}
 
 /** Ends a member's codes, and any sign-in or feed made through a shared address. */
-export const endSharedAccess = (db, memberId) =>
-  db.run(
-    `with tokens as (
-       delete from sessions
-       where club_id = $club and member_id = any($memberIds) and by_shared_contact
-     ), codes as (${END_CODES})
+export async function endSharedAccess(db, memberId, now) {
+  const memberIds = [memberId];
+  await db.run(endingSessions(`${OF_MEMBERS} and by_shared_contact`), {
+    memberIds,
+    reason: 'roleChanged',
+    now,
+  });
+  await db.run(
+    `with codes as (${END_CODES})
      update members set calendar_feed_hash = null
      where club_id = $club and id = any($memberIds) and feed_by_shared_contact`,
-    { memberIds: [memberId] },
+    { memberIds },
   );
+}
 
 /** A phone that someone else signed in on before now belongs to this session. */
 export const saveDevice = (db, device, now) =>

@@ -1,7 +1,9 @@
-import { clubCodeSchema, sessionSchema } from '../../common/schemas/signIn.js';
+import { clubCodeSchema, restoreSchema, sessionSchema } from '../../common/schemas/signIn.js';
 import { lookUpClub } from '../actions/clubs.js';
-import { openSession } from '../actions/sessions.js';
-import { deleteSession } from '../queries/sessions.js';
+import { describeSession, openSession } from '../actions/sessions.js';
+import { endSession } from '../queries/sessions.js';
+import { joinToken } from '../rules/tokenHalves.js';
+import { dropSession, keepSession, sealedCookie } from './sessionCookies.js';
 
 export default [
   {
@@ -30,11 +32,30 @@ export default [
     handle: call => openSession(call, call.body),
   },
   {
+    route: 'PUT /auth/cookie',
+    access: 'club.use',
+    noHistory: 'Only the browser keeps anything',
+    transaction: false,
+    handle: keepSession,
+  },
+  {
+    route: 'POST /auth/restore',
+    access: 'public',
+    noHistory: 'Signing in changes no record',
+    body: restoreSchema,
+    handle(call) {
+      const { clubCode, key } = call.body;
+      const sealed = call.cookies[sealedCookie(clubCode)];
+      return describeSession(call, joinToken({ key, sealed }));
+    },
+  },
+  {
     route: 'POST /auth/signout',
     access: 'club.use',
     noHistory: 'Signing out changes no record',
-    async handle({ db, sessionId }) {
-      await deleteSession(db, sessionId);
+    async handle(call) {
+      await endSession(call.db, call.sessionId, call.now);
+      return dropSession(call);
     },
   },
 ];

@@ -79,8 +79,8 @@ test('whoever shared an address does not follow a member into the secretariat', 
   await club.secretary.patch(`/members/${umi.id}`, { role: 'secretariat' });
 
   expect(
-    (await server.nobody.tries.get('/home', undefined, asUmi)).status,
-  ).toBe(401);
+    await server.nobody.tries.get('/home', undefined, asUmi),
+  ).toMatchObject({ status: 401, body: { values: { reason: 'roleChanged' } } });
   expect((await server.nobody.tries.get(feed)).status).toBe(404);
   expect((await kept.visit.submit({ code: kept.code })).status).toBe(400);
 });

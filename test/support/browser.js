@@ -1,5 +1,6 @@
 import { clubsSlice, signedIn } from '../../redux/clubsSlice.js';
 import { readClock } from '../../utils/clubClock.js';
+import { cookiesFor } from './keptSignIns.js';
 
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1280, height: 800 };
@@ -18,7 +19,7 @@ export async function signedInStorage(caller) {
       value: JSON.stringify({ clubs: JSON.stringify(clubs) }),
     },
   ];
-  return { cookies: [], origins: [{ origin: caller.url, localStorage }] };
+  return { cookies: await cookiesFor(caller), origins: [{ origin: caller.url, localStorage }] };
 }
 
 export const button = (page, name) =>

@@ -1,3 +1,4 @@
+import { endingSessions } from '../sessions.js';
 import { SESSION_LIFE } from './sessions.js';
 
 const ago = interval => `$now::timestamptz - ${interval}`;
@@ -18,13 +19,15 @@ const EXPIRED = [
   `invitations i using events e where e.id = i.event_id and e.ends_at < ${LONG_AGO}`,
   // Any other poll can be opened again, so it keeps these and its links.
   'invitations i using polls p where p.id = i.poll_id and p.fixed_candidate_id is not null',
-  `sessions where last_used_at <= ${ago(SESSION_LIFE)}`,
+  `ended_sessions where ended_at < ${ago(`interval '1 year'`)}`,
   `idempotency_keys where created_at < ${ago(`interval '7 days'`)}`,
   'sign_in_attempts where greatest(expires_at, grant_expires_at) < $now',
   'rate_counts where resets_at <= $now',
 ];
 
 export async function deleteExpired(database, now) {
+  await database.run(endingSessions(`last_used_at <= ${ago(SESSION_LIFE)}`), {
+ reason: 'expired', now });
   for (const rows of EXPIRED)
     await database.run(`delete from ${rows}`, { now });
 }

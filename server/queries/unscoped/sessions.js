@@ -19,6 +19,16 @@ export const listSessions = (database, tokenHashes, now) =>
     { tokenHashes, now },
   );
 
+/** The `reason` that a token has ended, if it ever was one. */
+export const findEnding = (database, tokenHash, now) =>
+  database.maybe(
+    `select reason from ended_sessions where token_hash = $tokenHash
+     union all
+     select 'expired' from sessions
+     where token_hash = $tokenHash and last_used_at <= $now::timestamptz - ${SESSION_LIFE}`,
+    { tokenHash, now },
+  );
+
 /** Spends the grant that the hosted page gave the app, and every code of its visit. */
 export const takeGrant = (database, grantHash, now) =>
   database.maybe(

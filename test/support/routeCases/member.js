@@ -3,6 +3,7 @@ import { bare, on, REPLY, VISIT, YEAR } from './parts.js';
 const IN_YEAR = { query: { year: 2026 } };
 
 export default {
+  'PUT /auth/cookie': bare,
   'POST /auth/signout': bare,
   'GET /home': bare,
   'GET /me': bare,
