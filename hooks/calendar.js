@@ -1,14 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { shiftDate } from '../common/time.js';
 import { endFeed, getFeed, issueFeed } from '../api/calendarFeed.js';
+import { periodReadFor } from '../utils/calendar.js';
 import { useEvents } from './events.js';
 import { useRead } from './read.js';
 
-// A trip that began in the month before may reach into this one.
-const DAYS_BEFORE = 31;
-
-export const useMonthEvents = ({ from, to }) =>
-  useEvents({ from: shiftDate(from, -DAYS_BEFORE), to });
+export const useMonthEvents = month => useEvents(periodReadFor(month));
 
 export const useFeed = () =>
   useRead({ queryKey: ['calendarFeed'], queryFn: getFeed });

@@ -4,6 +4,7 @@ import {
   useDeviceRegistration,
   useOpenedMessage,
 } from '../hooks/notifications.js';
+import { useOfflineStock } from '../hooks/stock.js';
 import { useWords } from '../hooks/words.js';
 import { onDemand } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
@@ -17,6 +18,7 @@ function SignedInStack() {
   const { t } = useWords();
   const routes = useAllowed(stackRoutes);
   useDeviceRegistration();
+  useOfflineStock();
   useOpenedMessage();
 
   return (

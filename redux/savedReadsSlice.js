@@ -16,7 +16,7 @@ function thoseThatFit(reads) {
 const without = (reads, { clubCode, key }) =>
   reads.filter(read => read.clubCode !== clubCode || read.key !== key);
 
-/** What can be read offline: `{clubCode, key, json}` for each query, newest first. */
+/** What can be read offline: `{clubCode, key, json, savedAt}` for each query, newest first. */
 export const savedReadsSlice = createSlice({
   name: 'savedReads',
   initialState: { reads: [] },

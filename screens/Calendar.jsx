@@ -6,6 +6,7 @@ import { useCan } from '../hooks/account.js';
 import { useMonthEvents } from '../hooks/calendar.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useWords } from '../hooks/words.js';
+import { isMissing } from '../utils/failures.js';
 
 function Calendar({ route, navigation }) {
   const { t } = useWords();
@@ -19,14 +20,12 @@ function Calendar({ route, navigation }) {
     <Screen wide query={events}>
       <Columns>
         <Column share="most">
-          <MonthGrid
-            selected={date}
-            events={events.data ?? []}
-            onSelect={select}
-          />
+          <MonthGrid selected={date} query={events} onSelect={select} />
         </Column>
         <Column>
-          <DayList date={date} query={events} onSelect={select} />
+          {!isMissing(events) && (
+            <DayList date={date} query={events} onSelect={select} />
+          )}
           {canManage && (
             <Button
               icon="add"

@@ -1,12 +1,19 @@
 import { shiftDate } from '../common/time.js';
 import { BulletinPanel } from '../components/Bulletin/index.js';
 import { OwnCommittee, Reports } from '../components/Duties/index.js';
-import { Column, Columns, Loaded, Screen } from '../components/global/index.js';
+import {
+  Column,
+  Columns,
+  Loaded,
+  Screen,
+  Unloaded,
+} from '../components/global/index.js';
 import { useCan } from '../hooks/account.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useCommittees } from '../hooks/committees.js';
 import { useEvents } from '../hooks/events.js';
 import { useChairOf } from '../hooks/rights.js';
+import { isMissing } from '../utils/failures.js';
 
 const DAYS_AHEAD = 92;
 
@@ -23,6 +30,7 @@ function Duties() {
 
   return (
     <Screen wide={readsReports} query={query}>
+      {isMissing(query) && <Unloaded query={query} />}
       <Columns>
         <Column>
           {chairOf.length > 0 && (

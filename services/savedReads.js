@@ -22,7 +22,7 @@ export function keepReads(client, clubCode) {
 
     if (action?.type === 'success') {
       const json = JSON.stringify(query.state.data);
-      store.dispatch(readSaved({ ...read, json }));
+      store.dispatch(readSaved({ ...read, json, savedAt: Date.now() }));
     } else if (action && isGone(action)) {
       query.setState({ data: undefined });
       store.dispatch(readDropped(read));

@@ -27,3 +27,7 @@ export const isGone = query => [403, 404].includes(query.error?.status);
 
 /** Why a refused sign-in has ended. The server tells that only of a token that it knew. */
 export const endReasonOf = refusal => refusal?.values?.reason ?? 'unknown';
+
+/** Whether a read has nothing to show, and nothing on its way. To draw it as empty would be false. */
+export const isMissing = query =>
+  query.data === undefined && (query.isPaused || query.isError);

@@ -3,6 +3,8 @@ import { isWithin, monthOf } from '../../common/periods.js';
 import { useToday } from '../../hooks/clubTime.js';
 import { useRoom, useRoomy } from '../../hooks/layout.js';
 import { eventsOn, weeksOf } from '../../utils/calendar.js';
+import { isMissing } from '../../utils/failures.js';
+import { Unloaded } from '../global/index.js';
 import DayCell from './DayCell.jsx';
 import Legend from './Legend.jsx';
 import MonthTitle from './MonthTitle.jsx';
@@ -11,7 +13,7 @@ import Weekdays from './Weekdays.jsx';
 // With less room the day's list is below the month, and should still be in view.
 const ROOM_FOR_TALL_WEEKS = 950;
 
-function MonthGrid({ selected, events, onSelect }) {
+function Weeks({ selected, events, onSelect }) {
   const today = useToday();
   const roomy = useRoomy();
   const weekHeight = useRoom(room =>
@@ -21,39 +23,56 @@ function MonthGrid({ selected, events, onSelect }) {
   const weeks = weeksOf(month);
 
   return (
+    <View className={`border-page px-1 ${roomy ? 'mb-2 border-b' : ''}`}>
+      <Weekdays week={weeks[0]} />
+      {weeks.map(week => (
+        <View
+          key={week[0]}
+          className={`flex-row border-page ${roomy ? `border-t ${weekHeight}` : ''}`}
+        >
+          {week.map((date, i) => (
+            <View
+              key={date}
+              className={`flex-1 border-page ${roomy && i > 0 ? 'border-l' : ''}`}
+            >
+              {isWithin(month, date) && (
+                <DayCell
+                  date={date}
+                  events={eventsOn(events, date)}
+                  roomy={roomy}
+                  isToday={date === today}
+                  selected={date === selected}
+                  onPress={() => onSelect(date)}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function MonthGrid({ selected, query, onSelect }) {
+  const today = useToday();
+  return (
     <View className="overflow-hidden rounded-card bg-white">
       <MonthTitle
-        month={month}
+        month={monthOf(selected)}
         onTurn={other => onSelect(isWithin(other, today) ? today : other.from)}
       />
-      <View className={`border-page px-1 ${roomy ? 'mb-2 border-b' : ''}`}>
-        <Weekdays week={weeks[0]} />
-        {weeks.map(week => (
-          <View
-            key={week[0]}
-            className={`flex-row border-page ${roomy ? `border-t ${weekHeight}` : ''}`}
-          >
-            {week.map((date, i) => (
-              <View
-                key={date}
-                className={`flex-1 border-page ${roomy && i > 0 ? 'border-l' : ''}`}
-              >
-                {isWithin(month, date) && (
-                  <DayCell
-                    date={date}
-                    events={eventsOn(events, date)}
-                    roomy={roomy}
-                    isToday={date === today}
-                    selected={date === selected}
-                    onPress={() => onSelect(date)}
-                  />
-                )}
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-      <Legend />
+      {isMissing(query) ? (
+        <Unloaded query={query} />
+      ) : (
+        <>
+          <Weeks
+            selected={selected}
+            events={query.data ?? []}
+            onSelect={onSelect}
+          />
+          <Legend />
+        </>
+      )}
     </View>
   );
 }

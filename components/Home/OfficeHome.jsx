@@ -1,9 +1,10 @@
 import { useTodo } from '../../hooks/attendance.js';
 import { useDeskMeeting } from '../../hooks/desk.js';
 import { useWide } from '../../hooks/layout.js';
+import { isMissing } from '../../utils/failures.js';
 import { Todo } from '../Admin/index.js';
 import { BulletinPanel } from '../Bulletin/index.js';
-import { Column, Columns, Loaded } from '../global/index.js';
+import { Column, Columns, Loaded, Unloaded } from '../global/index.js';
 import { LatestNotices } from '../Notices/index.js';
 import { SomeoneRang } from '../Tally/index.js';
 import DeskHero from './DeskHero.jsx';
@@ -16,7 +17,7 @@ import Unanswered from './Unanswered.jsx';
 function OfficeHome({ home, weeklyWork }) {
   const wide = useWide();
   const desk = useDeskMeeting(home.deskMeetingId);
-  const { data: todo } = useTodo();
+  const todo = useTodo();
   const meeting = desk.data?.tally && desk.data;
   const notices = <LatestNotices notices={home.announcements} />;
 
@@ -39,7 +40,8 @@ function OfficeHome({ home, weeklyWork }) {
         )}
         <Column>
           {!wide && weeklyWork}
-          {todo && <Todo todo={todo} />}
+          {todo.data && <Todo todo={todo.data} />}
+          {isMissing(todo) && <Unloaded query={todo} />}
           <BulletinPanel />
           {home.deskMeetingId && <NextMeeting home={home} />}
           <Unanswered home={home} />

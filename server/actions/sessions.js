@@ -4,7 +4,11 @@ import { Refusal } from '../../common/Refusal.js';
 import { lockClub } from '../queries/clubs.js';
 import { insertSession, touchSession } from '../queries/sessions.js';
 import { listContacts } from '../queries/signInAttempts.js';
-import { findEnding, listSessions, takeGrant } from '../queries/unscoped/sessions.js';
+import {
+  findEnding,
+  listSessions,
+  takeGrant,
+} from '../queries/unscoped/sessions.js';
 import { accountsOf, isEmail } from '../rules/contacts.js';
 import { DEMO_TOKEN, hashOf, newSecret } from '../rules/secrets.js';
 import { accountOf } from '../views/account.js';

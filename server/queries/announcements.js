@@ -66,24 +66,37 @@ export const listAnnouncements = (db, member, { after }, now) =>
     { ...viewer(member), after, now },
   );
 
+const selectDetails = member =>
+  selectVisible(`
+    ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy",
+    ${senderNameOf('a')} as "senderName",
+    ${committeeOf('a')} as "committeeId", a.event_id as "eventId",
+    ${attachmentsOf('a')} as attachments
+    ${verbsOf(member).includes('notices.manage') ? `, ${READERSHIP} as readership` : ''}`);
+
+const detailFor = (member, { attachments, readership, ...notice }) => ({
+  ...withVerbs(member, notice),
+  attachments: eachWithVerbs(member, attachments),
+  attachmentIds: attachments.map(file => file.id),
+  ...(may(member, 'notices.manage', notice) && { readership }),
+});
+
 /** An announcement as this member may see it. Only those who manage it get `readership`. */
 export async function findAnnouncement(db, member, id, now) {
-  const managesAny = verbsOf(member).includes('notices.manage');
-  const { attachments, readership, ...notice } = await db.one(
-    `${selectVisible(`
-       ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy",
-       ${senderNameOf('a')} as "senderName",
-       ${committeeOf('a')} as "committeeId", a.event_id as "eventId",
-       ${attachmentsOf('a')} as attachments ${managesAny ? `, ${READERSHIP} as readership` : ''}`)}
-     and a.id = $id`,
-    { ...viewer(member), id, now },
+  const row = await db.one(`${selectDetails(member)} and a.id = $id`, {
+    ...viewer(member),
+    id,
+    now,
+  });
+  return detailFor(member, row);
+}
+
+export async function listAnnouncementDetails(db, member, ids, now) {
+  const rows = await db.many(
+    `${selectDetails(member)} and a.id = any($ids) ${NEWEST_FIRST}`,
+    { ...viewer(member), ids, now },
   );
-  return {
-    ...withVerbs(member, notice),
-    attachments: eachWithVerbs(member, attachments),
-    attachmentIds: attachments.map(file => file.id),
-    ...(may(member, 'notices.manage', notice) && { readership }),
-  };
+  return rows.map(row => detailFor(member, row));
 }
 
 export async function listYetToRead(db, member, id, now) {

@@ -105,18 +105,14 @@ export const listSeries = (db, member, seriesId, now) =>
     { ...viewer(member), seriesId, now },
   );
 
-/** An event as this member may see it. Until it is held, that is one statement, tally and all. */
-export async function findEvent(db, member, id, now) {
-  const readsTallies = verbsOf(member).includes('tallies.read');
-  const { tally, given, ...event } = await db.one(
-    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS}, ${IS_TODAY} as "isToday",
-       (select k.name from committees k where k.id = e.committee_id) as "committeeName",
-       ${givenAnswers('e')} as given, ${documentsOf('e')} as documents
-       ${readsTallies ? `, ${tallyOf('e', member)} as tally` : ''}
-     from events e
-     where e.club_id = $club and e.id = $id and ${viewerSeesEvent('e')}`,
-    { ...viewer(member), id, now },
-  );
+const selectDetails = member => `
+  select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS}, ${IS_TODAY} as "isToday",
+    (select k.name from committees k where k.id = e.committee_id) as "committeeName",
+    ${givenAnswers('e')} as given, ${documentsOf('e')} as documents
+    ${verbsOf(member).includes('tallies.read') ? `, ${tallyOf('e', member)} as tally` : ''}
+  from events e where e.club_id = $club and ${viewerSeesEvent('e')}`;
+
+async function detailFor(db, member, { tally, given, ...event }) {
   return {
     ...withVerbs(member, await withWhatHappened(db, member, event)),
     documents: eachWithVerbs(member, event.documents),
@@ -129,6 +125,25 @@ export async function findEvent(db, member, id, now) {
       },
     }),
   };
+}
+
+/** An event as this member may see it. Until it is held, that is one statement, tally and all. */
+export async function findEvent(db, member, id, now) {
+  const row = await db.one(`${selectDetails(member)} and e.id = $id`, {
+    ...viewer(member),
+    id,
+    now,
+  });
+  return detailFor(db, member, row);
+}
+
+/** Those of these events that the member may see, each as `findEvent` gives it. */
+export async function listEventDetails(db, member, ids, now) {
+  const rows = await db.many(
+    `${selectDetails(member)} and e.id = any($ids) order by e.starts_at, e.id`,
+    { ...viewer(member), ids, now },
+  );
+  return Promise.all(rows.map(row => detailFor(db, member, row)));
 }
 
 /** What rights on an event rest on, held until the transaction ends. */

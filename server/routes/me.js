@@ -1,5 +1,7 @@
 import { deviceSchema, preferencesSchema } from '../../common/schemas/me.js';
+import { periodSchema } from '../../common/schemas/period.js';
 import { readHome } from '../actions/home.js';
+import { readForOffline } from '../actions/offline.js';
 import { savePreferences } from '../queries/me.js';
 import { deleteDevice, saveDevice } from '../queries/sessions.js';
 import { withRights } from '../rights.js';
@@ -10,6 +12,13 @@ export default [
     route: 'GET /home',
     access: 'club.use',
     handle: ({ db, member, now }) => readHome(db, member, now),
+  },
+  {
+    route: 'GET /offline',
+    access: 'club.use',
+    query: periodSchema,
+    handle: ({ db, member, query, now }) =>
+      readForOffline(db, member, query, now),
   },
   {
     route: 'GET /me',

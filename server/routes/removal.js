@@ -29,13 +29,15 @@ export default [
   {
     route: 'DELETE /members/:id',
     access: 'members.manage',
-    handle: ({ db, member, params, now }) => deleteMember(db, member, params.id, now),
+    handle: ({ db, member, params, now }) =>
+      deleteMember(db, member, params.id, now),
   },
   {
     route: 'POST /members/:id/delete/preview',
     access: 'members.manage',
     preview: true,
-    handle: ({ db, member, params, now }) => previewDeletion(db, member, params.id, now),
+    handle: ({ db, member, params, now }) =>
+      previewDeletion(db, member, params.id, now),
   },
   {
     route: 'POST /members/:id/erase',

@@ -1,4 +1,8 @@
-import { clubCodeSchema, restoreSchema, sessionSchema } from '../../common/schemas/signIn.js';
+import {
+  clubCodeSchema,
+  restoreSchema,
+  sessionSchema,
+} from '../../common/schemas/signIn.js';
 import { lookUpClub } from '../actions/clubs.js';
 import { describeSession, openSession } from '../actions/sessions.js';
 import { endSession } from '../queries/sessions.js';

@@ -33,7 +33,9 @@ test('the two cookies restore a token together, and open nothing else', async ({
     (await caller.tries.post('/auth/signout', undefined, headerOf(cookies)))
       .headers['set-cookie'];
   expect(await clearedBy(await club.signIn(aiko))).toBeUndefined();
-  expect(await clearedBy(aiko)).toMatch(/^restore\.sakura=; Path=\/auth;.*1970/);
+  expect(await clearedBy(aiko)).toMatch(
+    /^restore\.sakura=; Path=\/auth;.*1970/,
+  );
   expect((await restore(nobody, cookies)).status).toBe(401);
 });
 
@@ -41,22 +43,43 @@ test('the cookies are strict, and secure on https', async ({
   databaseUrl,
   club,
 }) => {
-  const other = await startTestServer(databaseUrl, {}, { publicUrl: 'https://club.example.org' });
-  const cookies = await cookiesFor({ ...club.secretary, url: other.url }).finally(other.stop);
+  const other = await startTestServer(
+    databaseUrl,
+    {},
+    { publicUrl: 'https://club.example.org' },
+  );
+  const cookies = await cookiesFor({
+    ...club.secretary,
+    url: other.url,
+  }).finally(other.stop);
   expect(cookies).toMatchObject([
     { sameSite: 'Strict', secure: true, httpOnly: true },
     { sameSite: 'Strict', secure: true },
   ]);
 });
 
-test('an ended token is told why, and nothing more', async ({ server, club }) => {
+test('an ended token is told why, and nothing more', async ({
+  server,
+  club,
+}) => {
   const { secretary } = club;
   const ways = [
     ['signedOut', person => person.post('/auth/signout')],
-    ['closed', ({ id }) => secretary.patch(`/members/${id}`, { active: false })],
+    [
+      'closed',
+      ({ id }) => secretary.patch(`/members/${id}`, { active: false }),
+    ],
     ['closed', ({ id }) => secretary.delete(`/members/${id}`)],
-    ['addressChanged', ({ id }) => secretary.patch(`/members/${id}`, { email: 'new@example.org' })],
-    ['merged', ({ id }) => secretary.post(`/members/${secretary.id}/merge`, { duplicateId: id })],
+    [
+      'addressChanged',
+      ({ id }) =>
+        secretary.patch(`/members/${id}`, { email: 'new@example.org' }),
+    ],
+    [
+      'merged',
+      ({ id }) =>
+        secretary.post(`/members/${secretary.id}/merge`, { duplicateId: id }),
+    ],
   ];
   for (const [index, [reason, end]] of ways.entries()) {
     const person = await club.addMember(`Person ${index}`);

@@ -19,7 +19,10 @@ export async function signedInStorage(caller) {
       value: JSON.stringify({ clubs: JSON.stringify(clubs) }),
     },
   ];
-  return { cookies: await cookiesFor(caller), origins: [{ origin: caller.url, localStorage }] };
+  return {
+    cookies: await cookiesFor(caller),
+    origins: [{ origin: caller.url, localStorage }],
+  };
 }
 
 export const button = (page, name) =>

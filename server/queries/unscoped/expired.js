@@ -27,7 +27,9 @@ const EXPIRED = [
 
 export async function deleteExpired(database, now) {
   await database.run(endingSessions(`last_used_at <= ${ago(SESSION_LIFE)}`), {
- reason: 'expired', now });
+    reason: 'expired',
+    now,
+  });
   for (const rows of EXPIRED)
     await database.run(`delete from ${rows}`, { now });
 }

@@ -45,6 +45,7 @@ export default {
     ...IN_YEAR,
   }),
 
+  'GET /offline': () => ({ query: YEAR }),
   'GET /events': () => ({ query: YEAR }),
   'GET /events/:id': on('event'),
   'PUT /events/:id/response': ({ event }) => ({ params: [event], json: REPLY }),
