@@ -131,6 +131,7 @@ module.exports = {
       files: ['platform/browser/**', 'test/{browser,support}/**', 'bench/**'],
       env: { browser: true },
     },
+    { files: ['public/*.js'], env: { serviceworker: true } },
     { files: ['test/phone/**'], env: { jest: true } },
   ],
 };

@@ -22,6 +22,8 @@ export default defineConfig({
         locale: 'en-GB',
         // Far from the test clubs' Tokyo, so that any use of the phone's zone shows.
         timezoneId: 'America/Los_Angeles',
+        // Each browser would save the whole app. The tests of that allow them.
+        serviceWorkers: 'block',
         screenshot: 'only-on-failure',
       },
     },

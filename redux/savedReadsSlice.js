@@ -13,6 +13,18 @@ function thoseThatFit(reads) {
   });
 }
 
+// Each change rewrites the whole row, and some screens read every few seconds.
+const RESAVE_AFTER_MS = 60 * 60_000;
+
+const has = (reads, { clubCode, key, json, savedAt }) =>
+  reads.some(
+    read =>
+      read.key === key &&
+      read.clubCode === clubCode &&
+      read.json === json &&
+      savedAt - read.savedAt < RESAVE_AFTER_MS,
+  );
+
 const without = (reads, { clubCode, key }) =>
   reads.filter(read => read.clubCode !== clubCode || read.key !== key);
 
@@ -22,6 +34,7 @@ export const savedReadsSlice = createSlice({
   initialState: { reads: [] },
   reducers: {
     readSaved(state, { payload: read }) {
+      if (has(state.reads, read)) return;
       state.reads = thoseThatFit([read, ...without(state.reads, read)]);
     },
     readDropped(state, { payload: read }) {

@@ -61,6 +61,20 @@ export function queryClientFor(clubCode) {
   return caches.get(clubCode).client;
 }
 
+// By query cache, so that each club has its own, which go when it is signed out of.
+const drafts = new WeakMap();
+
+/** By screen, the input of saves that failed after their screen was left. */
+export function draftsOf(client) {
+  if (!drafts.has(client)) drafts.set(client, new Map());
+  return drafts.get(client);
+}
+
+export const hasUnsavedWork = () =>
+  [...caches.values()].some(
+    ({ client }) => client.isMutating() > 0 || draftsOf(client).size > 0,
+  );
+
 export const refreshReads = clubCode =>
   caches.get(clubCode)?.client.invalidateQueries();
 

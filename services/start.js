@@ -9,6 +9,7 @@ import { restoreSignIns } from './keptSignIns.js';
 import { catchUp, openMessage, showMessage } from './messages.js';
 import { watchNetwork } from '../api/network.js';
 import { adoptAccounts } from './otherTabs.js';
+import { hasUnsavedWork } from './queryClients.js';
 import { retryReplyActions, takeReplyAction } from './replyActions.js';
 import { enterLinkedClub, watchSignIns } from './signIn.js';
 import { reportSignOuts } from './signOut.js';
@@ -35,6 +36,7 @@ export function startServices() {
   });
   page?.watchOtherTabs(key => key === SETTINGS_KEY, adoptAccounts);
   page?.watchOtherTabs(isDoorKey, resumeTaps);
+  page?.followReleases(hasUnsavedWork);
   onlineManager.subscribe(online => online && exchangeNews());
   focusManager.subscribe(inFront =>
     inFront ? exchangeNews() : persistor.flush(),

@@ -2,6 +2,8 @@ import { APP_PATH } from '../../common/addresses.js';
 
 export { focusScreen } from './focus.js';
 export { keepInOrder } from './listOrder.js';
+export { followReleases } from './releases.js';
+export { askBeforeClosing } from './rest.js';
 
 /** The reader's size of text, of which react-native-web knows nothing. */
 export const textScale =
@@ -31,11 +33,4 @@ export function watchOtherTabs(isWatched, onChange) {
   );
   // A page that Back brings out of the browser's cache has heard nothing meanwhile.
   window.addEventListener('pageshow', event => event.persisted && onChange());
-}
-
-/** Has the browser ask before the tab is closed or reloaded. Returns what stops that. */
-export function askBeforeClosing() {
-  const ask = event => event.preventDefault();
-  window.addEventListener('beforeunload', ask);
-  return () => window.removeEventListener('beforeunload', ask);
 }

@@ -1,12 +1,16 @@
-import { button, field, isApi, openTab, text } from '../support/browser.js';
+import {
+  button,
+  field,
+  isApi,
+  openTab,
+  savedReads,
+  text,
+} from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
 const OFFLINE = 'Offline — showing saved data';
 
-const saved = page =>
-  expect.poll(() =>
-    page.evaluate(() => localStorage.getItem('persist:tsudoi.reads') ?? ''),
-  );
+const saved = page => expect.poll(() => savedReads(page));
 
 const announce = ({ secretary }) =>
   secretary.post('/announcements', { title: 'Dues', body: 'Pay by May' });
@@ -44,17 +48,27 @@ test('11. Offline reading', async ({ club, open }) => {
   expect((await aiko.get('/makeups')).items).toEqual([]);
 });
 
-test('a member’s launch is one request, and from saved data waits for none', async ({
+test('a member’s launch waits for one request, and from saved data for none', async ({
   club,
   open,
 }) => {
   await club.addMeeting();
   const page = await open(await club.addMember('Aiko'));
-  await saved(page).toContain('April lunch');
+  await saved(page).toMatch(/isToday.*Setsuko Jimu/);
   const loaded = await page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
   );
-  expect(loaded.filter(isApi)).toEqual([`${club.secretary.url}/home`]);
+  const [first, ...later] = loaded
+    .filter(isApi)
+    .map(url => new URL(url).pathname);
+  expect(first).toBe('/home');
+  expect(later.sort()).toEqual([
+    '/committees',
+    '/members',
+    '/namesakes',
+    '/officers',
+    '/offline',
+  ]);
 
   const unanswered = [];
   await page.route(isApi, route => unanswered.push(route.request().url()));
@@ -93,6 +107,37 @@ test('what the server has since denied is not kept', async ({ club, open }) => {
   await page.route(isApi, route => route.abort());
   await page.reload();
   await expect(text(page, 'Could not load')).toBeVisible();
+});
+
+test('coming months are saved unopened, others say that they are not, and withdrawn things go', async ({
+  club,
+  open,
+}) => {
+  const { id } = await announce(club);
+  await club.addMeeting({
+    title: 'June dinner',
+    startsAt: '2027-06-01T18:30',
+    endsAt: '2027-06-01T20:00',
+    deadlineAt: '2027-05-31T12:00',
+  });
+  const page = await open(await club.addMember('Aiko'), 'calendar');
+  await saved(page).toContain('Pay by May');
+  await club.secretary.delete(`/announcements/${id}`);
+  await page.reload();
+  await saved(page).not.toContain('Pay by May');
+
+  await page.context().setOffline(true);
+  const turn = () => button(page, 'Next month').click();
+  await turn();
+  await turn();
+  await expect(text(page, 'June dinner')).toBeVisible();
+  await turn();
+  await expect(text(page, 'This is not saved on this device')).toBeVisible();
+  const day = page.getByRole('button', { name: '15 Jul' });
+  await expect(day).toHaveCount(0);
+
+  await page.context().setOffline(false);
+  await expect(day).toBeVisible();
 });
 
 test('someone who leaves the secretariat keeps nothing that only it may read', async ({

@@ -34,6 +34,22 @@ test('Home is there after a restart in airplane mode', async () => {
   await see(/You are offline, so nothing was sent/);
 });
 
+test('so is the next meeting, which was never opened', async () => {
+  const club = await addClub();
+  await club.addMeeting({ agenda: `${'Talks. '.repeat(40)}Last, the bees` });
+  launch();
+  await signIn(club);
+  await eventually(() =>
+    expect(phone.storage.get(READS)).toContain('the bees'),
+  );
+  kill();
+
+  phone.network = 'down';
+  launch();
+  await press(/April lunch/);
+  await see(/Last, the bees/);
+});
+
 test('the newest reads are kept, in a row that Android can read back', async () => {
   wake();
   const { persistor, restored } = jest.requireActual('../../redux/store.js');

@@ -46,3 +46,6 @@ export const openTab = (page, name) =>
   page.getByRole('tab', { name }).or(sideBarLink(page, name)).click();
 
 export const isApi = url => !new URL(url).pathname.startsWith('/app');
+
+export const savedReads = page =>
+  page.evaluate(() => localStorage.getItem('persist:tsudoi.reads') ?? '');
