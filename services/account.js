@@ -5,9 +5,10 @@ import {
 } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
 import { isOutOfStep, readClock } from '../utils/clubClock.js';
+import { endReasonOf } from '../utils/failures.js';
 import { watchAnswers } from '../api/client.js';
 import { dropRows } from './doorRows.js';
-import { takeRefusal } from './keptSignIns.js';
+import { forgetEndedSignIn } from './forgetClub.js';
 import { editPreferences, getAccount } from '../api/me.js';
 import { refreshReads, renewReads } from './queryClients.js';
 import { bearerOf } from '../api/tokens.js';
@@ -51,7 +52,7 @@ export const followAccounts = () =>
       status === 401 &&
       config.headers.getAuthorization() === (await bearerOf(clubCode))
     )
-      await takeRefusal(clubCode, data);
+      await forgetEndedSignIn(clubCode, endReasonOf(data));
   });
 
 export async function savePreferences(code, preferences) {

@@ -5,9 +5,8 @@ import { readClock } from '../utils/clubClock.js';
 import { endReasonOf } from '../utils/failures.js';
 import { showFailure } from './feedback.js';
 import { forgetEndedSignIn } from './forgetClub.js';
-import { refreshReads } from './queryClients.js';
 import { keepSession, lookUpClub, restoreSession } from '../api/session.js';
-import { readToken, saveToken } from '../api/tokens.js';
+import { readToken, recoverTokensWith, saveToken } from '../api/tokens.js';
 
 // Safari clears what a script stored after a week away. Cookies bring the sign-ins back.
 
@@ -38,7 +37,6 @@ async function restore(code) {
       seenMessageIds: [],
     }),
   );
-  refreshReads(code);
 }
 
 /** One that has ended still brings back its club, for Sign-in to say why. */
@@ -53,29 +51,26 @@ const restoreOrEnd = code =>
     await forgetEndedSignIn(code, endReason);
   });
 
-const isLost = async code =>
-  keyFor(code) && !(accountAt(code)?.member && (await readToken(code)));
-
-const tryToRestore = code =>
-  restoreOrEnd(code).catch(error => showFailure(error, 'general.unreachable'));
+async function restoreIfLost(code) {
+  const isWhole = accountAt(code)?.member && (await readToken(code));
+  if (!isWhole && keyFor(code)) await restoreOrEnd(code);
+}
 
 /** Brings back the sign-ins that storage has lost. It waits for the server only if there is one. */
 export async function restoreSignIns() {
   const { restoreKeys } = platform;
   if (!restoreKeys) return;
   await restored;
+  // Storage may also be cleared under an open tab.
+  recoverTokensWith(restoreIfLost);
   Object.values(selectAccounts(store.getState()))
     .filter(({ club, member }) => member && !keyFor(club.code))
     .forEach(({ club }) => keepSignIn(club));
   await Promise.all(
-    [...restoreKeys.read().keys()].map(
-      async code => (await isLost(code)) && tryToRestore(code),
+    [...restoreKeys.read().keys()].map(code =>
+      restoreIfLost(code).catch(error =>
+        showFailure(error, 'general.unreachable'),
+      ),
     ),
   );
 }
-
-/** The server refused a club's token, or its absence: storage may be cleared under an open tab. */
-export const takeRefusal = async (code, refusal) =>
-  (await isLost(code))
-    ? tryToRestore(code)
-    : forgetEndedSignIn(code, endReasonOf(refusal));

@@ -45,7 +45,7 @@ export async function authenticate({ database, sessions }, token, now) {
   const session = token && (await sessions.load(token));
   if (!session) {
     const ending = token && (await findEnding(database, hashOf(token), now));
-    throw new Refusal('signedOut', ending ?? undefined);
+    throw new Refusal('signedOut', ending || undefined);
   }
   if (session.stale) {
     await touchSession(database.forClub(session.club), session.id, now);

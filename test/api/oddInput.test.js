@@ -52,7 +52,7 @@ test('no odd value in a path, query, JSON, form or upload is a fault', async ({
   for (const { access, route, requestFor } of routeCases) {
     const caller = await club.callerWith(access);
     const request = requestFor(club);
-    const places = placesIn(request);
+    const places = placesIn({ ...request, headers: undefined });
     if (places.length > 0) {
       await fc.assert(
         fc.asyncProperty(fc.constantFrom(...places), oddValue, (place, value) =>

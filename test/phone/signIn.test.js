@@ -105,6 +105,14 @@ test('signing out offline clears the device at once, and tells the server later'
   expect(await server('statusWith', token)).toBe(401);
 });
 
+test('a sign-in that the club ends says why', async () => {
+  await signIn(club);
+  const { member } = await club.aiko.get('/me');
+  await club.secretary.patch(`/members/${member.id}`, { active: false });
+  leaveAndReturn();
+  await see(/the secretariat has closed this account/);
+});
+
 test('a call with no answer fails after 15 seconds', async () => {
   wake();
   const { http } = jest.requireActual('../../api/http.js');

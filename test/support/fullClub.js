@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { APP_REDIRECT } from '../../common/addresses.js';
+import { splitToken } from '../../server/rules/tokenHalves.js';
 import { addDouble, aVisit, hold, makeUp, onDay } from './attendance.js';
 import { codeAt } from './checkIn.js';
 import { addCommittee } from './committees.js';
@@ -183,6 +184,7 @@ export async function addFullClub(server, code = 'sakura') {
     ...(await startSignIns(server, club, umi)),
     checkInToken: (await codeAt(club.secretary, { id: ids.todaysEvent })).token,
     replyToken: invitation.replyToken,
+    halves: splitToken(umi.token),
     feedToken: /([\w-]+)\.ics$/.exec(await turnOnFeed(umi))[1],
   };
 

@@ -24,8 +24,9 @@ export default {
   'POST /auth/session': ({ granted }) => ({
     json: { ...granted, clubCode: null },
   }),
-  'POST /auth/restore': ({ handOff }) => ({
-    json: { clubCode: handOff.club, key: 'a-key' },
+  'POST /auth/restore': ({ handOff, halves }) => ({
+    json: { clubCode: handOff.club, key: halves.key },
+    headers: { Cookie: `restore.${handOff.club}=${halves.sealed}` },
   }),
   'POST /reply': ({ replyToken }) => ({
     json: { token: replyToken, answer: 'attend', answers: [], tappedMsAgo: 0 },
