@@ -5,27 +5,27 @@ import { advising } from './failures.js';
 const GRACE_MS = 20_000;
 
 /**
- * Classes whose objects start out with Express's prototypes. It would otherwise swap
- * them in on every request, which makes all of Node's code for HTTP run slowly.
+ * A class whose objects start out with Express's `request` or `response` as their
+ * prototype. Express would otherwise swap it in each time, which slows all of Node's HTTP.
  */
-function classesFor(app) {
-  class Request extends IncomingMessage {}
-  class Response extends ServerResponse {}
+function classFor(app, name, Base) {
+  const Class = class extends Base {};
   Object.assign(app, {
-    request: Object.setPrototypeOf(Request.prototype, app.request),
-    response: Object.setPrototypeOf(Response.prototype, app.response),
+    [name]: Object.setPrototypeOf(Class.prototype, app[name]),
   });
-  return { IncomingMessage: Request, ServerResponse: Response };
+  return Class;
 }
 
 /** Serves `app`. Returns a function that finishes the requests in hand and closes. */
 export async function listen(app, { port, host }) {
-  // A proxy must be the one to close an idle connection, or it may send a request
-  // down one that is just closing. Caddy keeps them for two minutes.
-  const listener = createServer(
-    { keepAliveTimeout: 130_000, ...classesFor(app) },
-    app,
-  );
+  const options = {
+    // A proxy must be the one to close an idle connection, or it may send a request
+    // down one that is just closing. Caddy keeps them for two minutes.
+    keepAliveTimeout: 130_000,
+    IncomingMessage: classFor(app, 'request', IncomingMessage),
+    ServerResponse: classFor(app, 'response', ServerResponse),
+  };
+  const listener = createServer(options, app);
   await once(listener.listen(port, host), 'listening').catch(
     advising('Check PORT and HOST, and that Tsudoi is not running already.'),
   );

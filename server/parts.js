@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { APP_REDIRECT, browserRedirect } from '../common/addresses.js';
 import { createCodeMailer } from './actions/codeMail.js';
+import { createLinkFinder } from './actions/personalLinks.js';
 import { createSessionFinder } from './actions/sessions.js';
 import { createMailer } from './channels/mail.js';
 import { openDatabase } from './db/database.js';
@@ -41,6 +42,7 @@ export function createParts(settings, handedIn = {}) {
   return {
     database,
     sessions: createSessionFinder(database, clock),
+    links: createLinkFinder(database),
     longWork: createLongWork(databaseUrl),
     channels: {
       mail,

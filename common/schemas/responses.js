@@ -17,9 +17,10 @@ export const noteSchema = responseSchema.omit(['answer']);
 
 /** An edit, which says what its fields `was`, can leave the answer as it stands. */
 export const replyEditSchema = withWas(responseSchema).shape({
-  answer: choice(answers).when('was', ([was], answer) =>
-    was ? answer : answer.required(REQUIRED),
-  ),
+  answer: choice(answers).test({
+    message: REQUIRED,
+    test: (answer, { parent }) => answer !== undefined || Boolean(parent.was),
+  }),
   tap: record({
     run: text().required(REQUIRED),
     number: wholeNumber(1, 1_000_000_000).required(REQUIRED),

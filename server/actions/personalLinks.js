@@ -1,14 +1,18 @@
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
-import { findLink } from '../queries/unscoped/personalLinks.js';
+import { together } from '../db/together.js';
+import { listLinks } from '../queries/unscoped/personalLinks.js';
 import { refuseUnknownToken } from './rateLimits.js';
+
+export const createLinkFinder = database =>
+  together(tokens => listLinks(database, tokens));
 
 /** Whose link this is, and to what: the club's `db`, `memberId`, and `eventId` or `pollId`. */
 export async function findHolder(call, kind, token) {
-  const found = await findLink(call.database, kind, token);
-  if (!found) return refuseUnknownToken(call);
-  const { club, ...ids } = found;
-  return { db: call.database.forClub(club), ...ids };
+  const found = await call.links.load(token);
+  if (found?.kind !== kind) return refuseUnknownToken(call);
+  const { club, memberId, eventId, pollId } = found;
+  return { db: call.database.forClub(club), memberId, eventId, pollId };
 }
 
 /**

@@ -1,6 +1,6 @@
-import DataLoader from 'dataloader';
 import { DEMO_CODE } from '../../common/addresses.js';
 import { Refusal } from '../../common/Refusal.js';
+import { together } from '../db/together.js';
 import { lockClub } from '../queries/clubs.js';
 import { insertSession, touchSession } from '../queries/sessions.js';
 import { listContacts } from '../queries/signInAttempts.js';
@@ -14,32 +14,8 @@ import { DEMO_TOKEN, hashOf, newSecret } from '../rules/secrets.js';
 import { accountOf } from '../views/account.js';
 import { refund, spend } from './rateLimits.js';
 
-/**
- * Looks tokens up. Requests that arrive together share one statement, and nothing
- * is remembered, so a token that has ended is refused at its very next use.
- */
-export function createSessionFinder(database, clock) {
-  let underWay = 0;
-  async function findAll(tokens) {
-    underWay += 1;
-    const found = await listSessions(
-      database,
-      tokens.map(hashOf),
-      clock.now(),
-    ).finally(() => {
-      underWay -= 1;
-    });
-    return tokens.map((_, i) => found.find(({ index }) => index === i));
-  }
-  // Only a busy server waits, for a millisecond, to gather more.
-  const batchScheduleFn = send =>
-    underWay > 0 ? setTimeout(send, 1) : setImmediate(send);
-  return new DataLoader(findAll, {
-    cache: false,
-    maxBatchSize: 100,
-    batchScheduleFn,
-  });
-}
+export const createSessionFinder = (database, clock) =>
+  together(tokens => listSessions(database, tokens.map(hashOf), clock.now()));
 
 export async function authenticate({ database, sessions }, token, now) {
   const session = token && (await sessions.load(token));

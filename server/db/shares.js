@@ -2,14 +2,16 @@ import { Refusal } from '../../common/Refusal.js';
 import { createTurns } from '../turns.js';
 
 export const CONNECTIONS = 16;
+const CLUBS_CONNECTIONS = 10;
+const CLUBS_TRANSACTIONS = 4;
 
 /**
- * A club may hold half of the pool's connections, and have transactions on half of those.
+ * A club may hold only some of the pool's connections, and have transactions on fewer.
  * So writes that queue on its lock keep neither other clubs nor its own reads waiting.
  */
 export function createShares({ patienceMs = Infinity } = {}) {
-  const connections = createTurns(CONNECTIONS / 2);
-  const transactions = createTurns(CONNECTIONS / 4);
+  const connections = createTurns(CLUBS_CONNECTIONS);
+  const transactions = createTurns(CLUBS_TRANSACTIONS);
 
   function unlessTooLate(work) {
     const deadline = performance.now() + patienceMs;

@@ -16,6 +16,44 @@ export const acceptsReplies = event =>
 const LOCKED_IF_UNINVITED = `
   select * from events where id = e.id and not ${holdsInvitation('e', 'm')} for share`;
 
+const SAVE_RESPONSE = `
+  with target as (
+    select coalesce(locked.status, e.status) as status, e.questions,
+      coalesce(${acceptsReplies('locked')}, ${acceptsReplies('e')})
+        or $enteredBy::uuid is not null and e.status = 'scheduled' as open,
+      $enteredBy is not null and e.deadline_at < $now as late
+    from events e join members m on ${hearsOfEvent('e', 'm')}
+    left join lateral (${LOCKED_IF_UNINVITED}) locked on true
+    where e.club_id = $club and e.id = $eventId and m.id = $memberId
+  ), saved as (
+    insert into responses as r
+      (club_id, event_id, member_id, answer, answers, comment, guests, via, answered_at,
+       late, entered_by, tap_run, tap_number)
+    select $club, $eventId, $memberId, $answer, coalesce($answers::jsonb, '[]'),
+      $comment, coalesce($guests, 0), $via, $answeredAt,
+      late, $enteredBy, $tapRun, $tapNumber
+    from target where open
+    on conflict (event_id, member_id) do update set
+      answer = $answer, via = $via, answered_at = $answeredAt, entered_by = $enteredBy,
+      tap_run = coalesce($tapRun, r.tap_run), tap_number = coalesce($tapNumber, r.tap_number),
+      late = excluded.late and
+        (r.late or r.answer <> $answer or r.guests <> $guests or r.answers <> $answers) is true,
+      guests = coalesce($guests, r.guests), answers = coalesce($answers, r.answers),
+      comment = case when $keepsComment then r.comment else $comment end
+    where r.answered_at <= $answeredAt
+      and (r.tap_run = $tapRun and r.tap_number > $tapNumber) is not true
+      and not (r.answer = 'absent' and $answer = 'attend' and r.answers <> '[]' and $answers is null)
+    returning ${responseFields('r', '(select questions from target)')}
+  ), token as (
+    update personal_links set used_at = $now
+    where $via = 'notification' and exists (select from saved)
+      and event_id = $eventId and member_id = $memberId and used_at is null
+  )
+  select status, open, ${jsonRow('select * from saved')} as response,
+    (select guests from responses
+     where $answer = 'absent' and event_id = $eventId and member_id = $memberId) as "earlierGuests"
+  from target`;
+
 /**
  * Saves a reply if the event takes it and no newer one stands. Returns the
  * event's `status` and `open`, the `response` if it was written, and an absent
@@ -26,42 +64,7 @@ const LOCKED_IF_UNINVITED = `
  */
 export const upsertResponse = (db, reply, now) =>
   db.one(
-    `with target as (
-       select coalesce(locked.status, e.status) as status, e.questions,
-         coalesce(${acceptsReplies('locked')}, ${acceptsReplies('e')})
-           or $enteredBy::uuid is not null and e.status = 'scheduled' as open,
-         $enteredBy is not null and e.deadline_at < $now as late
-       from events e join members m on ${hearsOfEvent('e', 'm')}
-       left join lateral (${LOCKED_IF_UNINVITED}) locked on true
-       where e.club_id = $club and e.id = $eventId and m.id = $memberId
-     ), saved as (
-       insert into responses as r
-         (club_id, event_id, member_id, answer, answers, comment, guests, via, answered_at,
-          late, entered_by, tap_run, tap_number)
-       select $club, $eventId, $memberId, $answer, coalesce($answers::jsonb, '[]'),
-         $comment, coalesce($guests, 0), $via, $answeredAt,
-         late, $enteredBy, $tapRun, $tapNumber
-       from target where open
-       on conflict (event_id, member_id) do update set
-         answer = $answer, via = $via, answered_at = $answeredAt, entered_by = $enteredBy,
-         tap_run = coalesce($tapRun, r.tap_run), tap_number = coalesce($tapNumber, r.tap_number),
-         late = excluded.late and
-           (r.late or r.answer <> $answer or r.guests <> $guests or r.answers <> $answers) is true,
-         guests = coalesce($guests, r.guests), answers = coalesce($answers, r.answers),
-         comment = case when $keepsComment then r.comment else $comment end
-       where r.answered_at <= $answeredAt
-         and (r.tap_run = $tapRun and r.tap_number > $tapNumber) is not true
-         and not (r.answer = 'absent' and $answer = 'attend' and r.answers <> '[]' and $answers is null)
-       returning ${responseFields('r', '(select questions from target)')}
-     ), token as (
-       update personal_links set used_at = $now
-       where $via = 'notification' and exists (select from saved)
-         and event_id = $eventId and member_id = $memberId and used_at is null
-     )
-     select status, open, ${jsonRow('select * from saved')} as response,
-       (select guests from responses
-        where $answer = 'absent' and event_id = $eventId and member_id = $memberId) as "earlierGuests"
-     from target`,
+    SAVE_RESPONSE,
     {
       comment: null,
       enteredBy: null,

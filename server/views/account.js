@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { tzOffset } from '@date-fns/tz';
+import { RELEASE } from '../../common/release.js';
 import { withRights } from '../rights.js';
 import { clubTime } from '../rules/clubTime.js';
 
@@ -7,7 +8,7 @@ import { clubTime } from '../rules/clubTime.js';
 export const accountStamp = (member, club, now) =>
   hash(
     'sha1',
-    JSON.stringify([withRights(member), club, tzOffset(club.timezone, now)]),
+    JSON.stringify([RELEASE, member, club, tzOffset(club.timezone, now)]),
     'base64url',
   );
 

@@ -34,6 +34,18 @@ test('a token replies without a sign-in, and again to change the answer', async 
   });
 });
 
+test('tokens that are looked up together each find their own link, or none', async ({
+  server,
+  invited: { aiko, token },
+}) => {
+  const other = await server.database.one(
+    'select token, member_id as id from personal_links where token <> $token',
+    { token },
+  );
+  const links = await server.links.loadMany(['{"a",\\', other.token, token, token]);
+  expect(links.map(link => link?.memberId)).toEqual([undefined, other.id, aiko.id, aiko.id]);
+});
+
 test('a retried action never overwrites a newer answer', async ({
   invited,
 }) => {

@@ -1,11 +1,13 @@
 import { clubFields } from '../clubs.js';
 import { jsonRow } from '../fragments.js';
 
-export const findLink = (database, kind, token) =>
-  database.maybe(
-    `select l.member_id as "memberId", l.event_id as "eventId", l.poll_id as "pollId",
-       ${jsonRow(`select ${clubFields('c')}`)} as club
-     from personal_links l join clubs c on c.id = l.club_id
-     where l.token = $token and l.kind = $kind`,
-    { kind, token },
+/** The link of each of these tokens that has one, with its `index`. */
+export const listLinks = (database, tokens) =>
+  database.many(
+    `select given.place - 1 as index, l.kind, l.member_id as "memberId",
+       l.event_id as "eventId", l.poll_id as "pollId",
+       ${jsonRow(`select ${clubFields('c')} from clubs c where c.id = l.club_id`)} as club
+     from unnest($tokens::text[]) with ordinality as given (token, place)
+     join personal_links l using (token)`,
+    { tokens },
   );
