@@ -1,15 +1,19 @@
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { isDate } from '../../common/schemas/fields.js';
 import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { platform } from '../../platform/current.js';
+import { selectClock } from '../../redux/clubsSlice.js';
 import Field from './Field.jsx';
 
 const partsOf = { date: ['date'], time: ['time'], dateTime: ['date', 'time'] };
 
 /** A club `date`, `time` or `dateTime`, such as `2027-01-12T12:30`. */
 function DateField({ name, label, hint, mode = 'date', onChange }) {
-  const { t, format, language, dateStyle } = useWords();
+  const words = useWords();
+  const { t, format } = words;
+  const clock = useSelector(selectClock);
   const wordPart = part =>
     isDate(part) ? format.fullDay(part) : part && format.clock(part);
   const { value, setValue, error, locked } = useFormField(name, {
@@ -32,8 +36,8 @@ function DateField({ name, label, hint, mode = 'date', onChange }) {
           <DateInput
             key={part}
             mode={part}
-            language={language}
-            twelveHour={dateStyle === 'us12'}
+            words={words}
+            clock={clock}
             label={parts.length > 1 ? t(`general.${part}Of`, { label }) : label}
             value={texts[i]}
             disabled={locked}

@@ -1,17 +1,31 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform, Pressable, Text } from 'react-native';
+import { Keyboard, Platform, Pressable, Text } from 'react-native';
 import { clockOf, dateOf } from '../../common/time.js';
+import { timeOn } from '../../utils/clubClock.js';
+import PickerSheet from './PickerSheet.jsx';
 
-// The picker works in UTC, where every wall-clock time exists exactly once.
+const HOUR_MS = 60 * 60_000;
+
 const modes = {
-  date: { toInstant: date => `${date}T12:00:00Z`, read: dateOf, ios: 'inline' },
-  time: {
-    toInstant: time => `2000-01-01T${time}:00Z`,
-    read: clockOf,
-    ios: 'spinner',
-  },
+  date: { partOf: dateOf, withPart: date => `${date}T12:00` },
+  time: { partOf: clockOf, withPart: time => `2000-01-01T${time}` },
 };
+
+/**
+ * The picker works in a fixed zone at the club's hour. There every wall-clock time exists
+ * exactly once, and the day that it marks as today is the club's.
+ */
+function zoneOf({ offset }) {
+  const signedHours = offset.slice(0, 3);
+  const hours = Number(signedHours);
+  return {
+    // These names count westward.
+    name: `Etc/GMT${hours > 0 ? '-' : '+'}${Math.abs(hours)}`,
+    toDate: time => new Date(`${time}:00${signedHours}:00`),
+    toTime: date => new Date(date.getTime() + hours * HOUR_MS).toISOString(),
+  };
+}
 
 /** Picks a `YYYY-MM-DD` date or an `HH:mm` time with the OS's own picker. */
 function DateInput({
@@ -19,19 +33,37 @@ function DateInput({
   value,
   shown,
   label,
-  language,
-  twelveHour,
+  words,
+  clock,
   disabled,
   onChange,
 }) {
-  const [open, setOpen] = useState(false);
-  const { toInstant, read, ios } = modes[mode];
-  const isDialog = Platform.OS === 'android';
-  const english = mode === 'time' && !twelveHour ? 'en-GB' : 'en-US';
+  const { t, language, dateStyle } = words;
+  const [openedAt, setOpenedAt] = useState(null);
+  const { partOf, withPart } = modes[mode];
+  const zone = zoneOf(clock);
+  const is24Hour = dateStyle !== 'us12';
+  // iOS takes its clock from the locale.
+  const english = mode === 'time' && is24Hour ? 'en-GB' : 'en-US';
+  const pick = date => onChange(date ? partOf(zone.toTime(date)) : '');
 
-  const choose = (_, picked) => {
-    if (isDialog || mode === 'date') setOpen(false);
-    onChange(read(picked.toISOString()));
+  const open = () => {
+    const start = zone.toDate(withPart(value || partOf(timeOn(clock))));
+    Keyboard.dismiss();
+    if (Platform.OS === 'ios') setOpenedAt(start);
+    // As a component, it would go back to its start whenever the form is drawn again.
+    else
+      DateTimePickerAndroid.open({
+        mode,
+        value: start,
+        timeZoneName: zone.name,
+        is24Hour,
+        positiveButton: { label: t('general.picker.done') },
+        negativeButton: { label: t('general.picker.cancel') },
+        ...(value && { neutralButton: { label: t('general.picker.clear') } }),
+        onValueChange: (_, date) => pick(date),
+        onNeutralButtonPress: () => pick(null),
+      });
   };
 
   return (
@@ -39,25 +71,23 @@ function DateInput({
       <Pressable
         role="button"
         aria-label={`${label}: ${shown}`}
-        aria-expanded={open}
         disabled={disabled}
-        onPress={() => setOpen(!open)}
+        onPress={open}
         className="min-h-14 grow justify-center rounded-control border border-edge bg-white px-4 active:opacity-60"
       >
         <Text className="font-sans text-body text-ink">{shown}</Text>
       </Pressable>
-      {open && !disabled && (
-        <DateTimePicker
+      {openedAt && (
+        <PickerSheet
+          t={t}
+          title={label}
           mode={mode}
-          value={value ? new Date(toInstant(value)) : new Date()}
-          timeZoneName="UTC"
-          display={isDialog ? 'default' : ios}
-          // iOS takes its clock from the locale.
+          start={openedAt}
+          timeZoneName={zone.name}
           locale={language === 'en' ? english : language}
-          is24Hour={!twelveHour}
-          onValueChange={choose}
-          onDismiss={() => setOpen(false)}
-          style={{ width: '100%' }}
+          canClear={Boolean(value)}
+          onPick={pick}
+          onClose={() => setOpenedAt(null)}
         />
       )}
     </>

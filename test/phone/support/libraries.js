@@ -79,7 +79,15 @@ function Directory(...parts) {
 /** Doubles for the libraries with native code, each behaving as its source does. */
 export const libraries = {
   '@react-native-async-storage/async-storage': asyncStorage,
-  '@react-native-community/datetimepicker': () => 'DateTimePicker',
+  '@react-native-community/datetimepicker': () => ({
+    __esModule: true,
+    default: 'DateTimePicker',
+    DateTimePickerAndroid: {
+      open(options) {
+        phone.pickerDialog = options;
+      },
+    },
+  }),
   '@react-native-firebase/crashlytics': crashlytics,
   'expo-background-task': () => ({
     BackgroundTaskResult: { Success: 1 },
@@ -113,6 +121,13 @@ export const libraries = {
     async startActivityAsync(action, params) {
       if (!isAndroid) throw new Error('Not available on iOS');
       phone.settingsOpened.push({ action, ...params });
+    },
+  }),
+  'expo-linking': () => ({
+    ...jest.requireActual('expo-linking'),
+    getLinkingURL: () => phone.linkingUrl,
+    clearInitialURL() {
+      phone.linkingUrl = null;
     },
   }),
   'expo-localization': () => ({
