@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { APP_PATH, APP_SCHEME } from './common/addresses.js';
+import { APP_PATH, APP_SCHEME, PHONE_APP_PATHS } from './common/addresses.js';
 import { palette } from './common/palette.js';
 import { RELEASE } from './common/release.js';
 import { FONT_FAMILY } from './constants/theme.js';
@@ -19,10 +19,22 @@ export const firebasePackages = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
 ];
-const firebasePlugins = [
-  ...firebasePackages,
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-];
+
+const { PUBLIC_URL, PHONE_APP_ID } = process.env;
+const appId = PHONE_APP_ID || APP_SCHEME;
+
+// Both systems hand links to an app only from HTTPS, on its usual port.
+const [, linkHost] = /^https:\/\/([^:/]+)\/?$/.exec(PUBLIC_URL) ?? [];
+const linkFilter = {
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: PHONE_APP_PATHS.map(path => ({
+    scheme: 'https',
+    host: linkHost,
+    ...(path.endsWith('*') ? { pathPrefix: path.slice(0, -1) } : { path }),
+  })),
+};
 
 export default {
   name: 'Tsudoi',
@@ -32,12 +44,14 @@ export default {
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
   ios: {
-    bundleIdentifier: APP_SCHEME,
+    bundleIdentifier: appId,
+    ...(linkHost && { associatedDomains: [`applinks:${linkHost}`] }),
     supportsTablet: true,
     ...(hasFirebase && { googleServicesFile: firebaseFiles.ios }),
   },
   android: {
-    package: APP_SCHEME,
+    package: appId,
+    ...(linkHost && { intentFilters: [linkFilter] }),
     // The saved roster stays on the phone.
     allowBackup: false,
     // Expo's template asks for these, and nothing here uses them.
@@ -54,7 +68,7 @@ export default {
   },
   web: { favicon: './assets/icon.png', themeColor: palette.ink },
   experiments: { baseUrl: APP_PATH, reactCompiler: true },
-  extra: { apiUrl: process.env.PUBLIC_URL, hasFirebase },
+  extra: { apiUrl: PUBLIC_URL, hasFirebase },
   plugins: [
     [
       'expo-font',
@@ -81,6 +95,16 @@ export default {
     'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
-    ...(hasFirebase ? firebasePlugins : []),
+    [
+      'expo-build-properties',
+      {
+        ios: {
+          // Built with the iOS 27 SDK, an app without scenes does not start.
+          enableSceneSupport: true,
+          ...(hasFirebase && { useFrameworks: 'dynamic' }),
+        },
+      },
+    ],
+    ...(hasFirebase ? firebasePackages : []),
   ],
 };

@@ -12,6 +12,7 @@ export default defineConfig({
   projects: [
     { name: 'rules', testDir: 'test/rules' },
     { name: 'api', testDir: 'test/api' },
+    { name: 'native', testDir: 'test/native' },
     {
       name: 'browser',
       testDir: 'test/browser',

@@ -20,6 +20,7 @@ export function createParts(settings, handedIn = {}) {
   const {
     databaseUrl,
     publicUrl,
+    phoneApp = {},
     trustProxy = 0,
     logLevel = 'info',
   } = settings;
@@ -52,6 +53,7 @@ export function createParts(settings, handedIn = {}) {
     },
     redirects: [APP_REDIRECT, browserRedirect(publicUrl), ...redirects],
     publicUrl,
+    phoneApp,
     trustProxy,
     origins,
     clock,

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { number, object, string } from 'yup';
+import { APP_SCHEME } from '../../common/addresses.js';
 
 const address = (...protocols) =>
   string()
@@ -22,6 +23,8 @@ const count = (min, max) => {
 
 const SENDER = /^([^\s<>@]+@[^\s<>@]+|[^<>]*<[^\s<>@]+@[^\s<>@]+>)$/;
 
+const FINGERPRINTS = /^(([\dA-F]{2}:){31}[\dA-F]{2}(, *(?!$)|$))+$/;
+
 const schema = object({
   DATABASE_URL: address('postgres:', 'postgresql:'),
   PUBLIC_URL: address('https:', 'http:').test({
@@ -41,6 +44,22 @@ const schema = object({
     ),
   SMTP_CONNECTIONS: count(1, 20),
   MAIL_PER_MINUTE: count(5, 60_000),
+  PHONE_APP_ID: string()
+    .matches(
+      /^[\w-]+(\.[\w-]+)+$/,
+      'PHONE_APP_ID must be like org.example.club',
+    )
+    .default(APP_SCHEME),
+  APPLE_TEAM_ID: string().matches(
+    /^[\dA-Z]{10}$/,
+    'APPLE_TEAM_ID must be ten capital letters and digits',
+  ),
+  ANDROID_FINGERPRINTS: string()
+    .uppercase()
+    .matches(
+      FINGERPRINTS,
+      'ANDROID_FINGERPRINTS must be 32 pairs like 14:6D:E9, with a comma before another',
+    ),
   PORT: count(0, 65535).default(3000),
   HOST: string().default('127.0.0.1'),
   TRUST_PROXY: count(0, 10).default(0),
@@ -78,6 +97,11 @@ export function readSettings() {
     mailFrom: settings.MAIL_FROM,
     smtpConnections: settings.SMTP_CONNECTIONS,
     mailPerMinute: settings.MAIL_PER_MINUTE,
+    phoneApp: {
+      id: settings.PHONE_APP_ID,
+      appleTeamId: settings.APPLE_TEAM_ID,
+      androidFingerprints: settings.ANDROID_FINGERPRINTS?.split(/, */),
+    },
     port: settings.PORT,
     host: settings.HOST,
     trustProxy: settings.TRUST_PROXY,

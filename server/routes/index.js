@@ -1,4 +1,5 @@
 import announcements from './announcements.js';
+import appLinks from './appLinks.js';
 import attendance from './attendance.js';
 import book from './book.js';
 import calendarFeed from './calendarFeed.js';
@@ -42,6 +43,7 @@ export const routes = [
   // Before `members`, whose `/members/:id` would take `/members/export`.
   spreadsheets,
   announcements,
+  appLinks,
   attendance,
   book,
   calendarFeed,

@@ -35,10 +35,13 @@ test('each missing setting is named', async () => {
 
 test('each malformed setting is named, and no password is shown', async () => {
   const env = {
+    ANDROID_FINGERPRINTS: '14:6D:E9',
+    APPLE_TEAM_ID: 'Sakura',
     DATABASE_URL: 'mysql://club:hunter2@127.0.0.1/club',
     LOG_LEVEL: 'loud',
     MAIL_FROM: 'Sakura Club',
     MAIL_PER_MINUTE: 'slow',
+    PHONE_APP_ID: 'Our app',
     PORT: '65536',
     PUBLIC_URL: 'https://127.0.0.1/club',
     SMTP_CONNECTIONS: '0',

@@ -14,6 +14,8 @@ const signInForm = (handOff, fields) => ({
 
 export default {
   'GET /health': bare,
+  'GET /.well-known/apple-app-site-association': bare,
+  'GET /.well-known/assetlinks.json': bare,
   'GET /clubs/lookup': ({ handOff }) => ({ query: { code: handOff.club } }),
   'GET /auth/login': ({ handOff, asked }) => signInPage(handOff, asked),
   'POST /auth/login': ({ handOff }) => signInForm(handOff, { contact }),
