@@ -1,7 +1,7 @@
 import { http } from './http.js';
 
 export const getEvents = period => http.get('/events', { params: period });
-export const getEvent = id => http.get(`/events/${id}`);
+export const getEvent = (id, options) => http.get(`/events/${id}`, options);
 export const createEvent = event => http.post('/events', event);
 export const editEvent = (id, changes) => http.patch(`/events/${id}`, changes);
 export const previewEdit = (id, changes) =>

@@ -13,6 +13,7 @@ import {
   withdrawNotice,
 } from '../api/notices.js';
 import { saveNotice } from '../services/notices.js';
+import { dismissAbout } from '../services/notifications.js';
 import { UNCHOSEN } from '../utils/audienceForm.js';
 import { bulletinOf } from '../utils/noticeForm.js';
 import { useClub } from './account.js';
@@ -49,6 +50,10 @@ export function useOpenedNotice(id) {
   useEffect(() => {
     if (toMark) mutate(id);
   }, [toMark, mutate, id]);
+  const isShown = Boolean(query.data);
+  useEffect(() => {
+    if (isShown) dismissAbout(id);
+  }, [isShown, id]);
   return query;
 }
 

@@ -9,6 +9,7 @@ import {
   getPoll,
   getPolls,
 } from '../api/polls.js';
+import { dismissAbout } from '../services/notifications.js';
 import { createOrEdit } from '../utils/forms.js';
 import { useHasPassed } from './clubTime.js';
 import { useListed } from './listed.js';
@@ -62,7 +63,11 @@ export const useSavePoll = id =>
   );
 
 export const useAnswerPoll = id =>
-  usePollChange(answers => answerPoll(id, answers), 'polls.answersSaved');
+  usePollChange(
+    answers => answerPoll(id, answers),
+    'polls.answersSaved',
+    () => dismissAbout(id),
+  );
 
 /** `onFixed` is called from here, since the button that asked is gone once the poll is fixed. */
 export const useFixPoll = (id, onFixed) =>

@@ -6,6 +6,7 @@ import {
 import { sendReply } from '../api/replies.js';
 import { withClearedGuests } from '../common/guests.js';
 import { showToast } from '../services/feedback.js';
+import { dismissAbout } from '../services/notifications.js';
 import { describeReply } from '../utils/replies.js';
 import { useWords } from './words.js';
 
@@ -29,6 +30,7 @@ export function useReply({ id, myResponse: shown }) {
         ['home'],
         home => home && { ...home, nextMeeting: answered(home.nextMeeting) },
       );
+      dismissAbout(id);
       const topic = saved.answer === expected ? 'replied' : 'changedMeanwhile';
       showToast('success', describeReply(t, saved, `events.${topic}`));
     },

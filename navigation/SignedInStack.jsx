@@ -8,6 +8,7 @@ import { useOfflineStock } from '../hooks/stock.js';
 import { useWords } from '../hooks/words.js';
 import { onDemand } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
+import { useOpenedLink } from './openedLink.js';
 import { stackRoutes } from './routes/index.js';
 import { renderShell } from './Shell.jsx';
 import Tabs from './Tabs.jsx';
@@ -20,6 +21,7 @@ function SignedInStack() {
   useDeviceRegistration();
   useOfflineStock();
   useOpenedMessage();
+  useOpenedLink();
 
   return (
     <Stack.Navigator

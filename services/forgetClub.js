@@ -8,7 +8,7 @@ import { dropReads } from './queryClients.js';
 import { removeToken } from '../api/tokens.js';
 
 /** Leaves nothing of a club on this device but its code, its name and any unsent reply. */
-export async function forgetClub(clubCode) {
+export async function forgetClub(clubCode, { keepsReceipts } = {}) {
   platform.restoreKeys?.remove(clubCode);
   store.dispatch(signedOut(clubCode));
   dropReads(clubCode);
@@ -17,7 +17,10 @@ export async function forgetClub(clubCode) {
     persistor.flush(),
     dropRows(row => row.clubCode === clubCode),
     dropLeftovers(clubCode),
-    platform.notifications.dismissWhere(shown => shown.clubCode === clubCode),
+    platform.notifications.dismissWhere(
+      shown =>
+        shown.clubCode === clubCode && !(keepsReceipts && shown.isReceipt),
+    ),
     platform.files.forgetFiles(clubCode),
   ]);
 }
@@ -28,5 +31,6 @@ export function forgetEndedSignIn(code, endReason) {
     tap => tap.clubCode === code && !tap.outcome,
   );
   store.dispatch(accountUpdated({ code, endReason, lostTaps }));
-  return forgetClub(code);
+  // A press on a notification may be what found this out, and must still get its answer.
+  return forgetClub(code, { keepsReceipts: true });
 }

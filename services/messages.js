@@ -8,9 +8,11 @@ import {
 } from '../redux/clubsSlice.js';
 import { messageOpened } from '../redux/openedMessageSlice.js';
 import { persistor, restored, store } from '../redux/store.js';
+import { timeOn } from '../utils/clubClock.js';
 import { getMessages } from '../api/messages.js';
 import { canNotify, notify } from './notifications.js';
 import { refreshReads } from './queryClients.js';
+import { isOutdatedReceipt } from './receipts.js';
 
 // After weeks away, the rest wait on Home.
 const MOST_AT_ONCE = 5;
@@ -33,7 +35,11 @@ export async function showMessage(message) {
   if (!isNews(message)) return;
   store.dispatch(messageSeen(message));
   refreshReads(message.clubCode);
-  await notify(message);
+  await notify(message, {
+    msToReply:
+      Date.parse(message.deadlineAt) -
+      Date.parse(timeOn(accountOf(message).clock)),
+  });
   // In the background, the OS may stop the app as soon as this resolves.
   await persistor.flush();
 }
@@ -43,8 +49,10 @@ async function catchUpOn({ club }) {
   const news = items.filter(isNews);
   news.splice(MOST_AT_ONCE).forEach(old => store.dispatch(messageSeen(old)));
   await Promise.all(news.reverse().map(showMessage));
-  await platform.notifications.dismissWhere(shown =>
-    items.some(({ id, current }) => id === shown.id && !current),
+  await platform.notifications.dismissWhere(
+    shown =>
+      items.some(({ id, current }) => id === shown.id && !current) ||
+      (shown.clubCode === club.code && isOutdatedReceipt(shown)),
   );
 }
 

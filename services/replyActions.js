@@ -1,12 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { platform } from '../platform/current.js';
-import { restored } from '../redux/store.js';
-import { describeFailure, isRefusal } from '../utils/failures.js';
-import { describeReply } from '../utils/replies.js';
-import { currentWords } from './feedback.js';
 import { replyByToken } from '../api/messages.js';
-import { notify } from './notifications.js';
+import { isRefusal } from '../utils/failures.js';
 import { refreshReads } from './queryClients.js';
+import { dropWarning, promiseReceipt, showReceipt } from './receipts.js';
 
 // One row for each reply token, so that a later tap replaces an earlier one.
 const UNSENT = 'unsentReply.';
@@ -25,44 +21,29 @@ const post = ({ message, answer, tappedAt }) =>
     error => (isRefusal(error) ? { refusal: error } : undefined),
   );
 
-function describeOutcome({ saved, refusal } = {}) {
-  const { t } = currentWords();
-  if (saved) return describeReply(t, saved, 'events.replied');
-  return refusal ? describeFailure(t, refusal) : t('notifications.replyKept');
-}
-
-async function showOutcome({ id, title, clubCode, eventId }, outcome) {
-  await restored;
-  const body = describeOutcome(outcome);
-  await notify(
-    { id: `${id}.outcome`, title, body, clubCode, eventId },
-    outcome?.saved ? 'success' : 'error',
-  );
-}
+// Another try may have concluded it meanwhile, or a later tap replaced it.
+const isWaiting = async reply =>
+  (await AsyncStorage.getItem(rowOf(reply))) === JSON.stringify(reply);
 
 async function conclude(reply, outcome) {
-  // Another try may have concluded it meanwhile, or a later tap replaced it.
-  const row = rowOf(reply);
-  if ((await AsyncStorage.getItem(row)) !== JSON.stringify(reply)) return;
-  if (outcome) {
-    await AsyncStorage.removeItem(row);
-    refreshReads(reply.message.clubCode);
-  }
-  await showOutcome(reply.message, outcome);
+  // Said before it is forgotten, in case the app is stopped in between.
+  if (await isWaiting(reply)) await showReceipt(reply, outcome);
+  await dropWarning(reply);
+  if (!outcome) return;
+  if (await isWaiting(reply)) await AsyncStorage.removeItem(rowOf(reply));
+  refreshReads(reply.message.clubCode);
 }
 
 /** Takes Attend or Absent from a notification. It needs no sign-in and no screen. */
-export async function takeReplyAction({ message, answer }) {
-  const reply = { message, answer, tappedAt: Date.now() };
-  // First of all, since iOS promises the app no time to finish.
+export async function takeReplyAction({
+  message,
+  answer,
+  tappedAt = Date.now(),
+}) {
+  const reply = { message, answer, tappedAt };
+  // First of all, since neither OS promises the app time to finish.
   await AsyncStorage.setItem(rowOf(reply), JSON.stringify(reply));
-  const [outcome] = await Promise.all([
-    post(reply),
-    // Android leaves a notification in place when its button is pressed.
-    platform.notifications.dismissWhere(
-      shown => shown.replyToken === message.replyToken,
-    ),
-  ]);
+  const [outcome] = await Promise.all([post(reply), promiseReceipt(reply)]);
   await conclude(reply, outcome);
 }
 

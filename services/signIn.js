@@ -5,8 +5,7 @@ import {
   randomUUID,
 } from 'expo-crypto';
 import { platform } from '../platform/current.js';
-import { clubChosen, selectAccounts, signedIn } from '../redux/clubsSlice.js';
-import { mailLinkOpened } from '../redux/mailLinkSlice.js';
+import { clubChosen, signedIn } from '../redux/clubsSlice.js';
 import { restored, store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { showFailure } from './feedback.js';
@@ -33,21 +32,6 @@ export async function enterClub({ code }) {
   const club = await lookUpClub(code);
   if (club.isDemo) await openSession({ clubCode: club.code });
   else store.dispatch(clubChosen(club));
-}
-
-/** A link from mail opens its own club, and spares a new device the club code. */
-export async function enterLinkedClub() {
-  const link = platform.page?.readMailLink();
-  const code = link?.clubCode;
-  if (!code) return;
-  await restored;
-  store.dispatch(mailLinkOpened(link));
-  const known = selectAccounts(store.getState())[code]?.club;
-  if (known) store.dispatch(clubChosen(known));
-  else
-    await enterClub({ code }).catch(error =>
-      showFailure(error, 'general.unreachable'),
-    );
 }
 
 async function challengeFor(verifier) {

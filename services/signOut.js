@@ -1,5 +1,5 @@
-import { platform } from '../platform/current.js';
 import { forgetClub } from './forgetClub.js';
+import { forgetLink } from './links.js';
 import { endSession } from '../api/session.js';
 import { secretList } from './secretList.js';
 import { readToken } from '../api/tokens.js';
@@ -28,7 +28,7 @@ export async function signOut({ code, isDemo }, { keepsAddress } = {}) {
       ...(await tokensToEnd.read()),
       await readToken(code),
     ]);
-  if (!keepsAddress) platform.page?.resetAddress();
+  if (!keepsAddress) forgetLink();
   await forgetClub(code);
   await reportSignOuts();
 }

@@ -6,12 +6,13 @@ import { tagCrashReports } from './crashes.js';
 import { isDoorKey } from './doorRows.js';
 import { resumeTaps } from './doorTaps.js';
 import { restoreSignIns } from './keptSignIns.js';
+import { followLinks } from './links.js';
 import { catchUp, openMessage, showMessage } from './messages.js';
 import { watchNetwork } from '../api/network.js';
 import { adoptAccounts } from './otherTabs.js';
 import { hasUnsavedWork } from './queryClients.js';
 import { retryReplyActions, takeReplyAction } from './replyActions.js';
-import { enterLinkedClub, watchSignIns } from './signIn.js';
+import { watchSignIns } from './signIn.js';
 import { reportSignOuts } from './signOut.js';
 
 /** Sends what was waiting first, so that nothing it answers comes back as news. */
@@ -46,6 +47,6 @@ export function startServices() {
     watchNetwork(),
     resumeTaps(),
     // A return from signing in puts the link back first.
-    restoreSignIns().then(watchSignIns).then(enterLinkedClub),
+    restoreSignIns().then(watchSignIns).then(followLinks),
   ]);
 }

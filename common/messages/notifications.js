@@ -7,6 +7,11 @@ export default {
     openSettings: 'Open settings',
     replyKept:
       'Not sent yet. Your reply is kept: open the app when you are connected, and it will be sent',
+    replyOutdated:
+      'Not saved: this notification is out of date. Open the app to reply',
+    awaitReceipt: 'If no “Saved” follows your press, open the app.',
+    pressAgain:
+      'If you pressed a button earlier, it was not sent. Press it again here.',
     reminders: 'Reminders to reply',
     remindersHint: 'Before a deadline, if you have not replied',
     notices: 'New notices',
@@ -30,6 +35,12 @@ export default {
     openSettings: '設定を開く',
     replyKept:
       'まだ送信できていません。回答は端末に保存しました。通信できる場所でアプリを開くと送信されます',
+    replyOutdated:
+      'この通知は古いため、回答を保存できませんでした。アプリを開いてご回答ください',
+    awaitReceipt:
+      '押した後に確認の通知が届かないときは、アプリを開いてください。',
+    pressAgain:
+      '前の通知でボタンを押された場合、送信できていません。こちらでもう一度押してください。',
     reminders: '出欠の再案内',
     remindersHint: '未回答のとき、回答期限の前にお知らせします',
     notices: '新着のお知らせ',

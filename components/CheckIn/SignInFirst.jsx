@@ -1,12 +1,14 @@
+import { useSelector } from 'react-redux';
 import { CHECK_IN_PATH } from '../../common/addresses.js';
 import { useWords } from '../../hooks/words.js';
-import { platform } from '../../platform/current.js';
+import { selectMailLink } from '../../redux/mailLinkSlice.js';
 import { Banner } from '../global/index.js';
 
 /** Tells someone who scanned the door's code why they see Sign-in. */
 function SignInFirst() {
   const { t } = useWords();
-  if (!platform.page?.isUnder(CHECK_IN_PATH)) return null;
+  const link = useSelector(selectMailLink);
+  if (!link?.path.startsWith(`${CHECK_IN_PATH}/`)) return null;
   return <Banner icon="qr-code-outline" text={t('checkIn.signInFirst')} />;
 }
 

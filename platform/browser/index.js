@@ -2,6 +2,7 @@ import { dateStyleOf } from '../../common/dateStyles.js';
 import DateInput from './DateInput.jsx';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
+import * as links from './links.js';
 import * as notifications from './notifications.js';
 import * as page from './page.js';
 import { print } from './print.js';
@@ -22,6 +23,7 @@ export default {
   WhileInFront,
   files,
   hostedLogin,
+  links,
   notifications,
   page,
   print,

@@ -1,5 +1,3 @@
-import { APP_PATH } from '../../common/addresses.js';
-
 export { focusScreen } from './focus.js';
 export { keepInOrder } from './listOrder.js';
 export { followReleases } from './releases.js';
@@ -9,21 +7,9 @@ export { askBeforeClosing } from './rest.js';
 export const textScale =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
-/** The club that a link from mail names, and the member whom it was sent to. */
-export function readMailLink() {
-  const query = new URLSearchParams(window.location.search);
-  return { clubCode: query.get('club'), memberId: query.get('for') };
-}
-
-export const isUnder = path => window.location.pathname.startsWith(`${path}/`);
-
 export function declareLanguage(language) {
   document.documentElement.lang = language;
 }
-
-/** So that whatever opens next starts from Home. */
-export const resetAddress = () =>
-  window.history.replaceState(null, '', `${APP_PATH}/`);
 
 /** Calls back when another tab may have changed what is stored under a watched key. */
 export function watchOtherTabs(isWatched, onChange) {

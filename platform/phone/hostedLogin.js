@@ -1,6 +1,6 @@
 import { createURL } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { watchIncoming } from './incoming.js';
 
 export const redirectUri = createURL('signed-in');
 
@@ -13,7 +13,5 @@ export const open = async url =>
 
 // Android gives up on `open` once the member visits their mail app; the
 // redirect then comes as a link, perhaps to a new process.
-export async function watchReturns(handle) {
-  Linking.addEventListener('url', ({ url }) => handle(url));
-  await handle(await Linking.getInitialURL());
-}
+export const watchReturns = async handle =>
+  watchIncoming(url => url.startsWith(redirectUri), handle);

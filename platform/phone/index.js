@@ -6,6 +6,7 @@ import { dateStyleOf } from '../../common/dateStyles.js';
 import DateInput from './DateInput.jsx';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
+import * as links from './links.js';
 import * as notifications from './notifications.js';
 import { print } from './print.js';
 import * as secrets from './secrets.js';
@@ -24,6 +25,7 @@ export default {
   DateInput,
   files,
   hostedLogin,
+  links,
   notifications,
   print,
   secrets,

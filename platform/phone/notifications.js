@@ -6,6 +6,10 @@ import { answers } from '../../common/answers.js';
 
 const CHANNEL = 'club';
 const REPLY_CATEGORY = 'reply';
+const REPLY_IN_APP_CATEGORY = 'replyInApp';
+
+// Long enough to outlast a night, when iOS gives its background turns.
+const SECOND_CHANCE_MS = 8 * 60 * 60_000;
 
 // With no handler, whatever arrives while the app is in front is dropped.
 Notifications.setNotificationHandler({
@@ -17,6 +21,16 @@ Notifications.setNotificationHandler({
   }),
 });
 
+const declareButtons = (category, t, options) =>
+  Notifications.setNotificationCategoryAsync(
+    category,
+    answers.map(answer => ({
+      identifier: answer,
+      buttonTitle: t(`events.answer.${answer}`),
+      options,
+    })),
+  );
+
 /** The OS keeps these labels, so they are given again in the language of the day. */
 const declareKinds = t =>
   Promise.all([
@@ -24,14 +38,8 @@ const declareKinds = t =>
       name: t('notifications.channel'),
       importance: Notifications.AndroidImportance.HIGH,
     }),
-    Notifications.setNotificationCategoryAsync(
-      REPLY_CATEGORY,
-      answers.map(answer => ({
-        identifier: answer,
-        buttonTitle: t(`events.answer.${answer}`),
-        options: { opensAppToForeground: false },
-      })),
-    ),
+    declareButtons(REPLY_CATEGORY, t, { opensAppToForeground: false }),
+    declareButtons(REPLY_IN_APP_CATEGORY, t, { opensAppToForeground: true }),
   ]);
 
 /** Resolves to `granted`, `denied` or `undetermined`. */
@@ -54,21 +62,60 @@ export const openSettings = () =>
       })
     : Linking.openSettings();
 
-export async function present(message, { t }) {
-  const { id, title, body, replyToken } = message;
-  await declareKinds(t);
-  await Notifications.scheduleNotificationAsync({
-    identifier: id,
+const schedule = (message, { identifier = message.id, afterMs, ...content }) =>
+  Notifications.scheduleNotificationAsync({
+    identifier,
     content: {
-      title,
-      body,
+      title: message.title,
+      body: message.body,
       sound: true,
       data: { message },
-      ...(replyToken && { categoryIdentifier: REPLY_CATEGORY }),
+      ...content,
     },
-    trigger: { channelId: CHANNEL },
+    trigger: {
+      channelId: CHANNEL,
+      ...(afterMs && {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: Math.ceil(afterMs / 1000),
+      }),
+    },
+  });
+
+const secondChanceOf = ({ id }) => `${id}.secondChance`;
+
+export const dropSecondChance = message =>
+  Notifications.cancelScheduledNotificationAsync(secondChanceOf(message));
+
+/**
+ * iOS starts JavaScript only with a screen, so an app that it has ended never hears a
+ * press. It is therefore left a second notification, whose buttons open the app, to
+ * show in good time unless a press that was heard has taken it back.
+ */
+async function askOnIos(message, t, msToReply) {
+  if (msToReply > 0)
+    await schedule(message, {
+      identifier: secondChanceOf(message),
+      afterMs: Math.min(SECOND_CHANCE_MS, msToReply / 2),
+      body: `${t('notifications.pressAgain')}\n${message.body}`,
+      sound: false,
+      categoryIdentifier: REPLY_IN_APP_CATEGORY,
+    });
+  await schedule(message, {
+    body: `${message.body}\n${t('notifications.awaitReceipt')}`,
+    categoryIdentifier: REPLY_CATEGORY,
   });
 }
+
+/** Shows a message now, or has the OS show it `afterMs`, whatever becomes of the app. */
+export async function present(message, { t }, { afterMs, msToReply } = {}) {
+  await declareKinds(t);
+  if (!message.replyToken) await schedule(message, { afterMs });
+  else if (Platform.OS === 'ios') await askOnIos(message, t, msToReply);
+  else await schedule(message, { categoryIdentifier: REPLY_CATEGORY });
+}
+
+export const opensApp = ({ request }) =>
+  request.content.categoryIdentifier === REPLY_IN_APP_CATEGORY;
 
 /** The message in a notification, unless something else in the app showed it. */
 export function messageIn({ request: { content } }) {
@@ -76,12 +123,22 @@ export function messageIn({ request: { content } }) {
   return (content.data ?? JSON.parse(content.dataString ?? '{}')).message;
 }
 
+/** Takes messages back, shown or yet to be. `matches` may answer with a promise. */
 export async function dismissWhere(matches) {
-  const shown = await Notifications.getPresentedNotificationsAsync();
-  await Promise.all(
-    shown
-      .map(messageIn)
-      .filter(message => message && matches(message))
-      .map(({ id }) => Notifications.dismissNotificationAsync(id)),
-  );
+  const [shown, scheduled] = await Promise.all([
+    Notifications.getPresentedNotificationsAsync(),
+    Notifications.getAllScheduledNotificationsAsync(),
+  ]);
+  const removeWith = remove => async request => {
+    const message = messageIn({ request });
+    if (message && (await matches(message))) await remove(request.identifier);
+  };
+  await Promise.all([
+    ...shown
+      .map(({ request }) => request)
+      .map(removeWith(Notifications.dismissNotificationAsync)),
+    ...scheduled.map(
+      removeWith(Notifications.cancelScheduledNotificationAsync),
+    ),
+  ]);
 }

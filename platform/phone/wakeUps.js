@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { answers } from '../../common/answers.js';
-import { messageIn } from './notifications.js';
+import { dropSecondChance, messageIn, opensApp } from './notifications.js';
 
 const BUTTON_TASK = 'notificationButton';
 const CATCH_UP_TASK = 'catchUp';
@@ -13,22 +13,34 @@ function watchTaps({ onAction, onOpen }) {
   // Android reports one press to the task and to the listener.
   const taken = new Map();
 
-  function take({ actionIdentifier: answer, notification }) {
+  function pass({ actionIdentifier: answer, notification }, tappedAt) {
+    const message = messageIn(notification);
+    if (!message) return undefined;
+    if (!answers.includes(answer))
+      return Promise.all([dropSecondChance(message), onOpen(message)]);
+    return opensApp(notification)
+      ? Promise.all([onAction({ message, answer }), onOpen(message)])
+      : onAction({ message, answer, tappedAt });
+  }
+
+  function take(response, tappedAt) {
     // Or the next start of JavaScript in this process would take it again.
     Notifications.clearLastNotificationResponse();
-    const message = messageIn(notification);
-    const tap = `${notification.request.identifier} ${notification.date} ${answer}`;
-    if (message && !taken.has(tap)) {
-      const isReply = answers.includes(answer);
-      taken.set(tap, isReply ? onAction({ message, answer }) : onOpen(message));
-    }
+    const { request, date } = response.notification;
+    const tap = `${request.identifier} ${date} ${response.actionIdentifier}`;
+    if (!taken.has(tap)) taken.set(tap, pass(response, tappedAt));
     return taken.get(tap);
   }
 
   Notifications.addNotificationResponseReceivedListener(take);
-  // The tap that started the app came before any listener.
+  // The tap that started the app came before any listener. iOS may have held it for days,
+  // so it is dated as early as it can be, and overrules no answer given since.
   const first = Notifications.getLastNotificationResponse();
-  if (first) take(first);
+  if (first)
+    take(
+      first,
+      Platform.select({ ios: Math.round(first.notification.date * 1000) }),
+    );
 
   if (Platform.OS === 'android') {
     // The task also hears of a vendor's pushes, which have no action.

@@ -32,6 +32,7 @@ export function asNotification(message, club, dateStyle) {
     clubCode: club.code,
     current,
     ...Object.fromEntries(links.map(key => [key, message[key]])),
+    ...(message.replyToken && { deadlineAt: message.subject.deadlineAt }),
   };
 }
 

@@ -1,9 +1,11 @@
 import { createLocalGateway } from '../../dev/standIns/pushGateway.js';
 import {
   eventually,
+  fire,
   kill,
   launch,
   leaveAndReturn,
+  moveTo,
   press,
   runBackgroundTask,
   screen,
@@ -12,7 +14,6 @@ import {
   tap,
   tray,
   trayShows,
-  wake,
 } from './support/app.js';
 import { isAndroid, phone } from './support/phone.js';
 import { addClub, server } from './support/server.js';
@@ -46,7 +47,8 @@ test('a message that comes by push and by catch-up is shown once', async () => {
 
   await Promise.all([message, message].map(pushGateway.firePush));
   expect(phone.shown).toMatchObject([{ buttons: [{}, {}] }]);
-  wake();
+  launch();
+  moveTo('background');
   await runBackgroundTask();
   expect(phone.shown).toHaveLength(1);
 });
@@ -59,7 +61,7 @@ test('catch-up shows nothing from before signing in, nothing answered, and five 
   const { id } = await club.addMeeting();
   await club.aiko.put(`/events/${id}/response`, { answer: 'attend' });
 
-  wake();
+  moveTo('background');
   await runBackgroundTask();
   expect(tray()).toEqual([]);
 
@@ -70,6 +72,14 @@ test('catch-up shows nothing from before signing in, nothing answered, and five 
     [3, 4, 5, 6, 7].map(n => titled(`News ${n}`)),
   );
   expect(phone.backgroundTask.minimumInterval).toBe(15);
+
+  kill();
+  await announce('News 8');
+  await runBackgroundTask();
+  if (!isAndroid) launch();
+  await eventually(() =>
+    expect(phone.shown[5]).toMatchObject(titled('News 8')),
+  );
 });
 
 test('an invitation answered elsewhere leaves the tray', async () => {
@@ -81,6 +91,17 @@ test('an invitation answered elsewhere leaves the tray', async () => {
 
   await club.aiko.put(`/events/${id}/response`, { answer: 'attend' });
   leaveAndReturn();
+  await trayShows();
+});
+
+test('a notice read in the app leaves the tray', async () => {
+  launch();
+  await signIn(club);
+  await announce('Dues');
+  leaveAndReturn();
+  await trayShows(titled('Dues'));
+
+  fire(await see('Dues'), 'press');
   await trayShows();
 });
 
@@ -112,6 +133,7 @@ test.each([
     await tap(notice);
     await requested(`POST /announcements/${id}/read`);
     await see('About Dues');
+    expect(phone.scheduled.size).toBe(0);
   },
 );
 

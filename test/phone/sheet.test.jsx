@@ -8,7 +8,7 @@ import { signedIn } from '../../redux/clubsSlice.js';
 import { restored, store } from '../../redux/store.js';
 import AttendanceSheet from '../../screens/AttendanceSheet.jsx';
 import { readClock } from '../../utils/clubClock.js';
-import { endProcess, phone } from './support/phone.js';
+import { phone } from './support/phone.js';
 
 // Every row draws one of these, so its calls say which rows were drawn.
 jest.mock('../../components/AttendanceSheet/RowOptions.jsx', () => jest.fn());
@@ -68,7 +68,6 @@ beforeEach(() => {
 afterEach(() => {
   jest.useRealTimers();
 });
-afterAll(() => endProcess());
 
 test('a tap draws its own row and the totals, and no other row', async () => {
   signIn('sakura');

@@ -18,18 +18,26 @@ export async function press(name, role = 'button') {
   library.fireEvent.press(controls.at(-1));
 }
 
+export const fire = (...event) => library.fireEvent(...event);
+
 const emit = (...event) => phone.process.emit(...event);
 
-export function kill() {
+function stopJavaScript() {
   library?.cleanup();
   endProcess();
 }
 
+/** Ends the process, and with it what the libraries hold in memory. */
+export function kill() {
+  stopJavaScript();
+  Object.assign(phone, { lastResponse: null, linkingUrl: null });
+}
+
 afterEach(kill);
 
-/** Starts the app's JavaScript afresh with no screen, as the OS does in the background. */
+/** Starts the app's JavaScript afresh, with no screen. */
 export function wake(handedIn) {
-  kill();
+  stopJavaScript();
   startProcess();
   jest.resetModules();
   const { AppState, Linking } = jest.requireActual('react-native');
@@ -41,7 +49,6 @@ export function wake(handedIn) {
   Object.assign(AppState, { addEventListener });
   Object.assign(Linking, {
     addEventListener,
-    getInitialURL: async () => phone.launchUrl,
     openSettings: async () => phone.settingsOpened.push('app'),
   });
 
@@ -67,7 +74,16 @@ export function moveTo(state) {
   emit('change', state);
 }
 
-export const followLink = url => emit('url', { url });
+/** The OS opens the app with an address. Android reports none to a `newScreen`. */
+export function followLink(url, { newScreen } = {}) {
+  phone.linkingUrl = url;
+  if (!phone.process) {
+    launch();
+    return;
+  }
+  if (!(isAndroid && newScreen)) emit('url', { url });
+  if (!phone.inFront) moveTo('active');
+}
 
 export function leaveAndReturn() {
   moveTo('background');
@@ -79,24 +95,32 @@ export function setNetwork(network) {
   emit('network', { isConnected: network !== 'down' });
 }
 
-export const runBackgroundTask = () =>
-  phone.process.tasks.get(phone.backgroundTask.name)({ data: {} });
+/** Android starts JavaScript for a task. iOS has no loader for that (EXTaskService.m). */
+async function runTask(name, data) {
+  if (isAndroid && !phone.process) wake();
+  await phone.process?.tasks.get(name)({ data });
+}
 
-/** Presses a notification's button, or with no `label` its body. */
+export const runBackgroundTask = () => runTask(phone.backgroundTask.name, {});
+
+/**
+ * Presses a notification's button, or with no `label` its body, as ExpoHandlingDelegate.kt
+ * and NotificationCenterManager.swift take it. On iOS only a scene starts JavaScript.
+ */
 export async function tap({ notification, buttons }, label) {
-  const actionIdentifier = label
-    ? buttons.find(({ buttonTitle }) => buttonTitle === label).identifier
-    : BODY_TAP;
+  const button = buttons.find(({ buttonTitle }) => buttonTitle === label);
+  const actionIdentifier = label ? button.identifier : BODY_TAP;
   const response = { actionIdentifier, notification };
   if (!isAndroid || !label) phone.tray.delete(notification.request.identifier);
 
   phone.lastResponse = response;
-  if (phone.process) emit('response', response);
-  else if (label) wake();
-  else launch();
-
+  phone.process?.emit('response', response);
   if (isAndroid && label && !phone.inFront)
-    await phone.process.tasks.get(phone.buttonTask)({ data: response });
+    await runTask(phone.buttonTask, response);
+
+  if (label && !button.options.opensAppToForeground) return;
+  if (!phone.process) launch();
+  else if (!phone.inFront) moveTo('active');
 }
 
 export const tray = () => [...phone.tray.values()];
@@ -116,7 +140,7 @@ export async function passLogin() {
 }
 
 export const returnTo = url =>
-  emit(isAndroid ? 'url' : 'sessionEnded', { url });
+  isAndroid ? followLink(url) : emit('sessionEnded', { url });
 
 export async function enterClubCode(code) {
   library.fireEvent.changeText(
@@ -138,6 +162,6 @@ export async function signIn({ code }) {
   await enterClubCode(code);
   returnTo(await passLogin());
   await see(/, Aiko$/);
-  await see('Next meeting');
+  await see(/^(Next|Today’s) meeting$/);
   await eventually(() => expect(phone.permission).not.toBe('undetermined'));
 }

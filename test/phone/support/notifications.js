@@ -47,6 +47,29 @@ function parsed({ request: { content, ...request }, date }) {
 const parsedResponse = response =>
   response && { ...response, notification: parsed(response.notification) };
 
+function show(request) {
+  const { identifier, content } = request;
+  if (phone.permission !== 'granted') return;
+  const shown = {
+    title: content.title,
+    body: content.body,
+    buttons: phone.categories.get(content.categoryIdentifier) ?? [],
+    notification: (isAndroid ? onAndroid : onIos)(request),
+  };
+  phone.tray.set(identifier, shown);
+  phone.shown.push(shown);
+}
+
+/** The OS shows what was scheduled for within so many seconds, with no help from the app. */
+export function passSeconds(seconds) {
+  for (const [identifier, request] of phone.scheduled) {
+    if (request.trigger.seconds <= seconds) {
+      phone.scheduled.delete(identifier);
+      show(request);
+    }
+  }
+}
+
 export function expoNotifications() {
   const { process } = phone;
   let handler;
@@ -60,6 +83,7 @@ export function expoNotifications() {
 
   return {
     AndroidImportance: { HIGH: 6 },
+    SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
     getPermissionsAsync,
     async requestPermissionsAsync() {
       const mayAsk = !isAndroid || phone.channels.size > 0;
@@ -76,19 +100,20 @@ export function expoNotifications() {
       phone.categories.set(id, actions),
 
     async scheduleNotificationAsync(request) {
-      const { identifier, content } = request;
-      const wanted =
-        !phone.inFront || (await handler?.handleNotification())?.shouldShowList;
-      if (!wanted || phone.permission !== 'granted') return;
-      const shown = {
-        title: content.title,
-        body: content.body,
-        buttons: phone.categories.get(content.categoryIdentifier) ?? [],
-        notification: (isAndroid ? onAndroid : onIos)(request),
-      };
-      phone.tray.set(identifier, shown);
-      phone.shown.push(shown);
+      if (phone.process !== process) return;
+      if (request.trigger.type === 'timeInterval') {
+        if (!(request.trigger.seconds > 0)) throw new Error('Invalid interval');
+        phone.scheduled.set(request.identifier, request);
+      } else if (
+        !phone.inFront ||
+        (await handler?.handleNotification())?.shouldShowList
+      )
+        show(request);
     },
+    getAllScheduledNotificationsAsync: async () => [
+      ...phone.scheduled.values(),
+    ],
+    cancelScheduledNotificationAsync: async id => phone.scheduled.delete(id),
     getPresentedNotificationsAsync: async () =>
       [...phone.tray.values()].map(({ notification }) => parsed(notification)),
     dismissNotificationAsync: async id => phone.tray.delete(id),

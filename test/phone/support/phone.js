@@ -9,6 +9,7 @@ export const phone = {};
 export const resetPhone = () =>
   Object.assign(phone, {
     process: null,
+    /** Whenever the app is not in front, the phone counts as locked. */
     inFront: false,
     /** `up`, `down`, or `silent`: connected, but nothing answers. */
     network: 'up',
@@ -18,7 +19,10 @@ export const resetPhone = () =>
     storage: new Map(),
     keychain: new Map(),
     deletedFolders: [],
-    launchUrl: null,
+    /** What expo-linking holds of the last link, for as long as the native process lives. */
+    linkingUrl: null,
+    /** The options of Android's date or time dialog, while it is open. */
+    pickerDialog: null,
     loginPages: [],
     settingsOpened: [],
     printDialogs: [],
@@ -31,6 +35,9 @@ export const resetPhone = () =>
     tray: new Map(),
     /** Everything ever put in the tray. */
     shown: [],
+    /** What the OS will show when its time comes, by identifier. */
+    scheduled: new Map(),
+    /** Only in the native process's memory. */
     lastResponse: null,
     buttonTask: null,
     backgroundTask: null,
@@ -40,11 +47,14 @@ export const resetPhone = () =>
   });
 
 const timers = [];
+let isOff = false;
 ['setTimeout', 'setInterval'].forEach(name => {
   const set = globalThis[name];
   globalThis[name] = (...args) => {
-    timers.push(set(...args));
-    return timers.at(-1);
+    const timer = set(...args);
+    if (isOff) clearTimeout(timer);
+    else timers.push(timer);
+    return timer;
   };
 });
 
@@ -52,6 +62,15 @@ const timers = [];
 export function endProcess() {
   timers.splice(0).forEach(clearTimeout);
   Object.assign(phone, { process: null, inFront: false });
+}
+
+/**
+ * Jest cannot stop the app's promises, and the last of them set timers, such as TanStack
+ * Query's five minutes for a finished write. Those would keep the worker from ending.
+ */
+export function switchOff() {
+  isOff = true;
+  endProcess();
 }
 
 /** The app's process: the OS's events to it, and the tasks that it has defined. */

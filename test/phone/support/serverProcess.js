@@ -25,6 +25,10 @@ const commandsFor = server => ({
     await server.runJobs();
     return server.push.sent.splice(0);
   },
+  appLinkMailedTo: address =>
+    /http\S+\/app\/\S+/.exec(
+      server.mailbox.received.findLast(({ to }) => to === address).text,
+    )[0],
   advanceClock: duration => server.clock.advance(duration),
   setClock: time => server.clock.set(time),
   async passLogin(address) {

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup.js';
 import { libraries } from './libraries.js';
-import { resetPhone } from './phone.js';
+import { resetPhone, switchOff } from './phone.js';
 import XMLHttpRequest from './XMLHttpRequest.js';
 
 Object.entries(libraries).forEach(([name, double]) =>
@@ -11,3 +11,4 @@ globalThis.XMLHttpRequest = XMLHttpRequest;
 beforeEach(() => {
   resetPhone();
 });
+afterAll(switchOff);
