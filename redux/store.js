@@ -45,6 +45,9 @@ const savedReads = persistReducer(
   savedReadsSlice.reducer,
 );
 
+// Development's checks time themselves by the wall clock, which a busy machine fools.
+const checks = { warnAfter: 1000 };
+
 export const store = configureStore({
   reducer: persistReducer(
     settings,
@@ -59,7 +62,11 @@ export const store = configureStore({
   ),
   middleware: defaults =>
     defaults({
-      serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
+      immutableCheck: checks,
+      serializableCheck: {
+        ...checks,
+        ignoredActions: [FLUSH, PERSIST, REHYDRATE],
+      },
     }),
 });
 
