@@ -1,6 +1,8 @@
 import axios from 'axios';
+import { LOCALE_HEADER, writeLocale } from '../common/locales.js';
 import { platform } from '../platform/current.js';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
+import { selectDeviceLanguage } from '../redux/preferencesSlice.js';
 import { store } from '../redux/store.js';
 import { ApiError } from './ApiError.js';
 import { checkOnline } from './network.js';
@@ -23,6 +25,13 @@ apiClient.interceptors.request.use(async config => {
   if (config.method !== 'get' && !(await checkOnline()))
     throw new ApiError({ code: 'offline' });
   if (clubCode) config.headers.setAuthorization(await bearerOf(clubCode));
+  config.headers.set(
+    LOCALE_HEADER,
+    writeLocale({
+      language: selectDeviceLanguage(store.getState()),
+      dateStyle: platform.dateStyle,
+    }),
+  );
   return { ...config, clubCode, baseURL: platform.apiUrl };
 });
 

@@ -1,11 +1,6 @@
-import { platform } from '../platform/current.js';
 import { anonymously, http } from './http.js';
 
-export const getMessages = clubCode =>
-  http.get('/messages', {
-    clubCode,
-    params: { dateStyle: platform.dateStyle },
-  });
+export const getMessages = clubCode => http.get('/messages', { clubCode });
 export const replyByToken = reply => http.post('/reply', reply, anonymously);
 export const saveDevice = (clubCode, device) =>
   http.put('/devices', device, { clubCode });

@@ -13,5 +13,4 @@ export const printPaths = {
   roster: () => pathOf('roster'),
 };
 
-export const fetchPrint = (path, dateStyle) =>
-  http.get(path, { params: { dateStyle }, responseType: 'text' });
+export const fetchPrint = path => http.get(path, { responseType: 'text' });

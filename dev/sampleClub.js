@@ -55,7 +55,7 @@ export const seedSampleClub = (database, now) =>
     const club = await insertClub(transaction, sampleClub, now);
     if (!club) return;
     const db = transaction.forClub(club);
-    const sample = await fillSampleClub(db, now);
+    const sample = await fillSampleClub(db, club.code, now);
     const { members } = sample;
     await upsertMembers(db, members.map(withContacts));
     await addSampleHistory(db, sample);

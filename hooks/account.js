@@ -1,13 +1,13 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import {
   selectClub,
   selectMember,
   selectMemberships,
   selectVerbs,
 } from '../redux/clubsSlice.js';
-import { languageChosen } from '../redux/preferencesSlice.js';
 import { savePreferences } from '../services/account.js';
+import { chooseLanguage } from '../services/language.js';
 import { enterClub, startSignIn } from '../services/signIn.js';
 import { signOut } from '../services/signOut.js';
 
@@ -72,14 +72,10 @@ export function usePreferences() {
   return [Object.assign({}, useMe(), ...changes), save];
 }
 
-/** A member's language is kept on the server, since their mail follows it too. */
 export function useChooseLanguage() {
-  const dispatch = useDispatch();
-  const club = useClub();
-  const me = useMe();
-  const { mutate: save } = useSavePreferences();
-  return language => {
-    dispatch(languageChosen(language));
-    if (me && !club.isDemo) save({ language });
-  };
+  const { mutate } = useMutation({
+    mutationFn: chooseLanguage,
+    scope: { id: PREFERENCES },
+  });
+  return mutate;
 }

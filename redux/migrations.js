@@ -30,8 +30,13 @@ function withVerbs([code, { member, ...account }]) {
 export const SETTINGS_VERSION = 2;
 
 export const migrateSettings = createMigrate({
-  2: ({ clubs, ...settings }) => ({
+  2: ({ clubs, preferences, ...settings }) => ({
     ...settings,
+    // The device keeps the language that it was showing, as if that had been picked on it.
+    preferences: {
+      language: (clubs.accounts[clubs.currentCode]?.member ?? preferences)
+        ?.language,
+    },
     clubs: {
       ...clubs,
       accounts: Object.fromEntries(

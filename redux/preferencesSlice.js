@@ -1,22 +1,38 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { getLocales } from 'expo-localization';
-import { selectClub, selectMember } from './clubsSlice.js';
+import { languageAmong } from '../common/locales.js';
+import { platform } from '../platform/current.js';
+import { selectMember, signedIn } from './clubsSlice.js';
 
+/**
+ * The `language` that was picked on this device, if any. Picked with no member
+ * signed in, it is `unclaimed`, and becomes the pick of the next one who does.
+ */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: () => ({
-    language: getLocales()[0].languageCode === 'ja' ? 'ja' : 'en',
-  }),
+  initialState: {},
   reducers: {
-    languageChosen(state, { payload: language }) {
-      state.language = language;
-    },
+    languageChosen: (state, { payload: { language, unclaimed } }) => ({
+      language,
+      unclaimed,
+    }),
+  },
+  extraReducers: builder =>
+    builder.addCase(signedIn, (state, { payload: { club } }) => {
+      if (!club.isDemo) state.unclaimed = false;
+    }),
+  selectors: {
+    /** Undefined on a device that has neither language. */
+    selectDeviceLanguage: ({ language }) =>
+      language ?? languageAmong(platform.languages),
+    selectUnclaimedLanguage: ({ language, unclaimed }) =>
+      unclaimed ? language : undefined,
   },
 });
 
 export const { languageChosen } = preferencesSlice.actions;
+export const { selectDeviceLanguage, selectUnclaimedLanguage } =
+  preferencesSlice.selectors;
 
-/** A member's own language, as in their mail; otherwise this device's. */
+/** For a member the server decides, having heard this device's. */
 export const selectLanguage = state =>
-  (!selectClub(state)?.isDemo && selectMember(state)?.language) ||
-  state.preferences.language;
+  selectMember(state)?.language ?? selectDeviceLanguage(state) ?? 'en';

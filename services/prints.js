@@ -8,7 +8,7 @@ const readerId = () => selectMember(store.getState())?.id;
 /** Resolves to nothing, so that no cache holds the page. */
 export async function printPage(path) {
   const askedBy = readerId();
-  const html = await fetchPrint(path, platform.dateStyle);
+  const html = await fetchPrint(path);
   // On a slow line, they may have signed out since.
   if (readerId() === askedBy) await platform.print(html);
 }

@@ -4,13 +4,19 @@ import {
   digestStringAsync,
   randomUUID,
 } from 'expo-crypto';
+import { DEMO_CODE } from '../common/addresses.js';
 import { platform } from '../platform/current.js';
 import { clubChosen, signedIn } from '../redux/clubsSlice.js';
+import {
+  selectDeviceLanguage,
+  selectUnclaimedLanguage,
+} from '../redux/preferencesSlice.js';
 import { restored, store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { showFailure } from './feedback.js';
 import { keepSignIn } from './keptSignIns.js';
 import { createSession, loginAddress, lookUpClub } from '../api/session.js';
+import { dropReads } from './queryClients.js';
 import { secretList } from './secretList.js';
 import { saveToken } from '../api/tokens.js';
 
@@ -22,11 +28,16 @@ const REOPEN_MS = 60 * 60_000;
 async function openSession(proof) {
   const { token, now, ...account } = await createSession(proof);
   await saveToken(account.club.code, token);
+  dropReads(account.club.code);
   store.dispatch(
     signedIn({ ...account, clock: readClock(now), signedInAt: now }),
   );
   keepSignIn(account.club);
 }
+
+/** The demo is another club in each language. */
+export const reopenDemo = language =>
+  openSession({ clubCode: DEMO_CODE, language });
 
 export async function enterClub({ code }) {
   const club = await lookUpClub(code);
@@ -56,6 +67,7 @@ async function redeemReturn(url) {
   await openSession({
     code: searchParams.get('code'),
     codeVerifier: handOff.verifier,
+    language: selectUnclaimedLanguage(store.getState()),
   });
   const waiting = await handOffs.read();
   await handOffs.write(waiting.filter(other => !isReturned(other)));
@@ -101,6 +113,7 @@ export async function startSignIn(clubCode) {
     redirect_uri: hostedLogin.redirectUri,
     code_challenge: await challengeFor(handOff.verifier),
     state: handOff.state,
+    language: selectDeviceLanguage(store.getState()),
   };
   await finishSignIn(await hostedLogin.open(loginAddress(params)));
 }

@@ -8,7 +8,7 @@ export default {
     timezone: 'Time zone',
     language: 'Club language',
     languageHint:
-      'For the sign-in page, and for members who have not chosen their own.',
+      'For members who have never signed in, or whose device is in neither language.',
     languages: { en: 'English', ja: 'Japanese' },
     yearStarts: 'The fiscal year starts in',
     office: 'The secretariat’s office',
@@ -41,7 +41,8 @@ export default {
     codeHint: '会員がアプリを初めて開くときに入力します。',
     timezone: 'タイムゾーン',
     language: 'クラブの言語',
-    languageHint: 'ログイン画面と、表示言語を選んでいない会員に使われます。',
+    languageHint:
+      'ログインしたことのない会員と、端末の言語が日本語・英語以外の会員に使われます。',
     languages: { en: '英語', ja: '日本語' },
     yearStarts: '年度の開始月',
     office: '事務局の連絡先',

@@ -1,3 +1,4 @@
+import { languages } from '../words.js';
 import { choice, folded, id, record, REQUIRED, rule, text } from './fields.js';
 
 export const clubCode = () =>
@@ -50,6 +51,7 @@ export const sessionSchema = record({
   clubCode: clubCode(),
   code: unlessDemo(),
   codeVerifier: unlessDemo(),
+  language: choice(languages),
 });
 
 export const restoreSchema = record({

@@ -14,6 +14,7 @@ import WhileInFront from './WhileInFront.jsx';
 
 export default {
   apiUrl: window.location.origin,
+  languages: navigator.languages,
   // A browser does not tell its clock setting, and Intl is slow to start.
   dateStyle: dateStyleOf({
     regionCode: /-([a-z]{2})\b/i.exec(navigator.language)?.[1].toUpperCase(),

@@ -20,6 +20,7 @@ Appearance.setColorScheme('light');
 
 export default {
   apiUrl,
+  languages: getLocales().map(({ languageTag }) => languageTag),
   dateStyle: dateStyleOf({ ...getLocales()[0], ...getCalendars()[0] }),
   Root: GestureHandlerRootView,
   DateInput,

@@ -18,5 +18,9 @@ export async function readFeed(call, token) {
   if (!owner) return refuseUnknownToken(call);
   const { club, member } = owner;
   const events = await listFeedEvents(database.forClub(club), member, now);
-  return writeICalendar(club, events, wordsFor(member.language));
+  return writeICalendar(
+    club,
+    events,
+    wordsFor(member.language, member.dateStyle),
+  );
 }

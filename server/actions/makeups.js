@@ -17,7 +17,8 @@ import {
   saveDecision,
 } from '../queries/makeups.js';
 import { tellOfDecision } from '../queries/messages.js';
-import { findLanguage, keepDouble } from '../queries/visits.js';
+import { findLocale } from '../queries/locales.js';
+import { keepDouble } from '../queries/visits.js';
 import { clubToday } from '../rules/clubTime.js';
 import { creditState, windowOf } from '../rules/credits.js';
 import { recreditMembers } from './credits.js';
@@ -138,7 +139,7 @@ export async function withdrawMakeup(db, member, id) {
 
 /** Returns the meetings that are then no longer covered. The visit stands, so no message goes. */
 async function rejectDouble(db, reviewer, { id, memberId }, now) {
-  const { language } = await findLanguage(db, memberId);
+  const { language } = await findLocale(db, memberId);
   const covered = await listCovered(db, memberId);
   await saveDecision(db, id, {
     status: 'rejected',

@@ -10,5 +10,6 @@ export const readNamesakes = async (db, member, now) =>
 /** Gives the function that tells a list's namesakes apart, for this member's files. */
 export async function toldApart(db, member, now) {
   const namesakes = await readNamesakes(db, member, now);
-  return people => tellApart(wordsFor(member.language), namesakes, people);
+  return people =>
+    tellApart(wordsFor(member.language, member.dateStyle), namesakes, people);
 }

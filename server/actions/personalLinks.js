@@ -23,12 +23,17 @@ export async function openLink(call, { kind, read }) {
   const { token } = call.params;
   try {
     const holder = await findHolder(call, kind, token);
-    const { name, language, replyTo, ended, thing } = await read(
+    const { name, language, dateStyle, replyTo, ended, thing } = await read(
       holder.db,
       token,
       call.now,
     );
-    const reader = { name, language, club: { ...holder.db.club, replyTo } };
+    const reader = {
+      name,
+      language,
+      dateStyle,
+      club: { ...holder.db.club, replyTo },
+    };
     if (!ended) return { ...holder, reader, thing };
     throw Object.assign(new Refusal(ended, { days: limits.fileLinkDays }), {
       reader,

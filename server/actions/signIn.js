@@ -68,8 +68,11 @@ export async function sendCode(call, { attempt, contact, codeChallenge }) {
   });
 
   if (accounts.length > 0) {
-    const { club } = db;
-    const facts = { club, member: accounts[0], code, minutes: CODE_MINUTES };
+    const [first] = accounts;
+    const language =
+      first.pickedLanguage ?? call.askedLanguage ?? first.language;
+    const member = { ...first, language };
+    const facts = { club: db.club, member, code, minutes: CODE_MINUTES };
     // Not awaited: a slower answer would give away that the address is known.
     if (isEmail(contact)) channels.codeMail.send(facts);
     else

@@ -21,6 +21,7 @@ export const answerError = log => (error, req, res, next) => {
     );
 
   if (res.headersSent) res.destroy();
-  else if (route?.page) refusalPage(refusal, req)(res);
+  else if (route ? route.page : req.accepts('json', 'html') === 'html')
+    refusalPage(refusal, req)(res);
   else res.status(status).json(refusal);
 };

@@ -1,18 +1,12 @@
 import { APP_PATH } from '../../common/addresses.js';
 import linkRefusals from '../../common/errors/links.js';
-import { languages, wordsFor } from '../../common/words.js';
+import { wordsFor } from '../../common/words.js';
 import { page } from '../routes/responders.js';
-
-/** The first of a device's languages that Tsudoi speaks, if it names any. */
-const languageOfDevice = req =>
-  req
-    .acceptsLanguages()
-    .map(tag => tag.toLowerCase().split('-')[0])
-    .find(language => languages.includes(language));
+import { askedLanguage } from './locale.js';
 
 /** A refusal in the language of its known `reader`, or of the device, or else in both. */
 export function refusalPage({ code, values, status, reader }, req) {
-  const language = reader?.language ?? languageOfDevice(req);
+  const language = reader?.language ?? askedLanguage(req);
   const facts = {
     code,
     values,

@@ -10,6 +10,7 @@ import { networkOf } from '../rules/network.js';
 import { accountStamp } from '../views/account.js';
 import { bodyReader } from './bodies.js';
 import { pageHeaders } from './headers.js';
+import { askedLanguage, deviceLocale } from './locale.js';
 import { perform } from './perform.js';
 
 /**
@@ -33,7 +34,8 @@ import { perform } from './perform.js';
  * @property {number} [status]
  * @property {(call: object) => unknown} handle Gets `params`, `query`, `body`,
  *   `file`, `now` and `publicUrl`. Signed in, it also gets `member`, `sessionId`,
- *   `bearer` and the club's `db`; in public, the server's parts, `ip` and `cookies`.
+ *   `bearer` and the club's `db`; in public, the server's parts, `ip`, `cookies`,
+ *   `locale` and a page's `askedLanguage`.
  *   Returns data for JSON, nothing for 204, or a function that writes to `res`.
  */
 
@@ -41,7 +43,12 @@ const ACCESS = ['public', ...verbs];
 
 async function admit({ access, on }, writes, req, parts, now) {
   const [, token] = /^Bearer (.+)$/i.exec(req.headers.authorization) ?? [];
-  const { id, club, member } = await authenticate(parts, token, now);
+  const { id, club, member } = await authenticate(
+    parts,
+    token,
+    now,
+    deviceLocale(req),
+  );
   // Before any refusal, which may be the first sign that the account has changed.
   req.res.setHeader('Account-Stamp', accountStamp(member, club, now));
   req.res.setHeader('Date', now.toUTCString());
@@ -104,6 +111,7 @@ export function mountRoute(app, route, parts) {
       ? {
           ...parts,
           ip: networkOf(req.ip),
+          locale: deviceLocale(req),
           cookies: parse(req.headers.cookie, '; '),
         }
       : await admit(route, writes, req, parts, parts.clock.now());
@@ -113,6 +121,7 @@ export function mountRoute(app, route, parts) {
       ...caller,
       ...readInput(route, req, caller.db?.club),
       publicUrl: parts.publicUrl,
+      askedLanguage: route.page && askedLanguage(req),
       // Read once the body is in, so that a slow sender cannot outlast a deadline.
       now: parts.clock.now(),
     };

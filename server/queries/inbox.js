@@ -1,5 +1,5 @@
 import { jsonRow } from './fragments.js';
-import { languageOf } from './members.js';
+import { localeFields } from './locales.js';
 import { IS_SAID_AGAIN, KINDS, MESSAGE_ROWS } from './messageKinds.js';
 import { linksOfMessage } from './personalLinks.js';
 import { acceptsReplies } from './responses.js';
@@ -28,7 +28,7 @@ const LINKS = byKind(({ link }) => (link ? linksOfMessage(link) : 'null'));
 const FIELDS = `
   g.id, g.kind, g.created_at as "createdAt", g.event_id as "eventId", g.poll_id as "pollId",
   g.announcement_id as "announcementId", g.makeup_id as "makeupId",
-  ${languageOf('m', 'c')} as language,
+  ${localeFields('m', 'c')},
   (select token from personal_links
    where event_id = g.event_id and member_id = m.id and ${acceptsReplies('e')}
      and ${byKind(kind => kind.link === 'reply')}) as "replyToken"`;

@@ -1,10 +1,10 @@
 import { chairedOn, latestKind } from './audience.js';
-import { languageOf } from './members.js';
+import { localeFieldsOn } from './locales.js';
 
 /** What members know of their own account at `$now`, with all that their rights rest on. */
 export const ownFields = (member, club) => `
   ${member}.id, ${member}.auth_subject as "authSubject", ${member}.name,
-  ${languageOf(member, club)} as language, ${member}.mail_preference as "mailPreference",
+  ${member}.mail_preference as "mailPreference",
   ${member}.mute_reminders as "muteReminders",
   ${member}.mute_announcements as "muteAnnouncements",
   ${member}.hide_phone as "hidePhone", ${member}.hide_email as "hideEmail",
@@ -15,7 +15,7 @@ export const ownFields = (member, club) => `
 
 export const savePreferences = (
   db,
-  memberId,
+  sessionId,
   {
     language,
     mailPreference,
@@ -34,9 +34,9 @@ export const savePreferences = (
        mute_announcements = coalesce($muteAnnouncements, m.mute_announcements),
        hide_phone = coalesce($hidePhone, m.hide_phone),
        hide_email = coalesce($hideEmail, m.hide_email)
-     from clubs c
-     where c.id = $club and m.club_id = c.id and m.id = $memberId
-     returning ${ownFields('m', 'c')}`,
+     from sessions s join clubs c on c.id = s.club_id
+     where c.id = $club and s.id = $sessionId and m.id = s.member_id
+     returning ${ownFields('m', 'c')}, ${localeFieldsOn('s', 'm', 'c')}`,
     {
       language,
       mailPreference,
@@ -44,7 +44,7 @@ export const savePreferences = (
       muteAnnouncements,
       hidePhone,
       hideEmail,
-      memberId,
+      sessionId,
       now,
     },
   );

@@ -6,9 +6,6 @@ import { contactFor, seesHidden } from './contacts.js';
 import { jsonRows } from './fragments.js';
 import { isRetiredIn } from './seats.js';
 
-export const languageOf = (member, club) =>
-  `coalesce(${member}.language, ${club}.language)`;
-
 const ROSTER_FIELDS = `
   m.id, m.name, m.kana, m.role, m.duties, m.exempt_from_attendance as "exemptFromAttendance",
   m.usually_absent as "usuallyAbsent",

@@ -1,6 +1,6 @@
 import { jsonRow, jsonRows } from './fragments.js';
 import { LINKS } from './linkKinds.js';
-import { languageOf } from './members.js';
+import { localeFields } from './locales.js';
 import { replyToOf } from './office.js';
 
 // A personal link stands for one member and one thing, and needs no sign-in.
@@ -47,7 +47,7 @@ export function linkReader(kind, select) {
     .join(' ');
   // "offset 0" keeps `ended` from being worked out again wherever it is used.
   const sql = `
-    select m.name, ${languageOf('m', 'c')} as language, ${replyToOf('c')} as "replyTo",
+    select m.name, ${localeFields('m', 'c')}, ${replyToOf('c')} as "replyTo",
       ended, case when ended is null then ${jsonRow(select)} end as thing
     from personal_links l
     join clubs c on c.id = l.club_id

@@ -1,5 +1,5 @@
 import { hearsOfEvent } from './audience.js';
-import { languageOf } from './members.js';
+import { localeFields } from './locales.js';
 
 /** Notes that this sign-in's phone still shows notifications. Once a day is enough. */
 export const noteCatchUp = (db, sessionId, now) =>
@@ -32,7 +32,7 @@ export const whyUnreached = (member, failure) => `case
 /** What an event's invitation on paper needs to know of each of these members. */
 export const listAddressees = (db, eventId, ids) =>
   db.many(
-    `select m.id as "memberId", m.name, ${languageOf('m', 'c')} as language,
+    `select m.id as "memberId", m.name, ${localeFields('m', 'c')},
        r.answer, r.answers
      from events e join clubs c on c.id = e.club_id
      join members m on m.id = any($ids) and ${hearsOfEvent('e', 'm')}

@@ -1,10 +1,10 @@
-import { languageOf } from './members.js';
+import { localeFields } from './locales.js';
 
 export const listContacts = db =>
   db.many(
     `select m.id, m.name, m.kana, m.email, m.phone, m.role, m.active,
        (select min(from_date) from memberships where member_id = m.id) as "joinedOn",
-       ${languageOf('m', 'c')} as language
+       m.language as "pickedLanguage", ${localeFields('m', 'c')}
      from members m join clubs c on c.id = m.club_id
      where m.club_id = $club
      order by m.sort_key, m.id`,

@@ -1,5 +1,3 @@
-import { languageOf } from './members.js';
-
 export const VISIT_FIELDS = `
   k.id, k.member_id as "memberId", k.visited_club as "visitedClub", k.date, k.status,
   k.from_sheet as "fromSheet"`;
@@ -32,12 +30,4 @@ export const keepDouble = (db, id) =>
   db.run(
     'update makeups set kept_double = true where club_id = $club and id = $id',
     { id },
-  );
-
-export const findLanguage = (db, memberId) =>
-  db.one(
-    `select ${languageOf('m', 'c')} as language
-     from members m join clubs c on c.id = m.club_id
-     where m.club_id = $club and m.id = $memberId`,
-    { memberId },
   );

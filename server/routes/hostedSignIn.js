@@ -53,7 +53,7 @@ const whoForm = {
   template: 'signInWho',
   async facts(call, { attempt }) {
     const { accounts } = await openProof(call, attempt);
-    return { attempt, accounts: accountChoices(call.db.club, accounts) };
+    return { attempt, accounts: accountChoices(call.words, accounts) };
   },
 };
 
@@ -81,11 +81,10 @@ async function show(call, form, state, status) {
   }
 
   const { club } = db;
-  const problem =
-    formFor.has(state.problem) &&
-    wordsFor(club.language).t(`errors.${state.problem}`);
+  const { language, t } = call.words;
+  const problem = formFor.has(state.problem) && t(`errors.${state.problem}`);
   const facts = { club, handOff, problem, ...(await form.facts(call, state)) };
-  return page(form.template, club.language, facts, status);
+  return page(form.template, language, facts, status);
 }
 
 /** Answers a refusal with the form for it, which keeps what `state` holds. */
@@ -104,17 +103,24 @@ async function returnToApp(call, proof, memberId) {
 /** Adds the app's `handOff` and its club's `db` to a step's call. */
 const step = handle => async given => {
   const input = given.body ?? given.query;
+  const language = given.askedLanguage;
   const handOff = {
     club: input.club,
     redirect_uri: input.redirect_uri,
     code_challenge: input.code_challenge,
     state: input.state ?? '',
+    ...(language && { language }),
   };
   const club = await openHandOff(given, handOff);
   if (signedInCookie(handOff.state) in given.cookies)
     return redirect(new URL(`${APP_PATH}/`, handOff.redirect_uri).href);
 
-  const call = { ...given, handOff, db: given.database.forClub(club) };
+  const call = {
+    ...given,
+    handOff,
+    db: given.database.forClub(club),
+    words: wordsFor(language ?? club.language),
+  };
   return handle(call, input).catch(error =>
     showRefusal(call, error, { attempt: input.attempt }),
   );

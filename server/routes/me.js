@@ -30,8 +30,8 @@ export default [
     access: 'club.use',
     noHistory: 'A member’s own preferences',
     body: preferencesSchema,
-    handle: async ({ db, member, body, now }) =>
-      withRights(await savePreferences(db, member.id, body, now)),
+    handle: async ({ db, sessionId, body, now }) =>
+      withRights(await savePreferences(db, sessionId, body, now)),
   },
   {
     route: 'PUT /devices',

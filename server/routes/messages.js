@@ -1,4 +1,3 @@
-import { dateStyleSchema } from '../../common/schemas/dateStyle.js';
 import { remindNow } from '../actions/eventMessages.js';
 import { whole } from '../queries/fragments.js';
 import { listMessages } from '../queries/inbox.js';
@@ -10,15 +9,10 @@ export default [
   {
     route: 'GET /messages',
     access: 'club.use',
-    query: dateStyleSchema,
-    async handle({ db, member, sessionId, query, now }) {
+    async handle({ db, member, sessionId, now }) {
       if (!db.club.isDemo) await noteCatchUp(db, sessionId, now);
       const messages = await listMessages(db, member.id, now);
-      return whole(
-        messages.map(message =>
-          asNotification(message, db.club, query.dateStyle),
-        ),
-      );
+      return whole(messages.map(message => asNotification(message, db.club)));
     },
   },
   {

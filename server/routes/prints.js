@@ -1,7 +1,6 @@
 import { PAGE_MARGIN } from '../../common/paper.js';
 import { describeAttendance } from '../../common/reports/attendance.js';
 import { describeMonth } from '../../common/reports/month.js';
-import { dateStyleSchema } from '../../common/schemas/dateStyle.js';
 import { monthSchema, periodSchema } from '../../common/schemas/period.js';
 import { addresseeSchema } from '../../common/schemas/prints.js';
 import { wordsFor } from '../../common/words.js';
@@ -28,8 +27,7 @@ import { render } from '../views/render.js';
 import { textOfType } from './responders.js';
 import { theEvent } from './subjects.js';
 
-const wordsOf = ({ member, query }) =>
-  wordsFor(member.language, query.dateStyle);
+const wordsOf = ({ member }) => wordsFor(member.language, member.dateStyle);
 
 function onPaper(call, template, facts) {
   const html = render(`print/${template}`, call.member.language, {
@@ -104,7 +102,7 @@ const prints = [
       return onPaper(
         call,
         'invitations',
-        invitationsOf(event, addressees, namesakes, query.dateStyle),
+        invitationsOf(event, addressees, namesakes, member.dateStyle),
       );
     }),
   },
@@ -153,8 +151,4 @@ const prints = [
   },
 ];
 
-export default prints.map(({ query, ...route }) => ({
-  ...route,
-  long: 'file',
-  query: query?.concat(dateStyleSchema) ?? dateStyleSchema,
-}));
+export default prints.map(route => ({ ...route, long: 'file' }));

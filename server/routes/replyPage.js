@@ -31,7 +31,11 @@ async function openInvitation(call) {
     response,
     expectedIfSilent,
     answered: answerLines(questions, response?.answers ?? []),
-    form: replyForm(wordsFor(reader.language), { event, response }, sent),
+    form: replyForm(
+      wordsFor(reader.language, reader.dateStyle),
+      { event, response },
+      sent,
+    ),
   });
   return {
     event,

@@ -29,7 +29,7 @@ const FIRST_TABLES = ['members', 'meetings', 'grid'];
 async function asAsked(call, report, describe, leading) {
   const { db, member, query, now } = call;
   if (!query.format) return report;
-  const words = wordsFor(member.language);
+  const words = wordsFor(member.language, member.dateStyle);
   const named = await withNamesApart(db, member, report, now);
   return spreadsheet(
     call,

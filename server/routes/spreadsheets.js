@@ -39,7 +39,7 @@ export default [
     async handle(call) {
       const { db, member, now } = call;
       const sheet = rosterWorksheet(
-        wordsFor(member.language),
+        wordsFor(member.language, member.dateStyle),
         db.club,
         await listMembers(db, member, clubYear(db.club, now)),
         await listClubFields(db),
@@ -55,7 +55,7 @@ export default [
     long: 'file',
     async handle(call) {
       const { db, member, params, now } = call;
-      const words = wordsFor(member.language);
+      const words = wordsFor(member.language, member.dateStyle);
       const event = await findEvent(db, member, params.id, now);
       // A read holds no lock, so the event may just have changed hands.
       authorize(member, 'tallies.read', event);

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { customAlphabet, nanoid } from 'nanoid';
 
-/** Anyone may visit the demo, so its token is fixed. */
-export const DEMO_TOKEN = 'demo';
+/** Anyone may visit the demo, so its token in each language is fixed. */
+export const DEMO_TOKENS = { en: 'demo', ja: 'demo-ja' };
 
 export const newSecret = () => nanoid(43);
 

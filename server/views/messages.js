@@ -18,9 +18,9 @@ function shorten(text) {
 }
 
 /** A message as the app gets it, by push or by catch-up. */
-export function asNotification(message, club, dateStyle) {
+export function asNotification(message, club) {
   const { id, kind, createdAt, current } = message;
-  const words = wordsFor(message.language, dateStyle);
+  const words = wordsFor(message.language, message.dateStyle);
   const { headline, summary } = wordingOf(message, words);
   const links = LINKS.filter(key => message[key]);
   return {
@@ -67,8 +67,8 @@ const plainText = ({
 export const senderOf = ({ name, replyTo }) => ({ senderName: name, replyTo });
 
 export function asMail(message, club, publicUrl) {
-  const { id, language, member, replyToken, subject } = message;
-  const words = wordsFor(language);
+  const { id, language, dateStyle, member, replyToken, subject } = message;
+  const words = wordsFor(language, dateStyle);
   const { t } = words;
   const wording = wordingOf(message, words);
   const letter = {

@@ -9,10 +9,10 @@ const eta = new Eta({
   cache: true,
 });
 
-/** HTML from a template, which gets `t` and `format` in that language. */
+/** HTML from a template, which gets `t` and `format` in that language and any `facts.dateStyle`. */
 export const render = (template, language, facts) =>
   eta.render(template, {
-    ...wordsFor(language),
+    ...wordsFor(language, facts.dateStyle),
     palette,
     officeContactsOf,
     ...facts,

@@ -26,7 +26,7 @@ export const codeSms = ({ club, member, code, minutes }, contact) => ({
 });
 
 /** Those who share an address may share a name too. */
-export function accountChoices({ language }, accounts) {
+export function accountChoices(words, accounts) {
   const people = accounts.map(({ email, phone, ...person }) => person);
-  return tellApart(wordsFor(language), namesakesAmong(people), people);
+  return tellApart(words, namesakesAmong(people), people);
 }

@@ -94,7 +94,7 @@ test('a stranger is given the office’s contacts, and only a member a secretary
   for (const text of await forStrangers())
     expect(text).not.toContain(secretary.email);
   expect(await (await server.demoVisitor()).get('/club')).toMatchObject({
-    replyTo: null,
+    replyTo: 'office@example.org',
   });
 
   await secretary.patch('/club', OFFICE);

@@ -129,7 +129,7 @@ test('reading in the demo writes nothing and shows no error', async ({
 
   await page.getByRole('button', { name: 'Unread' }).first().click();
   const { bytes } = await savedBy(text(page, /^Weekly bulletin/));
-  expect(bytes.toString()).toMatch(/^%PDF-.+Smile box.+%%EOF\n$/s);
+  expect(bytes.toString()).toMatch(/^%PDF-.+Weekly bulletin.+%%EOF\n$/s);
   expect([...methods]).toEqual(['GET']);
   await expect(page.getByRole('alert')).toHaveCount(0);
 });

@@ -55,7 +55,7 @@ function takeOneRequest({ stalls } = {}) {
 }
 
 test('a picked file goes up as React Native needs it, with its name as text', async () => {
-  installPlatform({ files, apiUrl: 'https://club.example.org' });
+  installPlatform({ files, languages: [], apiUrl: 'https://club.example.org' });
   const request = takeOneRequest();
   const onProgress = jest.fn();
   await uploadDocument(
@@ -83,7 +83,7 @@ test('a picked file goes up as React Native needs it, with its name as text', as
 
 test('an upload that stalls for 15 seconds fails, once the server confirms it', async () => {
   jest.useFakeTimers();
-  installPlatform({ files, apiUrl: 'https://club.example.org' });
+  installPlatform({ files, languages: [], apiUrl: 'https://club.example.org' });
   const request = takeOneRequest({ stalls: true });
   const failed = jest.fn();
   uploadDocument(await pickDocument(), {}, jest.fn()).catch(failed);

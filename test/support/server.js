@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { openMailbox } from '../../dev/standIns/mailbox.js';
 import { createMemorySender } from '../../dev/standIns/memorySender.js';
-import { refreshDemo } from '../../server/demo/index.js';
+import { refreshDemoIn } from '../../server/demo/index.js';
 import { createApp } from '../../server/http/app.js';
 import { jobs } from '../../server/jobs/index.js';
 import { createLog } from '../../server/log.js';
@@ -49,10 +49,11 @@ export async function startTestServer(databaseUrl, handedIn, settings) {
     database: parts.database,
     nobody: callerFor(url),
     addClub: facts => addClub(server, facts),
-    async demoVisitor() {
-      await refreshDemo(parts);
+    async demoVisitor(language = 'en') {
+      await refreshDemoIn(language, parts);
       const { token, member } = await server.nobody.post('/auth/session', {
         clubCode: 'demo',
+        language,
       });
       return { ...member, ...callerFor(url, token) };
     },

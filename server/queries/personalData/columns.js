@@ -114,6 +114,8 @@ export const ERASED_COLUMNS = {
   role: `'member'`,
   duties: 'default',
   language: 'null',
+  device_language: 'null',
+  date_style: 'null',
   mail_preference: 'default',
   mute_reminders: 'default',
   mute_announcements: 'default',

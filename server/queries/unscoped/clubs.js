@@ -2,7 +2,7 @@ import { clubFields } from '../clubs.js';
 
 export const findClubByCode = (database, code) =>
   database.maybe(
-    `select ${clubFields('c')} from clubs c where c.code = $code`,
+    `select ${clubFields('c')} from clubs c where c.code = $code order by c.language`,
     {
       code,
     },
@@ -19,16 +19,16 @@ export const insertClub = (database, club, now) =>
     `insert into clubs as c
        (code, name, timezone, language, fiscal_year_start_month, created_at)
      values ($code, $name, $timezone, $language, $fiscalYearStartMonth, $now)
-     on conflict (code) do nothing
+     on conflict do nothing
      returning ${clubFields('c')}`,
     { ...club, now },
   );
 
-export const deleteOutdatedDemo = (database, now) =>
+export const deleteOutdatedDemo = (database, language, now) =>
   database.run(
     `delete from clubs
-     where is_demo
+     where is_demo and language = $language
        and (created_at at time zone timezone)::date
          <> ($now::timestamptz at time zone timezone)::date`,
-    { now },
+    { language, now },
   );

@@ -1,16 +1,17 @@
 import { clubFields } from '../clubs.js';
 import { jsonRow } from '../fragments.js';
+import { localeFieldsOn } from '../locales.js';
 import { ownFields } from '../me.js';
 
 export const SESSION_LIFE = `interval '2160 hours'`;
 
-/** Who holds each of these tokens: `{id, stale, club, member}` with its `index`, if anyone. */
+/** The session of each of these tokens that has one, with its `club`, `member` and `index`. */
 export const listSessions = (database, tokenHashes, now) =>
   database.many(
-    `select given.place - 1 as index, s.id,
+    `select given.place - 1 as index, s.id, s.language, s.date_style as "dateStyle",
        not c.is_demo and s.last_used_at < $now::timestamptz - interval '10 minutes' as stale,
        ${jsonRow(`select ${clubFields('c')}`)} as club,
-       ${jsonRow(`select ${ownFields('m', 'c')}`)} as member
+       ${jsonRow(`select ${ownFields('m', 'c')}, ${localeFieldsOn('s', 'm', 'c')}`)} as member
      from unnest($tokenHashes::bytea[]) with ordinality as given (token_hash, place)
      join sessions s using (token_hash)
      join members m on m.auth_subject = s.subject and m.active

@@ -131,7 +131,12 @@ export const libraries = {
     },
   }),
   'expo-localization': () => ({
-    getLocales: () => [{ languageCode: 'en', regionCode: phone.regionCode }],
+    getLocales: () => [
+      {
+        languageTag: `${phone.language}-${phone.regionCode}`,
+        regionCode: phone.regionCode,
+      },
+    ],
     getCalendars: () => [{ uses24hourClock: phone.uses24hourClock }],
   }),
   'expo-network': () => ({

@@ -13,6 +13,7 @@ export const resetPhone = () =>
     inFront: false,
     /** `up`, `down`, or `silent`: connected, but nothing answers. */
     network: 'up',
+    language: 'en',
     regionCode: 'GB',
     uses24hourClock: true,
     requests: [],

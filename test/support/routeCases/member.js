@@ -8,7 +8,7 @@ export default {
   'GET /home': bare,
   'GET /me': bare,
   'GET /club': bare,
-  'GET /messages': () => ({ query: { dateStyle: 'us12' } }),
+  'GET /messages': bare,
   'GET /namesakes': bare,
   'GET /holidays': bare,
   'PATCH /me': () => ({

@@ -1,9 +1,6 @@
 import { YEAR } from './parts.js';
 
-const asking = (params, query) => ({
-  params,
-  query: { ...query, dateStyle: 'us12' },
-});
+const asking = (params, query) => ({ params, query });
 
 export default {
   'GET /print/events/:id/door': ({ todaysEvent }) => asking([todaysEvent]),
