@@ -13,6 +13,8 @@ const DASHES = /[‐‑–—―−ー]/g;
 const LOCAL = 6;
 const WHOLE = 10;
 
+export const withPlainDashes = text => text.replace(DASHES, '-');
+
 const digitsOf = text => text.replace(/\D/g, '');
 const lengthOf = text => digitsOf(text).length;
 
@@ -59,7 +61,7 @@ function spansIn(text) {
  */
 export function phoneNumbersOf(field) {
   const written = foldWidth(field ?? '');
-  const plain = written.replace(DASHES, '-');
+  const plain = withPlainDashes(written);
   const spans = spansIn(plain);
   const labelsLead = /^[^\d\s(+]|^\([^\d\s+]/.test(plain);
   const cuts = spans.map(({ start }, i) => {

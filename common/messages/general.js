@@ -20,6 +20,7 @@ export default {
     tryAgain: 'Try again',
     language: 'Language',
     loading: 'Loading',
+    cannotOpenLink: 'No app on this device opens that link',
     copyFailed:
       'Could not copy. Allow Tsudoi to use the clipboard, and try again.',
     loadFailed: 'Could not load, try again',
@@ -63,6 +64,7 @@ export default {
     tryAgain: 'もう一度試す',
     language: '表示言語',
     loading: '読み込み中',
+    cannotOpenLink: 'このリンクを開けるアプリがありません',
     copyFailed:
       'コピーできませんでした。クリップボードの使用を許可して、もう一度お試しください。',
     loadFailed: '読み込めませんでした。もう一度お試しください',

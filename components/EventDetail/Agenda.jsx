@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { splitAgenda } from '../../common/agenda.js';
 import { useWords } from '../../hooks/words.js';
 import { Tappable, Text } from '../global/index.js';
+import LinkedText from '../global/LinkedText.jsx';
 
 /** The agenda in an event's hero. A long one is folded, so the reply stays in view. */
 function Agenda({ text }) {
@@ -16,9 +17,11 @@ function Agenda({ text }) {
       <Text role="heading" aria-level={3} size="caption" bold color="mist">
         {t('events.agenda')}
       </Text>
-      <Text selectable color="white">
-        {unfolded ? text : opening}
-      </Text>
+      <LinkedText
+        color="white"
+        text={text}
+        length={(unfolded ? text : opening).length}
+      />
       {Boolean(rest) && (
         <Tappable
           role="button"

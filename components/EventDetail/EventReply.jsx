@@ -11,6 +11,7 @@ import {
   ReplyButtons,
   ReplyPill,
 } from '../global/index.js';
+import LinkedText from '../global/LinkedText.jsx';
 import { DetailsMissing } from '../Questions/index.js';
 import { OwnRecord } from '../Turnout/index.js';
 import Agenda from './Agenda.jsx';
@@ -55,7 +56,9 @@ function EventReply({ event }) {
               {format.span(event.startsAt, event.endsAt)}
             </HeroLine>
             {event.place && (
-              <HeroLine icon="location-outline">{event.place}</HeroLine>
+              <HeroLine icon="location-outline">
+                <LinkedText color="mist" text={event.place} />
+              </HeroLine>
             )}
             {event.countsAsMakeup && (
               <HeroLine icon="swap-horizontal-outline">

@@ -3,6 +3,7 @@ import { useDistinctName } from '../../hooks/namesakes.js';
 import { useWords } from '../../hooks/words.js';
 import { placeOfMakeup } from '../../utils/makeups.js';
 import { Pill, Text } from '../global/index.js';
+import LinkedText from '../global/LinkedText.jsx';
 import Outcome from './Outcome.jsx';
 
 const looks = {
@@ -36,7 +37,7 @@ function MakeupRow({ makeup, named, children }) {
         <Text color="muted">
           {[format.fullDay(date), kind].filter(Boolean).join(' · ')}
         </Text>
-        {note && <Text color="muted">{note}</Text>}
+        {note && <LinkedText color="muted" text={note} />}
       </View>
       <Outcome makeup={makeup} />
       {children}

@@ -1,6 +1,7 @@
 import { describePeriod } from '../../common/periods.js';
 import { useWords } from '../../hooks/words.js';
 import { Text } from '../global/index.js';
+import LinkedText from '../global/LinkedText.jsx';
 
 /** Why a make-up was rejected, or what an approved one counts for. */
 function Outcome({ makeup: { rejectReason, creditedEvent, credit, window } }) {
@@ -9,9 +10,10 @@ function Outcome({ makeup: { rejectReason, creditedEvent, credit, window } }) {
 
   if (rejectReason) {
     return (
-      <Text color="absentDeep">
-        {t('makeups.rejectedFor', { reason: rejectReason })}
-      </Text>
+      <LinkedText
+        color="absentDeep"
+        text={t('makeups.rejectedFor', { reason: rejectReason })}
+      />
     );
   }
   if (creditedEvent) {

@@ -1,7 +1,8 @@
 import { useClubFields } from '../../hooks/clubFields.js';
 import { useWords } from '../../hooks/words.js';
 import { valueIn } from '../../utils/clubFields.js';
-import { Panel, Row, Text } from '../global/index.js';
+import { Panel, Row } from '../global/index.js';
+import LinkedText from '../global/LinkedText.jsx';
 
 /** What only the secretariat sees of a member, as far as it is filled in. */
 function Records({ member }) {
@@ -24,7 +25,7 @@ function Records({ member }) {
     <Panel icon="lock-closed-outline" title={t('members.records')}>
       {filled.map(({ id, name, value }) => (
         <Row key={id} title={name}>
-          <Text selectable>{value}</Text>
+          <LinkedText text={String(value)} />
         </Row>
       ))}
     </Panel>

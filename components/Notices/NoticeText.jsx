@@ -1,6 +1,7 @@
 import { describeAudience } from '../../common/audienceWords.js';
 import { useWords } from '../../hooks/words.js';
-import { Hero, HeroLine, Panel, Text } from '../global/index.js';
+import { Hero, HeroLine, Panel } from '../global/index.js';
+import LinkedText from '../global/LinkedText.jsx';
 
 function NoticeText({ notice }) {
   const { title, body, sentAt, senderName, correctedAt, audience } = notice;
@@ -28,9 +29,7 @@ function NoticeText({ notice }) {
         )}
       </Hero>
       <Panel padded>
-        <Text selectable size="lead">
-          {body}
-        </Text>
+        <LinkedText size="lead" text={body} />
       </Panel>
     </>
   );

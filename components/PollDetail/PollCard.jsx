@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
 import { describeTiming } from '../../utils/polls.js';
-import { Button, Hero, HeroLine, Text } from '../global/index.js';
+import { Button, Hero, HeroLine } from '../global/index.js';
+import LinkedText from '../global/LinkedText.jsx';
 
 function PollCard({ poll }) {
   const words = useWords();
@@ -12,11 +13,7 @@ function PollCard({ poll }) {
 
   return (
     <Hero eyebrow={describeTiming(words, poll, status)} title={poll.title}>
-      {poll.description && (
-        <Text selectable color="white">
-          {poll.description}
-        </Text>
-      )}
+      {poll.description && <LinkedText color="white" text={poll.description} />}
       {poll.committeeName && (
         <HeroLine icon="git-network-outline">{poll.committeeName}</HeroLine>
       )}

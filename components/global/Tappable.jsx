@@ -5,9 +5,16 @@ import { isSecondTap, noteChange, noteTap } from '../../services/taps.js';
 
 /**
  * A `Pressable` on which a double tap is one tap, whatever has come under the
- * finger since. With `repeats` every tap counts, as on a stepper.
+ * finger since. With `repeats` every tap counts, as on a stepper. Within a
+ * sentence it is drawn `as` a `Text`.
  */
-function Tappable({ onPress, disabled, repeats = false, ...props }) {
+function Tappable({
+  as: Control = Pressable,
+  onPress,
+  disabled,
+  repeats = false,
+  ...props
+}) {
   const control = useId();
   useLayoutEffect(() => () => noteChange(control), [control, disabled]);
 
@@ -21,7 +28,7 @@ function Tappable({ onPress, disabled, repeats = false, ...props }) {
     onPress(event);
   };
 
-  return <Pressable disabled={disabled} onPress={press} {...props} />;
+  return <Control disabled={disabled} onPress={press} {...props} />;
 }
 
 export default Tappable;

@@ -16,6 +16,7 @@ const colors = {
   white: 'text-white',
   mist: 'text-mist',
   amber: 'text-amber',
+  link: 'text-focus',
   attend: 'text-attend',
   attendDeep: 'text-attendDeep',
   absent: 'text-absent',
