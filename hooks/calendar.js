@@ -1,10 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { endFeed, getFeed, issueFeed } from '../api/calendarFeed.js';
 import { periodReadFor } from '../utils/calendar.js';
+import { addToCalendar } from '../services/calendars.js';
 import { useEvents } from './events.js';
 import { useRead } from './read.js';
 
 export const useMonthEvents = month => useEvents(periodReadFor(month));
+
+export const useAddToCalendar = event =>
+  useMutation({
+    mutationFn: calendar => addToCalendar[calendar](event),
+    meta: { changesNothing: true, failed: 'calendar.add.failed' },
+  });
 
 export const useFeed = () =>
   useRead({ queryKey: ['calendarFeed'], queryFn: getFeed });

@@ -1,6 +1,7 @@
 import { BulletinPanel } from '../components/Bulletin/index.js';
 import { EventDocuments } from '../components/Documents/index.js';
 import {
+  AddToCalendar,
   EventReply,
   LateChange,
   Manage,
@@ -25,6 +26,7 @@ function Records({ event }) {
   return (
     <>
       <EventDocuments event={event} />
+      <AddToCalendar event={event} />
       <HistoryLink screen="EventHistory" params={{ eventId: event.id }} />
     </>
   );

@@ -94,9 +94,9 @@ export async function openKept(path, file) {
   await platform.files.open(place, file.mimeType);
 }
 
-/** Saves or shares a file that the server makes anew each time, such as an export. */
-export async function downloadFresh(path, fileName) {
+/** Saves or shares a file that the server makes anew each time, or with a `mimeType` opens it. */
+export async function downloadFresh(path, fileName, mimeType) {
   const place = placeOf({ fileKey: 'fresh', fileName });
   await download(path, place);
-  await platform.files.open(place);
+  await platform.files.open(place, mimeType);
 }

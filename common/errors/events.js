@@ -4,6 +4,11 @@ export default {
     en: 'Deadline passed',
     ja: '回答期限を過ぎています',
   },
+  calendarLinkEnded: {
+    status: 404,
+    en: 'This link has ended. Open the event in Tsudoi, and press “Add to my calendar” again',
+    ja: 'このリンクは有効期限が切れています。Tsudoiで予定を開き、もう一度「カレンダーに追加」を押してください',
+  },
   nobodyUnreached: {
     status: 409,
     en: 'No paper invitation is needed: the club’s messages now get through',

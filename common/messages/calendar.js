@@ -9,6 +9,16 @@ export default {
     nothing: 'Nothing is planned on this day',
     next: 'Next: %{day}',
     newEvent: 'New event on this day',
+    add: {
+      title: 'Add to my calendar',
+      isCopy: 'Your calendar gets a copy, which does not follow later changes.',
+      seeFeed:
+        'To have every event kept up to date, turn on the calendar feed on My page.',
+      device: 'This device’s calendar',
+      google: 'Google Calendar',
+      failed:
+        'Could not open the calendar. Check your connection, and try again',
+    },
     feed: {
       title: 'Calendar feed',
       about:
@@ -18,6 +28,9 @@ export default {
         'Add this address to your calendar app. It is shown only now. Keep it to yourself: anyone who has it can see the club’s dates.',
       subscribe: 'Add to my calendar',
       noApp: 'No calendar app opened. Copy the address and add it there',
+      google: 'Add to Google Calendar',
+      googleLimits:
+        'Google Calendar takes this address only on a computer. Once added there, it shows on your phone too. A change can take a day to reach it, so check Tsudoi for the latest.',
       copy: 'Copy the address',
       copied: 'The address is copied',
       isOn: 'Your feed is on. Its address was shown only once, so get a new one to set up another calendar.',
@@ -39,6 +52,16 @@ export default {
     nothing: 'この日の予定はありません',
     next: '次の予定 %{day}',
     newEvent: 'この日に予定を作成',
+    add: {
+      title: 'カレンダーに追加',
+      isCopy: '追加したあとの変更や中止は、カレンダーに反映されません。',
+      seeFeed:
+        'すべての予定を自動で更新するには、マイページの「カレンダー連携」をお使いください。',
+      device: 'この端末のカレンダー',
+      google: 'Googleカレンダー',
+      failed:
+        'カレンダーを開けませんでした。通信状況を確認して、もう一度お試しください',
+    },
     feed: {
       title: 'カレンダー連携',
       about:
@@ -49,6 +72,9 @@ export default {
       subscribe: 'カレンダーに登録',
       noApp:
         'カレンダーアプリを開けませんでした。URLをコピーして登録してください',
+      google: 'Googleカレンダーに登録',
+      googleLimits:
+        'Googleカレンダーへの登録は、パソコンからのみ行えます。登録後はスマートフォンにも表示されます。変更の反映には1日ほどかかることがあるため、最新の予定はTsudoiでご確認ください。',
       copy: 'URLをコピー',
       copied: 'URLをコピーしました',
       isOn: '連携中です。URLは再表示できないため、別のカレンダーに登録するときは再発行してください。',

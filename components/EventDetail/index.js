@@ -1,3 +1,4 @@
+export { default as AddToCalendar } from './AddToCalendar.jsx';
 export { default as EventReply } from './EventReply.jsx';
 export { default as LateChange } from './LateChange.jsx';
 export { default as Manage } from './Manage.jsx';

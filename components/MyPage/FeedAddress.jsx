@@ -1,3 +1,4 @@
+import { googleFeedLink } from '../../common/googleCalendar.js';
 import { useCopy, useOpenLink } from '../../hooks/links.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Text } from '../global/index.js';
@@ -6,6 +7,7 @@ function FeedAddress({ url }) {
   const { t } = useWords();
   const open = useOpenLink('calendar.feed.noApp');
   const copy = useCopy('calendar.feed.copied');
+  const webcalUrl = url.replace(/^https?/, 'webcal');
 
   return (
     <>
@@ -16,13 +18,19 @@ function FeedAddress({ url }) {
       <Button
         icon="calendar-outline"
         label={t('calendar.feed.subscribe')}
-        onPress={() => open(url.replace(/^https?/, 'webcal'))}
+        onPress={() => open(webcalUrl)}
       />
       <Button
         look="outline"
         icon="copy-outline"
         label={t('calendar.feed.copy')}
         onPress={() => copy(url)}
+      />
+      <Text>{t('calendar.feed.googleLimits')}</Text>
+      <Button
+        look="outline"
+        label={t('calendar.feed.google')}
+        onPress={() => open(googleFeedLink(webcalUrl))}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { Refusal } from '../../common/Refusal.js';
 import { findArrival } from '../queries/arrivals.js';
 import { findCheckInDoor } from '../queries/checkIn.js';
-import { expiryOf, issueCode } from '../rules/checkInCodes.js';
+import { expiryOf, issueCode } from '../rules/eventCodes.js';
 import { refuseUnlessOpen, saveTap } from './arrivals.js';
 
 export async function newCheckInToken(db, member, eventId, now) {

@@ -8,6 +8,7 @@ import club from './club.js';
 import committees from './committees.js';
 import documents from './documents.js';
 import door from './door.js';
+import eventFiles from './eventFiles.js';
 import events from './events.js';
 import handover from './handover.js';
 import health from './health.js';
@@ -52,6 +53,7 @@ export const routes = [
   committees,
   documents,
   door,
+  eventFiles,
   handover,
   health,
   history,

@@ -109,3 +109,26 @@ test('unknown addresses are limited, and a true one never is', async ({
   expect(await statusOf('/feeds/ended.ics')).toBe(429);
   expect(await statusOf(url)).toBe(200);
 });
+
+test('one event’s file is the feed’s entry, behind a link that soon ends', async ({
+  server,
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const { id } = await club.addMeeting();
+  const entries = await readFeed(await turnOnFeed(aiko));
+  const newLink = async () =>
+    (await aiko.get(`/events/${id}/calendar-link`)).url;
+  const statusOf = async url => (await server.nobody.tries.get(url)).status;
+
+  const url = await newLink();
+  expect(await readFeed(url)).toEqual(entries);
+  const other = await club.addMeeting();
+  expect(await statusOf(url.replace(id, other.id))).toBe(404);
+  server.clock.advance({ minutes: 3 });
+  expect(await statusOf(url)).toBe(404);
+
+  const lastUrl = await newLink();
+  await aiko.post('/auth/signout');
+  expect(await statusOf(lastUrl)).toBe(404);
+});

@@ -1,4 +1,5 @@
 import { button, field, text } from '../support/browser.js';
+import { savedBy } from '../support/browserFiles.js';
 import { readFeed } from '../support/feed.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -76,4 +77,36 @@ test('a member turns their feed on, copies its address, and turns it off', async
   await button(page.getByRole('dialog'), 'Turn off the feed').click();
   await expect(button(page, 'Turn on the feed')).toBeVisible();
   expect((await server.nobody.tries.get(url)).status).toBe(404);
+});
+
+test('one event goes to the device’s calendar, or to Google’s', async ({
+  club,
+  open,
+}) => {
+  const { id } = await club.addMeeting({
+    title: 'Lunch & talk',
+    startsAt: '2027-04-13T12:15',
+    endsAt: '2027-04-13T13:30',
+    deadlineAt: '2027-04-12T17:00',
+  });
+  const page = await open(await club.addMember('Aiko'), `events/${id}`);
+  await button(page, 'Add to my calendar').click();
+  const { name, bytes } = await savedBy(button(page, 'This device’s calendar'));
+  expect(name).toBe('event.ics');
+  expect(bytes.toString()).toContain(`UID:${id}`);
+
+  await page
+    .context()
+    .route('https://calendar.google.com/**', route => route.fulfill());
+  const opened = page
+    .context()
+    .waitForEvent('request', request => request.url().includes('google'));
+  await button(page, 'Add to my calendar').click();
+  await button(page, 'Google Calendar').click();
+  expect(
+    Object.fromEntries(new URL((await opened).url()).searchParams),
+  ).toMatchObject({
+    text: 'Lunch & talk',
+    dates: '20270413T031500Z/20270413T043000Z',
+  });
 });

@@ -185,6 +185,7 @@ export async function addFullClub(server, code = 'sakura') {
     checkInToken: (await codeAt(club.secretary, { id: ids.todaysEvent })).token,
     replyToken: invitation.replyToken,
     halves: splitToken(umi.token),
+    eventFileUrl: (await umi.get(`/events/${event.id}/calendar-link`)).url,
     feedToken: /([\w-]+)\.ics$/.exec(await turnOnFeed(umi))[1],
   };
 

@@ -48,6 +48,7 @@ export default {
   'GET /offline': () => ({ query: YEAR }),
   'GET /events': () => ({ query: YEAR }),
   'GET /events/:id': on('event'),
+  'GET /events/:id/calendar-link': on('event'),
   'PUT /events/:id/response': ({ event }) => ({ params: [event], json: REPLY }),
 
   'GET /makeups': ({ makeup }) => ({

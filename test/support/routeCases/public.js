@@ -49,4 +49,7 @@ export default {
     },
   }),
   'GET /feeds/:token.ics': on('feedToken'),
+  'GET /calendar/:sessionId/:eventId/:token/event.ics': ({ eventFileUrl }) => ({
+    params: eventFileUrl.split('/').slice(-4, -1),
+  }),
 };

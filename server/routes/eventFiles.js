@@ -1,0 +1,31 @@
+import { wordsFor } from '../../common/words.js';
+import { readEventFile, signEventFile } from '../actions/eventFiles.js';
+import { writeICalendarEvent } from '../formats/iCalendar.js';
+
+// Inline, so that Safari offers the event at once. Other browsers save the file.
+const eventFile =
+  ({ club, event, language }) =>
+  res =>
+    res
+      .type('text/calendar')
+      .send(writeICalendarEvent(club, event, wordsFor(language)));
+
+export default [
+  {
+    route: 'GET /events/:id/calendar-link',
+    access: 'club.use',
+    async handle(call) {
+      const { params, sessionId, publicUrl } = call;
+      const token = await signEventFile(call, params.id);
+      return {
+        url: `${publicUrl}/calendar/${sessionId}/${params.id}/${token}/event.ics`,
+      };
+    },
+  },
+  {
+    route: 'GET /calendar/:sessionId/:eventId/:token/event.ics',
+    access: 'public',
+    page: true,
+    handle: async call => eventFile(await readEventFile(call, call.params)),
+  },
+];
