@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { getIn, useFormikContext } from 'formik';
+import { getIn, setIn, useFormikContext } from 'formik';
 import { useEffect, useRef } from 'react';
+import { passesBlank } from '../common/schemas/check.js';
 import { platform } from '../platform/current.js';
 import { useConfirm } from './dialog.js';
 import { useWords } from './words.js';
@@ -35,6 +36,15 @@ export function useFormField(name, wording) {
     setValue: next => setFieldValue(name, next),
     error: problem ? t(problem.code, problem) : undefined,
   };
+}
+
+/** What follows the label of a field that the form's schema lets stay blank. */
+export function useOptionalNote(name, optional) {
+  const { t } = useWords();
+  const { schema, values } = useFormikContext();
+  return (optional ?? passesBlank(schema, name, setIn(values, name, '')))
+    ? t('forms.optional')
+    : '';
 }
 
 /** Gives the `label` and `show` of any field of the form around. */

@@ -1,6 +1,11 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Page, Text } from '../components/global/index.js';
+import {
+  DeskHeading,
+  IconButton,
+  Page,
+  Text,
+} from '../components/global/index.js';
 import { useWide } from '../hooks/layout.js';
 import { useWords } from '../hooks/words.js';
 import { useSections } from './sections.js';
@@ -17,19 +22,20 @@ function BackButton({ onPress }) {
 }
 
 function PhoneTitle({ title, onBack, fillsWindow }) {
+  const Title = useWide() ? DeskHeading : Text;
   return (
     <View
       className={`min-h-14 w-full flex-row items-center self-center px-1 ${fillsWindow ? '' : 'max-w-column'}`}
     >
       <View className="w-12">{onBack && <BackButton onPress={onBack} />}</View>
-      <Text
+      <Title
         role="heading"
         size="lead"
         bold
         className="mr-12 flex-1 py-1 text-center"
       >
         {title}
-      </Text>
+      </Title>
     </View>
   );
 }
@@ -47,9 +53,7 @@ function DeskTitle({ name, options: { title, wide = true, actions }, onBack }) {
           <BackButton onPress={onBack} />
         </View>
       )}
-      <Text role="heading" size="title" bold className="shrink grow">
-        {title}
-      </Text>
+      <DeskHeading className="shrink grow">{title}</DeskHeading>
       {actions}
     </Page>
   );

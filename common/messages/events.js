@@ -40,7 +40,7 @@ export default {
     changeUnsaved: 'This change is not saved yet',
     replyBy: 'Reply by %{time}',
     repliesClosed: 'Deadline passed (%{time})',
-    comment: 'Comment (optional)',
+    comment: 'Comment',
     yourComment: 'Your comment',
     commentHint:
       'Sent when you tap Attend or Absent. Only the secretariat reads it.',
@@ -123,7 +123,7 @@ export default {
     changeUnsaved: 'この変更はまだ保存されていません',
     replyBy: '回答期限 %{time}',
     repliesClosed: '回答は締め切りました（%{time}）',
-    comment: 'コメント（任意）',
+    comment: 'コメント',
     yourComment: 'コメント',
     commentHint:
       '「出席」「欠席」を押すと一緒に送られます。事務局だけが読みます。',

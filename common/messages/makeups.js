@@ -18,7 +18,7 @@ export default {
     date: 'Date',
     meetingType: 'Meeting type',
     meetingTypeHint: 'Such as a conference or a service project.',
-    note: 'Note (optional)',
+    note: 'Note',
     wouldCover: 'Once approved, this covers the absence on %{day}.',
     alsoCovered:
       'The make-up that covers it now moves on, so %{day} is covered too.',
@@ -94,7 +94,7 @@ export default {
     date: '訪問日',
     meetingType: '会合の種類',
     meetingTypeHint: '地区大会、奉仕活動なども入力できます。',
-    note: '備考（任意）',
+    note: '備考',
     wouldCover: '承認されると、%{day}の欠席に充当されます。',
     alsoCovered:
       'その欠席に充当中のメークアップは振り替えられ、%{day}の欠席も出席扱いになります。',

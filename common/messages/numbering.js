@@ -1,8 +1,8 @@
 export default {
   en: {
-    number: 'Meeting number (optional)',
+    number: 'Meeting number',
     numberHint: 'It is shown with the name, such as “No. 2411”.',
-    first: 'First meeting’s number (optional)',
+    first: 'First meeting’s number',
     firstHint:
       'The others follow in order, and an unticked date takes no number.',
     follows:
@@ -18,9 +18,9 @@ export default {
     value: { one: 'No. 1', other: 'No. %{count}' },
   },
   ja: {
-    number: '回数（任意）',
+    number: '回数',
     numberHint: '名称の前に「第2411回」のように表示されます。',
-    first: '初回の回数（任意）',
+    first: '初回の回数',
     firstHint:
       '「第2411回」のように、開催日の順に付けます。チェックを外した日は数えません。',
     follows:

@@ -16,6 +16,17 @@ export function check(schema, input, context) {
   }
 }
 
+/** Whether a form's field at `path` would pass with its `values`, in which it is blank. */
+export function passesBlank(schema, path, values) {
+  try {
+    schema.validateSyncAt(path, values, { disableStackTrace: true });
+    return true;
+  } catch {
+    // Yup also throws for a field that the schema does not have.
+    return false;
+  }
+}
+
 export function accept(schema, input, context) {
   const { value, problems } = check(schema, input, context);
   if (problems) throw Refusal.ofFields(problems);

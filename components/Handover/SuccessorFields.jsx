@@ -7,10 +7,10 @@ import { optionsOf } from '../../utils/options.js';
 import {
   ChoiceField,
   Choices,
+  FieldProblem,
   Loaded,
   Panel,
   PeoplePicker,
-  Problem,
   TextField,
 } from '../global/index.js';
 
@@ -53,7 +53,7 @@ function SuccessorFields({ predecessor }) {
                 onChange={([id = null]) => setValue(id)}
                 hintOf={({ position }) => position}
               />
-              {error && <Problem text={error} />}
+              {error && <FieldProblem text={error} />}
             </>
           )}
         </Loaded>

@@ -5,7 +5,7 @@ import { useClub, useMe } from '../../hooks/account.js';
 import { useClubTime } from '../../hooks/clubTime.js';
 import { useWide } from '../../hooks/layout.js';
 import { useWords } from '../../hooks/words.js';
-import { Avatar, Tappable, Text } from '../global/index.js';
+import { Avatar, DeskHeading, Tappable, Text } from '../global/index.js';
 
 function partOfDay(now) {
   const time = clockOf(now);
@@ -26,9 +26,7 @@ function Greeting({ actions }) {
   if (useWide()) {
     return (
       <View className="mt-1 min-h-12 flex-row items-center gap-2">
-        <Text role="heading" size="title" bold className="flex-1">
-          {greeting}
-        </Text>
+        <DeskHeading className="flex-1">{greeting}</DeskHeading>
         {actions}
       </View>
     );

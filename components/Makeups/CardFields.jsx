@@ -14,6 +14,8 @@ function CardFields({ clubs, lastDay, absence }) {
   const visited = useFormField('visitedClub');
   const names = likelyClubs(clubs, useFormField('memberId').value);
   const [detailed, setDetailed] = useState(false);
+  const details = [useFormField('meetingType'), useFormField('note')];
+  if (!detailed && details.some(({ error }) => error)) setDetailed(true);
 
   return (
     <>

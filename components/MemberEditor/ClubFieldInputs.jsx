@@ -33,6 +33,7 @@ function ClubFieldInputs() {
   return fields.map(field => (
     <TextField
       key={field.id}
+      optional
       name="fields"
       label={field.name}
       value={valueIn(values, field)}

@@ -1,7 +1,7 @@
 import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { describeDays } from '../../utils/membership.js';
-import { Banner, Button, Problem } from '../global/index.js';
+import { Banner, Button, FieldProblem } from '../global/index.js';
 import PeriodPanel from './PeriodPanel.jsx';
 
 const BLANK = { kind: 'member', from: '', to: '', endUnknown: false };
@@ -36,7 +36,7 @@ function PeriodList({ member: { name, active } }) {
           onRemove={periods.length > 1 && (() => remove(at))}
         />
       ))}
-      {error && <Problem text={error} />}
+      {error && <FieldProblem text={error} />}
       <Button
         look="outline"
         icon="add"

@@ -6,7 +6,7 @@ import { useCan } from '../../hooks/account.js';
 import { useAnswerPoll, usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
 import { markOn, withMark } from '../../utils/polls.js';
-import { Banner, Button, Form, Problem, Text } from '../global/index.js';
+import { Banner, Button, FieldProblem, Form, Text } from '../global/index.js';
 import Candidate from './Candidate.jsx';
 
 /** A poll's dates, with the member's marks on them. */
@@ -59,7 +59,7 @@ function Ballot({ poll }) {
               }
             />
           ))}
-          {errors.answers && <Problem text={t(errors.answers.code)} />}
+          {errors.answers && <FieldProblem text={t(errors.answers.code)} />}
           {canAnswer && (
             <Button
               label={t('polls.saveAnswers')}

@@ -6,9 +6,9 @@ import { candidateAfter } from '../../utils/pollForm.js';
 import {
   Button,
   DateField,
+  FieldProblem,
   IconButton,
   Panel,
-  Problem,
   Text,
 } from '../global/index.js';
 
@@ -39,7 +39,7 @@ function CandidateFields() {
           )}
         </View>
       ))}
-      {error && <Problem text={error} />}
+      {error && <FieldProblem text={error} />}
       {candidates.length < limits.candidates ? (
         <Button
           look="outline"

@@ -4,7 +4,7 @@ import { limits } from '../../common/limits.js';
 import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { keyOf, withNewChoice } from '../../utils/questionForm.js';
-import { Button, Problem, TextField, Toggle } from '../global/index.js';
+import { Button, FieldProblem, TextField, Toggle } from '../global/index.js';
 import LabelRow from './LabelRow.jsx';
 
 function ChoiceList({ name }) {
@@ -39,7 +39,7 @@ function ChoiceList({ name }) {
           )}
         </View>
       ))}
-      {error && <Problem text={error} />}
+      {error && <FieldProblem text={error} />}
       {choices.length < limits.choices && (
         <Button
           look="plain"

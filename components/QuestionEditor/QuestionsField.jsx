@@ -3,7 +3,7 @@ import { outlineOf } from '../../common/questions.js';
 import { useFormField } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { keyOf, withNewQuestion } from '../../utils/questionForm.js';
-import { Button, Panel, Problem, Text } from '../global/index.js';
+import { Button, FieldProblem, Panel, Text } from '../global/index.js';
 import QuestionFields from './QuestionFields.jsx';
 
 /** An event's questions. Most events have none, and get only the way to a first. */
@@ -28,7 +28,7 @@ function QuestionsField() {
       {value.map((question, at) => (
         <QuestionFields key={keyOf(question)} at={at} />
       ))}
-      {error && <Problem text={error} />}
+      {error && <FieldProblem text={error} />}
       {value.length < limits.questions ? (
         adding('outline', 'add')
       ) : (

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isDate } from '../../common/schemas/fields.js';
-import { useFormField } from '../../hooks/forms.js';
+import { useFormField, useOptionalNote } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { platform } from '../../platform/current.js';
 import { selectClock } from '../../redux/clubsSlice.js';
@@ -20,6 +20,7 @@ function DateField({ name, label, hint, mode = 'date', onChange }) {
     label,
     show: time => time?.split('T').map(wordPart).join(' '),
   });
+  const note = useOptionalNote(name);
   const { DateInput } = platform;
   const parts = partsOf[mode];
   const texts = parts.map((_, i) => value?.split('T')[i] ?? '');
@@ -30,7 +31,7 @@ function DateField({ name, label, hint, mode = 'date', onChange }) {
   };
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} note={note} hint={hint} error={error}>
       <View className="flex-row flex-wrap gap-2">
         {parts.map((part, i) => (
           <DateInput
@@ -38,7 +39,10 @@ function DateField({ name, label, hint, mode = 'date', onChange }) {
             mode={part}
             words={words}
             clock={clock}
-            label={parts.length > 1 ? t(`general.${part}Of`, { label }) : label}
+            label={
+              (parts.length > 1 ? t(`general.${part}Of`, { label }) : label) +
+              note
+            }
             value={texts[i]}
             disabled={locked}
             shown={wordPart(texts[i]) || t('general.choose')}

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useWords } from '../../hooks/words.js';
 import Button from './Button.jsx';
+import Scroller from './Scroller.jsx';
 import TapShield from './TapShield.jsx';
 import Text from './Text.jsx';
 
@@ -16,10 +17,7 @@ function Dialog({ title, onClose, children }) {
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ink/60">
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow justify-center px-4 py-14"
-        >
+        <Scroller contentContainerClassName="grow justify-center px-4 py-14">
           <View className="w-full max-w-dialog gap-3 self-center rounded-card bg-white p-4">
             {/* It takes the focus, so that a key held too long agrees to nothing. */}
             <Text role="heading" aria-level={2} tabIndex={-1} size="lead" bold>
@@ -32,7 +30,7 @@ function Dialog({ title, onClose, children }) {
               onPress={onClose}
             />
           </View>
-        </ScrollView>
+        </Scroller>
       </KeyboardAvoidingView>
       <TapShield />
     </Modal>

@@ -1,14 +1,21 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
-import Problem from './Problem.jsx';
+import FieldProblem from './FieldProblem.jsx';
 import Text from './Text.jsx';
 
-/** A control with its label, hint and error. */
-function Field({ label, hint, error, children }) {
+/** A control with its label, hint and error. A `note` follows the label, and `input` is a ref. */
+function Field({ label, note, hint, error, errorId, input, children }) {
+  const field = useRef(null);
   return (
-    <View className="gap-1.5">
-      <Text bold>{label}</Text>
+    <View ref={field} className="gap-1.5">
+      <Text color="muted">
+        <Text bold>{label}</Text>
+        {note}
+      </Text>
       {children}
-      {error && <Problem text={error} />}
+      {error && (
+        <FieldProblem id={errorId} text={error} field={field} input={input} />
+      )}
       {hint && (
         <Text size="caption" color="muted">
           {hint}

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { FormikProvider } from 'formik';
 import { useCallback, useEffectEvent, useState } from 'react';
+import { FaultContext, useFirstFault } from '../../hooks/faults.js';
 import { useLeaveGuard } from '../../hooks/forms.js';
 import { useFormSaving } from '../../hooks/formSaving.js';
 import { useWords } from '../../hooks/words.js';
@@ -17,7 +18,8 @@ const LOCKED = {
 
 /**
  * A form held to the schema that the server uses too. It gives `mutation` the
- * tidied values, keeps its input if that fails, and asks before it is left.
+ * tidied values, keeps its input and goes to its first error if that fails, and asks
+ * before it is left.
  * Fresher `initialValues` replace whatever its user has not changed.
  *
  * - `editing`: the mutation gets only the changed fields, with what each `was`,
@@ -39,7 +41,13 @@ function Form({ onSaved, guarded = true, inDialog, children, ...options }) {
   const { dirty, isSubmitting, state, done, question } = saving;
   const [wordings] = useState(() => new Map());
   const locked = onSaved && (isSubmitting || done);
-  const form = { ...saving, wordings, ...(locked && LOCKED) };
+  const form = {
+    ...saving,
+    schema: options.schema,
+    wordings,
+    ...(locked && LOCKED),
+  };
+  const noteFault = useFirstFault(saving);
 
   useLeaveGuard(guarded && dirty, state);
 
@@ -54,7 +62,9 @@ function Form({ onSaved, guarded = true, inDialog, children, ...options }) {
 
   return (
     <FormikProvider value={form}>
-      {typeof children === 'function' ? children(form) : children}
+      <FaultContext value={noteFault}>
+        {typeof children === 'function' ? children(form) : children}
+      </FaultContext>
       {question && !inDialog && (
         <Dialog title={t(question.title)} onClose={question.dismiss}>
           <FormQuestion />

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { ScrollerContext } from '../../hooks/faults.js';
 import { usePageStyle, useRoom, useRoomy } from '../../hooks/layout.js';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
 import { platform } from '../../platform/current.js';
@@ -57,6 +58,7 @@ function ListScreen({
   const holdList = handle => {
     list.current = handle ?? list.current;
   };
+  const getScroller = useCallback(() => list.current.getNativeScrollRef(), []);
   // FlashList would carry a grid's cell sizes over into a plain list.
   useLayoutEffect(
     () => () => list.current?.clearLayoutCacheOnUpdate(),
@@ -92,7 +94,7 @@ function ListScreen({
           renderItem={renderRow}
           ListHeaderComponent={
             <View className={`gap-3 ${header ? 'py-3' : 'pt-3'}`}>
-              {header}
+              <ScrollerContext value={getScroller}>{header}</ScrollerContext>
             </View>
           }
           ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}

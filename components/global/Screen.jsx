@@ -1,8 +1,9 @@
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
 import Frame from './Frame.jsx';
 import Loaded from './Loaded.jsx';
 import Page from './Page.jsx';
+import Scroller from './Scroller.jsx';
 
 /**
  * A `Frame` that scrolls. Pulling it reads `query` again. If `children` is
@@ -12,9 +13,8 @@ function Screen({ query, wide, actions, footer, children }) {
   const pull = usePullToRefresh(query);
   return (
     <Frame query={query} wide={wide} actions={actions} footer={footer}>
-      <ScrollView
+      <Scroller
         tabIndex={0}
-        keyboardShouldPersistTaps="handled"
         refreshControl={query && <RefreshControl {...pull} />}
       >
         <Page wide={wide} className="gap-3 py-3">
@@ -24,7 +24,7 @@ function Screen({ query, wide, actions, footer, children }) {
             children
           )}
         </Page>
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }

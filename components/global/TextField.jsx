@@ -1,16 +1,37 @@
 import { useFormikContext } from 'formik';
+import { useId, useRef } from 'react';
 import { TextInput } from 'react-native';
-import { useFormField } from '../../hooks/forms.js';
+import { useFormField, useOptionalNote } from '../../hooks/forms.js';
 import Field from './Field.jsx';
 
-/** With `submits`, Enter sends the form. */
-function TextField({ name, label, hint, multiline, submits, ...props }) {
+/** With `submits`, Enter sends the form. `optional` is for where the schema cannot tell. */
+function TextField({
+  name,
+  label,
+  hint,
+  multiline,
+  submits,
+  optional,
+  ...props
+}) {
   const { value, setValue, error, locked } = useFormField(name, { label });
   const { submitForm } = useFormikContext();
+  const note = useOptionalNote(name, optional);
+  const input = useRef(null);
+  const errorId = useId();
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field
+      label={label}
+      note={note}
+      hint={hint}
+      error={error}
+      errorId={errorId}
+      input={input}
+    >
       <TextInput
-        aria-label={label}
+        ref={input}
+        aria-label={label + note}
+        aria-describedby={error && errorId}
         aria-invalid={Boolean(error)}
         value={String(value ?? '')}
         readOnly={locked}

@@ -1,5 +1,6 @@
 import { dateStyleOf } from '../../common/dateStyles.js';
 import DateInput from './DateInput.jsx';
+import { showFirstFault } from './faults.js';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
 import * as links from './links.js';
@@ -30,5 +31,6 @@ export default {
   print,
   restoreKeys,
   secrets,
+  showFirstFault,
   table,
 };

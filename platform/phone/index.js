@@ -4,6 +4,7 @@ import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { dateStyleOf } from '../../common/dateStyles.js';
 import DateInput from './DateInput.jsx';
+import { showFirstFault } from './faults.js';
 import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
 import * as links from './links.js';
@@ -30,6 +31,7 @@ export default {
   notifications,
   print,
   secrets,
+  showFirstFault,
   table,
   watchWakeUps,
   // eslint-disable-next-line global-require -- It throws on loading in a build without Firebase.

@@ -115,3 +115,40 @@ test('a form in a sheet shows its own failure, and asks before it is closed', as
   await button(sheet, 'Leave').click();
   await expect(sheet).toBeHidden();
 });
+
+test('a failed form goes to its first error, even one that is the server’s or folded away', async ({
+  server,
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary, 'members/new', {
+    viewport: { width: 390, height: 500 },
+  });
+  async function expectAt(label) {
+    const input = page.getByLabel(label, { exact: true });
+    await expect(input).toBeFocused();
+    await expect(input).toBeInViewport({ ratio: 1 });
+  }
+  await field(page, 'E-mail').fill('aiko');
+  await button(page, 'Save').click();
+  await expectAt('Name');
+  await page.keyboard.type('Aiko');
+  await expect(field(page, 'Name')).toHaveValue('Aiko');
+  await button(page, 'Save').click();
+  await expectAt('E-mail (optional)');
+  await field(page, 'E-mail').clear();
+  await button(page, 'Save').click();
+  await expect(text(page, 'Saved')).toBeVisible();
+
+  await page.goto(`${server.url}/app/makeups/enter`);
+  await page.route(`${server.url}/makeups`, route =>
+    route.continue({
+      postData: { ...route.request().postDataJSON(), note: 1 },
+    }),
+  );
+  await page.getByRole('radio', { name: 'Aiko' }).click();
+  await field(page, 'Visited club').fill('Hillside Club');
+  await page.locator('input[type=date]').fill('2027-04-05');
+  await page.getByRole('button', { name: /approve/i }).click();
+  await expectAt('Note (optional)');
+});

@@ -124,3 +124,48 @@ test('the sheet shows most of 56 names, and keeps its ticks in a narrower window
   await expect(row(2)).toBeInViewport({ ratio: 1 });
   expect((await row(2).boundingBox()).width).toBeGreaterThan(300);
 });
+
+test('at a desk a toast covers no control, on whichever screen follows it', async ({
+  club,
+  open,
+}) => {
+  const { id } = await club.addMeeting();
+  const page = await open(club.secretary, `events/${id}`, {
+    viewport: { width: 1024, height: 768 },
+  });
+  // The toast's time never runs out.
+  await page.evaluate(() => {
+    const { setTimeout: start } = globalThis;
+    globalThis.setTimeout = (run, ms) => (ms === 5000 ? 0 : start(run, ms));
+  });
+  await button(page, 'Attend').first().click();
+  const covered = () =>
+    page.getByRole('alert').evaluate(toast => {
+      const { left, right, top, bottom } = toast.getBoundingClientRect();
+      return [...toast.ownerDocument.querySelectorAll('a, button, input')]
+        .filter(control => {
+          const box = control.getBoundingClientRect();
+          return (
+            !control.closest('[aria-hidden=true]') &&
+            box.left < right &&
+            box.right > left &&
+            box.top < bottom &&
+            box.bottom > top
+          );
+        })
+        .map(control => control.outerHTML);
+    });
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  for (const name of [
+    'Home',
+    'Calendar',
+    'Members',
+    'Attendance book',
+    'Polls',
+  ]) {
+    await expect.poll(covered).toEqual([]);
+    await sideBarLink(page, name).click();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+  }
+  await expect.poll(covered).toEqual([]);
+});

@@ -35,8 +35,12 @@ export const radio = (page, name) =>
 export const text = (page, words) =>
   page.getByText(words).filter({ visible: true });
 
+/** Its label may go on to say that it is optional. */
 export const field = (page, label) =>
-  page.getByLabel(label, { exact: true }).filter({ visible: true });
+  ['', ' (optional)', '（任意）']
+    .map(note => page.getByLabel(label + note, { exact: true }))
+    .reduce((one, other) => one.or(other))
+    .filter({ visible: true });
 
 export const sideBarLink = (page, name) =>
   page.getByRole('navigation').getByRole('link', { name });
