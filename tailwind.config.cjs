@@ -1,4 +1,5 @@
 const nativewind = require('nativewind/preset');
+const { fontScale } = require('nativewind/theme');
 const { theme } = require('./constants/theme.js');
 
 // These write rules for `*`, which slow every change of style. For a transform or a filter,
@@ -18,6 +19,17 @@ const UNIVERSAL = [
   'transform',
 ];
 
+const onPhone = ['android', 'ios'].includes(process.env.NATIVEWIND_OS);
+
+// A phone's rem does not grow with the reader's text, as a browser's does.
+const basis = size => ({
+  flexBasis:
+    onPhone && size.endsWith('rem') ? fontScale(parseFloat(size) * 16) : size,
+});
+
+const growingBases = ({ matchUtilities, theme: valuesOf }) =>
+  matchUtilities({ basis }, { values: valuesOf('flexBasis') });
+
 module.exports = {
   content: [
     `${__dirname}/App.jsx`,
@@ -25,7 +37,10 @@ module.exports = {
   ],
   presets: [nativewind],
   darkMode: 'class',
-  corePlugins: Object.fromEntries(UNIVERSAL.map(name => [name, false])),
+  corePlugins: Object.fromEntries(
+    [...UNIVERSAL, 'flexBasis'].map(name => [name, false]),
+  ),
+  plugins: [growingBases],
   future: { hoverOnlyWhenSupported: true },
   theme,
 };

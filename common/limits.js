@@ -29,5 +29,7 @@ export const limits = {
   fewestCandidates: 2,
   candidates: 10,
   makeupDaysBack: 60,
+  // So that a new member is not met by the archive of notices.
+  badgeDaysBack: 60,
   meals: 9999,
 };

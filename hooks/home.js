@@ -1,9 +1,28 @@
+import { useEffect } from 'react';
 import { getHome } from '../api/me.js';
+import { resendReadMarks } from '../services/readMarks.js';
+import { useClub } from './account.js';
 import { useRead } from './read.js';
 
-export const useHome = select =>
-  useRead({ queryKey: ['home'], queryFn: getHome, select });
+// With no push, this is how an open app hears of a notice.
+const BADGE_REFRESH_MS = 10_000;
+
+const HOME = { queryKey: ['home'], queryFn: getHome };
+
+export const useHome = select => useRead({ ...HOME, select });
 
 const unreadOf = home => home.unreadCount;
 
-export const useUnreadCount = () => useHome(unreadOf).data;
+/** Each answer shows that the server can be reached, so dropped read marks go again. */
+export function useUnreadCount() {
+  const { code } = useClub();
+  const { data, dataUpdatedAt } = useRead({
+    ...HOME,
+    select: unreadOf,
+    refetchInterval: BADGE_REFRESH_MS,
+  });
+  useEffect(() => {
+    if (dataUpdatedAt > 0) resendReadMarks(code);
+  }, [code, dataUpdatedAt]);
+  return data;
+}

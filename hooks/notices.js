@@ -1,4 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { describeAudience } from '../common/audienceWords.js';
 import { canKeepFiles } from '../common/schemas/announcements.js';
@@ -9,11 +10,11 @@ import {
   getNotices,
   getReach,
   getYetToRead,
-  markRead,
   withdrawNotice,
 } from '../api/notices.js';
 import { saveNotice } from '../services/notices.js';
 import { dismissAbout } from '../services/notifications.js';
+import { noteRead } from '../services/readMarks.js';
 import { UNCHOSEN } from '../utils/audienceForm.js';
 import { bulletinOf } from '../utils/noticeForm.js';
 import { useClub } from './account.js';
@@ -21,14 +22,24 @@ import { useAudienceWords } from './audience.js';
 import { useToday } from './clubTime.js';
 import { useAsk } from './dialog.js';
 import { useUploading } from './documents.js';
-import { itemsOf, useOnline, usePages, useRead } from './read.js';
+import { itemsOf, usePages, useRead } from './read.js';
 import { useWords } from './words.js';
 
 // Replies come in while a notice is being written.
 const REACH_REFRESH_MS = 10_000;
 
-export const useNotices = () =>
-  usePages({ queryKey: ['notices'], getPage: getNotices });
+/** The badge is Home's count, which is read again when this list has news. */
+export function useNotices() {
+  const client = useQueryClient();
+  const query = usePages({ queryKey: ['notices'], getPage: getNotices });
+  const unreadCount = query.data?.filter(({ unread }) => unread).length;
+  const isFresh = query.dataUpdatedAt > 0;
+  useEffect(() => {
+    if (isFresh && unreadCount !== client.getQueryData(['home'])?.unreadCount)
+      client.invalidateQueries({ queryKey: ['home'] });
+  }, [client, isFresh, unreadCount]);
+  return query;
+}
 
 export const useNotice = id =>
   useRead({
@@ -40,16 +51,12 @@ export const useNotice = id =>
 /** A notice that is being read, which marks it so. The demo stores no mark. */
 export function useOpenedNotice(id) {
   const query = useNotice(id);
-  const { isDemo } = useClub();
-  const online = useOnline();
-  const { mutate } = useMutation({
-    mutationFn: markRead,
-    meta: { quiet: true },
-  });
-  const toMark = Boolean(query.data?.unread) && online && !isDemo;
+  const { code, isDemo } = useClub();
+  const inFront = useIsFocused();
+  const notice = query.data;
   useEffect(() => {
-    if (toMark) mutate(id);
-  }, [toMark, mutate, id]);
+    if (inFront && notice?.unread && !isDemo) noteRead(code, notice);
+  }, [inFront, code, isDemo, notice]);
   const isShown = Boolean(query.data);
   useEffect(() => {
     if (isShown) dismissAbout(id);

@@ -6,20 +6,22 @@ import {
   Text,
 } from '../components/global/index.js';
 import { useTodo } from '../hooks/attendance.js';
-import { useUnreadCount } from '../hooks/home.js';
 import { useWords } from '../hooks/words.js';
 import { platform } from '../platform/current.js';
+import UnreadBadge from './UnreadBadge.jsx';
 
-function UnreadNotices({ onAmber }) {
-  return <CountBadge inLine onAmber={onAmber} count={useUnreadCount()} />;
-}
-
-function PendingMakeups({ onAmber }) {
+function PendingMakeups({ inLine, onAmber }) {
   const { data } = useTodo();
-  return <CountBadge inLine onAmber={onAmber} count={data?.pendingMakeups} />;
+  return (
+    <CountBadge
+      inLine={inLine}
+      onAmber={onAmber}
+      count={data?.pendingMakeups}
+    />
+  );
 }
 
-const badges = { Notices: UnreadNotices, MakeupApprovals: PendingMakeups };
+const badges = { Notices: UnreadBadge, MakeupApprovals: PendingMakeups };
 
 function SideBarLink({
   section: { name, isTab, icon, label },
@@ -53,7 +55,7 @@ function SideBarLink({
       <Text bold={current} color={color} className="flex-1">
         {t(label)}
       </Text>
-      {Badge && <Badge onAmber={current} />}
+      {Badge && <Badge inLine onAmber={current} />}
     </Tappable>
   );
 }

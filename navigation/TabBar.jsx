@@ -1,10 +1,16 @@
-import { Text, View } from 'react-native';
-import { CountBadge, Icon, Tappable } from '../components/global/index.js';
-import { useUnreadCount } from '../hooks/home.js';
-import { useWide } from '../hooks/layout.js';
+import { Text, useWindowDimensions, View } from 'react-native';
+import { Icon, Tappable } from '../components/global/index.js';
+import { widths } from '../constants/theme.js';
+import { useTextScale, useWide } from '../hooks/layout.js';
+import { fitTabs } from '../utils/tabs.js';
+import UnreadBadge from './UnreadBadge.jsx';
 
 function TabBar({ state, descriptors, navigation, insets }) {
-  const unreadCount = useUnreadCount();
+  const { fontSize, shares } = fitTabs(
+    state.routes.map(({ key }) => descriptors[key].options.title),
+    Math.min(useWindowDimensions().width, widths.column),
+    useTextScale(),
+  );
   if (useWide()) return null;
 
   return (
@@ -22,7 +28,8 @@ function TabBar({ state, descriptors, navigation, insets }) {
               role="tab"
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
-              className="min-h-16 flex-1 items-center justify-center gap-0.5 pt-1 active:opacity-60"
+              style={{ flex: shares[i] }}
+              className="min-h-16 items-center justify-center gap-0.5 pt-1 active:opacity-60"
             >
               <View>
                 <Icon
@@ -30,13 +37,14 @@ function TabBar({ state, descriptors, navigation, insets }) {
                   color={selected ? 'ink' : 'muted'}
                   size={26}
                 />
-                {name === 'Notices' && <CountBadge count={unreadCount} />}
+                {name === 'Notices' && <UnreadBadge />}
               </View>
-              {/* Five labels share one line, so they grow only as far as they fit. */}
               <Text
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                className={`font-sans text-[13px] tracking-tight ${selected ? 'font-bold text-ink' : 'text-muted'}`}
+                allowFontScaling={false}
+                style={{ fontSize }}
+                className={`font-sans tracking-tight ${selected ? 'font-bold text-ink' : 'text-muted'}`}
               >
                 {title}
               </Text>

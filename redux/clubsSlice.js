@@ -5,9 +5,9 @@ const MESSAGES_REMEMBERED = 200;
 
 /**
  * The clubs on this device, by code. An account has a `club`, and while signed in
- * also a `member`, the club's `clock`, `signedInAt` and its `seenMessageIds`. Its
- * token is in secure storage. One that was ended from elsewhere has its `endReason`,
- * and may count the door's `lostTaps`.
+ * also a `member`, the club's `clock`, `signedInAt`, its `seenMessageIds` and any unsent
+ * `readMarks`. Its token is in secure storage. One that was ended from elsewhere has its
+ * `endReason`, and may count the door's `lostTaps`.
  */
 export const clubsSlice = createSlice({
   name: 'clubs',

@@ -12,7 +12,7 @@ function Weekdays({ week }) {
           key={date}
           numberOfLines={1}
           adjustsFontSizeToFit
-          className="flex-1 text-center font-sans text-[15px] text-muted"
+          className="flex-1 text-center font-sans text-[15px] text-muted web:text-[length:min(0.9375rem,5.5vw)]"
         >
           {format.weekday(date)}
         </Text>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDoorNames } from '../../hooks/doorNames.js';
+import { useTextScale } from '../../hooks/layout.js';
 import { Frame, SearchBox } from '../global/index.js';
 import DoorFooter from './DoorFooter.jsx';
 import DoorHero from './DoorHero.jsx';
@@ -15,10 +16,11 @@ const PANELS_WIDTH = 320;
 
 /** The names and the panels: side by side on a tablet, and in turn on a phone. */
 function OpenDoor({ event, isCutOff }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const { names, search, only, narrow } = useDoorNames(event.id);
   const [turned, setTurned] = useState(false);
-  const wide = width >= WIDE_FROM * fontScale;
+  const wide = width >= WIDE_FROM * textScale;
   const unlessTurned = turned && !wide ? 'hidden' : '';
   const filter = (
     <NameFilter eventId={event.id} only={only} onChange={narrow} />
@@ -51,7 +53,7 @@ function OpenDoor({ event, isCutOff }) {
           <NameGrid
             event={event}
             names={names}
-            width={(wide ? width - PANELS_WIDTH : width) / fontScale}
+            width={(wide ? width - PANELS_WIDTH : width) / textScale}
             header={
               <>
                 <RefusedTaps eventId={event.id} />

@@ -16,9 +16,11 @@ function RosterSummary({ people }) {
       <Tappable
         role="button"
         onPress={() => navigation.navigate('Committees')}
-        className="min-h-12 flex-row items-center gap-1 active:opacity-60"
+        className="min-h-12 max-w-full flex-row items-center gap-1 active:opacity-60"
       >
-        <Text bold>{t('committees.title')}</Text>
+        <Text bold className="shrink">
+          {t('committees.title')}
+        </Text>
         <Icon name="chevron-forward" size={20} />
       </Tappable>
     </View>

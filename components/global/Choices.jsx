@@ -10,7 +10,7 @@ const toggled = (values, value) =>
 
 /**
  * Chips for `options` of `{value, label, disabled?}`, or with `stacked` a line for each.
- * With `multiple`, `value` is a list.
+ * With `multiple`, `value` is a list. A chip's label wraps at the `widest`.
  */
 function Choices({
   label,
@@ -20,12 +20,13 @@ function Choices({
   multiple,
   stacked,
   disabled,
+  widest = '100%',
 }) {
   return (
     <View
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      className={`gap-2 ${stacked ? '' : 'flex-row flex-wrap'}`}
+      className={`gap-2 ${stacked ? '' : 'flex-row flex-wrap items-start'}`}
     >
       {options.map(option => {
         const chosen = multiple
@@ -40,7 +41,8 @@ function Choices({
             onPress={() =>
               onChange(multiple ? toggled(value, option.value) : option.value)
             }
-            className={`min-h-12 min-w-12 max-w-full flex-row items-center gap-1.5 rounded-control border px-3 py-1.5 active:opacity-70 ${stacked ? '' : 'justify-center'} ${chosen ? 'border-ink bg-ink' : 'border-edge bg-white'} ${option.disabled ? 'border-dashed opacity-70' : ''}`}
+            style={{ maxWidth: widest }}
+            className={`min-h-12 min-w-12 flex-row items-center gap-1.5 rounded-control border px-3 py-1.5 active:opacity-70 ${stacked ? '' : 'justify-center'} ${chosen ? 'border-ink bg-ink' : 'border-edge bg-white'} ${option.disabled ? 'border-dashed opacity-70' : ''}`}
           >
             {chosen && <Icon name="checkmark" color="white" size={18} />}
             <Text

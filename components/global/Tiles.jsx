@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
-import { useRoom } from '../../hooks/layout.js';
+import { useRoom, useTextScale } from '../../hooks/layout.js';
 import CountBadge from './CountBadge.jsx';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
@@ -11,8 +11,8 @@ const WIDTH_FOR_FOUR = 350;
 const ROOM_FOR_FOUR = 900;
 
 /** As many to a line as leave their labels whole. */
-function shareOfLine(count, { width, fontScale }, wide) {
-  if (fontScale > 1.15) return 'min-w-[50%]';
+function shareOfLine(count, width, textScale, wide) {
+  if (textScale > 1.15) return 'min-w-[50%]';
   if (wide && count > 4) return 'min-w-[25%]';
   if (count === 3 || count > 4) return 'min-w-[33.3%]';
   return width < WIDTH_FOR_FOUR ? 'min-w-[50%]' : 'min-w-[25%]';
@@ -23,7 +23,8 @@ function Tiles({ tiles }) {
   const navigation = useNavigation();
   const share = shareOfLine(
     tiles.length,
-    useWindowDimensions(),
+    useWindowDimensions().width,
+    useTextScale(),
     useRoom(room => room >= ROOM_FOR_FOUR),
   );
   return (

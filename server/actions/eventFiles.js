@@ -32,5 +32,5 @@ export async function readEventFile({ database, now }, link) {
     eventId,
     now,
   );
-  return { club, event, language: member.language };
+  return { club, event, reader: member };
 }

@@ -1,3 +1,4 @@
+import { limits } from '../../common/limits.js';
 import { may, verbsOf, withVerbs } from '../rights.js';
 import { listAttachmentIds } from './attachments.js';
 import {
@@ -35,8 +36,7 @@ const selectVisible = fields => `
 
 const NEWEST_FIRST = 'order by a.sent_at desc, a.id desc';
 
-// The badge looks back 60 days, so a new member is not met by the archive.
-const IS_FRESH = `a.sent_at > (select $now::timestamptz - interval '60 days')`;
+const IS_FRESH = `a.sent_at > (select $now::timestamptz - interval '${limits.badgeDaysBack} days')`;
 
 /** Home's three, and the tab's badge. `recent` is worked out only as far as they read it. */
 export const SELECT_LATEST_NOTICES = `

@@ -4,11 +4,11 @@ import { writeICalendarEvent } from '../formats/iCalendar.js';
 
 // Inline, so that Safari offers the event at once. Other browsers save the file.
 const eventFile =
-  ({ club, event, language }) =>
+  ({ club, event, reader: { language, dateStyle } }) =>
   res =>
     res
       .type('text/calendar')
-      .send(writeICalendarEvent(club, event, wordsFor(language)));
+      .send(writeICalendarEvent(club, event, wordsFor(language, dateStyle)));
 
 export default [
   {

@@ -152,3 +152,44 @@ test('older notices that failed to load can be asked for again', async ({
   await button(page, 'Show more').click();
   await expect(button(page, 'Show more')).toBeHidden();
 });
+
+test('the badge follows a notice from its arrival to a dropped read mark, and its links open', async ({
+  club,
+  open,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const page = await open(aiko, 'members');
+  await page.clock.install();
+  await page.reload();
+  await expect(text(page, 'Aiko')).toBeVisible();
+  await addNotice(club, {
+    body: '地図はhttps://example.org/mapをご覧ください。電話０３－１２３４－５６７８',
+  });
+  await page.clock.fastForward(10_000);
+  await expect(noticesTab(page)).toContainText('1');
+
+  await page.route('**/read', route => route.fulfill({ status: 429 }));
+  await page
+    .context()
+    .route('https://example.org/**', route => route.fulfill());
+  await openTab(page, 'Notices');
+  const dropped = page.waitForResponse('**/read');
+  await page.getByRole('button', { name: 'Unread' }).click();
+  await dropped;
+  await expect(page.getByRole('link', { name: '０３－' })).toHaveAttribute(
+    'href',
+    'tel:0312345678',
+  );
+  const opened = page.context().waitForEvent('page');
+  await page.getByRole('link', { name: 'example.org' }).click();
+  await expect(await opened).toHaveURL('https://example.org/map');
+
+  await page.context().setOffline(true);
+  await button(page, 'Back').click();
+  await expect(noticesTab(page)).not.toContainText('1');
+  await expect(page.getByRole('button', { name: 'Unread' })).toBeHidden();
+  expect(await aiko.get('/home')).toMatchObject({ unreadCount: 1 });
+  await page.unroute('**/read');
+  await page.context().setOffline(false);
+  await expect.poll(() => aiko.get('/home')).toMatchObject({ unreadCount: 0 });
+});

@@ -1,3 +1,5 @@
+import { lengthOf } from '../../../common/textLengths.js';
+
 /** In CSS pixels. The page is what A4 and Letter both have within their margins. */
 export const sizes = {
   pageWidth: 700,
@@ -12,22 +14,8 @@ export const sizes = {
   caption: 28,
 };
 
-// The reader's font is not known, so these are Arial's, rounded up. In ems.
-const WIDTHS = [
-  [/[ijl'’]/, 0.24],
-  [/[ !(),./:;I[\]frt-]/, 0.32],
-  [/[\da-ln-vx-z]/, 0.56],
-  [/[A-LN-VX-Z]/, 0.74],
-];
-
 // A line can end after a space, and between Japanese characters.
 const WORDS = /[\u2e80-\uff60]|[^ \u2e80-\uff60]+ ?| /gu;
-
-const emsOf = character =>
-  WIDTHS.find(([kind]) => kind.test(character))?.[1] ?? 1;
-
-const lengthOf = (text, font) =>
-  [...text].reduce((sum, character) => sum + emsOf(character) * font, 0);
 
 /** The size of plain type that is as wide as this size in bold. */
 export const inBold = font => font * 1.06;
