@@ -1,5 +1,5 @@
 import { may } from '../rights.js';
-import { jsonRow } from './fragments.js';
+import { existsByKey, jsonRow } from './fragments.js';
 import { isOnLeave } from './leaves.js';
 
 // The one answer to "who, on this date?". An `event`, `poll` or `member` is the alias
@@ -121,9 +121,10 @@ export const audienceNames = thing => `
   (select name from committees where id = ${thing}.committee_id) as "committeeName",
   ${jsonRow(`select title, number, starts_at as "startsAt" from events where id = ${thing}.event_id`)} as event`;
 
-export const hasReplied = (event, member) => `exists (
-  select from responses given
-  where given.event_id = ${event}.id and given.member_id = ${member}.id)`;
+export const hasReplied = (event, member) =>
+  existsByKey(`
+    select from responses given
+    where given.event_id = ${event}.id and given.member_id = ${member}.id`);
 
 /** Why the member is spared this event's reminders, or null if they are not. */
 export const whySpared = (event, member) => `case

@@ -8,6 +8,12 @@ export const jsonRow = select =>
 export const jsonRows = select =>
   `(select coalesce(array_to_json(array_agg(found)), '[]') from (${select}) found)`;
 
+/**
+ * Whether a select finds a row, looked up each time. A plain "exists" that only a key
+ * ties to the club may be planned as one scan of every club's rows.
+ */
+export const existsByKey = select => `exists (${select} offset 0)`;
+
 /** What it takes to name an event, and to lead to it. */
 export const eventLabel = event =>
   `${event}.id, ${event}.title, ${event}.number, ${event}.starts_at as "startsAt"`;

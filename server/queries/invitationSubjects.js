@@ -1,4 +1,5 @@
 import { hasReplied, hearsOfEvent, hearsOfPoll } from './audience.js';
+import { existsByKey } from './fragments.js';
 import { hasAnswered } from './pollAnswers.js';
 import { acceptsAnswers } from './polls.js';
 import { acceptsReplies } from './responses.js';
@@ -27,7 +28,7 @@ export const EVENTS = {
   number: 'e.number',
   startsAt: 'e.starts_at',
   isAwaited: `(e.status = 'scheduled' and e.ends_at > $now and (
-    e.invited_at is not null or exists (select from responses where event_id = e.id)))`,
+    e.invited_at is not null or ${existsByKey('select from responses where event_id = e.id')}))`,
   isInviting: `(e.invited_at is not null and ${acceptsReplies('e')})`,
   inAudience: hearsOfEvent('e', 'm'),
   hasReplied: hasReplied('e', 'm'),

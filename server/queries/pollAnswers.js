@@ -1,6 +1,6 @@
 import { marks } from '../../common/schemas/polls.js';
 import { inPollAudience } from './audience.js';
-import { jsonRow, jsonRows } from './fragments.js';
+import { existsByKey, jsonRow, jsonRows } from './fragments.js';
 import { isWithheld } from './invited.js';
 import { nameOf } from './names.js';
 
@@ -17,8 +17,9 @@ export const overAudience = (poll, fields) =>
 const isMarkFor = candidate =>
   `a.candidate_id = ${candidate}.id and a.member_id in (table asked) is true`;
 
-export const hasAnswered = (poll, memberId) => `exists (
-  select from poll_answers a where a.poll_id = ${poll}.id and a.member_id = ${memberId})`;
+export const hasAnswered = (poll, memberId) =>
+  existsByKey(`
+    select from poll_answers a where a.poll_id = ${poll}.id and a.member_id = ${memberId}`);
 
 export const countsOf = candidate =>
   jsonRow(`

@@ -1,6 +1,6 @@
 import { results } from '../../common/schemas/attendance.js';
 import { may } from '../rights.js';
-import { jsonRow, jsonRows } from './fragments.js';
+import { existsByKey, jsonRow, jsonRows } from './fragments.js';
 import { nameOf } from './names.js';
 import { makeupFor, fromMakeupFor } from './rates.js';
 import { visitorsOf } from './visitors.js';
@@ -26,7 +26,7 @@ export const BRIEF_TURNOUT = jsonRow(
 
 const RECORDS = jsonRows(`
   select m.id as "memberId", ${nameOf('m')} as name, m.kana, r.result,
-    exists (select ${fromMakeupFor('e', 'r')}) as "madeUp"
+    ${existsByKey(`select ${fromMakeupFor('e', 'r')}`)} as "madeUp"
   from attendance_records r join members m on m.club_id = $club and m.id = r.member_id
   where ${ITS_RECORD} order by m.sort_key, m.id`);
 

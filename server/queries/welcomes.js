@@ -1,4 +1,5 @@
 import { hearsFromClub } from './audience.js';
+import { existsByKey } from './fragments.js';
 import { tellRecipients } from './messages.js';
 
 /** Everyone in the club, with how they have been heard from and how their welcome stands. */
@@ -7,15 +8,15 @@ export const listWelcomes = db =>
     `select m.id as "memberId", m.name, m.kana, m.email, m.phone,
        case when exists (select from app_users where club_id = $club and member_id = m.id) then 'signedIn'
          when m.email is null then 'noAddress'
-         when exists (select from responses where member_id = m.id and via = 'notification')
-           or exists (select from personal_links where member_id = m.id and used_at is not null)
+         when ${existsByKey(`select from responses where member_id = m.id and via = 'notification'`)}
+           or ${existsByKey(`select from personal_links where member_id = m.id and used_at is not null`)}
            then 'byMail'
          else 'unheard' end as standing,
        w.sent_at as "welcomedAt",
-       exists (
+       ${existsByKey(`
          select from messages
          where member_id = m.id and created_at = w.sent_at
-           and kind = 'welcome' and due_at is not null) as "onItsWay",
+           and kind = 'welcome' and due_at is not null`)} as "onItsWay",
        case when m.email is null then 'noAddress'
          when m.mail_preference = 'never' then 'mailOff'
          else failure.reason end as "mailProblem"

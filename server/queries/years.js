@@ -1,4 +1,5 @@
 import { TODAY } from './audience.js';
+import { existsByKey } from './fragments.js';
 import { holdersIn, nextSeatsOn, OFFICERS_LINEUP } from './seats.js';
 
 const PREPARING_DAYS = 60;
@@ -23,5 +24,6 @@ export const YEAR_TO_PREPARE_FROM = `(
   select ${TODAY} + ahead from clubs c, generate_series(1, ${PREPARING_DAYS}) ahead
   where c.id = $club and extract(day from ${TODAY} + ahead) = 1
     and extract(month from ${TODAY} + ahead) = c.fiscal_year_start_month
-    and exists (select from seats where club_id = $club)
+    and exists (select from lineups l
+      where l.club_id = $club and ${existsByKey('select from seats where lineup_id = l.id')})
     and ${nextOfficersOn(TODAY)} is null)`;
