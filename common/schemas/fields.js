@@ -48,14 +48,14 @@ export const bytesIn = value => new TextEncoder().encode(value).length;
 
 /**
  * Text that is `stored` above the limit of size may stay as large as it is. So an edit is
- * held to that limit only by `settleEdit`, and what is `settled` there is not judged again.
+ * held to that limit only by `settleEdit`, which knows what is stored.
  */
 function fitsInSize(value, max, { path, from, options: { context = {} } }) {
   const bytes = bytesIn(value);
   if (bytes > max * BYTES_PER_CHARACTER) return false;
   return (
     bytes <= limits.textBytes ||
-    Boolean(context.settled ?? from?.at(-1).schema.fields.was) ||
+    Boolean(from?.at(-1).schema.fields.was) ||
     bytes <= bytesIn(context.stored?.[path] ?? '')
   );
 }

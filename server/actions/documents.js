@@ -42,7 +42,10 @@ export async function addDocument(db, member, facts, file, now) {
     fileName: facts.fileName ?? file.originalname,
     mimeType: file.mimetype,
   });
-  await stageUpload(db, createReadStream(file.path));
+  await stageUpload(
+    db,
+    createReadStream(file.path, { highWaterMark: 4 * SLICE_BYTES }),
+  );
   await holdAudience(db, facts);
   const after = await insertDocument(
     db,

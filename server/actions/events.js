@@ -29,11 +29,12 @@ import { inviteToEvents, tellOfEdits } from './eventMessages.js';
 import { numberNew, renumberForEdits, withRenumbered } from './numbering.js';
 import { reviseQuestions } from './questions.js';
 
-const SETTLED = { settled: true };
+// An agenda is checked as it comes in, and one that was stored may be over today's limit.
+const draftSchema = eventSchema.omit(['agenda']);
 
 /** Checks and writes events. One with no time for its invitation invites now. */
 async function saveEvents(db, member, drafts, now) {
-  drafts.forEach(draft => accept(eventSchema, draft, SETTLED));
+  drafts.forEach(draft => accept(draftSchema, draft));
   const [{ committeeId }] = drafts;
   if (committeeId) await holdCommittee(db, committeeId);
   drafts.forEach(draft => authorize(member, 'events.manage', draft));
@@ -102,7 +103,7 @@ export async function editEvent(
 
   const { number, ...changes } = settleEventEdit(first, body);
   const edit = { before: first, after: editedEvent(club, first, changes) };
-  accept(eventSchema, edit.after, SETTLED);
+  accept(draftSchema, edit.after);
   if (movesHeldAhead(edit, now)) throw new Refusal('reopenToMove');
   const rest = await lockRest(db, member, first, scope, ['scheduled']);
   const following = followingEdits(club, edit, rest, ticks);

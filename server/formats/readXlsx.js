@@ -6,15 +6,16 @@ import { dateOf } from '../../common/time.js';
 import { readMerges } from './xlsxMerges.js';
 
 /**
- * The archive's parts. The reader would unzip without limit, while
+ * The archive's XML parts. The reader would unzip without limit, while
  * fflate stops each part at the size that it declares.
  */
 function unzipWithinLimit(bytes) {
   let total = 0;
   return unzipSync(bytes, {
-    filter({ size, originalSize }) {
+    filter({ name, size, originalSize }) {
       total += Math.max(size, originalSize);
-      if (total <= limits.rosterUnzippedBytes) return true;
+      if (total <= limits.rosterUnzippedBytes)
+        return /\.(xml|rels)$/i.test(name);
       throw new Refusal('rosterUnzipsTooLarge', {
         megabytes: limits.rosterUnzippedBytes / 2 ** 20,
       });

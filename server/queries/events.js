@@ -192,19 +192,25 @@ export const listDoubles = (db, { title, type, committeeId, seriesId }, days) =>
  * reopened now, so that only a move into the future sets its ticks aside.
  * Only a new one takes its `number`: the others' are kept by `saveOrdinals`.
  */
-export const upsertEvents = (db, events, now) =>
-  db.run(
+export function upsertEvents(db, events, now) {
+  // A series' meetings share an agenda, which goes once.
+  const agendas = [...new Set(events.map(({ agenda }) => agenda))];
+  const rows = events.map(event => ({
+    ...event,
+    agenda: agendas.indexOf(event.agenda) + 1,
+  }));
+  return db.run(
     `insert into events as old (id, club_id, series_id, type, committee_id, title, place,
        agenda, questions, starts_at, ends_at, deadline_at, invite_at, invited_at, expect_silent,
        counts_for_attendance, counts_as_makeup, ordinal, reminder_offsets_hours, status,
        created_by, updated_at)
      select id, $club, "seriesId", type, "committeeId",
-       title, place, agenda, questions, "startsAt", "endsAt", "deadlineAt",
+       title, place, ($agendas::text[])[agenda], questions, "startsAt", "endsAt", "deadlineAt",
        case when "invitedAt" is null and status = 'scheduled' then "inviteAt" end, "invitedAt",
        "expectSilent", "countsForAttendance", "countsAsMakeup", number, "reminderOffsetsHours",
        status, "createdBy", $now
      from json_to_recordset($events) as given (id uuid, "seriesId" uuid, type text,
-       "committeeId" uuid, title text, place text, agenda text, questions jsonb,
+       "committeeId" uuid, title text, place text, agenda int, questions jsonb,
        "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz, "inviteAt" timestamptz,
        "invitedAt" timestamptz, "expectSilent" boolean, "countsForAttendance" boolean,
        "countsAsMakeup" boolean, number int,
@@ -223,8 +229,9 @@ export const upsertEvents = (db, events, now) =>
          then old.moved_at else $now end,
        revision = old.revision + 1, updated_at = $now
      where old.club_id = $club`,
-    { events: JSON.stringify(events), now },
+    { events: JSON.stringify(rows), agendas, now },
   );
+}
 
 /** Cancels or restores events, and returns when each one's unsent invitation was to go. */
 export const setStatus = (db, ids, status, now) =>

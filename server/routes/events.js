@@ -1,4 +1,3 @@
-import { limits } from '../../common/limits.js';
 import { withDoubleCheck } from '../../common/schemas/doubles.js';
 import {
   eventChangesSchema,
@@ -33,18 +32,7 @@ const doing = action => async call => {
   return findEvent(db, member, params.id, now);
 };
 
-/** Each meeting of a series keeps a copy of what it is given. */
-const forEachMeeting = (
-  { was, ticks, skipDates, ...facts },
-  meetings = limits.seriesMeetings,
-) => Buffer.byteLength(JSON.stringify(facts)) * meetings;
-
-const MANAGED = {
-  access: 'events.manage',
-  on: theEvent,
-  long: 'write',
-  weigh: ({ body }) => (body?.scope === 'following' ? forEachMeeting(body) : 0),
-};
+const MANAGED = { access: 'events.manage', on: theEvent };
 
 /** Does the very same, answers with what came of it, and keeps none of it. */
 const previewing = action => ({
@@ -132,7 +120,11 @@ export default [
     on: theDraft,
     body: withDoubleCheck(withNextNumber(seriesSchema)),
     long: 'write',
-    weigh: ({ body }) => forEachMeeting(body, meetingDates(body).length),
+    // The answer repeats these for each meeting.
+    weigh: ({ body }) =>
+      Buffer.byteLength(
+        JSON.stringify([body.title, body.place, body.agenda, body.questions]),
+      ) * meetingDates(body).length,
     status: 201,
     async handle({ db, member, body, now }) {
       await refuseRetired(db, body, now);

@@ -11,6 +11,9 @@ import { scratchFolder } from '../scratch.js';
 
 const LONGEST_MS = 180_000;
 
+// For the next in line, since starting takes half a second.
+const STAYS_MS = 2000;
+
 const DATA = [
   'params',
   'query',
@@ -23,8 +26,8 @@ const DATA = [
   'now',
 ];
 
-function startChild(heap) {
-  const child = fork(new URL('./child.js', import.meta.url), {
+function startChild({ heap, memory }) {
+  const child = fork(new URL('./child.js', import.meta.url), [memory], {
     execArgv: [`--max-old-space-size=${heap}`, '--optimize-for-size'],
     serialization: 'advanced',
     stdio: 'ignore',
@@ -34,9 +37,9 @@ function startChild(heap) {
   child.once('close', (code, signal) =>
     gone.abort(signal ? OUTGROWN : new Error(`Long work ended with ${code}`)),
   );
-  // It gets the processor only when the server can spare it.
+  // Where processors are few, the server's own work comes first.
   child.once('spawn', () =>
-    setPriority(child.pid, constants.priority.PRIORITY_LOW),
+    setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL),
   );
   const closed = once(gone.signal, 'abort');
   const end = () => {
@@ -66,7 +69,7 @@ async function outcomeOf({ child, gone }, task, progress) {
  * Runs a route, one call at a time, in a process with a connection of its own. To stop
  * the work is to kill that process, whereupon PostgreSQL undoes its transaction.
  */
-export function createApart({ heap, staysMs }, databaseUrl) {
+export function createApart({ rows, ...room }, databaseUrl) {
   let worker;
   let idle;
 
@@ -81,7 +84,7 @@ export function createApart({ heap, staysMs }, databaseUrl) {
     const path = join(await scratchFolder(res), 'answer');
     left.throwIfAborted();
     clearTimeout(idle);
-    if (!worker || worker.gone.aborted) worker = startChild(heap);
+    if (!worker || worker.gone.aborted) worker = startChild(room);
     const late = setTimeout(close, LONGEST_MS);
     left.addEventListener('abort', close);
     const task = {
@@ -89,26 +92,27 @@ export function createApart({ heap, staysMs }, databaseUrl) {
       call: pick(call, DATA),
       club: call.db?.club,
       write,
+      rows,
       databaseUrl,
       path,
     };
     try {
-      const { made, refusal, error } = await outcomeOf(
+      const { made, refusal, outgrown, error } = await outcomeOf(
         worker,
         task,
         call.progress,
       );
       if (refusal)
         throw Object.assign(new Refusal(refusal.code, refusal.values), refusal);
-      if (error) throw error;
+      if (error) throw outgrown ? OUTGROWN : error;
+      res.status(route.status ?? 200);
       return made && streamed(made, () => createReadStream(path));
     } catch (error) {
       throw left.reason ?? error;
     } finally {
       clearTimeout(late);
       left.removeEventListener('abort', close);
-      if (staysMs) idle = setTimeout(close, staysMs).unref();
-      else await close();
+      idle = setTimeout(close, STAYS_MS).unref();
     }
   }
   return { run, close };

@@ -1,12 +1,17 @@
 import { stat, writeFile } from 'node:fs/promises';
+import { Worker } from 'node:worker_threads';
 import { openDatabase } from '../../db/database.js';
-import { Watch } from '../../db/watch.js';
+import { OUTGROWN, Watch } from '../../db/watch.js';
 import { routes } from '../../routes/index.js';
 import { perform } from '../perform.js';
 
 // The process that apart.js starts. It leaves each answer's body in a file.
 
 const PATIENCE_MS = 90_000;
+
+new Worker(new URL('./memoryGuard.js', import.meta.url), {
+  workerData: Number(process.argv[2]),
+}).unref();
 
 async function make({ route, call, club, write, path }, database) {
   const result = await perform(
@@ -31,11 +36,20 @@ async function make({ route, call, club, write, path }, database) {
 process.on('message', async task => {
   const database = openDatabase(task.databaseUrl, {
     patienceMs: PATIENCE_MS,
-  }).under(new Watch({ onCommit: () => process.send({ committing: true }) }));
+  }).under(
+    new Watch({
+      bytes: task.rows,
+      onCommit: () => process.send({ committing: true }),
+    }),
+  );
   const outcome = await make(task, database).then(
     made => ({ made }),
     // An error loses its class and fields on the way, so a Refusal goes as data.
-    error => ({ error, refusal: error.toJSON?.() }),
+    error => ({
+      error,
+      outgrown: error === OUTGROWN,
+      refusal: error.toJSON?.(),
+    }),
   );
   process.send(outcome);
   await database.close();

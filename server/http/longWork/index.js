@@ -24,18 +24,21 @@ async function runHere({ route, call, write, left: signal }, bytes) {
   return result;
 }
 
-function openLane({ each, all, bytes = Infinity, ...process }, databaseUrl) {
-  const apart = process.heap && createApart(process, databaseUrl);
+function openLane(
+  { each, all, input = Infinity, rows, apart: room },
+  databaseUrl,
+) {
+  const apart = room && createApart({ ...room, rows }, databaseUrl);
   const inClubsTurn = createTurns(each);
   const inTurn = pLimit(all);
 
   async function run(job) {
     job.left.throwIfAborted();
     job.call.progress('working');
-    return apart ? apart.run(job) : runHere(job, bytes);
+    return apart ? apart.run(job) : runHere(job, rows);
   }
   return {
-    bytes,
+    input,
     close: () => apart?.close(),
     // Only the head of a club's line joins the common one, so clubs alternate.
     answer: job =>
@@ -74,7 +77,7 @@ export function createLongWork(databaseUrl) {
     const size = route.weigh?.(call) ?? call.file?.size ?? 0;
     const fitting = lanesOf[kind]
       .map(name => open.get(name))
-      .filter(({ bytes }) => size <= bytes);
+      .filter(({ input }) => size <= input);
 
     for (const lane of fitting) {
       progress('waiting');
@@ -89,7 +92,7 @@ export function createLongWork(databaseUrl) {
 
   /** For work that can be undone and done again. Unless it is `long`, it first tries at once. */
   async function answer(job) {
-    const { long, preview } = job.route;
+    const { long } = job.route;
     if (long)
       return answerInTurn(
         typeof long === 'string' ? long : long(job.call),
@@ -99,7 +102,7 @@ export function createLongWork(databaseUrl) {
       return await job.respond(await runHere(job, ORDINARY_BYTES));
     } catch (error) {
       if (error !== OUTGROWN) throw error;
-      return answerInTurn(job.write || preview ? 'write' : 'list', job);
+      return answerInTurn('outgrown', job);
     }
   }
 

@@ -1,30 +1,36 @@
 const KB = 1024;
 const MB = 1024 * KB;
 
-/** What any other read or write may take from the database. Beyond it, that is long work too. */
+/** What any read or write may take from the database before it is long work too. */
 export const ORDINARY_BYTES = MB;
 
 /**
- * Where long work runs: how many at once for `each` club and for `all`, and on how many
- * `bytes` of input and rows. A lane with a `heap`, in MB, is a process of its own.
- * With the server's, those processes must fit in 400 MB.
+ * Where long work runs: how many at once for `each` club and for `all`, on how many bytes
+ * of `input`, and of `rows` from the database. A lane that is `apart` is a process of its own,
+ * with MB of `heap` and of `memory` in all. With the server, the two must fit in 400 MB.
  */
 export const lanes = {
-  lists: { each: 2, all: 3, bytes: 10 * MB },
-  writes: { each: 2, all: 6, bytes: 4 * MB },
+  reads: { each: 2, all: 4, rows: ORDINARY_BYTES },
+  writes: { each: 2, all: 6, input: 2 * MB, rows: 2 * MB },
   uploads: { each: 1, all: 3 },
-  smallFiles: { each: 1, all: 3, bytes: 160 * KB },
-  // A few kilobytes of xlsx can describe billions of cells, so even these run apart.
-  // The process stays a while, since previews follow one another.
-  smallImports: { each: 1, all: 1, bytes: 64 * KB, heap: 48, staysMs: 20_000 },
-  heavy: { each: 1, all: 1, heap: 150 },
+  smallFiles: { each: 1, all: 3, rows: 160 * KB },
+  light: {
+    each: 1,
+    all: 1,
+    input: 64 * KB,
+    rows: 4 * MB,
+    apart: { heap: 48, memory: 125 },
+  },
+  heavy: { each: 1, all: 1, input: 32 * MB, apart: { heap: 140, memory: 240 } },
 };
 
-/** The lanes that each kind of route tries. Work that outgrows one is undone, and moves on. */
+/** The lanes that each kind of work tries. What outgrows one is undone, and moves on. */
 export const lanesOf = {
-  list: ['lists', 'heavy'],
+  list: ['reads', 'light', 'heavy'],
   file: ['smallFiles', 'heavy'],
-  write: ['writes', 'heavy'],
+  write: ['writes', 'light', 'heavy'],
   upload: ['uploads'],
-  import: ['smallImports', 'heavy'],
+  // Always apart, since a few kilobytes of xlsx can describe billions of cells.
+  import: ['light', 'heavy'],
+  outgrown: ['light', 'heavy'],
 };

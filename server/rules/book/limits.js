@@ -3,7 +3,7 @@ import { Refusal } from '../../../common/Refusal.js';
 export const BOOK_BYTES = 10 * 1024 * 1024;
 export const MOST_MARKS = 400;
 
-const MOST = { people: 2000, dates: 2000, cells: 500_000, makeups: 100_000 };
+const MOST = { people: 2000, dates: 2000, cells: 250_000, makeups: 50_000 };
 
 // Titles, totals and remarks take room too.
 const SHEET_CELLS = 4 * MOST.cells;
