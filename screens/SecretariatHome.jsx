@@ -22,6 +22,7 @@ function SecretariatHome() {
             <BulletinDialog
               file={bulletin}
               latest={home.announcements}
+              linkFiles={home.linksBulletin}
               onClose={() => setBulletin(null)}
             />
           )}

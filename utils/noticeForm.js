@@ -40,9 +40,15 @@ export const bulletinFormSchema = noticeFormSchema
     ),
   }));
 
-export const noticeToForm = ({ title, body, attachments }) => ({
+export const noticeToForm = ({
   title,
   body,
+  attachments,
+  linkFiles = false,
+}) => ({
+  title,
+  body,
+  linkFiles,
   files: attachments.map(({ id, fileName, sizeBytes }) => ({
     id,
     name: fileName,

@@ -38,6 +38,10 @@ export default {
         one: 'This notice has an attachment. Open it in Tsudoi.',
         other: 'This notice has %{count} attachments. Open them in Tsudoi.',
       },
+      moreFiles: {
+        one: '1 more attachment is not linked from this mail.',
+        other: '%{count} more attachments are not linked from this mail.',
+      },
       poll: 'Please tell us which dates suit you.',
       approved: 'Your make-up at %{title} on %{date} was approved.',
       rejected: 'Your make-up at %{title} on %{date} was rejected.',
@@ -74,11 +78,15 @@ export default {
     greeting: 'Dear %{name},',
     reply: 'Reply: attend or absent',
     changeReply: 'Change your answer',
+    markDates: 'Mark the dates',
+    openFile: 'Open “%{title}”',
     openApp: 'Open in Tsudoi',
     footer:
       'Sent by %{club} through Tsudoi. You can choose which mail you get on My page.',
     replyFooter:
       'Sent by %{club} through Tsudoi. The reply link answers in your name with no sign-in, so please do not forward this mail.',
+    fileFooter:
+      'Sent by %{club} through Tsudoi. Its links to files are yours alone, and need no sign-in until %{time}, so please do not forward this mail.',
     page: {
       for: 'For %{name}',
       question: 'Will you attend?',
@@ -132,6 +140,11 @@ export default {
         one: '添付ファイルが1件あります。Tsudoiでご覧ください。',
         other: '添付ファイルが%{count}件あります。Tsudoiでご覧ください。',
       },
+      moreFiles: {
+        one: 'このメールからは開けない添付ファイルが、ほかに1件あります。',
+        other:
+          'このメールからは開けない添付ファイルが、ほかに%{count}件あります。',
+      },
       poll: '候補日のご都合をお知らせください。',
       approved: '%{date}の%{title}でのメークアップが承認されました。',
       rejected: '%{date}の%{title}でのメークアップは承認されませんでした。',
@@ -168,11 +181,15 @@ export default {
     greeting: '%{name} 様',
     reply: '出欠を回答する',
     changeReply: '回答を変更する',
+    markDates: '都合を回答する',
+    openFile: '「%{title}」を開く',
     openApp: 'Tsudoiで開く',
     footer:
       'このメールは%{club}がTsudoiからお送りしています。受け取るメールはマイページで設定できます。',
     replyFooter:
       'このメールは%{club}がTsudoiからお送りしています。回答用のリンクはご本人専用（ログイン不要）ですので、転送はお控えください。',
+    fileFooter:
+      'このメールは%{club}がTsudoiからお送りしています。ファイルのリンクはご本人専用（ログイン不要、%{time}まで有効）ですので、転送はお控えください。',
     page: {
       for: '%{name} 様',
       question: '出欠をお選びください',

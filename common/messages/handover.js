@@ -29,7 +29,7 @@ export default {
         '%{name} stays in the club without the secretariat’s rights, and has no e-mail address to sign in with.',
       leave: '%{name} leaves the club today.',
       signOut:
-        '%{name} is signed out on every device. Their sign-in codes, reply links and calendar feed stop working.',
+        '%{name} is signed out on every device. Their sign-in codes, links in mail and calendar feed stop working.',
       keepApart:
         'Past records keep the name of %{name}. Offices and committee seats are not passed on.',
     },
@@ -70,7 +70,7 @@ export default {
         '%{name}さんは事務局の権限を外れてクラブに残ります。ログインに使うメールアドレスは未登録になります。',
       leave: '%{name}さんは本日付で退会・退職となります。',
       signOut:
-        '%{name}さんはすべての端末でログアウトされ、確認コード・回答用リンク・カレンダー連携も使えなくなります。',
+        '%{name}さんはすべての端末でログアウトされ、確認コード・メール内のリンク・カレンダー連携も使えなくなります。',
       keepApart:
         'これまでの記録は%{name}さんの名前のまま残ります。役職と所属委員会は引き継がれません。',
     },

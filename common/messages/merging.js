@@ -28,7 +28,7 @@ export default {
     period: '%{kind}: %{days}',
     returns: 'The entry that stays becomes active again.',
     access:
-      'The sign-ins, reply links and calendar feed of the entry that goes stop working.',
+      'The sign-ins, links in mail and calendar feed of the entry that goes stop working.',
     rightsEnd:
       'They will not have these rights: %{rights}. You can give them afterwards.',
     manages: 'As chair or vice-chair, they will be able to run: %{committees}',
@@ -69,7 +69,7 @@ export default {
     period: '%{kind}：%{days}',
     returns: '残す登録は在籍に戻ります。',
     access:
-      'なくす登録のログイン、回答リンク、カレンダー連携は使えなくなります。',
+      'なくす登録のログイン、メール内のリンク、カレンダー連携は使えなくなります。',
     rightsEnd:
       '次の権限は引き継ぎません：%{rights}。必要なら統合後に設定してください。',
     manages:

@@ -15,6 +15,11 @@ export default {
     attach: 'Attach a file',
     attachHint: 'Up to %{max} files of %{size} each.',
     fileUnder: 'Also list in Documents, under',
+    linkFiles: 'Open from the mail, with no sign-in',
+    linkFilesHint:
+      'Each member gets a link for %{days} days. Anyone they forward it to can open it too.',
+    linksNeedMail:
+      'Mail that has already gone gains no link. To send one, tick “Notify everyone again”.',
     send: 'Send now',
     to: 'To: %{name}',
     toAttenders: 'Send a notice to the attenders',
@@ -96,6 +101,11 @@ export default {
     attach: 'ファイルを添付',
     attachHint: '%{max}件まで、1件あたり%{size}までです。',
     fileUnder: '「週報・資料」での分類',
+    linkFiles: 'メールからログインなしで開く',
+    linkFilesHint:
+      '%{days}日間有効なリンクを各会員に送ります。メールを転送された方も開けます。',
+    linksNeedMail:
+      '送信済みのメールにリンクは追加されません。リンクを送るには「宛先の全員にもう一度通知する」を選んでください。',
     send: '今すぐ送信',
     to: '宛先：%{name}',
     toAttenders: '出席者にお知らせを送る',

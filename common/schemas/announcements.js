@@ -19,6 +19,7 @@ export const contentSchema = record({
   title: text().required(REQUIRED),
   body: longText().required(REQUIRED),
   attachmentIds: documentIds(),
+  linkFiles: flag(),
 });
 
 export const announcementSchema = contentSchema.shape(audienceFields);

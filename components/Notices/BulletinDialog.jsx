@@ -13,7 +13,7 @@ import { Banner, DialogForm, Text, TextField } from '../global/index.js';
 import NoticeFiles from './NoticeFiles.jsx';
 
 /** A notice that is ready to go. It says to whom, so sending asks nothing more. */
-function BulletinDialog({ file, latest, onClose }) {
+function BulletinDialog({ file, latest, linkFiles, onClose }) {
   const { t } = useWords();
   const draft = useBulletinDraft(file);
   const { count } = useRecipients(draft.to);
@@ -23,7 +23,7 @@ function BulletinDialog({ file, latest, onClose }) {
     <DialogForm
       title={t('notices.bulletin.question')}
       schema={bulletinFormSchema}
-      initialValues={draft}
+      initialValues={{ ...draft, linkFiles }}
       correctable={correctionFormSchema}
       sends={() => true}
       mutation={save}

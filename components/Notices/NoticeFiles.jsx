@@ -5,6 +5,7 @@ import { useWords } from '../../hooks/words.js';
 import { formatSize } from '../../utils/files.js';
 import { ownFilesOf } from '../../utils/noticeForm.js';
 import { CategoryField, FilesField } from '../Documents/index.js';
+import LinkFilesField from './LinkFilesField.jsx';
 
 function NoticeFiles({ notice }) {
   const { t } = useWords();
@@ -42,6 +43,7 @@ function NoticeFiles({ notice }) {
       {values.files.some(file => !file.id) && (
         <CategoryField label={t('notices.fileUnder')} />
       )}
+      {values.files.length > 0 && <LinkFilesField isSent={Boolean(notice)} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { markOn } from '../../common/polls.js';
 import {
   answersSchema,
   firstAnswersSchema,
@@ -5,7 +6,7 @@ import {
 import { useCan } from '../../hooks/account.js';
 import { useAnswerPoll, usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
-import { markOn, withMark } from '../../utils/polls.js';
+import { withMark } from '../../utils/polls.js';
 import { Banner, Button, FieldProblem, Form, Text } from '../global/index.js';
 import Candidate from './Candidate.jsx';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { marks } from '../../common/schemas/polls.js';
 import { useWords } from '../../hooks/words.js';
-import { markSigns } from '../../utils/polls.js';
+import { markSigns } from '../../common/polls.js';
 import { CountChoices, Text } from '../global/index.js';
 import CandidateTools from './CandidateTools.jsx';
 import Standing from './Standing.jsx';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { marks } from '../../common/schemas/polls.js';
 import { useHasPassed } from '../../hooks/clubTime.js';
 import { useWords } from '../../hooks/words.js';
-import { markSigns } from '../../utils/polls.js';
+import { markSigns } from '../../common/polls.js';
 import { allows } from '../../utils/rights.js';
 import { Button, NameList } from '../global/index.js';
 import FixDate from './FixDate.jsx';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
-import { describeTiming } from '../../utils/polls.js';
+import { describeTiming } from '../../common/polls.js';
 import { Button, Hero, HeroLine } from '../global/index.js';
 import LinkedText from '../global/LinkedText.jsx';
 

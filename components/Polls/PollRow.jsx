@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { usePollStatus } from '../../hooks/polls.js';
 import { useWords } from '../../hooks/words.js';
-import { describeTiming } from '../../utils/polls.js';
+import { describeTiming } from '../../common/polls.js';
 import { Row, Text } from '../global/index.js';
 import PollPill from './PollPill.jsx';
 

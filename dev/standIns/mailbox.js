@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
  * A real SMTP server on loopback that keeps what it receives, and can fail as a
  * provider does. Its `screen`, if set, sees each recipient first, and may wait.
  */
-export async function openMailbox(port = 0) {
+export async function openMailbox(port = 0, serverOptions = {}) {
   const mailbox = {
     received: [],
     /** Each refusal given, as `{step, to}`. */
@@ -57,6 +57,7 @@ export async function openMailbox(port = 0) {
       pass('data', to, mail);
       mailbox.received.push({ ...mail, to });
     }),
+    ...serverOptions,
   });
   // A sender that is killed mid-mail is no fault of the mailbox.
   server.on('error', () => {});

@@ -16,6 +16,7 @@ import {
 import {
   deleteAttachments,
   insertAttachments,
+  rememberIfBulletin,
 } from '../queries/attachments.js';
 import { writeHistory } from '../queries/history.js';
 import { tellOfNotice } from '../queries/messages.js';
@@ -38,6 +39,8 @@ export const readReach = async (db, draft, now) =>
 export async function sendAnnouncement(db, member, draft, now) {
   const { attachmentIds = [], ...notice } = await addressed(db, draft);
   await checkAttachable(db, member, { ids: attachmentIds }, now);
+  if (notice.linkFiles !== undefined)
+    await rememberIfBulletin(db, { ...notice, attachmentIds });
   const { id } = await insertAnnouncement(
     db,
     { ...notice, sentBy: member.id },
@@ -61,6 +64,8 @@ export async function correctAnnouncement(db, member, id, edit, now) {
   const changes = settleEdit(correctionSchema, before, edit);
   const after = factsOf({ ...before, ...changes }, contentSchema);
   const subject = subjectOf({ ...before, ...after });
+  if (after.linkFiles !== before.linkFiles)
+    await rememberIfBulletin(db, { ...before, ...after });
   await updateAnnouncement(db, id, changes, now);
   await writeHistory(db, [
     { action: 'notice.correct', ...subject, before, after },

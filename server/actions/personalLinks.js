@@ -15,30 +15,28 @@ export async function findHolder(call, kind, token) {
   return { db: call.database.forClub(club), memberId, eventId, pollId };
 }
 
+function refuseAsLink(error) {
+  throw error.code === 'notFound' ? new Refusal('unknownLink') : error;
+}
+
 /**
- * Opens the link in a call's path, with a reader of `linkedThings.js`. One that has
- * ended is refused with its reason, and with the `reader` to word that for.
+ * Opens the link in a call's path, with one of `linkedThings.js`. One that has ended
+ * is refused with its reason, and with the `reader` to word that for.
  */
 export async function openLink(call, { kind, read }) {
   const { token } = call.params;
-  try {
-    const holder = await findHolder(call, kind, token);
-    const { name, language, dateStyle, replyTo, ended, thing } = await read(
-      holder.db,
+  const holder = await findHolder(call, kind, token).catch(refuseAsLink);
+
+  async function readWith(db) {
+    const { ended, thing, replyTo, ...member } = await read(
+      db,
       token,
       call.now,
-    );
-    const reader = {
-      name,
-      language,
-      dateStyle,
-      club: { ...holder.db.club, replyTo },
-    };
-    if (!ended) return { ...holder, reader, thing };
-    throw Object.assign(new Refusal(ended, { days: limits.fileLinkDays }), {
-      reader,
-    });
-  } catch (error) {
-    throw error.code === 'notFound' ? new Refusal('unknownLink') : error;
+    ).catch(refuseAsLink);
+    const reader = { ...member, club: { ...db.club, replyTo } };
+    if (!ended) return { reader, thing };
+    const refusal = new Refusal(ended, { days: limits.fileLinkDays });
+    throw Object.assign(refusal, { reader });
   }
+  return { ...holder, ...(await readWith(holder.db)), token, readWith };
 }

@@ -25,6 +25,8 @@ export function createMailer({
   mailPerMinute,
 }) {
   const pace = createPace(mailPerMinute);
+  const { hostname, username } = new URL(smtpUrl);
+  const isRemote = !LOOPBACK.test(hostname);
   const transport = nodemailer.createTransport(
     {
       url: smtpUrl,
@@ -32,7 +34,9 @@ export function createMailer({
       maxConnections: smtpConnections,
       // Reconnecting is slow. A server that allows fewer says so, and is retried.
       maxMessages: 1000,
-      requireTLS: !LOOPBACK.test(new URL(smtpUrl).hostname),
+      requireTLS: isRemote,
+      // A relay on this host, such as Postfix, comes with a certificate that it signed itself.
+      tls: { rejectUnauthorized: isRemote || username !== '' },
       connectionTimeout: 5000,
       greetingTimeout: 10_000,
       idleTimeout: IDLE_MS + pace.gapMs,

@@ -68,7 +68,7 @@ export const listAnnouncements = (db, member, { after }, now) =>
 
 const selectDetails = member =>
   selectVisible(`
-    ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy",
+    ${SUMMARY_FIELDS}, a.body, a.sent_by as "sentBy", a.link_files as "linkFiles",
     ${senderNameOf('a')} as "senderName",
     ${committeeOf('a')} as "committeeId", a.event_id as "eventId",
     ${attachmentsOf('a')} as attachments
@@ -126,10 +126,10 @@ export const countAudience = (db, draft, now) =>
 export const insertAnnouncement = (db, notice, now) =>
   db.one(
     `insert into announcements (club_id, title, body, audience, committee_id, event_id,
-       sent_by, sent_at)
-     values ($club, $title, $body, $audience, $committeeId, $eventId, $sentBy, $now)
+       link_files, sent_by, sent_at)
+     values ($club, $title, $body, $audience, $committeeId, $eventId, $linkFiles, $sentBy, $now)
      returning id`,
-    { ...notice, now },
+    { linkFiles: false, ...notice, now },
   );
 
 /** An announcement as stored. Its event is held too, and first, as deleting that does. */
@@ -140,7 +140,8 @@ export async function lockAnnouncement(db, id) {
     { id },
   );
   const notice = await db.one(
-    `select title, body, audience, committee_id as "committeeId", event_id as "eventId"
+    `select title, body, audience, committee_id as "committeeId", event_id as "eventId",
+       link_files as "linkFiles"
      from announcements where club_id = $club and id = $id for no key update`,
     { id },
   );
@@ -148,12 +149,13 @@ export async function lockAnnouncement(db, id) {
   return { ...notice, attachmentIds: await listAttachmentIds(db, id) };
 }
 
-export const updateAnnouncement = (db, id, { title, body }, now) =>
+export const updateAnnouncement = (db, id, { title, body, linkFiles }, now) =>
   db.run(
     `update announcements
-     set title = coalesce($title, title), body = coalesce($body, body), corrected_at = $now
+     set title = coalesce($title, title), body = coalesce($body, body),
+       link_files = coalesce($linkFiles, link_files), corrected_at = $now
      where club_id = $club and id = $id`,
-    { id, title, body, now },
+    { id, title, body, linkFiles, now },
   );
 
 export const deleteAnnouncement = (db, id) =>

@@ -35,6 +35,16 @@ export const insertAttachments = (db, id, documentIds) =>
     { id, documentIds },
   );
 
+/** A bulletin is a notice that takes a newsletter to the whole club. */
+export const rememberIfBulletin = (db, notice) =>
+  db.run(
+    `update clubs set links_bulletin = $linkFiles
+     where id = $club and links_bulletin <> $linkFiles and $audience = 'club' and exists (
+       select from documents
+       where club_id = $club and id = any($attachmentIds) and category = 'newsletter')`,
+    notice,
+  );
+
 export const deleteAttachments = (db, id) =>
   db.run(
     'delete from announcement_attachments where club_id = $club and announcement_id = $id',

@@ -35,7 +35,8 @@ const home = (moreFields = '') => `
 
 const HOME = home();
 const SECRETARIAT_HOME = home(
-  `, ${MAIL_HELD_SINCE} as "mailHeldSince", ${DESK_MEETING} as "deskMeetingId"`,
+  `, ${MAIL_HELD_SINCE} as "mailHeldSince", ${DESK_MEETING} as "deskMeetingId",
+   (select links_bulletin from clubs where id = $club) as "linksBulletin"`,
 );
 const HELPERS_HOME = home(`, ${TODAYS_DOORS} as doors`);
 

@@ -2,8 +2,7 @@ import { limits } from '../../common/limits.js';
 import { hearsOfEvent, hearsOfNotice, hearsOfPoll } from './audience.js';
 import { isReaderOf } from './documentFields.js';
 
-export const fileLinkEnd = link =>
-  `(${link}.issued_at + interval '${limits.fileLinkDays} days')`;
+const FILE_LIFE = `interval '${limits.fileLinkDays} days'`;
 
 /**
  * What each kind of personal link stands for, and when it ends, as SQL. All of a
@@ -35,7 +34,8 @@ export const LINKS = {
   file: {
     columns: ['announcement_id', 'document_id', 'issued_at'],
     things: `
-      select t.announcement_id, t.document_id, g.created_at as issued_at, d.title
+      select t.announcement_id, t.document_id, g.created_at as issued_at,
+        d.title, g.created_at + ${FILE_LIFE} as "endsAt"
       from announcements a
       join announcement_attachments t on t.announcement_id = a.id
       join documents d on d.id = t.document_id
@@ -53,7 +53,7 @@ export const LINKS = {
       fileWithdrawn: 'd.id is null',
       noLongerAddressed: `not (${hearsOfNotice('a', 'm')} and ${isReaderOf('d', 'its_event', 'm')})`,
       fileNeedsSignIn: 'not a.link_files',
-      linkExpired: `${fileLinkEnd('l')} <= $now`,
+      linkExpired: `l.issued_at + ${FILE_LIFE} <= $now`,
     },
   },
 };

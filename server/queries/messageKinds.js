@@ -8,6 +8,7 @@ import {
 import { isExpectedIfSilent } from './expected.js';
 import { jsonRows } from './fragments.js';
 import { senderNameOf } from './names.js';
+import { hasAnswered } from './pollAnswers.js';
 import { acceptsAnswers } from './polls.js';
 import { acceptsReplies } from './responses.js';
 
@@ -112,15 +113,17 @@ export const KINDS = {
     isNews: 'true',
   },
   poll: {
+    link: 'poll',
     isShown: hearsOfPoll('p', 'm'),
     subject: cut => `
       select p.title, ${cut('p.description')} as text, p.closes_at as "closesAt",
+        ${hasAnswered('p', 'm.id')} as answered,
         array(select starts_at from poll_candidates where poll_id = p.id order by 1) as dates`,
     stands: `${acceptsAnswers('p')} and ${isAtInvitedAddress('poll_id')}`,
-    isNews: `not exists (
-      select from poll_answers where poll_id = g.poll_id and member_id = m.id)`,
+    isNews: `not ${hasAnswered('p', 'm.id')}`,
   },
   announcement: {
+    link: 'file',
     isShown: `(select ${hearsOfNotice('a', 'm')} from announcements a where a.id = g.announcement_id)`,
     subject: cut => `
       select a.title, ${cut('a.body')} as text, a.audience, ${audienceNames('a')},

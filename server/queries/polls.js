@@ -21,14 +21,15 @@ import {
 export const acceptsAnswers = poll =>
   `(${poll}.fixed_candidate_id is null and ${poll}.closes_at > $now)`;
 
+export const statusOf = poll => `case when ${acceptsAnswers(poll)} then 'open'
+  when ${poll}.fixed_candidate_id is null then 'closed' else 'fixed' end`;
+
 const IS_FOR_VIEWER = viewerIs(inPollAudience, 'p');
 
 const POLL_FIELDS = `
   p.id, p.title, p.description, p.closes_at as "closesAt", p.committee_id as "committeeId",
   p.fixed_candidate_id as "fixedCandidateId", p.event_id as "eventId",
-  case when ${acceptsAnswers('p')} then 'open'
-    when p.fixed_candidate_id is null then 'closed' else 'fixed' end as status,
-  ${IS_FOR_VIEWER} as "inAudience"`;
+  ${statusOf('p')} as status, ${IS_FOR_VIEWER} as "inAudience"`;
 
 const POLLS_EVENT = jsonRow(`
   select e.starts_at as "startsAt", e.status from events e
@@ -103,6 +104,13 @@ export const lockPoll = (db, member, id, now) =>
        from poll_candidates d where d.poll_id = p.id`)} as candidates
      ${FROM_VISIBLE} and p.id = $id for no key update`,
     { ...viewer(member), id, now },
+  );
+
+/** The same lock, for someone who is not signed in. */
+export const holdPoll = (db, id) =>
+  db.run(
+    'select from polls where club_id = $club and id = $id for no key update',
+    { id },
   );
 
 export const insertPoll = (db, { candidates, ...poll }, now) =>

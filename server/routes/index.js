@@ -10,6 +10,7 @@ import documents from './documents.js';
 import door from './door.js';
 import eventFiles from './eventFiles.js';
 import events from './events.js';
+import fileLinks from './fileLinks.js';
 import handover from './handover.js';
 import health from './health.js';
 import history from './history.js';
@@ -25,6 +26,7 @@ import messages from './messages.js';
 import movingIn from './movingIn.js';
 import outcomes from './outcomes.js';
 import planning from './planning.js';
+import pollPage from './pollPage.js';
 import polls from './polls.js';
 import prints from './prints.js';
 import removal from './removal.js';
@@ -54,6 +56,7 @@ export const routes = [
   documents,
   door,
   eventFiles,
+  fileLinks,
   handover,
   health,
   history,
@@ -68,6 +71,7 @@ export const routes = [
   movingIn,
   outcomes,
   planning,
+  pollPage,
   polls,
   prints,
   removal,

@@ -34,11 +34,18 @@ export const withBriefCookie = (respond, name, value) => res =>
     }),
   );
 
-/** The bytes that `open()` gives, as a `type` or as a download named `fileName`. */
+const showInPlace = res =>
+  res.set(
+    'Content-Disposition',
+    res.get('Content-Disposition').replace(/^attachment/, 'inline'),
+  );
+
+/** The bytes that `open()` gives, as a `type` or as a `fileName` to download or show `inline`. */
 export const streamed =
-  ({ type, fileName, size }, open) =>
+  ({ type, fileName, size, inline }, open) =>
   async res => {
     if (fileName) res.attachment(fitName(fileName));
+    if (inline) showInPlace(res);
     if (type) res.setHeader('Content-Type', type);
     res.setHeader('Content-Length', size);
     await pipeline(open(), res).catch(error => {

@@ -36,6 +36,8 @@ export function asNotification(message, club) {
   };
 }
 
+const asLines = ({ label, url }) => `${label}\n${url}`;
+
 const plainText = ({
   greeting,
   headline,
@@ -56,18 +58,26 @@ const plainText = ({
         ...(note ? [note] : []),
       ]),
     ].join('\n'),
-    links.reply && `${links.reply.label}\n${links.reply.url}`,
+    ...links.personal.map(asLines),
     text,
-    `${links.app.label}\n${links.app.url}`,
+    asLines(links.app),
     ['-- ', footer, ...office].join('\n'),
   ]
     .filter(Boolean)
     .join('\n\n');
 
+function footerOf({ t, format }, { name: club }, { personal, linksEndAt }) {
+  if (linksEndAt)
+    return t('delivery.fileFooter', { club, time: format.dayTime(linksEndAt) });
+  return t(personal?.length ? 'delivery.replyFooter' : 'delivery.footer', {
+    club,
+  });
+}
+
 export const senderOf = ({ name, replyTo }) => ({ senderName: name, replyTo });
 
 export function asMail(message, club, publicUrl) {
-  const { id, language, dateStyle, member, replyToken, subject } = message;
+  const { id, language, dateStyle, member } = message;
   const words = wordsFor(language, dateStyle);
   const { t } = words;
   const wording = wordingOf(message, words);
@@ -75,19 +85,17 @@ export function asMail(message, club, publicUrl) {
     ...wording,
     greeting: t('delivery.greeting', member),
     links: {
-      reply: replyToken && {
-        label: t(subject.answer ? 'delivery.changeReply' : 'delivery.reply'),
-        url: `${publicUrl}/r/${replyToken}`,
-      },
+      personal: (wording.personal ?? []).map(({ label, path }) => ({
+        label,
+        url: `${publicUrl}/${path}`,
+      })),
       app: {
         label: t('delivery.openApp'),
         url: `${publicUrl}${APP_PATH}/${wording.path}?club=${club.code}&for=${member.id}`,
       },
     },
     footer: [
-      t(replyToken ? 'delivery.replyFooter' : 'delivery.footer', {
-        club: club.name,
-      }),
+      footerOf(words, club, wording),
       ...(club.replyTo ? [t('office.answerMail')] : []),
     ].join('\n'),
     office: officeContactsOf(club).map(

@@ -8,10 +8,14 @@ import { welcomeLetter } from '../../common/welcome.js';
  * @property {string[]} lead A mail's opening sentences.
  * @property {[string, string, string?][]} facts A mail's lines: a label, a value and any note.
  * @property {string} [text] The subject's own long text.
+ * @property {{label: string, path: string}[]} [personal] Its mail's links that need no sign-in.
+ * @property {string} [linksEndAt] When those expire, if they are to files.
  * @property {string} path Its screen in the app.
  */
 
 const present = lines => lines.filter(Boolean);
+
+const issued = links => links?.filter(({ token }) => token) ?? [];
 
 const labelled = (t, facts, notes = {}) =>
   Object.entries(facts)
@@ -43,7 +47,7 @@ function leadOf(kind, answer, isAssumed) {
   return isAssumed && ASKS_FOR_REPLY.includes(kind) ? `assumed.${kind}` : kind;
 }
 
-function ofEvent({ kind, eventId, subject: event }, words) {
+function ofEvent({ kind, eventId, replyToken, subject: event }, words) {
   const { t } = words;
   const details = detailsOf(event, words);
   const notes = changeNotes(event, words);
@@ -77,6 +81,12 @@ function ofEvent({ kind, eventId, subject: event }, words) {
     lead: present([lead, laterToo, expected]),
     facts: labelled(t, { when, place, deadline, answer }, notes),
     text: kind === 'cancellation' ? null : event.text,
+    personal: present([
+      replyToken && {
+        label: t(event.answer ? 'delivery.changeReply' : 'delivery.reply'),
+        path: `r/${replyToken}`,
+      },
+    ]),
     path: eventId ? `events/${eventId}` : '',
   };
 }
@@ -94,13 +104,20 @@ function ofWithdrawal({ pollId, subject: was }, { t, format }) {
   };
 }
 
-function ofAnnouncement({ announcementId, subject: notice }, words) {
+function ofAnnouncement({ announcementId, links, subject: notice }, words) {
   const { t } = words;
   const { title, text, corrected, files, audience, senderName } = notice;
+  const linked = issued(links);
+  const count = files - linked.length;
   return {
     headline: corrected ? t('delivery.headline.corrected', { title }) : title,
     summary: [text],
-    lead: files > 0 ? [t('delivery.lead.files', { count: files })] : [],
+    lead: present([
+      count > 0 &&
+        t(`delivery.lead.${linked.length > 0 ? 'moreFiles' : 'files'}`, {
+          count,
+        }),
+    ]),
     facts:
       audience === 'club'
         ? []
@@ -109,11 +126,16 @@ function ofAnnouncement({ announcementId, subject: notice }, words) {
             audience: describeAudience(words, 'notices', notice),
           }),
     text,
+    personal: linked.map(file => ({
+      label: t('delivery.openFile', file),
+      path: `f/${file.token}`,
+    })),
+    linksEndAt: linked[0]?.endsAt,
     path: `notices/${announcementId}`,
   };
 }
 
-function ofPoll({ pollId, subject: poll }, { t, format }) {
+function ofPoll({ pollId, links, subject: poll }, { t, format }) {
   const deadline = format.dayTime(poll.closesAt);
   const lead = t('delivery.lead.poll');
   return {
@@ -125,6 +147,10 @@ function ofPoll({ pollId, subject: poll }, { t, format }) {
       deadline,
     }),
     text: poll.text,
+    personal: issued(links).map(({ token }) => ({
+      label: t(poll.answered ? 'delivery.changeReply' : 'delivery.markDates'),
+      path: `p/${token}`,
+    })),
     path: `polls/${pollId}`,
   };
 }

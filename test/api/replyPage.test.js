@@ -6,6 +6,7 @@ const test = base.extend({
     const { id } = await club.addMeeting({ title: '<b>Lunch</b>' });
     const url = replyLinkIn((await nextMail(server))[0]);
     await provide({
+      eventId: id,
       open: (query = '') => server.nobody.get(url + query),
       send: form => server.nobody.tries.post(url, new URLSearchParams(form)),
       replyInApp: reply => club.secretary.put(`/events/${id}/response`, reply),
@@ -143,6 +144,19 @@ test('a late link says so, with the answer that stands', async ({
     status: 409,
     body: expect.stringMatching(late),
   });
+});
+
+test('a meeting that has been held says so, and blames no deadline', async ({
+  server,
+  club,
+  link,
+}) => {
+  server.clock.set('2027-04-13T13:00:00+09:00');
+  await club.secretary.put(`/events/${link.eventId}/attendance`, {
+    records: [{ memberId: club.secretary.id, result: 'present' }],
+  });
+  expect(await link.open()).toContain('This meeting has been held');
+  expect(await link.open()).not.toMatch(/Deadline|plans have changed/);
 });
 
 test('an unknown link gets a plain page in both languages', async ({

@@ -9,6 +9,7 @@ import { tap, visitorsOf } from './door.js';
 import { turnOnFeed } from './feed.js';
 import { codeAfter } from './hostedLogin.js';
 import { inboxOf } from './inbox.js';
+import { tokenFor } from './links.js';
 import { aPoll, marking } from './polls.js';
 
 /** In each text of a full club that its member Aiko must never be sent. */
@@ -180,12 +181,19 @@ export async function addFullClub(server, code = 'sakura') {
   const invitation = (await inboxOf(umi)).find(
     ({ eventId }) => eventId === event.id,
   );
+  const db = server.database.forClub(club);
+  const bulletin = await addNotice(club, {
+    attachmentIds: [(await addDocument(club, { purpose: 'notice' })).id],
+    linkFiles: true,
+  });
   const keys = {
     ...(await startSignIns(server, club, umi)),
     checkInToken: (await codeAt(club.secretary, { id: ids.todaysEvent })).token,
     replyToken: invitation.replyToken,
     halves: splitToken(umi.token),
     eventFileUrl: (await umi.get(`/events/${event.id}/calendar-link`)).url,
+    pollToken: await tokenFor(db, umi, poll),
+    fileToken: await tokenFor(db, umi, bulletin),
     feedToken: /([\w-]+)\.ics$/.exec(await turnOnFeed(umi))[1],
   };
 

@@ -11,8 +11,12 @@ export const readersOf = mail => mail.map(({ to }) => to.split('@')[0]).sort();
 
 export const nextReaders = async server => readersOf(await nextMail(server));
 
-export const replyLinkIn = ({ text }) =>
-  /^http\S+\/r\/[\w-]{21}$/m.exec(text)?.[0];
+const linksIn = ({ text }, folder) =>
+  text.match(new RegExp(`^http\\S+/${folder}/[\\w-]{21}$`, 'gm')) ?? [];
+
+export const replyLinkIn = mail => linksIn(mail, 'r')[0];
+export const pollLinkIn = mail => linksIn(mail, 'p')[0];
+export const fileLinksIn = mail => linksIn(mail, 'f');
 
 export function readersAfter(server, duration) {
   server.clock.advance(duration);

@@ -15,6 +15,14 @@ export const marking = ({ candidates }, ...marks) => ({
     .filter(answer => answer.mark),
 });
 
+/** The same as the poll page sends them, when it had `shown` these. */
+export const pollForm = (marks, shown = []) =>
+  new URLSearchParams(
+    Object.entries({ mark: marks, shown })
+      .flatMap(([name, list]) => list.map((value, n) => [name + n, value]))
+      .filter(([, value]) => value),
+  );
+
 export const fixDate = (secretary, poll, index) =>
   secretary.post(`/polls/${poll.id}/fix`, {
     candidateId: poll.candidates[index].id,

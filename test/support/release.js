@@ -123,9 +123,9 @@ export function createClubByCommand(databaseUrl, overrides) {
 }
 
 /** Gives `work` what a server needs: an empty database and a mailbox. */
-export const withSite = work =>
+export const withSite = (work, smtpOptions) =>
   withDatabase(async databaseUrl => {
-    const mailbox = await openMailbox();
+    const mailbox = await openMailbox(0, smtpOptions);
     const database = openDatabase(databaseUrl);
     try {
       return await work({ databaseUrl, database, mailbox });

@@ -93,14 +93,17 @@ export const allSeats = [
 
 /**
  * An invitation that reached the duplicate counts as sent to the kept address, unless
- * they still need its reply link, which ends. It then counts as sent to none.
+ * they still need its link, which ends. It then counts as sent to none.
  */
 export const oneInvitation = [
   () => `
     update invitations i set email = case
-      when (i.poll_id is not null or exists (
+      when exists (
           select from responses
-          where event_id = i.event_id and member_id in ($memberId, $duplicateId)))
+          where event_id = i.event_id and member_id in ($memberId, $duplicateId)
+          union all
+          select from poll_answers
+          where poll_id = i.poll_id and member_id in ($memberId, $duplicateId))
         and not exists (select from mail_failures where member_id = i.member_id and email = i.email)
         and not exists (
           select from messages g

@@ -32,7 +32,7 @@ function nothingFailed(server) {
 
 /** A mail must go to the present address, still be true, and have a cause of its own. */
 function receive(model, letter) {
-  const { kind, person, about, to, subject, replyLink } = letter;
+  const { kind, person, about, to, subject, replyLink, pollLink } = letter;
   const got = `${to} got "${subject}"`;
   assert(to === person.email, `${got}, but ${person.name} has moved`);
   const stillTrue = about.filter(one => stands(model, letter, one));
@@ -53,6 +53,10 @@ function receive(model, letter) {
   if (kind === 'invitation') occasion.reached.add(person);
   if (replyLink && !model.links.some(({ url }) => url === replyLink))
     model.links.push({ url: replyLink, person, event: occasion });
+  if (kind === 'invitation' && occasion.candidates) {
+    assert(pollLink, `${got} with no link`);
+    model.pollLinks.push({ url: pollLink, person, poll: occasion });
+  }
 }
 
 function everyMessageDueHasCome(model) {

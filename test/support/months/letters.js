@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { wordsFor } from '../../../common/words.js';
-import { replyLinkIn } from '../mail.js';
+import { pollLinkIn, replyLinkIn } from '../mail.js';
 import { WELCOME } from './messages.js';
 import { occasionsOf } from './model.js';
 
@@ -52,5 +52,6 @@ export function readLetter(model, mail) {
     person,
     laterToo: /later meeting/.test(text),
     replyLink: replyLinkIn(mail),
+    pollLink: pollLinkIn(mail),
   };
 }

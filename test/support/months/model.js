@@ -18,6 +18,8 @@ export const emptyModel = () => ({
   owed: [],
   /** Each reply link that has come by mail, as `{url, person, event, ended}`. */
   links: [],
+  /** The same for polls, with a `poll`. */
+  pollLinks: [],
   /** The mail provider's latest fault, as `{endsAt}`. */
   outage: null,
 });

@@ -1,3 +1,4 @@
+import { pollFormSchema } from '../../../server/rules/pollForm.js';
 import { formSchema } from '../../../server/rules/replyForm.js';
 import { bare, on } from './parts.js';
 
@@ -48,6 +49,17 @@ export default {
       shownComment: 'In hospital',
     },
   }),
+  'GET /p/:token': ({ pollToken }) => ({
+    params: [pollToken],
+    query: { saved: 1, overtaken: 1 },
+  }),
+  'POST /p/:token': ({ pollToken }) => ({
+    params: [pollToken],
+    form: Object.fromEntries(
+      Object.keys(pollFormSchema.fields).map(name => [name, 'yes']),
+    ),
+  }),
+  'GET /f/:token': on('fileToken'),
   'GET /feeds/:token.ics': on('feedToken'),
   'GET /calendar/:sessionId/:eventId/:token/event.ics': ({ eventFileUrl }) => ({
     params: eventFileUrl.split('/').slice(-4, -1),

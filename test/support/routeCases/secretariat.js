@@ -298,6 +298,7 @@ export default {
   'POST /announcements': ({ document, event }) => ({
     json: aNotice({
       attachmentIds: [document],
+      linkFiles: true,
       committeeId: null,
       eventId: event,
     }),
@@ -309,6 +310,7 @@ export default {
     params: [notice],
     json: aNotice({
       attachmentIds: [document],
+      linkFiles: true,
       keepFileIds: [],
       notifyAgain: false,
       was: { attachmentIds: [] },

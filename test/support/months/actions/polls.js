@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
-import { fixDate, marking } from '../../polls.js';
+import { fixDate, marking, pollForm } from '../../polls.js';
 import { anAudience, nameOfAudience, oneOf } from '../commands.js';
 import { anEvent, anOccasion, hearersOf, hearsOf, isOpen } from '../model.js';
 import { clubTime, DAY, HOUR, hoursAhead, MINUTE } from '../time.js';
@@ -56,6 +56,27 @@ export default {
       );
       assert.equal(status, isOpen(model, poll) ? 200 : 409);
       if (status === 200) poll.answers.set(person, marks);
+    },
+  },
+
+  markByMail: {
+    weight: 3,
+    given: {
+      link: oneOf(({ pollLinks }) => pollLinks),
+      marks: fc.tuple(aMark, aMark),
+    },
+    says: ({ link, marks }) =>
+      `${link.person.name} marks ${link.poll.name} with ${marks.join(' and ')} by ${link.ended ? 'an old' : 'a'} mailed link`,
+    async run(model, { server }, { link, marks }) {
+      const { url, person, poll, ended } = link;
+      const { status } = await server.nobody.tries.post(
+        url,
+        pollForm(marks, poll.answers.get(person)),
+      );
+      const works = !ended && hearsOf(model, poll, person);
+      const ifItWorks = isOpen(model, poll) ? 303 : 409;
+      assert.equal(status, works ? ifItWorks : 404);
+      if (status === 303) poll.answers.set(person, marks);
     },
   },
 

@@ -77,9 +77,8 @@ function uniteSheets({ records, taps }, kept, duplicate) {
 }
 
 function uniteInvitations(model, occasion, kept, duplicate) {
-  const { asked, reached, waiting, answers, lastAudience, candidates } =
-    occasion;
-  const needsNoLink = candidates || answers.has(kept);
+  const { asked, reached, waiting, answers, lastAudience } = occasion;
+  const needsNoLink = answers.has(kept);
   if (asked.get(duplicate) && isReachable(duplicate) && needsNoLink)
     countAsAsked(model, occasion, kept);
   else if (asked.has(duplicate) && !asked.has(kept)) asked.set(kept, null);
