@@ -1,5 +1,5 @@
 import { Image, View } from 'react-native';
-import mark from '../../assets/mark.png';
+import mark from '../../assets/mark-small.png';
 import Text from './Text.jsx';
 
 /** The app's mark over a title, for the screens before sign-in. */

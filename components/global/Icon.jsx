@@ -1,5 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import glyphs from '../../assets/fonts/trimmed/icons.json';
+import font from '../../assets/fonts/trimmed/icons.ttf';
 import { palette } from '../../common/palette.js';
+
+// Only those that the app names. After using a new one, run `npm run fonts`.
+const Ionicons = createIconSet(glyphs, 'ionicons', font);
 
 /** Decoration only: whatever it means is also said in words. */
 function Icon({ name, color = 'ink', size = 22 }) {

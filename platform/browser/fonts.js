@@ -1,0 +1,25 @@
+import { Asset } from 'expo-asset';
+import bold from '../../assets/fonts/trimmed/TsudoiSans-Bold.woff2';
+import regular from '../../assets/fonts/trimmed/TsudoiSans-Regular.woff2';
+import wholeBold from '../../assets/fonts/TsudoiSans-Bold.ttf';
+import wholeRegular from '../../assets/fonts/TsudoiSans-Regular.ttf';
+import { ranges } from '../../constants/fontRanges.js';
+import { FONT_FAMILY } from '../../constants/theme.js';
+
+const inCss = range => `U+${range.map(code => code.toString(16)).join('-')}`;
+
+// expo-font knows no weights in a browser, and Japanese text needs a real one to be bold.
+[
+  [regular, 400, ranges.everyday],
+  [bold, 700, ranges.everyday],
+  [wholeRegular, 400, ranges.rare],
+  [wholeBold, 700, ranges.rare],
+].forEach(([file, weight, characters]) =>
+  document.fonts.add(
+    new FontFace(FONT_FAMILY, `url("${Asset.fromModule(file).uri}")`, {
+      weight,
+      unicodeRange: characters.map(inCss).join(),
+      display: 'swap',
+    }),
+  ),
+);
