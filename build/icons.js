@@ -1,11 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-const require = createRequire(import.meta.url);
-const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';
-const everyIcon = require(`${VENDOR}/glyphmaps/Ionicons.json`);
+const packaged = file =>
+  readFileSync(
+    createRequire(import.meta.url).resolve(
+      `@expo/vector-icons/build/vendor/react-native-vector-icons/${file}`,
+    ),
+  );
 
-export const IONICONS = require.resolve(`${VENDOR}/Fonts/Ionicons.ttf`);
+export const iconFont = () => packaged('Fonts/Ionicons.ttf');
 
 function textsIn(folder) {
   const base = new URL(`../${folder}/`, import.meta.url);
@@ -22,6 +25,7 @@ export function iconsInUse() {
     // The tabs and the side bar add this ending themselves.
     ...textsIn('navigation').flatMap(text => [text, `${text}-outline`]),
   ]);
+  const everyIcon = JSON.parse(packaged('glyphmaps/Ionicons.json'));
   return Object.fromEntries(
     Object.entries(everyIcon).filter(([name]) => texts.has(name)),
   );

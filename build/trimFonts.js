@@ -2,15 +2,15 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 // eslint-disable-next-line import/no-extraneous-dependencies -- No release build runs this.
 import subsetFont from 'subset-font';
 import { ranges } from '../constants/fontRanges.js';
-import { iconsInUse, IONICONS } from './icons.js';
+import { iconFont, iconsInUse } from './icons.js';
 
 // `npm run fonts` writes assets/fonts/trimmed/, which is committed.
 
 const inFonts = name => new URL(`../assets/fonts/${name}`, import.meta.url);
 
-async function trim(source, name, codes, targetFormat) {
+async function trim(whole, name, codes, targetFormat) {
   const font = await subsetFont(
-    await readFile(source),
+    whole,
     String.fromCodePoint(...codes),
     { targetFormat, keepFeatures: ['kern'], noHinting: true },
   );
@@ -20,7 +20,7 @@ async function trim(source, name, codes, targetFormat) {
 await mkdir(inFonts('trimmed'), { recursive: true });
 
 const icons = iconsInUse();
-await trim(IONICONS, 'icons.ttf', Object.values(icons), 'sfnt');
+await trim(iconFont(), 'icons.ttf', Object.values(icons), 'sfnt');
 await writeFile(
   inFonts('trimmed/icons.json'),
   `${JSON.stringify(icons, null, 2)}\n`,
@@ -30,4 +30,4 @@ const everyday = ranges.everyday.flatMap(([from, to]) =>
   Array.from({ length: to - from + 1 }, (_, i) => from + i),
 );
 for (const face of ['TsudoiSans-Regular', 'TsudoiSans-Bold'])
-  await trim(inFonts(`${face}.ttf`), `${face}.woff2`, everyday, 'woff2');
+  await trim(await readFile(inFonts(`${face}.ttf`)), `${face}.woff2`, everyday, 'woff2');

@@ -1,4 +1,4 @@
-import { bytesIn } from './schemas/fields.js';
+import { bytesIn } from './bytes.js';
 
 /**
  * A file's name, cut in the middle if a header or a disk could not hold it: the end has the

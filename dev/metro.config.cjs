@@ -1,7 +1,6 @@
 const { cpSync } = require('node:fs');
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
+const configFor = require('../build/metro.cjs');
 
 const root = path.dirname(__dirname);
 
@@ -10,11 +9,8 @@ cpSync(path.join(root, 'public'), path.join(__dirname, 'public'), {
   recursive: true,
 });
 
-const config = getDefaultConfig(__dirname);
+const config = configFor(__dirname);
 config.watchFolders = [root];
 config.resolver.nodeModulesPaths = [path.join(root, 'node_modules')];
 
-module.exports = withNativeWind(config, {
-  input: path.join(root, 'global.css'),
-  inlineRem: 16,
-});
+module.exports = config;

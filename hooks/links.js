@@ -1,16 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
-import { Linking } from 'react-native';
 import { callLinks } from '../common/contactLinks.js';
 import { useAsk } from './dialog.js';
+import { useOpenLink } from './openLink.js';
 import { useWords } from './words.js';
-
-/** Hands an address to whichever app takes it, and says so if none does. */
-export const useOpenLink = failed =>
-  useMutation({
-    mutationFn: url => Linking.openURL(url),
-    meta: { failed, changesNothing: true },
-  }).mutate;
 
 /** `call({name, phone})` dials someone's number, and asks which if they have several. */
 export function useCall() {

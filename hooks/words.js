@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { wordsFor } from '../common/words.js';
+import { wordsFor } from '../common/launchWords.js';
 import { platform } from '../platform/current.js';
 import { selectLanguage } from '../redux/preferencesSlice.js';
 

@@ -5,6 +5,7 @@ import { widths } from '../constants/theme.js';
 import { useClub, useMe } from '../hooks/account.js';
 import { useTextScale } from '../hooks/layout.js';
 import { useWords } from '../hooks/words.js';
+import { useHasOtherScreens } from '../screens/onDemand.jsx';
 import { actionToOpen, currentSection, useSections } from './sections.js';
 import SideBarLink from './SideBarLink.jsx';
 
@@ -28,7 +29,7 @@ function SideBar({ stack }) {
           current={section.name === current}
         />
       ));
-  const work = linksOf('work');
+  const work = useHasOtherScreens() ? linksOf('work') : [];
 
   return (
     <View

@@ -6,7 +6,7 @@ import {
 } from '../hooks/notifications.js';
 import { useOfflineStock } from '../hooks/stock.js';
 import { useWords } from '../hooks/words.js';
-import { onDemand } from '../screens/onDemand.jsx';
+import { onDemand, useHasOtherScreens } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
 import { useOpenedLink } from './openedLink.js';
 import { stackRoutes } from './routes/index.js';
@@ -18,6 +18,7 @@ const Stack = createNativeStackNavigator();
 function SignedInStack() {
   const { t } = useWords();
   const routes = useAllowed(stackRoutes);
+  const hasTitles = useHasOtherScreens();
   useDeviceRegistration();
   useOfflineStock();
   useOpenedMessage();
@@ -38,7 +39,10 @@ function SignedInStack() {
           key={name}
           name={name}
           component={onDemand(screen)}
-          options={{ title: t(title), fillsWindow }}
+          options={{
+            title: t(hasTitles ? title : 'general.loading'),
+            fillsWindow,
+          }}
         />
       ))}
     </Stack.Navigator>

@@ -1,4 +1,4 @@
-// All but those that a launch opens on. Only `onDemand.jsx` imports this.
+// All but those that a launch opens on.
 export { default as Admin } from './Admin.jsx';
 export { default as AttendanceBook } from './AttendanceBook.jsx';
 export { default as AttendanceSheet } from './AttendanceSheet.jsx';

@@ -12,7 +12,7 @@ client.mount();
 /** In a browser the other screens are a second script, read like anything else. */
 const otherScreens = {
   queryKey: ['screens'],
-  queryFn: () => import('./index.js'),
+  queryFn: () => import('./otherScreens.js'),
   staleTime: Infinity,
   gcTime: Infinity,
   structuralSharing: false,
@@ -29,6 +29,10 @@ export function useScreensAhead() {
     return () => clearTimeout(timer);
   }, []);
 }
+
+/** Their titles come with them. */
+export const useHasOtherScreens = () =>
+  useQuery({ ...otherScreens, enabled: false }, client).isSuccess;
 
 function OnDemand({ name, route, navigation }) {
   const query = useQuery(otherScreens, client);

@@ -1,7 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { wordsFor } from '../common/words.js';
+import { wordsFor } from '../common/launchWords.js';
 import { platform } from '../platform/current.js';
 import { selectLanguage } from '../redux/preferencesSlice.js';
 import { store } from '../redux/store.js';

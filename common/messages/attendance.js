@@ -1,6 +1,6 @@
 import attendanceBook from './attendanceBook.js';
+import onHome from './attendanceOnHome.js';
 import bulletinFigures from './bulletinFigures.js';
-import door from './door.js';
 import makeupCard from './makeupCard.js';
 import monthReport from './monthReport.js';
 import report from './report.js';
@@ -9,7 +9,7 @@ import visitors from './visitors.js';
 
 export default {
   en: {
-    door: door.en,
+    ...onHome.en,
     visitors: visitors.en,
     sheet: sheet.en,
     report: report.en,
@@ -18,16 +18,9 @@ export default {
     book: attendanceBook.en,
     card: makeupCard.en,
     yours: 'Your attendance',
-    yoursThisYear: 'Your attendance this year',
     firstDay: 'First day',
     lastDay: 'Last day',
     exempt: 'Exempt',
-    result: {
-      present: 'Present',
-      absent: 'Absent',
-      excused: 'Excused',
-      madeUp: 'Made up',
-    },
     counts: {
       present: '%{present}\u00a0present',
       absent: '%{absent}\u00a0absent',
@@ -45,7 +38,7 @@ export default {
     },
   },
   ja: {
-    door: door.ja,
+    ...onHome.ja,
     visitors: visitors.ja,
     sheet: sheet.ja,
     report: report.ja,
@@ -54,16 +47,9 @@ export default {
     book: attendanceBook.ja,
     card: makeupCard.ja,
     yours: 'あなたの出席状況',
-    yoursThisYear: '今年度の出席率',
     firstDay: '開始日',
     lastDay: '終了日',
     exempt: '出席免除',
-    result: {
-      present: '出席',
-      absent: '欠席',
-      excused: '公欠',
-      madeUp: 'メークアップ',
-    },
     counts: {
       present: '出席\u00a0%{present}',
       absent: '欠席\u00a0%{absent}',

@@ -1,6 +1,7 @@
 export default {
   en: {
     sideBar: 'Main menu',
+    makeups: 'Make-ups',
     reports: 'Reports',
     nothingToDo: 'Nothing waits for you',
     nothingToDoHint:
@@ -19,6 +20,7 @@ export default {
   },
   ja: {
     sideBar: 'メニュー',
+    makeups: 'メークアップ',
     reports: '出席報告',
     nothingToDo: '未処理の作業はありません',
     nothingToDoHint:

@@ -1,8 +1,8 @@
-import { catalogue } from '../errors/catalogue.js';
 import admin from './admin.js';
 import attendance from './attendance.js';
 import audience from './audience.js';
 import book from './book.js';
+import { byLanguage } from './byLanguage.js';
 import calendar from './calendar.js';
 import checkIn from './checkIn.js';
 import club from './club.js';
@@ -102,14 +102,4 @@ const topics = {
   years,
 };
 
-const pick = (entries, language) =>
-  Object.fromEntries(
-    Object.entries(entries).map(([name, entry]) => [name, entry[language]]),
-  );
-
-const inLanguage = language => ({
-  ...pick(topics, language),
-  errors: pick(catalogue, language),
-});
-
-export const messages = { en: inLanguage('en'), ja: inLanguage('ja') };
+export const messages = byLanguage(topics);

@@ -1,5 +1,6 @@
 export default {
   en: {
+    noApp: 'No app on this device can do that',
     phone: 'Call the secretariat',
     email: 'Write to the secretariat',
     answerMail: 'An answer to this mail goes to the secretariat.',
@@ -10,6 +11,7 @@ export default {
       'It goes by itself once the service takes it, so do not send it again. If this lasts, phone those who must know, and tell whoever runs your Tsudoi server.',
   },
   ja: {
+    noApp: 'この端末には対応するアプリがありません',
     phone: '事務局に電話する',
     email: '事務局にメールする',
     answerMail: 'このメールへのご返信は事務局に届きます。',

@@ -1,5 +1,4 @@
 import { ValidationError } from 'yup';
-import { Refusal } from '../Refusal.js';
 
 /** The tidied `value`, or each field's first problem by its path. */
 export function check(schema, input, context) {
@@ -25,10 +24,4 @@ export function passesBlank(schema, path, values) {
     // Yup also throws for a field that the schema does not have.
     return false;
   }
-}
-
-export function accept(schema, input, context) {
-  const { value, problems } = check(schema, input, context);
-  if (problems) throw Refusal.ofFields(problems);
-  return value;
 }

@@ -2,6 +2,7 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { array, mixed, object } from 'yup';
+import { bytesIn } from '../bytes.js';
 import { foldTyped, phoneDigits } from '../folding.js';
 import { limits } from '../limits.js';
 import { wallClockOf } from '../time.js';
@@ -43,8 +44,6 @@ const string = (tidy = value => value.trim()) =>
       typeof value === 'string' ? tidy(value) || null : value,
     )
     .nullable();
-
-export const bytesIn = value => new TextEncoder().encode(value).length;
 
 /**
  * Text that is `stored` above the limit of size may stay as large as it is. So an edit is

@@ -1,5 +1,6 @@
 import { useClub } from '../../hooks/account.js';
-import { useCall, useOpenLink } from '../../hooks/links.js';
+import { useCall } from '../../hooks/links.js';
+import { useOpenLink } from '../../hooks/openLink.js';
 import { useWords } from '../../hooks/words.js';
 import { mailLink } from '../../common/contactLinks.js';
 import { Empty, Panel, Pill, Row, Stamp } from '../global/index.js';
@@ -7,7 +8,7 @@ import { Empty, Panel, Pill, Row, Stamp } from '../global/index.js';
 function Contact({ member: { name, phone, email, hidePhone, hideEmail } }) {
   const { t } = useWords();
   const { isDemo } = useClub();
-  const open = useOpenLink('members.noApp');
+  const open = useOpenLink('office.noApp');
   const call = useCall();
   const hidden = (
     <Pill icon="eye-off-outline" label={t('members.hiddenFromOthers')} />

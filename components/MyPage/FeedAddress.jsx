@@ -1,5 +1,6 @@
 import { googleFeedLink } from '../../common/googleCalendar.js';
-import { useCopy, useOpenLink } from '../../hooks/links.js';
+import { useCopy } from '../../hooks/links.js';
+import { useOpenLink } from '../../hooks/openLink.js';
 import { useWords } from '../../hooks/words.js';
 import { Button, Text } from '../global/index.js';
 

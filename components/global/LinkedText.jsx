@@ -1,5 +1,5 @@
 import { linkedPieces } from '../../common/textLinks.js';
-import { useOpenLink } from '../../hooks/links.js';
+import { useOpenLink } from '../../hooks/openLink.js';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 

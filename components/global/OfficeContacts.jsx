@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { officeContactsOf } from '../../common/contactLinks.js';
 import { useOffice } from '../../hooks/office.js';
-import { useOpenLink } from '../../hooks/links.js';
+import { useOpenLink } from '../../hooks/openLink.js';
 import { useWords } from '../../hooks/words.js';
 import Row from './Row.jsx';
 import Stamp from './Stamp.jsx';
@@ -11,7 +11,7 @@ const icons = { phone: 'call-outline', email: 'mail-outline' };
 /** Goes under any sentence that sends a member to the secretariat. */
 function OfficeContacts() {
   const { t } = useWords();
-  const open = useOpenLink('members.noApp');
+  const open = useOpenLink('office.noApp');
   const contacts = officeContactsOf(useOffice());
   if (contacts.length === 0) return null;
 

@@ -10,7 +10,12 @@ export default {
     { name: 'Members' },
     { name: 'Documents', icon: 'folder', label: 'home.documents' },
     { name: 'Polls', icon: 'options', label: 'home.polls' },
-    { name: 'Makeups', icon: 'swap-horizontal', unless: 'makeups.review' },
+    {
+      name: 'Makeups',
+      icon: 'swap-horizontal',
+      label: 'desk.makeups',
+      unless: 'makeups.review',
+    },
   ],
   work: [
     { name: 'Admin' },

@@ -3,6 +3,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { dateStyleOf } from '../../common/dateStyles.js';
+// A notification may need any of them, with no screen open.
+import '../../common/words.js';
 import DateInput from './DateInput.jsx';
 import { showFirstFault } from './faults.js';
 import * as files from './files.js';

@@ -1,7 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
-import { accept } from '../../common/schemas/check.js';
+import { accept } from '../../common/schemas/accept.js';
 import {
   documentChangesSchema,
   fileFactsSchema,

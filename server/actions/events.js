@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../common/Refusal.js';
-import { accept } from '../../common/schemas/check.js';
+import { accept } from '../../common/schemas/accept.js';
 import { eventSchema } from '../../common/schemas/events.js';
 import { dateOf } from '../../common/time.js';
 import { lockClub } from '../queries/clubs.js';

@@ -1,6 +1,6 @@
 import { pick } from '../../common/pick.js';
 import { Refusal } from '../../common/Refusal.js';
-import { accept } from '../../common/schemas/check.js';
+import { accept } from '../../common/schemas/accept.js';
 import {
   applicationSchemaOn,
   entrySchemaOn,

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { accept } from '../../common/schemas/check.js';
+import { accept } from '../../common/schemas/accept.js';
 import { openDatabase } from '../db/database.js';
 import { migrate } from '../db/migrate.js';
 import { reasonFor } from '../failures.js';

@@ -1,6 +1,6 @@
 import { parse } from 'node:querystring';
 import { Refusal } from '../../common/Refusal.js';
-import { accept } from '../../common/schemas/check.js';
+import { accept } from '../../common/schemas/accept.js';
 import { isId } from '../../common/schemas/fields.js';
 import { keyedMethods } from '../../common/schemas/outcomes.js';
 import { authenticate } from '../actions/sessions.js';

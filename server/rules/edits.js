@@ -1,8 +1,8 @@
 import { combine } from '../../common/edits.js';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
-import { accept } from '../../common/schemas/check.js';
-import { bytesIn } from '../../common/schemas/fields.js';
+import { accept } from '../../common/schemas/accept.js';
+import { bytesIn } from '../../common/bytes.js';
 
 function refuseOversized(schema, stored, changes) {
   const names = Object.keys(changes).filter(

@@ -1,0 +1,1 @@
+export const bytesIn = value => new TextEncoder().encode(value).length;

@@ -1,0 +1,4 @@
+// A browser's second script, which `onDemand.jsx` loads.
+import '../common/words.js';
+
+export * from './index.js';

@@ -1,0 +1,68 @@
+import { messages } from '../../common/messages/index.js';
+import { launchMessages } from '../../common/messages/launch.js';
+import { stackRoutes } from '../../navigation/routes/index.js';
+import sideBar from '../../navigation/routes/sideBar.js';
+import { button, DESK, field, openTab, text } from '../support/browser.js';
+import { SECOND_SCRIPT, watchDownloads } from '../support/downloads.js';
+import { expect, test } from '../support/fixtures.js';
+
+test('the mark needs no script, and the first screen at most 400 KB', async ({
+  page,
+  server,
+}) => {
+  await page.route('**/*.js', route => route.abort());
+  await page.goto(`${server.url}/app/`);
+  await expect(page.locator('#mark')).toBeInViewport();
+  await page.unrouteAll();
+
+  const downloaded = watchDownloads(page);
+  await page.route(SECOND_SCRIPT, route => route.abort());
+  await page.reload({ waitUntil: 'networkidle' });
+  await field(page, 'Club code').fill('zz99');
+  await button(page, 'Continue').click();
+  await expect(text(page, 'Club code not found').first()).toBeVisible();
+  await page.evaluate(() => document.fonts.ready);
+  expect(await downloaded()).toBeLessThan(400_000);
+});
+
+test('the first script has every word that it names', async ({ server }) => {
+  const { get } = server.nobody;
+  const script = await get(/src="(.+?\.js)"/.exec(await get('/app/'))[1]);
+  const has = (tree, key) =>
+    key.split('.').reduce((branch, name) => branch?.[name], tree.en);
+  const shownLater = [
+    ...stackRoutes.map(({ title }) => title),
+    ...sideBar.work.map(({ label }) => label),
+  ];
+  // Whole keys, and the fixed start of those that are put together.
+  const keys = script
+    .match(/(?<=["'`])\w+((\.\w+)+|(?=\.\$\{))/g)
+    .filter(key => has(messages, key) && !shownLater.includes(key));
+
+  expect(keys).toContain('home.greeting');
+  expect(
+    keys.filter(key => !has(launchMessages, key)),
+    'See common/messages/launch.js',
+  ).toEqual([]);
+});
+
+test('a member replies without the second script, which comes when the line mends', async ({
+  club,
+  open,
+}) => {
+  await club.addMeeting();
+  const page = await open(await club.addMember('Aiko'), '', { viewport: DESK });
+  await page.route(SECOND_SCRIPT, route => route.abort());
+  await page.reload();
+  await button(page, 'Attend').click();
+  await expect(page.getByRole('alert')).toContainText('you will attend');
+  await expect(page.locator('#root')).not.toContainText('[missing');
+
+  await openTab(page, 'Polls');
+  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(page.locator('#root')).not.toContainText('[missing');
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expect(page).toHaveTitle('Polls · Tsudoi');
+  await expect(text(page, 'No polls yet')).toBeVisible();
+});
