@@ -1,5 +1,5 @@
 import { dateStyles } from './dateStyles.js';
-import { languages } from './words.js';
+import { languages } from './launchWords.js';
 
 /** The first language that Tsudoi speaks among tags such as `ja-JP`, if there is one. */
 export const languageAmong = tags =>

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 // A browser would otherwise go on drawing it, and let the keyboard into it.
 const BEHIND = 'web:[content-visibility:hidden]';
 
-function TabScene({ children }) {
+function TabScene({ atOnce, children }) {
   const inFront = useIsFocused();
   // The tab and its title show at once, and a screen's first drawing follows.
-  const opened = useDeferredValue(true, false);
+  const opened = useDeferredValue(true, atOnce);
   return (
     <View className={`flex-1 ${inFront ? '' : BEHIND}`}>
       {opened && children}
@@ -16,4 +16,4 @@ function TabScene({ children }) {
   );
 }
 
-export const renderTabScene = ({ children }) => <TabScene>{children}</TabScene>;
+export const renderTabScene = ({ route, children }) => <TabScene atOnce={route.name === 'Home'}>{children}</TabScene>;

@@ -1,44 +1,33 @@
+import { useState } from 'react';
 import { View } from 'react-native';
-import { clubCodeSchema } from '../common/schemas/signIn.js';
 import {
   Brand,
-  Form,
+  Button,
   LanguageChoice,
   Panel,
   Screen,
-  SubmitButton,
-  TextField,
+  TextBox,
 } from '../components/global/index.js';
 import { YourClubs } from '../components/MyPage/index.js';
 import { useEnterClub } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
 
+/** No `Form`: the server checks the one field, and a launch is spared Formik and Yup. */
 function ClubCode() {
   const { t } = useWords();
-  const enterClub = useEnterClub();
+  const [code, setCode] = useState('');
+  const { mutate, isPending, error, variables } = useEnterClub();
+  const problem = variables?.code === code && error?.fields?.code;
+  const submit = () => isPending || mutate({ code });
 
   return (
     <Screen>
       <Brand title="Tsudoi" subtitle={t('signIn.tagline')} />
-      <Form
-        schema={clubCodeSchema}
-        initialValues={{ code: '' }}
-        mutation={enterClub}
-        guarded={false}
-      >
-        <Panel padded>
-          <TextField
-            name="code"
-            label={t('signIn.clubCode')}
-            hint={t('signIn.clubCodeHint')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            submits
-          />
-          <SubmitButton label={t('signIn.continue')} />
-        </Panel>
-      </Form>
-      <YourClubs />
+<Panel padded>
+<TextBox label={t('signIn.clubCode')} hint={t('signIn.clubCodeHint')} error={problem ? t(problem.code, problem) : undefined} value={code} onChangeText={setCode} onSubmit={submit} autoCapitalize="none" autoCorrect={false} />
+<Button label={t('signIn.continue')} busy={isPending} onPress={submit} />
+</Panel>
+<YourClubs />
       <View className="items-center">
         <LanguageChoice />
       </View>

@@ -62,6 +62,7 @@ export { default as SubmitButton } from './SubmitButton.jsx';
 export { default as Tappable } from './Tappable.jsx';
 export { default as TapShield } from './TapShield.jsx';
 export { default as Text } from './Text.jsx';
+export { default as TextBox } from './TextBox.jsx';
 export { default as TextField } from './TextField.jsx';
 export { default as Tiles } from './Tiles.jsx';
 export { default as Toasts } from './Toasts.jsx';

@@ -9,17 +9,20 @@ import { FONT_FAMILY } from '../../constants/theme.js';
 const inCss = range => `U+${range.map(code => code.toString(16)).join('-')}`;
 
 // expo-font knows no weights in a browser, and Japanese text needs a real one to be bold.
-[
-  [regular, 400, ranges.everyday],
-  [bold, 700, ranges.everyday],
-  [wholeRegular, 400, ranges.rare],
-  [wholeBold, 700, ranges.rare],
-].forEach(([file, weight, characters]) =>
-  document.fonts.add(
-    new FontFace(FONT_FAMILY, `url("${Asset.fromModule(file).uri}")`, {
-      weight,
-      unicodeRange: characters.map(inCss).join(),
-      display: 'swap',
-    }),
-  ),
-);
+function addFace(file, weight, characters) {
+  const face = new FontFace(FONT_FAMILY, `url("${Asset.fromModule(file).uri}")`, {
+    weight,
+    unicodeRange: characters.map(inCss).join(),
+    display: 'swap',
+  });
+  document.fonts.add(face);
+  return face;
+}
+
+// Now, while the script runs and the line is idle. If that fails, the system's face stands in.
+Promise.allSettled([
+  addFace(regular, 400, ranges.everyday).load(),
+  addFace(bold, 700, ranges.everyday).load(),
+]);
+addFace(wholeRegular, 400, ranges.rare);
+addFace(wholeBold, 700, ranges.rare);

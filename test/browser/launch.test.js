@@ -2,8 +2,7 @@ import { messages } from '../../common/messages/index.js';
 import { launchMessages } from '../../common/messages/launch.js';
 import { stackRoutes } from '../../navigation/routes/index.js';
 import sideBar from '../../navigation/routes/sideBar.js';
-import { button, DESK, field, openTab, text } from '../support/browser.js';
-import { SECOND_SCRIPT, watchDownloads } from '../support/downloads.js';
+import { button, DESK, field, openTab, SECOND_SCRIPT, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('the mark needs no script, and the first screen at most 400 KB', async ({
@@ -15,14 +14,16 @@ test('the mark needs no script, and the first screen at most 400 KB', async ({
   await expect(page.locator('#mark')).toBeInViewport();
   await page.unrouteAll();
 
-  const downloaded = watchDownloads(page);
+  const sizes = [];
+  page.on('requestfinished', request => sizes.push(request.sizes()));
   await page.route(SECOND_SCRIPT, route => route.abort());
   await page.reload({ waitUntil: 'networkidle' });
   await field(page, 'Club code').fill('zz99');
   await button(page, 'Continue').click();
   await expect(text(page, 'Club code not found').first()).toBeVisible();
   await page.evaluate(() => document.fonts.ready);
-  expect(await downloaded()).toBeLessThan(400_000);
+  const bytes = (await Promise.all(sizes)).reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0);
+  expect(bytes).toBeLessThan(400_000);
 });
 
 test('the first script has every word that it names', async ({ server }) => {

@@ -5,6 +5,9 @@ import { cookiesFor } from './keptSignIns.js';
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1280, height: 800 };
 
+/** The script of the screens that load on demand. */
+export const SECOND_SCRIPT = /\/otherScreens-\w+\.js$/;
+
 /** A browser's storage as signing in leaves it, on a device in the member's language. */
 export async function signedInStorage(caller) {
   const { club, member, stamp, now } = await caller.get('/me');

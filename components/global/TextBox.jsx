@@ -1,0 +1,35 @@
+import { useId, useRef } from 'react';
+import { TextInput } from 'react-native';
+import Field from './Field.jsx';
+
+/** A labelled input. In a `Form`, use `TextField`. */
+function TextBox({ label, note = '', hint, error, locked, multiline, onSubmit, ...props }) {
+  const input = useRef(null);
+  const errorId = useId();
+  return (
+    <Field
+      label={label}
+      note={note}
+      hint={hint}
+      error={error}
+      errorId={errorId}
+      input={input}
+    >
+      <TextInput
+        ref={input}
+        aria-label={label + note}
+        aria-describedby={error && errorId}
+        aria-invalid={Boolean(error)}
+        readOnly={locked}
+        onSubmitEditing={onSubmit}
+        enterKeyHint={onSubmit && 'go'}
+        multiline={multiline}
+        textAlignVertical={multiline ? 'top' : 'center'}
+        className={`rounded-control border px-4 py-3 font-sans text-body text-ink ${locked ? 'bg-page' : 'bg-white'} ${multiline ? 'min-h-32 web:[field-sizing:content]' : 'min-h-14'} ${error ? 'border-absent' : 'border-edge'}`}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+export default TextBox;
