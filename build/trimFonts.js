@@ -9,11 +9,11 @@ import { iconFont, iconsInUse } from './icons.js';
 const inFonts = name => new URL(`../assets/fonts/${name}`, import.meta.url);
 
 async function trim(whole, name, codes, targetFormat) {
-  const font = await subsetFont(
-    whole,
-    String.fromCodePoint(...codes),
-    { targetFormat, keepFeatures: ['kern'], noHinting: true },
-  );
+  const font = await subsetFont(whole, String.fromCodePoint(...codes), {
+    targetFormat,
+    keepFeatures: ['kern'],
+    noHinting: true,
+  });
   await writeFile(inFonts(`trimmed/${name}`), font);
 }
 
@@ -30,4 +30,9 @@ const everyday = ranges.everyday.flatMap(([from, to]) =>
   Array.from({ length: to - from + 1 }, (_, i) => from + i),
 );
 for (const face of ['TsudoiSans-Regular', 'TsudoiSans-Bold'])
-  await trim(await readFile(inFonts(`${face}.ttf`)), `${face}.woff2`, everyday, 'woff2');
+  await trim(
+    await readFile(inFonts(`${face}.ttf`)),
+    `${face}.woff2`,
+    everyday,
+    'woff2',
+  );

@@ -16,4 +16,6 @@ function TabScene({ atOnce, children }) {
   );
 }
 
-export const renderTabScene = ({ route, children }) => <TabScene atOnce={route.name === 'Home'}>{children}</TabScene>;
+export const renderTabScene = ({ route, children }) => (
+  <TabScene atOnce={route.name === 'Home'}>{children}</TabScene>
+);

@@ -23,11 +23,24 @@ function ClubCode() {
   return (
     <Screen>
       <Brand title="Tsudoi" subtitle={t('signIn.tagline')} />
-<Panel padded>
-<TextBox label={t('signIn.clubCode')} hint={t('signIn.clubCodeHint')} error={problem ? t(problem.code, problem) : undefined} value={code} onChangeText={setCode} onSubmit={submit} autoCapitalize="none" autoCorrect={false} />
-<Button label={t('signIn.continue')} busy={isPending} onPress={submit} />
-</Panel>
-<YourClubs />
+      <Panel padded>
+        <TextBox
+          label={t('signIn.clubCode')}
+          hint={t('signIn.clubCodeHint')}
+          error={problem ? t(problem.code, problem) : undefined}
+          value={code}
+          onChangeText={setCode}
+          onSubmit={submit}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <Button
+          label={t('signIn.continue')}
+          busy={isPending}
+          onPress={submit}
+        />
+      </Panel>
+      <YourClubs />
       <View className="items-center">
         <LanguageChoice />
       </View>

@@ -3,7 +3,16 @@ import { TextInput } from 'react-native';
 import Field from './Field.jsx';
 
 /** A labelled input. In a `Form`, use `TextField`. */
-function TextBox({ label, note = '', hint, error, locked, multiline, onSubmit, ...props }) {
+function TextBox({
+  label,
+  note = '',
+  hint,
+  error,
+  locked,
+  multiline,
+  onSubmit,
+  ...props
+}) {
   const input = useRef(null);
   const errorId = useId();
   return (

@@ -10,11 +10,15 @@ const inCss = range => `U+${range.map(code => code.toString(16)).join('-')}`;
 
 // expo-font knows no weights in a browser, and Japanese text needs a real one to be bold.
 function addFace(file, weight, characters) {
-  const face = new FontFace(FONT_FAMILY, `url("${Asset.fromModule(file).uri}")`, {
-    weight,
-    unicodeRange: characters.map(inCss).join(),
-    display: 'swap',
-  });
+  const face = new FontFace(
+    FONT_FAMILY,
+    `url("${Asset.fromModule(file).uri}")`,
+    {
+      weight,
+      unicodeRange: characters.map(inCss).join(),
+      display: 'swap',
+    },
+  );
   document.fonts.add(face);
   return face;
 }

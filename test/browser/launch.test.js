@@ -2,7 +2,14 @@ import { messages } from '../../common/messages/index.js';
 import { launchMessages } from '../../common/messages/launch.js';
 import { stackRoutes } from '../../navigation/routes/index.js';
 import sideBar from '../../navigation/routes/sideBar.js';
-import { button, DESK, field, openTab, SECOND_SCRIPT, text } from '../support/browser.js';
+import {
+  button,
+  DESK,
+  field,
+  openTab,
+  SECOND_SCRIPT,
+  text,
+} from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('the mark needs no script, and the first screen at most 400 KB', async ({
@@ -22,7 +29,10 @@ test('the mark needs no script, and the first screen at most 400 KB', async ({
   await button(page, 'Continue').click();
   await expect(text(page, 'Club code not found').first()).toBeVisible();
   await page.evaluate(() => document.fonts.ready);
-  const bytes = (await Promise.all(sizes)).reduce((sum, size) => sum + size.responseHeadersSize + size.responseBodySize, 0);
+  const bytes = (await Promise.all(sizes)).reduce(
+    (sum, size) => sum + size.responseHeadersSize + size.responseBodySize,
+    0,
+  );
   expect(bytes).toBeLessThan(400_000);
 });
 
