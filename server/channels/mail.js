@@ -32,8 +32,6 @@ export function createMailer({
       url: smtpUrl,
       pool: true,
       maxConnections: smtpConnections,
-      // Reconnecting is slow. A server that allows fewer says so, and is retried.
-      maxMessages: 1000,
       requireTLS: isRemote,
       // A relay on this host, such as Postfix, comes with a certificate that it signed itself.
       tls: { rejectUnauthorized: isRemote || username !== '' },

@@ -36,7 +36,7 @@ const selectVisible = fields => `
 
 const NEWEST_FIRST = 'order by a.sent_at desc, a.id desc';
 
-const IS_FRESH = `a.sent_at > (select $now::timestamptz - interval '${limits.badgeDaysBack} days')`;
+const IS_FRESH = `a.sent_at > $now::timestamptz - interval '${limits.badgeDaysBack} days'`;
 
 /** Home's three, and the tab's badge. `recent` is worked out only as far as they read it. */
 export const SELECT_LATEST_NOTICES = `

@@ -147,16 +147,13 @@ export const viewerIs = (inAudience, thing) => `(
   select ${inAudience(thing, 'viewer')}
   from (select $viewerId::uuid as id, $club::uuid as club_id, true as active) viewer)`;
 
-// As a bare parameter, it makes a plan for the secretariat look worth making on every call.
-const SEES_ALL = '(select $seesAllCommittees::boolean)';
-
 /** A committee's things are seen by those on it today, and by those they are to be for. */
 export const sees = (committeeId, memberId, date) => `(
   ${committeeId} is null or ${isSeated(committeeId, memberId, TODAY)}
   or ${date} > ${TODAY} and ${isSeated(committeeId, memberId, date)})`;
 
 export const viewerSees = (committeeId, date = TODAY) =>
-  `(${SEES_ALL} or ${sees(committeeId, '$viewerId', date)})`;
+  `($seesAllCommittees or ${sees(committeeId, '$viewerId', date)})`;
 
 export const viewerSeesEvent = event =>
   viewerSees(`${event}.committee_id`, dayOfEvent(event));
@@ -168,4 +165,4 @@ export const viewerHearsOfNotice = notice =>
   `(${notice}.audience = 'club' or ${viewerIs(hearsOfNotice, notice)})`;
 
 export const viewerSeesNotice = (notice, hears = viewerHearsOfNotice(notice)) =>
-  `(${SEES_ALL} or ${notice}.sent_by = $viewerId or ${hears})`;
+  `($seesAllCommittees or ${notice}.sent_by = $viewerId or ${hears})`;

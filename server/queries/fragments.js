@@ -6,7 +6,7 @@ export const jsonRow = select =>
 
 /** A select's rows as one JSON array, in their order. */
 export const jsonRows = select =>
-  `(select coalesce(array_to_json(array_agg(found)), '[]') from (${select}) found)`;
+  `(select coalesce(json_agg(found), '[]') from (${select}) found)`;
 
 /**
  * Whether a select finds a row, looked up each time. A plain "exists" that only a key

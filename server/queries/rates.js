@@ -37,7 +37,7 @@ export const COUNTS = `
 
 const monthsOf = memberId =>
   jsonRows(`
-    select to_char(e.starts_at, 'YYYY-MM') collate "C" as month, ${COUNTS}
+    select to_char(e.starts_at, 'YYYY-MM') as month, ${COUNTS}
     ${fromRecords(`r.member_id = ${memberId}`)}
     group by 1 order by 1`);
 

@@ -8,9 +8,9 @@ import { nameOf } from './names.js';
 import { whyUnreached } from './reach.js';
 
 /** These columns of the people who meet a condition, as a JSON list. */
-const listOf = (columns, condition) => `coalesce(array_to_json(
-  array_agg((select entry from (select "memberId", name, kana, ${columns}) entry))
-    filter (where ${condition})), '[]')`;
+const listOf = (columns, condition) => `coalesce(
+  json_agg((select entry from (select "memberId", name, kana, ${columns}) entry))
+    filter (where ${condition}), '[]')`;
 
 /** A text for a reader who has the verb, and null for any other. */
 const onlyWith = (reader, verb, text) =>
