@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
+import { periodReadFor } from '../common/periods.js';
 import { endFeed, getFeed, issueFeed } from '../api/calendarFeed.js';
-import { periodReadFor } from '../utils/calendar.js';
 import { addToCalendar } from '../services/calendars.js';
 import { useEvents } from './events.js';
 import { useRead } from './read.js';

@@ -45,6 +45,7 @@ export function useDoor(eventId) {
     staleTime: 0,
     gcTime: 0,
     retry: false,
+    meta: { undisturbed: true },
   });
   const data = useFromDoor(eventId, door => door.event);
   return { data, error, isError, isPaused, refetch };

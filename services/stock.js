@@ -18,6 +18,15 @@ const isInUse = query =>
   query.isActive() ||
   (query.getObserversCount() > 0 && query.state.data?.pages?.length > 1);
 
+/** A screen of quick taps, such as the door, marks its read `undisturbed`. */
+const isBusy = client =>
+  client.isFetching() ||
+  client.isMutating() ||
+  client
+    .getQueryCache()
+    .findAll({ type: 'active' })
+    .some(({ meta }) => meta?.undisturbed);
+
 async function stockUp(client, clubCode, round) {
   const { askedAt } = round;
   const cache = client.getQueryCache();
@@ -53,8 +62,7 @@ export function keepStocked(client, clubCode) {
   let latest = { outdated: true };
 
   const stockIfDue = debounce(async () => {
-    if (!onlineManager.isOnline() || client.isFetching() || client.isMutating())
-      return;
+    if (!onlineManager.isOnline() || isBusy(client)) return;
     const isFresh =
       !latest.outdated && Date.now() - latest.askedAt < STOCK_LIFE_MS;
     if (isFresh && !(latest.done && isBehindHome(client))) return;

@@ -1,10 +1,9 @@
 import { hashKey } from '@tanstack/react-query';
-import { isWithin, monthOf } from '../common/periods.js';
+import { isWithin, monthOf, periodReadFor } from '../common/periods.js';
 import { dateOf, isAfter } from '../common/time.js';
 import { selectClock } from '../redux/clubsSlice.js';
 import { selectSavedReads } from '../redux/savedReadsSlice.js';
 import { store } from '../redux/store.js';
-import { periodReadFor } from '../utils/calendar.js';
 import { timeOn } from '../utils/clubClock.js';
 import { getCommittees, getOfficers } from '../api/committees.js';
 import { getForOffline } from '../api/me.js';

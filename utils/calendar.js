@@ -9,14 +9,6 @@ import {
 
 export const markerKinds = ['meeting', 'event', 'poll'];
 
-// A trip that began in the month before may reach into this one.
-const DAYS_BEFORE = 31;
-
-export const periodReadFor = ({ from, to }) => ({
-  from: shiftDate(from, -DAYS_BEFORE),
-  to,
-});
-
 /** The weeks that touch a month, each as its seven dates from Sunday. */
 export const weeksOf = ({ from, to }) =>
   eachWeekOfInterval({ start: toDay(from), end: toDay(to) }).map(sunday =>

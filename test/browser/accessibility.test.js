@@ -1,6 +1,7 @@
 import { stackRoutes } from '../../navigation/routes/index.js';
 import tabRoutes from '../../navigation/routes/tabs.js';
 import { aVisit, hold, onDay } from '../support/attendance.js';
+import { failWrites } from '../support/badLine.js';
 import { button, DESK, field, PHONE } from '../support/browser.js';
 import { expectAccessible } from '../support/browserAxe.js';
 import { pickWith } from '../support/browserFiles.js';
@@ -292,6 +293,7 @@ test('axe finds nothing on a screen that is empty, failed or offline', async ({
 
   await page.route('**/events?*', route => route.abort());
   await press('Calendar', 'tab')(page);
+  await press('Previous month')(page);
   await expectAccessible(page, 'Could not load');
   await page.context().setOffline(true);
   await expectAccessible(page, 'Offline — showing saved data');
@@ -320,9 +322,7 @@ test('each toast is added to a live region that was already there', async ({
     await expect.poll(() => heard.jsonValue()).toEqual(expected);
   }
 
-  await page.route('**/members', route => route.fulfill({ status: 502 }), {
-    times: 2,
-  });
+  await failWrites(page, '/members', 2);
   await saveAndHear('Could not save, try again');
   await saveAndHear('Could not save, try again');
   await saveAndHear('Saved');

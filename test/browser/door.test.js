@@ -1,4 +1,11 @@
-import { button, field, isApi, radio, text } from '../support/browser.js';
+import {
+  button,
+  field,
+  isApi,
+  radio,
+  savedReads,
+  text,
+} from '../support/browser.js';
 import { meetingDay, tile } from '../support/browserDoor.js';
 import { doorOf, whoArrived } from '../support/door.js';
 import { expect, test } from '../support/fixtures.js';
@@ -60,10 +67,8 @@ test('a slow poll turns no tap back, and neither disturbs the other reads', asyn
 }) => {
   const { helper, meeting, path } = await meetingDay(server, club);
   const page = await open(helper, path);
-  const savedReads = () =>
-    page.evaluate(() => localStorage.getItem('persist:tsudoi.reads') ?? '');
-  await expect.poll(savedReads).toContain('namesakes');
-  const before = await savedReads();
+  await expect.poll(() => savedReads(page)).toContain('namesakes');
+  const before = await savedReads(page);
 
   const [polls, asked] = [[], new Set()];
   page.on(
@@ -83,7 +88,7 @@ test('a slow poll turns no tap back, and neither disturbs the other reads', asyn
 
   await expect(tile(page, 'Ben')).toBeChecked();
   expect([...asked].sort()).toEqual(['arrivals', 'door']);
-  expect(await savedReads()).toBe(before);
+  expect(await savedReads(page)).toBe(before);
 });
 
 test('the keyboard reaches each of a large club’s names, in order', async ({

@@ -1,3 +1,4 @@
+import { failWrites } from '../support/badLine.js';
 import { button, field, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
@@ -15,9 +16,7 @@ test('a form shows errors by the field, and keeps its input when saving fails', 
   await expect(field(page, 'E-mail')).toHaveAttribute('aria-invalid', 'true');
 
   await field(page, 'E-mail').fill('taro@example.org');
-  await page.route('**/members', route => route.fulfill({ status: 502 }), {
-    times: 1,
-  });
+  await failWrites(page, '/members', 1);
   await button(page, 'Save').click();
   await expect(text(page, 'Could not save, try again')).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('架空 太郎');

@@ -24,6 +24,17 @@ export async function holdAnswer(page, path) {
   };
 }
 
+/** Answers the next writes to `path` with 502. Reads, which the app makes unasked, pass. */
+export function failWrites(page, path, times) {
+  let left = times;
+  return page.route(`**${path}`, route => {
+    if (left === 0 || route.request().method() === 'GET')
+      return route.fallback();
+    left -= 1;
+    return route.fulfill({ status: 502 });
+  });
+}
+
 /** Loses the answer to what `save` writes to `path`, and the app's tries to find it out. */
 export async function saveUnanswered(page, path, save) {
   const answer = await holdAnswer(page, path);
