@@ -8,15 +8,15 @@ const GAP_MS = 2;
  * Nothing is remembered, and no key joins a statement that has begun, so none is stale.
  */
 export function together(findAll) {
-  let sentAt = -Infinity;
+  let sharedAt = -Infinity;
   async function inOrder(keys) {
-    sentAt = performance.now();
+    if (keys.length > 1) sharedAt = performance.now();
     const rows = await findAll(keys);
     return keys.map((_, i) => rows.find(({ index }) => index === i));
   }
   // Only a busy server waits, to gather more.
   const batchScheduleFn = send =>
-    performance.now() - sentAt < GAP_MS ? setTimeout(send, GAP_MS) : setImmediate(send);
+    performance.now() - sharedAt < GAP_MS ? setTimeout(send, GAP_MS) : setImmediate(send);
   return new DataLoader(inOrder, {
     cache: false,
     maxBatchSize: 100,

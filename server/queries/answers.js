@@ -45,7 +45,7 @@ export const withPlaces = (questions, given) =>
 /** A list's people. Those who attend an event with questions gain their `answers`. */
 export const withAnswers = (people, questions, given) =>
   people.map(person => {
-    const answers = given[person.memberId];
+    const answers = questions.length > 0 && given[person.memberId];
     if (!answers) return person;
     const detailsMissing = answers.length < questions.length;
     return { ...person, answers, detailsMissing };
