@@ -10,6 +10,9 @@ import { bearerOf } from './tokens.js';
 
 const TIMEOUT_MS = 15_000;
 
+/** For a call that is watched as it goes. Enough for 20 MB over a poor mobile connection. */
+export const LONGEST_CALL_MS = 1_800_000;
+
 /** One request and its answer. With a `clubCode` of null, it is not signed in. */
 export const apiClient = axios.create({ timeout: TIMEOUT_MS });
 

@@ -71,7 +71,7 @@ export async function sendOnce({
 
   const key = randomUUID();
   try {
-    const headers = { 'Idempotency-Key': key };
+    const headers = { ...config.headers, 'Idempotency-Key': key };
     return await apiClient({ ...config, clubCode, data, headers });
   } catch (error) {
     if (!leavesDoubt(error)) throw error;

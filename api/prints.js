@@ -1,3 +1,4 @@
+import { LONGEST_CALL_MS } from './client.js';
 import { http } from './http.js';
 
 const pathOf = (name, params) => http.getUri({ url: `/print/${name}`, params });
@@ -13,4 +14,5 @@ export const printPaths = {
   roster: () => pathOf('roster'),
 };
 
-export const fetchPrint = path => http.get(path, { responseType: 'text' });
+export const fetchPrint = (path, config) =>
+  http.get(path, { ...config, responseType: 'text', timeout: LONGEST_CALL_MS });

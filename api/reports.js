@@ -2,7 +2,8 @@ import { http } from './http.js';
 
 export const reportPath = ({ from, to }) =>
   `/reports/attendance?${new URLSearchParams({ from, to })}`;
-export const getReport = period => http.get(reportPath(period));
+export const getReport = (period, signal) =>
+  http.get(reportPath(period), { signal });
 
 export const monthReportPath = month => `/reports/month?month=${month}`;
 export const getMonthReport = month => http.get(monthReportPath(month));
@@ -13,4 +14,5 @@ export const getBulletinFigures = eventId =>
 
 export const bookPath = ({ from, to }) =>
   `/reports/book?${new URLSearchParams({ from, to })}`;
-export const getBook = period => http.get(bookPath(period));
+export const getBook = (period, signal) =>
+  http.get(bookPath(period), { signal });

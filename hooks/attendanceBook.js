@@ -19,7 +19,10 @@ export const useBookPage = (params = {}) =>
   pageOfBook(params, useToday(), useClub().fiscalYearStartMonth);
 
 export const useBook = period =>
-  useRead({ queryKey: ['book', period], queryFn: () => getBook(period) });
+  useRead({
+    queryKey: ['book', period],
+    queryFn: ({ signal }) => getBook(period, signal),
+  });
 
 /** The book's `sizes`, the columns that are `drawn`, and the `gaps` left for the others. */
 export function useBookColumns(meetings) {

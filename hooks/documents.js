@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { describeAudience } from '../common/audienceWords.js';
 import {
   deleteDocument,
@@ -60,23 +59,12 @@ export const usePickDocument = onPicked =>
     meta: { failed: 'documents.openFailed', changesNothing: true },
   });
 
-/** A mutation for `send(values, onProgress)`, with the `progress` of its upload. */
-export function useUploading(send, done) {
-  const [progress, setProgress] = useState(null);
-  const mutation = useMutation({
-    mutationFn: values => send(values, setProgress),
-    onSettled: () => setProgress(null),
-    meta: { done },
-  });
-  return { ...mutation, progress };
-}
-
 export const useUploadDocument = () =>
-  useUploading(
-    ({ files: [file], place, ...fields }, onProgress) =>
-      uploadDocument(file, { ...fields, ...place }, onProgress),
-    'documents.uploaded',
-  );
+  useMutation({
+    mutationFn: ({ files: [file], place, ...fields }) =>
+      uploadDocument(file, { ...fields, ...place }),
+    meta: { done: 'documents.uploaded' },
+  });
 
 /** A move first says who can open the document now, and who will then. */
 export function useEditDocument(id) {

@@ -48,7 +48,7 @@ export function useImport(path, firstOptions = {}) {
     preview: shown.preview,
     busy: isBehind || saving.isPending,
     importing: saving.isPending,
-    error,
+    error: error?.code === 'backedOut' ? null : error,
     async choose() {
       // Any type: phones and browsers disagree on what a CSV file's is.
       const file = await pickFile();

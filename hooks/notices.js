@@ -21,7 +21,6 @@ import { useClub } from './account.js';
 import { useAudienceWords } from './audience.js';
 import { useToday } from './clubTime.js';
 import { useAsk } from './dialog.js';
-import { useUploading } from './documents.js';
 import { itemsOf, usePages, useRead } from './read.js';
 import { useWords } from './words.js';
 
@@ -104,10 +103,12 @@ const sentTo = to =>
   kindOfAudience(to) === 'club' ? 'notices.toClub.sent' : 'notices.toSome.sent';
 
 export const useSaveNotice = id =>
-  useUploading(
-    (notice, onProgress) => saveNotice({ id, ...notice }, onProgress),
-    notice => (id || notice.id ? 'general.saved' : sentTo(notice.to)),
-  );
+  useMutation({
+    mutationFn: notice => saveNotice({ id, ...notice }),
+    meta: {
+      done: notice => (id || notice.id ? 'general.saved' : sentTo(notice.to)),
+    },
+  });
 
 export const useWithdrawNotice = id =>
   useMutation({

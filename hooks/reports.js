@@ -13,7 +13,10 @@ import { useRead } from './read.js';
 import { useWords } from './words.js';
 
 export const useReport = period =>
-  useRead({ queryKey: ['report', period], queryFn: () => getReport(period) });
+  useRead({
+    queryKey: ['report', period],
+    queryFn: ({ signal }) => getReport(period, signal),
+  });
 
 export const useMonthReport = month =>
   useRead({

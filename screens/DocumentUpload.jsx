@@ -1,4 +1,4 @@
-import { UploadFields, UploadProgress } from '../components/Documents/index.js';
+import { UploadFields } from '../components/Documents/index.js';
 import { Form, Screen, SubmitButton } from '../components/global/index.js';
 import { useStartingAudience } from '../hooks/audience.js';
 import { useUploadDocument } from '../hooks/documents.js';
@@ -23,7 +23,6 @@ function DocumentUpload({ navigation }) {
         }
       >
         <UploadFields />
-        <UploadProgress progress={upload.progress} />
         <SubmitButton
           icon="cloud-upload-outline"
           label={t('documents.upload')}

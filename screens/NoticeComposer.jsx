@@ -1,4 +1,3 @@
-import { UploadProgress } from '../components/Documents/index.js';
 import {
   EditorScreen,
   Form,
@@ -40,7 +39,6 @@ function NoticeComposer({ route, navigation }) {
             <>
               <Recipients notice={notice} />
               <NoticeFields notice={notice} />
-              <UploadProgress progress={save.progress} />
               {sends(values) ? (
                 <SendButton notice={notice} />
               ) : (

@@ -3,6 +3,7 @@ import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 import { advising } from './failures.js';
 
 const GRACE_MS = 20_000;
+const SLOWEST_UPLOAD_MS = 1_800_000;
 
 /**
  * A class whose objects start out with Express's `request` or `response` as their
@@ -22,6 +23,7 @@ export async function listen(app, { port, host }) {
     // A proxy must be the one to close an idle connection, or it may send a request
     // down one that is just closing. Caddy keeps them for two minutes.
     keepAliveTimeout: 130_000,
+    requestTimeout: SLOWEST_UPLOAD_MS,
     IncomingMessage: classFor(app, 'request', IncomingMessage),
     ServerResponse: classFor(app, 'response', ServerResponse),
   };

@@ -17,11 +17,11 @@ export async function pickDocument() {
   return file;
 }
 
-/** `onProgress` hears the file's `name` and the `fraction` of it that has gone. */
-export function uploadDocument(file, fields, onProgress) {
-  const report = fraction => onProgress({ name: file.name, fraction });
-  report(0);
-  // A phone sends the part's own name percent-encoded.
-  const named = { ...fields, fileName: file.name };
-  return upload('/documents', file, named, { onProgress: report });
-}
+// A phone sends the part's own name percent-encoded.
+export const uploadDocument = (file, fields) =>
+  upload(
+    '/documents',
+    file,
+    { ...fields, fileName: file.name },
+    { isStep: fields.purpose === 'notice' },
+  );

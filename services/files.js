@@ -1,18 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import debounce from 'lodash.debounce';
 import { Refusal } from '../common/Refusal.js';
 import { platform } from '../platform/current.js';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { store } from '../redux/store.js';
-import { apiClient } from '../api/client.js';
+import { LONGEST_CALL_MS } from '../api/client.js';
 import { ApiError } from '../api/ApiError.js';
 import { getAccount } from '../api/me.js';
 import { http } from '../api/http.js';
 import { checkOnline } from '../api/network.js';
 import { bearerOf } from '../api/tokens.js';
-
-// Enough for 20 MB over a poor mobile connection.
-const UPLOAD_TIMEOUT_MS = 600_000;
+import { asLongWork } from './longWork.js';
 
 /** A file with its `name` and `size`, or null if none was chosen. */
 export async function pickFile(types) {
@@ -20,42 +17,30 @@ export async function pickFile(types) {
   return assets?.[0] ?? null;
 }
 
-/** A large file may take minutes, so what times out is a pause in it. */
-async function unlessStalled(transfer) {
-  const stalled = new AbortController();
-  const keepWaiting = debounce(
-    () => stalled.abort(),
-    apiClient.defaults.timeout,
-  );
-  keepWaiting();
-  try {
-    return await transfer(stalled.signal, keepWaiting);
-  } finally {
-    keepWaiting.cancel();
-  }
-}
-
-/** Posts a picked file with text `fields`. `onProgress` hears from 0 to 1. */
-export function upload(path, file, fields, { onProgress, ...config }) {
+/** Posts a picked file with text `fields`. */
+export function upload(
+  path,
+  file,
+  fields,
+  { stopped, isStep, ...config } = {},
+) {
   const form = new FormData();
   Object.entries(fields)
     .filter(([, value]) => value !== undefined && value !== null)
     .forEach(([name, value]) => form.append(name, value));
   form.append('file', platform.files.formPart(file));
-  return unlessStalled((signal, keepWaiting) =>
-    http.post(path, form, {
-      ...config,
-      identity: [file.uri, fields],
-      adapter: 'xhr',
-      timeout: UPLOAD_TIMEOUT_MS,
-      signal,
-      onUploadProgress({ progress = 0 }) {
-        // Once it has all gone, the server may need a while to read a roster.
-        if (progress < 1) keepWaiting();
-        else keepWaiting.cancel();
-        onProgress?.(progress);
-      },
-    }),
+  return asLongWork(
+    { name: file.name, stage: 'sending', stopped, isStep },
+    ({ signal, headers, onSent }) =>
+      http.post(path, form, {
+        ...config,
+        identity: [file.uri, fields],
+        adapter: 'xhr',
+        timeout: LONGEST_CALL_MS,
+        signal,
+        headers,
+        onUploadProgress: ({ progress = 0 }) => onSent(progress),
+      }),
   );
 }
 
@@ -68,19 +53,30 @@ const placeOf = ({ fileKey, fileName }) => ({
 async function download(path, place) {
   if (!(await checkOnline())) throw new Refusal('fileNotKept');
   try {
-    await unlessStalled(async (signal, onProgress) =>
-      platform.files.download(place, {
-        url: `${platform.apiUrl}${path}`,
-        headers: { Authorization: await bearerOf(place.clubCode) },
-        signal,
-        onProgress,
-      }),
+    await asLongWork(
+      { name: place.fileName },
+      async ({ signal, headers, onReceived }) =>
+        platform.files.download(place, {
+          url: `${platform.apiUrl}${path}`,
+          headers: {
+            ...headers,
+            Authorization: await bearerOf(place.clubCode),
+          },
+          signal,
+          onProgress: ({ bytesWritten, totalBytes }) =>
+            onReceived(
+              totalBytes >= bytesWritten ? bytesWritten / totalBytes : null,
+            ),
+        }),
     );
   } catch (error) {
+    if (error.code === 'backedOut') throw error;
     const { status } = error;
     // A download hears only the status. Any other call also hears why, and signs out.
     if (status === 401) await getAccount(place.clubCode).catch(() => {});
-    const code = { 401: 'signedOut', 404: 'notFound' }[status];
+    const code = { 401: 'signedOut', 404: 'notFound', 413: 'tooMuchAtOnce' }[
+      status
+    ];
     throw new ApiError({ code, status }, error);
   }
 }

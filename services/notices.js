@@ -11,7 +11,7 @@ function failNotice(error) {
   throw error.findOut ? new ApiError({}, error) : error;
 }
 
-async function attachmentIdOf({ id, category, title, ...file }, onProgress) {
+async function attachmentIdOf({ id, category, title, ...file }) {
   if (id) return id;
   const upload = `${category} ${title} ${file.uri}`;
   if (!arrived.has(upload)) {
@@ -20,20 +20,14 @@ async function attachmentIdOf({ id, category, title, ...file }, onProgress) {
       category,
       purpose: 'notice',
     };
-    arrived.set(
-      upload,
-      await uploadDocument(file, fields, onProgress).catch(failNotice),
-    );
+    arrived.set(upload, await uploadDocument(file, fields).catch(failNotice));
   }
   return arrived.get(upload).id;
 }
 
-async function withAttachmentIds({ files, category, ...words }, onProgress) {
+async function withAttachmentIds({ files, category, ...words }) {
   const attachmentIds = await files?.reduce(
-    async (earlier, file) => [
-      ...(await earlier),
-      await attachmentIdOf(file, onProgress),
-    ],
+    async (earlier, file) => [...(await earlier), await attachmentIdOf(file)],
     [],
   );
   // A picked file may have come back as an attached one, after a lost answer.
@@ -41,12 +35,12 @@ async function withAttachmentIds({ files, category, ...words }, onProgress) {
 }
 
 /** Uploads the new files one by one, then sends the notice, or with an `id` corrects it. */
-export async function saveNotice({ id, was, to, ...fields }, onProgress) {
-  const notice = await withAttachmentIds({ ...to, ...fields }, onProgress);
+export async function saveNotice({ id, was, to, ...fields }) {
+  const notice = await withAttachmentIds({ ...to, ...fields });
   return id
     ? correctNotice(id, {
         ...notice,
-        was: await withAttachmentIds(was, onProgress),
+        was: await withAttachmentIds(was),
       })
     : sendNotice(notice);
 }

@@ -19,4 +19,7 @@ const sendImport =
 
 export const previewImport = sendImport({}, savesNothing);
 
-export const saveImport = sendImport({ commit: true }, repeatable);
+export const saveImport = sendImport(
+  { commit: true },
+  { ...repeatable, stopped: 'work.importStopped' },
+);

@@ -45,7 +45,6 @@ export default {
       confirm: 'Refile it',
     },
     upload: 'Upload',
-    uploading: 'Uploading %{name}',
     uploaded: 'Uploaded',
   },
   ja: {
@@ -88,7 +87,6 @@ export default {
       confirm: '公開範囲を変更',
     },
     upload: 'アップロード',
-    uploading: '%{name}をアップロード中',
     uploaded: 'アップロードしました',
   },
 };

@@ -47,6 +47,7 @@ import tally from './tally.js';
 import turnout from './turnout.js';
 import undoing from './undoing.js';
 import welcome from './welcome.js';
+import work from './work.js';
 import years from './years.js';
 
 // Each topic keeps its English and Japanese side by side.
@@ -99,6 +100,7 @@ const topics = {
   turnout,
   undoing,
   welcome,
+  work,
   years,
 };
 

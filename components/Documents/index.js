@@ -9,4 +9,3 @@ export { default as FilesField } from './FilesField.jsx';
 export { default as ManageDocument } from './ManageDocument.jsx';
 export { default as NoDocuments } from './NoDocuments.jsx';
 export { default as UploadFields } from './UploadFields.jsx';
-export { default as UploadProgress } from './UploadProgress.jsx';

@@ -8,8 +8,13 @@ import {
   bulletinFormSchema,
   correctionFormSchema,
 } from '../../utils/noticeForm.js';
-import { UploadProgress } from '../Documents/index.js';
-import { Banner, DialogForm, Text, TextField } from '../global/index.js';
+import {
+  Banner,
+  DialogForm,
+  Text,
+  TextField,
+  WorkProgress,
+} from '../global/index.js';
 import NoticeFiles from './NoticeFiles.jsx';
 
 /** A notice that is ready to go. It says to whom, so sending asks nothing more. */
@@ -39,7 +44,7 @@ function BulletinDialog({ file, latest, linkFiles, onClose }) {
       <TextField name="title" label={t('notices.title')} />
       <TextField name="body" label={t('notices.body')} multiline />
       <NoticeFiles />
-      <UploadProgress progress={save.progress} />
+      <WorkProgress />
     </DialogForm>
   );
 }

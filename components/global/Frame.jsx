@@ -12,6 +12,7 @@ import { useOnline } from '../../hooks/read.js';
 import { useWords } from '../../hooks/words.js';
 import Banner from './Banner.jsx';
 import Page from './Page.jsx';
+import WorkProgress from './WorkProgress.jsx';
 
 /**
  * Keeps a screen clear of the device's bars and keyboard, and says when it is offline.
@@ -66,6 +67,7 @@ function Frame({
           </Page>
         )}
         {children}
+        <WorkProgress className="border-t border-line px-4 py-3" />
         {footer && (
           <View className="border-t border-line bg-white">
             <Page wide={wide && atDesk} className={atDesk ? 'py-2' : 'py-3'}>

@@ -69,4 +69,5 @@ export { default as Toasts } from './Toasts.jsx';
 export { default as Toggle } from './Toggle.jsx';
 export { default as ToggleField } from './ToggleField.jsx';
 export { default as Unloaded } from './Unloaded.jsx';
+export { default as WorkProgress } from './WorkProgress.jsx';
 export { default as YearStepper } from './YearStepper.jsx';

@@ -24,9 +24,12 @@ export async function download(place, { url, headers, signal, onProgress }) {
   const response = await fetch(url, { headers, signal });
   const { ok, status } = response;
   if (!ok) throw Object.assign(new Error('Download refused'), { status });
+  const totalBytes = Number(response.headers.get('Content-Length'));
+  let bytesWritten = 0;
   const watched = new TransformStream({
     transform(chunk, stream) {
-      onProgress();
+      bytesWritten += chunk.length;
+      onProgress({ bytesWritten, totalBytes });
       stream.enqueue(chunk);
     },
   });

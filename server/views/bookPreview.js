@@ -1,17 +1,19 @@
+import { createHash } from 'node:crypto';
 import { fiscalYearOf } from '../../common/time.js';
 import { countsOf, periodOf } from '../rules/book/plan.js';
 import { addCounts } from '../rules/rates.js';
-import { hashOf } from '../rules/secrets.js';
 import { excerpt } from '../rules/tables/cells.js';
 import { importProblems } from './importProblems.js';
 
 const MOST_RECORDS_LISTED = 2000;
 
 /** Stands for the records that a plan would replace. */
-export const digestOf = ({ replaced }) =>
-  hashOf(
-    JSON.stringify(replaced, ['eventId', 'memberId', 'was', 'mark']),
-  ).toString('base64url');
+export function digestOf({ replaced }) {
+  const hash = createHash('sha256');
+  for (const { eventId, memberId, was, mark } of replaced)
+    hash.update(`${eventId} ${memberId} ${was} ${mark}\n`);
+  return hash.digest('base64url');
+}
 
 function outcomeOf({ meeting, why = 'leftOut' }) {
   if (!meeting) return why;

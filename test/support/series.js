@@ -1,5 +1,5 @@
 /** Four Thursday lunches, of which the first invites at once. */
-const aSeries = facts => ({
+export const aSeries = facts => ({
   type: 'regular_meeting',
   title: 'Weekly lunch',
   place: 'Harbour Hotel',

@@ -12,7 +12,7 @@ import { scratchFolder } from '../scratch.js';
 const LONGEST_MS = 180_000;
 
 // For the next in line, since starting takes half a second.
-const STAYS_MS = 2000;
+const STAYS_MS = 5000;
 
 const DATA = [
   'params',

@@ -32,24 +32,40 @@ function openLane(
   const inClubsTurn = createTurns(each);
   const inTurn = pLimit(all);
 
+  // Those who wait with the same read as one that has outgrown the lane need not try.
+  const waiting = new Set();
+
   async function run(job) {
+    const mayFit = waiting.delete(job);
     job.left.throwIfAborted();
+    if (!mayFit) throw OUTGROWN;
     job.call.progress('working');
-    return apart ? apart.run(job) : runHere(job, rows);
+    try {
+      return await (apart ? apart.run(job) : runHere(job, rows));
+    } catch (error) {
+      if (error === OUTGROWN && job.read)
+        waiting.forEach(
+          other => other.read === job.read && waiting.delete(other),
+        );
+      throw error;
+    }
   }
+
   return {
     input,
     close: () => apart?.close(),
     // Only the head of a club's line joins the common one, so clubs alternate.
-    answer: job =>
-      inClubsTurn(job.call.db?.club.id, async () => {
+    answer(job) {
+      waiting.add(job);
+      return inClubsTurn(job.call.db?.club.id, async () => {
         const result = await inTurn(() => run(job));
         // What a process made is sent from disk, and needs no turn.
         if (apart) return { sending: job.respond(result) };
         job.res.setTimeout(STALLED_MS);
         await Promise.all([job.respond(result), job.ended]);
         return {};
-      }),
+      });
+    },
   };
 }
 
@@ -63,6 +79,7 @@ export function createLongWork(databaseUrl) {
   );
 
   async function answerInTurn(kind, { route, call, res, ...rest }) {
+    const { method, url } = res.req;
     const leaving = new AbortController();
     const ended = endOf(res).then(() => leaving.abort(CALLER_LEFT));
     const progress = followProgress(call, res.req.get('Work-Id'), ended);
@@ -71,6 +88,7 @@ export function createLongWork(databaseUrl) {
       route,
       res,
       ended,
+      read: method === 'GET' && `${call.db?.club.id} ${url}`,
       left: leaving.signal,
       call: { ...call, progress },
     };

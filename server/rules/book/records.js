@@ -13,14 +13,11 @@ function entriesOf(days, makeups) {
       atMeetings.get(eventId) ?? [],
       one => one.memberId,
     );
-    return [...marks].map(([memberId, mark]) => ({
-      eventId,
-      memberId,
-      date,
-      mark,
-      stored: results.get(memberId),
-      covers: byMember.get(memberId),
-    }));
+    return [...marks].map(([memberId, mark]) => {
+      const [stored, covers] = [results.get(memberId), byMember.get(memberId)];
+      const was = stored === 'absent' && covers ? 'madeUp' : stored;
+      return { eventId, memberId, date, mark, stored, covers, was };
+    });
   });
 }
 
@@ -65,14 +62,10 @@ export function planRecords(days, makeups, club) {
     ),
     ...[...adopted].map(([visit, { eventId }]) => [visit, eventId]),
   ]);
-  const wasOf = ({ stored, covers }) =>
-    stored === 'absent' && covers ? 'madeUp' : stored;
   const staysCovered = ({ mark, covers }) =>
     mark === 'absent' &&
     covers?.some(one => !one.fromBook && !adopted.has(one));
-  const differing = entries
-    .filter(entry => entry.stored && wasOf(entry) !== entry.mark)
-    .map(entry => ({ ...entry, was: wasOf(entry) }));
+  const differing = entries.filter(({ was, mark }) => was && was !== mark);
 
   return {
     records: entries.filter(({ mark, stored }) => resultOf(mark) !== stored),
