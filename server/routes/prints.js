@@ -24,7 +24,7 @@ import { sizes } from '../views/print/measures.js';
 import { pagesOf } from '../views/print/pages.js';
 import { describeRoster } from '../views/print/roster.js';
 import { render } from '../views/render.js';
-import { textOfType } from './responders.js';
+import { fileOfPeriod, textOfType } from './responders.js';
 import { theEvent } from './subjects.js';
 
 const wordsOf = ({ member }) => wordsFor(member.language, member.dateStyle);
@@ -151,4 +151,4 @@ const prints = [
   },
 ];
 
-export default prints.map(route => ({ ...route, long: 'file' }));
+export default prints.map(route => ({ ...route, long: fileOfPeriod }));

@@ -21,7 +21,7 @@ import {
 import { listCoverableIds } from '../queries/credits.js';
 import { bookOf } from '../rules/attendanceBook.js';
 import { reportWorkbook } from '../views/report.js';
-import { spreadsheet } from './responders.js';
+import { fileOfPeriod, spreadsheet } from './responders.js';
 
 // Programs find these by their place in the file.
 const FIRST_TABLES = ['members', 'meetings', 'grid'];
@@ -37,7 +37,7 @@ async function asAsked(call, report, describe, leading) {
   );
 }
 
-const listOrFile = ({ query }) => (query.format ? 'file' : 'list');
+const listOrFile = call => (call.query.format ? fileOfPeriod(call) : 'list');
 
 export default [
   {

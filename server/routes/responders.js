@@ -1,5 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { fitName } from '../../common/fileNames.js';
+import { shiftDate } from '../../common/time.js';
 import { csvChunks } from '../formats/csv.js';
 import { xlsxChunks } from '../formats/writeXlsx.js';
 import { render } from '../views/render.js';
@@ -80,3 +81,7 @@ export const spreadsheet = (
     fileName: `${name}.${format}`,
     chunks: writers[format](sheets, fraction => progress('working', fraction)),
   });
+
+/** The kind of long work that a file or a print is, by the period that it covers. */
+export const fileOfPeriod = ({ query: { from, to } }) =>
+  from && to > shiftDate(from, 366) ? 'years' : 'file';

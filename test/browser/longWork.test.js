@@ -19,7 +19,8 @@ test('an import says how far it is, and Stop undoes it', async ({
   }
   const count = async () => (await club.secretary.get('/members')).items.length;
 
-  await whileHolding(database, 'members', async () => {
+  await button(page, 'Import').waitFor();
+  await whileHolding(database, 'history', async () => {
     await save();
     await expect(bar(page, 'Importing roster.csv')).toBeVisible();
     await button(page, 'Stop').click();

@@ -6,7 +6,7 @@ import { createTurns } from '../../turns.js';
 import { perform } from '../perform.js';
 import { endOf } from '../scratch.js';
 import { createApart } from './apart.js';
-import { lanes, lanesOf, ORDINARY_BYTES } from './lanes.js';
+import { lanes, lanesOf, ORDINARY } from './lanes.js';
 
 const CALLER_LEFT = new Refusal('givenUp');
 
@@ -110,14 +110,15 @@ export function createLongWork(databaseUrl) {
 
   /** For work that can be undone and done again. Unless it is `long`, it first tries at once. */
   async function answer(job) {
-    const { long } = job.route;
+    const { long, preview } = job.route;
     if (long)
       return answerInTurn(
         typeof long === 'string' ? long : long(job.call),
         job,
       );
+    const bytes = ORDINARY[job.write || preview ? 'write' : 'read'];
     try {
-      return await job.respond(await runHere(job, ORDINARY_BYTES));
+      return await job.respond(await runHere(job, bytes));
     } catch (error) {
       if (error !== OUTGROWN) throw error;
       return answerInTurn('outgrown', job);

@@ -1,8 +1,8 @@
 const KB = 1024;
 const MB = 1024 * KB;
 
-/** What any read or write may take from the database before it is long work too. */
-export const ORDINARY_BYTES = MB;
+/** The bytes that any read or write may take from the database before it is long work too. */
+export const ORDINARY = { read: MB, write: 4 * MB };
 
 /**
  * Where long work runs: how many at once for `each` club and for `all`, on how many bytes
@@ -10,24 +10,26 @@ export const ORDINARY_BYTES = MB;
  * with MB of `heap` and of `memory` in all. With the server, the two must fit in 400 MB.
  */
 export const lanes = {
-  reads: { each: 2, all: 4, rows: ORDINARY_BYTES },
-  writes: { each: 2, all: 6, input: 2 * MB, rows: 2 * MB },
+  reads: { each: 2, all: 4, rows: ORDINARY.read },
+  writes: { each: 2, all: 6, input: 2 * MB, rows: ORDINARY.write },
   uploads: { each: 1, all: 3 },
   smallFiles: { each: 1, all: 3, rows: 160 * KB },
   light: {
     each: 1,
     all: 1,
     input: 64 * KB,
-    rows: 4 * MB,
-    apart: { heap: 48, memory: 125 },
+    rows: 10 * MB,
+    apart: { heap: 48, memory: 120 },
   },
-  heavy: { each: 1, all: 1, input: 32 * MB, apart: { heap: 140, memory: 240 } },
+  heavy: { each: 1, all: 1, input: 32 * MB, apart: { heap: 140, memory: 230 } },
 };
 
 /** The lanes that each kind of work tries. What outgrows one is undone, and moves on. */
 export const lanesOf = {
   list: ['reads', 'light', 'heavy'],
-  file: ['smallFiles', 'heavy'],
+  file: ['smallFiles', 'light', 'heavy'],
+  // Years of marks would keep the light lane for seconds.
+  years: ['smallFiles', 'heavy'],
   write: ['writes', 'light', 'heavy'],
   upload: ['uploads'],
   // Always apart, since a few kilobytes of xlsx can describe billions of cells.
