@@ -6,7 +6,9 @@ import {
   launch,
   leaveAndReturn,
   moveTo,
+  passLogin,
   press,
+  returnTo,
   runBackgroundTask,
   screen,
   see,
@@ -184,5 +186,22 @@ test('a US phone shows its own dates and clock, on screen and in the tray', asyn
   await see(/Tue, Apr 13, 12:30\sPM/);
   await eventually(() =>
     expect(JSON.stringify(phone.shown)).toMatch(/Tue, Apr 13, 12:30\sPM/),
+  );
+});
+
+test('a Japanese phone in an English club is Japanese from its first screen to the tray', async () => {
+  Object.assign(phone, { language: 'ja', regionCode: 'JP' });
+  launch();
+  fire(await screen().findByLabelText('クラブコード'), 'changeText', club.code);
+  await press('次へ');
+  returnTo(await passLogin('ログイン'));
+  await eventually(() => expect(phone.permission).toBe('granted'));
+  await club.addMeeting();
+  await server('runJobs');
+  leaveAndReturn();
+
+  await see('次回の例会');
+  await eventually(() =>
+    expect(JSON.stringify(phone.shown)).toContain('4月13日(火)'),
   );
 });

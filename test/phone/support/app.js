@@ -132,9 +132,9 @@ export async function trayShows(...expected) {
 }
 
 /** From the Sign-in screen to the hosted page. Gives the address that it returns to. */
-export async function passLogin() {
+export async function passLogin(button = 'Sign in') {
   const opened = phone.loginPages.length;
-  await press('Sign in');
+  await press(button);
   await eventually(() => expect(phone.loginPages).toHaveLength(opened + 1));
   return server('passLogin', phone.loginPages.at(-1));
 }
