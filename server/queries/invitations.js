@@ -5,10 +5,14 @@ import { DUE_EVENT_IDS } from './reminders.js';
 // Invitations follow the audience by comparison, so nothing here knows why
 // someone entered or left it.
 
-/** Each subject with each of the club's people `m`, and their invitation `i` if any. */
+/**
+ * Each subject with each of the club's people `m`, and their invitation `i` if any.
+ * Without "offset 0" to have it looked up by key, the join may read every club's invitations.
+ */
 export const pairsOf = ({ table, row, key }) => `
   ${table} ${row} join members m on m.club_id = $club and ${row}.club_id = $club
-  left join invitations i on i.${key} = ${row}.id and i.member_id = m.id`;
+  left join lateral (
+    select * from invitations where ${key} = ${row}.id and member_id = m.id offset 0) i on true`;
 
 export const lacksInvitation = ({ isInviting, inAudience }) => `(
   ${isInviting} and ${inAudience} and case i.state

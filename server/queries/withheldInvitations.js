@@ -8,13 +8,17 @@ const awaitsWord = ({ isInviting, inAudience, hasReplied }) => `(
   i.club_id = $club and i.state = 'withheld'
   and ${isInviting} and ${inAudience} and not ${hasReplied})`;
 
+const fromWaiting = ({ table, row, key, ...subject }) => `
+  from invitations i join ${table} ${row} on ${row}.club_id = $club and ${row}.id = i.${key}
+  join members m on m.id = i.member_id where ${awaitsWord(subject)}`;
+
 const WAITING = `
   select e.id as "eventId", null::uuid as "pollId", e.title, e.number, e.starts_at as "startsAt",
     m.id as member_id, m.name, m.sort_key
-  from ${pairsOf(EVENTS)} where ${awaitsWord(EVENTS)}
+  ${fromWaiting(EVENTS)}
   union all
   select null, p.id, p.title, null, null, m.id, m.name, m.sort_key
-  from ${pairsOf(POLLS)} where ${awaitsWord(POLLS)}`;
+  ${fromWaiting(POLLS)}`;
 
 /** The open events and polls with invitations that wait for the secretariat, and for whom. */
 export const WITHHELD_INVITATIONS = jsonRows(`
