@@ -37,6 +37,7 @@ export { default as NoticeComposer } from './NoticeComposer.jsx';
 export { default as NoticeDetail } from './NoticeDetail.jsx';
 export { default as NoticeUnread } from './NoticeUnread.jsx';
 export { default as Notices } from './Notices.jsx';
+export { default as OtherAccount } from './OtherAccount.jsx';
 export { default as PeriodsEditor } from './PeriodsEditor.jsx';
 export { default as PollDetail } from './PollDetail.jsx';
 export { default as PollEditor } from './PollEditor.jsx';

@@ -10,12 +10,18 @@ export default class XMLHttpRequest {
 
   upload = new EventTarget();
 
+  aborted = new AbortController();
+
   open(method, url) {
     Object.assign(this, { method, url });
   }
 
   setRequestHeader(name, value) {
     this.headers[name] = value;
+  }
+
+  abort() {
+    this.aborted.abort();
   }
 
   async encode(form) {
@@ -40,11 +46,14 @@ export default class XMLHttpRequest {
     if (network !== 'up') return;
 
     const content = body instanceof FormData ? await this.encode(body) : body;
-    request(url, { method, headers, agent: false }, async response =>
-      fire('onloadend', {
-        status: response.statusCode,
-        responseText: await text(response),
-      }),
+    request(
+      url,
+      { method, headers, agent: false, signal: this.aborted.signal },
+      async response =>
+        fire('onloadend', {
+          status: response.statusCode,
+          responseText: await text(response),
+        }),
     )
       .on('error', () => fire('onerror'))
       .end(content);
