@@ -4,7 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useInsertionEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { palette } from '../common/palette.js';
 import { useWords } from '../hooks/words.js';
@@ -36,7 +36,11 @@ function Navigator() {
   const otherReaderId = useSelector(selectOtherReaderId);
   const isInside = clubCode && !otherReaderId;
   const { language } = useWords();
-  useEffect(() => platform.page?.declareLanguage(language), [language]);
+  // Before anything is laid out, since the language chooses the fonts.
+  useInsertionEffect(
+    () => platform.page?.declareLanguage(language),
+    [language],
+  );
   useScreensAhead();
 
   const inFront = useRef(null);

@@ -11,9 +11,10 @@
       body { margin: 0; overflow: hidden; background: #EEF0F4; }
       #root { display: flex; }
       /* The app draws over these. */
-      #mark, noscript { position: fixed; z-index: -1; }
+      #mark, #wait, noscript { position: fixed; z-index: -1; }
       #mark { inset: 0; margin: auto; width: 160px; border-radius: 36px; background: #141B2D; }
-      noscript { inset: calc(50% + 96px) 16px auto; text-align: center; font: 17px/1.5 system-ui; }
+      #wait, noscript { inset: calc(50% + 96px) 16px auto; text-align: center; font: 17px/1.5 system-ui; color: #4B5563; background: inherit; }
+      #wait::before { content: "読み込んでいます\a Loading"; white-space: pre; }
     </style>
   </head>
   <body>
@@ -22,6 +23,7 @@
       <path d="M-66 4-20 50 68-46" fill="none" stroke="#141B2D" stroke-width="38" stroke-linecap="round" stroke-linejoin="round"/>
       <circle r="240" fill="none" stroke="#FFFFFF" stroke-width="100" stroke-linecap="round" pathLength="8" stroke-dasharray="0 1"/>
     </svg>
+    <div id="wait" lang="ja" aria-hidden="true"></div>
     <noscript>
       <p lang="ja">Tsudoiを使うには、JavaScriptを有効にしてください。</p>
       <p>Turn on JavaScript to use Tsudoi.</p>

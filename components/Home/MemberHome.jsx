@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Column, Columns } from '../global/index.js';
 import { LatestNotices } from '../Notices/index.js';
 import NextMeeting from './NextMeeting.jsx';
@@ -6,16 +7,22 @@ import Shortcuts from './Shortcuts.jsx';
 import Unanswered from './Unanswered.jsx';
 
 function MemberHome({ home }) {
+  // The meeting's buttons are drawn first.
+  const whole = useDeferredValue(true, false);
   return (
     <Columns>
       <Column>
         <NextMeeting home={home} />
-        <Unanswered home={home} />
+        {whole && <Unanswered home={home} />}
       </Column>
       <Column>
-        <OwnRate home={home} />
-        <Shortcuts />
-        <LatestNotices notices={home.announcements} />
+        {whole && (
+          <>
+            <OwnRate home={home} />
+            <Shortcuts />
+            <LatestNotices notices={home.announcements} />
+          </>
+        )}
       </Column>
     </Columns>
   );

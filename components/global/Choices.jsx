@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import Checkable from './Checkable.jsx';
-import Icon from './Icon.jsx';
 import Text from './Text.jsx';
+
+// Drawn, so that the first screen needs no icon font.
+const TICK =
+  'mx-[5px] mb-1 h-[14px] w-2 border-b-2 border-r-2 border-white [transform:rotate(45deg)]';
 
 const toggled = (values, value) =>
   values.includes(value)
@@ -44,7 +47,7 @@ function Choices({
             style={{ maxWidth: widest }}
             className={`min-h-12 min-w-12 flex-row items-center gap-1.5 rounded-control border px-3 py-1.5 active:opacity-70 ${stacked ? '' : 'justify-center'} ${chosen ? 'border-ink bg-ink' : 'border-edge bg-white'} ${option.disabled ? 'border-dashed opacity-70' : ''}`}
           >
-            {chosen && <Icon name="checkmark" color="white" size={18} />}
+            {chosen && <View className={TICK} />}
             <Text
               bold={chosen}
               color={chosen ? 'white' : 'ink'}

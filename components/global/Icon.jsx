@@ -5,7 +5,7 @@ import { palette } from '../../common/palette.js';
 
 // Only those that the app names. After using a new one, run `npm run fonts`.
 const Ionicons = createIconSet(glyphs, 'ionicons', font);
-// Or in a browser the first screen's icons would each be drawn twice.
+// Or in a browser Home's icons would each be drawn twice.
 Ionicons.loadFont().catch(() => {});
 
 /** Decoration only: whatever it means is also said in words. */
