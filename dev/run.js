@@ -43,6 +43,8 @@ const expo = spawn(
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Metro could not serve the second script, which is outside this folder.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_DEV_API_PORT: port,
     },
   },

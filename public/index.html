@@ -14,7 +14,7 @@
       #mark, #wait, noscript { position: fixed; z-index: -1; }
       #mark { inset: 0; margin: auto; width: 160px; border-radius: 36px; background: #141B2D; }
       #wait, noscript { inset: calc(50% + 96px) 16px auto; text-align: center; font: 17px/1.5 system-ui; color: #4B5563; background: inherit; }
-      #wait::before { content: "読み込んでいます\a Loading"; white-space: pre; }
+      #wait::before { content: "読み込み中\a Loading"; white-space: pre; }
     </style>
   </head>
   <body>
