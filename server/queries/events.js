@@ -2,7 +2,6 @@ import { may, verbsOf, withVerbs } from '../rights.js';
 import {
   givenAnswers,
   lacksDetails,
-  withAnswers,
   withPlaces,
   withTotals,
 } from './answers.js';
@@ -16,7 +15,13 @@ import {
 } from './audience.js';
 import { documentsOf, eachWithVerbs } from './documents.js';
 import { isExpectedIfSilent } from './expected.js';
-import { eventLabel, inPeriod, jsonRow, jsonRows } from './fragments.js';
+import {
+  eventLabel,
+  inPeriod,
+  jsonRow,
+  jsonRows,
+  withJsonField,
+} from './fragments.js';
 import { acceptsReplies, responseFields } from './responses.js';
 import { tallyOf } from './tally.js';
 import {
@@ -109,26 +114,27 @@ const selectDetails = member => `
   select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS}, ${IS_TODAY} as "isToday",
     (select k.name from committees k where k.id = e.committee_id) as "committeeName",
     ${givenAnswers('e')} as given, ${documentsOf('e')} as documents
-    ${verbsOf(member).includes('tallies.read') ? `, ${tallyOf('e', member)} as tally` : ''}
+    ${verbsOf(member).includes('tallies.read') ? `, ${tallyOf('e', member)}::text as tally` : ''}
   from events e where e.club_id = $club and ${viewerSeesEvent('e')}`;
 
+/** As JSON, so that a long tally is sent on as it came, and not parsed and written again. */
 async function detailFor(db, member, { tally, given, ...event }) {
-  return {
+  const detail = JSON.stringify({
     ...withVerbs(member, await withWhatHappened(db, member, event)),
     documents: eachWithVerbs(member, event.documents),
     questions: withPlaces(event.questions, given),
-    ...(may(member, 'tallies.read', event) && {
-      tally: {
-        ...tally,
-        attending: withAnswers(tally.attending, event.questions, given),
-        questions: withTotals(event.questions, given),
-      },
-    }),
-  };
+  });
+  if (!may(member, 'tallies.read', event)) return detail;
+  const totals = JSON.stringify(withTotals(event.questions, given));
+  return withJsonField(
+    detail,
+    'tally',
+    withJsonField(tally, 'questions', totals),
+  );
 }
 
 /** An event as this member may see it. Until it is held, that is one statement, tally and all. */
-export async function findEvent(db, member, id, now) {
+export async function findEventJson(db, member, id, now) {
   const row = await db.one(`${selectDetails(member)} and e.id = $id`, {
     ...viewer(member),
     id,
@@ -137,13 +143,18 @@ export async function findEvent(db, member, id, now) {
   return detailFor(db, member, row);
 }
 
+export const findEvent = async (db, member, id, now) =>
+  JSON.parse(await findEventJson(db, member, id, now));
+
 /** Those of these events that the member may see, each as `findEvent` gives it. */
 export async function listEventDetails(db, member, ids, now) {
   const rows = await db.many(
     `${selectDetails(member)} and e.id = any($ids) order by e.starts_at, e.id`,
     { ...viewer(member), ids, now },
   );
-  return Promise.all(rows.map(row => detailFor(db, member, row)));
+  return Promise.all(
+    rows.map(async row => JSON.parse(await detailFor(db, member, row))),
+  );
 }
 
 /** What rights on an event rest on, held until the transaction ends. */

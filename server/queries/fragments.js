@@ -8,6 +8,10 @@ export const jsonRow = select =>
 export const jsonRows = select =>
   `(select coalesce(json_agg(found), '[]') from (${select}) found)`;
 
+/** An object's JSON with one more field, whose value is JSON already. */
+export const withJsonField = (json, name, value) =>
+  `${json.slice(0, -1)},"${name}":${value}}`;
+
 /**
  * Whether a select finds a row, looked up each time. A plain "exists" that only a key
  * ties to the club may be planned as one scan of every club's rows.

@@ -1,4 +1,5 @@
 import { may } from '../rights.js';
+import { lacksDetails } from './answers.js';
 import { inEventAudience, whySpared } from './audience.js';
 import { contactFor } from './contacts.js';
 import { assumptionAbout, isExpected } from './expected.js';
@@ -18,6 +19,14 @@ const onlyWith = (reader, verb, text) =>
 
 const REPLY = 'via, comment, guests, "answeredAt", late, "enteredBy", active';
 
+/** Only where there are questions do they have `answers`. */
+function attendersOf(questions) {
+  const answers = `answers, ${lacksDetails('people', questions)} as "detailsMissing"`;
+  return `case when ${questions} = '[]'
+    then ${listOf(REPLY, `answer = 'attend' and answers is null`)}
+    else ${listOf(`${REPLY}, ${answers}`, `answer = 'attend' and answers is not null`)} end`;
+}
+
 const HEAD_COUNT =
   'count(*) filter (where expected) + coalesce(sum(guests), 0)';
 
@@ -28,7 +37,7 @@ const HEAD_COUNT =
  */
 export const tallyOf = (event, reader) => `(
   select json_build_object(
-    'attending', ${listOf(REPLY, `answer = 'attend'`)},
+    'attending', ${attendersOf(`${event}.questions`)},
     'absent', ${listOf(REPLY, `answer = 'absent'`)},
     'noReply', ${listOf('via, comment, phone, spared, assumption, active', 'answer is null')},
     'unreached', ${listOf('phone, reason', 'reason is not null')},
@@ -41,6 +50,7 @@ export const tallyOf = (event, reader) => `(
   from (
     select m.id as "memberId", ${nameOf('m')} as name, m.kana, m.active,
       r.answer, r.via, r.guests, r.late, ${isExpected(event, 'm', 'r')} as expected,
+      case when (select ${event}.questions <> '[]') then r.answers end as answers,
       case when r.answer is null
         then ${onlyWith(reader, 'members.manage', assumptionAbout(event, 'm'))} end as assumption,
       case when r.entered_by is not null then (

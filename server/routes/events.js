@@ -16,8 +16,14 @@ import {
   restoreEvent,
 } from '../actions/eventStatus.js';
 import { refuseRetired } from '../actions/retirement.js';
-import { findEvent, listEvents, listSeries } from '../queries/events.js';
+import {
+  findEvent,
+  findEventJson,
+  listEvents,
+  listSeries,
+} from '../queries/events.js';
 import { whole } from '../queries/fragments.js';
+import { jsonText } from './responders.js';
 import { theDraft, theEvent } from './subjects.js';
 
 async function act(action, { db, member, params, now }, { digest, ...input }) {
@@ -55,8 +61,8 @@ export default [
   {
     route: 'GET /events/:id',
     access: 'club.use',
-    handle: ({ db, member, params, now }) =>
-      findEvent(db, member, params.id, now),
+    handle: async ({ db, member, params, now }) =>
+      jsonText(await findEventJson(db, member, params.id, now)),
   },
   {
     route: 'POST /events',

@@ -67,6 +67,14 @@ function content({ chunks, ...facts }) {
 export const textOfType = (type, text) =>
   content({ type: `${type}; charset=utf-8`, chunks: [Buffer.from(text)] });
 
+/** JSON that is written already. */
+export function jsonText(text) {
+  const type = 'application/json; charset=utf-8';
+  const respond = res =>
+    res.setHeader('Content-Type', type).end(text);
+  return Object.assign(respond, { content: { type, chunks: text } });
+}
+
 const writers = { csv: csvChunks, xlsx: xlsxChunks };
 
 /**
