@@ -70,8 +70,7 @@ export const textOfType = (type, text) =>
 /** JSON that is written already. */
 export function jsonText(text) {
   const type = 'application/json; charset=utf-8';
-  const respond = res =>
-    res.setHeader('Content-Type', type).end(text);
+  const respond = res => res.setHeader('Content-Type', type).end(text);
   return Object.assign(respond, { content: { type, chunks: text } });
 }
 
