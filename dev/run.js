@@ -52,7 +52,7 @@ const expo = spawn(
 
 process.stdout.write(`
 Tsudoi is running. Ctrl-C stops it.
-The app is built when you first open it, so that page takes a minute or two.
+The app is built when you first open it, so that page takes a while.
 
   App                   http://localhost:${expoPort}/app/
   Mail, SMS and pushes  http://localhost:${port}/dev/
