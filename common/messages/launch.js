@@ -18,6 +18,7 @@ import office from './office.js';
 import questions from './questions.js';
 import signIn from './signIn.js';
 import turnout from './turnout.js';
+import work from './work.js';
 
 /** What a browser's first script needs. A test fails if it names any other. */
 export const launchMessages = byLanguage({
@@ -40,4 +41,5 @@ export const launchMessages = byLanguage({
   questions,
   signIn,
   turnout,
+  work,
 });
