@@ -1,6 +1,6 @@
 import { YEAR } from './parts.js';
 
-const asking = (params, query) => ({ params, query });
+const asking = (params, query = {}) => ({ params, query });
 
 export default {
   'GET /print/events/:id/door': ({ todaysEvent }) => asking([todaysEvent]),
