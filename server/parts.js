@@ -11,10 +11,13 @@ import { createLog } from './log.js';
 // Short of the 15 seconds after which the app stops listening for an answer.
 const DATABASE_PATIENCE_MS = 12_000;
 
+export const openServersDatabase = (databaseUrl, log) =>
+  openDatabase(databaseUrl, { log, patienceMs: DATABASE_PATIENCE_MS });
+
 /**
  * What the routes and jobs work with, made from the settings and from whatever
  * an entry point hands in: `sms` and `push` senders, more `origins` and sign-in
- * `redirects`, a `clock`, a `log`, or another `appDir` for the browser build.
+ * `redirects`, a `clock`, a `log`, an open `database`, or another `appDir` for the browser build.
  */
 export function createParts(settings, handedIn = {}) {
   const {
@@ -31,13 +34,10 @@ export function createParts(settings, handedIn = {}) {
     redirects = [],
     clock = { now: () => new Date() },
     log = createLog(logLevel),
+    database = openServersDatabase(databaseUrl, log),
     appDir = fileURLToPath(new URL('../dist', import.meta.url)),
   } = handedIn;
 
-  const database = openDatabase(databaseUrl, {
-    log,
-    patienceMs: DATABASE_PATIENCE_MS,
-  });
   const mail = createMailer(settings);
 
   return {
@@ -62,9 +62,13 @@ export function createParts(settings, handedIn = {}) {
   };
 }
 
-export async function closeParts({ database, channels, longWork }) {
+export async function finishWork({ channels, longWork }) {
   await longWork.close();
   await channels.codeMail.close();
   channels.mail.close();
-  await database.close();
+}
+
+export async function closeParts(parts) {
+  await finishWork(parts);
+  await parts.database.close();
 }

@@ -32,6 +32,7 @@ export async function openMailbox(port = 0, serverOptions = {}) {
     disabledCommands: ['STARTTLS'],
     authOptional: true,
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 50,
     onConnect: callbackify(async () => {
       const open = server.connections.size;

@@ -1,3 +1,4 @@
+import { Refusal } from '../../common/Refusal.js';
 import {
   choice,
   email,
@@ -10,6 +11,7 @@ import { kinds } from '../../common/schemas/members.js';
 import { clubCode } from '../../common/schemas/signIn.js';
 import { languages } from '../../common/words.js';
 import { provisionClub } from '../actions/clubs.js';
+import { isKnownTimezone } from '../queries/unscoped/clubs.js';
 import { runCommand } from './command.js';
 
 const USAGE = `npm run club:create -- --code C --name N --timezone Asia/Tokyo \\
@@ -35,6 +37,8 @@ await runCommand(USAGE, schema, async (database, options) => {
     'admin-kind': adminKind,
     ...rest
   } = options;
+  if (!(await isKnownTimezone(database, options.timezone)))
+    throw Refusal.ofFields({ timezone: { code: 'signIn.unknownTimezone' } });
   const { club } = await provisionClub(
     database,
     { ...rest, fiscalYearStartMonth, adminName, adminEmail, adminKind },

@@ -1,5 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { dropDatabase, ensureDatabase, urlOf } from '../../dev/database.js';
+import { openDatabase } from '../../server/db/database.js';
+import { migrate } from '../../server/db/migrate.js';
+import { openServersDatabase } from '../../server/parts.js';
+
+// All workers together must stay well within PostgreSQL's usual 100.
+const MOST_KEPT_CONNECTIONS = 8;
 
 /** Gives `work` the address of an empty database, and drops it afterwards. */
 export async function withDatabase(work) {
@@ -12,9 +18,42 @@ export async function withDatabase(work) {
   }
 }
 
+/** The same with today's schema, and with commits that do not wait for the disk. */
+export const withMigratedDatabase = work =>
+  withDatabase(async url => {
+    const database = openDatabase(url);
+    const name = new URL(url).pathname.slice(1);
+    await database.run(`alter database ${name} set synchronous_commit = off`);
+    await database.close();
+    await migrate(url);
+    return work(url);
+  });
+
 /** Removes whatever an earlier test left. */
 export const emptyDatabase = database =>
   database.run(
     `with counts as (delete from rate_counts), hold as (delete from mail_hold)
      delete from clubs`,
   );
+
+/** One pool for test after test, since each new connection plans every statement again. */
+export function keepPool(url) {
+  let database = openServersDatabase(url);
+  return {
+    async emptied() {
+      const { open, busy } = await database.one(
+        `select count(*) as open, count(*) filter (where state <> 'idle' and pid <> pg_backend_pid()) as busy
+         from pg_stat_activity
+         where datname = current_database() and backend_type = 'client backend'`,
+      );
+      // Closing waits for whatever the last test left running.
+      if (busy > 0 || open > MOST_KEPT_CONNECTIONS) {
+        await database.close();
+        database = openServersDatabase(url);
+      }
+      await emptyDatabase(database);
+      return database;
+    },
+    close: () => database.close(),
+  };
+}

@@ -1,7 +1,6 @@
 import { test as base } from '@playwright/test';
-import { migrate } from '../../server/db/migrate.js';
 import { signedInStorage } from './browser.js';
-import { emptyDatabase, withDatabase } from './database.js';
+import { keepPool, withMigratedDatabase } from './database.js';
 import { startTestServer } from './server.js';
 
 export { expect } from '@playwright/test';
@@ -13,17 +12,24 @@ export const test = base.extend({
   databaseUrl: [
     // Playwright reads a fixture's needs from this pattern, even when it has none.
     // eslint-disable-next-line no-empty-pattern
-    ({}, provide) =>
-      withDatabase(async url => {
-        await migrate(url);
-        await provide(url);
-      }),
+    ({}, provide) => withMigratedDatabase(provide),
     { scope: 'worker' },
   ],
 
-  async server({ databaseUrl, handedIn }, provide, testInfo) {
-    const server = await startTestServer(databaseUrl, handedIn);
-    await emptyDatabase(server.database);
+  keptPool: [
+    async ({ databaseUrl }, provide) => {
+      const pool = keepPool(databaseUrl);
+      await provide(pool);
+      await pool.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ databaseUrl, keptPool, handedIn }, provide, testInfo) {
+    const server = await startTestServer(databaseUrl, {
+      database: await keptPool.emptied(),
+      ...handedIn,
+    });
     await provide(server);
     await server.stop();
     if (testInfo.status !== 'passed')
