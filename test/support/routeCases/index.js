@@ -1,13 +1,20 @@
+import attendance from './attendance.js';
 import book from './book.js';
 import checkIn from './checkIn.js';
+import club from './club.js';
+import committees from './committees.js';
+import documents from './documents.js';
 import door from './door.js';
+import events from './events.js';
 import meals from './meals.js';
 import forMembers from './member.js';
 import movingIn from './movingIn.js';
+import notices from './notices.js';
+import polls from './polls.js';
 import prints from './prints.js';
 import forAnyone from './public.js';
 import removal from './removal.js';
-import forSecretariat from './secretariat.js';
+import roster from './roster.js';
 import waysBack from './waysBack.js';
 
 const casesOf = (access, builders) =>
@@ -25,14 +32,23 @@ export const routeCases = [
   ...casesOf('public', forAnyone),
   ...casesOf('member', checkIn),
   ...casesOf('member', forMembers),
-  ...casesOf('secretariat', forSecretariat),
-  ...casesOf('secretariat', book),
-  ...casesOf('secretariat', door),
-  ...casesOf('secretariat', meals),
-  ...casesOf('secretariat', movingIn),
-  ...casesOf('secretariat', prints),
-  ...casesOf('secretariat', removal),
-  ...casesOf('secretariat', waysBack),
+  ...[
+    club,
+    roster,
+    committees,
+    events,
+    attendance,
+    polls,
+    notices,
+    documents,
+    book,
+    door,
+    meals,
+    movingIn,
+    prints,
+    removal,
+    waysBack,
+  ].flatMap(builders => casesOf('secretariat', builders)),
 ];
 
 const asText = value =>
