@@ -43,14 +43,22 @@ export const test = base.extend({
     const contexts = [];
     const crashes = [];
     await provide(async (caller, path = '', options = {}) => {
+      const { cookies, origins } = await signedInStorage(caller);
       const context = await browser.newContext({
         ...options,
-        storageState: await signedInStorage(caller),
+        storageState: { cookies, origins: [] },
       });
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => crashes.push(error));
+      // Given the storage itself, Playwright starts one more page just to fill it.
+      const filling = await page.addInitScript(
+        items =>
+          items.forEach(({ name, value }) => localStorage.setItem(name, value)),
+        origins[0].localStorage,
+      );
       await page.goto(`${caller.url}/app/${path}`);
+      await filling.dispose();
       return page;
     });
     await Promise.all(contexts.map(context => context.close()));

@@ -1,5 +1,5 @@
 // Written from the manual, and never from server/rights.js. A case in
-// routeCases/member.js is for every caller, and one in routeCases/secretariat.js for the
+// routeCases/index.js's `member` list is for every caller, and one in `secretariat` for the
 // secretariat alone, unless its route is named here.
 
 export const SECRETARIAT = ['secretary', 'clerk'];
