@@ -90,5 +90,5 @@ export const spreadsheet = (
   });
 
 /** The kind of long work that a file or a print is, by the period that it covers. */
-export const fileOfPeriod = ({ query: { from, to } }) =>
+export const fileOfPeriod = ({ query: { from, to } = {} }) =>
   from && to > shiftDate(from, 366) ? 'years' : 'file';
