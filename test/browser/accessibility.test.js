@@ -4,209 +4,20 @@ import { aVisit, hold, onDay } from '../support/attendance.js';
 import { failWrites } from '../support/badLine.js';
 import { button, DESK, field, PHONE } from '../support/browser.js';
 import { expectAccessible } from '../support/browserAxe.js';
-import { pickWith } from '../support/browserFiles.js';
 import { codeAt } from '../support/checkIn.js';
 import { addCommittee } from '../support/committees.js';
 import { addDocument, addNotice } from '../support/documents.js';
 import { expect, test } from '../support/fixtures.js';
 import { aPoll, marking } from '../support/polls.js';
 import { OUTING } from '../support/questions.js';
+import {
+  DIFFERENT_AT_A_DESK,
+  press,
+  screenCases,
+} from '../support/screenCases.js';
 
-const press =
-  (name, role = 'button') =>
-  page =>
-    page.getByRole(role, { name }).first().click();
-
-const ROSTER = Buffer.from('Name,Joined,Handy\nPia,03/04/2021,202-555-0104');
-const pickBook = page =>
-  pickWith(
-    page,
-    'Choose a file',
-    'book.csv',
-    Buffer.from('Name,2026-07-15,2026-07-22\nAiko,P,M'),
-  );
-
-const pickRoster = page =>
-  pickWith(page, 'Choose a file', 'roster.csv', ROSTER);
-
-// For each route: words that it `shows` once loaded, what its path's id is `of`,
-// and `steps` to its dialogs and other states, each with the words that follow.
-// It is opened `by` the secretary, unless it names the member.
-const cases = {
-  Home: {
-    shows: 'Someone rang',
-    steps: [[press('Order and extra meals'), 'Meals ordered']],
-  },
-  Calendar: { shows: 'Next: ', steps: [[press('Next: '), 'April lunch']] },
-  Notices: { shows: 'Unread' },
-  Members: { shows: 'Youth' },
-  Admin: { shows: 'Review 1 make-up' },
-  Duties: { by: 'member', shows: 'April lunch' },
-  MyPage: {
-    shows: '100.0%',
-    steps: [
-      [press('Turn on the feed'), 'Copy the address'],
-      [press('Sign out'), 'Sign out of'],
-    ],
-  },
-  Makeups: { shows: 'Hillside Club' },
-  NewMakeup: {
-    shows: 'Visited club',
-    steps: [[press('Submit'), 'This is required']],
-  },
-  MakeupApprovals: {
-    shows: 'Hillside Club',
-    steps: [[press('Reject'), 'The member will read this']],
-  },
-  MakeupEntry: { shows: 'Aiko' },
-  Door: {
-    of: 'event',
-    shows: 'Expected',
-    steps: [
-      [press('Aiko', 'checkbox'), '1 arrived'],
-      [press('Visitors'), 'Add a visitor'],
-      [press('Show the code'), 'camera here'],
-      [press('Add a visitor'), 'Club (optional)'],
-    ],
-  },
-  CheckIn: {
-    of: 'code',
-    shows: 'signed in as',
-    steps: [[press('Check in'), 'You are checked in']],
-  },
-  Sheet: {
-    of: 'held',
-    shows: 'Aiko',
-    steps: [
-      [press('More choices'), 'Exempt at this meeting'],
-      [press('Excused'), 'not saved yet'],
-      [press('Add to the sheet'), 'Shiro'],
-    ],
-  },
-  Report: {
-    shows: 'Aiko',
-    steps: [[press('Other dates', 'radio'), 'First day']],
-  },
-  MonthReport: { shows: 'Members at the start' },
-  AttendanceBook: {
-    shows: 'Aiko',
-    steps: [
-      [press('Aiko, Tue 30 Mar'), 'Change to present'],
-      [press('Enter a make-up'), 'Visited club'],
-    ],
-  },
-  MemberAttendance: { of: 'member', shows: 'Meeting of' },
-  ClubSettings: { shows: 'Asia/Tokyo' },
-  NewSeries: { shows: 'Public holidays start unticked' },
-  EventDetail: {
-    of: 'event',
-    shows: 'Cannot be reached',
-    steps: [[press('Aiko'), 'Reply for Aiko']],
-  },
-  NewEvent: { shows: 'Reply deadline' },
-  EditEvent: { of: 'event', shows: 'Reply deadline' },
-  MemberDetail: {
-    of: 'member',
-    shows: 'Youth',
-    steps: [
-      [press('Member’s attendance'), 'Meeting of'],
-      [press('Back'), 'Youth'],
-      [press('Add leave'), 'Last day'],
-    ],
-  },
-  History: { shows: 'sent the notice' },
-  HistoryParts: { of: 'entry', shows: 'on the committee' },
-  MemberHistory: { of: 'member', shows: 'to the roster' },
-  EventHistory: { of: 'held', shows: 'closed “Meeting of' },
-  MergeMember: {
-    of: 'member',
-    shows: 'Choose the other entry',
-    steps: [[press('Shiro'), 'This cannot be undone']],
-  },
-  ManageMembers: { shows: 'Aiko' },
-  ClubFields: {
-    shows: 'Only the secretariat sees these',
-    steps: [[press('Add a field'), 'Name of the field']],
-  },
-  NewMember: { shows: 'Position' },
-  EditMember: {
-    of: 'member',
-    shows: 'Deactivate',
-    steps: [[press('Deactivate'), 'Last day with the club']],
-  },
-  EditPeriods: {
-    of: 'member',
-    shows: 'Period 1',
-    steps: [[press('Never a member'), 'Make office staff']],
-  },
-  BookImport: {
-    shows: 'Choose a file',
-    steps: [
-      [pickBook, 'What does “P” mean?'],
-      [press('Accept all 2 suggestions'), 'Ready to import'],
-    ],
-  },
-  RosterImport: {
-    shows: 'Choose a file',
-    steps: [
-      [pickRoster, 'Which date is'],
-      [press('Handy'), 'Family kana'],
-    ],
-  },
-  Welcome: {
-    shows: 'Aiko',
-    steps: [[press('Read the mail'), 'If you get stuck']],
-  },
-  Committees: { shows: 'Youth' },
-  CommitteeDetail: { of: 'committee', shows: 'Aiko' },
-  NewCommittee: { shows: 'Aiko' },
-  EditCommittee: { of: 'committee', shows: 'Vice-chair' },
-  NextYear: {
-    shows: 'Youth',
-    steps: [[press('Add an office'), 'More than one person']],
-  },
-  ThisYear: { shows: 'Youth', steps: [[press('Members Aiko'), 'Untick all']] },
-  Handover: {
-    of: 'secretary',
-    shows: 'Aiko',
-    steps: [
-      [press('Aiko', 'checkbox'), 'Predecessor'],
-      [press('Stays', 'radio'), 'Own e-mail'],
-      [press('See what'), 'Hand over to Aiko'],
-    ],
-  },
-  NoticeDetail: { of: 'notice', shows: 'Read by' },
-  NewNotice: { shows: 'Send now' },
-  CorrectNotice: { of: 'notice', shows: 'bulletin.pdf' },
-  NoticeUnread: { of: 'notice', shows: 'Aiko' },
-  Documents: { shows: 'April bulletin' },
-  DocumentCategory: { of: 'category', shows: 'April bulletin' },
-  DocumentDetail: { of: 'document', shows: 'bulletin.pdf' },
-  EditDocument: { of: 'document', shows: 'Who can open it' },
-  DocumentUpload: { shows: 'Choose a file' },
-  Polls: { shows: 'Open polls' },
-  PollDetail: {
-    of: 'poll',
-    shows: 'Best so far',
-    steps: [[press('Names'), 'Aiko']],
-  },
-  NewPoll: { shows: 'Youth' },
-  EditPoll: { of: 'poll', shows: 'Description' },
-};
-
-// These have other parts in a wide window. The rest only move theirs.
-const DIFFERENT_AT_A_DESK = [
-  'Home',
-  'Calendar',
-  'Notices',
-  'Members',
-  'MakeupApprovals',
-  'EventDetail',
-  'Door',
-  'Sheet',
-  'AttendanceBook',
-  'Report',
-];
+const routes = [...tabRoutes, ...stackRoutes];
+const ROUTES_PER_TEST = 15;
 
 /** Something for every screen to show. */
 async function fill(club) {
@@ -239,47 +50,53 @@ async function fill(club) {
   };
 }
 
-test('axe finds nothing on any route, or in its dialogs', async ({
-  server,
-  club,
-  open,
-}) => {
-  test.slow();
-  const routes = [...tabRoutes, ...stackRoutes];
-  expect(Object.keys(cases).sort()).toEqual(
+async function walk(page, name) {
+  const { shows, steps = [] } = screenCases[name];
+  await expectAccessible(page, shows);
+  if (DIFFERENT_AT_A_DESK.includes(name)) {
+    await page.setViewportSize(DESK);
+    await expectAccessible(
+      page,
+      name === 'Door' ? 'Add a visitor' : 'Settings',
+    );
+    await page.setViewportSize(PHONE);
+  }
+  for (const [act, words] of steps) {
+    await act(page);
+    await expectAccessible(page, words);
+  }
+}
+
+test('every route has a case for axe', () => {
+  expect(Object.keys(screenCases).sort()).toEqual(
     routes.map(({ name }) => name).sort(),
   );
+});
 
-  const things = await fill(club);
-  const pages = {
-    secretary: await open(club.secretary),
-    member: await open(things.member),
-  };
-  for (const { name, path } of routes) {
-    const { by = 'secretary', of, shows, steps = [] } = cases[name];
-    const page = pages[by];
-    await test.step(name, async () => {
+for (let first = 0; first < routes.length; first += ROUTES_PER_TEST) {
+  const some = routes.slice(first, first + ROUTES_PER_TEST);
+  test(`axe finds nothing from ${some[0].name} to ${some.at(-1).name}, or in their dialogs`, async ({
+    server,
+    club,
+    open,
+  }) => {
+    test.slow();
+    const things = await fill(club);
+    const pages = {};
+    for (const { name, path } of some) {
+      const { by = 'secretary', of } = screenCases[name];
       const address = path.replace(
         /:([^/]+)/g,
         (_, part) => things[of][part] ?? things[of].id,
       );
-      await page.goto(`${server.url}/app/${address}`);
-      await expectAccessible(page, shows);
-      if (DIFFERENT_AT_A_DESK.includes(name)) {
-        await page.setViewportSize(DESK);
-        await expectAccessible(
-          page,
-          name === 'Door' ? 'Add a visitor' : 'Settings',
-        );
-        await page.setViewportSize(PHONE);
-      }
-      for (const [act, words] of steps) {
-        await act(page);
-        await expectAccessible(page, words);
-      }
-    });
-  }
-});
+      await test.step(name, async () => {
+        if (pages[by]) await pages[by].goto(`${server.url}/app/${address}`);
+        else pages[by] = await open(things[by], address);
+        await walk(pages[by], name);
+      });
+    }
+  });
+}
 
 test('axe finds nothing on a screen that is empty, failed or offline', async ({
   club,

@@ -1,5 +1,5 @@
-// Written from the manual, and never from server/rights.js. A case in
-// routeCases/index.js's `member` list is for every caller, and one in `secretariat` for the
+// Written from the manual, and never from server/rights.js. A case whose access
+// is `member` is for every caller, and one whose access is `secretariat` for the
 // secretariat alone, unless its route is named here.
 
 export const SECRETARIAT = ['secretary', 'clerk'];
