@@ -1,4 +1,4 @@
-import { may, verbsOf, withVerbs } from '../rights.js';
+import { may, verbsOf, verbsOn, withVerbs } from '../rights.js';
 import {
   givenAnswers,
   lacksDetails,
@@ -117,6 +117,16 @@ const selectDetails = member => `
     ${verbsOf(member).includes('tallies.read') ? `, ${tallyOf('e', member)}::text as tally` : ''}
   from events e where e.club_id = $club and ${viewerSeesEvent('e')}`;
 
+const statementsByRights = new Map();
+
+/** Its text is long, and depends only on what the member may do, so it is written once. */
+function selectOne(member) {
+  const rights = `${verbsOf(member)} ${verbsOn(member)}`;
+  if (!statementsByRights.has(rights))
+    statementsByRights.set(rights, `${selectDetails(member)} and e.id = $id`);
+  return statementsByRights.get(rights);
+}
+
 /** As JSON, so that a long tally is sent on as it came, and not parsed and written again. */
 async function detailFor(db, member, { tally, given, ...event }) {
   const detail = JSON.stringify({
@@ -135,7 +145,7 @@ async function detailFor(db, member, { tally, given, ...event }) {
 
 /** An event as this member may see it. Until it is held, that is one statement, tally and all. */
 export async function findEventJson(db, member, id, now) {
-  const row = await db.one(`${selectDetails(member)} and e.id = $id`, {
+  const row = await db.one(selectOne(member), {
     ...viewer(member),
     id,
     now,
