@@ -15,22 +15,23 @@ export const lockEventsOn = (db, dates) =>
     { dates },
   );
 
-const whoWere = result => `to_json(array(
+const whoWere = result => `'${result}', array(
   select member_id from attendance_records
-  where event_id = e.id and result = '${result}' and ${HAS_RECORDS})) as ${result}`;
+  where event_id = e.id and result = '${result}' and ${HAS_RECORDS})`;
 
 /** In the report's order, each with its `results` as a Map by member. */
 export async function listEventsOn(db, dates, now) {
   const events = await db.many(
     `select ${eventLabel('e')}, e.type, e.status, e.starts_at <= $now as started,
-       e.counts_for_attendance as "countsForAttendance", ${results.map(whoWere)}
+       e.counts_for_attendance as "countsForAttendance",
+       json_build_object(${results.map(whoWere)}) as who
      from events e where ${COULD_BE_IN_BOOK} order by e.starts_at, e.id`,
     { dates, now },
   );
-  return events.map(event => ({
+  return events.map(({ who, ...event }) => ({
     ...event,
     results: new Map(
-      results.flatMap(result => event[result].map(id => [id, result])),
+      results.flatMap(result => who[result].map(id => [id, result])),
     ),
   }));
 }

@@ -85,6 +85,7 @@ export function createApart({ rows, ...room }, databaseUrl) {
     left.throwIfAborted();
     clearTimeout(idle);
     if (!worker || worker.gone.aborted) worker = startChild(room);
+    const start = performance.now();
     const late = setTimeout(close, LONGEST_MS);
     left.addEventListener('abort', close);
     const task = {
@@ -112,7 +113,9 @@ export function createApart({ rows, ...room }, databaseUrl) {
     } finally {
       clearTimeout(late);
       left.removeEventListener('abort', close);
-      idle = setTimeout(close, STAYS_MS).unref();
+      // Work that took long leaves memory that the next would miss.
+      if (performance.now() - start > STAYS_MS) await close();
+      else idle = setTimeout(close, STAYS_MS).unref();
     }
   }
   return { run, close };

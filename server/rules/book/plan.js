@@ -53,7 +53,12 @@ function settleDays(days, facts, ask) {
   return {
     changes,
     idOf,
-    days: marked.map(day => ({ ...day, meeting: meetings.get(day) })),
+    // Their cells are done with, and would hold much memory.
+    days: marked.map(day => ({
+      ...day,
+      cells: undefined,
+      meeting: meetings.get(day),
+    })),
   };
 }
 
