@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { on, once } from 'node:events';
 import { createReadStream } from 'node:fs';
-import { constants, setPriority } from 'node:os';
+import { getPriority, setPriority } from 'node:os';
 import { join } from 'node:path';
 import { pick } from '../../../common/pick.js';
 import { Refusal } from '../../../common/Refusal.js';
@@ -26,7 +26,7 @@ const DATA = [
   'now',
 ];
 
-function startChild({ heap, memory }) {
+function startChild({ heap, memory, niceness }) {
   const child = fork(new URL('./child.js', import.meta.url), [memory], {
     execArgv: [`--max-old-space-size=${heap}`, '--optimize-for-size'],
     serialization: 'advanced',
@@ -37,10 +37,10 @@ function startChild({ heap, memory }) {
   child.once('close', (code, signal) =>
     gone.abort(signal ? OUTGROWN : new Error(`Long work ended with ${code}`)),
   );
-  // Where processors are few, the server's own work comes first.
-  child.once('spawn', () =>
-    setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL),
-  );
+  if (niceness)
+    child.once('spawn', () =>
+      setPriority(child.pid, Math.max(niceness, getPriority())),
+    );
   const closed = once(gone.signal, 'abort');
   const end = () => {
     child.kill('SIGKILL');

@@ -21,7 +21,13 @@ export const lanes = {
     rows: 10 * MB,
     apart: { heap: 48, memory: 120 },
   },
-  heavy: { each: 1, all: 1, input: 32 * MB, apart: { heap: 140, memory: 230 } },
+  // Where processors are few, everyone else's work comes first.
+  heavy: {
+    each: 1,
+    all: 1,
+    input: 32 * MB,
+    apart: { heap: 140, memory: 230, niceness: 10 },
+  },
 };
 
 /** The lanes that each kind of work tries. What outgrows one is undone, and moves on. */
