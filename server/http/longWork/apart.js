@@ -85,7 +85,6 @@ export function createApart({ rows, ...room }, databaseUrl) {
     left.throwIfAborted();
     clearTimeout(idle);
     if (!worker || worker.gone.aborted) worker = startChild(room);
-    const start = performance.now();
     const late = setTimeout(close, LONGEST_MS);
     left.addEventListener('abort', close);
     const task = {
@@ -98,11 +97,13 @@ export function createApart({ rows, ...room }, databaseUrl) {
       path,
     };
     try {
-      const { made, refusal, outgrown, error } = await outcomeOf(
+      const { made, refusal, outgrown, error, megabytes } = await outcomeOf(
         worker,
         task,
         call.progress,
       );
+      // The next work would miss the memory that this one has left in use.
+      if (megabytes > 0.8 * room.memory) await close();
       if (refusal)
         throw Object.assign(new Refusal(refusal.code, refusal.values), refusal);
       if (error) throw outgrown ? OUTGROWN : error;
@@ -113,9 +114,7 @@ export function createApart({ rows, ...room }, databaseUrl) {
     } finally {
       clearTimeout(late);
       left.removeEventListener('abort', close);
-      // Work that took long leaves memory that the next would miss.
-      if (performance.now() - start > STAYS_MS) await close();
-      else idle = setTimeout(close, STAYS_MS).unref();
+      idle = setTimeout(close, STAYS_MS).unref();
     }
   }
   return { run, close };

@@ -51,7 +51,7 @@ process.on('message', async task => {
       refusal: error.toJSON?.(),
     }),
   );
-  process.send(outcome);
+  process.send({ ...outcome, megabytes: process.memoryUsage.rss() / 2 ** 20 });
   await database.close();
 });
 
