@@ -26,7 +26,7 @@ export const lanes = {
     each: 1,
     all: 1,
     input: 32 * MB,
-    apart: { heap: 140, memory: 230, niceness: 10 },
+    apart: { heap: 150, memory: 230, niceness: 10 },
   },
 };
 

@@ -124,7 +124,8 @@ export function fitMemberships(cells, facts, ask) {
   );
   return {
     changes,
-    counted: counted.flat(),
+    // Emptied, or `idOf` would keep every cell alive.
+    counted: counted.splice(0).flat(),
     idOf: person => ids.get(person.member ?? person),
   };
 }

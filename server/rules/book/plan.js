@@ -73,7 +73,8 @@ export function planBook({ tables, isOwnGrid, ...book }, known, answers) {
   const gathered = gatherDays(tables, people);
   const { meaningOf, problems } = askMeanings(gathered, known.today, ask);
   const { days, changes, idOf } = settleDays(
-    gathered.filter(({ date }) => date),
+    // Handed over, so that their cells can be freed.
+    gathered.splice(0).filter(({ date }) => date),
     { ...known, ...calendarOf(known), meaningOf, isOwnGrid },
     ask,
   );
