@@ -18,7 +18,7 @@ const useTaps = (eventId, isWanted) =>
 
 // This device's taps at one event's door or, with no `eventId`, at all of the club's.
 
-export const useUnsentTaps = eventId => useTaps(eventId, tap => !tap.outcome);
+const useUnsentTaps = eventId => useTaps(eventId, tap => !tap.outcome);
 
 export const useWaitingTaps = eventId => useTaps(eventId, isWaiting);
 

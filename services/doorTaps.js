@@ -40,7 +40,7 @@ const keep = change =>
   changeRows(change).catch(() => showWarning('attendance.door.deviceFull'));
 
 /** Sends the taps that wait, each person's in order, until the server has answered all. */
-export function sendTaps() {
+function sendTaps() {
   clearTimeout(retry);
   selectTaps(store.getState())
     .filter(isWaiting)

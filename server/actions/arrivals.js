@@ -1,6 +1,6 @@
 import { Refusal } from '../../common/Refusal.js';
 import { findArrival, upsertArrival } from '../queries/arrivals.js';
-import { lockEvent } from '../queries/events.js';
+import { lockEvent } from '../queries/storedEvents.js';
 import { writeHistory } from '../queries/history.js';
 
 export function refuseUnlessOpen({ status }) {

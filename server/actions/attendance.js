@@ -2,7 +2,7 @@ import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
 import { findSheet, markReopened, saveRecords } from '../queries/attendance.js';
 import { lockClub } from '../queries/clubs.js';
-import { lockEvent } from '../queries/events.js';
+import { lockEvent } from '../queries/storedEvents.js';
 import { writeHistory } from '../queries/history.js';
 import { offerMonthReport } from '../queries/monthReports.js';
 import { sheetClosed, sheetCorrected } from '../rules/history/attendance.js';

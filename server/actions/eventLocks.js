@@ -1,4 +1,4 @@
-import { lockEvent, lockFollowing } from '../queries/events.js';
+import { lockEvent, lockFollowing } from '../queries/storedEvents.js';
 import { authorize, may } from '../rights.js';
 
 // A preview's transaction begins after its route has checked the event.

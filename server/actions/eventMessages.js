@@ -1,7 +1,7 @@
 import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
 import { takeBackCancellations } from '../queries/dropping.js';
-import { lockEvent } from '../queries/events.js';
+import { lockEvent } from '../queries/storedEvents.js';
 import { writeHistory } from '../queries/history.js';
 import {
   inviteLacking,

@@ -1,5 +1,5 @@
 import { Refusal } from '../../common/Refusal.js';
-import { countNewMessages } from '../queries/events.js';
+import { countNewMessages } from '../queries/storedEvents.js';
 import { eventPreview } from '../views/eventPreview.js';
 
 /** What the `edits` that this transaction has just made come to. */

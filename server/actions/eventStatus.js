@@ -8,7 +8,7 @@ import {
   listTies,
   unfixPollsOf,
 } from '../queries/eventDeletion.js';
-import { listDoubles, setStatus } from '../queries/events.js';
+import { listDoubles, setStatus } from '../queries/storedEvents.js';
 import { writeHistory } from '../queries/history.js';
 import { restoringEffects } from '../rules/events.js';
 import {

@@ -5,7 +5,7 @@ import { eventSchema } from '../../common/schemas/events.js';
 import { dateOf } from '../../common/time.js';
 import { lockClub } from '../queries/clubs.js';
 import { holdCommittee } from '../queries/committees.js';
-import { listDoubles, upsertEvents } from '../queries/events.js';
+import { listDoubles, upsertEvents } from '../queries/storedEvents.js';
 import { writeHistory } from '../queries/history.js';
 import { authorize } from '../rights.js';
 import {

@@ -1,6 +1,6 @@
 import { Refusal } from '../../common/Refusal.js';
 import { mealsSchema } from '../../common/schemas/meals.js';
-import { lockEvent } from '../queries/events.js';
+import { lockEvent } from '../queries/storedEvents.js';
 import { writeHistory } from '../queries/history.js';
 import { findNotedMeals, upsertMeals } from '../queries/meals.js';
 import { settleEdit } from '../rules/edits.js';

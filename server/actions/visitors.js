@@ -1,7 +1,7 @@
 import { mayBeNamed } from '../../common/names.js';
 import { Refusal } from '../../common/Refusal.js';
 import { visitorSchema } from '../../common/schemas/door.js';
-import { lockEvent } from '../queries/events.js';
+import { lockEvent } from '../queries/storedEvents.js';
 import { writeHistory } from '../queries/history.js';
 import {
   deleteVisitor,

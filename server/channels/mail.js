@@ -5,7 +5,7 @@ import { inTime } from './inTime.js';
 import { createPace } from './pace.js';
 
 // All that Microsoft 365 allows an account.
-export const MAIL_CONNECTIONS = 3;
+const MAIL_CONNECTIONS = 3;
 export const MAIL_TIMEOUT_MS = 30_000;
 
 const HANG_UP_MS = 250;

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import writeExcelFile from 'write-excel-file/node';
 import { readRosterFile } from '../../server/formats/rosterFile.js';
 
-export const samplePath = language =>
+const samplePath = language =>
   fileURLToPath(new URL(`../fixtures/roster-${language}.csv`, import.meta.url));
 
 export const sampleRoster = language =>

@@ -2,7 +2,7 @@ import { dateOrders } from '../../../common/schemas/spreadsheets.js';
 import { dateReader } from '../tables/dates.js';
 
 /** A date with no year is read in this one, which has a 29 February, and placed later. */
-export const ANY_YEAR = 2000;
+const ANY_YEAR = 2000;
 
 const LONGEST = 80;
 const NUMBERING = /第? ?\d+ ?回(例会)?|(#|\bno\.?) ?\d+/i;

@@ -37,7 +37,7 @@ const MARKS = {
 export const committeeKey = name =>
   foldName(name).replace(/(?<=.)(committee|委員会)$/, '');
 
-export const roleIn = text =>
+const roleIn = text =>
   (text.length === 1 && MARKS[text]) ||
   Object.keys(ROLES).find(role => ROLES[role].test(text));
 
