@@ -53,7 +53,7 @@ function DeskTitle({ name, options: { title, wide = true, actions }, onBack }) {
           <BackButton onPress={onBack} />
         </View>
       )}
-      <DeskHeading className="shrink grow">{title}</DeskHeading>
+      <DeskHeading className="shrink grow py-2">{title}</DeskHeading>
       {actions}
     </Page>
   );

@@ -10,30 +10,38 @@ import {
 } from '../components/global/index.js';
 import { YourClubs } from '../components/MyPage/index.js';
 import { useEnterClub } from '../hooks/account.js';
+import { FaultContext, useFirstFault } from '../hooks/faults.js';
 import { useWords } from '../hooks/words.js';
 
 /** No `Form`: the server checks the one field, and a launch is spared Formik and Yup. */
 function ClubCode() {
   const { t } = useWords();
   const [code, setCode] = useState('');
-  const { mutate, isPending, error, variables } = useEnterClub();
+  const { mutate, isPending, error, variables, submittedAt } = useEnterClub();
   const problem = variables?.code === code && error?.fields?.code;
   const submit = () => isPending || mutate({ code });
+  const noteFault = useFirstFault({
+    submitCount: submittedAt,
+    isSubmitting: isPending,
+    values: code,
+  });
 
   return (
     <Screen>
       <Brand title="Tsudoi" subtitle={t('signIn.tagline')} />
       <Panel padded>
-        <TextBox
-          label={t('signIn.clubCode')}
-          hint={t('signIn.clubCodeHint')}
-          error={problem ? t(problem.code, problem) : undefined}
-          value={code}
-          onChangeText={setCode}
-          onSubmit={submit}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <FaultContext value={noteFault}>
+          <TextBox
+            label={t('signIn.clubCode')}
+            hint={t('signIn.clubCodeHint')}
+            error={problem ? t(problem.code, problem) : undefined}
+            value={code}
+            onChangeText={setCode}
+            onSubmit={submit}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </FaultContext>
         <Button
           label={t('signIn.continue')}
           busy={isPending}

@@ -13,7 +13,8 @@ import { responseFields } from './responses.js';
 
 export const linkedInvitation = linkReader(
   'reply',
-  `select ${jsonRow(`select e.status, e.agenda, e.questions, ${eventFacts('e')}`)} as event,
+  `select ${jsonRow(`select e.id, e.revision, e.updated_at as "updatedAt",
+       e.status, e.agenda, e.questions, ${eventFacts('e')}`)} as event,
      ${givenAnswers('e')} as given, ${isExpectedIfSilent('e', 'm')} as "expectedIfSilent",
      ${jsonRow(`
        select ${responseFields('r', 'e.questions')} from responses r

@@ -1,6 +1,8 @@
 import { wordsFor } from '../../common/words.js';
 import { readEventFile, signEventFile } from '../actions/eventFiles.js';
+import { openLink } from '../actions/personalLinks.js';
 import { writeICalendarEvent } from '../formats/iCalendar.js';
+import { linkedInvitation } from '../queries/linkedThings.js';
 
 // Inline, so that Safari offers the event at once. Other browsers save the file.
 const eventFile =
@@ -27,5 +29,14 @@ export default [
     access: 'public',
     page: true,
     handle: async call => eventFile(await readEventFile(call, call.params)),
+  },
+  {
+    route: 'GET /r/:token/event.ics',
+    access: 'public',
+    page: true,
+    async handle(call) {
+      const { reader, thing } = await openLink(call, linkedInvitation);
+      return eventFile({ club: reader.club, event: thing.event, reader });
+    },
   },
 ];

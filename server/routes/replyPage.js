@@ -1,4 +1,5 @@
 import { mixed } from 'yup';
+import { googleEventLink } from '../../common/googleCalendar.js';
 import { withClearedGuests } from '../../common/guests.js';
 import { limits } from '../../common/limits.js';
 import { answerLines } from '../../common/questions.js';
@@ -30,6 +31,7 @@ async function openInvitation(call) {
     event,
     response,
     expectedIfSilent,
+    googleEventLink,
     answered: answerLines(questions, response?.answers ?? []),
     form: replyForm(
       wordsFor(reader.language, reader.dateStyle),

@@ -1,5 +1,5 @@
-import { splitAgenda } from '../../common/agenda.js';
 import { describeTiming, markOn, markSigns } from '../../common/polls.js';
+import { linkedAgenda } from './agenda.js';
 
 /**
  * What the poll page says. A form that was not saved comes back as a `draft`, with
@@ -16,7 +16,7 @@ export function pollPage(words, poll, { draft, clashes = [] }) {
     poll,
     markSigns,
     timing: describeTiming(words, poll, poll.status),
-    description: poll.description && splitAgenda(poll.description),
+    description: poll.description && linkedAgenda(poll.description),
     dates: poll.candidates.map(candidate => {
       const saved = markOn(poll.myAnswers, candidate);
       return {

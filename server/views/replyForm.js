@@ -1,4 +1,3 @@
-import { splitAgenda } from '../../common/agenda.js';
 import { combine } from '../../common/edits.js';
 import { limits } from '../../common/limits.js';
 import {
@@ -8,8 +7,10 @@ import {
   isFullFor,
   offerOf,
 } from '../../common/questions.js';
+import { passesBlank } from '../../common/schemas/check.js';
 import { noteSchema } from '../../common/schemas/responses.js';
 import { answers } from '../../common/answers.js';
+import { linkedAgenda } from './agenda.js';
 
 const savedIn = response => ({
   comment: response?.comment ?? '',
@@ -112,8 +113,10 @@ export function replyForm({ t }, invitation, sent) {
   const { values, shown, problems } = stateOf(t, invitation, sent);
   const ids = event.questions.map(({ id }) => id);
   return {
-    agenda: event.agenda && splitAgenda(event.agenda),
+    agenda: event.agenda && linkedAgenda(event.agenda),
     answers,
+    noteOn: name =>
+      passesBlank(noteSchema, name, { [name]: '' }) ? t('forms.optional') : '',
     mostGuests: limits.guests,
     questions: event.questions.map(question =>
       questionField(t, question, response, { values, shown }),

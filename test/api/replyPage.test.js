@@ -1,3 +1,4 @@
+import { readFeed, turnOnFeed } from '../support/feed.js';
 import { expect, test as base } from '../support/fixtures.js';
 import { nextMail, replyLinkIn } from '../support/mail.js';
 
@@ -166,4 +167,33 @@ test('an unknown link gets a plain page in both languages', async ({
     status: 404,
     body: expect.stringMatching(/Link not found[^]*リンクが見つかりません/),
   });
+});
+
+test('after an Attend the page offers the feed’s own entry', async ({
+  server,
+  club,
+  link,
+}) => {
+  await link.send({ answer: 'absent' });
+  expect(await link.open('?saved=1')).not.toContain('Add to my calendar');
+  await link.send({ answer: 'attend' });
+  const [, path] = /href="([^"]+\.ics)"/.exec(await link.open('?saved=1'));
+  expect(await readFeed(server.url + path)).toEqual(
+    await readFeed(await turnOnFeed(club.secretary)),
+  );
+});
+
+test('an agenda’s links can be followed, and its text stays text', async ({
+  club,
+  link,
+}) => {
+  await club.secretary.patch(`/events/${link.eventId}`, {
+    agenda:
+      '<i>Map</i>: https://example.org/?a="b"&c\n\n\n\n\nRing 03-1234-5678',
+  });
+  const html = await link.open();
+  expect(html).toContain(
+    'Map&lt;/i&gt;: <a href="https://example.org/?a=&quot;b&quot;&amp;c">',
+  );
+  expect(html).toContain('<p>Ring <a href="tel:0312345678">03-1234-5678</a>');
 });

@@ -35,7 +35,9 @@ function cutTexts() {
     [...node.data.matchAll(/\w+|\S/gu)].some(({ 0: word, index }) => {
       const boxes = boxesOf(node, index, index + word.length);
       return (
-        (boxes.length > 1 && word.length < 14 && !/[@/]/.test(node.data)) ||
+        (boxes.length > 1 &&
+          /^\w{2,13}$/.test(word) &&
+          !/[@/]/.test(node.data)) ||
         boxes.some(box => sticksOut(box, node.parentElement))
       );
     });

@@ -60,6 +60,7 @@ export default {
     ),
   }),
   'GET /f/:token': on('fileToken'),
+  'GET /r/:token/event.ics': on('replyToken'),
   'GET /feeds/:token.ics': on('feedToken'),
   'GET /calendar/:sessionId/:eventId/:token/event.ics': ({ eventFileUrl }) => ({
     params: eventFileUrl.split('/').slice(-4, -1),
