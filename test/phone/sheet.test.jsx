@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import RowOptions from '../../components/AttendanceSheet/RowOptions.jsx';
 import { signedIn } from '../../redux/clubsSlice.js';
 import { restored, store } from '../../redux/store.js';
-import AttendanceSheet from '../../screens/AttendanceSheet.jsx';
+import { AttendanceSheet } from '../../screens/index.js';
 import { readClock } from '../../utils/clubClock.js';
 import { phone } from './support/phone.js';
 

@@ -3,7 +3,7 @@ import { text } from 'node:stream/consumers';
 import { phone } from './phone.js';
 
 /** As much of React Native's XMLHttpRequest as axios uses, over real HTTP. */
-export default class XMLHttpRequest {
+export default class XMLHttpRequest extends EventTarget {
   onloadend = null;
 
   headers = {};
