@@ -3,11 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 /** Resolves once a response has gone, or its caller has. */
-export const endOf = res =>
-  new Promise(resolve => {
+export function endOf(res) {
+  res.locals.end ??= new Promise(resolve => {
     if (res.closed) resolve();
     else res.once('close', resolve);
   });
+  return res.locals.end;
+}
 
 /** A private folder, which lasts as long as this response. */
 export async function scratchFolder(res) {
