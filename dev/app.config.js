@@ -1,7 +1,7 @@
 import release from '../app.config.js';
 
-// The release's settings, less those that name files beside it.
-const { name, slug, scheme, userInterfaceStyle, experiments } = release;
+// The release's settings, less those of the phones' builds.
+const { name, slug, scheme, userInterfaceStyle, experiments, web } = release;
 
 export default {
   name,
@@ -9,5 +9,6 @@ export default {
   scheme,
   userInterfaceStyle,
   experiments,
+  web: { ...web, favicon: `../${web.favicon}` },
   extra: {},
 };

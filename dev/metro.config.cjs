@@ -12,5 +12,7 @@ cpSync(path.join(root, 'public'), path.join(__dirname, 'public'), {
 const config = configFor(__dirname);
 config.watchFolders = [root];
 config.resolver.nodeModulesPaths = [path.join(root, 'node_modules')];
+// Metro files what it has compiled by the path from here, so an export reuses the release's.
+if (process.env.NODE_ENV === 'production') config.projectRoot = root;
 
 module.exports = config;
