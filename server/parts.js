@@ -11,13 +11,20 @@ import { createLog } from './log.js';
 // Short of the 15 seconds after which the app stops listening for an answer.
 const DATABASE_PATIENCE_MS = 12_000;
 
-export const openServersDatabase = (databaseUrl, log) =>
-  openDatabase(databaseUrl, { log, patienceMs: DATABASE_PATIENCE_MS });
+/** The parts that hold connections to the database. */
+export const connect = (databaseUrl, log) => ({
+  database: openDatabase(databaseUrl, {
+    log,
+    patienceMs: DATABASE_PATIENCE_MS,
+  }),
+  longWork: createLongWork(databaseUrl),
+});
 
 /**
  * What the routes and jobs work with, made from the settings and from whatever
  * an entry point hands in: `sms` and `push` senders, more `origins` and sign-in
- * `redirects`, a `clock`, a `log`, an open `database`, or another `appDir` for the browser build.
+ * `redirects`, a `clock`, a `log`, parts already `connected`, or another `appDir`
+ * for the browser build.
  */
 export function createParts(settings, handedIn = {}) {
   const {
@@ -34,7 +41,7 @@ export function createParts(settings, handedIn = {}) {
     redirects = [],
     clock = { now: () => new Date() },
     log = createLog(logLevel),
-    database = openServersDatabase(databaseUrl, log),
+    connected: { database, longWork } = connect(databaseUrl, log),
     appDir = fileURLToPath(new URL('../dist', import.meta.url)),
   } = handedIn;
 
@@ -44,7 +51,7 @@ export function createParts(settings, handedIn = {}) {
     database,
     sessions: createSessionFinder(database, clock),
     links: createLinkFinder(database),
-    longWork: createLongWork(databaseUrl),
+    longWork,
     channels: {
       mail,
       codeMail: createCodeMailer({ database, mail, clock, log }),
@@ -62,13 +69,17 @@ export function createParts(settings, handedIn = {}) {
   };
 }
 
-export async function finishWork({ channels, longWork }) {
-  await longWork.close();
+export async function closeChannels({ channels }) {
   await channels.codeMail.close();
   channels.mail.close();
 }
 
+export async function disconnect({ database, longWork }) {
+  await longWork.close();
+  await database.close();
+}
+
 export async function closeParts(parts) {
-  await finishWork(parts);
-  await parts.database.close();
+  await closeChannels(parts);
+  await disconnect(parts);
 }

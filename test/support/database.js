@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { dropDatabase, ensureDatabase, urlOf } from '../../dev/database.js';
 import { openDatabase } from '../../server/db/database.js';
 import { migrate } from '../../server/db/migrate.js';
-import { openServersDatabase } from '../../server/parts.js';
+import { connect, disconnect } from '../../server/parts.js';
 
 // All workers together must stay well within PostgreSQL's usual 100.
 const MOST_KEPT_CONNECTIONS = 8;
@@ -36,24 +36,27 @@ export const emptyDatabase = database =>
      delete from clubs`,
   );
 
-/** One pool for test after test, since each new connection plans every statement again. */
-export function keepPool(url) {
-  let database = openServersDatabase(url);
+/**
+ * Connects once for test after test, since a new connection plans every statement
+ * again, and a new process for long work loads the whole server.
+ */
+export function stayConnected(url) {
+  let connected = connect(url);
   return {
     async emptied() {
-      const { open, busy } = await database.one(
+      const { open, busy } = await connected.database.one(
         `select count(*) as open, count(*) filter (where state <> 'idle' and pid <> pg_backend_pid()) as busy
          from pg_stat_activity
          where datname = current_database() and backend_type = 'client backend'`,
       );
-      // Closing waits for whatever the last test left running.
+      // This also waits for whatever the last test left running.
       if (busy > 0 || open > MOST_KEPT_CONNECTIONS) {
-        await database.close();
-        database = openServersDatabase(url);
+        await disconnect(connected);
+        connected = connect(url);
       }
-      await emptyDatabase(database);
-      return database;
+      await emptyDatabase(connected.database);
+      return connected;
     },
-    close: () => database.close(),
+    close: () => disconnect(connected),
   };
 }

@@ -1,6 +1,6 @@
 import { test as base } from '@playwright/test';
 import { signedInStorage } from './browser.js';
-import { keepPool, withMigratedDatabase } from './database.js';
+import { stayConnected, withMigratedDatabase } from './database.js';
 import { startTestServer } from './server.js';
 
 export { expect } from '@playwright/test';
@@ -16,18 +16,18 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  keptPool: [
+  connection: [
     async ({ databaseUrl }, provide) => {
-      const pool = keepPool(databaseUrl);
-      await provide(pool);
-      await pool.close();
+      const connection = stayConnected(databaseUrl);
+      await provide(connection);
+      await connection.close();
     },
     { scope: 'worker' },
   ],
 
-  async server({ databaseUrl, keptPool, handedIn }, provide, testInfo) {
+  async server({ databaseUrl, connection, handedIn }, provide, testInfo) {
     const server = await startTestServer(databaseUrl, {
-      database: await keptPool.emptied(),
+      connected: await connection.emptied(),
       ...handedIn,
     });
     await provide(server);

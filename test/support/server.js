@@ -6,7 +6,7 @@ import { refreshDemoIn } from '../../server/demo/index.js';
 import { createApp } from '../../server/http/app.js';
 import { jobs } from '../../server/jobs/index.js';
 import { createLog } from '../../server/log.js';
-import { createParts, finishWork } from '../../server/parts.js';
+import { closeChannels, createParts, disconnect } from '../../server/parts.js';
 import { callerFor } from './caller.js';
 import { createClock } from './clock.js';
 import { addClub } from './clubs.js';
@@ -65,8 +65,8 @@ export async function startTestServer(databaseUrl, handedIn, settings) {
     },
     async stop() {
       listener.close().closeAllConnections();
-      await finishWork(parts);
-      if (!handedIn?.database) await parts.database.close();
+      await closeChannels(parts);
+      if (!handedIn?.connected) await disconnect(parts);
       await mailbox.close();
     },
   };

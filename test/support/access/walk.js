@@ -10,19 +10,24 @@ export const signedInCases = casesFor('member', 'secretariat');
 
 export async function expectRefusal(caller, route, request, status, code) {
   const response = await send(caller, route, request);
-  expect
-    .soft(
-      [response.status, response.body.code],
-      `${route} ${JSON.stringify(request)}`,
-    )
-    .toEqual([status, code]);
+  const given = [response.status, response.body.code];
+  // Playwright reports each `expect` as a step, which costs as much as the request.
+  if (!isDeepStrictEqual(given, [status, code]))
+    expect
+      .soft(given, `${route} ${JSON.stringify(request)}`)
+      .toEqual([status, code]);
 }
 
 /** A case's requests with `otherIds` in place of the club's: all, and each alone. */
-export const withOtherIds = ({ requestFor }, club, otherIds) =>
-  [otherIds, ...Object.entries(otherIds).map(([name, id]) => ({ [name]: id }))]
+export function withOtherIds({ requestFor }, club, otherIds) {
+  const own = requestFor(club);
+  return [
+    otherIds,
+    ...Object.entries(otherIds).map(([name, id]) => ({ [name]: id })),
+  ]
     .map(ids => requestFor(club, ids))
-    .filter(request => !isDeepStrictEqual(request, requestFor(club)));
+    .filter(request => !isDeepStrictEqual(request, own));
+}
 
 /** The text that a case gives when it succeeds, from the top of any list. */
 export async function read(caller, { route, requestFor }, club) {
