@@ -30,6 +30,7 @@ test('an invitation is the same by push and catch-up, and mail says it in full',
       clubCode: 'sakura',
       current: true,
       eventId: id,
+      deadlineAt: '2027-04-12T12:00:00+09:00',
       replyToken: expect.stringMatching(/^[\w-]{21}$/),
     },
   ]);

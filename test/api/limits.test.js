@@ -130,7 +130,7 @@ test('a request of 1 MB is read, and one byte more is refused', async ({
       return send(club.secretary, route, {
         ...request,
         raw,
-        headers: { 'Content-Type': `application/${type}` },
+        headers: { ...request.headers, 'Content-Type': `application/${type}` },
       });
     };
 

@@ -90,8 +90,9 @@ test('an import and an upload that are left halfway stop their SQL, and save not
   const { secretary } = club;
   const waiting = () => waitingStatements(database);
   const key = await whileHolding(database, 'history', async () => {
-    const upload = start(secretary, '/documents', aDocument());
     const roster = await largeImport(club, 'Ada', 'saving');
+    // Second, or its statement could time out while the roster is read.
+    const upload = start(secretary, '/documents', aDocument());
     await expect.poll(waiting).toBe(2);
     upload.leave();
     roster.leave();

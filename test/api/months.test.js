@@ -21,7 +21,8 @@ test('through random months, every message comes once and the last answer stands
     fc.asyncProperty(months, month => {
       // Shrinking plays many more months than were asked for.
       testInfo.setTimeout(testInfo.timeout + timeout);
-      return playMonth(databaseUrl, month);
+      // Outside a step, each `expect` looks through all those before it.
+      return test.step('a month', () => playMonth(databaseUrl, month));
     }),
     {
       seed: Number(MONTH_SEED),

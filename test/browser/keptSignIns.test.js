@@ -56,6 +56,8 @@ test('a sign-in outlives a clearing under its tab, and says why once it has ende
   await openTab(page, 'Members');
   await expect(text(page, 'Newcomer')).toBeVisible();
 
+  // Left open, it might hear of the change by itself.
+  await page.goto(`${server.url}/health`);
   const live = await open(aiko);
   await club.secretary.patch(`/members/${aiko.id}`, {
     email: 'new@example.org',

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { expect, test } from '@playwright/test';
 import fc from 'fast-check';
 import { shiftDate } from '../../common/time.js';
@@ -123,7 +124,7 @@ test('a damaged book is read, or each problem has its line and its words', () =>
               message,
               ...choices.map(({ label }) => label),
             ].join(' ');
-            expect(words).toMatch(/^[1-6] (?!.*(undefined|NaN|\[missing))/s);
+            assert.match(words, /^[1-6] (?!.*(undefined|NaN|\[missing))/s);
             answers[key] = choices[pick % choices.length]?.value;
           }
         }
