@@ -9,6 +9,6 @@ export default {
   scheme,
   userInterfaceStyle,
   experiments,
-  web: { ...web, favicon: `../${web.favicon}` },
+  web,
   extra: {},
 };

@@ -45,11 +45,13 @@ test('no token, code, name or contact is logged at any level, whatever fails', a
   const cutOff = await startTestServer(`${databaseUrl}_gone`, { log });
   const headers = { Authorization: `Bearer ${secretary.token}` };
   for (const { route, requestFor } of routeCases.filter(carriesSecrets)) {
+    const request = requestFor(club);
     const { status } = await send(cutOff.nobody, route, {
-      ...requestFor(club),
-      headers,
+      ...request,
+      headers: { ...request.headers, ...headers },
     });
-    expect.soft(status, route).toBe(503);
+    const needsDatabase = !route.includes('/.well-known/');
+    expect.soft(status, route).toBe(needsDatabase ? 503 : 200);
   }
   await cutOff.stop();
   await (
