@@ -21,12 +21,12 @@ export const lanes = {
     rows: 10 * MB,
     apart: { heap: 48, memory: 120 },
   },
-  // Where processors are few, everyone else's work comes first.
+  // It gives way for the processor, but only a little: it may hold its club's lock.
   heavy: {
     each: 1,
     all: 1,
     input: 32 * MB,
-    apart: { heap: 150, memory: 230, niceness: 10 },
+    apart: { heap: 150, memory: 230, niceness: 2 },
   },
 };
 
