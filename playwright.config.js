@@ -13,12 +13,13 @@ setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: Math.min(availableParallelism(), 4),
+  // One more than the cores, since some test is always waiting on a timer.
+  workers: Math.min(availableParallelism(), 4) + 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',
+  // They run in this order, so the shortest tests fill the end.
   projects: [
-    { name: 'rules', testDir: 'test/rules' },
     { name: 'api', testDir: 'test/api' },
     { name: 'native', testDir: 'test/native' },
     {
@@ -36,5 +37,6 @@ export default defineConfig({
         screenshot: 'only-on-failure',
       },
     },
+    { name: 'rules', testDir: 'test/rules' },
   ],
 });
