@@ -1,5 +1,5 @@
-import { expect, test } from '@playwright/test';
 import { callerFor } from '../support/caller.js';
+import { expect, test } from '../support/fixtures.js';
 import { FOR_APP, FOR_BROWSER } from '../support/linkPaths.js';
 import { startRelease, withRelease } from '../support/release.js';
 

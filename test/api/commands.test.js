@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test } from '../support/fixtures.js';
 import { signInByMail } from '../support/hostedLogin.js';
 import { addLiveClub } from '../support/liveClub.js';
 import {

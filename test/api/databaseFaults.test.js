@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
 import { callerFor } from '../support/caller.js';
 import { aNotice } from '../support/documents.js';
+import { expect, test } from '../support/fixtures.js';
 import { whileHolding } from '../support/holding.js';
 import { addLiveClub } from '../support/liveClub.js';
 import { withRelayedRelease } from '../support/relay.js';

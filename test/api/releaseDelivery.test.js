@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
-import { expect, test } from '@playwright/test';
 import { add } from 'date-fns/add';
 import { callerFor } from '../support/caller.js';
+import { expect, test } from '../support/fixtures.js';
 import { openHostedLogin } from '../support/hostedLogin.js';
 import {
   addLiveClub,

@@ -1,5 +1,5 @@
-import { expect, test } from '@playwright/test';
 import { addHours } from 'date-fns/addHours';
+import { expect, test } from '../support/fixtures.js';
 import {
   addLiveClub,
   comingTimes,

@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
 import { callerFor } from '../support/caller.js';
 import { addNotice } from '../support/documents.js';
+import { expect, test } from '../support/fixtures.js';
 import {
   addLiveClub,
   comingTimes,

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
-import { expect, test } from '@playwright/test';
 import { aNotice } from '../support/documents.js';
+import { expect, test } from '../support/fixtures.js';
 import { whileHolding } from '../support/holding.js';
 import { openHostedLogin } from '../support/hostedLogin.js';
 import { addLiveClub } from '../support/liveClub.js';

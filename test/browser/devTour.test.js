@@ -1,9 +1,9 @@
 import { fileURLToPath } from 'node:url';
-import { expect, test } from '@playwright/test';
 import { sampleClub, testLogins } from '../../dev/sampleClub.js';
 import { startDevServer } from '../../dev/server.js';
 import { button, field, openTab, text } from '../support/browser.js';
 import { withDatabase } from '../support/database.js';
+import { expect, test } from '../support/fixtures.js';
 import { freePort } from '../support/release.js';
 
 async function takeTour(context, url) {

@@ -5,6 +5,7 @@ import { startTestServer } from './server.js';
 
 export { expect } from '@playwright/test';
 
+/** Also for tests that need none of these: Playwright starts new workers for any other `test`. */
 export const test = base.extend({
   /** More parts for the server, through `test.use`. */
   handedIn: [{}, { option: true }],

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { test as base } from '@playwright/test';
 import pg from 'pg';
 import { migrate } from '../../server/db/migrate.js';
 import { callerFor } from './caller.js';
 import { withDatabase } from './database.js';
+import { test as base } from './fixtures.js';
 import { startTestServer } from './server.js';
 
 export { expect } from '@playwright/test';
