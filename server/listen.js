@@ -17,17 +17,22 @@ function classFor(app, name, Base) {
   return Class;
 }
 
+export const listenerFor = app =>
+  createServer(
+    {
+      // A proxy must be the one to close an idle connection, or it may send a request
+      // down one that is just closing. Caddy keeps them for two minutes.
+      keepAliveTimeout: 130_000,
+      requestTimeout: SLOWEST_UPLOAD_MS,
+      IncomingMessage: classFor(app, 'request', IncomingMessage),
+      ServerResponse: classFor(app, 'response', ServerResponse),
+    },
+    app,
+  );
+
 /** Serves `app`. Returns a function that finishes the requests in hand and closes. */
 export async function listen(app, { port, host }) {
-  const options = {
-    // A proxy must be the one to close an idle connection, or it may send a request
-    // down one that is just closing. Caddy keeps them for two minutes.
-    keepAliveTimeout: 130_000,
-    requestTimeout: SLOWEST_UPLOAD_MS,
-    IncomingMessage: classFor(app, 'request', IncomingMessage),
-    ServerResponse: classFor(app, 'response', ServerResponse),
-  };
-  const listener = createServer(options, app);
+  const listener = listenerFor(app);
   await once(listener.listen(port, host), 'listening').catch(
     advising('Check PORT and HOST, and that Tsudoi is not running already.'),
   );

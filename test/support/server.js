@@ -1,10 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer } from 'node:net';
 import { openMailbox } from '../../dev/standIns/mailbox.js';
 import { createMemorySender } from '../../dev/standIns/memorySender.js';
 import { refreshDemoIn } from '../../server/demo/index.js';
 import { createApp } from '../../server/http/app.js';
 import { jobs } from '../../server/jobs/index.js';
+import { listenerFor } from '../../server/listen.js';
 import { createLog } from '../../server/log.js';
 import { closeChannels, createParts, disconnect } from '../../server/parts.js';
 import { callerFor } from './caller.js';
@@ -13,9 +14,10 @@ import { addClub } from './clubs.js';
 
 /** The real app in this process, with a clock to move and jobs that run when asked. */
 export async function startTestServer(databaseUrl, handedIn, settings) {
-  const listener = createServer({ keepAliveTimeout: 60_000 });
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${listener.address().port}`;
+  // The app must know its address, so the port is taken first and then handed over.
+  const socket = createServer();
+  await once(socket.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${socket.address().port}`;
 
   const mailbox = await openMailbox();
   const standIns = {
@@ -38,7 +40,8 @@ export async function startTestServer(databaseUrl, handedIn, settings) {
       ...handedIn,
     },
   );
-  listener.on('request', createApp(parts));
+  const listener = listenerFor(createApp(parts));
+  await once(listener.listen(socket), 'listening');
 
   const server = {
     ...standIns,
