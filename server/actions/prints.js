@@ -2,6 +2,7 @@ import { Refusal } from '../../common/Refusal.js';
 import { findEvent } from '../queries/events.js';
 import { listAddressees } from '../queries/reach.js';
 import { authorize } from '../rights.js';
+import { textBytesOf } from '../rules/events.js';
 
 export async function findPrintedEvent(db, member, verb, id, now) {
   const event = await findEvent(db, member, id, now);
@@ -12,7 +13,8 @@ export async function findPrintedEvent(db, member, verb, id, now) {
 }
 
 /** Those of an event's audience whom its mail does not reach, or any one `memberId` of it. */
-export async function readAddressees(db, { id, status, tally }, memberId) {
+export async function readAddressees(db, event, memberId) {
+  const { id, status, tally } = event;
   if (status === 'held') throw new Refusal('meetingClosed');
   const ids = memberId
     ? [memberId]
@@ -20,5 +22,6 @@ export async function readAddressees(db, { id, status, tally }, memberId) {
   const addressees = await listAddressees(db, id, ids);
   if (addressees.length === 0)
     throw new Refusal(memberId ? 'notFound' : 'nobodyUnreached');
+  db.reserve(addressees.length * textBytesOf(event));
   return addressees;
 }

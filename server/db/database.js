@@ -85,6 +85,11 @@ class Handle {
     return this.#with({ watch });
   }
 
+  /** Work that is about to multiply what it has read says by how much, as if it read that too. */
+  reserve(bytes) {
+    this.#watch?.reserve(bytes);
+  }
+
   async many(sql, values) {
     return (await this.#query(sql, values)).rows;
   }

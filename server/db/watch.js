@@ -28,6 +28,11 @@ export class Watch {
     };
   }
 
+  reserve(bytes) {
+    this.room -= bytes;
+    if (this.room < 0) throw OUTGROWN;
+  }
+
   stopCounting() {
     this.room = Infinity;
   }

@@ -23,6 +23,7 @@ import {
   listSeries,
 } from '../queries/events.js';
 import { whole } from '../queries/fragments.js';
+import { textBytesOf } from '../rules/events.js';
 import { jsonText } from './responders.js';
 import { theDraft, theEvent } from './subjects.js';
 
@@ -126,11 +127,7 @@ export default [
     on: theDraft,
     body: withDoubleCheck(withNextNumber(seriesSchema)),
     long: 'write',
-    // The answer repeats these for each meeting.
-    weigh: ({ body }) =>
-      Buffer.byteLength(
-        JSON.stringify([body.title, body.place, body.agenda, body.questions]),
-      ) * meetingDates(body).length,
+    weigh: ({ body }) => textBytesOf(body) * meetingDates(body).length,
     status: 201,
     async handle({ db, member, body, now }) {
       await refuseRetired(db, body, now);

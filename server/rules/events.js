@@ -26,6 +26,10 @@ export const newEvent = facts => ({
   questions: withIds(facts.questions ?? []),
 });
 
+/** The size of what each copy of an event repeats. */
+export const textBytesOf = ({ title, place, agenda, questions }) =>
+  Buffer.byteLength(JSON.stringify([title, place, agenda, questions]));
+
 /** Whether members who were invited must hear of an edit. */
 export const needsChangeNotice = (before, after) =>
   before.place !== after.place ||
