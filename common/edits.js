@@ -10,6 +10,21 @@ const mapFields = (schema, map) =>
     Object.entries(schema.fields).map(([name, field]) => [name, map(field)]),
   );
 
+/** A list or an object where the `field` takes none is emptied, since it could be vast. */
+function pruned(field, value) {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value))
+    return field.innerType
+      ? value.map(one => pruned(field.innerType, one))
+      : [];
+  return Object.fromEntries(
+    Object.entries(field.fields ? value : {}).map(([name, one]) => [
+      name,
+      pruned(field.fields[name], one),
+    ]),
+  );
+}
+
 /**
  * An edit's schema, which may also say what each field `was` when its sender saw
  * it. That is tidied but never judged: a stored value may break a newer rule.
@@ -21,7 +36,7 @@ export const withWas = schema =>
         mixed()
           .nullable()
           .transform((value, _, __, { context }) =>
-            field.cast(value, { assert: false, context }),
+            pruned(field, field.cast(value, { assert: false, context })),
           ),
       ),
     ).default(undefined),

@@ -26,16 +26,36 @@ const readForm = reader(
   textRefusal,
 );
 
+const lengthOf = fields =>
+  typeof fields === 'string'
+    ? fields.length
+    : Object.values(fields).reduce((sum, one) => sum + lengthOf(one), 0);
+
+/** Multer holds an upload's text fields in memory, and limits only each by itself. */
+function limitFields(req) {
+  req.on('data', function measure() {
+    if (lengthOf(req.body ?? '') > limits.jsonBytes)
+      req.off('data', measure).emit('error', new Refusal('requestTooLarge'));
+  });
+}
+
 function uploadReader({ bytes }) {
   const read = reader(
     multer({
       storage: multer.diskStorage({
         destination: callbackify(({ res }) => scratchFolder(res)),
       }),
-      limits: { fileSize: bytes, files: 1, fields: 20 },
+      limits: {
+        fileSize: bytes,
+        files: 1,
+        fields: 20,
+        fieldNestingDepth: 5,
+        fieldArrayIndexLimit: 20,
+      },
       defParamCharset: 'utf8',
     }).single('file'),
     error => {
+      if (error instanceof Refusal) return error;
       if (error.code === 'LIMIT_FILE_SIZE')
         return new Refusal('fileTooLarge', { megabytes: bytes / 2 ** 20 });
       // A full or missing disk is the server's fault, and is logged as one.
@@ -43,6 +63,7 @@ function uploadReader({ bytes }) {
     },
   );
   return async (req, res) => {
+    limitFields(req);
     await read(req, res);
     if (!req.file) throw new Refusal('noFile');
     if (req.file.size === 0) throw new Refusal('emptyFile');

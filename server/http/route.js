@@ -105,16 +105,19 @@ export function mountRoute(app, route, parts) {
   const readBody = bodyReader(route);
   const headers = route.page ? pageHeaders(parts) : [];
 
-  app[method.toLowerCase()](path, headers, async (req, res) => {
-    res.locals.route = route;
-    const caller = isPublic
+  const callerOf = req =>
+    isPublic
       ? {
           ...parts,
           ip: networkOf(req.ip),
           locale: deviceLocale(req),
           cookies: parse(req.headers.cookie, '; '),
         }
-      : await admit(route, writes, req, parts, parts.clock.now());
+      : admit(route, writes, req, parts, parts.clock.now());
+
+  app[method.toLowerCase()](path, headers, async (req, res) => {
+    res.locals.route = route;
+    const caller = await callerOf(req);
     if (readBody) await readBody(req, res);
 
     const call = {
@@ -125,10 +128,23 @@ export function mountRoute(app, route, parts) {
       // Read once the body is in, so that a slow sender cannot outlast a deadline.
       now: parts.clock.now(),
     };
+    // Parsed, JSON can take twenty times its size. Only what the schema kept may wait.
+    // eslint-disable-next-line no-param-reassign
+    if (!route.page) req.body = undefined;
+
     const write = transaction && writeOf(req);
     const send = result => respond(route, res, result);
-    if (canStartAgain)
-      await parts.longWork.answer({ route, call, write, res, respond: send });
-    else await send(await perform(route, call, write));
+    if (!canStartAgain) return send(await perform(route, call, write));
+    return parts.longWork.answer({
+      route,
+      call,
+      write,
+      res,
+      respond: send,
+      readmit: async () => ({
+        ...(await callerOf(req)),
+        now: parts.clock.now(),
+      }),
+    });
   });
 }

@@ -58,6 +58,9 @@ test('clubs take turns at heavy work, a small import passes it, and one that was
       await largeImport(club, 'Cyd', 'waiting'),
       await largeImport(other, 'Dan', 'waiting'),
     ];
+    const small = rosterForm('Name\nAda', { commit: true });
+    queued.push(start(club.secretary, '/members/import', small));
+    await reaches(queued[4], 'waiting');
     await importRoster(other.secretary, 'Name\nEve');
     queued[2].leave();
     await reaches(queued[2], null);
@@ -68,6 +71,7 @@ test('clubs take turns at heavy work, a small import passes it, and one that was
     200,
     200,
     'left',
+    200,
     200,
   ]);
   await importRoster(club.secretary, 'Name\nFay'.padEnd(LARGE));
@@ -81,6 +85,25 @@ test('clubs take turns at heavy work, a small import passes it, and one that was
     'Bob',
     'Fay',
   ]);
+});
+
+test('work that waited its turn is refused to someone who has lost the right meanwhile', async ({
+  server: { database },
+  club,
+}) => {
+  const umi = await club.addMember('Umi', { role: 'secretariat' });
+  const uploads = await whileHolding(database, 'history', async () => {
+    const first = start(club.secretary, '/documents', aDocument());
+    await reaches(first, 'working');
+    const second = start(umi, '/documents', aDocument());
+    await reaches(second, 'waiting');
+    await database.run(
+      `update members set role = 'member' where id = $id`,
+      umi,
+    );
+    return [first.status, second.status];
+  });
+  expect(await Promise.all(uploads)).toEqual([201, 403]);
 });
 
 test('an import and an upload that are left halfway stop their SQL, and save nothing', async ({

@@ -1,6 +1,13 @@
-import { addDocument, addNotice, PDF_BYTES } from '../support/documents.js';
+import {
+  aDocument,
+  addDocument,
+  addNotice,
+  PDF_BYTES,
+} from '../support/documents.js';
 import { expect, test } from '../support/fixtures.js';
+import { addLiveClub, comingTimes } from '../support/liveClub.js';
 import { aPoll } from '../support/polls.js';
+import { withRelease } from '../support/release.js';
 import { aSeries } from '../support/series.js';
 
 const FAMILY = '👨‍👩‍👧‍👦';
@@ -76,6 +83,28 @@ test('reads and writes that outgrow the server’s process answer as they would 
     }),
   ).toMatchObject({ status: 413, body: { code: 'tooMuchAtOnce' } });
 });
+
+test('many requests of a megabyte leave the release server its memory', () =>
+  withRelease(async release => {
+    const club = await addLiveClub(release);
+    const { id } = await club.addMeeting(comingTimes());
+    const { put, post } = club.secretary.tries;
+    // Each half takes 10 MB once it is parsed.
+    const junk = Array(170_000).fill({});
+    const body = JSON.stringify({
+      answer: 'attend',
+      junk,
+      was: { comment: junk },
+    });
+    const reply = () => put(`/events/${id}/response`, body);
+    await Promise.all(Array.from({ length: 40 }, reply));
+    expect((await reply()).status).toBe(200);
+
+    const text = 'x'.repeat(700_000);
+    expect(
+      await post('/documents', aDocument({ a: text, b: text, c: text })),
+    ).toMatchObject({ status: 413, body: { code: 'requestTooLarge' } });
+  }));
 
 test('a file with the longest name downloads, under one that a disk can hold', async ({
   club,

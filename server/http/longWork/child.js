@@ -56,3 +56,6 @@ process.on('message', async task => {
 });
 
 process.on('disconnect', () => process.exit());
+
+// Ctrl-C signals the whole group. The server ends this one, once it has answered.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});

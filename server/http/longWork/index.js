@@ -25,8 +25,8 @@ async function runHere({ route, call, write, left: signal }, bytes) {
 }
 
 function openLane(
-  { each, all, input = Infinity, rows, apart: room },
-  databaseUrl,
+  { each, all, input = Infinity, rows, slow, apart: room },
+  { databaseUrl, asClubsWriter },
 ) {
   const apart = room && createApart({ ...room, rows }, databaseUrl);
   const inClubsTurn = createTurns(each);
@@ -39,9 +39,11 @@ function openLane(
     const mayFit = waiting.delete(job);
     job.left.throwIfAborted();
     if (!mayFit) throw OUTGROWN;
+    // An upload and a wait may take minutes, in which rights can end.
+    const due = { ...job, call: { ...job.call, ...(await job.readmit()) } };
     job.call.progress('working');
     try {
-      return await (apart ? apart.run(job) : runHere(job, rows));
+      return await (apart ? apart.run(due) : runHere(due, rows));
     } catch (error) {
       if (error === OUTGROWN && job.read)
         waiting.forEach(
@@ -51,14 +53,22 @@ function openLane(
     }
   }
 
+  /** A club writes in one process at a time, or its lock would keep both from everyone else. */
+  function runInTurn(job) {
+    if (!apart || job.read) return inTurn(() => run(job));
+    const alone = work => asClubsWriter(job.clubId, work);
+    const [first, then] = slow ? [inTurn, alone] : [alone, inTurn];
+    return first(() => then(() => run(job)));
+  }
+
   return {
     input,
     close: () => apart?.close(),
     // Only the head of a club's line joins the common one, so clubs alternate.
     answer(job) {
       waiting.add(job);
-      return inClubsTurn(job.call.db?.club.id, async () => {
-        const result = await inTurn(() => run(job));
+      return inClubsTurn(job.clubId, async () => {
+        const result = await runInTurn(job);
         // What a process made is sent from disk, and needs no turn.
         if (apart) return { sending: job.respond(result) };
         job.res.setTimeout(STALLED_MS);
@@ -71,15 +81,14 @@ function openLane(
 
 /** Long work runs in turns that are fair between clubs, and only while its caller waits. */
 export function createLongWork(databaseUrl) {
+  const shared = { databaseUrl, asClubsWriter: createTurns(1) };
   const open = new Map(
-    Object.entries(lanes).map(([name, lane]) => [
-      name,
-      openLane(lane, databaseUrl),
-    ]),
+    Object.entries(lanes).map(([name, lane]) => [name, openLane(lane, shared)]),
   );
 
   async function answerInTurn(kind, { route, call, res, ...rest }) {
     const { method, url } = res.req;
+    const clubId = call.db?.club.id;
     const leaving = new AbortController();
     const ended = endOf(res).then(() => leaving.abort(CALLER_LEFT));
     const progress = followProgress(call, res.req.get('Work-Id'), ended);
@@ -88,7 +97,8 @@ export function createLongWork(databaseUrl) {
       route,
       res,
       ended,
-      read: method === 'GET' && `${call.db?.club.id} ${url}`,
+      clubId,
+      read: method === 'GET' && `${clubId} ${url}`,
       left: leaving.signal,
       call: { ...call, progress },
     };

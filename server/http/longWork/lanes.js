@@ -25,6 +25,7 @@ export const lanes = {
   heavy: {
     each: 1,
     all: 1,
+    slow: true,
     input: 32 * MB,
     apart: { heap: 150, memory: 230, niceness: 2 },
   },
