@@ -127,6 +127,14 @@ test('wherever a file says that someone has left, it is asked about, once for ea
       ['氏名,在籍', '一郎,○', '和子,×', '次郎,'],
       ['2 nothing', '3 left'],
     ],
+    [
+      ['Name,Status', 'A,Regular', 'B,Exempt'],
+      ['2 member', '3 exempt'],
+    ],
+    [
+      ['氏名,区分', '一郎,正会員', '和子,出席免除'],
+      ['2 member', '3 exempt'],
+    ],
     [['氏名,退会', '一郎,', '和子,○'], ['3 left']],
     [['氏名,備考', '一郎,ゴルフ', '和子,昨年逝去'], ['3 left']],
     [['Former members', 'Name,Phone', 'A,202-555-0101'], ['2 left']],

@@ -25,12 +25,11 @@ const CHOICES = [
 ];
 
 /** A mere yes or no takes its meaning from the heading, such as "Active" or "退会". */
-function suggestionFor(value, { meanings }) {
+function statusOfMark(value, { meanings }) {
   if (isYes(value))
     return ['left', 'honorary'].find(one => meanings.includes(one));
-  if (!value || isNo(value))
-    return meanings.includes('active') ? 'left' : undefined;
-  return statusIn(value);
+  const denies = !value || isNo(value);
+  return denies && meanings.includes('active') ? 'left' : undefined;
 }
 
 const statusDoubt = (column, value, line) => ({
@@ -43,7 +42,7 @@ const statusDoubt = (column, value, line) => ({
   suggested:
     column.field === 'exempt'
       ? 'exempt'
-      : (suggestionFor(value, column) ?? 'nothing'),
+      : (statusIn(value) ?? statusOfMark(value, column) ?? 'nothing'),
 });
 
 const isMark = value => isYes(value) || isNo(value);
