@@ -5,6 +5,7 @@ import {
 } from '@tanstack/react-query';
 import { clubReadsDropped } from '../redux/savedReadsSlice.js';
 import { store } from '../redux/store.js';
+import { isFailure } from '../utils/failures.js';
 import { showFailure, showSuccess } from './feedback.js';
 import { keepReads } from './savedReads.js';
 
@@ -36,9 +37,7 @@ function createQueryClient() {
           showSuccess(typeof done === 'function' ? done(variables) : done);
       },
       onError(error, variables, context, { meta }) {
-        // A form puts a clash to its user as a question.
-        if (meta?.quiet || error.current || error.code === 'backedOut') return;
-        showFailure(error, meta?.failed);
+        if (!meta?.quiet && isFailure(error)) showFailure(error, meta?.failed);
       },
       onSettled(data, error, variables, context, { meta }) {
         // After a conflict or a lost answer, too, the screen may be behind the times.

@@ -18,6 +18,10 @@ export function describeFailure(
   );
 }
 
+/** Neither a clash, which a form puts to its user as a question, nor their own choice to stop. */
+export const isFailure = ({ code, current }) =>
+  !current && code !== 'backedOut';
+
 // A status with no code of ours came from something in between, such as a proxy.
 export const isRefusal = ({ status, code }) =>
   [400, 403, 404, 409].includes(status) && code !== 'unreachable';

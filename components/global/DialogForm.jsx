@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWords } from '../../hooks/words.js';
-import { describeFailure } from '../../utils/failures.js';
+import { describeFailure, isFailure } from '../../utils/failures.js';
 import Button from './Button.jsx';
 import Dialog from './Dialog.jsx';
 import Form from './Form.jsx';
@@ -51,7 +51,7 @@ function DialogForm({ title, mutation, submit, onClose, children, ...form }) {
     return (
       <Dialog title={title} onClose={dirty || isSubmitting ? ask : onClose}>
         {children}
-        {error && !error.fields && !error.current && (
+        {error && isFailure(error) && !error.fields && (
           <Problem text={describeFailure(t, error)} />
         )}
         <SubmitButton {...submit} />

@@ -32,6 +32,24 @@ test('an import says how far it is, and Stop undoes it', async ({
   await expect.poll(count).toBe(2);
 });
 
+test('a bulletin that is stopped has not failed', async ({
+  server: { database },
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary);
+  const dialog = page.getByRole('dialog');
+  const send = button(dialog, 'Send to everyone');
+  await pickWith(page, 'Send bulletin', 'scan.pdf');
+  await whileHolding(database, 'history', async () => {
+    await send.click();
+    await button(dialog, 'Stop').click();
+    await expect(send).toHaveAttribute('aria-busy', 'false');
+  });
+  await expect(dialog.getByRole('alert')).toBeHidden();
+  expect((await club.secretary.get('/announcements')).items).toEqual([]);
+});
+
 test('an export outlasts 15 seconds while the server is at it, and any name can be saved', async ({
   server: { database },
   club,
