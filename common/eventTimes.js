@@ -1,7 +1,13 @@
 import { isDateTime } from './schemas/fields.js';
 import { shiftWallClock, wallClockMinutes } from './time.js';
 
-const TIMES = ['startsAt', 'endsAt', 'deadlineAt', 'inviteAt'];
+const TOLD_TIMES = ['startsAt', 'endsAt', 'deadlineAt'];
+const TIMES = [...TOLD_TIMES, 'inviteAt'];
+
+/** Whether members who were invited must hear of an edit. */
+export const needsChangeNotice = (before, after) =>
+  before.place !== after.place ||
+  TOLD_TIMES.some(name => Date.parse(before[name]) !== Date.parse(after[name]));
 
 /** An event's times on the wall clock, moved together so that it starts at `start`. */
 export function movedTo(event, start) {
@@ -24,4 +30,15 @@ const onAnyDay = clock => `2000-01-01T${clock}`;
 export function meetingMinutes({ startTime, endTime }) {
   const minutes = wallClockMinutes(onAnyDay(startTime), onAnyDay(endTime));
   return minutes > 0 ? minutes : minutes + 24 * 60;
+}
+
+/** The wall-clock times of a series' meeting on a date. */
+export function meetingTimes(series, date) {
+  const startsAt = `${date}T${series.startTime}`;
+  return {
+    startsAt,
+    endsAt: shiftWallClock(startsAt, meetingMinutes(series)),
+    deadlineAt: shiftWallClock(startsAt, -60 * series.deadlineHoursBefore),
+    inviteAt: shiftWallClock(startsAt, -24 * 60 * series.inviteDaysBefore),
+  };
 }

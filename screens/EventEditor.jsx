@@ -5,6 +5,7 @@ import {
 } from '../common/schemas/events.js';
 import { withNextNumber } from '../common/schemas/numbering.js';
 import {
+  ChangeWarning,
   EventBasics,
   EventNumber,
   EventTimes,
@@ -80,6 +81,7 @@ function EventEditor({ route, navigation }) {
                   />
                 </Panel>
               )}
+              {event?.invitedAt && <ChangeWarning event={event} />}
               <SubmitButton />
             </Column>
           </Columns>

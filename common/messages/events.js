@@ -64,6 +64,8 @@ export default {
     deadline: 'Reply deadline',
     inviteAt: 'Send the invitation',
     inviteAtHint: 'Leave this blank to send it when you save.',
+    tellsOfChange:
+      'When you save, those who were invited are told of this change.',
     deadlineIsPast:
       'This deadline has passed, so members cannot reply and no invitation goes.',
     reminders: 'Remind before the deadline',
@@ -149,6 +151,7 @@ export default {
     deadline: '回答期限',
     inviteAt: '案内を送る日時',
     inviteAtHint: '空欄の場合は、保存と同時に送ります。',
+    tellsOfChange: '保存すると、案内済みの会員に変更をお知らせします。',
     deadlineIsPast:
       '回答期限が過去のため、案内は送られず、会員は回答できません。',
     reminders: '回答期限前の再案内',

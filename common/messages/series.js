@@ -23,6 +23,8 @@ export default {
     noDates: 'No meeting falls in this period',
     tooMany: 'A series can have at most %{max} meetings',
     onePattern: 'Give either everyWeeks or weeksOfMonth, not both',
+    invitesNow:
+      'The invitation for %{days} goes to members as soon as you create these.',
     create: { one: 'Create 1 meeting', other: 'Create %{count} meetings' },
     created: 'The meetings are on the calendar',
     appliesTo: 'Apply the changes to',
@@ -64,6 +66,7 @@ export default {
     noDates: 'この期間に開催日がありません',
     tooMany: '一度に作成できるのは%{max}回までです',
     onePattern: '繰り返しの方法は1つだけ選んでください',
+    invitesNow: '作成するとすぐに、%{days}の案内を会員に送ります。',
     create: { one: '1回分を作成', other: '%{count}回分を作成' },
     created: '予定表に登録しました',
     appliesTo: '変更する範囲',

@@ -1,3 +1,4 @@
+export { default as ChangeWarning } from './ChangeWarning.jsx';
 export { default as EventBasics } from './EventBasics.jsx';
 export { default as EventNumber } from './EventNumber.jsx';
 export { default as EventTimes } from './EventTimes.jsx';

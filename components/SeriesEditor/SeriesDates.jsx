@@ -14,6 +14,7 @@ import {
   SubmitButton,
   Text,
 } from '../global/index.js';
+import InvitationWarning from './InvitationWarning.jsx';
 
 const yearAndMonth = date => date.slice(0, 7);
 
@@ -81,6 +82,7 @@ function SeriesDates({ holidays }) {
           startsAt={`${ticked[0]}T${values.startTime}`}
         />
       </Panel>
+      <InvitationWarning dates={ticked} />
       <SubmitButton label={t('series.create', { count: ticked.length })} />
     </>
   );

@@ -1,3 +1,4 @@
+import { needsChangeNotice } from '../../common/eventTimes.js';
 import { Refusal } from '../../common/Refusal.js';
 import { isAfter } from '../../common/time.js';
 import { takeBackCancellations } from '../queries/dropping.js';
@@ -22,7 +23,6 @@ import {
   takeDueReminders,
 } from '../queries/reminders.js';
 import { inviteWithheld } from '../queries/withheldInvitations.js';
-import { needsChangeNotice } from '../rules/events.js';
 import { sentTo } from '../rules/history/entries.js';
 
 // Each of these runs in the transaction that holds its events' rows, so that a

@@ -12,8 +12,6 @@ import { clubTime, readClubTime } from './clubTime.js';
 import { settleEdit } from './edits.js';
 import { withIds } from './questions.js';
 
-const TIMES = ['startsAt', 'endsAt', 'deadlineAt'];
-
 /** A whole event from the facts that were given. */
 export const newEvent = facts => ({
   id: randomUUID(),
@@ -29,11 +27,6 @@ export const newEvent = facts => ({
 /** The size of what each copy of an event repeats. */
 export const textBytesOf = ({ title, place, agenda, questions }) =>
   Buffer.byteLength(JSON.stringify([title, place, agenda, questions]));
-
-/** Whether members who were invited must hear of an edit. */
-export const needsChangeNotice = (before, after) =>
-  before.place !== after.place ||
-  TIMES.some(field => Date.parse(before[field]) !== Date.parse(after[field]));
 
 /** Whether an edit would have members present at a meeting that is still to come. */
 export const movesHeldAhead = ({ before, after }, now) =>

@@ -13,6 +13,7 @@ test('a series is previewed, made, then edited and cancelled from one meeting on
   await text(page, 'Plan the year’s meetings').click();
   await field(page, 'Title').fill('Lunch');
   await page.getByRole('radio', { name: 'By month' }).click();
+  await expect(text(page, 'The invitation for Tue 6 Apr goes')).toBeVisible();
   await page
     .getByRole('checkbox', { name: 'Tue 4 May · Greenery Day' })
     .click();
@@ -39,6 +40,19 @@ test('a series is previewed, made, then edited and cancelled from one meeting on
   await expect
     .poll(meetings)
     .toMatchObject([kept, kept, kept, changed, changed]);
+});
+
+test('an edit that will be mailed says so before it is saved', async ({
+  club,
+  open,
+}) => {
+  const { id } = await club.addMeeting();
+  const page = await open(club.secretary, `events/${id}/edit`);
+  const warning = text(page, 'are told of this change');
+  await field(page, 'Title').fill('Spring lunch');
+  await expect(warning).toBeHidden();
+  await field(page, 'Place').fill('Annex');
+  await expect(warning).toBeVisible();
 });
 
 test('a series may end at midnight, and meetings on days that have one are asked about', async ({
