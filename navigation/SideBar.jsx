@@ -5,6 +5,7 @@ import { widths } from '../constants/theme.js';
 import { useClub, useMe } from '../hooks/account.js';
 import { useTextScale } from '../hooks/layout.js';
 import { useWords } from '../hooks/words.js';
+import { breakable } from '../utils/clubName.js';
 import { useHasOtherScreens } from '../screens/onDemand.jsx';
 import { actionToOpen, currentSection, useSections } from './sections.js';
 import SideBarLink from './SideBarLink.jsx';
@@ -39,8 +40,8 @@ function SideBar({ stack }) {
       style={{ width, paddingTop: top, paddingBottom: bottom }}
     >
       <ScrollView contentContainerClassName="grow p-3">
-        <Text size="lead" bold color="white" className="px-3 pb-4 pt-3">
-          {club.name}
+        <Text size="lead" bold hasName color="white" className="px-3 pb-4 pt-3">
+          {breakable(club.name)}
         </Text>
         {linksOf('everyone')}
         {work.length > 0 && (

@@ -14,6 +14,7 @@ import { EndReason, YourClubs } from '../components/MyPage/index.js';
 import { useSignIn } from '../hooks/account.js';
 import { useWords } from '../hooks/words.js';
 import { chooseAnotherClub } from '../services/clubSwitch.js';
+import { breakable } from '../utils/clubName.js';
 
 function SignIn({ route: { params: club } }) {
   const { t } = useWords();
@@ -22,7 +23,7 @@ function SignIn({ route: { params: club } }) {
   return (
     <Screen>
       <Brand
-        title={club.name}
+        title={breakable(club.name)}
         subtitle={t('signIn.clubCodeIs', { code: club.code })}
       />
       <EndReason clubCode={club.code} />

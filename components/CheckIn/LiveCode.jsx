@@ -37,7 +37,7 @@ function LiveCode({ eventId }) {
           <Unloaded query={query} />
         )}
       </View>
-      <Text color="muted" className="text-center">
+      <Text color="muted" className="text-center web:[word-break:auto-phrase]">
         {t('checkIn.panel.point')}
       </Text>
     </>

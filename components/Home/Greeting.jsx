@@ -35,7 +35,7 @@ function Greeting({ actions }) {
     <View className="flex-row items-center gap-3 px-1">
       <View className="flex-1">
         <Text color="muted">{club.name}</Text>
-        <Text role="heading" size="lead" bold>
+        <Text role="heading" size="lead" bold hasName>
           {greeting}
         </Text>
       </View>

@@ -11,6 +11,7 @@ function Brand({ title, subtitle }) {
         role="heading"
         size="figure"
         bold
+        hasName
         color="white"
         className="text-center"
       >

@@ -25,18 +25,22 @@ const colors = {
 };
 
 // Japanese titles and labels break between phrases, not in the middle of a word.
-const BOLD = 'font-bold web:[word-break:auto-phrase]';
+const BY_PHRASE = 'web:[word-break:auto-phrase]';
+// A browser guesses the phrases of a proper name badly: 青葉中/央ロータリークラブ.
+const AS_WRITTEN = 'web:break-keep';
 
 function Text({
   size = 'body',
   color = 'ink',
   bold,
+  hasName,
   className = '',
   ...props
 }) {
+  const breaking = hasName ? AS_WRITTEN : BY_PHRASE;
   return (
     <NativeText
-      className={`min-w-0 max-w-full font-sans ${sizes[size]} ${colors[color]} ${bold ? BOLD : ''} ${className}`}
+      className={`min-w-0 max-w-full font-sans ${sizes[size]} ${colors[color]} ${bold ? `font-bold ${breaking}` : ''} ${className}`}
       {...props}
     />
   );
