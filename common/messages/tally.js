@@ -10,7 +10,7 @@ export default {
     quote: '“%{comment}”',
     via: {
       app: 'In the app',
-      notification: 'From notification',
+      notification: 'From mail or notification',
       secretariat: 'Entered by the secretariat',
     },
     enteredBy: 'Entered by the secretariat (%{name})',
@@ -38,6 +38,10 @@ export default {
     },
     remindMessage:
       'It goes at once. Members who are exempt, on leave or have turned reminders off are left out.',
+    remindMisses: {
+      one: 'Mail will not reach 1 of them. See “Cannot be reached”.',
+      other: 'Mail will not reach %{count} of them. See “Cannot be reached”.',
+    },
     remindNow: 'Remind now',
     reminded: {
       zero: 'Nobody needed a reminder',
@@ -96,7 +100,7 @@ export default {
     quote: '「%{comment}」',
     via: {
       app: 'アプリで回答',
-      notification: '通知から回答',
+      notification: 'メール・通知から回答',
       secretariat: '事務局が入力',
     },
     enteredBy: '事務局が入力（%{name}）',
@@ -124,6 +128,11 @@ export default {
     },
     remindMessage:
       'すぐに送信します。出席免除・休会中の会員と、再案内を止めている会員には送りません。',
+    remindMisses: {
+      one: 'うち1名にはメールが届きません。「連絡が届かない会員」をご確認ください。',
+      other:
+        'うち%{count}名にはメールが届きません。「連絡が届かない会員」をご確認ください。',
+    },
     remindNow: '今すぐ送る',
     reminded: {
       zero: '再案内の対象者はいませんでした',

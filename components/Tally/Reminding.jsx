@@ -6,7 +6,16 @@ import { ConfirmButton, Text } from '../global/index.js';
 function Reminding({ event: { id, inviteAt, invitedAt, tally } }) {
   const { t, format } = useWords();
   const remind = useRemindNow(id);
-  const count = tally.noReply.filter(({ spared }) => !spared).length;
+  const silent = tally.noReply.filter(({ spared }) => !spared);
+  const count = silent.length;
+  const unreached = new Set(tally.unreached.map(({ memberId }) => memberId));
+  const missed = silent.filter(({ memberId }) =>
+    unreached.has(memberId),
+  ).length;
+  const message = [
+    missed > 0 && t('tally.remindMisses', { count: missed }),
+    t('tally.remindMessage'),
+  ];
   const planned = (key, time) =>
     time && <Text color="muted">{t(key, { time: format.dayTime(time) })}</Text>;
 
@@ -20,7 +29,7 @@ function Reminding({ event: { id, inviteAt, invitedAt, tally } }) {
         label={t('tally.remind', { count })}
         busy={remind.isPending}
         question={t('tally.remind', { count })}
-        message={t('tally.remindMessage')}
+        message={message.filter(Boolean).join('\n\n')}
         action={t('tally.remindNow')}
         actionLook="solid"
         onConfirm={remind.mutate}

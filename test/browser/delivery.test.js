@@ -68,7 +68,9 @@ test('the release server takes a member from a real e-mail to the tally', ({
     const desk = await open(secretary, `events/${id}`);
     await expect(radio(desk, '1 Absent')).toBeChecked();
     await expect(
-      desk.getByRole('button', { name: /Aiko From notification.*Travelling/ }),
+      desk.getByRole('button', {
+        name: /Aiko From mail or notification.*Travelling/,
+      }),
     ).toBeVisible();
     await desk.close();
   }));
@@ -88,6 +90,7 @@ test('the secretariat reminds, sees whom to call, and enters a phoned reply', as
   const page = await open(club.secretary, `events/${id}`);
 
   await button(page, 'Remind 2 who have not replied').click();
+  await expect(text(page, 'Mail will not reach 1 of them')).toBeVisible();
   await button(page, 'Remind now').click();
   await expect(text(page, 'Reminding 2 members')).toBeVisible();
   expect(await nextReaders(server)).toEqual(['secretary']);

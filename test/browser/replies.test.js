@@ -66,7 +66,7 @@ test('4. Reply from notification', async ({ server, club, open }) => {
   await tapOnPush(phone, push, 'absent');
   await desk.getByRole('radio', { name: '1 Absent' }).click();
   await expect(text(desk, 'Aiko')).toBeVisible();
-  await expect(text(desk, 'From notification')).toBeVisible();
+  await expect(text(desk, 'From mail or notification')).toBeVisible();
 });
 
 test('6. Deadline lock', async ({ server, club, open }) => {
