@@ -26,7 +26,7 @@ export default {
     tooLong: '%{max}文字以内で入力してください',
     tooLarge:
       'データ量が多すぎます。文章を短くするか、絵文字を減らしてください',
-    email: 'メールアドレスを入力してください（例：name@example.org）',
+    email: 'メールアドレスを正しく入力してください（例：name@example.org）',
     phone: '電話番号を入力してください（例：090-1234-5678）',
     choice: '次から選んでください：%{choices}',
     wholeNumber: '%{min}〜%{max}の整数で入力してください',

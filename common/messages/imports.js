@@ -16,6 +16,7 @@ export default {
     sheetHint: 'One sheet is imported at a time.',
     encoding: 'Text encoding',
     encodingHint: 'If names look wrong, try another.',
+    otherEncoding: 'Try another text encoding',
     encodingSample: 'Do these names look right?',
   },
   ja: {
@@ -35,6 +36,7 @@ export default {
     sheetHint: '一度に取り込めるシートは1枚です。',
     encoding: '文字コード',
     encodingHint: '氏名が文字化けしているときは、ほかをお試しください。',
+    otherEncoding: '文字化けを直す（文字コード）',
     encodingSample: '氏名は正しく表示されていますか？',
   },
 };

@@ -117,8 +117,8 @@ export default {
     },
     reaches: {
       zero: '現在、該当する方はいません。',
-      one: '1名に届きます。',
-      other: '%{count}名に届きます。',
+      one: '宛先は1名です。',
+      other: '宛先は%{count}名です。',
     },
     toClub: {
       question: '全会員に送信しますか？',

@@ -1,6 +1,13 @@
+import { useState } from 'react';
 import { encodings } from '../../common/schemas/spreadsheets.js';
 import { useWords } from '../../hooks/words.js';
-import { Field, LabelledChoices, Panel, Text } from '../global/index.js';
+import {
+  Button,
+  Field,
+  LabelledChoices,
+  Panel,
+  Text,
+} from '../global/index.js';
 
 const FAMILIAR_NAMES = new Map([['macintosh', 'Mac Roman']]);
 
@@ -8,6 +15,7 @@ const FAMILIAR_NAMES = new Map([['macintosh', 'Mac Roman']]);
 function Source({ preview, onReread }) {
   const { t } = useWords();
   const { encoding, encodingSample = [], sheets } = preview;
+  const [isFolded, setFolded] = useState(encodingSample.length > 0);
   const setting = encoding ? 'encoding' : 'sheet';
   const options = encoding
     ? [...new Set([...encodings, encoding])].map(value => ({
@@ -26,15 +34,24 @@ function Source({ preview, onReread }) {
           </Text>
         </Field>
       )}
-      <LabelledChoices
-        label={t(`imports.${setting}`)}
-        hint={t(`imports.${setting}Hint`)}
-        options={options}
-        value={preview[setting]}
-        onChange={value =>
-          value !== preview[setting] && onReread({ [setting]: value })
-        }
-      />
+      {isFolded && encoding ? (
+        <Button
+          look="plain"
+          icon="chevron-down"
+          label={t('imports.otherEncoding')}
+          onPress={() => setFolded(false)}
+        />
+      ) : (
+        <LabelledChoices
+          label={t(`imports.${setting}`)}
+          hint={t(`imports.${setting}Hint`)}
+          options={options}
+          value={preview[setting]}
+          onChange={value =>
+            value !== preview[setting] && onReread({ [setting]: value })
+          }
+        />
+      )}
     </Panel>
   );
 }

@@ -9,7 +9,7 @@ function SubmitButton({ label, ...props }) {
   return (
     <>
       {submitCount > 0 && !isValid && (
-        <Problem text={t('general.checkAbove')} />
+        <Problem text={t('general.checkMarked')} />
       )}
       <Button
         label={label ?? t('general.save')}

@@ -20,7 +20,7 @@ export default [
   {
     name: 'MakeupEntry',
     path: 'makeups/enter',
-    title: 'makeups.enter',
+    title: 'attendance.card.enter',
     verb: 'makeups.review',
   },
   {

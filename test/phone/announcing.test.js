@@ -18,5 +18,5 @@ test('a screen reader is told of a toast, and of a problem in a form', async () 
   await press('Make-ups');
   await press('New make-up');
   await press('Submit');
-  await hear('Check the marked fields above');
+  await hear('Check the marked fields');
 });
