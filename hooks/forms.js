@@ -42,7 +42,8 @@ export function useFormField(name, wording) {
 export function useOptionalNote(name, optional) {
   const { t } = useWords();
   const { schema, values } = useFormikContext();
-  return (optional ?? passesBlank(schema, name, setIn(values, name, '')))
+  const blank = Array.isArray(getIn(values, name)) ? [] : '';
+  return (optional ?? passesBlank(schema, name, setIn(values, name, blank)))
     ? t('forms.optional')
     : '';
 }

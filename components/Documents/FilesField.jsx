@@ -1,7 +1,7 @@
 import { useFormikContext } from 'formik';
 import { View } from 'react-native';
 import { usePickDocument } from '../../hooks/documents.js';
-import { useFormField } from '../../hooks/forms.js';
+import { useFormField, useOptionalNote } from '../../hooks/forms.js';
 import { useWords } from '../../hooks/words.js';
 import { formatSize } from '../../utils/files.js';
 import { Button, Field, IconButton, Text } from '../global/index.js';
@@ -31,6 +31,7 @@ function FilesField({
     label,
     show: chosen => chosen.map(({ name }) => name),
   });
+  const note = useOptionalNote('files');
   const pick = usePickDocument(file =>
     setValues(values => ({
       ...values,
@@ -49,7 +50,7 @@ function FilesField({
   };
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} note={note} hint={hint} error={error}>
       {files.map(file => (
         <View
           key={keyOf(file)}
