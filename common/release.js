@@ -1,2 +1,2 @@
-/** Raise it with each release: a device then drops the reads that an earlier one saved. */
+/** Raise it with each release: a device then drops what it read from an earlier one. */
 export const RELEASE = '2.0.0';

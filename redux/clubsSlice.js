@@ -5,9 +5,9 @@ const MESSAGES_REMEMBERED = 200;
 
 /**
  * The clubs on this device, by code. An account has a `club`, and while signed in
- * also a `member`, the club's `clock`, `signedInAt`, its `seenMessageIds` and any unsent
- * `readMarks`. Its token is in secure storage. One that was ended from elsewhere has its
- * `endReason`, and may count the door's `lostTaps`.
+ * also a `member`, the club's `clock`, the server's `release`, `signedInAt`, its
+ * `seenMessageIds` and any unsent `readMarks`. Its token is in secure storage. One that was
+ * ended from elsewhere has its `endReason`, and may count the door's `lostTaps`.
  */
 export const clubsSlice = createSlice({
   name: 'clubs',
@@ -58,6 +58,7 @@ export const clubsSlice = createSlice({
     selectClub: state => state.accounts[state.currentCode]?.club,
     selectMember: state => state.accounts[state.currentCode]?.member,
     selectClock: state => state.accounts[state.currentCode]?.clock,
+    selectRelease: (state, code) => state.accounts[code]?.release,
   },
 });
 
@@ -77,6 +78,7 @@ export const {
   selectClub,
   selectCurrentCode,
   selectMember,
+  selectRelease,
 } = clubsSlice.selectors;
 
 const NO_VERBS = [];

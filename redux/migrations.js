@@ -46,7 +46,12 @@ export const migrateSettings = createMigrate({
   }),
 });
 
-/** Today's screens may not bear what another release read. */
+/**
+ * Today's screens may not bear what an older server answered. But the server is upgraded
+ * first, so the app that this one replaces has usually read from it already.
+ */
 export const dropOtherReleases = async (saved, release) =>
   // eslint-disable-next-line no-underscore-dangle -- The name is redux-persist's.
-  saved?._persist.version === release ? saved : undefined;
+  !saved || saved._persist.version === release
+    ? saved
+    : { ...saved, reads: saved.reads.filter(read => read.release === release) };

@@ -16,11 +16,12 @@ function thoseThatFit(reads) {
 // Each change rewrites the whole row, and some screens read every few seconds.
 const RESAVE_AFTER_MS = 60 * 60_000;
 
-const has = (reads, { clubCode, key, json, savedAt }) =>
+const has = (reads, { clubCode, key, json, release, savedAt }) =>
   reads.some(
     read =>
       read.key === key &&
       read.clubCode === clubCode &&
+      read.release === release &&
       read.json === json &&
       savedAt - read.savedAt < RESAVE_AFTER_MS,
   );
@@ -28,7 +29,10 @@ const has = (reads, { clubCode, key, json, savedAt }) =>
 const without = (reads, { clubCode, key }) =>
   reads.filter(read => read.clubCode !== clubCode || read.key !== key);
 
-/** What can be read offline: `{clubCode, key, json, savedAt}` for each query, newest first. */
+/**
+ * What can be read offline, newest first: each query's `{clubCode, key, json, savedAt}`,
+ * and the `release` of the server that answered it.
+ */
 export const savedReadsSlice = createSlice({
   name: 'savedReads',
   initialState: { reads: [] },

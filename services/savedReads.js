@@ -1,3 +1,4 @@
+import { selectRelease } from '../redux/clubsSlice.js';
 import {
   readDropped,
   readSaved,
@@ -22,7 +23,10 @@ export function keepReads(client, clubCode) {
 
     if (action?.type === 'success') {
       const json = JSON.stringify(query.state.data);
-      store.dispatch(readSaved({ ...read, json, savedAt: Date.now() }));
+      const release = selectRelease(store.getState(), clubCode);
+      store.dispatch(
+        readSaved({ ...read, json, release, savedAt: Date.now() }),
+      );
     } else if (action && isGone(action)) {
       query.setState({ data: undefined });
       store.dispatch(readDropped(read));

@@ -14,6 +14,7 @@ import { hasUnsavedWork } from './queryClients.js';
 import { retryReplyActions, takeReplyAction } from './replyActions.js';
 import { watchSignIns } from './signIn.js';
 import { reportSignOuts } from './signOut.js';
+import { stockIfBare } from './stock.js';
 
 /** Sends what was waiting first, so that nothing it answers comes back as news. */
 async function exchangeNews() {
@@ -33,7 +34,7 @@ export function startServices() {
   watchWakeUps?.({
     onAction: takeReplyAction,
     onOpen: openMessage,
-    onTurn: exchangeNews,
+    onTurn: () => exchangeNews().then(stockIfBare),
   });
   page?.watchOtherTabs(key => key === SETTINGS_KEY, adoptAccounts);
   page?.watchOtherTabs(isDoorKey, resumeTaps);

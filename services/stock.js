@@ -1,7 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
+import { selectCurrentCode, selectMember } from '../redux/clubsSlice.js';
 import { readDropped } from '../redux/savedReadsSlice.js';
-import { store } from '../redux/store.js';
+import { persistor, store } from '../redux/store.js';
+import { queryClientFor } from './queryClients.js';
 import { isBehindHome, readComing, readRoster } from './stockList.js';
 
 // After a screen's last read, time for it to be drawn.
@@ -52,6 +54,17 @@ async function stockUp(client, clubCode, round) {
     cache.remove(query);
     store.dispatch(readDropped({ clubCode, key: query.queryHash }));
   });
+}
+
+/** For a turn in the background: an app that was updated unopened may have had to drop it all. */
+export async function stockIfBare() {
+  if (!selectMember(store.getState())) return;
+  const clubCode = selectCurrentCode(store.getState());
+  const client = queryClientFor(clubCode);
+  if (client.getQueryData(['home'])) return;
+  // The next turn tries again.
+  await stockUp(client, clubCode, { askedAt: Date.now() }).catch(() => {});
+  await persistor.flush();
 }
 
 /**

@@ -1,7 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { isWithin, monthOf, periodReadFor } from '../common/periods.js';
 import { dateOf, isAfter } from '../common/time.js';
-import { selectClock } from '../redux/clubsSlice.js';
+import { selectClock, selectRelease } from '../redux/clubsSlice.js';
 import { selectSavedReads } from '../redux/savedReadsSlice.js';
 import { store } from '../redux/store.js';
 import { timeOn } from '../utils/clubClock.js';
@@ -22,10 +22,15 @@ const ROSTER = [
   [['members'], getMembers],
 ];
 
-/** The roster is large and seldom changes, so only what is missing or a day old is read. */
+/** The roster is large and seldom changes, so it is read once a day, and after an upgrade. */
 export function readRoster(client, clubCode) {
-  const old = selectSavedReads(store.getState(), clubCode)
-    .filter(({ savedAt }) => Date.now() - savedAt > ROSTER_LIFE_MS)
+  const state = store.getState();
+  const old = selectSavedReads(state, clubCode)
+    .filter(
+      ({ release, savedAt }) =>
+        release !== selectRelease(state, clubCode) ||
+        Date.now() - savedAt > ROSTER_LIFE_MS,
+    )
     .map(({ key }) => key);
   return Promise.all(
     ROSTER.filter(

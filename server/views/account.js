@@ -17,5 +17,6 @@ export const accountOf = (member, club, now) => ({
   member: withRights(member),
   club,
   now: clubTime(club, now),
+  release: RELEASE,
   stamp: accountStamp(member, club, now),
 });

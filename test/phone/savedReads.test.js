@@ -1,9 +1,11 @@
+import { RELEASE } from '../../common/release.js';
 import {
   eventually,
   kill,
   launch,
   moveTo,
   press,
+  runBackgroundTask,
   see,
   setNetwork,
   signIn,
@@ -34,18 +36,59 @@ test('Home is there after a restart in airplane mode', async () => {
   await see(/You are offline, so nothing was sent/);
 });
 
-test('so is the next meeting, which was never opened', async () => {
-  const club = await addClub();
-  await club.addMeeting({ agenda: 'Bees' });
-  launch();
-  await signIn(club);
-  await eventually(() => expect(phone.storage.get(READS)).toContain('isToday'));
-  kill();
+describe('so is the next meeting, which was never opened,', () => {
+  const install = release =>
+    jest.doMock('../../common/release.js', () => ({ RELEASE: release }));
+  afterEach(() => install(RELEASE));
 
-  phone.network = 'down';
-  launch();
-  await press(/April lunch/);
-  await see('Agenda');
+  /** Leaves a phone that was last used when both app and server were an earlier release. */
+  async function stockEarlierRelease() {
+    const club = await addClub();
+    await club.addMeeting({ agenda: 'Bees' });
+    launch();
+    await signIn(club);
+    await eventually(() =>
+      expect(phone.storage.get(READS)).toContain('isToday'),
+    );
+    kill();
+    phone.storage.forEach((row, key) =>
+      phone.storage.set(
+        key,
+        row.replaceAll(RELEASE, 'earlier').replace('stamp', 'oldStamp'),
+      ),
+    );
+  }
+
+  async function openMeetingOffline() {
+    kill();
+    phone.network = 'down';
+    launch();
+    await press(/April lunch/);
+    await see('Agenda');
+  }
+
+  test('after an update that followed the server’s', async () => {
+    await stockEarlierRelease();
+    install('earlier');
+    launch();
+    await eventually(() =>
+      expect(JSON.parse(phone.storage.get(READS)).reads).not.toContain(
+        '"earlier"',
+      ),
+    );
+
+    install(RELEASE);
+    await openMeetingOffline();
+  });
+
+  test('after an update that had to drop it, and a turn in the background', async () => {
+    await stockEarlierRelease();
+    wake();
+    await runBackgroundTask();
+
+    expect(phone.storage.get(READS)).not.toContain('earlier');
+    await openMeetingOffline();
+  });
 });
 
 test('the newest reads are kept, in a row that Android can read back', async () => {

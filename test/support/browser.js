@@ -10,13 +10,13 @@ export const SECOND_SCRIPT = /\/otherScreens-\w+\.js$/;
 
 /** A browser's storage as signing in leaves it, on a device in the member's language. */
 export async function signedInStorage(caller) {
-  const { club, member, stamp, now } = await caller.get('/me');
+  const { now, ...account } = await caller.get('/me');
   const clubs = clubsSlice.reducer(
     undefined,
-    signedIn({ club, member, stamp, clock: readClock(now), signedInAt: now }),
+    signedIn({ ...account, clock: readClock(now), signedInAt: now }),
   );
   const localStorage = [
-    { name: `token.${club.code}`, value: caller.token },
+    { name: `token.${account.club.code}`, value: caller.token },
     {
       name: 'persist:tsudoi',
       value: JSON.stringify({ clubs: JSON.stringify(clubs) }),
