@@ -11,7 +11,7 @@ const HOME = { queryKey: ['home'], queryFn: getHome };
 
 export const useHome = select => useRead({ ...HOME, select });
 
-const unreadOf = home => home.unreadCount;
+export const unreadOf = home => home.unreadCount;
 
 /** Each answer shows that the server can be reached, so dropped read marks go again. */
 export function useUnreadCount() {

@@ -21,22 +21,26 @@ import { useClub } from './account.js';
 import { useAudienceWords } from './audience.js';
 import { useToday } from './clubTime.js';
 import { useAsk } from './dialog.js';
+import { unreadOf, useHome } from './home.js';
 import { itemsOf, usePages, useRead } from './read.js';
 import { useWords } from './words.js';
 
 // Replies come in while a notice is being written.
 const REACH_REFRESH_MS = 10_000;
 
-/** The badge is Home's count, which is read again when this list has news. */
+/** The badge is Home's count. When it or this list has news, the other is read again. */
 export function useNotices() {
   const client = useQueryClient();
   const query = usePages({ queryKey: ['notices'], getPage: getNotices });
   const unreadCount = query.data?.filter(({ unread }) => unread).length;
   const isFresh = query.dataUpdatedAt > 0;
+  const badge = useHome(unreadOf).data;
   useEffect(() => {
-    if (isFresh && unreadCount !== client.getQueryData(['home'])?.unreadCount)
-      client.invalidateQueries({ queryKey: ['home'] });
-  }, [client, isFresh, unreadCount]);
+    if (!isFresh || unreadCount === badge) return;
+    const readAt = noun => client.getQueryState([noun])?.dataUpdatedAt;
+    const older = readAt('notices') < readAt('home') ? 'notices' : 'home';
+    client.invalidateQueries({ queryKey: [older] }, { cancelRefetch: false });
+  }, [client, isFresh, unreadCount, badge]);
   return query;
 }
 

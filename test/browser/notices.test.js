@@ -193,3 +193,19 @@ test('the badge follows a notice from its arrival to a dropped read mark, and it
   await page.context().setOffline(false);
   await expect.poll(() => aiko.get('/home')).toMatchObject({ unreadCount: 0 });
 });
+
+test('a notice that the badge counts comes into the list in front', async ({
+  club,
+  open,
+}) => {
+  await addNotice(club, { title: 'Earlier' });
+  const page = await open(await club.addMember('Aiko'), 'notices');
+  await page.clock.install();
+  await Promise.all([page.waitForResponse('**/announcements'), page.reload()]);
+  await expect(text(page, 'Earlier')).toBeVisible();
+
+  await addNotice(club, { title: 'Just in' });
+  await page.clock.fastForward(10_000);
+  await expect(noticesTab(page)).toContainText('2');
+  await expect(text(page, 'Just in')).toBeVisible();
+});
