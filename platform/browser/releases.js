@@ -19,6 +19,10 @@ const quiet = () =>
     settle();
   });
 
+// Home's address has no final slash, so lies outside a worker's usual scope.
+const register = () =>
+  navigator.serviceWorker.register(`${APP_PATH}/sw.js`, { scope: APP_PATH });
+
 function reloadAtRest(hasUnsavedWork) {
   const timer = setInterval(() => {
     if (hasUnsavedWork() || !isAtRest()) return;
@@ -47,9 +51,7 @@ export async function followReleases(hasUnsavedWork) {
   const check = async () => {
     if (document.hidden) return;
     const registration = await serviceWorker.getRegistration();
-    await (
-      registration?.update() ?? serviceWorker.register(`${APP_PATH}/sw.js`)
-    ).catch(() => {});
+    await (registration?.update() ?? register()).catch(() => {});
   };
   check();
   setInterval(check, CHECK_EVERY_MS);

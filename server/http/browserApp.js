@@ -1,12 +1,14 @@
 import express from 'express';
 import expressStaticGzip from 'express-static-gzip';
+import { APP_PATH } from '../../common/addresses.js';
 
 const NO_BUILD =
   'The app has not been built. Run "npm run build" on the server, then reload this page.';
 
 const HASHED = { immutable: true, maxAge: '1y', fallthrough: false };
 const NEVER_STALE = {
-  setHeaders: res => res.setHeader('Cache-Control', 'no-cache'),
+  setHeaders: res =>
+    res.set({ 'Cache-Control': 'no-cache', 'Service-Worker-Allowed': APP_PATH }),
 };
 
 /** The app's browser build. Every address that is not a file opens the app. */

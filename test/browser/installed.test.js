@@ -46,6 +46,10 @@ test('with the server stopped, a member opens what they had never opened', async
   for (const { url } of manifest.icons)
     expect((await fetch(url)).headers.get('Content-Type')).toBe('image/png');
   await devTools.send('Network.clearBrowserCache');
+  await openTab(first, 'Calendar');
+  await openTab(first, 'Home');
+  await expect(first).not.toHaveURL(/calendar/);
+  const bookmark = first.url();
   await first.close();
 
   door.answer502();
@@ -54,7 +58,7 @@ test('with the server stopped, a member opens what they had never opened', async
   await expect(text(page, 'Pay by May')).toBeVisible();
 
   door.stop();
-  await page.goto(`${door.url}/app/`);
+  await page.goto(bookmark);
   await text(page, 'April lunch').click();
   await expect(page).toHaveURL(/events/);
   await expect(text(page, 'A talk on bees')).toBeVisible();
