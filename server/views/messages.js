@@ -1,6 +1,7 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { APP_PATH } from '../../common/addresses.js';
 import { officeContactsOf } from '../../common/contactLinks.js';
+import { linkedPieces } from '../../common/textLinks.js';
 import { wordsFor } from '../../common/words.js';
 import { render } from './render.js';
 import { wordingOf } from './wording.js';
@@ -113,6 +114,6 @@ export function asMail(message, club, publicUrl) {
       headline: letter.headline,
     }),
     text: plainText(letter),
-    html: render('messageMail', language, { ...letter, club }),
+    html: render('messageMail', language, { ...letter, pieces: linkedPieces(letter.text ?? ''), club }),
   };
 }

@@ -54,7 +54,7 @@ test('each member reads their own language', async ({ server, club }) => {
   expect(english.subject).toBe('Sakura Club: April lunch');
 });
 
-test('a club’s text stays text in a mail’s headers and HTML', async ({
+test('a club’s text stays text in a mail’s headers and HTML, and its links can be tapped', async ({
   server,
   club,
 }) => {
@@ -62,7 +62,7 @@ test('a club’s text stays text in a mail’s headers and HTML', async ({
   await club.addMeeting({
     title,
     place: '<i>Hotel',
-    agenda: '<script>x</script>',
+    agenda: '<script>x</script>\n地図はhttps://example.org/?a=1&b=2をご覧ください',
   });
   const [mail] = await nextMail(server);
   expect(mail.to).toBe(club.secretary.email);
@@ -71,6 +71,9 @@ test('a club’s text stays text in a mail’s headers and HTML', async ({
   );
   expect(mail.html).toContain('&lt;b&gt;Lunch');
   expect(mail.html).not.toMatch(/<b>Lunch|<i>|<script/);
+  expect(mail.html).toContain(
+    '<br>地図は<a href="https://example.org/?a=1&amp;b=2">',
+  );
 });
 
 test('a change tells those invited their answer; other edits tell nobody', async ({
