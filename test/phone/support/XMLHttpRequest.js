@@ -20,6 +20,12 @@ export default class XMLHttpRequest extends EventTarget {
     this.headers[name] = value;
   }
 
+  getAllResponseHeaders() {
+    return Object.entries(this.responseHeaders)
+      .map(header => header.join(': '))
+      .join('\r\n');
+  }
+
   abort() {
     this.aborted.abort();
   }
@@ -52,6 +58,7 @@ export default class XMLHttpRequest extends EventTarget {
       async response =>
         fire('onloadend', {
           status: response.statusCode,
+          responseHeaders: response.headers,
           responseText: await text(response),
         }),
     )
