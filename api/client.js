@@ -5,7 +5,7 @@ import { selectCurrentCode } from '../redux/clubsSlice.js';
 import { selectDeviceLanguage } from '../redux/preferencesSlice.js';
 import { store } from '../redux/store.js';
 import { ApiError } from './ApiError.js';
-import { checkOnline } from './network.js';
+import { refuseIfOffline } from './network.js';
 import { bearerOf } from './tokens.js';
 
 const TIMEOUT_MS = 15_000;
@@ -25,8 +25,7 @@ export function watchAnswers(listener) {
 
 apiClient.interceptors.request.use(async config => {
   const { clubCode = selectCurrentCode(store.getState()) } = config;
-  if (config.method !== 'get' && !(await checkOnline()))
-    throw new ApiError({ code: 'offline' });
+  if (config.method !== 'get') await refuseIfOffline();
   if (clubCode) config.headers.setAuthorization(await bearerOf(clubCode));
   config.headers.set(
     LOCALE_HEADER,

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
+import { ApiError } from './ApiError.js';
 
 // The state starts as undefined, which is not offline.
 const note = ({ isConnected }) =>
@@ -10,6 +11,10 @@ const note = ({ isConnected }) =>
 export async function checkOnline() {
   note(await getNetworkStateAsync());
   return onlineManager.isOnline();
+}
+
+export async function refuseIfOffline() {
+  if (!(await checkOnline())) throw new ApiError({ code: 'offline' });
 }
 
 export function watchNetwork() {

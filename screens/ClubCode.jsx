@@ -27,7 +27,7 @@ function ClubCode() {
   });
 
   return (
-    <Screen>
+    <Screen tellsOffline={false}>
       <Brand title="Tsudoi" subtitle={t('signIn.tagline')} />
       <Panel padded>
         <FaultContext value={noteFault}>

@@ -21,7 +21,7 @@ function SignIn({ route: { params: club } }) {
   const signIn = useSignIn();
 
   return (
-    <Screen>
+    <Screen tellsOffline={false}>
       <Brand
         title={breakable(club.name)}
         subtitle={t('signIn.clubCodeIs', { code: club.code })}

@@ -15,6 +15,7 @@ import { restored, store } from '../redux/store.js';
 import { readClock } from '../utils/clubClock.js';
 import { showFailure } from './feedback.js';
 import { keepSignIn } from './keptSignIns.js';
+import { refuseIfOffline } from '../api/network.js';
 import { createSession, loginAddress, lookUpClub } from '../api/session.js';
 import { dropReads } from './queryClients.js';
 import { secretList } from './secretList.js';
@@ -107,6 +108,8 @@ async function handOffFor(clubCode) {
 
 export async function startSignIn(clubCode) {
   const { hostedLogin } = platform;
+  // An app on the home screen has no way back from a browser's error page.
+  await refuseIfOffline();
   const handOff = await handOffFor(clubCode);
   const params = {
     club: clubCode,

@@ -9,10 +9,10 @@ import Scroller from './Scroller.jsx';
  * A `Frame` that scrolls. Pulling it reads `query` again. If `children` is
  * a function of that data, the loading, failed and offline states come with it.
  */
-function Screen({ query, wide, actions, footer, children }) {
+function Screen({ query, wide, children, ...frame }) {
   const pull = usePullToRefresh(query);
   return (
-    <Frame query={query} wide={wide} actions={actions} footer={footer}>
+    <Frame query={query} wide={wide} {...frame}>
       <Scroller
         tabIndex={0}
         refreshControl={query && <RefreshControl {...pull} />}

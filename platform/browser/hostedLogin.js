@@ -19,14 +19,12 @@ export async function open(url) {
 export async function watchReturns(handle) {
   const { href } = window.location;
   if (!href.startsWith(redirectUri)) return;
+  const wanted = sessionStorage.getItem(WANTED) ?? APP_PATH;
   // The address stays until then, so that a reload tries again.
   if (await handle(href)) {
     const state = new URL(href).searchParams.get('state');
     document.cookie = `${signedInCookie(state)}=yes; Path=/auth; SameSite=Lax`;
+    sessionStorage.removeItem(WANTED);
   }
-  window.history.replaceState(
-    null,
-    '',
-    sessionStorage.getItem(WANTED) ?? APP_PATH,
-  );
+  window.history.replaceState(null, '', wanted);
 }

@@ -8,7 +8,10 @@ const NO_BUILD =
 const HASHED = { immutable: true, maxAge: '1y', fallthrough: false };
 const NEVER_STALE = {
   setHeaders: res =>
-    res.set({ 'Cache-Control': 'no-cache', 'Service-Worker-Allowed': APP_PATH }),
+    res.set({
+      'Cache-Control': 'no-cache',
+      'Service-Worker-Allowed': APP_PATH,
+    }),
 };
 
 /** The app's browser build. Every address that is not a file opens the app. */

@@ -114,6 +114,10 @@ export function asMail(message, club, publicUrl) {
       headline: letter.headline,
     }),
     text: plainText(letter),
-    html: render('messageMail', language, { ...letter, pieces: linkedPieces(letter.text ?? ''), club }),
+    html: render('messageMail', language, {
+      ...letter,
+      pieces: linkedPieces(letter.text ?? ''),
+      club,
+    }),
   };
 }

@@ -62,7 +62,8 @@ test('a club’s text stays text in a mail’s headers and HTML, and its links c
   await club.addMeeting({
     title,
     place: '<i>Hotel',
-    agenda: '<script>x</script>\n地図はhttps://example.org/?a=1&b=2をご覧ください',
+    agenda:
+      '<script>x</script>\n地図はhttps://example.org/?a=1&b=2をご覧ください',
   });
   const [mail] = await nextMail(server);
   expect(mail.to).toBe(club.secretary.email);

@@ -34,6 +34,13 @@ test('cleared storage brings back each club, but none that was signed out of off
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(text(page, 'Club code: sakura')).toBeVisible();
+  expect(await page.evaluate(() => sessionStorage.length)).toBe(0);
+
+  await page.context().setOffline(true);
+  await button(page, 'Sign in').click();
+  await expect(text(page, 'You are offline')).toBeVisible();
+  await expect(text(page, 'showing saved data')).toBeHidden();
+  await page.context().setOffline(false);
 
   await comeBackCleared(page, server.url);
   await expect(text(page, 'Maple dinner')).toBeVisible();
