@@ -31,6 +31,8 @@ function TextBox({
         aria-invalid={Boolean(error)}
         readOnly={locked}
         onSubmitEditing={onSubmit}
+        // A browser would blur it just after a failed form had gone to it.
+        blurOnSubmit={onSubmit ? false : undefined}
         enterKeyHint={onSubmit && 'go'}
         multiline={multiline}
         textAlignVertical={multiline ? 'top' : 'center'}

@@ -150,4 +150,12 @@ test('a failed form goes to its first error, even one that is the server’s or 
   await page.locator('input[type=date]').fill('2027-04-05');
   await page.getByRole('button', { name: /approve/i }).click();
   await expectAt('Note (optional)');
+
+  await page.goto(`${server.url}/app/members/fields`);
+  await button(page, 'Add a field').click();
+  const name = field(page, 'Name of the field');
+  await name.press('Enter');
+  await expect(name).toHaveAttribute('aria-invalid', 'true');
+  await page.keyboard.type('Firm');
+  await expect(name).toHaveValue('Firm');
 });

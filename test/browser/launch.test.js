@@ -35,6 +35,17 @@ test('the mark needs no script, and the first screen at most 400 KB', async ({
 
   await button(page, 'Continue').click();
   await expect(text(page, 'Club code not found')).toBeVisible();
+
+  const code = field(page, 'Club code');
+  await code.clear();
+  await code.press('Enter');
+  await expect(code).toHaveAttribute('aria-invalid', 'true');
+  await expect(code).toBeFocused();
+  await server.addClub({ code: 'sakura' });
+  await code.fill('ＳＡＫＵＲＡ\u3000');
+  await code.press('Enter');
+  await expect(text(page, 'Sakura Club')).toBeVisible();
+  await expect(page.locator('#root')).not.toContainText('[missing');
 });
 
 test('the first script has every word that it names', async ({ server }) => {
