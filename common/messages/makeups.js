@@ -23,6 +23,7 @@ export default {
     alsoCovered:
       'The make-up that covers it now moves on, so %{day} is covered too.',
     alreadyCovered: {
+      book: 'This adds nothing: the imported book already has the absence on %{day} as made up, and this is taken to be that visit. If there were two visits, enter both.',
       approved:
         'This adds nothing now: the absence on %{day} is already covered by another make-up.',
       pending:
@@ -99,6 +100,7 @@ export default {
     alsoCovered:
       'その欠席に充当中のメークアップは振り替えられ、%{day}の欠席も出席扱いになります。',
     alreadyCovered: {
+      book: '%{day}の欠席は、取り込んだ出席簿でメークアップ済みです。その訪問として扱うため、出席率は変わりません。別の訪問であれば、両方とも入力してください。',
       approved:
         '%{day}の欠席には別のメークアップが充当済みのため、今のところ出席率は変わりません。',
       pending:

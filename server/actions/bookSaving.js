@@ -2,6 +2,7 @@ import { wordsFor } from '../../common/words.js';
 import {
   closeAsTheyAre,
   insertHeldMeetings,
+  noteInBook,
   retieMakeups,
   upsertBookMakeups,
   upsertRecords,
@@ -63,6 +64,10 @@ export async function saveBook(db, plan, now, onProgress) {
   await closeAsTheyAre(
     db,
     meetings.filter(({ status }) => status === 'scheduled').map(({ id }) => id),
+  );
+  await noteInBook(
+    db,
+    meetings.map(({ id }) => id),
   );
   // Each record's foreign key is checked against the meetings, which may just have grown manyfold.
   await db.replan();

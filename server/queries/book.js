@@ -82,6 +82,12 @@ export const closeAsTheyAre = (db, ids) =>
     { ids },
   );
 
+export const noteInBook = (db, ids) =>
+  db.run(
+    'update events set in_book = true where club_id = $club and id = any($ids) and not in_book',
+    { ids },
+  );
+
 const ENTRIES = `json_to_recordset($entries)
   as given ("eventId" uuid, "memberId" uuid, date date, mark text)`;
 

@@ -11,11 +11,12 @@ export const TIE_FIELDS = `
 
 const SELECT_LEDGERS = `
   select ${jsonRows(`
-    select k.id, k.date, k.status, k.credited_event_id as "creditedEventId", ${TIE_FIELDS}
+    select k.id, k.date, k.status, k.credited_event_id as "creditedEventId", ${TIE_FIELDS},
+      k.created_at::date as "enteredOn"
     from makeups k where k.member_id = m.id and k.status = any($statuses)
     order by k.created_at, k.id`)} as makeups,
   ${jsonRows(`
-    select e.id, e.starts_at::date as date
+    select e.id, e.starts_at::date as date, e.in_book as "inBook"
     from attendance_records r join events e on e.id = r.event_id
     where r.member_id = m.id and r.result = 'absent'
       and e.status = 'held' and ${CAN_BE_MADE_UP}

@@ -1,4 +1,4 @@
-import { eventLabel, jsonRow } from './fragments.js';
+import { eventLabel, existsByKey, jsonRow } from './fragments.js';
 import { nameOf } from './names.js';
 import { readPage } from './pages.js';
 
@@ -30,7 +30,11 @@ const selectMakeups = fields => `
 export const findMakeup = (db, id, ownerId) =>
   db.one(`${selectMakeups(MAKEUP_FIELDS)} and k.id = $id`, { id, ownerId });
 
-/** The latest visit first. */
+const HAS_ITS_VISIT = `${isFromBook('k')} and ${existsByKey(`
+  select from makeups visit where visit.credited_event_id = k.book_event_id
+    and visit.member_id = k.member_id and visit.id <> k.id`)}`;
+
+/** The latest visit first. A book's mark gives way to the visit that it stood for. */
 export const listMakeups = (db, { ownerId, status, after }) =>
   readPage(
     db,
@@ -38,7 +42,7 @@ export const listMakeups = (db, { ownerId, status, after }) =>
       select: selectMakeups,
       fields: MAKEUP_FIELDS,
       row: 'k',
-      filter: '($status::text is null or k.status = $status)',
+      filter: `($status::text is null or k.status = $status) and not (${HAS_ITS_VISIT})`,
       order: { 'k.date': 'date', 'k.created_at': 'timestamptz' },
     },
     { ownerId, status, after },
