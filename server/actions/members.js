@@ -72,7 +72,7 @@ async function endOutdatedAccess(db, changes, now) {
  */
 export async function saveMembers(db, changes, now) {
   const members = changes.map(({ after }) => after);
-  await upsertMembers(db, members);
+  await upsertMembers(db, members, now);
   await writeHistory(
     db,
     changes.map(({ before, after }) => ({

@@ -1,15 +1,16 @@
 import { givenAnswers, withAnswers, withTotals } from './answers.js';
 import { arrivalFields, isArrivalAt } from './arrivals.js';
 import { inEventAudience } from './audience.js';
-import { isExpected } from './expected.js';
+import { seemsExpected } from './expected.js';
 import { jsonRows } from './fragments.js';
 import { nameOf } from './names.js';
 import { visitorsOf } from './visitors.js';
 
 // Helpers read this too, so it holds no comment, leave or exemption.
-const PEOPLE = jsonRows(`
+const peopleFor = reader =>
+  jsonRows(`
   select m.id as "memberId", ${nameOf('m')} as name, m.kana, reply.answer,
-    coalesce(reply.guests, 0) as guests, ${isExpected('e', 'm', 'reply')} as expected,
+    coalesce(reply.guests, 0) as guests, ${seemsExpected(reader, 'e', 'm', 'reply')} as expected,
     ${arrivalFields('a')}
   from members m
   left join responses reply on reply.event_id = e.id and reply.member_id = m.id
@@ -17,10 +18,10 @@ const PEOPLE = jsonRows(`
   where ${inEventAudience('e', 'm')}
   order by m.sort_key, m.id`);
 
-export async function findDoor(db, id, now) {
+export async function findDoor(db, reader, id, now) {
   const { people, visitors, questions, given, ...event } = await db.one(
     `select e.id, e.title, e.number, e.status, e.starts_at as "startsAt",
-       ${PEOPLE} as people, ${visitorsOf('e')} as visitors,
+       ${peopleFor(reader)} as people, ${visitorsOf('e')} as visitors,
        e.questions, ${givenAnswers('e')} as given
      from events e where e.club_id = $club and e.id = $id`,
     { id, now },

@@ -1,3 +1,4 @@
+import { may } from '../rights.js';
 import { dayOfEvent } from './audience.js';
 import { isOnLeave } from './leaves.js';
 
@@ -12,7 +13,7 @@ import { isOnLeave } from './leaves.js';
 export const assumptionAbout = (event, member) => `case
   when not ${event}.expect_silent then null
   when ${isOnLeave(`${member}.id`, dayOfEvent(event))} then 'onLeave'
-  when ${member}.usually_absent then 'usuallyAbsent'
+  when ${member}.usually_absent @> ${event}.starts_at then 'usuallyAbsent'
   else 'expected' end`;
 
 export const isExpectedIfSilent = (event, member) =>
@@ -20,3 +21,9 @@ export const isExpectedIfSilent = (event, member) =>
 
 export const isExpected = (event, member, reply) =>
   `coalesce(${reply}.answer = 'attend', ${isExpectedIfSilent(event, member)})`;
+
+/** The same, as told to a `reader`. Leaving out some of the silent would show who is on leave. */
+export const seemsExpected = (reader, event, member, reply) =>
+  may(reader, 'members.manage')
+    ? isExpected(event, member, reply)
+    : `coalesce(${reply}.answer = 'attend', ${event}.expect_silent)`;

@@ -8,7 +8,7 @@ import { isRetiredIn } from './seats.js';
 
 const ROSTER_FIELDS = `
   m.id, m.name, m.kana, m.role, m.duties, m.exempt_from_attendance as "exemptFromAttendance",
-  m.usually_absent as "usuallyAbsent",
+  upper_inf(m.usually_absent) as "usuallyAbsent",
   ${jsonRows(`
     select kind, from_date as "from", to_date as "to", end_unknown as "endUnknown"
     from memberships where member_id = m.id order by from_date`)} as periods`;
@@ -78,8 +78,13 @@ export async function listStoredMembers(db) {
   return rows.map(seenBy(true));
 }
 
-/** Writes whole members, new or changed, with their periods, in one statement. */
-export const upsertMembers = (db, members) =>
+const FROM_NOW = 'tstzmultirange(tstzrange($now, null))';
+
+/**
+ * Writes whole members, new or changed, with their periods, in one statement. A change of
+ * "usually absent" starts `now`, which members who are all new do not need.
+ */
+export const upsertMembers = (db, members, now = null) =>
   db.run(
     `with given as (
        select * from json_to_recordset($members) as given (id uuid, name text, kana text,
@@ -104,7 +109,8 @@ export const upsertMembers = (db, members) =>
        role, duties, active, exempt_from_attendance, usually_absent,
        member_number, perfect_since, field_values)
      select id, $club, name, kana, "sortKey", phone, email,
-       role, duties, active, "exemptFromAttendance", "usuallyAbsent",
+       role, duties, active, "exemptFromAttendance",
+       (case when "usuallyAbsent" then '{(,)}' else '{}' end)::tstzmultirange,
        "memberNumber", "perfectSince", fields
      from given
      on conflict (id) do update set
@@ -112,7 +118,8 @@ export const upsertMembers = (db, members) =>
        phone = excluded.phone, email = excluded.email, role = excluded.role,
        duties = excluded.duties, active = excluded.active,
        exempt_from_attendance = excluded.exempt_from_attendance,
-       usually_absent = excluded.usually_absent, member_number = excluded.member_number,
+       usually_absent = old.usually_absent - ${FROM_NOW} + excluded.usually_absent * ${FROM_NOW},
+       member_number = excluded.member_number,
        perfect_since = excluded.perfect_since, field_values = excluded.field_values
      where old.club_id = $club`,
     {
@@ -122,6 +129,7 @@ export const upsertMembers = (db, members) =>
           sortKey: sortKeyOf(member),
         })),
       ),
+      now,
     },
   );
 

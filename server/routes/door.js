@@ -12,7 +12,8 @@ export default [
   {
     route: 'GET /events/:id/door',
     ...AT_THE_DOOR,
-    handle: ({ db, params, now }) => findDoor(db, params.id, now),
+    handle: ({ db, member, params, now }) =>
+      findDoor(db, member, params.id, now),
   },
   {
     route: 'PUT /events/:id/arrivals/:memberId',

@@ -73,7 +73,7 @@ const prints = [
     route: 'GET /print/events/:id/door',
     ...ofEvent('door.keep', async (call, event) => {
       const { db, member, now } = call;
-      const door = await findDoor(db, event.id, now);
+      const door = await findDoor(db, member, event.id, now);
       const people = (await toldApart(db, member, now))(door.people);
       return asTables(
         call,

@@ -133,6 +133,45 @@ test('two edits of the meals do not undo each other, and none follows closing', 
   expect((await edit({ extra: 3 })).code).toBe('meetingClosed');
 });
 
+test('a change of “usually absent” leaves the head counts of earlier meetings alone', async ({
+  server,
+  club,
+}) => {
+  const { secretary } = club;
+  const days = ['2027-04-13', '2027-04-20', '2027-04-27'];
+  const meetings = await Promise.all(
+    days.map(day => club.addMeeting({ ...onDay(day), expectSilent: true })),
+  );
+  for (const [i, usuallyAbsent] of [true, false].entries()) {
+    server.clock.set(`${days[i]}T20:00:00+09:00`);
+    const path = `/members/${secretary.id}`;
+    await secretary.patch(path, { usuallyAbsent });
+    expect(
+      await secretary.patch(path, { phone: `03-5550-010${i}` }),
+    ).toMatchObject({ usuallyAbsent });
+  }
+  const events = await Promise.all(
+    meetings.map(({ id }) => secretary.get(`/events/${id}`)),
+  );
+  expect(events.map(({ tally }) => tally.headCount)).toEqual([1, 0, 1]);
+});
+
+test('a door helper cannot tell who is on leave or usually absent', async ({
+  server,
+  club,
+}) => {
+  const { ben, meeting } = await expectingTheSilent(club);
+  await club.secretary.patch(`/members/${ben.id}`, { duties: ['door'] });
+  server.clock.set(meeting.startsAt);
+  const unexpectedTo = async caller =>
+    (await caller.get(doorOf(meeting))).people
+      .filter(({ expected }) => !expected)
+      .map(({ name }) => name);
+  expect(await unexpectedTo(club.secretary)).toEqual(['Ben', 'Chie', 'Dai']);
+  expect(await unexpectedTo(ben)).toEqual(['Ben']);
+  expect(await ben.get(`/print${doorOf(meeting)}`)).not.toContain('No reply');
+});
+
 test('a chair gets the count, but not who is left out of it', async ({
   club,
 }) => {
