@@ -5,6 +5,7 @@ export default {
       invitation: '%{title}',
       reminder: 'Reminder – %{title}',
       change: 'Changed – %{title}',
+      questions: 'Questions changed – %{title}',
       cancellation: 'Cancelled – %{title}',
       restoration: 'Back on – %{title}',
       withdrawal: 'Invitation withdrawn – %{title}',
@@ -27,6 +28,8 @@ export default {
         invitation: 'You are invited.',
         reminder: 'If you cannot come, please let us know by the deadline.',
       },
+      questions:
+        'The questions have changed, so an answer of yours has been cleared. You are still attending.',
       cancellation: 'This event has been cancelled.',
       restoration:
         'This event was cancelled, but will now take place after all.',
@@ -65,6 +68,7 @@ export default {
       place: 'Place',
       deadline: 'Reply by',
       answer: 'Your answer',
+      cleared: 'Cleared',
       dates: 'Dates',
       reason: 'Reason',
       sender: 'From',
@@ -75,6 +79,11 @@ export default {
     was: '(was %{was})',
     noPlace: 'to be decided',
     yourAnswer: 'Your answer: %{answer}',
+    cleared: 'Cleared, as the questions have changed: %{answers}',
+    answerAgain:
+      'Some of the questions have no answer from you. Please answer them.',
+    answerLate:
+      'Some of the questions have no answer from you. Please give it to the secretariat.',
     greeting: 'Dear %{name},',
     reply: 'Reply: attend or absent',
     changeReply: 'Change your answer',
@@ -108,6 +117,7 @@ export default {
       invitation: '%{title}のご案内',
       reminder: '出欠ご回答のお願い：%{title}',
       change: '変更のお知らせ：%{title}',
+      questions: '質問変更のお知らせ：%{title}',
       cancellation: '中止のお知らせ：%{title}',
       restoration: '開催のお知らせ（中止の取り消し）：%{title}',
       withdrawal: 'ご案内の取り消し：%{title}',
@@ -128,6 +138,8 @@ export default {
         invitation: '下記のとおり開催いたします。',
         reminder: 'ご都合がつかない場合は、期限までにお知らせください。',
       },
+      questions:
+        '質問の変更に伴い、質問へのご回答を下記のとおり取り消しました。ご出席はそのまま承っております。',
       cancellation: '下記の予定は中止となりました。',
       restoration:
         '中止としておりましたが、下記のとおり開催することになりました。',
@@ -167,6 +179,7 @@ export default {
       place: '会場',
       deadline: '回答期限',
       answer: '現在のご回答',
+      cleared: '取り消したご回答',
       dates: '候補日',
       reason: '理由',
       sender: '発信',
@@ -177,6 +190,10 @@ export default {
     was: '（変更前：%{was}）',
     noPlace: '未定',
     yourAnswer: '現在のご回答：%{answer}',
+    cleared: '質問の変更により取り消したご回答：%{answers}',
+    answerAgain: '未記入の質問がありますので、ご回答をお願いいたします。',
+    answerLate:
+      '未記入の質問がありますので、ご回答を事務局までお知らせください。',
     greeting: '%{name} 様',
     reply: '出欠を回答する',
     changeReply: '回答を変更する',

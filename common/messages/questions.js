@@ -57,7 +57,7 @@ export default {
       keep: 'It means the same: keep the answers',
       clear: 'It is different: clear the answers',
       afterwards:
-        'Members whose answer is cleared stay Attending, with “Details missing”. No message goes to them, but you can write to the attenders from the event.',
+        'Members whose answer is cleared stay Attending, with “Details missing”. If the event is still to come, each is told what was cleared.',
       save: 'Save the change',
     },
   },
@@ -116,7 +116,7 @@ export default {
       keep: '同じ意味なので、回答を残す',
       clear: '別の内容なので、回答を取り消す',
       afterwards:
-        '回答を取り消された会員は、出席のまま「未記入あり」になります。お知らせは自動では送られません。必要に応じて、予定の画面から出席者にご連絡ください。',
+        '回答を取り消された会員は、出席のまま「未記入あり」になります。これからの予定であれば、取り消した内容をご本人にお知らせします。',
       save: '変更を保存',
     },
   },

@@ -5,7 +5,12 @@ import { eventPreview } from '../views/eventPreview.js';
 /** What the `edits` that this transaction has just made come to. */
 export async function previewOf(db, edits, now) {
   const ids = edits.map(({ before }) => before.id);
-  return eventPreview(edits, await countNewMessages(db, ids, now));
+  const messages = await countNewMessages(db, ids, now);
+  // Whose answers are cleared is decided after the preview, in a question of its own.
+  return eventPreview(
+    edits,
+    messages.filter(({ kind }) => kind !== 'questions'),
+  );
 }
 
 /** Undoes the transaction unless it came to what the preview of that `digest` said. */

@@ -27,7 +27,7 @@ import { recreditEvent } from './credits.js';
 import { lockManaged, lockRest } from './eventLocks.js';
 import { inviteToEvents, tellOfEdits } from './eventMessages.js';
 import { numberNew, renumberForEdits, withRenumbered } from './numbering.js';
-import { reviseQuestions } from './questions.js';
+import { followQuestions, reviseQuestions } from './questions.js';
 
 // An agenda is checked as it comes in, and one that was stored may be over today's limit.
 const draftSchema = eventSchema.omit(['agenda']);
@@ -108,7 +108,7 @@ export async function editEvent(
   const rest = await lockRest(db, member, first, scope, ['scheduled']);
   const following = followingEdits(club, edit, rest, ticks);
 
-  const { edits, history } = await reviseQuestions(
+  const { edits, cleared, history } = await reviseQuestions(
     db,
     [edit, ...following.filter(changesAnything)],
     answerDecisions,
@@ -128,6 +128,7 @@ export async function editEvent(
     edits.map(({ before }, i) => ({ before, after: saved[i] })),
     now,
   );
+  await followQuestions(db, saved, cleared, now);
   await writeHistory(db, [
     ...underSeries('series.change', edits, eventChanged),
     ...history,

@@ -2,6 +2,8 @@ import { answerLines, fits } from '../../common/questions.js';
 import { Refusal } from '../../common/Refusal.js';
 import { subjectOf } from '../../common/schemas/questions.js';
 import { lockAnswered, updateAnswers } from '../queries/answers.js';
+import { tellCleared } from '../queries/messages.js';
+import { crowdedOut } from '../rules/answers.js';
 import {
   askAlike,
   effectsOn,
@@ -29,9 +31,8 @@ function requireDecided(edits, replies, { labels, decisions }) {
 const clearedBy = ({ before, after }, replies) =>
   replies
     .filter(({ eventId }) => eventId === before.id)
-    .map(({ eventId, memberId, answers }) => ({
-      eventId,
-      memberId,
+    .map(({ answers, ...reply }) => ({
+      ...reply,
       answers: answers.filter(answer => fits(after.questions, answer)),
       lost: answerLines(
         before.questions,
@@ -43,7 +44,7 @@ const clearedBy = ({ before, after }, replies) =>
 /**
  * Gives the questions of locked events their ids, and clears each answer that would
  * mean something else. With `decisions`, it refuses any effect that they leave out.
- * Returns the `edits` to save, and `history` that keeps what was cleared.
+ * Returns the `edits` to save, the replies that were `cleared`, and `history` that keeps what they lost.
  */
 export async function reviseQuestions(db, drafts, decisions) {
   const intent = { labels: labelsById(drafts[0].before.questions), decisions };
@@ -55,7 +56,7 @@ export async function reviseQuestions(db, drafts, decisions) {
   const changed = drafts.filter(
     ({ before, after }) => !askAlike(before, after),
   );
-  if (changed.length === 0) return { edits, history: [] };
+  if (changed.length === 0) return { edits, cleared: [], history: [] };
 
   const replies = await lockAnswered(
     db,
@@ -66,6 +67,7 @@ export async function reviseQuestions(db, drafts, decisions) {
   await updateAnswers(db, cleared);
   return {
     edits,
+    cleared,
     history: cleared.map(({ eventId, memberId, lost }) => ({
       action: 'reply.clear',
       eventId,
@@ -73,4 +75,26 @@ export async function reviseQuestions(db, drafts, decisions) {
       before: { answers: lost },
     })),
   };
+}
+
+/** Call it under these events' locks, once their places have grown fewer. */
+export async function releasePlaces(db, events) {
+  const replies = await lockAnswered(
+    db,
+    events.map(({ id }) => id),
+  );
+  const losing = events.flatMap(({ id, questions }) =>
+    crowdedOut(
+      questions,
+      replies.filter(({ eventId }) => eventId === id),
+    ),
+  );
+  if (losing.length > 0) await updateAnswers(db, losing);
+}
+
+/** What follows for the answers to edited `events`, once those are saved with their audiences. */
+export async function followQuestions(db, events, cleared, now) {
+  await releasePlaces(db, events);
+  const attending = cleared.filter(({ answer }) => answer === 'attend');
+  if (attending.length > 0) await tellCleared(db, attending, now);
 }

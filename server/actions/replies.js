@@ -7,10 +7,11 @@ import {
   lockResponse,
   upsertResponse,
 } from '../queries/responses.js';
-import { settleAnswers } from '../rules/answers.js';
+import { settleAnswers, takesPlace } from '../rules/answers.js';
 import { settleEdit } from '../rules/edits.js';
 import { replyEntered } from '../rules/history/attendance.js';
 import { findHolder } from './personalLinks.js';
+import { releasePlaces } from './questions.js';
 
 /**
  * Saves a reply, however it came, and returns the answer that now stands, with
@@ -54,6 +55,8 @@ async function saveOverStored(db, { was, answers, ...reply }, now) {
     was,
   });
   const saved = await saveReply(db, { ...reply, answer, ...settled }, now);
+  if (takesPlace(questions, settled.answers))
+    await releasePlaces(db, [{ id: reply.eventId, questions }]);
   return saved.answer === answer ? { ...saved, placesLost } : saved;
 }
 

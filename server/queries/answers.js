@@ -65,7 +65,7 @@ export async function findQuestions(db, { eventId, memberId }) {
 /** Every reply to these events that has answers, and whether they count. */
 export const lockAnswered = (db, eventIds) =>
   db.many(
-    `select r.event_id as "eventId", r.member_id as "memberId", r.answers,
+    `select r.event_id as "eventId", r.member_id as "memberId", r.answer, r.answers,
        ${counts('r', 'e', 'm')} as counts
      from responses r
      join events e on e.id = r.event_id

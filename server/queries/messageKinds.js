@@ -1,3 +1,4 @@
+import { lacksDetails } from './answers.js';
 import {
   audienceNames,
   hearsOfEvent,
@@ -53,13 +54,14 @@ const isAtInvitedAddress = key => `not exists (
 
 const SELECT_EARLIER = `
   select * from jsonb_to_recordset(g.earlier) as was (title text, number int, place text,
-    "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz)`;
+    "startsAt" timestamptz, "endsAt" timestamptz, "deadlineAt" timestamptz, answers jsonb)`;
 
 const ofEvent = {
   isShown: hearsOfEvent('e', 'm'),
   subject: cut => `
     select ${eventFacts('e')}, ${cut('e.agenda')} as text, r.answer,
       ${isExpectedIfSilent('e', 'm')} as "expectedIfSilent",
+      ${lacksDetails('r', 'e.questions')} as "detailsMissing",
       g.later_events as "laterEvents", ${jsonRows(SELECT_EARLIER)} as earlier`,
 };
 
@@ -96,6 +98,10 @@ export const KINDS = {
     isNews: AWAITS_REPLY,
   },
   change: ofComingEvent,
+  questions: {
+    ...ofComingEvent,
+    stands: `${ofComingEvent.stands} and r.answer = 'attend'`,
+  },
   restoration: ofComingEvent,
   cancellation: {
     ...ofEvent,

@@ -98,6 +98,20 @@ export const tellChanged = (db, before, now) =>
     },
   );
 
+/** Tells attenders which answers they have `lost`. Each meeting has a message, for its own link. */
+export const tellCleared = (db, replies, now) =>
+  db.run(
+    `with recipients as (
+       select e.id as event_id, m.id as member_id,
+         jsonb_build_array(jsonb_build_object('answers', lost)) as earlier
+       from json_to_recordset($replies) as given ("eventId" uuid, "memberId" uuid, lost jsonb)
+       join events e on e.club_id = $club and e.id = "eventId"
+       join members m on m.id = "memberId" and ${hearsOfEvent('e', 'm')}
+       where e.status = 'scheduled' and e.ends_at > $now
+     ) ${tellRecipients('questions', ['event_id', 'earlier'])}`,
+    { replies: JSON.stringify(replies), now },
+  );
+
 export const tellCancelled = (db, eventIds, now) =>
   db.run(
     `with ${whoKnowsOf('cancelled')}, ${tellEachOnce('cancellation', 'told')}`,

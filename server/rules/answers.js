@@ -59,3 +59,35 @@ export function settleAnswers(questions, stored, edit) {
   );
   return { answers: asStored(questions, answers) };
 }
+
+const limitsOf = questions =>
+  new Map(
+    questions
+      .flatMap(({ choices }) => choices)
+      .filter(({ limit }) => limit)
+      .map(({ id, limit }) => [id, limit]),
+  );
+
+export const takesPlace = (questions, answers) =>
+  answers.some(({ choiceId }) => limitsOf(questions).has(choiceId));
+
+/**
+ * An attender who has left the audience keeps a place only while nobody needs it, so that
+ * their return breaks no limit. These are the replies that lose one, as they then stand.
+ */
+export function crowdedOut(questions, replies) {
+  const left = limitsOf(questions);
+  function findsRoom({ choiceId }) {
+    const places = left.get(choiceId) ?? Infinity;
+    left.set(choiceId, places - 1);
+    return places > 0;
+  }
+  return replies
+    .filter(({ answer }) => answer === 'attend')
+    .sort((a, b) => b.counts - a.counts)
+    .flatMap(reply => {
+      const answers = reply.answers.filter(findsRoom);
+      const stands = reply.counts || answers.length === reply.answers.length;
+      return stands ? [] : { ...reply, answers };
+    });
+}

@@ -50,7 +50,8 @@ function leadOf(kind, answer, isAssumed) {
 function ofEvent({ kind, eventId, replyToken, subject: event }, words) {
   const { t } = words;
   const details = detailsOf(event, words);
-  const notes = changeNotes(event, words);
+  const cleared = kind === 'questions' && event.earlier[0].answers.join('\n');
+  const notes = cleared ? {} : changeNotes(event, words);
   const noted = name => present([details[name], notes[name]]).join(' ');
   const { when } = details;
   const place = (event.place || notes.place) && details.place;
@@ -63,6 +64,10 @@ function ofEvent({ kind, eventId, replyToken, subject: event }, words) {
     event.expectedIfSilent && !event.answer && kind !== 'cancellation';
   const lead = t(`delivery.lead.${leadOf(kind, event.answer, isAssumed)}`);
   const expected = isAssumed && t('events.expected');
+  const missing =
+    event.detailsMissing &&
+    kind !== 'cancellation' &&
+    t(event.open ? 'delivery.answerAgain' : 'delivery.answerLate');
   const laterToo =
     event.laterEvents > 0 &&
     t(`delivery.laterToo.${kind}`, { count: event.laterEvents });
@@ -73,13 +78,15 @@ function ofEvent({ kind, eventId, replyToken, subject: event }, words) {
     }),
     summary: present([
       present([noted('when'), place && noted('place')]).join(' · '),
+      cleared && t('delivery.cleared', { answers: cleared }),
       laterToo,
       expected,
+      missing,
       answer && t('delivery.yourAnswer', { answer }),
       deadline && t('events.replyBy', { time: noted('deadline') }),
     ]),
-    lead: present([lead, laterToo, expected]),
-    facts: labelled(t, { when, place, deadline, answer }, notes),
+    lead: present([lead, laterToo, expected, missing]),
+    facts: labelled(t, { when, place, deadline, answer, cleared }, notes),
     text: kind === 'cancellation' ? null : event.text,
     personal: present([
       replyToken && {
@@ -181,6 +188,7 @@ const byKind = {
   invitation: ofEvent,
   reminder: ofEvent,
   change: ofEvent,
+  questions: ofEvent,
   cancellation: ofEvent,
   restoration: ofEvent,
   withdrawal: ofWithdrawal,

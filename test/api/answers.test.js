@@ -1,5 +1,6 @@
 import { editReply } from '../../server/actions/replies.js';
 import { aMeeting } from '../support/clubs.js';
+import { addCommittee, seatsFor } from '../support/committees.js';
 import { expect, test } from '../support/fixtures.js';
 import { storyOf } from '../support/history.js';
 import { nextMail, replyLinkIn } from '../support/mail.js';
@@ -104,6 +105,35 @@ test('a limit holds under parallel replies, and counts only attenders of the aud
   await club.secretary.patch(`/members/${seated[1].id}`, { active: false });
   expect((await attend(refused[0], event, 'Bus')).status).toBe(200);
   expect(await totalsOf(club, event)).toMatchObject({ Bus: 2, Fish: 0 });
+});
+
+test('coming back to the audience restores a place only if it is still free, and says so', async ({
+  server,
+  club,
+}) => {
+  const [aiko, ben, chie] = await addAll(club, 'Aiko', 'Ben', 'Chie');
+  const { id } = await addCommittee(club, 'Youth', [aiko, ben, chie]);
+  const event = await club.addMeeting({
+    type: 'committee',
+    committeeId: id,
+    questions: OUTING,
+  });
+  async function seat(...members) {
+    await club.secretary.patch(`/committees/${id}`, {
+      members: seatsFor(members),
+    });
+    return nextMail(server);
+  }
+  for (const member of [aiko, ben])
+    await attend(member, event, 'Fish', 'Bus', 0);
+  await seat(chie);
+  await attend(chie, event, 'Bus');
+
+  const mail = await seat(aiko, ben, chie);
+  expect(await totalsOf(club, event)).toMatchObject({ Bus: 2, Fish: 2 });
+  expect(
+    mail.filter(({ text }) => text.includes('have no answer from you')),
+  ).toMatchObject([{ to: ben.email }]);
 });
 
 test('coming back from Absent restores the answers, but no place that was taken', async ({

@@ -1,5 +1,6 @@
 import { expect, test as base } from '../support/fixtures.js';
 import { storyOf } from '../support/history.js';
+import { nextMail, replyLinkIn } from '../support/mail.js';
 import {
   attend,
   choiceOf,
@@ -90,6 +91,36 @@ test('a plain edit clears what would mean something else, records it, and refuse
 
   const { tally } = await edit(reworded(saved, { Travel: 'Way home' }));
   expect(totalsIn(tally)).toMatchObject({ Beef: 1, Bus: 0 });
+});
+
+test('an attender whose answer is cleared is told which, and how to give another', async ({
+  server,
+  club,
+  outing: { aiko, event, edit },
+}) => {
+  const ben = await club.addMember('Ben');
+  await attend(ben, event, 'Meat');
+  await club.secretary.put(`/events/${event.id}/response`, {
+    answer: 'absent',
+  });
+  await nextMail(server);
+
+  const saved = await edit(reworded(event, { Fish: 'Beef' }));
+  const mail = await nextMail(server);
+  expect(mail).toMatchObject([
+    { to: aiko.email, subject: expect.stringContaining('Questions changed') },
+  ]);
+  expect(mail[0].text).toMatch(/Please answer them.*Cleared: Menu: Fish\n/s);
+  expect(await server.nobody.get(replyLinkIn(mail[0]))).toContain('Beef');
+
+  server.clock.set(event.startsAt);
+  await edit(reworded(saved, { Meat: 'Pork' }));
+  expect(await nextMail(server)).toMatchObject([
+    {
+      to: ben.email,
+      text: expect.stringContaining('give it to the secretariat'),
+    },
+  ]);
 });
 
 test('an editor who asks is told each effect first, and can keep the answers to a correction', async ({

@@ -11,6 +11,7 @@ const KIND_BY_HEADLINE = {
   poll: 'invitation',
   reminder: 'reminder',
   change: 'change',
+  questions: 'questions',
   cancellation: 'cancellation',
   restoration: 'restoration',
   withdrawal: 'withdrawal',

@@ -23,6 +23,9 @@ const STANDS = {
     !event.answers.has(person),
   change: (model, event, person) =>
     isComing(model, event) && hearsOf(model, event, person),
+  questions: (model, event, person) =>
+    STANDS.change(model, event, person) &&
+    event.answers.get(person)?.answer === 'attend',
   restoration: (...about) => STANDS.change(...about),
   cancellation: (model, event, person) =>
     event.ended && isAhead(model, event) && person.active,
@@ -79,6 +82,9 @@ export function tell(model, kind, events) {
       owe(model, kind, person, among('asked'), among('reached'));
   }
 }
+
+export const tellCleared = (model, event, person) =>
+  owe(model, 'questions', person, [event]);
 
 export const tellOfNotice = (model, notice) =>
   model.people

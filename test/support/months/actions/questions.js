@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { valueOf } from '../../../../common/questions.js';
 import { picking } from '../../questions.js';
 import { oneOf } from '../commands.js';
+import { tellCleared } from '../messages.js';
 import { activePeople, comingEvents, hearsOf, isOpen } from '../model.js';
 
 // Each action is held to the tally just before it, so the model need not keep the dishes.
@@ -40,6 +41,10 @@ export default {
         questions: [{ kind: 'choice', label: 'Menu', choices }],
       });
       Object.assign(event, { menu: labels });
+      for (const person of model.people) {
+        const dish = before.dishes.get(person.id);
+        if (dish && !labels.includes(dish)) tellCleared(model, event, person);
+      }
       assert.deepEqual(
         (await readMenu(secretary, event)).dishes,
         new Map([...before.dishes].filter(([, dish]) => labels.includes(dish))),
