@@ -57,6 +57,17 @@ test('a US device’s dates reach its member’s mail, reply page and files', as
   );
 });
 
+test('a club in the US mails US dates, until a member’s device says otherwise', async ({
+  server,
+}) => {
+  const club = await server.addClub({ timezone: 'America/Chicago' });
+  const mailed = async () =>
+    (await nextInvitation(server, club, club.secretary)).text;
+  expect(await mailed()).toMatch(/When: \w+, Apr \d+, [\d:]+\sPM/);
+  await club.secretary.get('/home', undefined, on('en'));
+  expect(await mailed()).toMatch(/When: \w+ \d+ Apr/);
+});
+
 test('the sign-in pages and the code follow the app, or else the browser, or else the club', async ({
   server,
 }) => {
