@@ -124,6 +124,17 @@ export function nameSearcher(people) {
   };
 }
 
+/** Gives a function that tells whether a text has this name, with or without its middle words. */
+export function nameSpotter(name) {
+  const words = wordsOf(name);
+  const ends = words.filter((_, i) => i === 0 || i === words.length - 1);
+  const wanted = [words, ends].flatMap(turnsOf);
+  return text => {
+    const run = wordsOf(text).join('');
+    return wanted.some(spelling => run.includes(spelling));
+  };
+}
+
 /** Kana as a dictionary first files them: unvoiced, full-sized, and with ー as its vowel. */
 function asFiled(word) {
   const plain = word

@@ -49,7 +49,20 @@ export function describeDeletion(words, { holdings, seats, ...amendment }) {
   ];
 }
 
-export function describeErasure({ t }, { holdings, sharedWith }) {
+function describeMentions({ t, format }, mentions) {
+  const lines = mentions.map(({ kind, title, date, copies }) =>
+    t('removal.erase.mention', {
+      kind: t(`removal.erase.writing.${kind}`),
+      title,
+      date: format.date(date),
+      count: copies,
+    }),
+  );
+  return lines.length > 0 && [t('removal.erase.mentioned'), ...new Set(lines)];
+}
+
+export function describeErasure(words, { holdings, sharedWith, mentions }) {
+  const { t } = words;
   const makeupDetails = holdings.makeups - holdings.unapprovedMakeups;
   return [
     point(
@@ -72,6 +85,7 @@ export function describeErasure({ t }, { holdings, sharedWith }) {
       sharedWith.length > 0 &&
         t('removal.erase.shared', { names: listOf(t, sharedWith) }),
     ),
+    point('search-outline', describeMentions(words, mentions)),
     point('document-text-outline', t('removal.erase.untouched')),
   ];
 }

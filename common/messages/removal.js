@@ -42,8 +42,20 @@ export default {
         'They leave the roster and cannot be made active again. If they return, add them as someone new.',
       shared:
         'The same address or number is also listed for %{names}, and stays there.',
+      mentioned:
+        'Their name stays in these. Edit them first, as they cannot be listed afterwards:',
+      mention: {
+        one: '%{kind}: %{title} (%{date})',
+        other: '%{kind}: %{title} (%{count} of them, from %{date})',
+      },
+      writing: {
+        notice: 'Notice',
+        event: 'Event',
+        poll: 'Poll',
+        document: 'Document',
+      },
       untouched:
-        'Notices, agendas and documents that mention them are not changed. Nor are backups, or files already downloaded.',
+        'What others wrote is searched only for the full name, and not inside files. Backups and files already downloaded are not changed.',
       action: 'Erase for good',
       done: 'Erased',
     },
@@ -91,8 +103,20 @@ export default {
         '名簿からなくなり、在籍には戻せません。再入会の際は、新しく登録してください。',
       shared:
         '同じ連絡先が「%{names}」にも登録されています。そちらは残ります。',
+      mentioned:
+        '次の箇所にはお名前が残ります。消去後は一覧にできませんので、先に修正してください。',
+      mention: {
+        one: '%{kind}：%{title}（%{date}）',
+        other: '%{kind}：%{title}（%{date}から%{count}件）',
+      },
+      writing: {
+        notice: 'お知らせ',
+        event: '予定',
+        poll: '日程調整',
+        document: '資料',
+      },
       untouched:
-        'お知らせ・議題・資料の中に書かれたお名前、バックアップ、ダウンロード済みのファイルは変わりません。',
+        'ほかの方が書いた文章はフルネームだけを検索し、ファイルの中身は調べません。バックアップやダウンロード済みのファイルは変わりません。',
       action: '完全に消去する',
       done: '消去しました',
     },

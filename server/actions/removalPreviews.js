@@ -1,3 +1,4 @@
+import { nameSpotter } from '../../common/names.js';
 import {
   countHoldings,
   findProspects,
@@ -5,6 +6,7 @@ import {
   listSeatsHeld,
   listSheetsOf,
 } from '../queries/holdings.js';
+import { listWritings } from '../queries/writings.js';
 import { contactsOf } from '../rules/contacts.js';
 import { readAttendance, rehearseAmendment } from './rates.js';
 import { deleteMember, eraseMember, mergeMembers } from './removal.js';
@@ -71,7 +73,17 @@ export const previewDeletion = (outside, actor, id, now) =>
     return preview;
   });
 
-/** `sharedWith` names those who have one of the same contacts, and keep it. */
+async function listMentions(db, { name }) {
+  const isIn = nameSpotter(name);
+  return (await listWritings(db))
+    .filter(({ title, text }) => isIn(title) || isIn(text ?? ''))
+    .map(({ text, ...writing }) => writing);
+}
+
+/**
+ * `sharedWith` names those who have one of the same contacts, and keep it. `mentions` are
+ * what others wrote, where the name will still stand.
+ */
 export const previewErasure = (outside, id) =>
   outside.rehearse(async db => {
     const holdings = await countHoldings(db, id);
@@ -84,5 +96,5 @@ export const previewErasure = (outside, id) =>
         contactsOf(other).some(contact => erased.includes(contact)),
       )
       .map(other => other.name);
-    return { holdings, sharedWith };
+    return { holdings, sharedWith, mentions: await listMentions(db, person) };
   });

@@ -204,3 +204,28 @@ test('an erased member is named so in each reader’s language, and never comes 
   const { items } = await secretary.get('/members');
   expect(items.filter(({ id }) => id !== aiko.id)).toHaveLength(3);
 });
+
+test('the preview lists what others wrote that still names them', async ({
+  club,
+}) => {
+  const { secretary } = club;
+  const { id } = await secretary.post('/members', { name: '髙橋 一郎' });
+  await addNotice(club, {
+    title: 'Farewell',
+    body: '高橋一郎さんが退会されます。',
+  });
+  await addNotice(club, {
+    title: 'Welcome',
+    body: '高橋次郎さんが入会されます。',
+  });
+  await club.addMeeting({ title: 'Lunch', agenda: '卓話：髙橋　一郎 会員' });
+  await secretary.post('/polls', { ...aPoll(), title: '髙橋一郎さんの送別会' });
+  await secretary.patch(`/members/${id}`, { active: false });
+
+  const { mentions } = await secretary.post(`/members/${id}/erase/preview`);
+  expect(mentions.map(({ kind, title }) => `${kind} ${title}`).sort()).toEqual([
+    'event Lunch',
+    'notice Farewell',
+    'poll 髙橋一郎さんの送別会',
+  ]);
+});

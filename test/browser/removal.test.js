@@ -1,6 +1,7 @@
 import { hold } from '../support/attendance.js';
 import { button, text } from '../support/browser.js';
 import { addCommittee } from '../support/committees.js';
+import { addNotice } from '../support/documents.js';
 import { expect, test } from '../support/fixtures.js';
 import { reply } from '../support/removal.js';
 
@@ -56,7 +57,9 @@ test('a deletion that a reply overtakes says what to do instead, and erasing the
   await press(page, 'Go back');
 
   await club.secretary.patch(`/members/${aiko.id}`, { active: false });
+  await addNotice(club, { title: 'Farewell', body: 'Thank you, Aiko.' });
   await press(page, 'Erase personal details');
+  await expect(text(page, 'Notice: Farewell (5 Apr 2027)')).toBeVisible();
   await expect(text(page, 'Comments on replies: 1')).toBeVisible();
   await press(page, 'Erase for good');
   await expect(text(page, '1 member')).toBeVisible();
