@@ -3,6 +3,7 @@ import { yearSeatsSchema } from '../common/schemas/seats.js';
 import {
   Button,
   Form,
+  PreparedHint,
   Screen,
   SubmitButton,
   Text,
@@ -50,6 +51,7 @@ function YearEditor({ route, navigation }) {
     >
       <Screen wide query={committees} footer={<SubmitButton />}>
         <YearHeading year={year.name} planned={officers.data.nextSeatsOn} />
+        {!isNext && <PreparedHint from={officers.data.nextSeatsOn} />}
         <Offices people={people} committees={committees.data} />
         <CommitteeSeats people={people} committees={committees.data} />
         <Button

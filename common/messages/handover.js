@@ -37,6 +37,8 @@ export default {
     done: 'Handed over. The successor can now sign in',
     onlyAccount:
       'This is the club’s only secretariat account. Saving signs it out, and if the new address is wrong, nobody can manage the club.',
+    notByRenaming:
+      'All that %{name} has done will show under the new name. If someone else is taking over, hand over instead.',
     useHandover:
       'If someone else is taking over, use “Hand over” in Admin instead.',
     emailAgain: 'New e-mail, once more',
@@ -78,6 +80,8 @@ export default {
     done: '引き継ぎました。後任の方がログインできます',
     onlyAccount:
       'クラブでただ一つの事務局アカウントです。保存するとログアウトされ、新しいアドレスに誤りがあると誰もクラブを管理できなくなります。',
+    notByRenaming:
+      '%{name}さんのこれまでの記録も、すべて新しい氏名で表示されます。担当者が替わる場合は、引き継ぎをお使いください。',
     useHandover: '担当者が替わる場合は「事務局の引き継ぎ」をお使いください。',
     emailAgain: '新しいメールアドレス（確認用）',
     emailsDiffer: '2つのアドレスが一致しません',

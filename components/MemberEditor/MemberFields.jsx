@@ -17,6 +17,7 @@ import EmailAgain from './EmailAgain.jsx';
 import KindField from './KindField.jsx';
 import OfficeHint from './OfficeHint.jsx';
 import RecordFields from './RecordFields.jsx';
+import SuccessorHint from './SuccessorHint.jsx';
 
 function MemberFields({ member }) {
   const { t } = useWords();
@@ -28,6 +29,7 @@ function MemberFields({ member }) {
         <Column>
           <Panel padded icon="person-outline" title={t('members.profile')}>
             <TextField name="name" label={t('members.name')} />
+            {member && <SuccessorHint member={member} />}
             <TextField
               name="kana"
               label={t('members.kana')}

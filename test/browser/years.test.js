@@ -65,6 +65,8 @@ test('next year’s form asks about another’s edit, and this year’s forms sa
   expect((await seatsIn(ben)).Jubilee).toBe('');
 
   const hint = 'lasts only until 30 Jun 2027';
+  await button(page, 'Change this year').click();
+  await expect(text(page, hint)).toBeVisible();
   await page.goto(`${ben.url}/app/committees/${id}/edit`);
   await expect(text(page, hint)).toBeVisible();
   await page.goto(`${ben.url}/app/members/${chie.id}/edit`);
@@ -128,4 +130,18 @@ test('the only secretary is warned, and types her new address twice', async ({
   expect((await again.get(`/members/${secretary.id}`)).email).toBe(
     'office@example.org',
   );
+});
+
+test('another name typed over a secretary’s leads to the handover', async ({
+  club: { secretary },
+  open,
+}) => {
+  const page = await open(secretary, `members/${secretary.id}/edit`);
+  await field(page, 'Name').fill('Setsuko A. Jimu');
+  await expect(button(page, 'Hand over')).toHaveCount(0);
+  await field(page, 'Name').fill('Ben Oake');
+  await expect(text(page, 'All that Setsuko Jimu has done')).toBeVisible();
+  await button(page, 'Hand over').click();
+  await button(dialog(page), 'Leave').click();
+  await expect(text(page, 'Someone on the roster')).toBeVisible();
 });
