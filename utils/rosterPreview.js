@@ -1,3 +1,5 @@
+import { describePeriod } from '../common/periods.js';
+
 export function verdictOf({ problems, created, updated, ending }) {
   if (problems.some(({ choices }) => !choices)) return 'problems';
   if (problems.length > 0) return 'doubts';
@@ -38,6 +40,14 @@ export function describeRow(words, row) {
       describeFact(words, field, before, row[field]),
     ),
     ...(names ? [t('roster.joins', { names })] : []),
+    ...row.leaves.map(leave =>
+      describeChange(
+        t,
+        t('roster.fields.leaves'),
+        null,
+        describePeriod(words, leave),
+      ),
+    ),
     ...row.fields.map(({ name, was, value }) =>
       describeChange(t, name, was, value),
     ),

@@ -86,7 +86,7 @@ export default {
         'An import never changes the address that the secretariat signs in with. Do that when you edit them',
       staysSecretary: 'An import never deactivates the secretariat',
       noRights:
-        'An import makes nobody secretariat. Do that when you edit them',
+        'An import makes nobody secretariat, and gives no duty. Do that when you edit them',
       staysInactive: 'Deactivated, and stays so',
       lostZero: 'The phone number may have lost its first 0',
     },
@@ -180,7 +180,7 @@ export default {
         '事務局の方のログイン用アドレスは、取り込みでは変わりません。会員の編集画面で変更してください',
       staysSecretary: '事務局の方は、取り込みでは退会になりません',
       noRights:
-        '事務局の権限は取り込みません。会員の編集画面で設定してください',
+        '事務局の権限や担当は取り込みません。会員の編集画面で設定してください',
       staysInactive: '退会済みのままです',
       lostZero: '電話番号の先頭の0が消えている可能性があります',
     },

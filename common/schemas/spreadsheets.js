@@ -37,6 +37,7 @@ export const rosterFields = [
   'memberNumber',
   'perfectSince',
   'periods',
+  'leaves',
   'clubField',
   'ignored',
 ];

@@ -1,10 +1,21 @@
 import { Refusal } from '../../common/Refusal.js';
 import { lockClub } from '../queries/clubs.js';
 import { writeHistory } from '../queries/history.js';
-import { deleteLeave, insertLeave, listLeaves } from '../queries/leaves.js';
+import {
+  deleteLeave,
+  insertLeave,
+  insertLeaves,
+  listLeaves,
+} from '../queries/leaves.js';
 import { refuseStaff } from './memberships.js';
 
 const factsOf = ({ from, to }) => ({ firstOn: from, lastOn: to });
+
+const added = leave => ({
+  action: 'leave.add',
+  memberId: leave.memberId,
+  after: factsOf(leave),
+});
 
 async function requireNoOverlap(db, memberId, { from, to }) {
   const leaves = (await listLeaves(db, memberId)).filter(
@@ -18,10 +29,16 @@ export async function addLeave(db, memberId, { refuseDoubles, ...period }) {
   await refuseStaff(db, memberId, period);
   if (refuseDoubles) await requireNoOverlap(db, memberId, period);
   const leave = await insertLeave(db, memberId, period);
-  await writeHistory(db, [
-    { action: 'leave.add', memberId, after: factsOf(leave) },
-  ]);
+  await writeHistory(db, [added(leave)]);
   return leave;
+}
+
+export async function saveImportedLeaves(db, entries) {
+  const leaves = entries.flatMap(({ after, newLeaves }) =>
+    newLeaves.map(leave => ({ ...leave, memberId: after.id })),
+  );
+  await insertLeaves(db, leaves);
+  await writeHistory(db, leaves.map(added));
 }
 
 export async function removeLeave(db, memberId, id) {

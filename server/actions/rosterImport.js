@@ -5,6 +5,7 @@ import { listClubFields } from '../queries/clubFields.js';
 import { lockClub } from '../queries/clubs.js';
 import { listCommitteeNames } from '../queries/committees.js';
 import { writeHistory } from '../queries/history.js';
+import { withLeaves } from '../queries/leaves.js';
 import { hideContacts, listMembers } from '../queries/members.js';
 import { findKindAssumed, setKindAssumed } from '../queries/memberships.js';
 import { withholdInvitations } from '../queries/withheldInvitations.js';
@@ -12,6 +13,7 @@ import { planImport } from '../rules/roster/plan.js';
 import { clubYear } from '../rules/years.js';
 import { importPreview } from '../views/importPreview.js';
 import { saveNewFields } from './clubFields.js';
+import { saveImportedLeaves } from './leaves.js';
 import { saveMembers } from './members.js';
 import { saveImportedSeats } from './rosterSeats.js';
 
@@ -41,6 +43,7 @@ async function save(db, plan, year, now) {
     now,
   );
   await saveImportedSeats(db, plan, year);
+  await saveImportedLeaves(db, changed);
   await hideContacts(db, {
     phonesOf: idsWhere(({ replaces }) => 'hidePhone' in replaces),
     emailsOf: idsWhere(({ replaces }) => 'hideEmail' in replaces),
@@ -51,7 +54,7 @@ async function save(db, plan, year, now) {
 }
 
 async function makePlan(db, secretary, reading, year, options) {
-  const members = await listMembers(db, secretary, year);
+  const members = await withLeaves(db, await listMembers(db, secretary, year));
   const assumed = await findKindAssumed(db);
   const fields = await listClubFields(db);
   const newFields = reading.keptNames

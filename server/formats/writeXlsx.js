@@ -16,6 +16,8 @@ import {
 const NARROWEST = 6;
 const WIDEST = 40;
 const PORTRAIT_PAGE = 80;
+// With its type shrunk to about 8 points.
+const LANDSCAPE_PAGE = 170;
 
 // Japanese characters are twice as wide as Latin ones.
 const widthOf = value =>
@@ -52,10 +54,11 @@ function rowOf(values, line, texts) {
 const printable = title =>
   title.slice(0, 120).toWellFormed().replaceAll('&', '&&');
 
-/** Its first row and column stay in view, and it prints one A4 page wide. */
+/** Its first row and column stay in view, and it prints as many A4 pages wide as keep it readable. */
 function* worksheetOf({ name, title = name, rows }, texts, count) {
   const widths = columnWidths(rows);
-  const isWide = widths.reduce((sum, width) => sum + width, 0) > PORTRAIT_PAGE;
+  const across = widths.reduce((sum, width) => sum + width, 0);
+  const isWide = across > PORTRAIT_PAGE;
   const columns = widths.map(
     (width, i) =>
       `<col min="${i + 1}" max="${i + 1}" width="${width}" customWidth="1"/>`,
@@ -65,7 +68,7 @@ function* worksheetOf({ name, title = name, rows }, texts, count) {
     yield batch.map((row, i) => rowOf(row, from + i + 1, texts)).join('');
     count(batch);
   }
-  yield `</sheetData><pageMargins left="0.7" right="0.7" top="0.75" bottom="0.75" header="0.3" footer="0.3"/><pageSetup paperSize="9" orientation="${isWide ? 'landscape' : 'portrait'}" fitToWidth="1" fitToHeight="0"/><headerFooter><oddHeader>${escaped(`&L${printable(title)}&R&P / &N`)}</oddHeader></headerFooter></worksheet>`;
+  yield `</sheetData><pageMargins left="0.7" right="0.7" top="0.75" bottom="0.75" header="0.3" footer="0.3"/><pageSetup paperSize="9" orientation="${isWide ? 'landscape' : 'portrait'}" fitToWidth="${Math.ceil(across / LANDSCAPE_PAGE)}" fitToHeight="0"/><headerFooter><oddHeader>${escaped(`&L${printable(title)}&R&P / &N`)}</oddHeader></headerFooter></worksheet>`;
 }
 
 function* sharedStringsOf(texts) {

@@ -62,16 +62,18 @@ const typesOf = parts =>
     )
     .join('')}</Types>`;
 
-/** Each sheet's first row is printed on every page. */
+/** Each sheet's first row and column are printed on every page. */
 function workbookOf(names) {
   const sheets = names.map(
     (name, i) =>
       `<sheet name="${escaped(name)}" sheetId="${i + 1}" r:id="rId${i + 1}"/>`,
   );
-  const headings = names.map(
-    (name, i) =>
-      `<definedName name="_xlnm.Print_Titles" localSheetId="${i}">'${escaped(name.replaceAll("'", "''"))}'!$1:$1</definedName>`,
-  );
+  const headings = names
+    .map(name => `'${escaped(name.replaceAll("'", "''"))}'`)
+    .map(
+      (sheet, i) =>
+        `<definedName name="_xlnm.Print_Titles" localSheetId="${i}">${sheet}!$A:$A,${sheet}!$1:$1</definedName>`,
+    );
   return `<workbook ${XMLNS} xmlns:r="${RELATIONS}"><bookViews><workbookView/></bookViews><sheets>${sheets.join('')}</sheets><definedNames>${headings.join('')}</definedNames></workbook>`;
 }
 

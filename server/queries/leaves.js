@@ -13,6 +13,25 @@ export const listLeaves = (db, memberId) =>
     { memberId },
   );
 
+/** These members, each with their `leaves`. */
+export async function withLeaves(db, members) {
+  const all = await db.many(
+    `select member_id as id,
+       json_agg(json_build_object('from', from_date, 'to', to_date) order by from_date) as leaves
+     from leaves where club_id = $club group by member_id`,
+  );
+  const byMember = new Map(all.map(({ id, leaves }) => [id, leaves]));
+  return members.map(one => ({ ...one, leaves: byMember.get(one.id) ?? [] }));
+}
+
+export const insertLeaves = (db, leaves) =>
+  db.run(
+    `insert into leaves (club_id, member_id, from_date, to_date)
+     select $club, "memberId", "from", "to"
+     from json_to_recordset($leaves) as given ("memberId" uuid, "from" date, "to" date)`,
+    { leaves: JSON.stringify(leaves) },
+  );
+
 export const insertLeave = (db, memberId, period) =>
   db.one(
     `insert into leaves (club_id, member_id, from_date, to_date)

@@ -10,6 +10,7 @@ import { toldApart } from '../actions/namesakes.js';
 import { importRoster } from '../actions/rosterImport.js';
 import { listClubFields } from '../queries/clubFields.js';
 import { findEvent } from '../queries/events.js';
+import { withLeaves } from '../queries/leaves.js';
 import { listMembers } from '../queries/members.js';
 import { authorize } from '../rights.js';
 import { tooHeavy } from '../rules/roster/limits.js';
@@ -38,10 +39,11 @@ export default [
     long: 'file',
     async handle(call) {
       const { db, member, now } = call;
+      const roster = await listMembers(db, member, clubYear(db.club, now));
       const sheet = rosterWorksheet(
         wordsFor(member.language, member.dateStyle),
         db.club,
-        await listMembers(db, member, clubYear(db.club, now)),
+        await withLeaves(db, roster),
         await listClubFields(db),
       );
       return spreadsheet(call, { name: sheet.name, sheets: [sheet] });

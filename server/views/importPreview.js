@@ -10,6 +10,7 @@ const rowOf = ({ lines, after, newSeats, fieldChanges, ...entry }) => ({
   ...Object.fromEntries(['name', ...FACTS].map(fact => [fact, after[fact]])),
   committees: newSeats.map(({ name }) => name),
   seats: newSeats,
+  leaves: entry.newLeaves,
   fields: fieldChanges.map(({ fieldId, ...change }) => change),
   replaces: entry.replaces,
   notes: entry.notes,

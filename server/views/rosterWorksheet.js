@@ -2,14 +2,18 @@ import { writeSeats } from '../rules/roster/committees.js';
 import {
   EXPORTED_FIELDS,
   STATUS_WORDS,
+  writeLeaves,
   writePeriods,
 } from '../rules/roster/exported.js';
 
+const holdsFor =
+  member =>
+  ([fact, value]) =>
+    fact === 'duty' ? member.duties.includes(value) : member[fact] === value;
+
 const statusOf = (t, member) =>
   Object.entries(STATUS_WORDS)
-    .filter(([, facts]) =>
-      Object.entries(facts).every(([fact, value]) => member[fact] === value),
-    )
+    .filter(([, facts]) => Object.entries(facts).every(holdsFor(member)))
     .map(([word]) => t(word))
     .join('; ');
 
@@ -21,6 +25,7 @@ export function rosterWorksheet({ t }, club, members, fields) {
       committees: writeSeats(t, member.committees),
       status: statusOf(t, member),
       periods: writePeriods(t, member.periods),
+      leaves: writeLeaves(member.leaves),
     };
     const values = new Map(member.fields.map(one => [one.fieldId, one.value]));
     return [

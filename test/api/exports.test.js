@@ -1,6 +1,8 @@
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { readSheet } from 'read-excel-file/node';
+import { shiftDate } from '../../common/time.js';
+import { importBook } from '../support/books.js';
 import { expect, test } from '../support/fixtures.js';
 import { importRoster, sampleRoster } from '../support/rosters.js';
 
@@ -135,6 +137,42 @@ for (const format of ['xlsx', 'csv']) {
   }
 }
 
+test('the roster carries leave, and shows duties without giving them', async ({
+  server,
+  club,
+}) => {
+  const aiko = await club.addMember('Aiko', { duties: ['door', 'reports'] });
+  const leaves = [
+    { from: '2027-04-01', to: '2027-05-31' },
+    { from: '2025-01-01', to: '2025-01-31' },
+  ];
+  for (const leave of leaves)
+    await club.secretary.post(`/members/${aiko.id}/leaves`, leave);
+  const file = await download(club.secretary, '/members/export?format=csv');
+  expect(String(file)).toContain('Helps at the door; Reads reports');
+
+  const { secretary } = await server.addClub({
+    code: 'other',
+    adminEmail: club.secretary.email,
+  });
+  expect((await importRoster(secretary, file)).rows[0]).toMatchObject({
+    leaves: leaves.toReversed(),
+    notes: ['noRights'],
+  });
+  expect(await importRoster(secretary, file)).toMatchObject({ unchanged: 2 });
+  const [copy] = (await secretary.get('/members')).items;
+  expect(copy).toMatchObject({ name: 'Aiko', duties: [] });
+  expect(
+    (await secretary.get(`/members/${copy.id}/leaves`)).items,
+  ).toMatchObject(leaves);
+
+  const spoilt = String(file).replace('2027-05-31', '2027-02-31');
+  expect(await importRoster(secretary, spoilt)).toMatchObject({
+    saved: false,
+    problems: [{ line: 2 }],
+  });
+});
+
 test('the reply list has who is coming first, with guests and the head count', async ({
   club,
 }) => {
@@ -178,8 +216,34 @@ test('each printed page of the reply list names the event', async ({
     /<worksheet[^>]*><sheetPr><pageSetUpPr fitToPage="1"\/>.*<pageSetup [^>]*fitToWidth="1" fitToHeight="0"/s,
   );
   expect(strFromU8(parts['xl/workbook.xml'])).toContain(
-    `<definedNames><definedName name="_xlnm.Print_Titles" localSheetId="0">'Replies'!$1:$1</definedName></definedNames>`,
+    `<definedNames><definedName name="_xlnm.Print_Titles" localSheetId="0">'Replies'!$A:$A,'Replies'!$1:$1</definedName></definedNames>`,
   );
+});
+
+test('a sheet that is too wide to read on one page prints across several', async ({
+  club,
+}) => {
+  const days = Array.from({ length: 48 }, (_, i) =>
+    shiftDate('2026-07-01', i * 5),
+  );
+  await club.addMember('Aiko');
+  await importBook(
+    club,
+    `Name,${days}\nAiko,${days.map(() => 'A')}`,
+  );
+  const parts = unzipSync(
+    await download(
+      club.secretary,
+      '/reports/book?from=2026-07-01&to=2027-06-30&format=xlsx',
+    ),
+  );
+  const grid = strFromU8(parts['xl/worksheets/sheet1.xml']);
+  const width = [...grid.matchAll(/ width="(\d+)"/g)].reduce(
+    (sum, [, one]) => sum + Number(one),
+    0,
+  );
+  expect(width).toBeGreaterThan(300);
+  expect(width / /fitToWidth="(\d+)"/.exec(grid)[1]).toBeLessThanOrEqual(170);
 });
 
 test('exports are for the club’s own secretariat', async ({ server, club }) => {

@@ -155,3 +155,25 @@ Setsuko Jimu,2006-04-01,Clerk,,`;
     kindToConfirm: null,
   });
 });
+
+test('事務局 in place of an office is asked about, and is then staff or an office as answered', async ({
+  club: { secretary },
+}) => {
+  const file = '氏名,役職\n森 花子,事務局\n林 太郎,事務局長';
+  const { saved, doubts } = await importRoster(secretary, file);
+  expect(saved).toBe(false);
+  expect(doubts).toMatchObject([{ line: 2, suggested: 'staff' }]);
+  expect((await importAnswering(secretary, file)).rows).toMatchObject([
+    {
+      kind: 'staff',
+      replaces: expect.not.objectContaining({ position: null }),
+    },
+    { kind: 'member', position: '事務局長' },
+  ]);
+  const { rows } = await importAnswering(
+    secretary,
+    '氏名,役職\n岡 一郎,事務局',
+    { choose: () => 'nothing' },
+  );
+  expect(rows).toMatchObject([{ kind: 'member', position: '事務局' }]);
+});

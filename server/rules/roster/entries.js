@@ -72,6 +72,13 @@ function fieldChangesOf({ person, member }, fieldIds) {
     .filter(({ value, was }) => value !== oneLine(tidy(was ?? '')));
 }
 
+/** A file adds leave on days when the member has none, and ends none. */
+const newLeavesOf = ({ person, member }) =>
+  (person.leaves ?? []).filter(
+    ({ from, to }) =>
+      !member?.leaves.some(held => held.from <= to && from <= held.to),
+  );
+
 /** What the secretariat should know of a person, though it stops nothing. */
 function notesOf({ person, member }, changes, { today, hasNamesake }) {
   const hasLeft = person.active === false || person.leftOn <= today;
@@ -86,7 +93,9 @@ function notesOf({ person, member }, changes, { today, hasNamesake }) {
     staysSecretary: member && isSecretary(member) && hasLeft && !leavesLater,
     keepsAddress:
       member && !changes.email && conflictOn('email', person, member),
-    noRights: person.role && member?.role !== person.role,
+    noRights:
+      (person.role && member?.role !== person.role) ||
+      (person.duty && !member?.duties.includes(person.duty)),
     lostZero: isJapanese(person.name) && /^[1-9]\d{8,9}$/.test(changes.phone),
   };
   return [
@@ -107,9 +116,13 @@ export function entryOf(match, context) {
   );
   const seats = seatsOf(person);
   const newSeats = seats.filter(isNewSeat(member, context.replacesSeats));
-  const isChanged = [Object.keys(changes), newSeats, fieldChanges].some(
-    ({ length }) => length > 0,
-  );
+  const newLeaves = newLeavesOf(match);
+  const isChanged = [
+    Object.keys(changes),
+    newSeats,
+    newLeaves,
+    fieldChanges,
+  ].some(({ length }) => length > 0);
   const known = isChanged ? 'updated' : 'unchanged';
   return {
     lines: person.rows.map(({ line }) => line),
@@ -122,6 +135,7 @@ export function entryOf(match, context) {
     office: person.position && after.position,
     seats,
     newSeats,
+    newLeaves,
     fieldChanges,
     confirmsKind: member?.kindAssumed && Boolean(person.kind),
     notes: notesOf(match, changes, context),

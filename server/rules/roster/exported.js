@@ -18,6 +18,7 @@ export const EXPORTED_FIELDS = [
   'memberNumber',
   'perfectSince',
   'periods',
+  'leaves',
 ];
 // The files of 1.0.0 end at the status.
 const EARLIEST_FIELDS = EXPORTED_FIELDS.slice(0, 8);
@@ -28,6 +29,8 @@ export const STATUS_WORDS = {
   'members.kind.honorary': { kind: 'honorary' },
   'members.kind.staff': { kind: 'staff' },
   'members.role.secretariat': { role: 'secretariat' },
+  'duties.name.door': { duty: 'door' },
+  'duties.name.reports': { duty: 'reports' },
   'members.exempt': { exemptFromAttendance: true },
   'members.usuallyAbsent': { usuallyAbsent: true },
   'spreadsheets.phoneHidden': { hidePhone: true },
@@ -91,4 +94,17 @@ const isSound = ({ kind, from, to, endUnknown }, i, { [i + 1]: next }) =>
 export function readPeriods(text, most) {
   const periods = text.split(';', most + 1).map(readPeriod);
   return periods.length <= most && periods.every(isSound) ? periods : undefined;
+}
+
+export const writeLeaves = leaves =>
+  leaves.map(({ from, to }) => `${from} – ${to}`).join('; ') || null;
+
+/** The leave that `writeLeaves` wrote, or nothing if it is no longer sound. */
+export function readLeaves(text) {
+  const leaves = text.split(';').map(leave => {
+    const [, from, to] = /^(\S+) – (\S+)$/.exec(leave.trim()) ?? [];
+    return { from, to };
+  });
+  const isPeriod = ({ from, to }) => isDate(from) && isDate(to) && from <= to;
+  return leaves.every(isPeriod) ? leaves : undefined;
 }

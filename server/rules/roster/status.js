@@ -3,7 +3,7 @@ import { LEAVE_OUT } from '../../../common/importProblems.js';
 import { excerpt, isPlaceholder } from '../tables/cells.js';
 import { leavingOut } from '../tables/doubts.js';
 import { exportedStatuses } from './exported.js';
-import { isNo, isYes, saysGone, statusIn } from './statusWords.js';
+import { isNo, isYes, namesKind, saysGone, statusIn } from './statusWords.js';
 import { isSomeoneElse } from './vocabulary.js';
 
 /** What a status can mean, as facts of a member. */
@@ -71,6 +71,16 @@ export function statusReader({ isExport }, columns, ask) {
     return answer === LEAVE_OUT ? { isLeftOut: true } : STATUSES[answer];
   }
 
+  /** "事務局" in place of an office is none, if it is taken for the person's kind. */
+  function factsBeside(column, cell, line) {
+    if (saysGone(cell)) return factsOf(column, cell, line);
+    if (column.field !== 'position' || !namesKind(cell)) return null;
+    const facts = factsOf(column, cell, line);
+    return facts.kind === statusIn(cell)
+      ? { ...facts, position: undefined }
+      : facts;
+  }
+
   function readerOf(column) {
     if (column.field === 'exempt')
       return (cell, line) =>
@@ -81,7 +91,7 @@ export function statusReader({ isExport }, columns, ask) {
       return (
         !isExport &&
         mayTellOfLeaving(column) &&
-        ((cell, line) => saysGone(cell) && factsOf(column, cell, line))
+        ((cell, line) => factsBeside(column, cell, line))
       );
 
     const asksOfBlank = blankSpeaks(column);

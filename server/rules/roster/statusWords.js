@@ -19,6 +19,11 @@ const matches = pattern => text =>
 
 export const saysGone = matches(GONE);
 
+/** Whether a cell is just a kind of person. 事務局長 and "Honorary Secretary" are offices. */
+export const namesKind = matches(
+  /^(事務局(員|職員)?|事務職?員|職員|(office)?(staff|clerk)|名誉会員|honou?rary(member)?)$/,
+);
+
 export const isYes = matches(
   /^([○◯〇●◎✓✔☑レ]|1(\.0)?|y|yes|true|はい|有り?|あり|該当|対象|適用|(出席)?免除|exempt)$/,
 );

@@ -11,6 +11,7 @@ const AS_WRITTEN = [
   'leftOn',
   'perfectSince',
   'periods',
+  'leaves',
 ];
 
 /** Gives the text of a row's fields. What is blank is left out. */

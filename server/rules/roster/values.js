@@ -4,7 +4,7 @@ import { fieldValue } from '../../../common/schemas/clubFields.js';
 import { memberSchema } from '../../../common/schemas/members.js';
 import { nameOfFiscalYear, shiftDate } from '../../../common/time.js';
 import { asWhole, isGarbled } from '../tables/cells.js';
-import { readPeriods } from './exported.js';
+import { readLeaves, readPeriods } from './exported.js';
 
 // Each reader makes `{value, note?}` of a cell's text, or else `{problem}`.
 
@@ -80,6 +80,10 @@ export function valueReader(context) {
     perfectSince: text => readPerfectSince(asWhole(text), context),
     periods(text) {
       const value = readPeriods(text, limits.membershipPeriods);
+      return value ? { value } : problem('periods');
+    },
+    leaves(text) {
+      const value = readLeaves(text);
       return value ? { value } : problem('periods');
     },
     clubField: text => heldTo(fieldValue, text),
