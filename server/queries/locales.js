@@ -1,3 +1,5 @@
+import { existsByKey } from './fragments.js';
+
 const US_PLACES =
   `Adak Anchorage Boise Chicago Denver Detroit Indiana Juneau Kentucky Los_Angeles
   Louisville Menominee Metlakatla New_York Nome North_Dakota Phoenix Sitka Yakutat`.split(
@@ -5,11 +7,13 @@ const US_PLACES =
   );
 const US_ZONES = `^(US/|Pacific/Honolulu|America/(${US_PLACES.join('|')}))`;
 
-/** The `language` and `dateStyle` of what is sent to a member. With no device, both are the club's. */
+/** The `language` and `dateStyle` of what is sent to a member. Until they sign in, both are the club's. */
 export const localeFields = (member, club) => `
   coalesce(${member}.language, ${member}.device_language, ${club}.language) as language,
   coalesce(${member}.date_style, case
-    when ${member}.device_language is null and ${club}.timezone ~* '${US_ZONES}' then 'us12' end)
+    when ${club}.timezone !~* '${US_ZONES}' then null
+    when not ${existsByKey(`select from app_users where club_id = ${club}.id and member_id = ${member}.id`)}
+    then 'us12' end)
     as "dateStyle"`;
 
 /** The same for what one of their sign-ins asks for, where its own device comes before their others. */

@@ -227,10 +227,7 @@ test('a sheet that is too wide to read on one page prints across several', async
     shiftDate('2026-07-01', i * 5),
   );
   await club.addMember('Aiko');
-  await importBook(
-    club,
-    `Name,${days}\nAiko,${days.map(() => 'A')}`,
-  );
+  await importBook(club, `Name,${days}\nAiko,${days.map(() => 'A')}`);
   const parts = unzipSync(
     await download(
       club.secretary,

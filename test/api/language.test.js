@@ -57,14 +57,17 @@ test('a US device’s dates reach its member’s mail, reply page and files', as
   );
 });
 
-test('a club in the US mails US dates, until a member’s device says otherwise', async ({
+test('a club in the US mails US dates, until a member signs in on another kind of device', async ({
   server,
 }) => {
   const club = await server.addClub({ timezone: 'America/Chicago' });
-  const mailed = async () =>
-    (await nextInvitation(server, club, club.secretary)).text;
+  const ada = await club.secretary.post('/members', {
+    name: 'Ada',
+    email: 'ada@example.org',
+  });
+  const mailed = async () => (await nextInvitation(server, club, ada)).text;
   expect(await mailed()).toMatch(/When: \w+, Apr \d+, [\d:]+\sPM/);
-  await club.secretary.get('/home', undefined, on('en'));
+  await languageOn(await club.signIn(ada), 'en');
   expect(await mailed()).toMatch(/When: \w+ \d+ Apr/);
 });
 

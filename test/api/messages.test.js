@@ -42,7 +42,7 @@ test('a poll’s mail lists its dates in the club’s time', async ({ server }) 
   const { secretary } = await server.addClub({ timezone: 'America/New_York' });
   const poll = await secretary.post('/polls', aPoll());
   const [{ text }] = await nextMail(server);
-  expect(text).toMatch(/Tue, Apr 20, 6:30\sPM\nWed, Apr 21, 6:30\sPM/);
+  expect(text).toContain('Tue 20 Apr, 18:30\nWed 21 Apr, 18:30');
   expect(text).toContain(`${server.url}/app/polls/${poll.id}`);
 
   expect(await currentKinds(secretary)).toEqual(['poll']);
