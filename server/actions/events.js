@@ -13,6 +13,7 @@ import {
   movesHeldAhead,
   newEvent,
   settleEventEdit,
+  textBytesOf,
 } from '../rules/events.js';
 import { changesAnything, followingEdits } from '../rules/following.js';
 import {
@@ -34,6 +35,7 @@ const draftSchema = eventSchema.omit(['agenda']);
 
 /** Checks and writes events. One with no time for its invitation invites now. */
 async function saveEvents(db, member, drafts, now) {
+  db.reserve(drafts.length * textBytesOf(drafts[0]));
   drafts.forEach(draft => accept(draftSchema, draft));
   const [{ committeeId }] = drafts;
   if (committeeId) await holdCommittee(db, committeeId);
