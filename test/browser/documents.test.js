@@ -1,4 +1,5 @@
 import { limits } from '../../common/limits.js';
+import { justBefore } from '../support/badLine.js';
 import { button, field, text } from '../support/browser.js';
 import { pickWith, savedBy } from '../support/browserFiles.js';
 import { addDocument, PDF_BYTES } from '../support/documents.js';
@@ -157,9 +158,10 @@ test('a deactivated member who opens a document is signed out', async ({
   const aiko = await club.addMember('Aiko');
   const page = await open(aiko, 'documents');
   await expect(text(page, 'April bulletin')).toBeVisible();
-  await page.waitForLoadState('networkidle');
 
-  await club.secretary.patch(`/members/${aiko.id}`, { active: false });
+  await justBefore(page, '/file', () =>
+    club.secretary.patch(`/members/${aiko.id}`, { active: false }),
+  );
   await text(page, 'April bulletin').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect.poll(() => keptClubs(page)).not.toContain('files.sakura');

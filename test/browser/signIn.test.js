@@ -1,4 +1,5 @@
 import { catalogue } from '../../common/errors/catalogue.js';
+import { justBefore } from '../support/badLine.js';
 import { button, field, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInOnScreen } from '../support/hostedLogin.js';
@@ -50,7 +51,9 @@ test('a 401 returns to Sign-in with the club code kept', async ({
   const page = await open(aiko);
   await expect(button(page, 'Attend')).toBeVisible();
 
-  await club.secretary.patch(`/members/${aiko.id}`, { active: false });
+  await justBefore(page, '/response', () =>
+    club.secretary.patch(`/members/${aiko.id}`, { active: false }),
+  );
   await button(page, 'Attend').click();
   await expect(text(page, 'Club code: sakura')).toBeVisible();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(

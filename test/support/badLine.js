@@ -44,3 +44,10 @@ export async function saveUnanswered(page, path, save) {
   await page.getByRole('alert').first().waitFor();
   await page.unroute('**/outcomes');
 }
+
+/** Does `first` just before a request for `path` arrives, so no read made unasked meets it sooner. */
+export const justBefore = (page, path, first) =>
+  page.route(`**${path}`, async route => {
+    await first();
+    await route.fallback();
+  });
