@@ -25,7 +25,7 @@ export default {
   'GET /auth/member': ({ handOff, verified }) => signInPage(handOff, verified),
   'POST /auth/member': ({ handOff, verified }) => signInForm(handOff, verified),
   'POST /auth/session': ({ granted }) => ({
-    json: { ...granted, clubCode: null },
+    json: { ...granted, clubCode: null, language: 'en' },
   }),
   'POST /auth/restore': ({ handOff, halves }) => ({
     json: { clubCode: handOff.club, key: halves.key },
