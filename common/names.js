@@ -99,16 +99,18 @@ export function mayBeNamed(people, name) {
   return [...same, ...alike];
 }
 
+export function searchEntryOf({ name, kana }) {
+  const names = [name, kana ?? ''].map(wordsOf);
+  return {
+    wholes: names.map(words => words.join('')),
+    turns: names.flatMap(turnsOf),
+    form: inAnyOrder(names[0]),
+  };
+}
+
 /** Gives a function from what was typed in a search box to the people whom it finds. */
-export function nameSearcher(people) {
-  const entries = people.map(({ name, kana }) => {
-    const names = [name, kana ?? ''].map(wordsOf);
-    return {
-      wholes: names.map(words => words.join('')),
-      turns: names.flatMap(turnsOf),
-      form: inAnyOrder(names[0]),
-    };
-  });
+export function nameSearcher(people, entryOf = searchEntryOf) {
+  const entries = people.map(entryOf);
   return typed => {
     const words = wordsOf(typed);
     const wanted = turnsOf(words);

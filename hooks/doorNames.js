@@ -1,5 +1,5 @@
 import equal from 'fast-deep-equal';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useFromDoor } from './door.js';
 import { useNameSearch } from './search.js';
 
@@ -15,12 +15,13 @@ const haveSameNames = (some, others) =>
  */
 export function useDoorNames(eventId) {
   const everyone = useFromDoor(eventId, door => door.people, haveSameNames);
-  const [found, search] = useNameSearch(everyone);
+  const [found, search, typed] = useNameSearch(everyone);
+  const isNewSearch = useDeferredValue(typed) !== typed;
   const [only, narrow] = useState(null);
   const names = useMemo(() => {
     if (!only || found?.length !== everyone?.length) return found;
     const wanted = new Set(only);
     return found?.filter(({ memberId }) => wanted.has(memberId));
   }, [everyone, found, only]);
-  return { names, search, only, narrow };
+  return { names, isNewSearch, search, only, narrow };
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { showSuccess, showToast } from '../services/feedback.js';
 import { enterReply } from '../api/replies.js';
 import { noteMeals, remindNow } from '../api/tally.js';
@@ -46,16 +46,17 @@ export const useNoteMeals = eventId =>
 
 /** Everyone in a tally. Nobody changes place while the screen is in front. */
 export function useEveryone(tally) {
-  const inFront = useIsFocused();
+  // Deferred, so that a change of screen does not wait for the sorting.
+  const inFront = useDeferredValue(useIsFocused());
   const [places] = useState(() => new Map());
+  const people = useMemo(() => everyoneIn(tally), [tally]);
   return useMemo(() => {
     if (!inFront) places.clear();
-    const people = everyoneIn(tally);
     people.forEach(({ memberId }) => {
       if (!places.has(memberId)) places.set(memberId, places.size);
     });
-    return people.sort(
+    return [...people].sort(
       (a, b) => places.get(a.memberId) - places.get(b.memberId),
     );
-  }, [tally, inFront, places]);
+  }, [people, inFront, places]);
 }

@@ -11,12 +11,18 @@ export const differenceOf = (row, change = {}) =>
 
 /** Only what was changed, so that two people who correct one sheet both have their way. */
 export function correctionsOf({ records, joinedLater }, changes) {
-  const corrected = records.flatMap(({ memberId, ...row }) => {
-    const difference = differenceOf(row, changes[memberId]);
-    return Object.keys(difference).length > 0
-      ? { memberId, ...difference, seenResult: difference.result && row.result }
-      : [];
-  });
+  const corrected = records
+    .filter(({ memberId }) => changes[memberId])
+    .flatMap(({ memberId, ...row }) => {
+      const difference = differenceOf(row, changes[memberId]);
+      return Object.keys(difference).length > 0
+        ? {
+            memberId,
+            ...difference,
+            seenResult: difference.result && row.result,
+          }
+        : [];
+    });
   const added = joinedLater
     .filter(({ memberId }) => changes[memberId])
     .map(({ memberId, result }) => ({
@@ -30,7 +36,7 @@ export function correctionsOf({ records, joinedLater }, changes) {
 /** Everyone on the sheet, as the changes leave them. */
 export const peopleOn = ({ records, joinedLater }, changes) =>
   [...joinedLater.filter(({ memberId }) => changes[memberId]), ...records].map(
-    row => ({ ...row, ...changes[row.memberId] }),
+    row => (changes[row.memberId] ? { ...row, ...changes[row.memberId] } : row),
   );
 
 /** Every row as it is shown, so that nothing else can be saved. */

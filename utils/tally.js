@@ -14,7 +14,9 @@ const timeOf = ({ answeredAt }) =>
 export const everyoneIn = tally =>
   groups
     .flatMap(group => peopleIn(tally, group))
-    .sort((a, b) => timeOf(b) - timeOf(a));
+    .map(entry => ({ entry, time: timeOf(entry) }))
+    .sort((a, b) => b.time - a.time)
+    .map(({ entry }) => entry);
 
 /** A tally with someone moved to the list of their new answer. */
 export function withReply(tally, entry) {

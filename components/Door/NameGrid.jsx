@@ -6,6 +6,7 @@ import NameTile from './NameTile.jsx';
 
 const TILE_WIDTH = 180;
 const SCREENFULS_DRAWN = 7;
+const ROWS_IN_VIEW = 7;
 const TWO_COLUMNS_FROM = 300;
 
 const columnsIn = width =>
@@ -13,7 +14,16 @@ const columnsIn = width =>
 
 const keyOf = ({ memberId }) => memberId;
 
-function NameGrid({ event, names, width, header, footer, isEveryoneHere }) {
+/** The results of a new search are drawn a screenful first. */
+function NameGrid({
+  event,
+  names,
+  isNewSearch,
+  width,
+  header,
+  footer,
+  isEveryoneHere,
+}) {
   const { t } = useWords();
   const columns = columnsIn(width);
   const renderItem = useCallback(
@@ -31,7 +41,7 @@ function NameGrid({ event, names, width, header, footer, isEveryoneHere }) {
   return (
     <FlatList
       key={columns}
-      data={names}
+      data={isNewSearch ? names.slice(0, ROWS_IN_VIEW * columns) : names}
       numColumns={columns}
       keyExtractor={keyOf}
       renderItem={renderItem}

@@ -18,7 +18,7 @@ const PANELS_WIDTH = 320;
 function OpenDoor({ event, isCutOff }) {
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
-  const { names, search, only, narrow } = useDoorNames(event.id);
+  const { names, isNewSearch, search, only, narrow } = useDoorNames(event.id);
   const [turned, setTurned] = useState(false);
   const wide = width >= WIDE_FROM * textScale;
   const unlessTurned = turned && !wide ? 'hidden' : '';
@@ -53,6 +53,7 @@ function OpenDoor({ event, isCutOff }) {
           <NameGrid
             event={event}
             names={names}
+            isNewSearch={isNewSearch}
             width={(wide ? width - PANELS_WIDTH : width) / textScale}
             header={
               <>
