@@ -1,4 +1,5 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 // Stored, a character takes up to four bytes, and Android cannot read back a row over 2 MB.
 const MAX_CHARACTERS = 450_000;
@@ -38,8 +39,10 @@ export const savedReadsSlice = createSlice({
   initialState: { reads: [] },
   reducers: {
     readSaved(state, { payload: read }) {
-      if (has(state.reads, read)) return;
-      state.reads = thoseThatFit([read, ...without(state.reads, read)]);
+      const { reads } = original(state);
+      if (has(reads, read)) return;
+      const kept = thoseThatFit([read, ...without(reads, read)]);
+      if (!shallowEqual(kept, reads)) state.reads = kept;
     },
     readDropped(state, { payload: read }) {
       state.reads = without(state.reads, read);

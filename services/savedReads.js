@@ -7,6 +7,16 @@ import {
 import { store } from '../redux/store.js';
 import { isGone } from '../utils/failures.js';
 
+// A read that brings no news keeps its object, and most bring none.
+const texts = new WeakMap();
+
+function jsonOf(query) {
+  const { data } = query.state;
+  if (texts.get(query)?.data !== data)
+    texts.set(query, { data, json: JSON.stringify(data) });
+  return texts.get(query).json;
+}
+
 /**
  * Fills a club's query cache from the device, then saves every read but those
  * with a `gcTime` of 0. Returns the function that stops the saving.
@@ -22,7 +32,7 @@ export function keepReads(client, clubCode) {
     const read = { clubCode, key: query.queryHash };
 
     if (action?.type === 'success') {
-      const json = JSON.stringify(query.state.data);
+      const json = jsonOf(query);
       const release = selectRelease(store.getState(), clubCode);
       store.dispatch(
         readSaved({ ...read, json, release, savedAt: Date.now() }),
