@@ -18,10 +18,14 @@ function useWhileInFront({ enabled = true, ...options }) {
       const { staleTime } = client.getDefaultOptions().queries;
       // Not the `stale` filter, to which a read that was disabled is always fresh.
       const predicate = query => query.isStaleByTime(staleTime);
-      client.refetchQueries(
-        { queryKey: JSON.parse(key), exact: true, type: 'active', predicate },
-        { cancelRefetch: false },
+      // After the screen is drawn.
+      const turn = setTimeout(() =>
+        client.refetchQueries(
+          { queryKey: JSON.parse(key), exact: true, type: 'active', predicate },
+          { cancelRefetch: false },
+        ),
       );
+      return () => clearTimeout(turn);
     }, [client, key]),
   );
   return { ...options, enabled: () => enabled && navigation.isFocused() };

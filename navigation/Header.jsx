@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -64,9 +65,10 @@ function Header({ name, options, onBack }) {
   const { top } = useSafeAreaInsets();
   const { title, fillsWindow } = options;
   const atDesk = useWide() && !fillsWindow;
+  const inFront = useIsFocused();
   return (
     <View
-      className={atDesk ? 'bg-page' : 'bg-white'}
+      className={`${atDesk ? 'bg-page' : 'bg-white'} ${inFront ? '' : 'web:invisible'}`}
       style={{ paddingTop: top }}
     >
       {atDesk ? (

@@ -6,10 +6,12 @@ import {
 } from '../hooks/notifications.js';
 import { useOfflineStock } from '../hooks/stock.js';
 import { useWords } from '../hooks/words.js';
+import { platform } from '../platform/current.js';
 import { onDemand, useHasOtherScreens } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
 import { useOpenedLink } from './openedLink.js';
 import { stackRoutes } from './routes/index.js';
+import { renderScene } from './Scene.jsx';
 import { renderShell } from './Shell.jsx';
 import Tabs from './Tabs.jsx';
 
@@ -27,7 +29,11 @@ function SignedInStack() {
   return (
     <Stack.Navigator
       layout={renderShell}
-      screenOptions={{ header: renderHeader }}
+      screenLayout={renderScene}
+      screenOptions={{
+        header: renderHeader,
+        presentation: platform.presentation,
+      }}
     >
       <Stack.Screen
         name="Tabs"

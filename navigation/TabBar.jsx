@@ -1,9 +1,8 @@
-import { Text, useWindowDimensions, View } from 'react-native';
-import { Icon, Tappable } from '../components/global/index.js';
+import { useWindowDimensions, View } from 'react-native';
 import { widths } from '../constants/theme.js';
 import { useTextScale, useWide } from '../hooks/layout.js';
 import { fitTabs } from '../utils/tabs.js';
-import UnreadBadge from './UnreadBadge.jsx';
+import TabButton from './TabButton.jsx';
 
 function TabBar({ state, descriptors, navigation, insets }) {
   const { fontSize, shares } = fitTabs(
@@ -19,38 +18,18 @@ function TabBar({ state, descriptors, navigation, insets }) {
       style={{ paddingBottom: insets.bottom }}
     >
       <View role="tablist" className="w-full max-w-column flex-row self-center">
-        {state.routes.map(({ key, name }, i) => {
-          const { title, icon } = descriptors[key].options;
-          const selected = i === state.index;
-          return (
-            <Tappable
-              key={key}
-              role="tab"
-              aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
-              style={{ flex: shares[i] }}
-              className="min-h-16 items-center justify-center gap-0.5 pt-1 active:opacity-60"
-            >
-              <View>
-                <Icon
-                  name={selected ? icon : `${icon}-outline`}
-                  color={selected ? 'ink' : 'muted'}
-                  size={26}
-                />
-                {name === 'Notices' && <UnreadBadge />}
-              </View>
-              <Text
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                allowFontScaling={false}
-                style={{ fontSize }}
-                className={`font-sans tracking-tight ${selected ? 'font-bold text-ink' : 'text-muted'}`}
-              >
-                {title}
-              </Text>
-            </Tappable>
-          );
-        })}
+        {state.routes.map(({ key, name }, i) => (
+          <TabButton
+            key={key}
+            name={name}
+            title={descriptors[key].options.title}
+            icon={descriptors[key].options.icon}
+            selected={i === state.index}
+            share={shares[i]}
+            fontSize={fontSize}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

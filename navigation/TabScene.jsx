@@ -1,18 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { View } from 'react-native';
+import Scene from './Scene.jsx';
 
-// A browser would otherwise go on drawing it, and let the keyboard into it.
-const BEHIND = 'web:[content-visibility:hidden]';
+// Or a browser would leave the layout of a tab that is drawn ahead until it is opened.
+function layOut(view) {
+  view?.measure(() => {});
+}
 
 function TabScene({ atOnce, children }) {
-  const inFront = useIsFocused();
   // The tab and its title show at once, and a screen's first drawing follows.
   const opened = useDeferredValue(true, atOnce);
   return (
-    <View className={`flex-1 ${inFront ? '' : BEHIND}`}>
-      {opened && children}
-    </View>
+    <Scene>
+      {opened && (
+        <View ref={layOut} className="flex-1">
+          {children}
+        </View>
+      )}
+    </Scene>
   );
 }
 

@@ -7,6 +7,7 @@ import { onDemand } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
 import tabRoutes from './routes/tabs.js';
 import { renderTabBar } from './TabBar.jsx';
+import { useTabsAhead } from './tabsAhead.js';
 import { renderTabScene } from './TabScene.jsx';
 
 const Tab = createBottomTabNavigator();
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator();
 function Tabs({ route, navigation }) {
   const { t } = useWords();
   const routes = useAllowed(tabRoutes);
+  const ahead = useTabsAhead(routes.length);
 
   // A step of its own, so that the browser's history keeps the tab that was beneath.
   const nextTab = route.params?.nextTab;
@@ -32,12 +34,17 @@ function Tabs({ route, navigation }) {
       backBehavior="fullHistory"
       screenOptions={{ header: renderHeader }}
     >
-      {routes.map(({ name, title, icon }) => (
+      {routes.map(({ name, title, icon }, i) => (
         <Tab.Screen
           key={name}
           name={name}
           component={name === 'Home' ? Home : onDemand(name)}
-          options={{ title: t(title), icon, headerShown: name !== 'Home' }}
+          options={{
+            title: t(title),
+            icon,
+            headerShown: name !== 'Home',
+            lazy: i >= ahead,
+          }}
         />
       ))}
     </Tab.Navigator>

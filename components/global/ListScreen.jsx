@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ScrollerContext } from '../../hooks/faults.js';
 import { usePageStyle, useRoom, useRoomy } from '../../hooks/layout.js';
 import { usePullToRefresh } from '../../hooks/pullToRefresh.js';
-import { platform } from '../../platform/current.js';
 import { isGone } from '../../utils/failures.js';
 import Frame from './Frame.jsx';
 import ListCell from './ListCell.jsx';
@@ -13,16 +12,15 @@ import ShowMore from './ShowMore.jsx';
 
 const STAY_PUT = { disabled: true };
 const CELL_GAP = 4;
-
-const Always = ({ children }) => children;
+// Rows out of view slow every opening and search, so most wait for the first scroll.
+const DRAWN_BEYOND_VIEW = { atFirst: 40, scrolled: 400 };
 
 /** Cells share out the gaps between them, and so stay equal and flush with the margins. */
 const gapsOf = (column, columns) => ({
-  paddingLeft: (CELL_GAP * column) / columns,
-  paddingRight: (CELL_GAP * (columns - 1 - column)) / columns,
+  marginLeft: (CELL_GAP * column) / columns,
+  marginRight: (CELL_GAP * (columns - 1 - column)) / columns,
   // A row's own rule makes up the rest.
-  paddingBottom: CELL_GAP - 1,
-  flexGrow: 1,
+  marginBottom: CELL_GAP - 1,
 });
 
 /**
@@ -44,7 +42,6 @@ function ListScreen({
   wide,
   cellWidth,
 }) {
-  const { WhileInFront = Always } = platform;
   const pull = usePullToRefresh(query);
   const page = usePageStyle(wide);
   const isGrid = useRoomy() && cellWidth;
@@ -53,11 +50,8 @@ function ListScreen({
   );
   const rows = isGone(query) ? [] : items;
 
-  // React empties a suspended list's ref, but the window can still be resized.
+  const [hasScrolled, setHasScrolled] = useState(false);
   const list = useRef(null);
-  const holdList = handle => {
-    list.current = handle ?? list.current;
-  };
   const getScroller = useCallback(() => list.current.getNativeScrollRef(), []);
   // FlashList would carry a grid's cell sizes over into a plain list.
   useLayoutEffect(
@@ -74,45 +68,46 @@ function ListScreen({
       : `${index === 0 ? 'rounded-t-card' : ''} ${index === rows.length - 1 ? 'rounded-b-card' : ''}`;
 
   const renderRow = ({ item, index }) => (
-    <View style={columns > 1 && gapsOf(index % columns, columns)}>
-      <View className={`overflow-hidden ${cornersOf(index)}`}>
-        {renderItem(item)}
-      </View>
+    <View
+      style={columns > 1 && gapsOf(index % columns, columns)}
+      className={`overflow-hidden ${cornersOf(index)}`}
+    >
+      {renderItem(item)}
     </View>
   );
 
   return (
     <Frame query={query} wide={wide} actions={actions} footer={footer}>
-      <WhileInFront list={list}>
-        <FlashList
-          ref={holdList}
-          data={rows}
-          numColumns={columns}
-          contentContainerStyle={page}
-          CellRendererComponent={ListCell}
-          keyExtractor={keyOf}
-          renderItem={renderRow}
-          ListHeaderComponent={
-            <View className={`gap-3 ${header ? 'py-3' : 'pt-3'}`}>
-              <ScrollerContext value={getScroller}>{header}</ScrollerContext>
-            </View>
-          }
-          ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-          ListFooterComponent={
-            <View className={`pb-3 ${after ? 'gap-3 pt-3' : ''}`}>
-              {query.hasNextPage && (
-                <ShowMore busy={query.isFetchingNextPage} onPress={readOn} />
-              )}
-              {after}
-            </View>
-          }
-          onEndReached={readOn}
-          maintainVisibleContentPosition={STAY_PUT}
-          keyboardShouldPersistTaps="handled"
-          tabIndex={0}
-          {...pull}
-        />
-      </WhileInFront>
+      <FlashList
+        ref={list}
+        data={rows}
+        numColumns={columns}
+        drawDistance={DRAWN_BEYOND_VIEW[hasScrolled ? 'scrolled' : 'atFirst']}
+        onScroll={() => setHasScrolled(true)}
+        contentContainerStyle={page}
+        CellRendererComponent={ListCell}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <View className={`gap-3 ${header ? 'py-3' : 'pt-3'}`}>
+            <ScrollerContext value={getScroller}>{header}</ScrollerContext>
+          </View>
+        }
+        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        ListFooterComponent={
+          <View className={`pb-3 ${after ? 'gap-3 pt-3' : ''}`}>
+            {query.hasNextPage && (
+              <ShowMore busy={query.isFetchingNextPage} onPress={readOn} />
+            )}
+            {after}
+          </View>
+        }
+        onEndReached={readOn}
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        {...pull}
+      />
     </Frame>
   );
 }

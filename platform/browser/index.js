@@ -11,7 +11,6 @@ import * as restoreKeys from './restoreKeys.js';
 import Root from './Root.jsx';
 import * as secrets from './secrets.js';
 import * as table from './table.jsx';
-import WhileInFront from './WhileInFront.jsx';
 
 export default {
   apiUrl: window.location.origin,
@@ -20,9 +19,10 @@ export default {
   dateStyle: dateStyleOf({
     regionCode: /-([a-z]{2})\b/i.exec(navigator.language)?.[1].toUpperCase(),
   }),
+  // Under any other, a covered screen loses its layout. `navigation/Scene.jsx` hides it instead.
+  presentation: 'transparentModal',
   Root,
   DateInput,
-  WhileInFront,
   files,
   hostedLogin,
   links,

@@ -1,7 +1,7 @@
 export { focusScreen } from './focus.js';
 export { keepInOrder } from './listOrder.js';
 export { followReleases } from './releases.js';
-export { askBeforeClosing } from './rest.js';
+export { askBeforeClosing, whenUntouched } from './rest.js';
 
 /** The reader's size of text, of which react-native-web knows nothing. */
 export const textScale =

@@ -2,6 +2,8 @@ import { APP_PATH } from '../../common/addresses.js';
 
 // Longer than a toast is shown.
 const UNTOUCHED_MS = 10_000;
+// Time for a tap's result to be drawn.
+const PAUSE_MS = 600;
 // A dialog, or a page that is being printed.
 const UNDER_WAY = '[aria-modal=true], #paper';
 
@@ -34,6 +36,16 @@ hear(
     };
   },
 );
+
+/** Does `work` in the next pause between touches. Returns what calls it off. */
+export function whenUntouched(work) {
+  const timer = setInterval(() => {
+    if (Date.now() - lastTouch.at < PAUSE_MS) return;
+    clearInterval(timer);
+    work();
+  }, PAUSE_MS / 2);
+  return () => clearInterval(timer);
+}
 
 let used = [];
 hear(['input', 'scroll'], ({ target }) => {

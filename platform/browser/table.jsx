@@ -1,7 +1,6 @@
 import { createElement, useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { moveInTable, revealFocus } from './tableKeys.js';
-import WhileInFront from './WhileInFront.jsx';
 
 const STAY_PUT = { disabled: true };
 const BOTH_WAYS = { overflowX: 'auto', scrollPadding: 'inherit' };
@@ -55,26 +54,24 @@ export function Table({
       onFocus={revealFocus}
       className="flex-1"
     >
-      <WhileInFront list={list}>
-        <List
-          ref={list}
-          data={rows}
-          keyExtractor={keyOf}
-          renderItem={renderRow}
-          CellRendererComponent={Cell}
-          ListHeaderComponent={head}
-          ListHeaderComponentStyle={HEAD}
-          ListFooterComponent={foot}
-          ListFooterComponentStyle={FOOT}
-          renderScrollComponent={scrollBothWays}
-          style={{ scrollPadding: `${top}px ${right}px ${bottom}px ${left}px` }}
-          contentContainerStyle={{ minWidth: width, flexGrow: 1 }}
-          drawDistance={125}
-          maintainVisibleContentPosition={STAY_PUT}
-          scrollEventThrottle={16}
-          onScroll={event => onScrollAcross(event.nativeEvent.contentOffset.x)}
-        />
-      </WhileInFront>
+      <List
+        ref={list}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={renderRow}
+        CellRendererComponent={Cell}
+        ListHeaderComponent={head}
+        ListHeaderComponentStyle={HEAD}
+        ListFooterComponent={foot}
+        ListFooterComponentStyle={FOOT}
+        renderScrollComponent={scrollBothWays}
+        style={{ scrollPadding: `${top}px ${right}px ${bottom}px ${left}px` }}
+        contentContainerStyle={{ minWidth: width, flexGrow: 1 }}
+        drawDistance={125}
+        maintainVisibleContentPosition={STAY_PUT}
+        scrollEventThrottle={16}
+        onScroll={event => onScrollAcross(event.nativeEvent.contentOffset.x)}
+      />
     </View>
   );
 }

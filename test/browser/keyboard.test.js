@@ -1,5 +1,5 @@
 import { onDay, sheetOf } from '../support/attendance.js';
-import { DESK, PHONE } from '../support/browser.js';
+import { DESK, PHONE, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
 const NAMES = Array.from({ length: 59 }, (_, i) => `Member ${i + 10}`);
@@ -35,12 +35,12 @@ test('Tab goes through every row of a long list in order, and back', async ({
     ['members', PHONE],
   ]) {
     const page = await open(club.secretary, path, { viewport });
-    await page.getByText(NAMES[0]).waitFor();
+    await text(page, NAMES[0]).waitFor();
     // A search deals the cells out afresh.
     await page.getByRole('searchbox').fill('2');
-    await page.getByText(NAMES[0]).waitFor({ state: 'hidden' });
+    await text(page, NAMES[0]).waitFor({ state: 'hidden' });
     await page.getByRole('searchbox').clear();
-    await page.getByText(NAMES[0]).waitFor();
+    await text(page, NAMES[0]).waitFor();
     expect(await walk(page, 'Tab')).toEqual(NAMES);
     expect(await walk(page, 'Shift+Tab')).toEqual(NAMES.toReversed());
   }

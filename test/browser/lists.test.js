@@ -89,3 +89,22 @@ test('a sheet keeps its place and its unsaved ticks, and follows a window resize
     expect(lower.y).toBeGreaterThanOrEqual(upper.y + upper.height);
   }).toPass();
 });
+
+test('tabs are drawn ahead, out of sight and of the keyboard’s way, and read afresh when opened', async ({
+  club,
+  open,
+}) => {
+  const page = await open(club.secretary, '', { viewport: DESK });
+  await expect(page.getByText('Member 10')).toBeAttached();
+  for (const words of ['Member 10', 'Print the roster']) {
+    const control = page.locator('button', { hasText: words });
+    await expect(control).toBeHidden();
+    await control.focus();
+    await expect(control).not.toBeFocused();
+  }
+
+  await club.secretary.post('/members', { name: 'Member 0' });
+  await openTab(page, 'Members');
+  await expect(text(page, 'Member 0')).toBeVisible();
+  await expect(button(page, 'Print the roster')).toBeVisible();
+});

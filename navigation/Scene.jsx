@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
+
+// The browser stops drawing it, but keeps its layout, so that a list also keeps its place.
+// Safari before 18 takes the slower way.
+const UNDRAWN =
+  'web:[content-visibility:hidden] web:[@supports_not_(content-visibility:hidden)]:invisible';
+
+/** Takes a screen out of a browser's sight, and the keyboard's way, while another is in front. */
+function Scene({ children }) {
+  const inFront = useIsFocused();
+  return <View className={`flex-1 ${inFront ? '' : UNDRAWN}`}>{children}</View>;
+}
+
+export const renderScene = ({ children }) => <Scene>{children}</Scene>;
+
+export default Scene;
