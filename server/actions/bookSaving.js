@@ -9,6 +9,7 @@ import {
 } from '../queries/book.js';
 import { writeHistory } from '../queries/history.js';
 import { countsOf, periodOf } from '../rules/book/plan.js';
+import { cutInto } from '../rules/groups.js';
 import { recreditClub } from './credits.js';
 import { saveMembers } from './members.js';
 
@@ -19,9 +20,7 @@ const SLICES = 16;
 function slicer(all, onProgress) {
   let saved = 0;
   return async (items, save) => {
-    const size = Math.ceil(items.length / SLICES);
-    for (let i = 0; i < SLICES; i += 1) {
-      const slice = items.slice(i * size, (i + 1) * size);
+    for (const slice of cutInto(SLICES, items)) {
       await save(slice);
       saved += slice.length;
       if (saved > 0) onProgress(saved / all);

@@ -1,17 +1,30 @@
 import { lockClub } from '../queries/clubs.js';
 import {
   findHopedLedger,
+  listLedgerHolders,
   listLedgers,
   saveCredits,
 } from '../queries/credits.js';
 import { creditMakeups, gainFrom, windowOf } from '../rules/credits.js';
+import { cutInto } from '../rules/groups.js';
 import { followSheets } from './sheetMakeups.js';
+
+// A club's ledgers hold every absence that it ever had.
+const CLUB_SLICES = 8;
 
 function changedCredits(ledger, club) {
   const credits = creditMakeups(ledger, club);
   return ledger.makeups
     .map(makeup => ({ ...makeup, eventId: credits.get(makeup)?.id ?? null }))
     .filter(({ eventId, creditedEventId }) => eventId !== creditedEventId);
+}
+
+async function settleLedgers(db, club, memberIds) {
+  const ledgers = await listLedgers(db, memberIds);
+  await saveCredits(
+    db,
+    ledgers.flatMap(ledger => changedCredits(ledger, club)),
+  );
 }
 
 /**
@@ -23,11 +36,7 @@ function changedCredits(ledger, club) {
 async function recredit(db, memberIds, scope) {
   const club = await lockClub(db);
   const others = await followSheets(db, scope);
-  const ledgers = await listLedgers(db, memberIds && [...memberIds, ...others]);
-  await saveCredits(
-    db,
-    ledgers.flatMap(ledger => changedCredits(ledger, club)),
-  );
+  await settleLedgers(db, club, memberIds && [...memberIds, ...others]);
 }
 
 export const recreditMembers = (db, memberIds) =>
@@ -37,7 +46,12 @@ export const recreditMembers = (db, memberIds) =>
 export const recreditEvent = (db, eventId, memberIds = null) =>
   recredit(db, memberIds, { eventId });
 
-export const recreditClub = db => recredit(db, null, {});
+export async function recreditClub(db) {
+  const club = await lockClub(db);
+  await followSheets(db, {});
+  for (const some of cutInto(CLUB_SLICES, await listLedgerHolders(db)))
+    await settleLedgers(db, club, some);
+}
 
 /** What one more make-up would add. One to `approve` at once goes before those that wait. */
 export async function previewCredit(db, memberId, { date, approve }) {

@@ -28,10 +28,13 @@ export async function listEventsOn(db, dates, now) {
      from events e where ${COULD_BE_IN_BOOK} order by e.starts_at, e.id`,
     { dates, now },
   );
+  // A copy of an id for each record would take more memory than the Maps.
+  const ids = new Map();
+  const shared = id => ids.get(id) ?? ids.set(id, id).get(id);
   return events.map(({ who, ...event }) => ({
     ...event,
     results: new Map(
-      results.flatMap(result => who[result].map(id => [id, result])),
+      results.flatMap(result => who[result].map(id => [shared(id), result])),
     ),
   }));
 }

@@ -35,6 +35,13 @@ export const listLedgers = (db, memberIds) =>
     { memberIds, statuses: ['approved'] },
   );
 
+export async function listLedgerHolders(db) {
+  const holders = await db.many(
+    `select distinct member_id as id from makeups where club_id = $club and status = 'approved'`,
+  );
+  return holders.map(({ id }) => id);
+}
+
 /** One member's ledger as it would be if all their applications were approved. */
 export const findHopedLedger = (db, memberId) =>
   db.one(`${SELECT_LEDGERS} and m.id = $memberId`, {

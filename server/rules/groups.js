@@ -7,3 +7,11 @@ export function groupBy(items, keyOf) {
   }
   return groups;
 }
+
+/** Always `count` slices, so that work on any number of items takes as many statements. */
+export function cutInto(count, items) {
+  const size = Math.ceil(items.length / count);
+  return Array.from({ length: count }, (_, i) =>
+    items.slice(i * size, (i + 1) * size),
+  );
+}

@@ -80,6 +80,8 @@ export function planBook({ tables, isOwnGrid, ...book }, known, answers) {
   );
   const held = days.filter(({ meeting }) => meeting);
   const records = planRecords(held, known.makeups, known.club);
+  // The stored records are done with too.
+  for (const day of held) day.meeting = { ...day.meeting, results: undefined };
   limitBook({ makeups: records.makeups.added.length });
 
   if (tables.length > 0 && people.length === 0)

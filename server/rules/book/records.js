@@ -5,20 +5,32 @@ import { resultOf } from './meetings.js';
 const placeOf = ({ fromBook, creditedEventId, tiedEventId }) =>
   fromBook ? tiedEventId : (creditedEventId ?? tiedEventId);
 
-/** Each mark of these days, beside the record and the make-ups that the club has there. */
+/**
+ * Each mark of these days, beside the record that the club has there. Its make-ups are
+ * apart, in `coversOf`, so that a plan does not keep them in memory.
+ */
 function entriesOf(days, makeups) {
   const atMeetings = groupBy(makeups, placeOf);
-  return days.flatMap(({ date, meeting: { id: eventId, results }, marks }) => {
-    const byMember = groupBy(
-      atMeetings.get(eventId) ?? [],
-      one => one.memberId,
-    );
-    return [...marks].map(([memberId, mark]) => {
-      const [stored, covers] = [results.get(memberId), byMember.get(memberId)];
-      const was = stored === 'absent' && covers ? 'madeUp' : stored;
-      return { eventId, memberId, date, mark, stored, covers, was };
-    });
-  });
+  const coversOf = new Map();
+  const entries = days.flatMap(
+    ({ date, meeting: { id: eventId, results }, marks }) => {
+      const byMember = groupBy(
+        atMeetings.get(eventId) ?? [],
+        one => one.memberId,
+      );
+      return [...marks].map(([memberId, mark]) => {
+        const [stored, covers] = [
+          results.get(memberId),
+          byMember.get(memberId),
+        ];
+        const was = stored === 'absent' && covers ? 'madeUp' : stored;
+        const entry = { eventId, memberId, date, mark, stored, was };
+        if (covers) coversOf.set(entry, covers);
+        return entry;
+      });
+    },
+  );
+  return { entries, coversOf };
 }
 
 /** A visit that the club already has, and that no mark claims, is taken for the nearest mark. */
@@ -39,11 +51,11 @@ function adoptions(uncovered, spare, club) {
  * A book takes back only the make-ups that a book gave: an entered visit is `kept`.
  */
 export function planRecords(days, makeups, club) {
-  const entries = entriesOf(days, makeups);
+  const { entries, coversOf } = entriesOf(days, makeups);
   const madeUp = entries.filter(({ mark }) => mark === 'madeUp');
-  const uncovered = madeUp.filter(({ covers }) => !covers);
+  const uncovered = madeUp.filter(entry => !coversOf.has(entry));
   const unclaimed = entries.flatMap(
-    ({ mark, covers }) => (mark !== 'madeUp' && covers) || [],
+    entry => (entry.mark !== 'madeUp' && coversOf.get(entry)) || [],
   );
   const visits = unclaimed.filter(({ fromBook }) => !fromBook);
   const adopted = new Map(
@@ -57,14 +69,14 @@ export function planRecords(days, makeups, club) {
 
   const ties = new Map([
     ...visits.map(visit => [visit, null]),
-    ...madeUp.flatMap(({ covers = [], eventId }) =>
-      covers.map(one => [one, eventId]),
+    ...madeUp.flatMap(entry =>
+      (coversOf.get(entry) ?? []).map(one => [one, entry.eventId]),
     ),
     ...[...adopted].map(([visit, { eventId }]) => [visit, eventId]),
   ]);
-  const staysCovered = ({ mark, covers }) =>
-    mark === 'absent' &&
-    covers?.some(one => !one.fromBook && !adopted.has(one));
+  const staysCovered = entry =>
+    entry.mark === 'absent' &&
+    coversOf.get(entry)?.some(one => !one.fromBook && !adopted.has(one));
   const differing = entries.filter(({ was, mark }) => was && was !== mark);
 
   return {
