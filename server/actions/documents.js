@@ -24,6 +24,7 @@ import { stageUpload } from '../queries/uploads.js';
 import { withVerbs } from '../rights.js';
 import { settleEdit } from '../rules/edits.js';
 import { documentEntry } from '../rules/history/documents.js';
+import { createTurns } from '../turns.js';
 import { holdAudience } from './audiences.js';
 
 // pg reads a slice as hex text of twice its size. From 128 KB, V8 treats that as a
@@ -105,9 +106,14 @@ export async function readCategories(db, member, now) {
   }));
 }
 
+// However many a club downloads at once, other requests wait behind only one slice.
+const inClubsTurn = createTurns(1);
+
 /** Each slice is a statement of its own, so a slow reader holds no connection. */
 export async function* slicesOf(db, { id, sizeBytes }) {
   for (let offset = 0; offset < sizeBytes; offset += SLICE_BYTES) {
-    yield await readSlice(db, id, offset, SLICE_BYTES);
+    yield await inClubsTurn(db.club.id, () =>
+      readSlice(db, id, offset, SLICE_BYTES),
+    );
   }
 }
