@@ -12,12 +12,12 @@ import { createLog } from './log.js';
 const DATABASE_PATIENCE_MS = 12_000;
 
 /** The parts that hold connections to the database. */
-export const connect = (databaseUrl, log) => ({
+export const connect = (databaseUrl, log, room) => ({
   database: openDatabase(databaseUrl, {
     log,
     patienceMs: DATABASE_PATIENCE_MS,
   }),
-  longWork: createLongWork(databaseUrl),
+  longWork: createLongWork(databaseUrl, room),
 });
 
 /**

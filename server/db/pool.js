@@ -16,6 +16,9 @@ export const PLANNING = [
   '-c random_page_cost=1.1',
 ].join(' ');
 
+/** How soon PostgreSQL stops a statement whose connection has closed. */
+export const STOPS_WITHIN_MS = 500;
+
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
 // Rows read as the API sends them, and as PostgreSQL writes them inside JSON.
@@ -39,8 +42,7 @@ export function createPool(connectionString, { log, patienceMs = 0 } = {}) {
     // PostgreSQL may never hear that we gave up, and would keep our locks.
     statement_timeout: patienceMs,
     idle_in_transaction_session_timeout: 2 * patienceMs,
-    // With that check, a statement stops once its connection is closed.
-    options: `${PLANNING} -c datestyle=iso -c client_connection_check_interval=500`,
+    options: `${PLANNING} -c datestyle=iso -c client_connection_check_interval=${STOPS_WITHIN_MS}`,
     types,
   });
   // Unheard, a dropped connection would end the process.

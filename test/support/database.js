@@ -41,7 +41,9 @@ export const emptyDatabase = database =>
  * again, and a new process for long work loads the whole server.
  */
 export function stayConnected(url) {
-  let connected = connect(url);
+  // A test's process holds Playwright besides the server.
+  const connectAnew = () => connect(url, undefined, { megabytes: Infinity });
+  let connected = connectAnew();
   return {
     async emptied() {
       const { open, busy } = await connected.database.one(
@@ -52,7 +54,7 @@ export function stayConnected(url) {
       // This also waits for whatever the last test left running.
       if (busy > 0 || open > MOST_KEPT_CONNECTIONS) {
         await disconnect(connected);
-        connected = connect(url);
+        connected = connectAnew();
       }
       await emptyDatabase(connected.database);
       return connected;

@@ -3,6 +3,7 @@ import { on, once } from 'node:events';
 import { createReadStream } from 'node:fs';
 import { getPriority, setPriority } from 'node:os';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { pick } from '../../../common/pick.js';
 import { Refusal } from '../../../common/Refusal.js';
 import { OUTGROWN } from '../../db/watch.js';
@@ -26,11 +27,11 @@ const DATA = [
   'now',
 ];
 
-function startChild({ heap, memory, niceness }) {
+function startChild({ heap, memory, niceness, givesWay, together }) {
   const child = fork(new URL('./child.js', import.meta.url), [memory], {
     execArgv: [`--max-old-space-size=${heap}`, '--optimize-for-size'],
     serialization: 'advanced',
-    stdio: 'ignore',
+    stdio: ['ignore', 'ignore', 'ignore', 'pipe', 'ipc'],
   });
   const gone = new AbortController();
   child.once('error', error => gone.abort(error));
@@ -46,6 +47,15 @@ function startChild({ heap, memory, niceness }) {
     child.kill('SIGKILL');
     return closed;
   };
+  child.once('spawn', () =>
+    createInterface({ input: child.stdio[3] })
+      .on('line', megabytes => {
+        together.note(child, Number(megabytes));
+        if (givesWay && together.isCrowded()) end();
+      })
+      .on('error', end),
+  );
+  closed.then(() => together.forget(child));
   return { child, gone: gone.signal, end };
 }
 

@@ -2,7 +2,6 @@ import { stat, writeFile } from 'node:fs/promises';
 import { Worker } from 'node:worker_threads';
 import { openDatabase } from '../../db/database.js';
 import { OUTGROWN, Watch } from '../../db/watch.js';
-import { routes } from '../../routes/index.js';
 import { perform } from '../perform.js';
 
 // The process that apart.js starts. It leaves each answer's body in a file.
@@ -12,6 +11,9 @@ const PATIENCE_MS = 90_000;
 new Worker(new URL('./memoryGuard.js', import.meta.url), {
   workerData: Number(process.argv[2]),
 }).unref();
+
+// After the guard, since loading them takes memory too.
+const { routes } = await import('../../routes/index.js');
 
 async function make({ route, call, club, write, path }, database) {
   const result = await perform(

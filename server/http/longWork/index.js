@@ -1,12 +1,15 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { Refusal } from '../../../common/Refusal.js';
 import { followProgress } from '../../actions/progress.js';
+import { STOPS_WITHIN_MS } from '../../db/pool.js';
 import { OUTGROWN, Watch } from '../../db/watch.js';
 import { createTurns } from '../../turns.js';
 import { perform } from '../perform.js';
 import { endOf } from '../scratch.js';
 import { createApart } from './apart.js';
 import { lanes, lanesOf, ORDINARY } from './lanes.js';
+import { createMemory } from './memory.js';
 
 const CALLER_LEFT = new Refusal('givenUp');
 
@@ -24,11 +27,22 @@ async function runHere({ route, call, write, left: signal }, bytes) {
   return result;
 }
 
+/** Work that is left halfway keeps its club's turn, or a line of them would all run on at once. */
+async function outlastingItsSql(job, run) {
+  const hadLeft = job.left.aborted;
+  try {
+    return await run(job);
+  } catch (error) {
+    if (job.left.aborted && !hadLeft) await sleep(STOPS_WITHIN_MS);
+    throw error;
+  }
+}
+
 function openLane(
   { each, all, input = Infinity, rows, slow, apart: room },
-  { databaseUrl, asClubsWriter },
+  { databaseUrl, asClubsWriter, together },
 ) {
-  const apart = room && createApart({ ...room, rows }, databaseUrl);
+  const apart = room && createApart({ ...room, rows, together }, databaseUrl);
   const inClubsTurn = createTurns(each);
   const inTurn = pLimit(all);
 
@@ -68,7 +82,7 @@ function openLane(
     answer(job) {
       waiting.add(job);
       return inClubsTurn(job.clubId, async () => {
-        const result = await runInTurn(job);
+        const result = await outlastingItsSql(job, runInTurn);
         // What a process made is sent from disk, and needs no turn.
         if (apart) return { sending: job.respond(result) };
         job.res.setTimeout(STALLED_MS);
@@ -80,8 +94,12 @@ function openLane(
 }
 
 /** Long work runs in turns that are fair between clubs, and only while its caller waits. */
-export function createLongWork(databaseUrl) {
-  const shared = { databaseUrl, asClubsWriter: createTurns(1) };
+export function createLongWork(databaseUrl, { megabytes } = {}) {
+  const shared = {
+    databaseUrl,
+    asClubsWriter: createTurns(1),
+    together: createMemory(megabytes),
+  };
   const open = new Map(
     Object.entries(lanes).map(([name, lane]) => [name, openLane(lane, shared)]),
   );

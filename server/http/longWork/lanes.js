@@ -7,7 +7,8 @@ export const ORDINARY = { read: MB, write: 4 * MB };
 /**
  * Where long work runs: how many at once for `each` club and for `all`, on how many bytes
  * of `input`, and of `rows` from the database. A lane that is `apart` is a process of its own,
- * with MB of `heap` and of `memory` in all. With the server, the two must fit in 400 MB.
+ * with MB of `heap` and of `memory` in all. Either fits beside the server in 400 MB. When both
+ * at once would not, one `givesWay`: its work is undone, and waits for the other lane.
  */
 export const lanes = {
   reads: { each: 2, all: 4, rows: ORDINARY.read },
@@ -19,7 +20,7 @@ export const lanes = {
     all: 1,
     input: 64 * KB,
     rows: 10 * MB,
-    apart: { heap: 48, memory: 120 },
+    apart: { heap: 80, memory: 190, givesWay: true },
   },
   // It gives way for the processor, but only a little: it may hold its club's lock.
   heavy: {
