@@ -8,7 +8,7 @@ import { isOnLeave } from './leaves.js';
 export const TODAY = '$now::timestamptz::date';
 
 export const dayOfEvent = event => `${event}.starts_at::date`;
-export const dayOfPoll = poll => `${poll}.closes_at::date`;
+const dayOfPoll = poll => `${poll}.closes_at::date`;
 
 // PostgreSQL would guess that one period in nine has such dates, and look a whole club
 // up one by one. Of "is not null" it guesses what is so: that nearly all pass.
@@ -46,7 +46,7 @@ export const lineupsOn = date => `array(
   where club_id = $club and starts_on <= ${date}
   order by committee_id, starts_on desc)`;
 
-export const isSeated = (committeeId, memberId, date) => `exists (
+const isSeated = (committeeId, memberId, date) => `exists (
   select from seats seat
   where seat.lineup_id = ${lineupOn(committeeId, date)} and seat.member_id = ${memberId})`;
 
@@ -59,7 +59,7 @@ export const chairedOn = (member, date) => `array(
   order by 1)`;
 
 /** Whether something on this date is for someone: a committee's, or with null the club's. */
-export const inAudienceOf = (committeeId, member, date) => `(
+const inAudienceOf = (committeeId, member, date) => `(
   ${member}.club_id = $club and ${isMemberBetween(member, date, date)}
   and (${committeeId} is null or ${isSeated(committeeId, `${member}.id`, date)}))`;
 

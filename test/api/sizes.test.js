@@ -1,3 +1,5 @@
+import { readAddressees } from '../../server/actions/prints.js';
+import { OUTGROWN, Watch } from '../../server/db/watch.js';
 import {
   aDocument,
   addDocument,
@@ -82,6 +84,22 @@ test('reads and writes that outgrow the server’s process answer as they would 
       until: '2033-12-31',
     }),
   ).toMatchObject({ status: 413, body: { code: 'tooMuchAtOnce' } });
+});
+
+test('an agenda counts once for each letter that repeats it', async ({
+  server,
+  club,
+}) => {
+  for (const name of ['Ada', 'Bob', 'Cyd'])
+    await club.secretary.post('/members', { name });
+  const event = await club.addMeeting({ agenda: FLAGS });
+  const within = bytes =>
+    readAddressees(
+      server.database.forClub(club).under(new Watch({ bytes })),
+      event,
+    );
+  expect(await within(500_000)).toHaveLength(3);
+  await expect(within(400_000)).rejects.toBe(OUTGROWN);
 });
 
 test('many requests of a megabyte leave the release server its memory', () =>
