@@ -1,15 +1,21 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { bytesIn } from '../common/bytes.js';
 
-// Stored, a character takes up to four bytes, and Android cannot read back a row over 2 MB.
-const MAX_CHARACTERS = 450_000;
+// Android cannot read back a row over 2 MB.
+const MAX_BYTES = 1_500_000;
+
+// redux-persist writes each field as JSON, and then the whole as JSON again.
+const weighed = read => ({
+  ...read,
+  bytes: bytesIn(JSON.stringify(JSON.stringify(read))),
+});
 
 function thoseThatFit(reads) {
-  let room = MAX_CHARACTERS;
-  return reads.filter(({ key, json }) => {
-    const size = key.length + json.length;
-    if (size > room) return false;
-    room -= size;
+  let room = MAX_BYTES;
+  return reads.filter(({ bytes }) => {
+    if (bytes > room) return false;
+    room -= bytes;
     return true;
   });
 }
@@ -41,7 +47,7 @@ export const savedReadsSlice = createSlice({
     readSaved(state, { payload: read }) {
       const { reads } = original(state);
       if (has(reads, read)) return;
-      const kept = thoseThatFit([read, ...without(reads, read)]);
+      const kept = thoseThatFit([weighed(read), ...without(reads, read)]);
       if (!shallowEqual(kept, reads)) state.reads = kept;
     },
     readDropped(state, { payload: read }) {
