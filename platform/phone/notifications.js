@@ -10,6 +10,7 @@ const REPLY_IN_APP_CATEGORY = 'replyInApp';
 
 // Long enough to outlast a night, when iOS gives its background turns.
 const SECOND_CHANCE_MS = 8 * 60 * 60_000;
+const LAST_CALL_MS = 60 * 60_000;
 
 // With no handler, whatever arrives while the app is in front is dropped.
 Notifications.setNotificationHandler({
@@ -81,25 +82,31 @@ const schedule = (message, { identifier = message.id, afterMs, ...content }) =>
     },
   });
 
-const secondChanceOf = ({ id }) => `${id}.secondChance`;
-
-export const dropSecondChance = message =>
-  Notifications.cancelScheduledNotificationAsync(secondChanceOf(message));
+/** Of the time that is left to reply, how much passes before each further asking. */
+function waitsWithin(msToReply) {
+  const second = Math.min(SECOND_CHANCE_MS, msToReply / 2);
+  const last = msToReply - LAST_CALL_MS;
+  return [second, ...(last - second >= LAST_CALL_MS ? [last] : [])];
+}
 
 /**
  * iOS starts JavaScript only with a screen, so an app that it has ended never hears a
- * press. It is therefore left a second notification, whose buttons open the app, to
- * show in good time unless a press that was heard has taken it back.
+ * press. It is therefore left further notifications, whose buttons open the app, to
+ * show in good time unless a press that was heard has taken them back.
  */
 async function askOnIos(message, t, msToReply) {
   if (msToReply > 0)
-    await schedule(message, {
-      identifier: secondChanceOf(message),
-      afterMs: Math.min(SECOND_CHANCE_MS, msToReply / 2),
-      body: `${t('notifications.pressAgain')}\n${message.body}`,
-      sound: false,
-      categoryIdentifier: REPLY_IN_APP_CATEGORY,
-    });
+    await Promise.all(
+      waitsWithin(msToReply).map((afterMs, n) =>
+        schedule(message, {
+          identifier: `${message.id}.again${n}`,
+          afterMs,
+          body: `${t('notifications.pressAgain')}\n${message.body}`,
+          sound: false,
+          categoryIdentifier: REPLY_IN_APP_CATEGORY,
+        }),
+      ),
+    );
   await schedule(message, {
     body: `${message.body}\n${t('notifications.awaitReceipt')}`,
     categoryIdentifier: REPLY_CATEGORY,

@@ -3,7 +3,7 @@ import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { answers } from '../../common/answers.js';
-import { dropSecondChance, messageIn, opensApp } from './notifications.js';
+import { dismissWhere, messageIn, opensApp } from './notifications.js';
 
 const BUTTON_TASK = 'notificationButton';
 const CATCH_UP_TASK = 'catchUp';
@@ -17,7 +17,10 @@ function watchTaps({ onAction, onOpen }) {
     const message = messageIn(notification);
     if (!message) return undefined;
     if (!answers.includes(answer))
-      return Promise.all([dropSecondChance(message), onOpen(message)]);
+      return Promise.all([
+        dismissWhere(({ id }) => id === message.id),
+        onOpen(message),
+      ]);
     return opensApp(notification)
       ? Promise.all([onAction({ message, answer }), onOpen(message)])
       : onAction({ message, answer, tappedAt });

@@ -178,6 +178,19 @@ if (!isAndroid) {
     expect((await tally()).absent).toMatchObject([{ via: 'notification' }]);
   });
 
+  test('so is one that came after the second asking was cleared, an hour before the deadline', async () => {
+    kill();
+    passSeconds(8 * HOUR);
+    phone.tray.clear();
+    await tap(invitation, 'Attend');
+
+    // The deadline was 171 hours off.
+    passSeconds(169 * HOUR);
+    expect(tray()).toEqual([]);
+    passSeconds(170.1 * HOUR);
+    expect(tray()).toMatchObject([PRESS_AGAIN]);
+  });
+
   test('the second asking leaves time before a near deadline', async () => {
     await club.addMeeting({ deadlineAt: '2027-04-05T11:00:00+09:00' });
     await runBackgroundTask();
