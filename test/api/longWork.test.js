@@ -1,8 +1,10 @@
+import { connect, disconnect } from '../../server/parts.js';
 import { lockClub } from '../../server/queries/clubs.js';
 import { aDocument } from '../support/documents.js';
 import { expect, test } from '../support/fixtures.js';
 import { waitingStatements, whileHolding } from '../support/holding.js';
-import { importRoster, rosterForm } from '../support/rosters.js';
+import { importRoster, previewRoster, rosterForm } from '../support/rosters.js';
+import { startTestServer } from '../support/server.js';
 
 const LARGE = 100_000;
 
@@ -85,6 +87,40 @@ test('clubs take turns at heavy work, a small import passes it, and one that was
     'Bob',
     'Fay',
   ]);
+});
+
+test('where two processes do not fit in memory, the light one gives way, and its work is done after', async ({
+  server,
+  club,
+  databaseUrl,
+}) => {
+  const other = await server.addClub({ code: 'other' });
+  const connected = connect(databaseUrl, undefined, { megabytes: 0 });
+  const { url, stop } = await startTestServer(databaseUrl, { connected });
+  const [first, second] = [other, club].map(one => ({ ...one.secretary, url }));
+  try {
+    // Started now, since a lock may be held only so long.
+    await previewRoster(first, 'Name\nEve');
+    const statuses = await whileLocked(server, club, () =>
+      whileLocked(server, other, async () => {
+        const form = rosterForm('Name\nEve', { commit: true });
+        const small = start(first, '/members/import', form);
+        await reaches(small, 'checking');
+        const large = await largeImport(
+          { secretary: second },
+          'Ada',
+          'checking',
+        );
+        await reaches(small, 'waiting');
+        return [small.status, large.status];
+      }),
+    );
+    expect(await Promise.all(statuses)).toEqual([200, 200]);
+    expect(await namesIn(other)).toHaveLength(2);
+  } finally {
+    await stop();
+    await disconnect(connected);
+  }
 });
 
 test('work that waited its turn is refused to someone who has lost the right meanwhile', async ({
