@@ -1,14 +1,6 @@
-import {
-  availableParallelism,
-  constants,
-  getPriority,
-  setPriority,
-} from 'node:os';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './test/support/chromium.js';
-
-// The server gives long work a low priority, and the other tests would starve it.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 export default defineConfig({
   fullyParallel: true,

@@ -2,6 +2,13 @@ import { request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { phone } from './phone.js';
 
+const allSent = () =>
+  Object.assign(new Event('progress'), {
+    lengthComputable: true,
+    loaded: 1,
+    total: 1,
+  });
+
 /** As much of React Native's XMLHttpRequest as axios uses, over real HTTP. */
 export default class XMLHttpRequest extends EventTarget {
   onloadend = null;
@@ -63,6 +70,6 @@ export default class XMLHttpRequest extends EventTarget {
         }),
     )
       .on('error', () => fire('onerror'))
-      .end(content);
+      .end(content, () => this.upload.dispatchEvent(allSent()));
   }
 }
