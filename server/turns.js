@@ -4,7 +4,12 @@ import pLimit from 'p-limit';
 export function createTurns(most) {
   const lines = new Map();
   return (key, work) => {
-    if (!lines.has(key)) lines.set(key, pLimit(most));
-    return lines.get(key)(work);
+    if (!lines.has(key)) lines.set(key, { join: pLimit(most), length: 0 });
+    const line = lines.get(key);
+    line.length += 1;
+    return line.join(work).finally(() => {
+      line.length -= 1;
+      if (line.length === 0) lines.delete(key);
+    });
   };
 }

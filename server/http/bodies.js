@@ -3,6 +3,7 @@ import express from 'express';
 import multer from 'multer';
 import { limits } from '../../common/limits.js';
 import { Refusal } from '../../common/Refusal.js';
+import { paced, weighBody } from './largeBodies.js';
 import { scratchFolder } from './scratch.js';
 
 const reader = (middleware, refusalFor) => {
@@ -16,15 +17,21 @@ const reader = (middleware, refusalFor) => {
 const textRefusal = ({ status }) =>
   new Refusal(status === 413 ? 'requestTooLarge' : 'unreadable');
 
+function textReader(parser, options) {
+  const read = reader(
+    parser({ limit: limits.jsonBytes, verify: weighBody, ...options }),
+    textRefusal,
+  );
+  return paced(async (req, res) => {
+    // Express would pass over the body of a caller who has left, as if it were empty.
+    if (!req.socket.readable) throw new Refusal('unreadable');
+    await read(req, res);
+  });
+}
+
 // Whatever its Content-Type: a body left unread would pass for a change of nothing.
-const readJson = reader(
-  express.json({ limit: limits.jsonBytes, type: () => true }),
-  textRefusal,
-);
-const readForm = reader(
-  express.urlencoded({ limit: limits.jsonBytes }),
-  textRefusal,
-);
+const readJson = textReader(express.json, { type: () => true });
+const readForm = textReader(express.urlencoded);
 
 const lengthOf = fields =>
   typeof fields === 'string'

@@ -118,7 +118,7 @@ export function mountRoute(app, route, parts) {
   app[method.toLowerCase()](path, headers, async (req, res) => {
     res.locals.route = route;
     const caller = await callerOf(req);
-    if (readBody) await readBody(req, res);
+    if (readBody) await readBody(req, res, caller.db?.club.id ?? caller.ip);
 
     const call = {
       ...caller,
