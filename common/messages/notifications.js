@@ -12,6 +12,8 @@ export default {
     awaitReceipt: 'If no “Saved” follows your press, open the app.',
     pressAgain:
       'If you pressed a button earlier, it was not sent. Press it again here.',
+    noneSent:
+      'Replies have closed, and this phone sent none. If you have not replied in another way, tell the secretariat.',
     reminders: 'Reminders to reply',
     remindersHint: 'Before a deadline, if you have not replied',
     notices: 'New notices',
@@ -41,6 +43,8 @@ export default {
       '押した後に確認の通知が届かないときは、アプリを開いてください。',
     pressAgain:
       '前の通知でボタンを押された場合、送信できていません。こちらでもう一度押してください。',
+    noneSent:
+      '回答期限になりました。この端末からは回答が送信されていません。ほかの方法でも回答されていない場合は、事務局にご連絡ください。',
     reminders: '出欠の再案内',
     remindersHint: '未回答のとき、回答期限の前にお知らせします',
     notices: '新着のお知らせ',

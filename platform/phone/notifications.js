@@ -92,18 +92,23 @@ function waitsWithin(msToReply) {
 /**
  * iOS starts JavaScript only with a screen, so an app that it has ended never hears a
  * press. It is therefore left further notifications, whose buttons open the app, to
- * show in good time unless a press that was heard has taken them back.
+ * show in good time unless a press that was heard has taken them back. A press that
+ * comes after those gets its word at the deadline.
  */
 async function askOnIos(message, t, msToReply) {
+  const asking = afterMs => ({
+    afterMs,
+    body: `${t('notifications.pressAgain')}\n${message.body}`,
+    categoryIdentifier: REPLY_IN_APP_CATEGORY,
+  });
+  const lastWord = { afterMs: msToReply, body: t('notifications.noneSent') };
   if (msToReply > 0)
     await Promise.all(
-      waitsWithin(msToReply).map((afterMs, n) =>
+      [...waitsWithin(msToReply).map(asking), lastWord].map((content, n) =>
         schedule(message, {
+          ...content,
           identifier: `${message.id}.again${n}`,
-          afterMs,
-          body: `${t('notifications.pressAgain')}\n${message.body}`,
           sound: false,
-          categoryIdentifier: REPLY_IN_APP_CATEGORY,
         }),
       ),
     );

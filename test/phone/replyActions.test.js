@@ -191,6 +191,18 @@ if (!isAndroid) {
     expect(tray()).toMatchObject([PRESS_AGAIN]);
   });
 
+  test('one that came after every asking gets word at the deadline', async () => {
+    kill();
+    passSeconds(170.1 * HOUR);
+    phone.tray.clear();
+    await tap(invitation, 'Attend');
+
+    passSeconds(171.1 * HOUR);
+    expect(tray()).toMatchObject([
+      { body: expect.stringMatching(/this phone sent none/), buttons: [] },
+    ]);
+  });
+
   test('the second asking leaves time before a near deadline', async () => {
     await club.addMeeting({ deadlineAt: '2027-04-05T11:00:00+09:00' });
     await runBackgroundTask();
