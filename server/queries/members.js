@@ -39,13 +39,15 @@ const selectVisible = ({ isDemo }, reader) => `
   from members m
   where m.club_id = $club and (m.active or $keepsRoster and not m.erased)`;
 
+// Spread into a second copy, a roster takes three times as long.
 const seenBy =
   keepsRoster =>
-  ({ periods, duties, usuallyAbsent, ...member }) => ({
-    ...member,
-    ...standingOf(periods),
-    ...(keepsRoster && { periods, duties, usuallyAbsent }),
-  });
+  ({ periods, duties, usuallyAbsent, ...member }) =>
+    Object.assign(
+      member,
+      standingOf(periods),
+      keepsRoster && { periods, duties, usuallyAbsent },
+    );
 
 /** The roster as this member may see it, with the seats and offices of a `clubYear`. */
 export async function listMembers(db, member, year) {
