@@ -16,10 +16,6 @@ const project = os => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(project),
-  // One for each system. More would only compile the same files side by side.
-  maxWorkers: 2,
   // With a cold cache, the first test waits for all of React Native to be compiled.
   testTimeout: 300_000,
-  // Each launch of the app loads React Native again.
-  workerIdleMemoryLimit: '1GB',
 };
