@@ -3,11 +3,13 @@ export const OUTGROWN = new Error('The work has outgrown its room');
 /**
  * Ends a handle's work when `signal` aborts, or with OUTGROWN once it has read `bytes`.
  * They are counted as they arrive, since one value may be larger than the server's memory.
+ * Work that `isHopeless()` by the time it gets a connection is spared the try.
  */
 export class Watch {
-  constructor({ signal, bytes = Infinity, onCommit }) {
+  constructor({ signal, bytes = Infinity, isHopeless, onCommit }) {
     this.signal = signal;
     this.room = bytes;
+    this.isHopeless = isHopeless;
     this.onCommit = onCommit;
   }
 
@@ -20,6 +22,7 @@ export class Watch {
       if (this.room < 0) cut(OUTGROWN);
     };
     signal?.throwIfAborted();
+    if (this.room < Infinity && this.isHopeless?.()) throw OUTGROWN;
     signal?.addEventListener('abort', stop);
     stream.on('data', count);
     return () => {

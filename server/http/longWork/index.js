@@ -16,10 +16,18 @@ const CALLER_LEFT = new Refusal('givenUp');
 // An answer that is not being read holds memory, and its club's turn.
 const STALLED_MS = 30_000;
 
+/** What reads of the same thing have in common, or false for a write. */
+const readOf = ({ db }, { req: { method, url } }) =>
+  method === 'GET' && `${db?.club.id} ${url}`;
+
 /** In the server's own process, until it has read more than `bytes` from the database. */
-async function runHere({ route, call, write, left: signal }, bytes) {
+async function runHere(
+  { route, call, write, left: signal },
+  bytes,
+  isHopeless,
+) {
   const handle = call.db ? 'db' : 'database';
-  const watch = new Watch({ signal, bytes });
+  const watch = new Watch({ signal, bytes, isHopeless });
   const watched = { ...call, [handle]: call[handle].under(watch) };
   const result = await perform(route, watched, write);
   // A download goes on reading, a slice at a time.
@@ -105,7 +113,6 @@ export function createLongWork(databaseUrl, { megabytes } = {}) {
   );
 
   async function answerInTurn(kind, { route, call, res, ...rest }) {
-    const { method, url } = res.req;
     const clubId = call.db?.club.id;
     const leaving = new AbortController();
     const ended = endOf(res).then(() => leaving.abort(CALLER_LEFT));
@@ -116,7 +123,7 @@ export function createLongWork(databaseUrl, { megabytes } = {}) {
       res,
       ended,
       clubId,
-      read: method === 'GET' && `${clubId} ${url}`,
+      read: readOf(call, res),
       left: leaving.signal,
       call: { ...call, progress },
     };
@@ -136,6 +143,9 @@ export function createLongWork(databaseUrl, { megabytes } = {}) {
     throw route.tooLarge?.() ?? new Refusal('tooMuchAtOnce');
   }
 
+  // A try that fails costs a connection, so those queued behind it with the same read skip theirs.
+  let lastOutgrown;
+
   /** For work that can be undone and done again. Unless it is `long`, it first tries at once. */
   async function answer(job) {
     const { long, preview } = job.route;
@@ -145,10 +155,15 @@ export function createLongWork(databaseUrl, { megabytes } = {}) {
         job,
       );
     const bytes = ORDINARY[job.write || preview ? 'write' : 'read'];
+    const read = () => readOf(job.call, job.res);
+    const earlier = lastOutgrown;
+    const isHopeless = () =>
+      lastOutgrown !== earlier && lastOutgrown.read === read();
     try {
-      return await job.respond(await runHere(job, bytes));
+      return await job.respond(await runHere(job, bytes, isHopeless));
     } catch (error) {
       if (error !== OUTGROWN) throw error;
+      if (read()) lastOutgrown = { read: read() };
       return answerInTurn('outgrown', job);
     }
   }
