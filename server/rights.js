@@ -59,7 +59,9 @@ const grants = [
   },
 ];
 
-const verbsIn = some => [...new Set([].concat(...some.map(grant => grant.verbs)))];
+const verbsIn = some => [
+  ...new Set([].concat(...some.map(grant => grant.verbs))),
+];
 
 export const verbs = verbsIn(grants);
 

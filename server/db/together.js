@@ -16,7 +16,9 @@ export function together(findAll) {
   }
   // Only a busy server waits, to gather more.
   const batchScheduleFn = send =>
-    performance.now() - sharedAt < GAP_MS ? setTimeout(send, GAP_MS) : setImmediate(send);
+    performance.now() - sharedAt < GAP_MS
+      ? setTimeout(send, GAP_MS)
+      : setImmediate(send);
   return new DataLoader(inOrder, {
     cache: false,
     maxBatchSize: 100,

@@ -63,19 +63,16 @@ const SAVE_RESPONSE = `
  * too. It is then `late`, unless it only confirms what stood.
  */
 export const upsertResponse = (db, reply, now) =>
-  db.one(
-    SAVE_RESPONSE,
-    {
-      comment: null,
-      enteredBy: null,
-      ...reply,
-      answers: JSON.stringify(reply.answers),
-      tapRun: reply.tap?.run,
-      tapNumber: reply.tap?.number,
-      keepsComment: reply.comment === undefined,
-      now,
-    },
-  );
+  db.one(SAVE_RESPONSE, {
+    comment: null,
+    enteredBy: null,
+    ...reply,
+    answers: JSON.stringify(reply.answers),
+    tapRun: reply.tap?.run,
+    tapNumber: reply.tap?.number,
+    keepsComment: reply.comment === undefined,
+    now,
+  });
 
 const SELECT_RESPONSE = `
   select ${responseFields('r', 'e.questions')} from responses r join events e on e.id = r.event_id

@@ -42,8 +42,18 @@ test('tokens that are looked up together each find their own link, or none', asy
     'select token, member_id as id from personal_links where token <> $token',
     { token },
   );
-  const links = await server.parts.links.loadMany(['{"a",\\', other.token, token, token]);
-  expect(links.map(link => link?.memberId)).toEqual([undefined, other.id, aiko.id, aiko.id]);
+  const links = await server.parts.links.loadMany([
+    '{"a",\\',
+    other.token,
+    token,
+    token,
+  ]);
+  expect(links.map(link => link?.memberId)).toEqual([
+    undefined,
+    other.id,
+    aiko.id,
+    aiko.id,
+  ]);
 });
 
 test('a retried action never overwrites a newer answer', async ({
