@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import {
   Brand,
@@ -12,6 +12,7 @@ import { YourClubs } from '../components/MyPage/index.js';
 import { useEnterClub } from '../hooks/account.js';
 import { FaultContext, useFirstFault } from '../hooks/faults.js';
 import { useWords } from '../hooks/words.js';
+import { platform } from '../platform/current.js';
 
 /** No `Form`: the server checks the one field, and a launch is spared Formik and Yup. */
 function ClubCode() {
@@ -26,12 +27,24 @@ function ClubCode() {
     values: code,
   });
 
+  // In a browser the page has been asking since before the app came.
+  const input = useRef(null);
+  useLayoutEffect(
+    () =>
+      platform.opening?.takeOver(input.current, early => {
+        setCode(early.code);
+        if (early.isSent) mutate({ code: early.code });
+      }),
+    [mutate],
+  );
+
   return (
     <Screen tellsOffline={false}>
       <Brand title="Tsudoi" subtitle={t('signIn.tagline')} />
       <Panel padded>
         <FaultContext value={noteFault}>
           <TextBox
+            ref={input}
             label={t('signIn.clubCode')}
             hint={t('signIn.clubCodeHint')}
             error={problem ? t(problem.code, problem) : undefined}

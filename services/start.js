@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { platform } from '../platform/current.js';
-import { persistor, SETTINGS_KEY } from '../redux/store.js';
+import { selectCurrentCode } from '../redux/clubsSlice.js';
+import { persistor, SETTINGS_KEY, store } from '../redux/store.js';
 import { followAccounts } from './account.js';
 import { tagCrashReports } from './crashes.js';
 import { isDoorKey } from './doorRows.js';
@@ -24,7 +25,7 @@ async function exchangeNews() {
 
 /** Starts what runs beside the screens. Settles when they may be shown. */
 export function startServices() {
-  const { page, pushGateway, watchWakeUps } = platform;
+  const { opening, page, pushGateway, watchWakeUps } = platform;
   tagCrashReports();
   followAccounts();
   exchangeNews();
@@ -39,6 +40,8 @@ export function startServices() {
   page?.watchOtherTabs(key => key === SETTINGS_KEY, adoptAccounts);
   page?.watchOtherTabs(isDoorKey, resumeTaps);
   page?.followReleases(hasUnsavedWork);
+  // Another tab may have found the club while this one was asking for it.
+  store.subscribe(() => selectCurrentCode(store.getState()) && opening?.drop());
   onlineManager.subscribe(online => online && exchangeNews());
   focusManager.subscribe(inFront =>
     inFront ? exchangeNews() : persistor.flush(),

@@ -1,4 +1,4 @@
-import { useId, useRef } from 'react';
+import { useId, useImperativeHandle, useRef } from 'react';
 import { TextInput } from 'react-native';
 import Field from './Field.jsx';
 
@@ -11,9 +11,11 @@ function TextBox({
   locked,
   multiline,
   onSubmit,
+  ref,
   ...props
 }) {
   const input = useRef(null);
+  useImperativeHandle(ref, () => input.current);
   const errorId = useId();
   return (
     <Field

@@ -5,6 +5,7 @@ import * as files from './files.js';
 import * as hostedLogin from './hostedLogin.js';
 import * as links from './links.js';
 import * as notifications from './notifications.js';
+import * as opening from './opening.js';
 import * as page from './page.js';
 import { print } from './print.js';
 import * as restoreKeys from './restoreKeys.js';
@@ -27,6 +28,7 @@ export default {
   hostedLogin,
   links,
   notifications,
+  opening,
   page,
   print,
   restoreKeys,

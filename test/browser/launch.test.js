@@ -6,10 +6,12 @@ import {
   button,
   DESK,
   field,
+  FIRST_SCRIPT,
   openTab,
   SECOND_SCRIPT,
   text,
 } from '../support/browser.js';
+import { expectAccessible } from '../support/browserAxe.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('the mark needs no script, and the first screen at most 400 KB', async ({
@@ -48,9 +50,67 @@ test('the mark needs no script, and the first screen at most 400 KB', async ({
   await expect(page.locator('#root')).not.toContainText('[missing');
 });
 
+/** Opens a page and holds the app back. Resolves to what lets it come. */
+async function openAhead(page, address) {
+  const held = new Promise(resolve => {
+    page.route(FIRST_SCRIPT, resolve, { times: 1 });
+  });
+  await page.goto(address, { waitUntil: 'commit' });
+  return async () => (await held).continue();
+}
+
+test('the page asks for the club code ahead of the app, which takes over unnoticed', async ({
+  page,
+  server,
+}) => {
+  const letAppCome = await openAhead(page, `${server.url}/app/`);
+  const code = field(page, 'Club code');
+  await code.fill('zz');
+  await code.press('ArrowLeft');
+  await expectAccessible(page, 'Club code');
+  const place = await code.boundingBox();
+  const keyboard = await page.context().newCDPSession(page);
+  await keyboard.send('Input.imeSetComposition', {
+    text: 'く',
+    selectionStart: 1,
+    selectionEnd: 1,
+  });
+
+  await letAppCome();
+  const appsField = page.locator('#root input');
+  await expect(appsField).toBeAttached();
+  await expect(appsField).toBeHidden();
+  await page.keyboard.insertText('9');
+  await expect(appsField).toBeFocused();
+  await page.keyboard.type('8');
+  await expect(code).toHaveValue('z98z');
+  expect(await code.boundingBox()).toEqual(place);
+});
+
+test('a Continue ahead of the app is carried out, and a link or a known club is not asked', async ({
+  page,
+  server,
+  club,
+}) => {
+  const app = `${server.url}/app/`;
+  const expectNotAsked = async address => {
+    await openAhead(page, address);
+    await expect(page.locator('#wait')).toBeVisible();
+    await expect(page.locator('input')).toHaveCount(0);
+  };
+  await expectNotAsked(`${app}?club=${club.code}`);
+
+  const letAppCome = await openAhead(page, app);
+  await field(page, 'Club code').fill(club.code);
+  await button(page, 'Continue').click();
+  await letAppCome();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expectNotAsked(app);
+});
+
 test('the first script has every word that it names', async ({ server }) => {
   const { get } = server.nobody;
-  const script = await get(/src="(.+?\.js)"/.exec(await get('/app/'))[1]);
+  const script = await get(/[^"]+\/index-\w+\.js/.exec(await get('/app/'))[0]);
   const has = (tree, key) =>
     key.split('.').reduce((branch, name) => branch?.[name], tree.en);
   const shownLater = [

@@ -5,6 +5,8 @@ import { cookiesFor } from './keptSignIns.js';
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1280, height: 800 };
 
+export const FIRST_SCRIPT = /\/index-\w+\.js$/;
+
 /** The script of the screens that load on demand. */
 export const SECOND_SCRIPT = /\/otherScreens-\w+\.js$/;
 

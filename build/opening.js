@@ -1,0 +1,24 @@
+import { hash } from 'node:crypto';
+import { readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { APP_PATH, KEY_COOKIE } from '../common/addresses.js';
+import { languages } from '../common/launchWords.js';
+import { languageAmong } from '../common/locales.js';
+import { formIn, formStyle } from './openingForm.js';
+import { openPage } from './openPage.js';
+
+/** Writes the small script that runs ahead of the app's, and resolves to its address. */
+export async function writeOpening(folder) {
+  const files = await readdir(folder, { recursive: true });
+  const facts = {
+    appPath: APP_PATH,
+    keyCookie: KEY_COOKIE,
+    fonts: files.filter(file => /trimmed\/.+\.(ttf|woff2)$/.test(file)),
+    formStyle,
+    forms: Object.fromEntries(languages.map(code => [code, formIn(code)])),
+  };
+  const script = `(${openPage})(${JSON.stringify(facts)}, ${languageAmong})`;
+  const path = `/_expo/opening-${hash('md5', script)}.js`;
+  await writeFile(join(folder, path), script);
+  return APP_PATH + path;
+}
