@@ -5,7 +5,7 @@
  * The form just notes what is done in it, for `platform/browser/opening.js` to pass on.
  */
 export function openPage(facts, languageAmong) {
-  const { appPath, keyCookie, fonts, formStyle, forms } = facts;
+  const { appPath, homePaths, keyCookie, fonts, formStyle, forms } = facts;
   const create = (tag, fields) =>
     Object.assign(document.createElement(tag), fields);
 
@@ -48,7 +48,7 @@ export function openPage(facts, languageAmong) {
   }
 
   const { pathname, search } = window.location;
-  const hasLink = ![appPath, `${appPath}/`].includes(pathname + search);
+  const hasLink = !homePaths.includes(pathname + search);
   if (hasLink || document.cookie.includes(keyCookie)) sayLoading();
   else askForClub();
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { APP_PATH, KEY_COOKIE } from '../common/addresses.js';
+import { APP_PATH, HOME_PATHS, KEY_COOKIE } from '../common/addresses.js';
 import { languages } from '../common/launchWords.js';
 import { languageAmong } from '../common/locales.js';
 import { formIn, formStyle } from './openingForm.js';
@@ -12,6 +12,7 @@ export async function writeOpening(folder) {
   const files = await readdir(folder, { recursive: true });
   const facts = {
     appPath: APP_PATH,
+    homePaths: HOME_PATHS,
     keyCookie: KEY_COOKIE,
     fonts: files.filter(file => /trimmed\/.+\.(ttf|woff2)$/.test(file)),
     formStyle,

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { getHome } from '../api/me.js';
 import { resendReadMarks } from '../services/readMarks.js';
@@ -10,6 +11,8 @@ const BADGE_REFRESH_MS = 10_000;
 const HOME = { queryKey: ['home'], queryFn: getHome };
 
 export const useHome = select => useRead({ ...HOME, select });
+
+export const useSavedHome = () => useQuery({ ...HOME, enabled: false }).data;
 
 export const unreadOf = home => home.unreadCount;
 

@@ -37,6 +37,13 @@ export function useReply({ id, myResponse: shown }) {
   });
 }
 
+/** The answer that is on its way, from whichever screen. */
+export const useSendingAnswer = ({ id }) =>
+  useMutationState({
+    filters: { mutationKey: ['reply', id], status: 'pending' },
+    select: ({ state }) => state.variables.answer,
+  }).at(-1);
+
 /** How many guests a recent reply from this device took off, if none have come back. */
 export function useClearedGuests({ id, myResponse }) {
   const replies = useMutationState({

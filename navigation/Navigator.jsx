@@ -15,6 +15,7 @@ import { useScreensAhead } from '../screens/onDemand.jsx';
 import { queryClientFor } from '../services/queryClients.js';
 import EntranceStack from './EntranceStack.jsx';
 import { linking } from './linking.js';
+import { navigationRef } from './navigationRef.js';
 import SignedInStack from './SignedInStack.jsx';
 
 const theme = {
@@ -55,6 +56,7 @@ function Navigator() {
     <QueryClientProvider key={reader} client={queryClientFor(clubCode)}>
       <NavigationContainer
         key={otherReaderId}
+        ref={navigationRef}
         theme={theme}
         documentTitle={documentTitle}
         onStateChange={moveFocus}

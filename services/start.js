@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { platform } from '../platform/current.js';
 import { selectCurrentCode } from '../redux/clubsSlice.js';
-import { persistor, SETTINGS_KEY, store } from '../redux/store.js';
+import { persistor, restored, SETTINGS_KEY, store } from '../redux/store.js';
 import { followAccounts } from './account.js';
 import { tagCrashReports } from './crashes.js';
 import { isDoorKey } from './doorRows.js';
@@ -48,6 +48,7 @@ export function startServices() {
   );
 
   return Promise.allSettled([
+    restored,
     watchNetwork(),
     resumeTaps(),
     // A return from signing in puts the link back first.

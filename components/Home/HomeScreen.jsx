@@ -1,10 +1,8 @@
 import { useHome } from '../../hooks/home.js';
-import { DoorDuty } from '../Door/index.js';
-import { Loaded, MailHeld, Screen } from '../global/index.js';
+import { Loaded, Screen } from '../global/index.js';
 import { DemoBanner } from '../MyPage/index.js';
-import { NotificationsBanner } from '../Notifications/index.js';
-import CancelledMeetings from './CancelledMeetings.jsx';
 import Greeting from './Greeting.jsx';
+import HomeBanners from './HomeBanners.jsx';
 
 /** What everyone's Home has. `children` is a function of its data. */
 function HomeScreen({ actions, children }) {
@@ -16,10 +14,7 @@ function HomeScreen({ actions, children }) {
       <Loaded query={query}>
         {home => (
           <>
-            <MailHeld since={home.mailHeldSince} />
-            <DoorDuty doors={home.doors} />
-            <NotificationsBanner />
-            <CancelledMeetings events={home.cancelledMeetings} />
+            <HomeBanners home={home} />
             {children(home)}
             <DemoBanner />
           </>

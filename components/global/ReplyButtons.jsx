@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { answers } from '../../common/answers.js';
 import { useTakesReplies } from '../../hooks/clubTime.js';
+import { useSendingAnswer } from '../../hooks/replies.js';
 import { useWords } from '../../hooks/words.js';
 import Button from './Button.jsx';
 import ClearedGuests from './ClearedGuests.jsx';
@@ -16,7 +17,7 @@ function ReplyButtons({
 }) {
   const { t } = useWords();
   const open = useTakesReplies(event);
-  const sending = reply.isPending && reply.variables.answer;
+  const sending = useSendingAnswer(event);
   const chosen = sending || event.myResponse?.answer;
 
   return (

@@ -22,6 +22,8 @@ export default {
   }),
   // Under any other, a covered screen loses its layout. `navigation/Scene.jsx` hides it instead.
   presentation: 'transparentModal',
+  // Until they have been measured, which would otherwise delay the first screen.
+  safeArea: { insets: { top: 0, right: 0, bottom: 0, left: 0 } },
   Root,
   DateInput,
   files,

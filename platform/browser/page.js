@@ -7,6 +7,8 @@ export { askBeforeClosing, whenUntouched } from './rest.js';
 export const textScale =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
+export const afterPaint = work => requestAnimationFrame(() => setTimeout(work));
+
 export function declareLanguage(language) {
   document.documentElement.lang = language;
 }

@@ -1,4 +1,4 @@
-import { APP_PATH } from '../../common/addresses.js';
+import { HOME_PATHS } from '../../common/addresses.js';
 
 // Longer than a toast is shown.
 const UNTOUCHED_MS = 10_000;
@@ -58,7 +58,7 @@ const holdsSomething = ({ isConnected, value, scrollTop }) =>
 
 /** Any screen but Home may, once used, show a result that it alone holds. */
 const mayShowResult = path =>
-  path === lastTouch.path && ![APP_PATH, `${APP_PATH}/`].includes(path);
+  path === lastTouch.path && !HOME_PATHS.includes(path);
 
 /** Whether a reload would bring back just what is on the page. */
 export const isAtRest = () =>

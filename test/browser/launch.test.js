@@ -149,3 +149,42 @@ test('a member replies without the second script, which comes when the line mend
   await expect(page).toHaveTitle('Polls · Tsudoi');
   await expect(text(page, 'No polls yet')).toBeVisible();
 });
+
+test('on a later visit the meeting is answered ahead of the tabs, and no press is lost', async ({
+  club,
+  open,
+}) => {
+  await club.addMeeting();
+  const page = await open(await club.addMember('Aiko'));
+  const attend = button(page, 'Attend');
+  const tabs = page.getByRole('tablist');
+  const place = await attend.boundingBox();
+  await page.waitForFunction(() =>
+    localStorage.getItem('persist:tsudoi.reads')?.includes('nextMeeting'),
+  );
+  // A finger that comes down the moment the buttons do.
+  await page.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      const first = document.querySelector('[aria-pressed]');
+      if (!first) return;
+      observer.disconnect();
+      first.dispatchEvent(new PointerEvent('pointerdown', { bubbles: true }));
+    }).observe(document, { childList: true, subtree: true });
+  });
+  const sent = new Promise(resolve => {
+    page.route('**/response', resolve);
+  });
+
+  await page.reload();
+  await expect.poll(() => attend.boundingBox()).toEqual(place);
+  await expect(tabs).toHaveCount(0);
+  await attend.click();
+  await expect(tabs).toBeVisible();
+  await expect(attend).toHaveAttribute('aria-busy', 'true');
+  await (await sent).continue();
+  await expect(page.getByRole('alert')).toContainText('you will attend');
+
+  await page.reload();
+  await button(page, 'Your account').click();
+  await expect(page).toHaveTitle('My page · Tsudoi');
+});
