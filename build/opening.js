@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { readdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { APP_PATH, HOME_PATHS, KEY_COOKIE } from '../common/addresses.js';
 import { languages } from '../common/launchWords.js';
@@ -9,12 +9,9 @@ import { openPage } from './openPage.js';
 
 /** Writes the small script that runs ahead of the app's, and resolves to its address. */
 export async function writeOpening(folder) {
-  const files = await readdir(folder, { recursive: true });
   const facts = {
-    appPath: APP_PATH,
     homePaths: HOME_PATHS,
     keyCookie: KEY_COOKIE,
-    fonts: files.filter(file => /trimmed\/.+\.(ttf|woff2)$/.test(file)),
     formStyle,
     forms: Object.fromEntries(languages.map(code => [code, formIn(code)])),
   };

@@ -23,7 +23,7 @@
       <path d="M-66 4-20 50 68-46" fill="none" stroke="#141B2D" stroke-width="38" stroke-linecap="round" stroke-linejoin="round"/>
       <circle r="240" fill="none" stroke="#FFFFFF" stroke-width="100" stroke-linecap="round" pathLength="8" stroke-dasharray="0 1"/>
     </svg>
-    <div id="wait" lang="ja" aria-hidden="true" hidden></div>
+    <div id="wait" lang="ja" aria-hidden="true"></div>
     <noscript>
       <p lang="ja">Tsudoiを使うには、JavaScriptを有効にしてください。</p>
       <p>Turn on JavaScript to use Tsudoi.</p>
