@@ -5,17 +5,18 @@ export const press =
   page =>
     page.getByRole(role, { name }).first().click();
 
-const ROSTER = Buffer.from('Name,Joined,Handy\nPia,03/04/2021,202-555-0104');
-const pickBook = page =>
-  pickWith(
-    page,
-    'Choose a file',
-    'book.csv',
-    Buffer.from('Name,2026-07-15,2026-07-22\nAiko,P,M'),
-  );
+// The answer may have to wait for a new process.
+const importing = (name, content) => page =>
+  Promise.all([
+    page.waitForResponse('**/import', { timeout: 0 }),
+    pickWith(page, 'Choose a file', name, Buffer.from(content)),
+  ]);
 
-const pickRoster = page =>
-  pickWith(page, 'Choose a file', 'roster.csv', ROSTER);
+const pickBook = importing('book.csv', 'Name,2026-07-15,2026-07-22\nAiko,P,M');
+const pickRoster = importing(
+  'roster.csv',
+  'Name,Joined,Handy\nPia,03/04/2021,202-555-0104',
+);
 
 // For each route: words that it `shows` once loaded, what its path's id is `of`,
 // and `steps` to its dialogs and other states, each with the words that follow.
