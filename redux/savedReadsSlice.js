@@ -2,14 +2,13 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { bytesIn } from '../common/bytes.js';
 
-// Android cannot read back a row over 2 MB.
+// A launch reads them all, and Android cannot read back a row over 2 MB.
 const MAX_BYTES = 1_500_000;
 
-// redux-persist writes each field as JSON, and then the whole as JSON again.
-const weighed = read => ({
-  ...read,
-  bytes: bytesIn(JSON.stringify(JSON.stringify(read))),
-});
+function weighed({ json, ...about }) {
+  const bytes = bytesIn(json) + bytesIn(JSON.stringify(about));
+  return { ...about, json, bytes };
+}
 
 function thoseThatFit(reads) {
   let room = MAX_BYTES;
@@ -20,7 +19,7 @@ function thoseThatFit(reads) {
   });
 }
 
-// Each change rewrites the whole row, and some screens read every few seconds.
+// Some screens read every few seconds.
 const RESAVE_AFTER_MS = 60 * 60_000;
 
 const has = (reads, { clubCode, key, json, release, savedAt }) =>

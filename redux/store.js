@@ -20,6 +20,7 @@ import {
 } from './migrations.js';
 import { openedMessageSlice } from './openedMessageSlice.js';
 import { preferencesSlice } from './preferencesSlice.js';
+import { rowPerRead } from './rowPerRead.js';
 import { savedReadsSlice } from './savedReadsSlice.js';
 
 // After a time-out, redux-persist would overwrite what it had not yet read.
@@ -33,11 +34,14 @@ const settings = {
   whitelist: [clubsSlice.name, preferencesSlice.name],
 };
 
-// A row of their own, written between taps: they are large, and may be lost.
+// Apart from the settings, and written between taps: they are large, and may be lost.
 const savedReads = persistReducer(
   {
     ...stored,
     key: 'tsudoi.reads',
+    storage: rowPerRead,
+    serialize: false,
+    deserialize: false,
     throttle: 1000,
     version: RELEASE,
     migrate: dropOtherReleases,

@@ -8,6 +8,7 @@ import {
   field,
   FIRST_SCRIPT,
   openTab,
+  savedReads,
   SECOND_SCRIPT,
   text,
 } from '../support/browser.js';
@@ -159,9 +160,7 @@ test('on a later visit the meeting is answered ahead of the tabs, and no press i
   const attend = button(page, 'Attend');
   const tabs = page.getByRole('tablist');
   const place = await attend.boundingBox();
-  await page.waitForFunction(() =>
-    localStorage.getItem('persist:tsudoi.reads')?.includes('nextMeeting'),
-  );
+  await expect.poll(() => savedReads(page)).toContain('nextMeeting');
   // A finger that comes down the moment the buttons do.
   await page.addInitScript(() => {
     new MutationObserver((_, observer) => {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { RELEASE } from '../../common/release.js';
 import {
   eventually,
@@ -16,11 +17,14 @@ import { addClub } from './support/server.js';
 
 const READS = 'persist:tsudoi.reads';
 
+const savedRows = () =>
+  [...phone.storage].filter(([name]) => name.startsWith(`${READS}.`));
+const savedText = () => savedRows().join();
+
 /** Gives the saved Home a shape that today's screen cannot bear. */
 const reshapeHome = () =>
-  phone.storage.set(
-    READS,
-    phone.storage.get(READS).replace('unanswered', 'waiting'),
+  savedRows().forEach(([name, row]) =>
+    phone.storage.set(name, row.replace('unanswered', 'waiting')),
   );
 
 async function readHomeAndQuit() {
@@ -29,6 +33,7 @@ async function readHomeAndQuit() {
   launch();
   await signIn(club);
   moveTo('background');
+  await setImmediate();
   kill();
   return club;
 }
@@ -54,9 +59,7 @@ describe('so is the next meeting, which was never opened,', () => {
     await club.addMeeting({ agenda: 'Bees' });
     launch();
     await signIn(club);
-    await eventually(() =>
-      expect(phone.storage.get(READS)).toContain('isToday'),
-    );
+    await eventually(() => expect(savedText()).toContain('isToday'));
     kill();
     phone.storage.forEach((row, key) =>
       phone.storage.set(
@@ -78,11 +81,7 @@ describe('so is the next meeting, which was never opened,', () => {
     await stockEarlierRelease();
     install('earlier');
     launch();
-    await eventually(() =>
-      expect(JSON.parse(phone.storage.get(READS)).reads).not.toContain(
-        '"earlier"',
-      ),
-    );
+    await eventually(() => expect(savedText()).not.toContain('"earlier"'));
 
     install(RELEASE);
     await openMeetingOffline();
@@ -98,25 +97,61 @@ describe('so is the next meeting, which was never opened,', () => {
   });
 });
 
-test('the newest reads are kept, in a row that Android can read back', async () => {
-  wake();
-  const { persistor, restored } = jest.requireActual('../../redux/store.js');
-  const { queryClientFor } = jest.requireActual(
-    '../../services/queryClients.js',
-  );
-  await restored;
-  const client = queryClientFor('sakura');
+describe('the device’s rows', () => {
+  async function wakeWithCache() {
+    wake();
+    const { persistor, restored } = jest.requireActual('../../redux/store.js');
+    const { dropReads, queryClientFor } = jest.requireActual(
+      '../../services/queryClients.js',
+    );
+    await restored;
+    return { ...persistor, dropReads, client: queryClientFor('sakura') };
+  }
 
-  for (let id = 1; id <= 100; id += 1)
-    client.setQueryData(['notice', id], {
-      body: `<${id}>${'例"'.repeat(10_000)}`,
-    });
-  client.setQueryData(['report'], 'x'.repeat(3_000_000));
-  await persistor.flush();
+  test('hold the newest reads, within what Android can read back, from launch to launch', async () => {
+    for (const first of [1, 101]) {
+      const { client, flush } = await wakeWithCache();
+      for (let id = first; id < first + 20; id += 1) {
+        jest.spyOn(Date, 'now').mockReturnValue(id);
+        client.setQueryData(['notice', id], `<${id}>${'例"'.repeat(10_000)}`);
+        jest.spyOn(Date, 'now').mockRestore();
+        await flush();
+      }
+      client.setQueryData(['report'], 'x'.repeat(3_000_000));
+      await flush();
+      kill();
+    }
 
-  const row = phone.storage.get(READS);
-  expect(Buffer.byteLength(row)).toBeLessThan(2_000_000);
-  expect([row.includes('<100>'), row.includes('<1>')]).toEqual([true, false]);
+    expect(Buffer.byteLength(savedText())).toBeLessThan(2_000_000);
+    expect([1, 20, 120].filter(id => savedText().includes(`<${id}>`))).toEqual([
+      20, 120,
+    ]);
+  });
+
+  test('are written only for a read that changed', async () => {
+    const { client, flush } = await wakeWithCache();
+    client.setQueryData(['members'], ['Ada']);
+    await flush();
+
+    const writes = jest.spyOn(phone.storage, 'set');
+    client.setQueryData(['home'], 'news');
+    await flush();
+
+    expect(writes.mock.calls.join()).toContain('news');
+    expect(writes.mock.calls.join()).not.toContain('Ada');
+    expect(savedText()).toContain('Ada');
+  });
+
+  test('go at a sign-out, with another tab’s and one that was on its way', async () => {
+    const { client, dropReads, flush } = await wakeWithCache();
+    phone.storage.set(`${READS}.sakura.["polls"]`, '{}\n[]');
+    client.setQueryData(['members'], ['Ada']);
+    flush();
+    dropReads('sakura');
+    await flush();
+
+    expect(savedRows()).toEqual([]);
+  });
 });
 
 test('a crash is reported with the club’s id alone, and there is a way back', async () => {

@@ -56,5 +56,11 @@ export const openTab = (page, name) =>
 
 export const isApi = url => !new URL(url).pathname.startsWith('/app');
 
+/** All their rows, as one text. */
 export const savedReads = page =>
-  page.evaluate(() => localStorage.getItem('persist:tsudoi.reads') ?? '');
+  page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([name]) => name.startsWith('persist:tsudoi.reads'))
+      .sort()
+      .join(),
+  );

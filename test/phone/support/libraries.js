@@ -7,11 +7,17 @@ function asyncStorage() {
   const { process, storage } = phone;
   // A killed process writes nothing more.
   const alive = () => phone.process === process;
+  const get = key => storage.get(key) ?? null;
+  const set = (key, value) => alive() && storage.set(key, value);
+  const remove = key => alive() && storage.delete(key);
   return {
     getAllKeys: async () => [...storage.keys()],
-    getItem: async key => storage.get(key) ?? null,
-    setItem: async (key, value) => alive() && storage.set(key, value),
-    removeItem: async key => alive() && storage.delete(key),
+    getItem: async key => get(key),
+    setItem: async (key, value) => set(key, value),
+    removeItem: async key => remove(key),
+    multiGet: async keys => keys.map(key => [key, get(key)]),
+    multiSet: async rows => rows.forEach(row => set(...row)),
+    multiRemove: async keys => keys.forEach(remove),
   };
 }
 
