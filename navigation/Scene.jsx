@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 // The browser stops drawing it, but keeps its layout, so that a list also keeps its place.
@@ -6,12 +7,18 @@ import { View } from 'react-native';
 const UNDRAWN =
   'web:[content-visibility:hidden] web:[@supports_not_(content-visibility:hidden)]:invisible';
 
-/** Takes a screen out of a browser's sight, and the keyboard's way, while another is in front. */
-function Scene({ children }) {
+/**
+ * Takes a screen out of a browser's sight, and the keyboard's way, while another is in front.
+ * Unless it is drawn `atOnce`, its title answers the tap, and the rest follows.
+ */
+function Scene({ atOnce, children }) {
   const inFront = useIsFocused();
-  return <View className={`flex-1 ${inFront ? '' : UNDRAWN}`}>{children}</View>;
+  const opened = useDeferredValue(true, atOnce);
+  return (
+    <View className={`flex-1 ${inFront ? '' : UNDRAWN}`}>
+      {opened && children}
+    </View>
+  );
 }
-
-export const renderScene = ({ children }) => <Scene>{children}</Scene>;
 
 export default Scene;

@@ -11,7 +11,7 @@ import { onDemand, useHasOtherScreens } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
 import { useOpenedLink } from './openedLink.js';
 import { stackRoutes } from './routes/index.js';
-import { renderScene } from './Scene.jsx';
+import { renderStackScene } from './scenes.jsx';
 import { renderShell } from './Shell.jsx';
 import Tabs from './Tabs.jsx';
 
@@ -29,7 +29,7 @@ function SignedInStack() {
   return (
     <Stack.Navigator
       layout={renderShell}
-      screenLayout={renderScene}
+      screenLayout={renderStackScene}
       screenOptions={{
         header: renderHeader,
         presentation: platform.presentation,

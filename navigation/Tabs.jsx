@@ -6,9 +6,9 @@ import Home from '../screens/Home.jsx';
 import { onDemand } from '../screens/onDemand.jsx';
 import { renderHeader } from './Header.jsx';
 import tabRoutes from './routes/tabs.js';
+import { renderTabScene } from './scenes.jsx';
 import { renderTabBar } from './TabBar.jsx';
 import { useTabsAhead } from './tabsAhead.js';
-import { renderTabScene } from './TabScene.jsx';
 
 const Tab = createBottomTabNavigator();
 
