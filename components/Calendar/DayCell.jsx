@@ -1,15 +1,17 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { toDay } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
-import { markersOf } from '../../utils/calendar.js';
+import { eventsOn, markersOf } from '../../utils/calendar.js';
 import { Tappable, Text } from '../global/index.js';
 import DayTitles from './DayTitles.jsx';
 import Marker from './Marker.jsx';
 
 /** A day with a marker for each kind of event or, if it is `roomy`, with their titles. */
-function DayCell({ date, events, roomy, isToday, selected, onPress }) {
+function DayCell({ date, events, roomy, isToday, selected, onSelect }) {
   const { t, format } = useWords();
-  const markers = markersOf(events);
+  const planned = eventsOn(events, date);
+  const markers = markersOf(planned);
   const spoken = [
     format.day(date),
     isToday && t('calendar.today'),
@@ -17,7 +19,7 @@ function DayCell({ date, events, roomy, isToday, selected, onPress }) {
       t(`calendar.marker.${kind}`),
       cancelled && t('events.state.cancelled'),
     ]),
-    ...events.map(({ title }) => roomy && title),
+    ...planned.map(({ title }) => roomy && title),
   ];
 
   return (
@@ -26,7 +28,7 @@ function DayCell({ date, events, roomy, isToday, selected, onPress }) {
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-pressed={selected}
       accessibilityState={{ selected }}
-      onPress={onPress}
+      onPress={() => onSelect(date)}
       className={`gap-0.5 rounded-control border-2 py-1 active:opacity-60 ${roomy ? 'grow px-1' : 'min-h-14 items-center'} ${selected ? 'bg-ink' : 'web:hover:bg-page'} ${isToday ? 'border-amber' : 'border-transparent'}`}
     >
       {/* Large text stops where two digits fill a seventh of the screen. */}
@@ -39,7 +41,7 @@ function DayCell({ date, events, roomy, isToday, selected, onPress }) {
         {toDay(date).getDate()}
       </Text>
       {roomy ? (
-        <DayTitles events={events} onDark={selected} />
+        <DayTitles events={planned} onDark={selected} />
       ) : (
         <View className="h-3 flex-row items-center gap-1">
           {markers.map(({ kind, cancelled }) => (
@@ -56,4 +58,5 @@ function DayCell({ date, events, roomy, isToday, selected, onPress }) {
   );
 }
 
-export default DayCell;
+// A tap draws only the two that change.
+export default memo(DayCell);

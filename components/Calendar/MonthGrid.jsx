@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { isWithin, monthOf } from '../../common/periods.js';
+import { toDay } from '../../common/time.js';
 import { useToday } from '../../hooks/clubTime.js';
 import { useRoom, useRoomy } from '../../hooks/layout.js';
-import { eventsOn, weeksOf } from '../../utils/calendar.js';
+import { weeksOf } from '../../utils/calendar.js';
 import { isMissing } from '../../utils/failures.js';
 import { Unloaded } from '../global/index.js';
 import DayCell from './DayCell.jsx';
@@ -21,34 +22,32 @@ function Weeks({ selected, events, onSelect }) {
   );
   const month = monthOf(selected);
   const weeks = weeksOf(month);
+  const rulesOf = i =>
+    roomy ? `border-t ${i % 7 > 0 ? 'border-l' : ''} ${weekHeight}` : '';
 
+  // One wrapping row, keyed by the day's number, so that turning the month only moves the cells.
   return (
     <View className={`border-page px-1 ${roomy ? 'mb-2 border-b' : ''}`}>
       <Weekdays week={weeks[0]} />
-      {weeks.map(week => (
-        <View
-          key={week[0]}
-          className={`flex-row border-page ${roomy ? `border-t ${weekHeight}` : ''}`}
-        >
-          {week.map((date, i) => (
-            <View
-              key={date}
-              className={`flex-1 border-page ${roomy && i > 0 ? 'border-l' : ''}`}
-            >
-              {isWithin(month, date) && (
-                <DayCell
-                  date={date}
-                  events={eventsOn(events, date)}
-                  roomy={roomy}
-                  isToday={date === today}
-                  selected={date === selected}
-                  onPress={() => onSelect(date)}
-                />
-              )}
-            </View>
-          ))}
-        </View>
-      ))}
+      <View className="flex-row flex-wrap">
+        {weeks.flat().map((date, i) => (
+          <View
+            key={isWithin(month, date) ? toDay(date).getDate() : date}
+            className={`w-[14.28%] border-page ${rulesOf(i)}`}
+          >
+            {isWithin(month, date) && (
+              <DayCell
+                date={date}
+                events={events}
+                roomy={roomy}
+                isToday={date === today}
+                selected={date === selected}
+                onSelect={onSelect}
+              />
+            )}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }

@@ -9,7 +9,7 @@ function Weekdays({ week }) {
       {/* Seven names share one line, so they grow only as far as they fit. */}
       {week.map(date => (
         <Text
-          key={date}
+          key={format.weekday(date)}
           numberOfLines={1}
           adjustsFontSizeToFit
           className="flex-1 text-center font-sans text-[15px] text-muted web:text-[length:min(0.9375rem,5.5vw)]"
