@@ -1,6 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { makeScratchFolder, removeFolder } from '../scratchFolders.js';
 
 /** Resolves once a response has gone, or its caller has. */
 export function endOf(res) {
@@ -13,10 +11,10 @@ export function endOf(res) {
 
 /** A private folder, which lasts as long as this response. */
 export async function scratchFolder(res) {
-  const folder = await mkdtemp(join(tmpdir(), 'tsudoi-'));
+  const folder = await makeScratchFolder();
   endOf(res)
-    .then(() => rm(folder, { recursive: true, force: true, maxRetries: 3 }))
-    // What cannot be removed now is left to the system's own clean-up.
+    .then(() => removeFolder(folder))
+    // What cannot be removed now is left to the clean-up job.
     .catch(() => {});
   return folder;
 }

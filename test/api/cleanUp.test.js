@@ -1,3 +1,10 @@
+import { existsSync } from 'node:fs';
+import { utimes, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  makeScratchFolder,
+  removeFolder,
+} from '../../server/scratchFolders.js';
 import { expect, test } from '../support/fixtures.js';
 import { openHostedLogin } from '../support/hostedLogin.js';
 
@@ -41,4 +48,19 @@ test('clean-up removes what has expired, and nothing sooner', async ({
     messages: 1,
     personal_links: 1,
   });
+});
+
+test('a killed server’s files go, and those of a request under way stay', async ({
+  server,
+}) => {
+  const folders = [await makeScratchFolder(), await makeScratchFolder()];
+  const [abandoned, inUse] = folders;
+  await writeFile(join(abandoned, 'answer'), 'A roster');
+  const yesterday = new Date(Date.now() - 24 * 3_600_000);
+  await utimes(abandoned, yesterday, yesterday);
+
+  await server.runJobs();
+
+  expect(folders.filter(existsSync)).toEqual([inUse]);
+  await removeFolder(inUse);
 });
