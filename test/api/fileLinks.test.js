@@ -25,12 +25,13 @@ test('a link answers with its file, shown only where that is safe, and marks not
   server,
   club,
 }) => {
+  const aiko = await club.addMember('Aiko');
   const { id } = await send(club, [
     await upload(club, { title: '<b>April', name: '週報.pdf' }),
     await upload(club, { name: 'a.html', type: 'text/html' }),
     await upload(club, { name: 'b.pdf', type: 'image/svg+xml' }),
   ]);
-  const [mail] = await nextMail(server);
+  const mail = (await nextMail(server)).find(({ to }) => to === aiko.email);
   expect(mail.html).toContain('Open “&lt;b&gt;April”');
   expect(mail.text).toContain('no sign-in until Wed 5 May');
 
@@ -56,7 +57,7 @@ test('a link answers with its file, shown only where that is safe, and marks not
     },
   };
   expect(unsafe).toMatchObject([download, download]);
-  expect((await club.secretary.get(`/announcements/${id}`)).unread).toBe(true);
+  expect((await aiko.get(`/announcements/${id}`)).unread).toBe(true);
 });
 
 test('files are linked only when asked, and the bulletin’s last choice is kept', async ({

@@ -23,6 +23,9 @@ test('sending tells every member once, however often it is retried', async ({
   expect((await aiko.get('/announcements')).items).toMatchObject([
     { id, unread: true },
   ]);
+  // Its sender gets her copy, but has nothing to read.
+  expect(await toldOf(club.secretary)).toEqual([id]);
+  expect((await club.secretary.get('/home')).unreadCount).toBe(0);
 });
 
 test('reading clears one member’s dot and badge, and a GET does not', async ({
@@ -44,11 +47,12 @@ test('the badge lets go of a notice after 60 days, and its dot stays', async ({
   server,
   club,
 }) => {
+  const aiko = await club.addMember('Aiko');
   await addNotice(club);
   server.clock.advance({ days: 59 });
-  expect((await club.secretary.get('/home')).unreadCount).toBe(1);
+  expect((await aiko.get('/home')).unreadCount).toBe(1);
   server.clock.advance({ days: 2 });
-  expect(await club.secretary.get('/home')).toMatchObject({
+  expect(await aiko.get('/home')).toMatchObject({
     unreadCount: 0,
     announcements: [{ unread: true }],
   });
@@ -83,7 +87,6 @@ test('only the secretariat sees which active members have not read one', async (
   const path = `/announcements/${(await addNotice(club)).id}`;
   await club.secretary.patch(`/members/${left.id}`, { active: false });
   await aiko.post(`${path}/read`);
-  await club.secretary.post(`${path}/read`);
 
   const { readership } = await club.secretary.get(path);
   const { items } = await club.secretary.get(`${path}/unread`);

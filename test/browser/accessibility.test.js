@@ -35,6 +35,8 @@ async function fill(club) {
   const poll = await secretary.post('/polls', aPoll());
   await member.put(`/polls/${poll.id}/answers`, marking(poll, 'yes'));
   const document = await addDocument(club);
+  const colleague = await club.addMember('Rei', { role: 'secretariat' });
+  await colleague.post('/announcements', { title: 'Keys', body: 'Found' });
   return {
     secretary,
     member,
