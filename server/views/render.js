@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
 import { officeContactsOf } from '../../common/contactLinks.js';
 import { palette } from '../../common/palette.js';
+import { linkedPieces } from '../../common/textLinks.js';
 import { wordsFor } from '../../common/words.js';
 
 const eta = new Eta({
@@ -14,6 +15,7 @@ export const render = (template, language, facts) =>
   eta.render(template, {
     ...wordsFor(language, facts.dateStyle),
     palette,
+    linkedPieces,
     officeContactsOf,
     ...facts,
   });

@@ -183,17 +183,19 @@ test('after an Attend the page offers the feed’s own entry', async ({
   );
 });
 
-test('an agenda’s links can be followed, and its text stays text', async ({
+test('the links of an agenda and a place can be followed, and their text stays text', async ({
   club,
   link,
 }) => {
   await club.secretary.patch(`/events/${link.eventId}`, {
     agenda:
       '<i>Map</i>: https://example.org/?a="b"&c\n\n\n\n\nRing 03-1234-5678',
+    place: '<b>Online: https://example.org/j/1',
   });
   const html = await link.open();
   expect(html).toContain(
     'Map&lt;/i&gt;: <a href="https://example.org/?a=&quot;b&quot;&amp;c">',
   );
   expect(html).toContain('<p>Ring <a href="tel:0312345678">03-1234-5678</a>');
+  expect(html).toContain('&lt;b&gt;Online: <a href="https://example.org/j/1">');
 });
