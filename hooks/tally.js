@@ -9,11 +9,15 @@ import { everyoneIn, withReply } from '../utils/tally.js';
 import { useMe } from './account.js';
 import { useWords } from './words.js';
 
-export const useRemindNow = eventId =>
+/** `missed` is how many of the silent get no mail. */
+export const useRemindNow = (eventId, missed) =>
   useMutation({
     mutationFn: () => remindNow(eventId),
-    onSuccess: ({ reminded }) =>
-      showSuccess('tally.reminded', { count: reminded }),
+    onSuccess: ({ reminded: count }) =>
+      showSuccess(count && missed ? 'tally.remindedInPart' : 'tally.reminded', {
+        count,
+        missed,
+      }),
   });
 
 export function useEnterReply(eventId, entry) {

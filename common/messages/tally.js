@@ -48,6 +48,7 @@ export default {
       one: 'Reminding 1 member',
       other: 'Reminding %{count} members',
     },
+    remindedInPart: 'Reminding %{count}, but mail will not reach %{missed}',
     spared: {
       exempt: 'Exempt, so not reminded',
       onLeave: 'On leave, so not reminded',
@@ -139,6 +140,8 @@ export default {
       one: '1名に再案内を送ります',
       other: '%{count}名に再案内を送ります',
     },
+    remindedInPart:
+      '%{count}名に再案内を送ります。うち%{missed}名にはメールが届きません',
     spared: {
       exempt: '出席免除（再案内なし）',
       onLeave: '休会中（再案内なし）',

@@ -5,13 +5,13 @@ import { ConfirmButton, Text } from '../global/index.js';
 /** What members are sent next, and a way to remind them sooner. */
 function Reminding({ event: { id, inviteAt, invitedAt, tally } }) {
   const { t, format } = useWords();
-  const remind = useRemindNow(id);
   const silent = tally.noReply.filter(({ spared }) => !spared);
   const count = silent.length;
   const unreached = new Set(tally.unreached.map(({ memberId }) => memberId));
   const missed = silent.filter(({ memberId }) =>
     unreached.has(memberId),
   ).length;
+  const remind = useRemindNow(id, missed);
   const message = [
     missed > 0 && t('tally.remindMisses', { count: missed }),
     t('tally.remindMessage'),

@@ -92,7 +92,9 @@ test('the secretariat reminds, sees whom to call, and enters a phoned reply', as
   await button(page, 'Remind 2 who have not replied').click();
   await expect(text(page, 'Mail will not reach 1 of them')).toBeVisible();
   await button(page, 'Remind now').click();
-  await expect(text(page, 'Reminding 2 members')).toBeVisible();
+  await expect(
+    text(page, 'Reminding 2, but mail will not reach 1'),
+  ).toBeVisible();
   expect(await nextReaders(server)).toEqual(['secretary']);
 
   await expect(text(page, 'No e-mail address')).toBeVisible();
