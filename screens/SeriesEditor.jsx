@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { withNextNumber } from '../common/schemas/numbering.js';
 import { seriesSchema } from '../common/schemas/series.js';
 import { EventBasics } from '../components/EventEditor/index.js';
@@ -17,6 +18,7 @@ import {
 import { useClub } from '../hooks/account.js';
 import { useToday } from '../hooks/clubTime.js';
 import { useCreateSeries } from '../hooks/events.js';
+import { useSavedHome } from '../hooks/home.js';
 import { useHolidays } from '../hooks/planning.js';
 import { useFirstAudience } from '../hooks/rights.js';
 import { blankSeries } from '../utils/eventForm.js';
@@ -29,6 +31,8 @@ function SeriesEditor({ navigation }) {
   const today = useToday();
   const club = useClub();
   const committeeId = useFirstAudience('events.manage');
+  // As it was on opening, or the day could change under its user.
+  const [nextMeeting] = useState(useSavedHome()?.nextMeeting);
   const holidays = useHolidays();
   const create = useCreateSeries(holidays.data);
 
@@ -36,7 +40,7 @@ function SeriesEditor({ navigation }) {
     <Screen wide>
       <Form
         schema={schema}
-        initialValues={blankSeries(today, committeeId, club)}
+        initialValues={blankSeries(today, committeeId, club, nextMeeting)}
         mutation={create}
         onSaved={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
       >

@@ -1,8 +1,15 @@
+import { getISODay } from 'date-fns/getISODay';
 import { plannedInviteAt } from '../common/eventTimes.js';
 import { DEFAULT_REMINDERS } from '../common/schemas/events.js';
 import { questionList } from '../common/schemas/questions.js';
 import { DEFAULT_INVITE_DAYS } from '../common/schemas/series.js';
-import { fiscalYearOf, shiftDate, wallClockOf } from '../common/time.js';
+import {
+  clockOf,
+  fiscalYearOf,
+  shiftDate,
+  toDay,
+  wallClockOf,
+} from '../common/time.js';
 
 const blankBasics = committeeId => ({
   type: committeeId ? 'committee' : 'regular_meeting',
@@ -28,13 +35,25 @@ export const blankEvent = (today, committeeId, date = shiftDate(today, 7)) => ({
   inviteAt: '',
 });
 
-export const blankSeries = (today, committeeId, { fiscalYearStartMonth }) => ({
+const LUNCH = { weekday: 2, startTime: '12:30', endTime: '13:30' };
+
+const habitOf = ({ startsAt, endsAt }) => ({
+  weekday: getISODay(toDay(startsAt)),
+  startTime: clockOf(startsAt),
+  endTime: clockOf(endsAt),
+});
+
+/** The club's own series starts on the day and at the time of its `nextMeeting`. */
+export const blankSeries = (
+  today,
+  committeeId,
+  { fiscalYearStartMonth },
+  nextMeeting,
+) => ({
   ...blankBasics(committeeId),
-  weekday: 2,
+  ...(nextMeeting && !committeeId ? habitOf(nextMeeting) : LUNCH),
   everyWeeks: 1,
   weeksOfMonth: null,
-  startTime: '12:30',
-  endTime: '13:30',
   from: today,
   until: fiscalYearOf(today, fiscalYearStartMonth).to,
   inviteDaysBefore: DEFAULT_INVITE_DAYS,

@@ -1,4 +1,4 @@
-import { button, field, text } from '../support/browser.js';
+import { button, field, openTab, text } from '../support/browser.js';
 import { expectAccessible } from '../support/browserAxe.js';
 import { expect, test } from '../support/fixtures.js';
 import { addSeries } from '../support/series.js';
@@ -90,4 +90,21 @@ test('a series may end at midnight, and meetings on days that have one are asked
   );
   expect(items).toHaveLength(14);
   expect(items.at(-1).endsAt).toBe('2027-06-30T00:00:00+09:00');
+});
+
+test('a new series starts from the day and time of the club’s next meeting', async ({
+  club,
+  open,
+}) => {
+  await club.addMeeting({
+    startsAt: '2027-04-15T18:30',
+    endsAt: '2027-04-15T20:00',
+  });
+  const page = await open(club.secretary);
+  await text(page, 'April lunch').first().waitFor();
+  await openTab(page, 'Admin');
+  await button(page, 'New series').click();
+
+  await expect(page.getByRole('radio', { name: /^Thu/ })).toBeChecked();
+  await expect(page.locator('input[type=time]').first()).toHaveValue('18:30');
 });
