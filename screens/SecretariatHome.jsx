@@ -13,7 +13,7 @@ function SecretariatHome() {
   const weeklyWork = <WeeklyWork onBulletin={setBulletin} />;
 
   return (
-    <HomeScreen actions={weeklyWork}>
+    <HomeScreen actions={weeklyWork} tellsProgress={!bulletin}>
       {home => (
         <>
           <LeftoverTicks />

@@ -1,3 +1,4 @@
+import { useRoomy } from '../../hooks/layout.js';
 import {
   useBulletinDraft,
   useRecipients,
@@ -10,6 +11,8 @@ import {
 } from '../../utils/noticeForm.js';
 import {
   Banner,
+  Column,
+  Columns,
   DialogForm,
   Text,
   TextField,
@@ -27,6 +30,7 @@ function BulletinDialog({ file, latest, linkFiles, onClose }) {
   return (
     <DialogForm
       title={t('notices.bulletin.question')}
+      wide={useRoomy()}
       schema={bulletinFormSchema}
       initialValues={{ ...draft, linkFiles }}
       correctable={correctionFormSchema}
@@ -41,9 +45,15 @@ function BulletinDialog({ file, latest, linkFiles, onClose }) {
       {save.isIdle && latest.some(({ title }) => title === draft.title) && (
         <Banner text={t('notices.bulletin.sentToday')} />
       )}
-      <TextField name="title" label={t('notices.title')} />
-      <TextField name="body" label={t('notices.body')} multiline />
-      <NoticeFiles />
+      <Columns>
+        <Column>
+          <TextField name="title" label={t('notices.title')} />
+          <TextField name="body" label={t('notices.body')} multiline />
+        </Column>
+        <Column>
+          <NoticeFiles />
+        </Column>
+      </Columns>
       <WorkProgress />
     </DialogForm>
   );

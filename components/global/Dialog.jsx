@@ -6,7 +6,7 @@ import TapShield from './TapShield.jsx';
 import Text from './Text.jsx';
 
 /** A card over the screen, with a way back. `Alert` does nothing in a browser. */
-function Dialog({ title, onClose, children }) {
+function Dialog({ title, wide, onClose, children }) {
   const { t } = useWords();
   return (
     <Modal
@@ -18,7 +18,9 @@ function Dialog({ title, onClose, children }) {
     >
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ink/60">
         <Scroller contentContainerClassName="grow justify-center px-4 py-14">
-          <View className="w-full max-w-dialog gap-3 self-center rounded-card bg-white p-4">
+          <View
+            className={`w-full gap-3 self-center rounded-card bg-white p-4 ${wide ? 'max-w-4xl' : 'max-w-dialog'}`}
+          >
             {/* It takes the focus, so that a key held too long agrees to nothing. */}
             <Text role="heading" aria-level={2} tabIndex={-1} size="lead" bold>
               {title}

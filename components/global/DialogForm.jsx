@@ -14,7 +14,15 @@ import Text from './Text.jsx';
  * own failure and its own questions: on a phone, a toast would be behind the
  * dialog, and iOS opens no second one.
  */
-function DialogForm({ title, mutation, submit, onClose, children, ...form }) {
+function DialogForm({
+  title,
+  wide,
+  mutation,
+  submit,
+  onClose,
+  children,
+  ...form
+}) {
   const { t } = useWords();
   const [leaving, setLeaving] = useState(null);
   const { error } = mutation;
@@ -49,7 +57,11 @@ function DialogForm({ title, mutation, submit, onClose, children, ...form }) {
     }
     const ask = () => setLeaving({ duringSave: isSubmitting && submitCount });
     return (
-      <Dialog title={title} onClose={dirty || isSubmitting ? ask : onClose}>
+      <Dialog
+        title={title}
+        wide={wide}
+        onClose={dirty || isSubmitting ? ask : onClose}
+      >
         {children}
         {error && isFailure(error) && !error.fields && (
           <Problem text={describeFailure(t, error)} />

@@ -25,6 +25,7 @@ function Frame({
   actions,
   footer,
   tellsOffline = true,
+  tellsProgress = true,
   children,
 }) {
   const { t } = useWords();
@@ -67,7 +68,9 @@ function Frame({
           </Page>
         )}
         {children}
-        <WorkProgress className="border-t border-line px-4 py-3" />
+        {tellsProgress && (
+          <WorkProgress className="border-t border-line px-4 py-3" />
+        )}
         {footer && (
           <View className="border-t border-line bg-white">
             <Page wide={wide && atDesk} className={atDesk ? 'py-2' : 'py-3'}>

@@ -6,13 +6,14 @@ import Page from './Page.jsx';
 import Scroller from './Scroller.jsx';
 
 /**
- * A `Frame` that scrolls. Pulling it reads `query` again. If `children` is
+ * A `Frame` that scrolls, under any `heading`. Pulling it reads `query` again. If `children` is
  * a function of that data, the loading, failed and offline states come with it.
  */
-function Screen({ query, wide, children, ...frame }) {
+function Screen({ query, wide, heading, children, ...frame }) {
   const pull = usePullToRefresh(query);
   return (
     <Frame query={query} wide={wide} {...frame}>
+      {heading && <Page wide={wide}>{heading}</Page>}
       <Scroller
         tabIndex={0}
         refreshControl={query && <RefreshControl {...pull} />}

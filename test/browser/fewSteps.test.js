@@ -19,13 +19,16 @@ test('the bulletin goes in three steps from Home, and can still be reworded', as
   open,
 }) => {
   const aiko = await club.addMember('Aiko');
-  const page = await open(club.secretary);
+  const page = await open(club.secretary, '', {
+    viewport: { width: 1366, height: 650 },
+  });
   const stepsTaken = await countSteps(page);
   const titlesAt = async path =>
     (await aiko.get(path)).items.map(({ title }) => title).sort();
 
   await pickWith(page, 'Send bulletin', 'scan0001.pdf');
   await expect(text(page, 'It reaches 2 people')).toBeVisible();
+  await expect(button(page, 'Go back')).toBeInViewport({ ratio: 1 });
   await button(page, 'Send to everyone').click();
   await expect(text(page, 'Sent to every member')).toBeVisible();
   expect(await stepsTaken()).toBe(3);

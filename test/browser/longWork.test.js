@@ -43,6 +43,7 @@ test('a bulletin that is stopped has not failed', async ({
   await pickWith(page, 'Send bulletin', 'scan.pdf');
   await whileHolding(database, 'history', async () => {
     await send.click();
+    await expect(text(page, /^Stop$/)).toHaveCount(1);
     await button(dialog, 'Stop').click();
     await expect(send).toHaveAttribute('aria-busy', 'false');
   });

@@ -168,4 +168,10 @@ test('at a desk a toast covers no control, on whichever screen follows it', asyn
     await expect(page.getByRole('progressbar')).toHaveCount(0);
   }
   await expect.poll(covered).toEqual([]);
+
+  // Home's title does not scroll away from under it.
+  await page.setViewportSize({ width: 1024, height: 400 });
+  await sideBarLink(page, 'Home').click();
+  await button(page, 'Attend').evaluate(attend => attend.scrollIntoView());
+  await expect(page.getByRole('heading', { level: 1 })).toBeInViewport();
 });
