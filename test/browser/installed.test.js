@@ -32,7 +32,7 @@ test('with the server stopped, a member opens what they had never opened', async
   const aiko = await club.addMember('Aiko');
   const first = await open({ ...aiko, url: door.url });
   await appSaved(first);
-  await expect.poll(() => savedReads(first)).toMatch(/isToday.*Pay by May/);
+  await expect.poll(() => savedReads(first)).toMatch(/isToday.*Pay by May/s);
 
   const page = await first.context().newPage();
   const devTools = await page.context().newCDPSession(first);

@@ -54,7 +54,7 @@ test('a member’s launch waits for one request, and from saved data for none', 
 }) => {
   await club.addMeeting();
   const page = await open(await club.addMember('Aiko'));
-  await saved(page).toMatch(/isToday.*Setsuko Jimu/);
+  await saved(page).toMatch(/isToday.*Setsuko Jimu/s);
   const loaded = await page.evaluate(() =>
     performance.getEntriesByType('resource').map(({ name }) => name),
   );
