@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { parseStored } from '../utils/json.js';
 
 const nameOf = (root, { clubCode, key }) => `${root}.${clubCode}.${key}`;
 
@@ -9,8 +10,9 @@ const namesUnder = async root =>
 const toRow = ({ json, ...about }) => `${JSON.stringify(about)}\n${json}`;
 
 function fromRow(row) {
-  const [about, json] = row.split('\n');
-  return { ...JSON.parse(about), json };
+  const [head, json] = row.split('\n');
+  const about = parseStored(head);
+  return about && { ...about, json };
 }
 
 const stored = new WeakSet();
@@ -41,7 +43,7 @@ export const rowPerRead = {
       ...(await namesUnder(root)),
     ]);
     const reads = rows
-      .flatMap(([, row]) => (row ? fromRow(row) : []))
+      .flatMap(([, row]) => (row && fromRow(row)) || [])
       .sort((one, other) => other.savedAt - one.savedAt);
     reads.forEach(read => stored.add(read));
     return rest && { ...JSON.parse(rest), reads };

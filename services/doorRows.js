@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { rowsChanged, selectRows } from '../redux/doorSlice.js';
 import { store } from '../redux/store.js';
+import { parseStored } from '../utils/json.js';
 
 // Each tap is a row of the device's storage. So a tap writes little, and two tabs of
 // one browser never write over each other's, as they would with redux-persist.
@@ -18,7 +19,7 @@ const currentRows = () => selectRows(store.getState());
 export async function loadRows() {
   const keys = (await AsyncStorage.getAllKeys()).filter(isDoorKey);
   const texts = await Promise.all(keys.map(key => AsyncStorage.getItem(key)));
-  const rows = byId(texts.filter(Boolean).map(text => JSON.parse(text)));
+  const rows = byId(texts.map(parseStored).filter(Boolean));
   store.dispatch(rowsChanged(replaceEqualDeep(currentRows(), rows)));
 }
 

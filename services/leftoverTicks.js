@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { parseStored } from '../utils/json.js';
 
 // Release 1.0.0 kept a sheet's ticks on the device until it was closed. They stay in its
 // row, a JSON text for each club code, until they are saved or discarded. None is added.
@@ -7,13 +8,13 @@ const ROW = 'persist:tsudoi.ticks';
 
 async function readClubs() {
   const { _persist, ...clubs } =
-    JSON.parse(await AsyncStorage.getItem(ROW)) ?? {};
+    parseStored(await AsyncStorage.getItem(ROW)) ?? {};
   return clubs;
 }
 
 /** A club's `{result, exempt?}` by event id, then member id. */
 export const readLeftovers = async clubCode =>
-  JSON.parse((await readClubs())[clubCode] ?? '{}');
+  parseStored((await readClubs())[clubCode]) ?? {};
 
 /** Forgets one event's ticks or, with no `eventId`, all of the club's. */
 export async function dropLeftovers(clubCode, eventId) {

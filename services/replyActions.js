@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replyByToken } from '../api/messages.js';
 import { isRefusal } from '../utils/failures.js';
+import { parseStored } from '../utils/json.js';
 import { refreshReads } from './queryClients.js';
 import { dropWarning, promiseReceipt, showReceipt } from './receipts.js';
 
@@ -54,7 +55,7 @@ export async function retryReplyActions() {
   );
   await Promise.all(
     rows.map(async row => {
-      const reply = JSON.parse(await AsyncStorage.getItem(row));
+      const reply = parseStored(await AsyncStorage.getItem(row));
       const outcome = reply && (await post(reply));
       if (outcome) await conclude(reply, outcome);
     }),

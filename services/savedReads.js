@@ -6,6 +6,7 @@ import {
 } from '../redux/savedReadsSlice.js';
 import { store } from '../redux/store.js';
 import { isGone } from '../utils/failures.js';
+import { parseStored } from '../utils/json.js';
 
 // A read that brings no news keeps its object, and most bring none.
 const texts = new WeakMap();
@@ -24,7 +25,7 @@ function jsonOf(query) {
 export function keepReads(client, clubCode) {
   selectSavedReads(store.getState(), clubCode).forEach(({ key, json }) =>
     // As old as can be: shown at once, and read again.
-    client.setQueryData(JSON.parse(key), JSON.parse(json), { updatedAt: 0 }),
+    client.setQueryData(JSON.parse(key), parseStored(json), { updatedAt: 0 }),
   );
 
   return client.getQueryCache().subscribe(({ action, query }) => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { APP_PATH, APP_SCHEME } from '../../common/addresses.js';
 import { platform } from '../current.js';
+import { parseStored } from '../../utils/json.js';
 import { watchIncoming } from './incoming.js';
 
 // A link waits in storage for its screen, since the OS may end the app during a sign-in.
@@ -14,7 +15,7 @@ const originOf = url =>
 
 /** Calls back with the path and query of each link into the app. */
 export async function watch(follow) {
-  const kept = JSON.parse(await AsyncStorage.getItem(WAITING));
+  const kept = parseStored(await AsyncStorage.getItem(WAITING));
   const followKept = () =>
     kept && Date.now() - kept.openedAt < WAITS_MS && follow(kept.path);
 

@@ -142,6 +142,25 @@ describe('the device’s rows', () => {
     expect(savedText()).toContain('Ada');
   });
 
+  test('are lost one by one when damaged', async () => {
+    const names = ['home', 'members', 'polls'];
+    const before = await wakeWithCache();
+    names.forEach(name => before.client.setQueryData([name], [name]));
+    await before.flush();
+    kill();
+    const cut = (name, end) => {
+      const row = `${READS}.sakura.["${name}"]`;
+      phone.storage.set(row, phone.storage.get(row).slice(0, end));
+    };
+    cut('members', 9);
+    cut('polls', -2);
+
+    const { client } = await wakeWithCache();
+    expect(names.flatMap(name => client.getQueryData([name]) ?? [])).toEqual([
+      'home',
+    ]);
+  });
+
   test('go at a sign-out, with another tab’s and one that was on its way', async () => {
     const { client, dropReads, flush } = await wakeWithCache();
     phone.storage.set(`${READS}.sakura.["polls"]`, '{}\n[]');
