@@ -21,13 +21,18 @@ export async function reportSignOuts() {
   await tokensToEnd.write(tokens.filter(token => !ended.includes(token)));
 }
 
+async function noteToEnd(token) {
+  try {
+    await tokensToEnd.write([...(await tokensToEnd.read()), token]);
+  } catch {
+    // A full device can only tell the server now.
+    endToken(token);
+  }
+}
+
 /** The device forgets at once, whether or not the server can be told yet. */
 export async function signOut({ code, isDemo }, { keepsAddress } = {}) {
-  if (!isDemo)
-    await tokensToEnd.write([
-      ...(await tokensToEnd.read()),
-      await readToken(code),
-    ]);
+  if (!isDemo) await noteToEnd(await readToken(code));
   if (!keepsAddress) forgetLink();
   await forgetClub(code);
   await reportSignOuts();

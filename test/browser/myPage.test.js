@@ -1,4 +1,4 @@
-import { button, field, text } from '../support/browser.js';
+import { button, field, savedReads, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 import { signInOnScreen } from '../support/hostedLogin.js';
 
@@ -127,4 +127,32 @@ test('leaving the demo needs no server', async ({ server, open }) => {
   await page.context().setOffline(true);
   await button(page, 'Leave the demo').click();
   await expect(field(page, 'Club code')).toBeVisible();
+});
+
+test('a browser whose storage is full still signs out', async ({
+  club,
+  open,
+}) => {
+  const aiko = await club.addMember('Aiko');
+  const page = await open(aiko, 'me');
+  await expect.poll(() => savedReads(page)).toContain('Aiko');
+  await button(page, 'Sign out').click();
+  await page.evaluate(() => {
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
+      } catch {
+        // A smaller piece may still fit.
+      }
+    }
+  });
+  await button(page.getByRole('dialog'), 'Sign out').click();
+
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect
+    .poll(() =>
+      page.evaluate(() => JSON.stringify({ ...localStorage, filler: '' })),
+    )
+    .not.toMatch(/Aiko|token\./);
+  await expect.poll(() => aiko.tries.get('/me')).toMatchObject({ status: 401 });
 });
