@@ -24,7 +24,7 @@ export function movedTo(event, start) {
 export const plannedInviteAt = ({ inviteAt, invitedAt, invitesOnSave }) =>
   invitedAt || invitesOnSave ? null : inviteAt;
 
-const onAnyDay = clock => `2000-01-01T${clock}`;
+export const onAnyDay = clock => `2000-01-01T${clock}`;
 
 /** How long a series' meetings last. An end that is not after the start is next day's. */
 export function meetingMinutes({ startTime, endTime }) {

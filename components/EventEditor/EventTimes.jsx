@@ -1,9 +1,8 @@
 import { useFormikContext } from 'formik';
-import { useRef } from 'react';
-import { movedTo } from '../../common/eventTimes.js';
 import { isDateTime } from '../../common/schemas/fields.js';
 import { wallClockOf } from '../../common/time.js';
 import { useClubTime } from '../../hooks/clubTime.js';
+import { useMovedTimes } from '../../hooks/movedTimes.js';
 import { useWords } from '../../hooks/words.js';
 import { Banner, DateField } from '../global/index.js';
 
@@ -11,16 +10,7 @@ function EventTimes({ invited }) {
   const { t } = useWords();
   const { values, setValues } = useFormikContext();
   const now = useClubTime(wallClockOf);
-  // A start that is being typed passes through values that are no time at all.
-  const lastWholeStart = useRef(null);
-
-  const moveStart = startsAt => {
-    if (isDateTime(values.startsAt)) lastWholeStart.current = values.startsAt;
-    const moved =
-      isDateTime(startsAt) &&
-      movedTo({ ...values, startsAt: lastWholeStart.current }, startsAt);
-    setValues({ ...values, ...moved, startsAt });
-  };
+  const timesFrom = useMovedTimes(values);
 
   return (
     <>
@@ -28,7 +18,7 @@ function EventTimes({ invited }) {
         mode="dateTime"
         name="startsAt"
         label={t('events.starts')}
-        onChange={moveStart}
+        onChange={startsAt => setValues(timesFrom(startsAt))}
       />
       <DateField mode="dateTime" name="endsAt" label={t('events.ends')} />
       <DateField

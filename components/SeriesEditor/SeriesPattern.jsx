@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { endsNextDay, weeksOfAMonth } from '../../common/schemas/series.js';
+import { weeksOfAMonth } from '../../common/schemas/series.js';
 import { shiftDate } from '../../common/time.js';
 import { useWords } from '../../hooks/words.js';
 import { optionsOf } from '../../utils/options.js';
@@ -10,6 +10,7 @@ import {
   Panel,
   StepperField,
 } from '../global/index.js';
+import SeriesTimes from './SeriesTimes.jsx';
 
 const A_SUNDAY = '2023-12-31';
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -54,13 +55,7 @@ function SeriesPattern() {
           max={52}
         />
       )}
-      <DateField mode="time" name="startTime" label={t('events.starts')} />
-      <DateField
-        mode="time"
-        name="endTime"
-        label={t('events.ends')}
-        hint={endsNextDay(values) ? t('series.endsNextDay') : undefined}
-      />
+      <SeriesTimes />
       <DateField name="from" label={t('series.from')} />
       <DateField name="until" label={t('series.until')} />
     </Panel>

@@ -66,7 +66,9 @@ test('a series may end at midnight, and meetings on days that have one are asked
   });
   const page = await open(club.secretary, 'series/new');
   await field(page, 'Title').fill('Night owls');
+  await field(page, 'Starts').clear();
   await field(page, 'Starts').fill('21:00');
+  await expect(field(page, 'Ends')).toHaveValue('22:00');
   await field(page, 'Ends').fill('00:00');
   await expect(text(page, 'ends on the next day')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Greenery Day' }).click();
