@@ -6,6 +6,7 @@ import { languages } from '../common/launchWords.js';
 import { languageAmong } from '../common/locales.js';
 import { formIn, formStyle } from './openingForm.js';
 import { openPage } from './openPage.js';
+import { retryScript } from './retryScript.js';
 
 /** Writes the small script that runs ahead of the app's, and resolves to its address. */
 export async function writeOpening(folder) {
@@ -15,7 +16,7 @@ export async function writeOpening(folder) {
     formStyle,
     forms: Object.fromEntries(languages.map(code => [code, formIn(code)])),
   };
-  const script = `(${openPage})(${JSON.stringify(facts)}, ${languageAmong})`;
+  const script = `(${retryScript})();(${openPage})(${JSON.stringify(facts)}, ${languageAmong})`;
   const path = `/_expo/opening-${hash('md5', script)}.js`;
   await writeFile(join(folder, path), script);
   return APP_PATH + path;

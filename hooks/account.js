@@ -32,10 +32,7 @@ export function useAllowed(items) {
 }
 
 export const useEnterClub = () =>
-  useMutation({
-    mutationFn: enterClub,
-    meta: { failed: 'general.unreachable' },
-  });
+  useMutation({ mutationFn: enterClub, meta: { quiet: true } });
 
 export const useSignIn = () =>
   useMutation({

@@ -13,13 +13,17 @@ import { useEnterClub } from '../hooks/account.js';
 import { FaultContext, useFirstFault } from '../hooks/faults.js';
 import { useWords } from '../hooks/words.js';
 import { platform } from '../platform/current.js';
+import { describeFailure } from '../utils/failures.js';
 
 /** No `Form`: the server checks the one field, and a launch is spared Formik and Yup. */
 function ClubCode() {
   const { t } = useWords();
   const [code, setCode] = useState('');
   const { mutate, isPending, error, variables, submittedAt } = useEnterClub();
-  const problem = variables?.code === code && error?.fields?.code;
+  const problem =
+    error && variables.code === code
+      ? describeFailure(t, error, 'general.unreachable')
+      : undefined;
   const submit = () => isPending || mutate({ code });
   const noteFault = useFirstFault({
     submitCount: submittedAt,
@@ -29,12 +33,16 @@ function ClubCode() {
 
   // In a browser the page has been asking since before the app came.
   const input = useRef(null);
+  const button = useRef(null);
   useLayoutEffect(
     () =>
-      platform.opening?.takeOver(input.current, early => {
-        setCode(early.code);
-        if (early.isSent) mutate({ code: early.code });
-      }),
+      platform.opening?.takeOver(
+        { input: input.current, button: button.current },
+        early => {
+          setCode(early.code);
+          if (early.isSent) mutate({ code: early.code });
+        },
+      ),
     [mutate],
   );
 
@@ -47,7 +55,7 @@ function ClubCode() {
             ref={input}
             label={t('signIn.clubCode')}
             hint={t('signIn.clubCodeHint')}
-            error={problem ? t(problem.code, problem) : undefined}
+            error={problem}
             value={code}
             onChangeText={setCode}
             onSubmit={submit}
@@ -56,6 +64,7 @@ function ClubCode() {
           />
         </FaultContext>
         <Button
+          ref={button}
           label={t('signIn.continue')}
           busy={isPending}
           onPress={submit}

@@ -6,15 +6,17 @@ const findOpening = () => document.getElementById('opening');
 
 export const drop = () => findOpening()?.remove();
 
-function replace(opening, input, receive) {
+function replace(opening, controls, receive) {
+  const { input } = controls;
   const early = opening.querySelector('input');
   const { value, selectionStart, selectionEnd, selectionDirection } = early;
-  const hadFocus = opening.contains(document.activeElement);
+  const { activeElement } = document;
+  const hadFocus = opening.contains(activeElement);
   // The focus moves before its field goes, or a phone would put its keyboard away.
   opening.classList.add('leaving');
   Object.assign(input, { value });
   input.setSelectionRange(selectionStart, selectionEnd, selectionDirection);
-  if (hadFocus) input.focus();
+  if (hadFocus) controls[activeElement.localName]?.focus();
   opening.remove();
   receive({
     code: value,
@@ -23,16 +25,16 @@ function replace(opening, input, receive) {
 }
 
 /**
- * Puts the app's `input` in the form's place, once no word is being composed and nothing
- * is being pressed. Returns what stops the waiting.
+ * Puts the app's `input` and `button` in the form's place, once no word is being composed
+ * and nothing is being pressed. Returns what stops the waiting.
  */
-export function takeOver(input, receive) {
+export function takeOver(controls, receive) {
   let timer;
   function look() {
     const opening = findOpening();
     if (opening?.matches('.composing, :active'))
       timer = setTimeout(look, LOOK_EVERY_MS);
-    else if (opening) replace(opening, input, receive);
+    else if (opening) replace(opening, controls, receive);
   }
   look();
   return () => clearTimeout(timer);

@@ -37,9 +37,10 @@ test('the mark needs no script, and the first screen at most 400 KB', async ({
   expect(bytes).toBeLessThan(400_000);
 
   await button(page, 'Continue').click();
-  await expect(text(page, 'Club code not found')).toBeVisible();
-
   const code = field(page, 'Club code');
+  await expect(code).toHaveAccessibleDescription(/Club code not found/);
+  await expect(code).toBeFocused();
+
   await code.clear();
   await code.press('Enter');
   await expect(code).toHaveAttribute('aria-invalid', 'true');
@@ -107,6 +108,22 @@ test('a Continue ahead of the app is carried out, and a link or a known club is 
   await letAppCome();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expectNotAsked(app);
+});
+
+test('the app still comes after the line has dropped, and the keyboard keeps its place', async ({
+  page,
+  server,
+  club,
+}) => {
+  await page.route(FIRST_SCRIPT, route => route.abort());
+  await page.goto(`${server.url}/app/`);
+  await field(page, 'Club code').fill(club.code);
+  await page.keyboard.press('Tab');
+
+  await page.unrouteAll();
+  await expect(button(page.locator('#root'), 'Continue')).toBeFocused();
+  await page.keyboard.press('Space');
+  await expect(button(page, 'Sign in')).toBeVisible();
 });
 
 test('the first script has every word that it names', async ({ server }) => {
