@@ -69,7 +69,7 @@ export async function saveBook(db, plan, now, onProgress) {
     meetings.map(({ id }) => id),
   );
   // Each record's foreign key is checked against the meetings, which may just have grown manyfold.
-  await db.replan();
+  await db.replanFor('events');
   const inSlices = slicer(
     records.length + replaced.length + makeups.added.length,
     onProgress,

@@ -234,3 +234,18 @@ test('bad marks, and a book beyond the limits, are refused', async ({
     body: { code: 'bookTooLarge' },
   });
 });
+
+test('PostgreSQL learns of a book’s meetings, or each record would be checked against them all', async ({
+  server,
+  club,
+}) => {
+  await club.addMember('Aiko');
+  const days = Array.from({ length: 30 }, (_, i) => `7/${i + 1}`);
+  await importBook(club, `Name,${days}\nAiko,${days.map(() => 'P')}`);
+
+  const { id } = await club.secretary.get('/club');
+  const [step] = await server.database.many(
+    `explain select from events where club_id = '${id}'`,
+  );
+  expect(step['QUERY PLAN']).toContain('rows=30 ');
+});
