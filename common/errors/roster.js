@@ -51,7 +51,7 @@ export default {
   },
   rosterTooHeavy: {
     status: 413,
-    en: 'This file has too many cells or too much text to read. Copy the roster, of at most %{max} rows, into a new file',
-    ja: 'セルや文字が多すぎて読み取れません。名簿（%{max}行まで）だけを新しいファイルにコピーしてください',
+    en: 'This file has too many cells or too much text to read. Copy the roster, of at most %{max} rows, into a new file, or import it in parts',
+    ja: 'セルや文字が多すぎて読み取れません。名簿（%{max}行まで）だけを新しいファイルにコピーするか、何回かに分けて取り込んでください',
   },
 };

@@ -9,6 +9,7 @@ import { withLeaves } from '../queries/leaves.js';
 import { hideContacts, listMembers } from '../queries/members.js';
 import { findKindAssumed, setKindAssumed } from '../queries/memberships.js';
 import { withholdInvitations } from '../queries/withheldInvitations.js';
+import { cutInto } from '../rules/groups.js';
 import { planImport } from '../rules/roster/plan.js';
 import { clubYear } from '../rules/years.js';
 import { importPreview } from '../views/importPreview.js';
@@ -17,7 +18,16 @@ import { saveImportedLeaves } from './leaves.js';
 import { saveMembers } from './members.js';
 import { saveImportedSeats } from './rosterSeats.js';
 
+// So that a file whose preview fits in memory can also be saved.
+const PEOPLE_AT_ONCE = 1000;
+
 const namesOf = things => things.map(({ name }) => name);
+
+// Offices are the imported year's, and are saved with its seats.
+const withoutOffice = ({ before, after: { position, ...after } }) => ({
+  before,
+  after,
+});
 
 async function save(db, plan, year, now) {
   const changed = plan.entries.filter(({ outcome }) => outcome !== 'unchanged');
@@ -33,15 +43,9 @@ async function save(db, plan, year, now) {
     },
   ]);
   await saveNewFields(db, plan.fields, plan.newFields);
-  await saveMembers(
-    db,
-    // Their offices are the imported year's, and are saved with its seats.
-    changed.map(({ before, after: { position, ...after } }) => ({
-      before,
-      after,
-    })),
-    now,
-  );
+  const slices = Math.ceil(changed.length / PEOPLE_AT_ONCE);
+  for (const some of cutInto(slices, changed))
+    await saveMembers(db, some.map(withoutOffice), now);
   await saveImportedSeats(db, plan, year);
   await saveImportedLeaves(db, changed);
   await hideContacts(db, {

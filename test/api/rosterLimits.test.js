@@ -112,11 +112,17 @@ for (const [limit, make, created] of [
   ['bytes', () => 'Name\nPia'.padEnd(limits.rosterBytes), 1],
   ['unzipped bytes', () => unzippingTo(limits.rosterUnzippedBytes), 1],
 ]) {
-  test(`a file at the limit of ${limit} is imported`, async ({ club }) => {
+  test(`a file at the limit of ${limit} is imported`, async ({
+    server,
+    club,
+  }) => {
     expect(await importRoster(club.secretary, await make())).toMatchObject({
       created,
       saved: true,
     });
+    expect(
+      await server.database.run("select from members where role = 'member'"),
+    ).toBe(created);
   });
 }
 
