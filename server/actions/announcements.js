@@ -10,6 +10,7 @@ import {
   deleteAnnouncement,
   deleteReads,
   insertAnnouncement,
+  insertRead,
   lockAnnouncement,
   updateAnnouncement,
 } from '../queries/announcements.js';
@@ -36,6 +37,12 @@ async function addressed(db, draft) {
 export const readReach = async (db, draft, now) =>
   countAudience(db, await addressed(db, draft), now);
 
+/** Whoever sends it gets their copy, but has nothing to read. */
+async function publish(db, member, id, now) {
+  await tellOfNotice(db, id, now);
+  await insertRead(db, member, id, now);
+}
+
 export async function sendAnnouncement(db, member, draft, now) {
   const { attachmentIds = [], ...notice } = await addressed(db, draft);
   await checkAttachable(db, member, { ids: attachmentIds }, now);
@@ -47,7 +54,7 @@ export async function sendAnnouncement(db, member, draft, now) {
     now,
   );
   await insertAttachments(db, id, attachmentIds);
-  await tellOfNotice(db, id, now);
+  await publish(db, member, id, now);
   await writeHistory(db, [
     {
       action: 'notice.send',
@@ -88,7 +95,7 @@ export async function correctAnnouncement(db, member, id, edit, now) {
   }
   if (changes.notifyAgain) {
     await deleteReads(db, id);
-    await tellOfNotice(db, id, now);
+    await publish(db, member, id, now);
     await writeHistory(db, [{ action: 'notice.sendAgain', ...subject }]);
   }
 }

@@ -16,7 +16,7 @@ import { senderNameOf } from './names.js';
 import { readPage } from './pages.js';
 
 // A look-up by key for each row: "not exists" may be planned as a scan of years of reads.
-const isUnreadBy = memberId => `a.sent_by is distinct from ${memberId} and (
+const isUnreadBy = memberId => `(
   select r.read_at from announcement_reads r
   where r.announcement_id = a.id and r.member_id = ${memberId}) is null`;
 
@@ -41,7 +41,7 @@ const IS_FRESH = `a.sent_at > $now::timestamptz - interval '${limits.badgeDaysBa
 /** Home's three, and the tab's badge. `recent` is worked out only as far as they read it. */
 export const SELECT_LATEST_NOTICES = `
   with recent as (
-    ${selectVisible('id, title, sent_by, sent_at, corrected_at, audience, committee_id, event_id, for_viewer')}
+    ${selectVisible('id, title, sent_at, corrected_at, audience, committee_id, event_id, for_viewer')}
     ${NEWEST_FIRST} limit 100)
   select ${jsonRows(`select ${SUMMARY_FIELDS} from recent a limit 3`)} as announcements,
     count(*) filter (where ${IS_FRESH} and ${IS_UNREAD}) as "unreadCount"

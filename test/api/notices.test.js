@@ -24,7 +24,9 @@ test('sending tells every member once, however often it is retried', async ({
     { id, unread: true },
   ]);
   // Its sender gets her copy, but has nothing to read.
-  expect(await toldOf(club.secretary)).toEqual([id]);
+  expect((await club.secretary.get('/messages')).items).toMatchObject([
+    { announcementId: id, current: false },
+  ]);
   expect((await club.secretary.get('/home')).unreadCount).toBe(0);
 });
 
@@ -116,6 +118,17 @@ test('a correction is quiet unless it asks to notify again', async ({
   await club.secretary.patch(path, { body: 'By 20 April.', notifyAgain: true });
   expect((await aiko.get(path)).unread).toBe(true);
   expect(await toldOf(aiko)).toEqual([id, id]);
+});
+
+test('a correction that is sent again is news to the first sender, and not to its own', async ({
+  club,
+}) => {
+  const kenji = await club.addMember('Kenji', { role: 'secretariat' });
+  const path = `/announcements/${(await addNotice(club)).id}`;
+  await kenji.patch(path, { body: 'By 20 April.', notifyAgain: true });
+
+  expect((await club.secretary.get(path)).unread).toBe(true);
+  expect((await kenji.get(path)).unread).toBe(false);
 });
 
 test('attachments keep their order, and change only when a correction lists them', async ({

@@ -27,10 +27,6 @@ const DELIBERATE = {
     /\/held body\.tally\.(guests was 0, is 2|headCount was 1, is 4)$/,
     /(fixed|closed)Poll.*turnout\.asked was 15, is 14$/,
     /closedPoll.*(answered was 1, is 2|counts\.(yes|no) was 0, is 1)$/,
-    // A notice is read by its sender.
-    /^(clerk|margaret) \/(home|announcements).*\.unread(Count was 1, is 0| was true, is false)$/,
-    /\/(dues|parking) body\.readership\.unread was (13, is 12|8, is 7)$/,
-    /^(\w+) .*\/(dues|parking)\/unread body\.items\[\1\] is gone$/,
   ],
   feeds: [],
   // Nobody is asked to a meeting from before they join.
