@@ -10,7 +10,9 @@ export const SUMMARY_FIELDS = `
 const AWAITS_EDITOR = `(e.revision = 0 and e.invite_at is not null
   and exists (select from polls p where p.event_id = e.id))`;
 
-export const DETAIL_FIELDS = `
-  e.agenda, e.questions, e.reminder_offsets_hours as "reminderOffsetsHours",
+export const DETAILS_BUT_AGENDA = `
+  e.questions, e.reminder_offsets_hours as "reminderOffsetsHours",
   coalesce(e.invited_at, case e.status when 'scheduled' then e.invite_at end) as "inviteAt",
   e.invited_at as "invitedAt", e.created_by as "createdBy", ${AWAITS_EDITOR} as "invitesOnSave"`;
+
+export const DETAIL_FIELDS = `e.agenda, ${DETAILS_BUT_AGENDA}`;

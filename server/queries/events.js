@@ -14,7 +14,11 @@ import {
   viewerSeesEvent,
 } from './audience.js';
 import { documentsOf, eachWithVerbs } from './documents.js';
-import { DETAIL_FIELDS, SUMMARY_FIELDS } from './eventFields.js';
+import {
+  DETAIL_FIELDS,
+  DETAILS_BUT_AGENDA,
+  SUMMARY_FIELDS,
+} from './eventFields.js';
 import { isExpectedIfSilent } from './expected.js';
 import { inPeriod, jsonRow, jsonRows, withJsonField } from './fragments.js';
 import { acceptsReplies, responseFields } from './responses.js';
@@ -77,13 +81,16 @@ export async function listEvents(db, member, { from, to }, now) {
   return events.map(event => withTurnoutFor(member, event));
 }
 
-export const listSeries = (db, member, seriesId, now) =>
-  db.many(
-    `select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS} from events e
-     where e.club_id = $club and e.series_id = $seriesId
+/** Its meetings all have the one `agenda`, and a copy for each may not fit in memory. */
+export async function listNewSeries(db, member, { id, agenda = null }, now) {
+  const events = await db.many(
+    `select ${SUMMARY_FIELDS}, ${DETAILS_BUT_AGENDA}, ${VIEWER_FIELDS} from events e
+     where e.club_id = $club and e.series_id = $id
      order by e.starts_at`,
-    { ...viewer(member), seriesId, now },
+    { ...viewer(member), id, now },
   );
+  return events.map(event => ({ ...event, agenda }));
+}
 
 const selectDetails = member => `
   select ${SUMMARY_FIELDS}, ${DETAIL_FIELDS}, ${VIEWER_FIELDS}, ${IS_TODAY} as "isToday",

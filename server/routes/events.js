@@ -20,7 +20,7 @@ import {
   findEvent,
   findEventJson,
   listEvents,
-  listSeries,
+  listNewSeries,
 } from '../queries/events.js';
 import { whole } from '../queries/fragments.js';
 import { textBytesOf } from '../rules/events.js';
@@ -132,7 +132,8 @@ export default [
     async handle({ db, member, body, now }) {
       await refuseRetired(db, body, now);
       const id = await createSeries(db, member, body, now);
-      return { id, events: await listSeries(db, member, id, now) };
+      const events = await listNewSeries(db, member, { ...body, id }, now);
+      return { id, events };
     },
   },
 ];

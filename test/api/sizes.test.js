@@ -60,6 +60,7 @@ test('reads and writes that outgrow the server’s process answer as they would 
     secretary.tries.post('/event-series', series, { 'Idempotency-Key': key });
   const { status, body } = await send('one');
   expect([status, body.events.length]).toEqual([201, 17]);
+  expect(body.events.every(({ agenda }) => agenda === FLAGS)).toBe(true);
   expect((await send('one')).body.id).toBe(body.id);
   expect(await send('two')).toMatchObject({
     status: 409,
