@@ -35,7 +35,11 @@ export const theme = {
   extend: {
     fontFamily: { sans: [FONT_FAMILY, 'system-ui', 'sans-serif'] },
     borderRadius: { control: '14px', card: '20px' },
-    maxWidth: { dialog: '440px', column: `${widths.column}px` },
+    maxWidth: {
+      dialog: '440px',
+      wideDialog: '56rem',
+      column: `${widths.column}px`,
+    },
     // In rem, so that things side by side stack when the text is large.
     flexBasis: { tile: rem(70), half: rem(120), label: rem(136) },
   },

@@ -19,7 +19,7 @@ function Dialog({ title, wide, onClose, children }) {
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-ink/60">
         <Scroller contentContainerClassName="grow justify-center px-4 py-14">
           <View
-            className={`w-full gap-3 self-center rounded-card bg-white p-4 ${wide ? 'max-w-4xl' : 'max-w-dialog'}`}
+            className={`w-full gap-3 self-center rounded-card bg-white p-4 ${wide ? 'max-w-wideDialog' : 'max-w-dialog'}`}
           >
             {/* It takes the focus, so that a key held too long agrees to nothing. */}
             <Text role="heading" aria-level={2} tabIndex={-1} size="lead" bold>
