@@ -1,6 +1,7 @@
 /**
  * The device, as the entry point handed it in: the phone's or the browser's set,
- * and a `pushGateway` if there is one. Only a browser has a `page`, `restoreKeys` and a `presentation`;
+ * and a `pushGateway` if there is one. Only a browser has a `page`, an `opening`,
+ * `restoreKeys`, a `safeArea` and a `presentation`;
  * only a phone has `watchWakeUps` and, if built with Firebase, `crashReports`.
  */
 export const platform = {};
