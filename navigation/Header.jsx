@@ -47,7 +47,7 @@ function DeskTitle({ name, options: { title, wide = true, actions }, onBack }) {
   return (
     <Page
       wide={wide}
-      className="min-h-16 flex-row flex-wrap content-center items-center gap-2 pb-1.5 pt-4"
+      className="min-h-16 flex-row flex-wrap content-center items-center gap-2 pb-1.5 pt-2.5"
     >
       {onBack && !isSection && (
         <View className="mr-1 rounded-full bg-white">

@@ -25,7 +25,7 @@ function Greeting({ actions }) {
   // The side bar names the club, and leads to the account.
   if (useWide()) {
     return (
-      <View className="mb-1.5 mt-4 min-h-12 flex-row items-center gap-2">
+      <View className="mb-1.5 mt-2.5 min-h-12 flex-row items-center gap-2">
         <DeskHeading className="flex-1">{greeting}</DeskHeading>
         {actions}
       </View>

@@ -7,7 +7,7 @@ import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 
 const BELOW_HEADER = 60;
-const OVER_TITLE = 16;
+const OVER_TITLE = 10;
 const READING_TIME_MS = 5000;
 // The default spring draws for most of a second, just when the screen is busiest.
 const SLIDE = { type: 'timing', duration: 150 };
